@@ -1,0 +1,1 @@
+//! Pure accounting calculations. Nothing in this crate performs I/O or reads the clock.

@@ -1,0 +1,1 @@
+//! The Ledgerspan HTTP API.
