@@ -1,0 +1,48 @@
+/** Messages in the user's words, keyed by the request field's path, such as `name` or `lines.0.debit`. */
+export type FieldErrors = Record<string, string>;
+
+export interface ApiErrorDetails {
+  status: number;
+  code: string;
+  message: string;
+  fieldErrors?: FieldErrors;
+  retryAfterSeconds?: number;
+  body?: unknown;
+}
+
+/** Every failed request rejects with this error. `message` is fit to show to the user. */
+export class ApiError extends Error {
+  /** The HTTP status, or 0 when no response arrived. */
+  readonly status: number;
+  /** The server's error code, or `timeout`, `offline` or `unreachable` when the server gave no answer. */
+  readonly code: string;
+  readonly fieldErrors: FieldErrors;
+  /** The `Retry-After` header of a 429 response. */
+  readonly retryAfterSeconds?: number;
+  /** The complete response body, for routes whose errors have further fields. */
+  readonly body?: unknown;
+
+  constructor({ status, code, message, fieldErrors = {}, retryAfterSeconds, body }: ApiErrorDetails) {
+    super(message);
+    this.name = 'ApiError';
+    this.status = status;
+    this.code = code;
+    this.fieldErrors = fieldErrors;
+    this.retryAfterSeconds = retryAfterSeconds;
+    this.body = body;
+  }
+
+  /** True when the server gave no answer, so a write may or may not have been applied. */
+  get isConnectionFailure(): boolean {
+    return this.code === 'timeout' || this.code === 'offline' || this.code === 'unreachable';
+  }
+}
+
+export function isApiError(error: unknown): error is ApiError {
+  return error instanceof ApiError;
+}
+
+/** Returns text that is fit to show to the user for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  return isApiError(error) ? error.message : 'Something went wrong. Try again.';
+}

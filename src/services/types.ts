@@ -1,0 +1,52 @@
+/** Holds the refresh token between launches. */
+export interface TokenStore {
+  /** True when the server keeps the refresh token in an HttpOnly cookie, which scripts cannot read. */
+  readonly usesCookie: boolean;
+  getRefreshToken(): Promise<string | null>;
+  setRefreshToken(refreshToken: string): Promise<void>;
+  clearRefreshToken(): Promise<void>;
+  /** Runs `task` while no other instance of the app, such as another browser tab, is using the refresh token. */
+  runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
+}
+
+export interface PickedFile {
+  name: string;
+  mimeType: string;
+  /** The size in bytes, or null when the file's provider does not report it. */
+  size: number | null;
+  /** An address that `Image` can display. */
+  uri: string;
+  /** The file as an XMLHttpRequest body: a Blob in the browser, and a reference that is streamed natively on a phone. */
+  body: Blob | { uri: string };
+}
+
+export type FileKind = 'csv' | 'xlsx' | 'pdf' | 'image';
+
+export interface FilePicker {
+  /** Resolves to null when the user cancels. Without `kinds`, any file can be picked. */
+  pickFile(kinds?: readonly FileKind[]): Promise<PickedFile | null>;
+}
+
+export interface ImagePicker {
+  /** Opens the photo gallery. Resolves to null when the user cancels. */
+  pickImage(): Promise<PickedFile | null>;
+}
+
+export interface ExportedFile {
+  name: string;
+  mimeType: string;
+  content: Blob;
+}
+
+export interface FileExporter {
+  /** Opens the share sheet on a phone and starts a download in the browser. Dismissing the sheet is not an error. */
+  exportFile(file: ExportedFile): Promise<void>;
+}
+
+/** What an entry point hands to the app. */
+export interface Services {
+  tokenStore: TokenStore;
+  filePicker: FilePicker;
+  imagePicker: ImagePicker;
+  fileExporter: FileExporter;
+}
