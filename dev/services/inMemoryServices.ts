@@ -1,0 +1,45 @@
+import type { ExportedFile, PickedFile, Services, TokenStore } from '../../src/services/types';
+
+export interface InMemoryServices extends Services {
+  /** The results of the next file or image picks, in order. With none left, the user cancels. */
+  filesToPick: PickedFile[];
+  exportedFiles: ExportedFile[];
+}
+
+export function createInMemoryTokenStore(): TokenStore {
+  let storedToken: string | null = null;
+  return {
+    usesCookie: false,
+    getRefreshToken: async () => storedToken,
+    setRefreshToken: async refreshToken => {
+      storedToken = refreshToken;
+    },
+    clearRefreshToken: async () => {
+      storedToken = null;
+    },
+    runExclusive: task => task(),
+  };
+}
+
+export function createPickedFile(name: string, mimeType: string, size = 1024): PickedFile {
+  const uri = `file:///cache/${name}`;
+  return { name, mimeType, size, uri, body: { uri } };
+}
+
+export function createInMemoryServices(): InMemoryServices {
+  const filesToPick: PickedFile[] = [];
+  const exportedFiles: ExportedFile[] = [];
+  const takeNextFile = async () => filesToPick.shift() ?? null;
+  return {
+    filesToPick,
+    exportedFiles,
+    tokenStore: createInMemoryTokenStore(),
+    filePicker: { pickFile: takeNextFile },
+    imagePicker: { pickImage: takeNextFile },
+    fileExporter: {
+      exportFile: async file => {
+        exportedFiles.push(file);
+      },
+    },
+  };
+}
