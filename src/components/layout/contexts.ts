@@ -1,0 +1,16 @@
+import { createContext, type ReactNode } from 'react';
+
+/** What the navigation shell contributes to every app bar. */
+export interface AppChrome {
+  openDrawer?: () => void;
+  /** The app bar's default subtitle on a phone, such as "Consolidated · USD". */
+  entityLabel?: string;
+  openEntitySwitcher?: () => void;
+  /** Shown at the right of the app bar on a wide screen. */
+  trailing?: ReactNode;
+}
+
+export const AppChromeContext = createContext<AppChrome>({});
+
+/** Set around a record that is shown beside its list. The record's app bar becomes a light header with Close. */
+export const RecordPaneContext = createContext<{ close: () => void } | null>(null);
