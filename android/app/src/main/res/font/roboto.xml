@@ -1,0 +1,6 @@
+<?xml version="1.0" encoding="utf-8"?>
+<font-family xmlns:app="http://schemas.android.com/apk/res-auto">
+    <font app:font="@font/roboto_regular" app:fontStyle="normal" app:fontWeight="400" />
+    <font app:font="@font/roboto_medium" app:fontStyle="normal" app:fontWeight="500" />
+    <font app:font="@font/roboto_bold" app:fontStyle="normal" app:fontWeight="700" />
+</font-family>
