@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-
 /** `offline`: the device has no network. `unreachable`: it has one, but the server does not answer. */
 export type ConnectionStatus = 'online' | 'offline' | 'unreachable';
 
@@ -39,8 +37,4 @@ export function setServerReachable(value: boolean): void {
   applyChange(() => {
     isServerReachable = value;
   });
-}
-
-export function useConnectionStatus(): ConnectionStatus {
-  return useSyncExternalStore(subscribeToConnectionStatus, getConnectionStatus);
 }

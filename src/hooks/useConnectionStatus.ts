@@ -1,9 +1,7 @@
-import { onlineManager } from '@tanstack/react-query';
 import { useSyncExternalStore } from 'react';
+import { getConnectionStatus, subscribeToConnectionStatus, type ConnectionStatus } from '../api/connectionStatus';
 
-const subscribe = (onChange: () => void) => onlineManager.subscribe(onChange);
-const getIsOnline = () => onlineManager.isOnline();
-
-export function useConnectionStatus(): { isOnline: boolean } {
-  return { isOnline: useSyncExternalStore(subscribe, getIsOnline) };
+export function useConnectionStatus(): { status: ConnectionStatus; isOnline: boolean } {
+  const status = useSyncExternalStore(subscribeToConnectionStatus, getConnectionStatus);
+  return { status, isOnline: status === 'online' };
 }

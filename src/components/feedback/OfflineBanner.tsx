@@ -4,9 +4,11 @@ import { Banner } from './Banner';
 
 /** Renders nothing while online. `dataUpdatedAt` is the fetch time of the cached data on screen, in epoch ms. */
 export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }) {
-  if (useConnectionStatus().isOnline) {
+  const { status } = useConnectionStatus();
+  if (status === 'online') {
     return null;
   }
+  const cause = status === 'offline' ? "You're offline." : "You're offline: the server can't be reached.";
   const detail = dataUpdatedAt ? ` Showing data from ${formatRecentTime(dataUpdatedAt)}.` : '';
-  return <Banner tone="warning" icon="cloud-off-outline" message={`You're offline.${detail}`} />;
+  return <Banner tone="warning" icon="cloud-off-outline" message={`${cause}${detail}`} />;
 }
