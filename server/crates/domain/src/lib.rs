@@ -1,4 +1,10 @@
 //! Pure accounting calculations. Nothing in this crate performs I/O or reads the clock.
 
+pub mod account;
+pub mod balancing;
 pub mod calendar;
 pub mod currency;
+pub mod fx;
+pub mod split;
+#[cfg(test)]
+mod testing;
