@@ -1,1 +1,28 @@
-//! The Ledgerspan HTTP API.
+//! The Ledgerspan HTTP API. A module depends only on the groups above its own.
+
+// Infrastructure
+pub mod clock;
+pub mod config;
+pub mod database;
+pub mod error;
+pub mod http;
+pub mod mail;
+pub mod state;
+
+// Identity, authorization and the write path
+pub mod access;
+pub mod audit;
+pub mod auth;
+pub mod transaction;
+
+// The ledger
+
+// Subledgers and administration
+pub mod members;
+pub mod organizations;
+pub mod profile;
+
+// Reports
+
+// Assembly
+pub mod application;

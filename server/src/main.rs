@@ -1,1 +1,67 @@
-fn main() {}
+use std::{net::TcpListener, sync::Arc, thread::available_parallelism};
+
+use anyhow::{Context, Result};
+use clap::Parser;
+use ledgerspan_server::{
+    application::{build_openapi_document, start_scheduler, start_server},
+    clock::SystemClock,
+    config::{Config, Environment, load_database_options},
+    database::{MIGRATOR, connect_pool},
+    mail::SmtpMailer,
+    state::AppState,
+};
+use sqlx::{PgPool, postgres::PgConnectOptions};
+use tracing_subscriber::EnvFilter;
+
+/// The Ledgerspan server. Settings come from the environment.
+#[derive(Parser)]
+#[command(version)]
+enum Command {
+    /// Apply pending migrations and listen
+    Serve,
+    /// Apply pending migrations
+    Migrate,
+    /// Print the OpenAPI document
+    Openapi,
+}
+
+#[tokio::main]
+async fn main() -> std::process::ExitCode {
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,ledgerspan_server=info".into());
+    tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(std::io::stderr).init();
+    match run_command(Command::parse()).await {
+        Ok(()) => std::process::ExitCode::SUCCESS,
+        Err(error) => {
+            eprintln!("error: {error:#}");
+            std::process::ExitCode::FAILURE
+        }
+    }
+}
+
+async fn run_command(command: Command) -> Result<()> {
+    match command {
+        Command::Serve => serve_api(Config::load(&Environment::PROCESS)?).await?,
+        Command::Migrate => connect_and_migrate(load_database_options(&Environment::PROCESS)?).await?.close().await,
+        Command::Openapi => print!("{}", build_openapi_document()?),
+    }
+    Ok(())
+}
+
+async fn connect_and_migrate(options: PgConnectOptions) -> Result<PgPool> {
+    let pool = connect_pool(options).await.context("cannot connect to DATABASE_URL")?;
+    MIGRATOR.run(&pool).await.context("migration failed")?;
+    Ok(pool)
+}
+
+async fn serve_api(config: Config) -> Result<()> {
+    let pool = connect_and_migrate(config.database.clone()).await?;
+    let listener = TcpListener::bind(config.bind_address)
+        .with_context(|| format!("cannot listen on BIND_ADDRESS={}", config.bind_address))?;
+    let mailer = Arc::new(SmtpMailer::new(&config)?);
+    let state = Arc::new(AppState { config, pool, clock: Arc::new(SystemClock), mailer });
+
+    let mut scheduler = start_scheduler(&state).await?;
+    tracing::info!(address = %listener.local_addr()?, "listening");
+    start_server(state, listener, available_parallelism()?.get())?.await?;
+    Ok(scheduler.shutdown().await?)
+}

@@ -1,0 +1,70 @@
+//! The permission catalogue. A row gives the variant, its `area.action` key, what it allows in users' words, and the
+//! built-in roles that hold it besides Admin, who holds all.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use super::BuiltInRole::{self, Accountant, Staff, Viewer};
+
+macro_rules! define_permissions {
+    ($($variant:ident = $key:literal, $description:literal, [$($role:ident),*];)*) => {
+        #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema)]
+        pub enum Permission {
+            $(#[serde(rename = $key)] $variant,)*
+        }
+
+        impl Permission {
+            pub const ALL: &[Self] = &[$(Self::$variant),*];
+
+            pub fn get_key(self) -> &'static str {
+                match self { $(Self::$variant => $key,)* }
+            }
+
+            /// Completes the sentence "This role can …".
+            pub fn get_description(self) -> &'static str {
+                match self { $(Self::$variant => $description,)* }
+            }
+
+            pub(super) fn list_roles(self) -> &'static [BuiltInRole] {
+                match self { $(Self::$variant => &[$($role),*],)* }
+            }
+        }
+    };
+}
+
+define_permissions! {
+    ReportsView = "reports.view", "see the financial statements and the command center", [Accountant, Viewer];
+    ReportsExport = "reports.export", "export reports", [Accountant];
+
+    AccountsView = "accounts.view", "see the chart of accounts with its balances", [Accountant, Viewer];
+    AccountsCreate = "accounts.create", "add accounts", [Accountant];
+    AccountsEdit = "accounts.edit", "edit accounts", [Accountant];
+
+    JournalsView = "journals.view", "see journal entries and account ledgers", [Accountant, Viewer];
+    JournalsCreate = "journals.create", "prepare journal entries", [Accountant];
+    JournalsEdit = "journals.edit", "edit draft journal entries", [Accountant];
+    JournalsPost = "journals.post", "post journal entries", [Accountant];
+    JournalsVoid = "journals.void", "void journal entries", [Accountant];
+
+    PeriodsView = "periods.view", "see accounting periods", [Accountant];
+    PeriodsClose = "periods.close", "close or reopen periods", [];
+
+    CurrenciesView = "currencies.view", "see exchange rates", [Accountant, Staff, Viewer];
+    CurrenciesEdit = "currencies.edit", "enter or import exchange rates", [Accountant];
+
+    PartiesView = "parties.view", "see customers and vendors", [Accountant, Staff, Viewer];
+    PartiesCreate = "parties.create", "add customers and vendors", [Accountant, Staff];
+    PartiesEdit = "parties.edit", "edit customers and vendors", [Accountant, Staff];
+    TaxIdsView = "tax_ids.view", "see full tax IDs", [Accountant];
+
+    BankingView = "banking.view", "see bank accounts", [Accountant, Staff, Viewer];
+    BankingManage = "banking.manage", "add or edit bank accounts", [Accountant];
+
+    JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
+    JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
+    ProductsCreate = "products.create", "add products", [Accountant, Staff];
+
+    OrganizationManage = "organization.manage", "manage the organization and its entities", [];
+    MembersView = "members.view", "see members and their access", [Accountant];
+    MembersManage = "members.manage", "invite members or change their access", [];
+}

@@ -1,0 +1,11 @@
+//! Assembles the features into one HTTP server and one scheduler.
+
+mod openapi;
+mod routes;
+mod scheduler;
+mod server;
+mod web_client;
+
+pub use openapi::build_openapi_document;
+pub use scheduler::{run_frequent_tasks, run_hourly_tasks, start_scheduler};
+pub use server::start_server;

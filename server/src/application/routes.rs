@@ -1,0 +1,26 @@
+use actix_web::{HttpResponse, get, web::Data};
+use utoipa_actix_web::{scope, service_config::ServiceConfig};
+
+use crate::{error::ApiResult, state::AppState};
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    config.service(check_health);
+    crate::auth::routes::register_routes(config);
+    crate::profile::routes::register_user_routes(config);
+    crate::organizations::routes::register_user_routes(config);
+    crate::members::routes::register_user_routes(config);
+    config.service(scope("/orgs/{orgId}").configure(register_organization_routes));
+}
+
+fn register_organization_routes(config: &mut ServiceConfig) {
+    crate::organizations::routes::register_routes(config);
+    crate::members::routes::register_routes(config);
+}
+
+/// Check that the server can reach its database.
+#[utoipa::path(tag = "health", security(()), responses((status = 200, description = "The database answers")))]
+#[get("/health")]
+async fn check_health(state: Data<AppState>) -> ApiResult<HttpResponse> {
+    sqlx::query!("SELECT").execute(&state.pool).await?;
+    Ok(HttpResponse::Ok().finish())
+}

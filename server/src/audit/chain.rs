@@ -1,0 +1,142 @@
+//! Appending events to their chains.
+
+use std::collections::{BTreeMap, BTreeSet};
+
+use chrono::{DateTime, Utc};
+use serde_json::json;
+use sqlx::{PgConnection, Result};
+use uuid::Uuid;
+
+use super::{HASH_VERSION, HashedEvent, NewEvent};
+use crate::{database::collect_column, http::ClientKind};
+
+/// On commit, each changed chain sends `{organizationId, entityId, recordTypes}` here.
+pub const CHANGE_CHANNEL: &str = "ledgerspan_changes";
+
+const INSERT_BATCH_SIZE: usize = 5_000;
+
+/// Who caused a transaction's events, from where and when.
+#[derive(Clone, Debug)]
+pub struct Actor {
+    pub organization_id: Uuid,
+    /// Absent for a scheduled task.
+    pub user_id: Option<Uuid>,
+    pub client: ClientKind,
+    pub client_address: Option<String>,
+    pub at: DateTime<Utc>,
+}
+
+struct ChainHead {
+    id: Uuid,
+    event_count: i64,
+    head_hash: Vec<u8>,
+}
+
+/// Call it last before commit: it locks the chains' heads, in ID order.
+pub async fn append_events(db: &mut PgConnection, actor: &Actor, events: &[NewEvent]) -> Result<()> {
+    let mut events_by_chain: BTreeMap<Uuid, Vec<&NewEvent>> = BTreeMap::new();
+    for event in events {
+        events_by_chain.entry(event.entity_id.unwrap_or(actor.organization_id)).or_default().push(event);
+    }
+    for (chain_id, events) in events_by_chain {
+        let mut head = lock_head(db, actor.organization_id, chain_id).await?;
+        for batch in events.chunks(INSERT_BATCH_SIZE) {
+            insert_events(db, actor, &mut head, batch).await?;
+        }
+        store_head(db, actor, &head, &events).await?;
+    }
+    Ok(())
+}
+
+async fn lock_head(db: &mut PgConnection, organization_id: Uuid, chain_id: Uuid) -> Result<ChainHead> {
+    sqlx::query_as!(
+        ChainHead,
+        "INSERT INTO audit_chains (id, organization_id, event_count, head_hash) VALUES ($1, $2, 0, '')
+         ON CONFLICT (id) DO UPDATE SET event_count = audit_chains.event_count
+         RETURNING id, event_count, head_hash",
+        chain_id,
+        organization_id,
+    )
+    .fetch_one(db)
+    .await
+}
+
+async fn store_head(db: &mut PgConnection, actor: &Actor, head: &ChainHead, events: &[&NewEvent]) -> Result<()> {
+    let change = json!({
+        "organizationId": actor.organization_id,
+        "entityId": (head.id != actor.organization_id).then_some(head.id),
+        "recordTypes": events.iter().map(|event| event.record_type).collect::<BTreeSet<_>>(),
+    });
+    sqlx::query!(
+        "WITH head AS (UPDATE audit_chains SET event_count = $2, head_hash = $3 WHERE id = $1)
+         SELECT FROM pg_notify($4, $5)",
+        head.id,
+        head.event_count,
+        head.head_hash,
+        CHANGE_CHANNEL,
+        change.to_string(),
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Gives `event` the next position in the chain, and advances `head` to it.
+fn link_event<'a>(actor: &Actor, head: &mut ChainHead, event: &'a NewEvent) -> (HashedEvent<'a>, Vec<u8>) {
+    head.event_count += 1;
+    let row = HashedEvent {
+        id: Uuid::now_v7(),
+        organization_id: actor.organization_id,
+        chain_id: head.id,
+        sequence: head.event_count,
+        entity_id: event.entity_id,
+        user_id: actor.user_id,
+        action: event.action.into(),
+        record_type: event.record_type.into(),
+        record_id: event.record_id,
+        record_label: &event.record_label,
+        before: event.before.as_deref(),
+        after: event.after.as_deref(),
+        reason: event.reason.as_deref(),
+        client: actor.client.into(),
+        at: actor.at,
+    };
+    head.head_hash = row.compute_hash(&head.head_hash);
+    (row, head.head_hash.clone())
+}
+
+async fn insert_events(db: &mut PgConnection, actor: &Actor, head: &mut ChainHead, events: &[&NewEvent]) -> Result<()> {
+    let (rows, hashes): (Vec<_>, Vec<_>) = events.iter().map(|event| link_event(actor, head, event)).unzip();
+    sqlx::query!(
+        "WITH addresses AS (
+             INSERT INTO audit_event_addresses (event_id, organization_id, client_address)
+             SELECT unnest($8::uuid[]), $1, $7::text WHERE $7 IS NOT NULL
+         )
+         INSERT INTO audit_events (organization_id, chain_id, user_id, client, at, hash_version, id, sequence, entity_id,
+                                   action, record_type, record_id, record_label, before, after, reason, hash)
+         SELECT $1, $2, $3, $4, $5, $6, *
+         FROM unnest($8, $9::bigint[], $10::uuid[], $11::text[], $12::text[], $13::uuid[], $14::text[],
+                     $15::text[]::json[], $16::text[]::json[], $17::text[], $18::bytea[])",
+        actor.organization_id,
+        head.id,
+        actor.user_id,
+        actor.client as _,
+        actor.at,
+        HASH_VERSION,
+        actor.client_address,
+        &collect_column(&rows, |row| row.id),
+        &collect_column(&rows, |row| row.sequence),
+        &collect_column(&rows, |row| row.entity_id) as _,
+        &collect_column(&rows, |row| row.action) as _,
+        &collect_column(&rows, |row| row.record_type) as _,
+        &collect_column(&rows, |row| row.record_id),
+        &collect_column(&rows, |row| row.record_label) as _,
+        &collect_column(&rows, |row| row.before) as _,
+        &collect_column(&rows, |row| row.after) as _,
+        &collect_column(&rows, |row| row.reason) as _,
+        &hashes,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}

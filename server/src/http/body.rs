@@ -1,0 +1,117 @@
+//! Request bodies: size limits, JSON errors by field, and the hash that binds an idempotency key.
+
+use std::ops::Deref;
+
+use actix_web::{
+    FromRequest, HttpMessage, HttpRequest,
+    dev::Payload,
+    http::header,
+    web::{self, Bytes},
+};
+use aws_lc_rs::digest::{Digest, SHA256, digest};
+use futures_util::future::LocalBoxFuture;
+use serde::de::DeserializeOwned;
+use serde_json::Value;
+use serde_path_to_error::Segment;
+
+use crate::error::{ApiError, ApiResult};
+
+const BYTES_PER_MEGABYTE: usize = 1024 * 1024;
+const JSON_LIMIT_MEGABYTES: usize = 1;
+
+struct BodyHash(Digest);
+
+/// The SHA-256 of the body that `Json` or `Upload` read, or nothing for a route that takes no body.
+pub fn get_body_hash(request: &HttpRequest) -> Vec<u8> {
+    request.extensions().get::<BodyHash>().map(|hash| hash.0.as_ref().to_vec()).unwrap_or_default()
+}
+
+/// A JSON request body. Use it instead of `actix_web::web::Json`.
+pub struct Json<T>(pub T);
+
+/// A file sent as the request body, of at most `LIMIT_MEGABYTES`.
+pub struct Upload<const LIMIT_MEGABYTES: usize>(pub Bytes);
+
+impl<T> Deref for Json<T> {
+    type Target = T;
+
+    fn deref(&self) -> &T {
+        &self.0
+    }
+}
+
+impl<T: DeserializeOwned> FromRequest for Json<T> {
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        let bytes = read_body(request.clone(), payload.take(), JSON_LIMIT_MEGABYTES);
+        Box::pin(async move {
+            let value = parse_json(&bytes.await?)?;
+            serde_path_to_error::deserialize(value).map(Self).map_err(describe_json_error)
+        })
+    }
+}
+
+impl<const LIMIT_MEGABYTES: usize> FromRequest for Upload<LIMIT_MEGABYTES> {
+    type Error = ApiError;
+    type Future = LocalBoxFuture<'static, ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
+        let bytes = read_body(request.clone(), payload.take(), LIMIT_MEGABYTES);
+        Box::pin(async move { bytes.await.map(Self) })
+    }
+}
+
+async fn read_body(request: HttpRequest, mut payload: Payload, limit_megabytes: usize) -> ApiResult<Bytes> {
+    let limit = limit_megabytes * BYTES_PER_MEGABYTE;
+    let too_large = || ApiError::too_large(format!("This is too large to send. The limit is {limit_megabytes} MB."));
+    let declared_length =
+        request.headers().get(header::CONTENT_LENGTH).and_then(|value| value.to_str().ok()?.parse::<usize>().ok());
+    if declared_length.is_some_and(|length| length > limit) {
+        return Err(too_large());
+    }
+
+    let stream = web::Payload::from_request(&request, &mut payload).await.map_err(ApiError::internal)?;
+    let bytes = stream.to_bytes_limited(limit).await.map_err(|_| too_large())?;
+    let bytes = bytes.map_err(|_| ApiError::invalid("The request was interrupted. Try again."))?;
+    request.extensions_mut().insert(BodyHash(digest(&SHA256, &bytes)));
+    Ok(bytes)
+}
+
+/// An empty body reads as `{}`, so an action whose fields are all optional needs none.
+fn parse_json(bytes: &[u8]) -> ApiResult<Value> {
+    if bytes.is_empty() {
+        return Ok(Value::Object(Default::default()));
+    }
+    let value = serde_json::from_slice(bytes)
+        .map_err(|error| ApiError::invalid(format!("The request is not valid JSON: {error}.")))?;
+    if contains_nul(&value) {
+        return Err(ApiError::invalid("The text contains a null character. Remove it and try again."));
+    }
+    Ok(value)
+}
+
+/// PostgreSQL cannot store NUL in text.
+fn contains_nul(value: &Value) -> bool {
+    match value {
+        Value::String(text) => text.contains('\0'),
+        Value::Array(items) => items.iter().any(contains_nul),
+        Value::Object(fields) => fields.iter().any(|(key, value)| key.contains('\0') || contains_nul(value)),
+        _ => false,
+    }
+}
+
+fn describe_json_error(error: serde_path_to_error::Error<serde_json::Error>) -> ApiError {
+    let format_segment = |segment: &Segment| match segment {
+        Segment::Seq { index } => index.to_string(),
+        other => other.to_string(),
+    };
+    let mut path: Vec<String> = error.path().iter().map(format_segment).collect();
+    let mut message = error.inner().to_string();
+    if let Some(field) = message.strip_prefix("missing field `") {
+        path.push(field.trim_end_matches('`').to_owned());
+        message = "Fill in this field.".to_owned();
+    }
+    if path.is_empty() { ApiError::invalid(message) } else { ApiError::invalid_field(path.join("."), message) }
+}

@@ -1,0 +1,16 @@
+//! The request and response conventions that every route shares.
+
+mod body;
+mod client;
+mod input;
+mod page;
+mod parameters;
+mod reference;
+
+pub use body::{Json, Upload, get_body_hash};
+pub use client::{Client, ClientKind};
+pub use input::{AccountingDate, Amount, Code, EmailAddress, Memo, Name, Quantity, Rate, deserialize_present};
+pub(crate) use page::define_page;
+pub use page::{PageQuery, split_page};
+pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath};
+pub use reference::{MemberReference, RecordReference};

@@ -1,0 +1,58 @@
+//! Mail that commits with the write that caused it, and is sent afterwards with retries.
+
+use chrono::{DateTime, TimeDelta, Utc};
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+use super::Mail;
+use crate::state::AppState;
+
+/// With the hourly retry, a message is tried for about four days.
+const MAX_ATTEMPT_COUNT: i32 = 100;
+
+pub async fn queue_mail(
+    db: &mut PgConnection,
+    organization_id: Uuid,
+    mail: &Mail,
+    now: DateTime<Utc>,
+) -> sqlx::Result<()> {
+    sqlx::query!(
+        "INSERT INTO mail_outbox (id, organization_id, recipient, subject, body, due_at) VALUES ($1, $2, $3, $4, $5, $6)",
+        Uuid::now_v7(),
+        organization_id,
+        mail.recipient,
+        mail.subject,
+        mail.body,
+        now,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Sends every due message. Claiming one schedules its retry, so no transaction stays open during a send and a crash
+/// loses nothing.
+pub async fn send_due_mail(state: &AppState) -> anyhow::Result<()> {
+    loop {
+        let claimed = sqlx::query!(
+            "UPDATE mail_outbox
+             SET attempt_count = attempt_count + 1, due_at = $1::timestamptz + least(2 ^ attempt_count, 60) * $2::interval
+             WHERE id = (SELECT id FROM mail_outbox WHERE due_at <= $1 ORDER BY due_at, id LIMIT 1 FOR UPDATE SKIP LOCKED)
+             RETURNING id, recipient, subject, body, attempt_count",
+            state.clock.now(),
+            TimeDelta::minutes(1) as _,
+        )
+        .fetch_optional(&state.pool)
+        .await?;
+        let Some(row) = claimed else { return Ok(()) };
+
+        let mail = Mail { recipient: row.recipient, subject: row.subject, body: row.body };
+        if let Err(error) = state.mailer.send(&mail).await {
+            tracing::warn!(mail_id = %row.id, attempt_count = row.attempt_count, %error, "mail send failed");
+            if row.attempt_count < MAX_ATTEMPT_COUNT {
+                continue;
+            }
+        }
+        sqlx::query!("DELETE FROM mail_outbox WHERE id = $1", row.id).execute(&state.pool).await?;
+    }
+}

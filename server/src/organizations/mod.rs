@@ -1,0 +1,6 @@
+//! Organizations and their legal entities.
+
+mod entities;
+mod queries;
+pub mod routes;
+mod service;

@@ -1,0 +1,220 @@
+use std::{
+    future::{Ready, ready},
+    sync::Arc,
+};
+
+use actix_web::{FromRequest, HttpRequest, dev::Payload, http::StatusCode};
+use serde::Serialize;
+use serde_json::json;
+use sqlx::{PgConnection, Postgres, Transaction};
+use uuid::Uuid;
+
+use super::{Lock, ReadTransaction, Reply, WriteTransaction, idempotency::IdempotencyKey, lock::lock_organization};
+use crate::{
+    access::{Access, Requirement},
+    audit::{self, Actor, AuditAction, NewEvent, RecordType},
+    auth::AuthenticatedUser,
+    error::{ApiError, ApiResult},
+};
+
+const BEGIN_READ: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
+const BEGIN_WRITE: &str = "BEGIN; SET LOCAL lock_timeout = '5s'";
+
+/// Conflicts that only ask the client to retry, and say nothing about what the member attempted.
+const UNAUDITED_CONFLICTS: [&str; 3] = ["entity_locked", "version_conflict", "idempotency_key_reused"];
+
+/// A signed-in user's request to a route under `/orgs/{orgId}`.
+pub struct Caller {
+    pub user: AuthenticatedUser,
+    organization_id: Uuid,
+}
+
+enum WriteStart {
+    Open(Box<WriteTransaction>),
+    Replay(String),
+}
+
+impl Caller {
+    /// Opens a read-only transaction in which every query sees the same snapshot.
+    pub async fn read(&self, requirement: impl Into<Requirement>) -> ApiResult<ReadTransaction> {
+        let mut db = self.user.state.pool.begin_with(BEGIN_READ).await?;
+        let access = self.authorize(&mut db, requirement.into()).await?;
+        Ok(build_read_transaction(&self.user, db, access))
+    }
+
+    /// The write path: authorize, claim the idempotency key, lock, authorize again, run `operation`, append its audit
+    /// events and commit. An error rolls everything back.
+    pub async fn write<T: Serialize>(
+        &self,
+        requirement: impl Into<Requirement>,
+        lock: Lock,
+        operation: impl AsyncFnOnce(&mut WriteTransaction) -> ApiResult<T>,
+    ) -> ApiResult<Reply> {
+        let key = IdempotencyKey::read_header(&self.user, self.organization_id)?;
+        let result = async {
+            match self.begin_write(requirement.into(), &lock, key.as_ref()).await? {
+                WriteStart::Replay(body) => Ok(Reply::new(body)),
+                WriteStart::Open(mut tx) => {
+                    let body = serde_json::to_string(&operation(&mut tx).await?)?;
+                    finish_write(*tx, key.as_ref(), body).await
+                }
+            }
+        }
+        .await;
+        if let Err(error) = &result {
+            self.record_refusal(&lock, error).await?;
+        }
+        result
+    }
+
+    /// Takes the write path and rolls back, to show what a write would do.
+    pub async fn preview<T>(
+        &self,
+        requirement: impl Into<Requirement>,
+        lock: Lock,
+        operation: impl AsyncFnOnce(&mut WriteTransaction) -> ApiResult<T>,
+    ) -> ApiResult<T> {
+        let WriteStart::Open(mut tx) = self.begin_write(requirement.into(), &lock, None).await? else {
+            return Err(ApiError::internal("preview replayed a response without an idempotency key"));
+        };
+        let result = operation(&mut tx).await;
+        tx.read.db.rollback().await?;
+        result
+    }
+
+    /// Ends `tx` and appends `event` in a transaction of its own, for a read that is audited, such as an export.
+    pub async fn record_read(&self, tx: ReadTransaction, event: NewEvent) -> ApiResult<()> {
+        // Holding one connection while waiting for another would starve the pool under load.
+        tx.db.rollback().await?;
+        let mut db = self.user.state.pool.begin().await?;
+        audit::append_events(&mut db, &build_actor(&self.user, self.organization_id), &[event]).await?;
+        Ok(db.commit().await?)
+    }
+
+    async fn authorize(&self, db: &mut PgConnection, requirement: Requirement) -> ApiResult<Access> {
+        self.user.check_session(db).await?;
+        let access = Access::load(db, self.organization_id, self.user.id).await?;
+        access.require(requirement)?;
+        Ok(access)
+    }
+
+    async fn begin_write(
+        &self,
+        requirement: Requirement,
+        lock: &Lock,
+        key: Option<&IdempotencyKey>,
+    ) -> ApiResult<WriteStart> {
+        let mut db = self.user.state.pool.begin_with(BEGIN_WRITE).await?;
+        let access = self.authorize(&mut db, requirement).await?;
+        // Before the lock, so that a repeated delete is answered although its record is gone.
+        if let Some(key) = key
+            && let Some(body) = key.claim(&mut db).await?
+        {
+            return Ok(WriteStart::Replay(body));
+        }
+        let locked_entity_ids = lock.acquire(&mut db, &access).await?;
+
+        // The member's access or a period may have changed while this request waited for the lock.
+        let access = Access::load(&mut db, self.organization_id, self.user.id).await?;
+        access.require(requirement)?;
+        for entity_id in &locked_entity_ids {
+            access.get_entity(*entity_id)?;
+        }
+        Ok(WriteStart::Open(Box::new(build_write_transaction(&self.user, db, access, locked_entity_ids))))
+    }
+
+    async fn record_refusal(&self, lock: &Lock, error: &ApiError) -> ApiResult<()> {
+        let is_refusal = matches!(error.status, StatusCode::FORBIDDEN | StatusCode::CONFLICT);
+        if !is_refusal || UNAUDITED_CONFLICTS.contains(&error.body.code) {
+            return Ok(());
+        }
+        let mut tx = self.read(Requirement::Membership).await?;
+        let access = tx.access();
+        let entity_ids = lock.resolve_entity_ids(tx.db(), &access).await.unwrap_or_default();
+        let record_id = self.user.request.match_info().get("id").and_then(|id| id.parse().ok()).unwrap_or_default();
+
+        // The handler's name, such as post_journal_entry, says what was attempted.
+        let operation = self.user.request.match_name().unwrap_or_default().replace('_', " ");
+        let mut event = NewEvent::new(AuditAction::Refuse, RecordType::Request, record_id, operation)
+            .with_after(&json!({"code": error.body.code}))
+            .with_reason(Some(&error.body.message));
+        if let [entity_id] = entity_ids[..] {
+            event = event.with_entity(entity_id);
+        }
+        self.record_read(tx, event).await
+    }
+}
+
+impl FromRequest for Caller {
+    type Error = ApiError;
+    type Future = Ready<ApiResult<Self>>;
+
+    fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
+        ready(AuthenticatedUser::authenticate(request).and_then(|user| {
+            let organization_id = request.match_info().get("orgId").and_then(|id| id.parse().ok());
+            Ok(Self { user, organization_id: organization_id.ok_or_else(ApiError::not_found)? })
+        }))
+    }
+}
+
+/// The write path for a user who is not a member yet. `add_member` runs under the lock of `organization_id` and
+/// must insert the membership; `operation` then runs as that member.
+pub async fn join_organization<T: Serialize>(
+    user: &AuthenticatedUser,
+    organization_id: Uuid,
+    add_member: impl AsyncFnOnce(&mut PgConnection) -> ApiResult<()>,
+    operation: impl AsyncFnOnce(&mut WriteTransaction) -> ApiResult<T>,
+) -> ApiResult<Reply> {
+    let key = IdempotencyKey::read_header(user, Uuid::nil())?;
+    let mut db = user.state.pool.begin_with(BEGIN_WRITE).await?;
+    user.check_session(&mut db).await?;
+    if let Some(key) = &key
+        && let Some(body) = key.claim(&mut db).await?
+    {
+        return Ok(Reply::new(body));
+    }
+    lock_organization(&mut db, organization_id).await?;
+    add_member(&mut db).await?;
+
+    let access = Access::load(&mut db, organization_id, user.id).await?;
+    let mut tx = build_write_transaction(user, db, access, Vec::new());
+    let body = serde_json::to_string(&operation(&mut tx).await?)?;
+    finish_write(tx, key.as_ref(), body).await
+}
+
+async fn finish_write(mut tx: WriteTransaction, key: Option<&IdempotencyKey>, body: String) -> ApiResult<Reply> {
+    if let Some(key) = key {
+        key.store_response(tx.db(), &body).await?;
+    }
+    tx.commit().await?;
+    Ok(Reply::new(body))
+}
+
+fn build_actor(user: &AuthenticatedUser, organization_id: Uuid) -> Actor {
+    Actor {
+        organization_id,
+        user_id: Some(user.id),
+        client: user.client.kind,
+        client_address: Some(user.client.address.clone()),
+        at: user.state.clock.now(),
+    }
+}
+
+fn build_read_transaction(
+    user: &AuthenticatedUser,
+    db: Transaction<'static, Postgres>,
+    access: Access,
+) -> ReadTransaction {
+    ReadTransaction { db, access: Arc::new(access), state: Arc::clone(&user.state), now: user.state.clock.now() }
+}
+
+fn build_write_transaction(
+    user: &AuthenticatedUser,
+    db: Transaction<'static, Postgres>,
+    access: Access,
+    locked_entity_ids: Vec<Uuid>,
+) -> WriteTransaction {
+    let read = build_read_transaction(user, db, access);
+    let actor = Actor { at: read.now, ..build_actor(user, read.organization_id()) };
+    WriteTransaction { read, actor, locked_entity_ids, events: Vec::new() }
+}

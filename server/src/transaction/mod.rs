@@ -1,0 +1,14 @@
+//! The read path and the write path. A handler gets a transaction only from a `Caller`, by naming the permission that
+//! it needs, and services take nothing else, so a handler that skips authorization does not compile.
+
+mod caller;
+mod context;
+mod idempotency;
+mod lock;
+mod reply;
+
+pub use caller::{Caller, join_organization};
+pub use context::{ReadTransaction, WriteTransaction};
+pub use idempotency::delete_expired_keys;
+pub use lock::Lock;
+pub use reply::Reply;

@@ -1,0 +1,9 @@
+mod app;
+mod client;
+mod database;
+mod organization;
+mod stand_ins;
+
+pub use app::TestApp;
+pub use client::{TestClient, TestResponse, get_id};
+pub use organization::TestOrganization;
