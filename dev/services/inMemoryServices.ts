@@ -1,9 +1,13 @@
 import type { ExportedFile, PickedFile, Services, TokenStore } from '../../src/services/types';
+import { createFakeReceiptCamera, type FakeReceiptCamera } from './fakeReceiptCamera';
+import { createFakeReceiptReader, type FakeReceiptReader } from './fakeReceiptReader';
 
 export interface InMemoryServices extends Services {
   /** The results of the next file or image picks, in order. With none left, the user cancels. */
   filesToPick: PickedFile[];
   exportedFiles: ExportedFile[];
+  receiptCamera: FakeReceiptCamera;
+  receiptReader: FakeReceiptReader;
 }
 
 export function createInMemoryTokenStore(): TokenStore {
@@ -36,6 +40,8 @@ export function createInMemoryServices(): InMemoryServices {
     tokenStore: createInMemoryTokenStore(),
     filePicker: { pickFile: takeNextFile },
     imagePicker: { pickImage: takeNextFile },
+    receiptCamera: createFakeReceiptCamera(createPickedFile('Receipt.jpg', 'image/jpeg')),
+    receiptReader: createFakeReceiptReader(),
     fileExporter: {
       exportFile: async file => {
         exportedFiles.push(file);

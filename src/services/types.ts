@@ -1,3 +1,6 @@
+import type { ComponentType } from 'react';
+import type { ReceiptFields, ReceiptHints } from '../utils/receipts/parseReceiptText';
+
 /** Holds the refresh token between launches. */
 export interface TokenStore {
   /** True when the server keeps the refresh token in an HttpOnly cookie, which scripts cannot read. */
@@ -43,10 +46,38 @@ export interface FileExporter {
   exportFile(file: ExportedFile): Promise<void>;
 }
 
+export interface ReceiptReader {
+  /** Recognizes the image on the device. It never rejects: a failed read resolves to blank fields. */
+  readReceipt(image: PickedFile, hints?: ReceiptHints): Promise<ReceiptFields>;
+}
+
+/**
+ * - `cancelled`: the user closed the camera.
+ * - `galleryRequested`: the user chose to pick an existing image.
+ * - `denied`: the user refused the permission, and can be asked again.
+ * - `blocked`: only the system's or the browser's settings can grant the permission.
+ * - `unavailable`: there is no camera, or it failed.
+ */
+export type CaptureResult =
+  | { status: 'captured'; image: PickedFile }
+  | { status: 'cancelled' | 'galleryRequested' | 'denied' | 'blocked' | 'unavailable' };
+
+export interface CaptureViewProps {
+  /** Called once. The caller then unmounts the view, which releases the camera. */
+  onFinish: (result: CaptureResult) => void;
+}
+
+export interface ReceiptCamera {
+  /** Asks for the permission when mounted, and covers the screen with a viewfinder. */
+  CaptureView: ComponentType<CaptureViewProps>;
+}
+
 /** What an entry point hands to the app. */
 export interface Services {
   tokenStore: TokenStore;
   filePicker: FilePicker;
   imagePicker: ImagePicker;
   fileExporter: FileExporter;
+  receiptCamera: ReceiptCamera;
+  receiptReader: ReceiptReader;
 }

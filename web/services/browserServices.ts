@@ -2,10 +2,14 @@ import type { Services } from '../../src/services/types';
 import { cookieTokenStore } from './cookieTokenStore';
 import { downloadFileExporter } from './downloadFileExporter';
 import { inputFilePicker, inputImagePicker } from './inputFilePicker';
+import { MediaStreamCaptureView } from './MediaStreamCaptureView';
+import { tesseractReceiptReader } from './tesseractReceiptReader';
 
 export const browserServices: Services = {
   tokenStore: cookieTokenStore,
   filePicker: inputFilePicker,
   imagePicker: inputImagePicker,
   fileExporter: downloadFileExporter,
+  receiptCamera: { CaptureView: MediaStreamCaptureView },
+  receiptReader: tesseractReceiptReader,
 };

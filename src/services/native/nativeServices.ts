@@ -2,11 +2,15 @@ import type { Services } from '../types';
 import { documentFilePicker } from './documentFilePicker';
 import { galleryImagePicker } from './galleryImagePicker';
 import { keychainTokenStore } from './keychainTokenStore';
+import { mlKitReceiptReader } from './mlKitReceiptReader';
 import { shareSheetFileExporter } from './shareSheetFileExporter';
+import { VisionCaptureView } from './VisionCaptureView';
 
 export const nativeServices: Services = {
   tokenStore: keychainTokenStore,
   filePicker: documentFilePicker,
   imagePicker: galleryImagePicker,
   fileExporter: shareSheetFileExporter,
+  receiptCamera: { CaptureView: VisionCaptureView },
+  receiptReader: mlKitReceiptReader,
 };
