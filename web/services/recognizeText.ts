@@ -80,7 +80,7 @@ export async function recognizeText(imageUri: string): Promise<string> {
   try {
     // Automatic segmentation would separate the column of labels from the column of amounts.
     await worker.setParameters({ tessedit_pageseg_mode: PSM.SINGLE_BLOCK });
-    const { data } = await worker.recognize(context.canvas, { rotateAuto: true, });
+    const { data } = await worker.recognize(context.canvas, { rotateAuto: true });
     return data.text;
   } finally {
     await worker.terminate();

@@ -126,6 +126,8 @@ export const ICON_NAMES = [
   'finance',
   'fingerprint',
   'flag-outline',
+  'flashlight',
+  'flashlight-off',
   'folder-outline',
   'format-list-bulleted',
   'format-list-checks',

@@ -19,7 +19,12 @@ function rotateLine(line: TextLine, degrees: number): TextLine {
   const [right, bottom] = [left + WIDTH, top + HEIGHT];
   return {
     ...line,
-    cornerPoints: [rotatePoint(left, top), rotatePoint(right, top), rotatePoint(right, bottom), rotatePoint(left, bottom)],
+    cornerPoints: [
+      rotatePoint(left, top),
+      rotatePoint(right, top),
+      rotatePoint(right, bottom),
+      rotatePoint(left, bottom),
+    ],
   };
 }
 

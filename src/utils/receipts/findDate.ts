@@ -37,7 +37,8 @@ const MONTH_DAY_PATTERN = new RegExp(`\\b${MONTH}[ ./-]*(\\d{1,2})(?:st|nd|rd|th
 const DEADLINE_PATTERN = /\b(?:exp|expir\w*|until|valid|return by|due|before|ends|gultig|valable|jusqu)\b/;
 const TIMESTAMP_PATTERN = /\b(?:date|datum|fecha|data)\b|\d:\d{2}/;
 const US_EVIDENCE_PATTERN = /\b[A-Za-z]{3,},? (?!ID|NO)[A-Z]{2} \d{5}(?:-\d{4})?\s*$|\(\d{3}\) ?\d{3}-\d{4}\b/m;
-const DAY_FIRST_EVIDENCE_PATTERN = /[£€₹]|\b(?:eur|gbp|chf|rm|vat|mwst|tva|iva|btw|tax invoice)\b|\d,\d{2}\n.*\d,\d{2}$/im;
+const DAY_FIRST_EVIDENCE_PATTERN =
+  /[£€₹]|\b(?:eur|gbp|chf|rm|vat|mwst|tva|iva|btw|tax invoice)\b|\d,\d{2}\n.*\d,\d{2}$/im;
 
 function buildIsoDate(yearText: string, month: number, day: number): string | null {
   const year = Number(yearText.length === 2 ? `20${yearText}` : yearText);
@@ -64,8 +65,12 @@ function repairDates(row: string): string {
 function listReadings(row: string): DateReadings[] {
   const unambiguousDates = [
     ...[...row.matchAll(YEAR_FIRST_PATTERN)].map(([, year, , month, day]) => buildIsoDate(year, +month, +day)),
-    ...[...row.matchAll(DAY_MONTH_PATTERN)].map(([, day, name, year]) => buildIsoDate(year, getMonthNumber(name), +day)),
-    ...[...row.matchAll(MONTH_DAY_PATTERN)].map(([, name, day, year]) => buildIsoDate(year, getMonthNumber(name), +day)),
+    ...[...row.matchAll(DAY_MONTH_PATTERN)].map(([, day, name, year]) =>
+      buildIsoDate(year, getMonthNumber(name), +day),
+    ),
+    ...[...row.matchAll(MONTH_DAY_PATTERN)].map(([, name, day, year]) =>
+      buildIsoDate(year, getMonthNumber(name), +day),
+    ),
   ];
   const numericReadings = [...row.matchAll(NUMERIC_PATTERN)].map(([, first, separator, second, year]) => {
     const dayFirst = buildIsoDate(year, +second, +first);

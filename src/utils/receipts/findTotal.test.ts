@@ -36,7 +36,11 @@ describe('findTotal', () => {
     ['restores digits read as letters', ['Total 1O.5O'], '10.50'],
     ['recognizes a label with a digit in it', ['T0TAL 6.10'], '6.10'],
     ['corrects a misread total', ['Subtotal 20.00', 'Tax 1.60', 'Total 27.60', 'Visa 21.60'], '21.60'],
-    ['keeps a total that adds up when the cash is misread', ['Subtotal 20.00', 'Tax 1.60', 'Total 21.60', 'Cash 80.00', 'Change 8.40'], '21.60'],
+    [
+      'keeps a total that adds up when the cash is misread',
+      ['Subtotal 20.00', 'Tax 1.60', 'Total 21.60', 'Cash 80.00', 'Change 8.40'],
+      '21.60',
+    ],
     ['recovers a total whose label is unreadable', ['Tnlxl 13.20', 'Cash 20.00', 'Change 6.80'], '13.20'],
     ['is blank when the payment contradicts the total', ['Total 27.60', 'Visa 21.60'], null],
     ['is blank when the sum differs from the total by a digit', ['Subtotal 20.00', 'Tax 1.60', 'Total 27.60'], null],

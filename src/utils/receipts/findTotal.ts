@@ -115,11 +115,16 @@ function chooseTotalCents(amounts: Amounts): number | null {
     return laterTotal;
   }
   const isRepeated = amounts.filter(({ cents }) => cents === stated || cents === adjusted).length > 1;
-  if (isRepeated || computed.includes(stated)) {
+  // A net amount and its tax, or a remaining balance and what was paid, add up to the total.
+  const complements = [...paid, ...listCents(amounts, 'tax')];
+  const isItemized = listCents(following, 'total').some(cents => complements.includes(stated - cents));
+  if (isRepeated || isItemized || computed.includes(stated)) {
     return adjusted;
   }
   if (paid.length > 0) {
-    return confirmedPaid !== null && confirmedPaid >= Math.max(...listCents(amounts, 'subtotal')) ? confirmedPaid : null;
+    return confirmedPaid !== null && confirmedPaid >= Math.max(...listCents(amounts, 'subtotal'))
+      ? confirmedPaid
+      : null;
   }
   // Nothing confirms the total, and a nearly identical neighbor or sum suggests that one of the two was misread.
   const neighbors = amounts.slice(Math.max(statedIndex - NEIGHBOR_COUNT, 0), statedIndex + NEIGHBOR_COUNT + 1);
