@@ -15,6 +15,10 @@ pub mod audit;
 pub mod auth;
 pub mod transaction;
 
+// The report structure and its exports
+pub mod pdf;
+pub mod report;
+
 // The ledger
 
 // Subledgers and administration

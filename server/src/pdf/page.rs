@@ -1,0 +1,139 @@
+//! Drawing on a page, and writing pages as a document.
+
+use std::collections::{BTreeMap, BTreeSet};
+
+use anyhow::anyhow;
+use chrono::{DateTime, Utc};
+use printpdf::{
+    OffsetDateTime, Op, PaintMode, PdfDocument, PdfFont, PdfFontHandle, PdfPage, PdfSaveOptions, Pt, Rect, Rgb,
+    TextItem, TextMatrix,
+};
+
+use super::{TextStyle, fonts::Font};
+
+/// Red, green and blue.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct Color(pub u8, pub u8, pub u8);
+
+impl Color {
+    fn to_fill_operation(self) -> Op {
+        let [red, green, blue] = [self.0, self.1, self.2].map(|channel| f32::from(channel) / 255.0);
+        Op::SetFillColor { col: printpdf::Color::Rgb(Rgb::new(red, green, blue, None)) }
+    }
+}
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct PageSize {
+    pub width: f32,
+    pub height: f32,
+}
+
+impl PageSize {
+    pub const A4_PORTRAIT: Self = Self { width: 595.28, height: 841.89 };
+    pub const A4_LANDSCAPE: Self = Self { width: 841.89, height: 595.28 };
+}
+
+/// Shapes are painted below all text. The text forms a single text section that sets a font or color only
+/// when it changes, which halves the memory of a long document.
+pub struct Page {
+    size: PageSize,
+    shape_operations: Vec<Op>,
+    shape_color: Option<Color>,
+    text_operations: Vec<Op>,
+    text_color: Option<Color>,
+    text_font: Option<(Font, f32)>,
+    used_characters: BTreeSet<(Font, char)>,
+}
+
+impl Page {
+    pub fn new(size: PageSize) -> Self {
+        Self {
+            size,
+            shape_operations: Vec::new(),
+            shape_color: None,
+            text_operations: Vec::new(),
+            text_color: None,
+            text_font: None,
+            used_characters: BTreeSet::new(),
+        }
+    }
+
+    pub fn fill_rectangle(&mut self, left: f32, top: f32, width: f32, height: f32, color: Color) {
+        if self.shape_color.replace(color) != Some(color) {
+            self.shape_operations.push(color.to_fill_operation());
+        }
+        let bounds = Rect::from_xywh(Pt(left), Pt(self.size.height - top - height), Pt(width), Pt(height));
+        self.shape_operations.push(Op::DrawRectangle { rectangle: Rect { mode: Some(PaintMode::Fill), ..bounds } });
+    }
+
+    /// Draws one line of text, whose line box starts at `top`.
+    pub fn draw_text(&mut self, text: &str, left: f32, top: f32, style: TextStyle) {
+        if self.text_color.replace(style.color) != Some(style.color) {
+            self.text_operations.push(style.color.to_fill_operation());
+        }
+        let baseline = self.size.height - top - style.size;
+        self.text_operations.push(Op::SetTextMatrix { matrix: TextMatrix::Translate(Pt(left), Pt(baseline)) });
+
+        let characters: Vec<_> = text.chars().map(|character| Font::select(character, style.weight)).collect();
+        for run in characters.chunk_by(|(first_font, _), (second_font, _)| first_font == second_font) {
+            self.set_font(run[0].0, style.size);
+            let run_text = run.iter().map(|(_, character)| character).collect();
+            self.text_operations.push(Op::ShowText { items: vec![TextItem::Text(run_text)] });
+        }
+        self.used_characters.extend(characters);
+    }
+
+    pub fn draw_right_aligned_text(&mut self, text: &str, right: f32, top: f32, style: TextStyle) {
+        self.draw_text(text, right - style.measure_text(text), top, style);
+    }
+
+    /// Draws `text` wrapped to `width`, and returns the `y` below its last line.
+    pub fn draw_paragraph(&mut self, text: &str, left: f32, mut top: f32, width: f32, style: TextStyle) -> f32 {
+        for line in style.wrap_text(text, width) {
+            self.draw_text(line, left, top, style);
+            top += style.get_line_height();
+        }
+        top
+    }
+
+    /// Releases the spare capacity of a full page, which adds up over thousands of pages.
+    pub fn shrink_to_fit(&mut self) {
+        self.shape_operations.shrink_to_fit();
+        self.text_operations.shrink_to_fit();
+    }
+
+    fn set_font(&mut self, font: Font, size: f32) {
+        if self.text_font.replace((font, size)) != Some((font, size)) {
+            let handle = PdfFontHandle::External(font.get_resource_id());
+            self.text_operations.push(Op::SetFont { font: handle, size: Pt(size) });
+        }
+    }
+
+    fn into_pdf_page(self) -> PdfPage {
+        let operations = (self.shape_operations.into_iter())
+            .chain([Op::StartTextSection])
+            .chain(self.text_operations)
+            .chain([Op::EndTextSection]);
+        PdfPage::new(Pt(self.size.width).into(), Pt(self.size.height).into(), operations.collect())
+    }
+}
+
+pub fn write_document(title: &str, created_at: DateTime<Utc>, pages: Vec<Page>) -> anyhow::Result<Vec<u8>> {
+    let mut document = PdfDocument::new(title);
+    let timestamp = OffsetDateTime::from_unix_timestamp(created_at.timestamp())
+        .map_err(|error| anyhow!("invalid PDF timestamp created_at={created_at}: {error}"))?;
+    let info = &mut document.metadata.info;
+    (info.creation_date, info.modification_date, info.metadata_date) = (timestamp, timestamp, timestamp);
+    info.creator = "Ledgerspan".to_owned();
+
+    let mut characters_by_font: BTreeMap<Font, BTreeSet<char>> = BTreeMap::new();
+    for (font, character) in pages.iter().flat_map(|page| &page.used_characters) {
+        characters_by_font.entry(*font).or_default().insert(*character);
+    }
+    for (font, characters) in characters_by_font {
+        document.resources.fonts.map.insert(font.get_resource_id(), PdfFont::new(font.build_subset(&characters)?));
+    }
+
+    document.pages = pages.into_iter().map(Page::into_pdf_page).collect();
+    Ok(document.save(&PdfSaveOptions::default(), &mut Vec::new()))
+}

@@ -1,0 +1,32 @@
+//! What a report row opens.
+
+use std::collections::BTreeMap;
+
+use ledgerspan_domain::calendar::DateRange;
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+/// The dates come from the `range` of the column that was pressed, unless `ranges` has that column's key.
+#[derive(Clone, Debug, Serialize, ToSchema)]
+#[serde(tag = "type", rename_all = "camelCase")]
+#[schema(as = ReportDrillDown)]
+pub enum DrillDown {
+    #[serde(rename_all = "camelCase")]
+    Ledger {
+        entity_id: Uuid,
+        account_id: Uuid,
+    },
+    #[serde(rename_all = "camelCase")]
+    JournalEntry {
+        entry_id: Uuid,
+    },
+    /// Each entity's share of a consolidated line; `line` is the parameter of the `entity-breakdown` report.
+    EntityBreakdown {
+        line: String,
+        ranges: BTreeMap<String, DateRange>,
+    },
+    ProfitAndLoss {
+        ranges: BTreeMap<String, DateRange>,
+    },
+}
