@@ -7,6 +7,7 @@ pub mod currency;
 pub mod fx;
 pub mod percentage;
 pub mod report_period;
+pub mod parsing;
 pub mod split;
 #[cfg(test)]
 mod testing;
