@@ -13,6 +13,7 @@ pub mod state;
 pub mod access;
 pub mod audit;
 pub mod auth;
+pub mod progress;
 pub mod transaction;
 
 // The report structure and its exports

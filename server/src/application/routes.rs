@@ -9,6 +9,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
     crate::profile::routes::register_user_routes(config);
     crate::organizations::routes::register_user_routes(config);
     crate::members::routes::register_user_routes(config);
+    crate::progress::routes::register_user_routes(config);
     config.service(scope("/orgs/{orgId}").configure(register_organization_routes));
 }
 
