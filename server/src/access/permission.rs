@@ -6,8 +6,9 @@ use utoipa::ToSchema;
 
 use super::BuiltInRole::{self, Accountant, Staff, Viewer};
 
+// `$key` is a `tt`: utoipa ignores a `rename` whose value is a `literal` fragment.
 macro_rules! define_permissions {
-    ($($variant:ident = $key:literal, $description:literal, [$($role:ident),*];)*) => {
+    ($($variant:ident = $key:tt, $description:literal, [$($role:ident),*];)*) => {
         #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema)]
         pub enum Permission {
             $(#[serde(rename = $key)] $variant,)*
