@@ -13,6 +13,8 @@ pub mod state;
 pub mod access;
 pub mod audit;
 pub mod auth;
+pub mod live;
+pub mod notifications;
 pub mod progress;
 pub mod transaction;
 

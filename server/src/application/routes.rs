@@ -10,10 +10,13 @@ pub fn register_routes(config: &mut ServiceConfig) {
     crate::organizations::routes::register_user_routes(config);
     crate::members::routes::register_user_routes(config);
     crate::progress::routes::register_user_routes(config);
+    crate::notifications::routes::register_user_routes(config);
     config.service(scope("/orgs/{orgId}").configure(register_organization_routes));
 }
 
 fn register_organization_routes(config: &mut ServiceConfig) {
+    crate::live::routes::register_routes(config);
+    crate::notifications::routes::register_routes(config);
     crate::organizations::routes::register_routes(config);
     crate::members::routes::register_routes(config);
 }

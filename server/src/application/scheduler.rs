@@ -7,7 +7,7 @@ use futures_util::future::BoxFuture;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::{auth, mail::outbox, progress, state::AppState, transaction};
+use crate::{auth, mail::outbox, notifications, progress, state::AppState, transaction};
 
 const EVERY_TWO_SECONDS: &str = "*/2 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -27,6 +27,7 @@ pub async fn run_frequent_tasks(state: Arc<AppState>) -> Result<()> {
 pub async fn run_hourly_tasks(state: Arc<AppState>) -> Result<()> {
     let now = state.clock.now();
     auth::delete_expired_credentials(&state.pool, now).await?;
+    notifications::delete_expired_notifications(&state.pool, now).await?;
     transaction::delete_expired_keys(&state.pool, now).await?;
     progress::delete_abandoned_progress(&state.pool, now).await?;
     Ok(())

@@ -16,15 +16,17 @@ use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::AppExt;
 
 use super::{routes::register_routes, web_client::serve_web_client};
-use crate::{config::TlsPaths, error::ApiError, state::AppState};
+use crate::{config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState};
 
 /// The returned future serves until it is stopped or the process gets a termination signal.
 pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: usize) -> Result<Server> {
     let tls = state.config.tls.as_ref().map(load_tls_config).transpose()?;
     let state = Data::from(state);
+    let change_feed = Data::new(ChangeFeed::default());
     let server = HttpServer::new(move || {
         App::new()
             .app_data(state.clone())
+            .app_data(change_feed.clone())
             .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found().into()))
             .app_data(QueryConfig::default().error_handler(|error, _| ApiError::invalid(error.to_string()).into()))
             .into_utoipa_app()

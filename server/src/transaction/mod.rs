@@ -6,9 +6,11 @@ mod context;
 mod idempotency;
 mod lock;
 mod reply;
+mod scheduled;
 
 pub use caller::{Caller, join_organization};
 pub use context::{ReadTransaction, WriteTransaction};
 pub use idempotency::delete_expired_keys;
 pub use lock::Lock;
 pub use reply::Reply;
+pub use scheduled::write_as_system;

@@ -2,7 +2,9 @@
 
 mod support;
 
+mod live;
 mod members;
+mod notifications;
 mod openapi;
 mod organizations;
 mod sign_in;

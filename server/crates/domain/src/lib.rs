@@ -5,9 +5,9 @@ pub mod balancing;
 pub mod calendar;
 pub mod currency;
 pub mod fx;
+pub mod parsing;
 pub mod percentage;
 pub mod report_period;
-pub mod parsing;
 pub mod split;
 #[cfg(test)]
 mod testing;

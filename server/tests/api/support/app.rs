@@ -24,7 +24,7 @@ pub struct TestApp {
     /// For looking behind the API, or tampering with its data.
     pub pool: PgPool,
     pub state: Arc<AppState>,
-    server: ServerHandle,
+    _server: TestServer,
     _database: TestDatabase,
 }
 
@@ -37,13 +37,13 @@ impl TestApp {
         let pool = connect_pool(config.database.clone()).await.unwrap();
         let state = Arc::new(AppState { config, pool: pool.clone(), clock: clock.clone(), mailer: mailer.clone() });
 
-        let listener = TcpListener::bind("127.0.0.1:0").unwrap();
-        let base_url = format!("http://{}", listener.local_addr().unwrap());
-        let server = start_server(Arc::clone(&state), listener, 1).unwrap();
-        let handle = server.handle();
-        // On its own thread, so that it can still stop its worker after the test's runtime has ended.
-        std::thread::spawn(move || actix_web::rt::System::new().block_on(server));
-        Self { base_url, clock, mailer, pool, state, server: handle, _database: database }
+        let server = TestServer::start(&state);
+        Self { base_url: server.base_url.clone(), clock, mailer, pool, state, _server: server, _database: database }
+    }
+
+    /// Another server on the same database.
+    pub fn start_second_instance(&self) -> TestServer {
+        TestServer::start(&self.state)
     }
 
     /// A client that is not signed in.
@@ -74,10 +74,27 @@ impl TestApp {
     }
 }
 
-impl Drop for TestApp {
+pub struct TestServer {
+    pub base_url: String,
+    handle: ServerHandle,
+}
+
+impl TestServer {
+    fn start(state: &Arc<AppState>) -> Self {
+        let listener = TcpListener::bind("127.0.0.1:0").unwrap();
+        let base_url = format!("http://{}", listener.local_addr().unwrap());
+        let server = start_server(Arc::clone(state), listener, 1).unwrap();
+        let handle = server.handle();
+        // On its own thread, so that it can still stop its worker after the test's runtime has ended.
+        std::thread::spawn(move || actix_web::rt::System::new().block_on(server));
+        Self { base_url, handle }
+    }
+}
+
+impl Drop for TestServer {
     fn drop(&mut self) {
         // The command is sent at once; the future only reports completion.
-        drop(self.server.stop(false));
+        drop(self.handle.stop(false));
     }
 }
 

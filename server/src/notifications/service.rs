@@ -1,0 +1,82 @@
+use chrono::{DateTime, Utc};
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::queries;
+use crate::{
+    error::ApiResult,
+    http::{PageQuery, split_page},
+    mail::Mail,
+    transaction::{ReadTransaction, WriteTransaction},
+};
+
+/// A user chooses, per category, whether to get e-mail too.
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum NotificationCategory {
+    /// A request waits for the recipient's decision.
+    Approvals,
+    /// The recipient's own request was decided or paid.
+    Requests,
+    Comments,
+    Reminders,
+}
+
+pub struct NewNotification {
+    pub category: NotificationCategory,
+    /// A member who loses access to this entity stops seeing the notification.
+    pub entity_id: Option<Uuid>,
+    pub title: String,
+    pub body: String,
+    /// The URL path of the screen that it opens, starting with a slash.
+    pub path: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct MemberNotification {
+    pub id: Uuid,
+    pub category: NotificationCategory,
+    pub entity_id: Option<Uuid>,
+    pub title: String,
+    pub body: String,
+    /// The URL path of the screen that it opens.
+    pub path: String,
+    pub created_at: DateTime<Utc>,
+    pub is_read: bool,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct NotificationPage {
+    pub items: Vec<MemberNotification>,
+    #[schema(required)]
+    pub next_cursor: Option<String>,
+    pub unread_count: i64,
+}
+
+/// Notifies those of `recipient_ids` who are members with access to the notification's entity.
+pub async fn send_notification(
+    tx: &mut WriteTransaction,
+    recipient_ids: &[Uuid],
+    notification: &NewNotification,
+) -> ApiResult<()> {
+    let link = tx.state().config.build_link(&notification.path);
+    let organization_name = tx.access().organization_name.clone();
+    for recipient in queries::list_recipients(tx, recipient_ids, notification).await? {
+        queries::insert_notification(tx, recipient.user_id, notification).await?;
+        if recipient.accepts_mail {
+            let body = format!("{}\n\nOpen it in Ledgerspan ({organization_name}):\n{link}\n", notification.body);
+            tx.queue_mail(&Mail { recipient: recipient.email, subject: notification.title.clone(), body }).await?;
+        }
+    }
+    Ok(())
+}
+
+pub async fn list_notifications(tx: &mut ReadTransaction, page: &PageQuery) -> ApiResult<NotificationPage> {
+    let rows = queries::list_notifications(tx, page.decode_cursor()?, page.get_fetch_limit()).await?;
+    let (items, next_cursor) = split_page(rows, page, |notification| notification.id)?;
+    Ok(NotificationPage { items, next_cursor, unread_count: queries::count_unread(tx).await? })
+}
