@@ -2,6 +2,7 @@ import { createConfig } from '@gluestack-style/react';
 import { GluestackUIStyledProvider } from '@gluestack-ui/themed';
 import type { PropsWithChildren } from 'react';
 import { colors, fontSizes, radii } from '../constants/theme';
+import { SuccessHost } from './feedback/success';
 import { ToastHost } from './feedback/toast';
 
 const gluestackConfig = createConfig({
@@ -15,6 +16,7 @@ export function DesignSystemProvider({ children }: PropsWithChildren) {
   return (
     <GluestackUIStyledProvider config={gluestackConfig} colorMode="light">
       {children}
+      <SuccessHost />
       <ToastHost />
     </GluestackUIStyledProvider>
   );

@@ -14,3 +14,6 @@ export const AppChromeContext = createContext<AppChrome>({});
 
 /** Set around a record that is shown beside its list. The record's app bar becomes a light header with Close. */
 export const RecordPaneContext = createContext<{ close: () => void } | null>(null);
+
+/** True inside a CardGrid, where a card stretches to the height of its row. */
+export const IsGridItemContext = createContext(false);

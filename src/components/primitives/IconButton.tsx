@@ -32,8 +32,8 @@ interface IconButtonProps {
   size?: 'regular' | 'small';
   count?: number;
   isDisabled?: boolean;
-  /** Set to false to leave the button out of the Tab order when the keyboard has another way to its effect. */
-  isTabStop?: boolean;
+  /** Fits the button into the end of a text field, and leaves it out of the Tab order: typing has the same effect. */
+  isInField?: boolean;
 }
 
 export function IconButton(props: IconButtonProps) {
@@ -44,12 +44,13 @@ export function IconButton(props: IconButtonProps) {
       onPress={() => onPress()}
       disabled={isDisabled}
       aria-label={count > 0 ? `${label} (${count})` : label}
-      tabIndex={props.isTabStop === false ? -1 : undefined}
-      hitSlop={isSmall ? 4 : undefined}
+      tabIndex={props.isInField ? -1 : undefined}
+      hitSlop={isSmall ? 6 : undefined}
       highlight={color === 'onPrimary' ? 'dark' : 'light'}
       style={mergeClasses(
         'h-11 w-11 items-center justify-center rounded-full',
         isSmall && 'h-9 w-9',
+        props.isInField && '-mr-2 h-8 w-8',
         isDisabled && 'opacity-40',
       )}
     >

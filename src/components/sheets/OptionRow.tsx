@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
+import { CheckboxMark } from '../primitives/Checkbox';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/iconNames';
 import { Text } from '../primitives/Text';
@@ -46,13 +47,7 @@ export function OptionRow(props: OptionRowProps) {
         isActive && 'bg-primarySurface',
       )}
     >
-      {role === 'checkbox' && (
-        <Icon
-          name={isSelected ? 'checkbox-marked' : 'checkbox-blank-outline'}
-          size={22}
-          color={isSelected ? 'primary' : 'inputBorder'}
-        />
-      )}
+      {role === 'checkbox' && <CheckboxMark value={isSelected} />}
       {icon && <Icon name={icon} color={isDisabled ? 'placeholder' : color} />}
       <View style={tw`flex-1`}>
         <Text

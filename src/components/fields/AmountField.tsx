@@ -1,0 +1,47 @@
+import Big from 'big.js';
+import { useContext } from 'react';
+import { Platform } from 'react-native';
+import { countDecimals, formatNumber, getCurrencyDecimals, isDecimal } from '../../utils/money';
+import { parseAmount } from '../../utils/parseAmount';
+import { tw } from '../tw';
+import { GridCellContext } from './GridCellContext';
+import { ParsedTextField, type ValueFieldProps } from './ParsedTextField';
+
+const MAX_LENGTH = 28;
+
+// The decimal pad has no minus key.
+const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+
+export interface AmountFieldProps extends ValueFieldProps {
+  /** Sets the decimals, and is shown inside the field. */
+  currency?: string;
+  /** For a quantity, rate or number of hours: the most decimals it takes. It is then shown without trailing zeros. */
+  maxDecimals?: number;
+  allowsNegative?: boolean;
+}
+
+/** A number input whose value is a plain decimal string, or an empty string. It never rounds. */
+export function AmountField({ currency, maxDecimals, allowsNegative, ...props }: AmountFieldProps) {
+  const isCell = useContext(GridCellContext) !== null;
+  const currencyDecimals = getCurrencyDecimals(currency);
+  const formatValue = (value: string) => {
+    if (!isDecimal(value)) {
+      return value;
+    }
+    // Grouping is left out where "1,234" would be ambiguous when edited.
+    return maxDecimals === undefined
+      ? formatNumber(value, { decimals: Math.max(currencyDecimals, countDecimals(value)) })
+      : Big(value).toFixed();
+  };
+  return (
+    <ParsedTextField
+      keyboardType={allowsNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
+      maxLength={MAX_LENGTH}
+      leading={isCell ? undefined : currency}
+      inputStyle={tw`text-right`}
+      {...props}
+      parseText={text => parseAmount(text, maxDecimals ?? currencyDecimals)}
+      formatValue={formatValue}
+    />
+  );
+}

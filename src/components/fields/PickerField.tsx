@@ -1,0 +1,36 @@
+import { useState } from 'react';
+import type { Option } from '../sheets/OptionRow';
+import { PickerSheet, type PickerSource } from '../sheets/PickerSheet';
+import type { FieldProps } from './FieldFrame';
+import { FieldTrigger } from './FieldTrigger';
+
+export interface PickerFieldProps<TOption extends Option = Option> extends FieldProps {
+  source: PickerSource<TOption>;
+  /** The whole option, so that its label can be shown without a request. */
+  value: Option | null | undefined;
+  onChange: (option: TOption | null) => void;
+  /** The label of the row that clears an optional field. Defaults to "None". */
+  clearLabel?: string;
+}
+
+/** A record chosen by searching on the server. Typing on the focused field starts the search. */
+export function PickerField<TOption extends Option>(props: PickerFieldProps<TOption>) {
+  const { source, value, onChange, clearLabel = props.isOptional ? 'None' : undefined, ...fieldProps } = props;
+  const [initialSearchText, setInitialSearchText] = useState<string>();
+  return (
+    <>
+      <FieldTrigger
+        {...fieldProps}
+        valueLabel={value?.label}
+        onPress={() => setInitialSearchText('')}
+        onType={setInitialSearchText}
+      />
+      <PickerSheet
+        title={props.label}
+        {...{ source, value, onChange, clearLabel, initialSearchText }}
+        isOpen={initialSearchText !== undefined}
+        onClose={() => setInitialSearchText(undefined)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { Banner } from '../feedback/Banner';
+import { ActionRow } from '../layout/ActionBar';
+import { Sheet } from '../sheets/Sheet';
+import { tw } from '../tw';
+import { DiscardDialog } from './UnsavedChangesGuard';
+import { useFormSubmission, type FormProps } from './useFormSubmission';
+
+interface FormSheetProps<TValues extends FieldValues, TOutput> extends FormProps<TValues, TOutput> {
+  title: string;
+  subtitle?: string;
+  /** Called after a successful submission, and when the user cancels. */
+  onClose: () => void;
+  width?: number;
+  children: ReactNode;
+}
+
+/** A short form in a sheet. It is open while mounted, so that each opening starts from fresh default values. */
+export function FormSheet<TValues extends FieldValues, TOutput>(props: FormSheetProps<TValues, TOutput>) {
+  const { form, title, subtitle, width, onClose, children } = props;
+  const { isDirty } = useFormState({ control: form.control });
+  const { actions, errorMessage } = useFormSubmission(props, onClose);
+  const discardDialog = useDisclosure();
+  const requestClose = isDirty ? discardDialog.open : onClose;
+  const footer = (
+    <View style={tw`gap-3`}>
+      {errorMessage && <Banner isInset tone="danger" message={errorMessage} />}
+      <ActionRow
+        actions={[actions.length < 2 && { label: 'Cancel', variant: 'secondary', onPress: requestClose }, ...actions]}
+      />
+    </View>
+  );
+  return (
+    <FormProvider {...form}>
+      <Sheet {...{ title, subtitle, width, footer }} isOpen onClose={requestClose} isCloseGuarded={isDirty}>
+        {children}
+        <DiscardDialog {...discardDialog.props} onDiscard={onClose} />
+      </Sheet>
+    </FormProvider>
+  );
+}

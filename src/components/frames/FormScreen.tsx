@@ -1,0 +1,45 @@
+import { NavigationRouteContext } from '@react-navigation/native';
+import { useContext } from 'react';
+import { FormProvider, useFormState, type FieldValues } from 'react-hook-form';
+import { sizes } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
+import { Banner } from '../feedback/Banner';
+import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
+import { useFormSubmission, type FormProps } from '../forms/useFormSubmission';
+import { ActionBar } from '../layout/ActionBar';
+import { Screen, type ScreenProps } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+
+interface FormScreenProps<TValues extends FieldValues, TOutput> extends ScreenProps, FormProps<TValues, TOutput> {
+  /** Uses the whole width of a wide screen, for a form with a LineEditor. */
+  isFullWidth?: boolean;
+}
+
+/** A form with pinned actions. Its children are FormSections and LineEditors; `footer` goes above the actions. */
+export function FormScreen<TValues extends FieldValues, TOutput>(props: FormScreenProps<TValues, TOutput>) {
+  const { form, submitActions, isFullWidth, footer, children, ...screenProps } = props;
+  const isWide = useIsWide();
+  const isInNavigator = useContext(NavigationRouteContext) !== undefined;
+  const { isDirty } = useFormState({ control: form.control });
+  const { actions, errorMessage, isSubmitting } = useFormSubmission({ form, submitActions });
+  return (
+    <FormProvider {...form}>
+      <Screen
+        leading="close"
+        {...screenProps}
+        footer={
+          <>
+            {errorMessage && <Banner tone="danger" message={errorMessage} />}
+            {footer}
+            <ActionBar actions={actions} maxWidth={isFullWidth ? undefined : sizes.contentMaxWidth} />
+          </>
+        }
+      >
+        <ScrollBody isPadded={isWide} isNarrow={!isFullWidth}>
+          {children}
+        </ScrollBody>
+        {isInNavigator && <UnsavedChangesGuard hasChanges={isDirty} isSubmitting={isSubmitting} />}
+      </Screen>
+    </FormProvider>
+  );
+}

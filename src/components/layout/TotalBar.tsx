@@ -1,0 +1,54 @@
+import { useState, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { useGutter } from '../../hooks/useIsWide';
+import { FactList, renderText, type FactRowProps } from '../primitives/FactList';
+import { Icon } from '../primitives/Icon';
+import { Text } from '../primitives/Text';
+import { Touchable } from '../primitives/Touchable';
+import { tw } from '../tw';
+
+interface TotalBarProps {
+  label: string;
+  /** A formatted figure, such as `formatMoney(total, currency)`. */
+  value: ReactNode;
+  /** Rows that a press on the bar reveals. */
+  breakdown?: readonly FactRowProps[];
+}
+
+export function TotalBar({ label, value, breakdown = [] }: TotalBarProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
+  const gutter = useGutter();
+  const barStyle = [tw`min-h-12 flex-row items-center gap-2 bg-primary py-2`, { paddingHorizontal: gutter }];
+  const content = (
+    <>
+      <Text weight="medium" color="onPrimary" style={tw`flex-1 uppercase`}>
+        {label}
+      </Text>
+      {renderText(value, { weight: 'medium', color: 'onPrimary' })}
+    </>
+  );
+  if (breakdown.length === 0) {
+    return <View style={barStyle}>{content}</View>;
+  }
+  return (
+    <View>
+      {isExpanded && (
+        <ScrollView
+          style={tw`max-h-64 border-t border-primaryBorder bg-primarySurface`}
+          contentContainerStyle={[tw`py-2`, { paddingHorizontal: gutter }]}
+        >
+          <FactList facts={breakdown} />
+        </ScrollView>
+      )}
+      <Touchable
+        aria-expanded={isExpanded}
+        onPress={() => setIsExpanded(!isExpanded)}
+        highlight="opacity"
+        style={barStyle}
+      >
+        {content}
+        <Icon name={isExpanded ? 'chevron-down' : 'chevron-up'} color="onPrimary" />
+      </Touchable>
+    </View>
+  );
+}

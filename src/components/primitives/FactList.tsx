@@ -1,0 +1,47 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { tw } from '../tw';
+import type { IconName } from './iconNames';
+import { Text, type TextProps } from './Text';
+import { TextLink } from './TextLink';
+
+/** Wraps a string or number in Text, and passes an element through. */
+export function renderText(content: ReactNode, props: TextProps = {}): ReactNode {
+  if (typeof content === 'string' || typeof content === 'number') {
+    return content === '' ? null : <Text {...props}>{content}</Text>;
+  }
+  return content;
+}
+
+export interface FactRowProps {
+  label: string;
+  /** A row without a value is left out. */
+  value: ReactNode;
+  /** Makes a string value a link. */
+  onPress?: () => void;
+  icon?: IconName;
+}
+
+export function FactRow({ label, value, onPress, icon }: FactRowProps) {
+  if (value == null || value === false || value === '') {
+    return null;
+  }
+  return (
+    <View style={tw`flex-row items-start justify-between gap-4 py-1`}>
+      <Text variant="secondary" style={tw`max-w-1/2 pt-px`}>
+        {label}
+      </Text>
+      <View style={tw`flex-1 flex-row justify-end`}>
+        {onPress && typeof value === 'string' ? (
+          <TextLink label={value} icon={icon} onPress={onPress} />
+        ) : (
+          renderText(value, { align: 'right', selectable: true, style: tw`shrink` })
+        )}
+      </View>
+    </View>
+  );
+}
+
+export function FactList({ facts }: { facts: readonly (FactRowProps | false | null | undefined)[] }) {
+  return <View>{facts.map((fact, index) => fact && <FactRow key={index} {...fact} />)}</View>;
+}

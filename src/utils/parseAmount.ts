@@ -1,0 +1,31 @@
+import Big from 'big.js';
+
+const COMMA_GROUPED = /^[1-9]\d{0,2}(,\d{3})+(\.\d*)?$/;
+const DOT_GROUPED = /^[1-9]\d{0,2}((\.\d{3})+,\d*|(\.\d{3}){2,})$/;
+const UNGROUPED = /^(\d+[.,]?\d*|[.,]\d+)$/;
+const SINGLE_COMMA_GROUP = /^[1-9]\d{0,2},\d{3}$/;
+
+function normalizeSeparators(digits: string, maxDecimals: number): string | null {
+  // "1,234" is a thousand with grouping, or 1.234 from a keypad whose decimal key is a comma.
+  if (maxDecimals >= 3 && SINGLE_COMMA_GROUP.test(digits)) {
+    return null;
+  }
+  if (COMMA_GROUPED.test(digits)) {
+    return digits.replace(/,/g, '');
+  }
+  if (DOT_GROUPED.test(digits)) {
+    return digits.replace(/\./g, '').replace(',', '.');
+  }
+  return UNGROUPED.test(digits) ? digits.replace(',', '.') : null;
+}
+
+/**
+ * Converts a typed or pasted number ("1,234.50", "1.234,50", "$12", "(40)") to a plain decimal string, without
+ * rounding. Returns null for text that is not a number, or that has two readings within `maxDecimals`.
+ */
+export function parseAmount(text: string, maxDecimals = 2): string | null {
+  const compactText = text.replace(/[\s'’$€£¥]/g, '').replace(/^\((.*)\)$/, '-$1');
+  const isNegative = /^[-−]/.test(compactText);
+  const digits = normalizeSeparators(compactText.replace(/^[-−+]/, ''), maxDecimals);
+  return digits === null ? null : Big(`${isNegative ? '-' : ''}${digits}`).toFixed();
+}

@@ -1,0 +1,19 @@
+import { isValid, parse } from 'date-fns';
+import { toIsoDate } from './dates';
+
+const MIN_YEAR = 1900;
+const MAX_YEAR = 2199;
+
+const PATTERNS = ['yyyy M d', 'd MMMM yyyy', 'MMMM d yyyy', 'd MMMM yy', 'd MMMM', 'MMMM d', 'd M yyyy', 'M d yyyy'];
+
+/**
+ * Converts a typed date ("10 Dec 2026", "Dec 10", "2026-12-10", "25/12/2026") to `YYYY-MM-DD`. Returns null for text
+ * that is not a date, or whose day and month could be read in either order ("3/4/2026").
+ */
+export function parseDate(text: string, now = new Date()): string | null {
+  const normalizedText = text.replace(/[\s,./-]+/g, ' ').trim();
+  const readings = PATTERNS.map(pattern => parse(normalizedText, pattern, now))
+    .filter(date => isValid(date) && date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR)
+    .map(toIsoDate);
+  return new Set(readings).size === 1 ? readings[0] : null;
+}

@@ -1,0 +1,28 @@
+import { formatNumber } from './money';
+
+export type Fact = string | false | null | undefined;
+
+/** "Field team | Lakeside | Today", skipping absent facts. */
+export function joinFacts(facts: readonly Fact[]): string {
+  return facts.filter(Boolean).join(' | ');
+}
+
+/** "1 line", "1,200 lines" */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "AL" for "Ada King Lovelace". */
+export function getInitials(name: string): string {
+  const letters = name.split(/\s+/).flatMap(word => Array.from(word).slice(0, 1));
+  return [...letters.slice(0, 1), ...letters.slice(1).slice(-1)].join('').toUpperCase();
+}
+
+/** Whether every word of `search` occurs in `text`, ignoring case. */
+export function matchesSearch(text: string, search: string): boolean {
+  const lowerCaseText = text.toLowerCase();
+  return search
+    .toLowerCase()
+    .split(/\s+/)
+    .every(word => lowerCaseText.includes(word));
+}
