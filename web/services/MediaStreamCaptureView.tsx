@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { CaptureFrame } from '../../src/components/camera/CaptureFrame';
 import { useCaptureSession } from '../../src/components/camera/useCaptureSession';
+import { useIsWide } from '../../src/hooks/useIsWide';
 import type { CaptureViewProps, PickedFile } from '../../src/services/types';
 import { convertToPickedFile } from './inputFilePicker';
 
@@ -17,7 +18,6 @@ declare global {
 // Ideal values: the browser picks the nearest mode. Its default of 640x480 is too coarse for small print.
 const VIDEO_CONSTRAINTS = { facingMode: 'environment', width: 2560, height: 1920 };
 const JPEG_QUALITY = 0.9;
-const VIDEO_STYLE = { width: '100%', height: '100%', objectFit: 'contain' } as const;
 
 async function captureVideoFrame(video: HTMLVideoElement | null): Promise<PickedFile> {
   const canvas = document.createElement('canvas');
@@ -42,6 +42,7 @@ async function classifyFailure(error: unknown): Promise<'denied' | 'blocked' | '
 }
 
 export function MediaStreamCaptureView({ onFinish }: CaptureViewProps) {
+  const isWide = useIsWide();
   const videoRef = useRef<HTMLVideoElement>(null);
   const [track, setTrack] = useState<MediaStreamTrack>();
   const [isTorchOn, setIsTorchOn] = useState(false);
@@ -75,10 +76,11 @@ export function MediaStreamCaptureView({ onFinish }: CaptureViewProps) {
     );
   }
 
+  const videoStyle = { width: '100%', height: '100%', objectFit: isWide ? 'contain' : 'cover' } as const;
   const torch = track?.getCapabilities?.().torch ? { isOn: isTorchOn, onToggle: toggleTorch } : undefined;
   return (
     <CaptureFrame {...frameProps} torch={torch}>
-      <video ref={videoRef} style={VIDEO_STYLE} autoPlay muted playsInline aria-hidden onPlaying={markReady} />
+      <video ref={videoRef} style={videoStyle} autoPlay muted playsInline aria-hidden onPlaying={markReady} />
     </CaptureFrame>
   );
 }

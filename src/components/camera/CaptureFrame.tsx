@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Modal, StatusBar, View } from 'react-native';
+import { Modal, StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
@@ -12,6 +12,9 @@ const GUIDE_CORNER_CLASSES = [
   'bottom-0 left-0 rounded-bl-tile border-b-4 border-l-4',
   'bottom-0 right-0 rounded-br-tile border-b-4 border-r-4',
 ];
+
+// A tap passes through the guide to the preview, which focuses on it.
+const styles = StyleSheet.create({ guide: { pointerEvents: 'none' } });
 
 export type CapturePhase = 'starting' | 'ready' | 'capturing' | 'captureFailed';
 
@@ -62,7 +65,7 @@ export function CaptureFrame({ phase, torch, onShutterPress, onGalleryPress, onC
         </View>
         <View style={tw`flex-1 items-center overflow-hidden p-6`}>
           <View style={tw`absolute inset-0`}>{children}</View>
-          <View style={[tw`w-full max-w-md flex-1`, { pointerEvents: 'none' }]}>
+          <View style={[tw`w-full max-w-md flex-1`, styles.guide]}>
             {GUIDE_CORNER_CLASSES.map(classes => (
               <View key={classes} style={tw.style('absolute h-10 w-10 border-accent', classes)} />
             ))}

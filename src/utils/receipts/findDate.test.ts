@@ -17,6 +17,7 @@ describe('findDate', () => {
     ['takes the order from another date', ['03/04/2026', 'Return by 06/28/2026'], '2026-03-04'],
     ['rules out the order that is in the future', ['11/03/2026'], '2026-03-11'],
     ['skips a return deadline', ['Return by 28 Jun 2026', '29 May 2026'], '2026-05-29'],
+    ['reads the date before a deadline on its row', ['Issued 14/03/2026 Due 14/04/2026'], '2026-03-14'],
     ['prefers the date beside a time', ['Member since 14/01/2020', '25/03/2026 14:02'], '2026-03-25'],
     ['restores digits read as letters', ['25/O3/2O26'], '2026-03-25'],
     ['restores a slashed zero read as 8', ['25/83/2826'], '2026-03-25'],

@@ -106,17 +106,11 @@ function resolveDate(readings: DateReadings, order: DateOrder | null, latestDate
 
 /** Returns the purchase date as YYYY-MM-DD, never later than `latestDate`, or null. */
 export function findDate(rows: readonly string[], latestDate: string, countryCode?: string): string | null {
-  const candidates = rows.map(normalizeText).flatMap(row =>
-    listReadings(repairDates(row)).map(readings => ({
-      readings,
-      isDeadline: DEADLINE_PATTERN.test(row),
-      isTimestamp: TIMESTAMP_PATTERN.test(row),
-    })),
-  );
-  const allReadings = candidates.map(candidate => candidate.readings);
-  const order = detectDateOrder(allReadings, rows.join('\n'), countryCode);
-  const dates = [...candidates.filter(({ isTimestamp }) => isTimestamp), ...candidates]
-    .filter(({ isDeadline }) => !isDeadline)
-    .map(({ readings }) => resolveDate(readings, order, latestDate));
+  const repairedRows = rows.map(normalizeText).map(repairDates);
+  const order = detectDateOrder(repairedRows.flatMap(listReadings), rows.join('\n'), countryCode);
+  const purchaseRows = repairedRows.map(row => row.split(DEADLINE_PATTERN)[0]);
+  const dates = [...purchaseRows.filter(row => TIMESTAMP_PATTERN.test(row)), ...purchaseRows]
+    .flatMap(listReadings)
+    .map(readings => resolveDate(readings, order, latestDate));
   return dates.find(date => date !== null) ?? null;
 }

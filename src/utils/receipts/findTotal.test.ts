@@ -16,6 +16,21 @@ describe('findTotal', () => {
     ['takes the total after a discount', ['Total 40.00', 'Discount -25.00', 'Amount due 15.00'], '15.00'],
     ['takes the total after a tip', ['Amount 42.00', 'Tip 8.00', 'Total 50.00'], '50.00'],
     ['adds a tip that the card paid', ['Total 42.00', 'Tip 8.00', 'Visa 50.00'], '50.00'],
+    [
+      'takes a total with a tip added after the payment',
+      ['Total 42.00', 'Visa 42.00', 'Tip 8.00', 'Total 50.00'],
+      '50.00',
+    ],
+    [
+      'treats a payment word in an item as an item',
+      ['Birthday card 3.00', 'Tape 3.00', 'Tax 0.51', 'Total 6.51'],
+      '6.51',
+    ],
+    [
+      'treats the word total in an item as an item',
+      ['Total cereal 4.00', 'Gift card 25.00', 'Subtotal 29.00', 'Total 29.00'],
+      '29.00',
+    ],
     ['ignores a suggested tip', ['Total 42.00', '18% tip 7.56 Total 49.56', '20% tip 8.40 Total 50.40'], '42.00'],
     ['applies cash rounding', ['Total 9.97', 'Rounding 0.02'], '9.95'],
     ['accepts a split payment', ['Total 50.00', 'Visa 30.00', 'Cash 25.00', 'Change 5.00'], '50.00'],

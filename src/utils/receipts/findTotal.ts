@@ -2,6 +2,7 @@ import { parseLabeledAmounts, type AmountRole, type LabeledAmount } from './amou
 
 const CASH_ROUNDING_CENTS = 5;
 const NEIGHBOR_COUNT = 2;
+const ITEM_NAME_ROLES: readonly AmountRole[] = ['cash', 'card', 'change', 'total'];
 
 type Amounts = readonly LabeledAmount[];
 
@@ -15,6 +16,19 @@ function sumCents(values: readonly number[]): number {
 
 function isPayment({ role }: LabeledAmount): boolean {
   return role === 'cash' || role === 'card';
+}
+
+/** Payments follow the summary, so "Oil change" or "Birthday card" above it is an item. */
+function reclassifyItems(amounts: Amounts): Amounts {
+  const subtotalIndex = amounts.findIndex(({ role }) => role === 'subtotal');
+  const totalIndex = amounts.findIndex(({ role }) => role === 'total');
+  // A product's name can contain "total" too, but a real total is not less than a subtotal that follows it.
+  const startsWithSubtotal =
+    subtotalIndex !== -1 && (totalIndex === -1 || amounts[totalIndex].cents < amounts[subtotalIndex].cents);
+  const summaryIndex = startsWithSubtotal ? subtotalIndex : totalIndex;
+  return amounts.map((amount, index) =>
+    index < summaryIndex && ITEM_NAME_ROLES.includes(amount.role) ? { ...amount, role: 'other' } : amount,
+  );
 }
 
 /** Returns the index of the last total that is neither a remaining balance nor a part of an earlier total, or -1. */
@@ -118,7 +132,8 @@ function chooseTotalCents(amounts: Amounts): number | null {
   // A net amount and its tax, or a remaining balance and what was paid, add up to the total.
   const complements = [...paid, ...listCents(amounts, 'tax')];
   const isItemized = listCents(following, 'total').some(cents => complements.includes(stated - cents));
-  if (isRepeated || isItemized || computed.includes(stated)) {
+  const includesTip = listCents(amounts, 'tip').some(tip => printed.includes(stated - tip));
+  if (isRepeated || isItemized || includesTip || computed.includes(stated)) {
     return adjusted;
   }
   if (paid.length > 0) {
@@ -134,7 +149,7 @@ function chooseTotalCents(amounts: Amounts): number | null {
 
 /** Returns the amount paid as a decimal string, or null when the receipt's figures leave it in doubt. */
 export function findTotal(rows: readonly string[]): string | null {
-  const cents = chooseTotalCents(parseLabeledAmounts(rows));
+  const cents = chooseTotalCents(reclassifyItems(parseLabeledAmounts(rows)));
   if (cents === null) {
     return null;
   }
