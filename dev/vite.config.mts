@@ -12,7 +12,7 @@ const devConfig: UserConfig = {
     port: ports.web.number,
     strictPort: true,
     proxy: {
-      '^/(orgs|auth|me|invitations|progress|health)([/?]|$)': { target: getLoopbackUrl(ports.api), ws: true },
+      '^/(orgs|auth|me|invitations|progress|live|health)([/?]|$)': { target: getLoopbackUrl(ports.api), ws: true },
       '/dev-mail/': { target: getLoopbackUrl(ports.mailWeb), rewrite: url => url.replace('/dev-mail', '') },
     },
   },
