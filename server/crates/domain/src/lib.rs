@@ -1,6 +1,7 @@
 //! Pure accounting calculations. Nothing in this crate performs I/O or reads the clock.
 
 pub mod account;
+pub mod approval;
 pub mod balancing;
 pub mod calendar;
 pub mod currency;
@@ -8,6 +9,7 @@ pub mod fx;
 pub mod parsing;
 pub mod percentage;
 pub mod report_period;
+pub mod spend;
 pub mod split;
 #[cfg(test)]
 mod testing;
