@@ -1,12 +1,38 @@
-import { Text } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { startConnectionMonitor } from './src/api/connectionMonitor';
+import { DesignSystemProvider } from './src/components';
+import { ErrorBoundary } from './src/navigation/ErrorBoundary';
+import { RootNavigator } from './src/navigation/RootNavigator';
+import { ServicesContext } from './src/services/ServicesContext';
+import type { Services } from './src/services/types';
+import { restoreSession } from './src/store/sessionActions';
 
-export function App() {
+export interface AppProps {
+  services: Services;
+  /** The server's origin. It is empty in the browser, which loads the app from that origin. */
+  apiBaseUrl: string;
+  /** Shown under the sign-in form. */
+  signInFooter?: ReactNode;
+}
+
+export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreSession(apiBaseUrl, services.tokenStore).finally(() => setIsRestored(true));
+    return startConnectionMonitor();
+  }, [apiBaseUrl, services.tokenStore]);
+
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
-        <Text>Ledgerspan</Text>
+        <ServicesContext.Provider value={services}>
+          <DesignSystemProvider>
+            <ErrorBoundary>{isRestored && <RootNavigator signInFooter={signInFooter} />}</ErrorBoundary>
+          </DesignSystemProvider>
+        </ServicesContext.Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

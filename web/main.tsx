@@ -1,5 +1,3 @@
-import { createRoot } from 'react-dom/client';
-import { App } from '../App';
-import './page.css';
+import { renderApp } from './renderApp';
 
-createRoot(document.getElementById('root')!).render(<App />);
+renderApp();

@@ -1,12 +1,13 @@
 /** Messages in the user's words, keyed by the request field's path, such as `name` or `lines.0.debit`. */
 export type FieldErrors = Record<string, string>;
 
-export interface ApiErrorDetails {
+export interface ApiErrorFields {
   status: number;
   code: string;
   message: string;
   fieldErrors?: FieldErrors;
   retryAfterSeconds?: number;
+  details?: unknown;
   body?: unknown;
 }
 
@@ -19,16 +20,19 @@ export class ApiError extends Error {
   readonly fieldErrors: FieldErrors;
   /** The `Retry-After` header of a 429 response. */
   readonly retryAfterSeconds?: number;
+  /** Structured facts that belong to one `code`. */
+  readonly details?: unknown;
   /** The complete response body, for routes whose errors have further fields. */
   readonly body?: unknown;
 
-  constructor({ status, code, message, fieldErrors = {}, retryAfterSeconds, body }: ApiErrorDetails) {
+  constructor({ status, code, message, fieldErrors = {}, retryAfterSeconds, details, body }: ApiErrorFields) {
     super(message);
     this.name = 'ApiError';
     this.status = status;
     this.code = code;
     this.fieldErrors = fieldErrors;
     this.retryAfterSeconds = retryAfterSeconds;
+    this.details = details;
     this.body = body;
   }
 

@@ -1,7 +1,8 @@
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Platform } from 'react-native';
-import { ApiError, type FieldErrors } from './ApiError';
+import { ApiError } from './ApiError';
 import { getConnectionStatus, setHasNetwork, setServerReachable } from './connectionStatus';
+import type { ErrorBody } from './generated/api.schemas';
 
 export const REQUEST_TIMEOUT_MS = 15_000;
 
@@ -10,12 +11,6 @@ const CONNECTION_FAILURE_MESSAGES = {
   unreachable: "Ledgerspan can't be reached right now. Try again in a moment.",
   timeout: 'The server took too long to answer. Try again.',
 };
-
-interface ErrorBody {
-  code: string;
-  message: string;
-  fieldErrors?: FieldErrors | null;
-}
 
 export const httpClient = axios.create({
   timeout: REQUEST_TIMEOUT_MS,
@@ -68,7 +63,8 @@ async function convertToApiError({ code, response }: AxiosError): Promise<ApiErr
     status,
     code: body.code,
     message: body.message,
-    fieldErrors: body.fieldErrors ?? undefined,
+    fieldErrors: body.fieldErrors,
+    details: body.details,
     retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
     body,
   });

@@ -1,11 +1,7 @@
 import type { TokenStore } from '../services/types';
 import { ApiError, isApiError } from './ApiError';
+import type { Tokens } from './generated/api.schemas';
 import { sendHttpRequest } from './httpClient';
-
-export interface Tokens {
-  accessToken: string;
-  refreshToken?: string | null;
-}
 
 interface TokenSettings {
   tokenStore: TokenStore;
@@ -35,6 +31,10 @@ export function configureTokens(newSettings: TokenSettings): void {
   discardAccessToken();
 }
 
+export function getTokenStore(): TokenStore {
+  return getSettings().tokenStore;
+}
+
 export function discardAccessToken(): void {
   sessionVersion += 1;
   accessToken = null;
@@ -54,12 +54,12 @@ export function assertSameSession(version: number): void {
 export async function storeTokens(tokens: Tokens): Promise<void> {
   accessToken = tokens.accessToken;
   if (tokens.refreshToken) {
-    await getSettings().tokenStore.setRefreshToken(tokens.refreshToken);
+    await getTokenStore().setRefreshToken(tokens.refreshToken);
   }
 }
 
 async function exchangeRefreshToken(version: number): Promise<string> {
-  const { tokenStore } = getSettings();
+  const tokenStore = getTokenStore();
   const refreshToken = await tokenStore.getRefreshToken();
   if (refreshToken === null && !tokenStore.usesCookie) {
     throw createSessionError();

@@ -1,0 +1,49 @@
+import { v4 as createUuid } from 'uuid';
+import type {
+  Entity,
+  EntityChanges,
+  NewEntity,
+  NewOrganization,
+  Organization,
+  Profile,
+  ProfileChanges,
+} from '../../../src/api/generated/api.schemas';
+import { createMembership } from '../fixtures';
+import { findRecord, type InMemoryServer } from '../InMemoryServer';
+
+/** Serves and changes `profile`, which holds the user's organizations and their entities. */
+export function registerOrganizationHandlers(server: InMemoryServer, profile: Profile): void {
+  const findMembership = (orgId: string) => findRecord(profile.memberships, item => item.orgId === orgId);
+
+  server.on('GET /me', (): Profile => profile);
+  server.on<ProfileChanges>('PATCH /me', ({ body }): Profile => Object.assign(profile, body));
+
+  server.on<NewOrganization>('POST /orgs', ({ body }): Organization => {
+    const id = createUuid();
+    profile.memberships.push(createMembership({ orgId: id, organizationName: body.name, entities: [] }));
+    const createdAt = new Date().toISOString();
+    return { id, name: body.name, ownerId: profile.id, fiscalStartMonth: 1, createdAt, version: 1 };
+  });
+
+  server.on<NewEntity>('POST /orgs/:orgId/entities', ({ params, body }): Entity => {
+    const entity = { ...body, id: createUuid(), timeZone: body.timeZone ?? 'UTC', version: 1 };
+    findMembership(params.orgId).entities.push(entity);
+    return entity;
+  });
+
+  server.on<EntityChanges>('PATCH /orgs/:orgId/entities/:id', ({ params, body }): Entity => {
+    const membership = findMembership(params.orgId);
+    const before = findRecord(membership.entities, ({ id }) => id === params.id);
+    const entity = Object.assign({}, before, body, { version: before.version + 1 });
+    membership.entities = membership.entities.map(item => (item === before ? entity : item));
+    return entity;
+  });
+
+  server.on('POST /invitations/:id/accept', ({ params }) => {
+    const { orgId, organizationName, role } = findRecord(profile.invitations, ({ id }) => id === params.id);
+    const membership = createMembership({ orgId, organizationName, role, isOwner: false });
+    profile.invitations = profile.invitations.filter(({ id }) => id !== params.id);
+    profile.memberships.push(membership);
+    return membership;
+  });
+}

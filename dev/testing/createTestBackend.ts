@@ -1,0 +1,27 @@
+import type { Membership, Profile } from '../../src/api/generated/api.schemas';
+import { httpClient } from '../../src/api/httpClient';
+import { createMembership, createProfile } from '../server/fixtures';
+import { registerAuthHandlers } from '../server/handlers/auth';
+import { registerOrganizationHandlers } from '../server/handlers/organizations';
+import { InMemoryServer } from '../server/InMemoryServer';
+import { createInMemoryServices } from '../services/inMemoryServices';
+
+export interface TestBackendOptions {
+  /** Changes the default membership: an Admin with every permission and one USD entity. */
+  membership?: Partial<Membership>;
+  profile?: Partial<Profile>;
+}
+
+/** Connects the app's HTTP client to a new in-memory server that knows sign-in, `/me` and organizations. */
+export function createTestBackend(options: TestBackendOptions = {}) {
+  const server = new InMemoryServer();
+  const initialProfile = createProfile({ memberships: [createMembership(options.membership)], ...options.profile });
+  // The handlers change the profile, so it must not share objects with the fixtures.
+  const profile: Profile = JSON.parse(JSON.stringify(initialProfile));
+  const auth = registerAuthHandlers(server);
+  registerOrganizationHandlers(server, profile);
+  httpClient.defaults.adapter = server.adapter;
+  return { server, profile, auth, services: createInMemoryServices() };
+}
+
+export type TestBackend = ReturnType<typeof createTestBackend>;

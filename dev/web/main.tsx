@@ -1,0 +1,4 @@
+import { renderApp } from '../../web/renderApp';
+import { DemoLogins } from '../app/DemoLogins';
+
+renderApp(<DemoLogins mailUrl="/dev-mail" />);

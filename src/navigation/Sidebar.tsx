@@ -1,0 +1,95 @@
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CountBadge, Icon, Logo, Text, Touchable, tw } from '../components';
+import { useEntityScope } from '../hooks/useEntityScope';
+import { useOrganization, useProfile } from '../hooks/useOrganization';
+import { signOut } from '../store/sessionActions';
+import { SidebarMenu, SidebarRow } from './SidebarMenu';
+import type { SectionName } from './types';
+import type { SectionControls } from './useSectionControls';
+
+function ProfileCard({ onPress }: { onPress: () => void }) {
+  const { email, invitations } = useProfile();
+  const { organizationName: name, roleName } = useOrganization();
+  return (
+    <Touchable
+      aria-label={`Profile and organizations: ${name}`}
+      highlight="opacity"
+      onPress={onPress}
+      style={tw`flex-row items-center gap-1 rounded-tile bg-onPrimaryOverlay py-2.5 pl-3.5 pr-2.5`}
+    >
+      <View style={tw`flex-1`}>
+        <Text weight="bold" color="onPrimary" numberOfLines={1}>
+          {name}
+        </Text>
+        <View style={tw`flex-row`}>
+          <Text variant="secondary" color="onPrimarySecondary" numberOfLines={1} style={tw`shrink`}>
+            {email}
+          </Text>
+          <Text variant="secondary" color="onPrimarySecondary" numberOfLines={1} style={tw`max-w-28 shrink-0 pl-1`}>
+            · {roleName}
+          </Text>
+        </View>
+      </View>
+      {invitations.length > 0 && <CountBadge count={invitations.length} />}
+    </Touchable>
+  );
+}
+
+function EntitySelector({ onPress }: { onPress: () => void }) {
+  const { name } = useEntityScope();
+  return (
+    <Touchable
+      aria-label={`Switch entity: ${name}`}
+      highlight="dark"
+      onPress={onPress}
+      style={tw`min-h-11 flex-row items-center gap-2 rounded-input border border-primaryBorder px-2.5`}
+    >
+      <Icon name="domain" size={18} color="onPrimary" />
+      <Text color="onPrimary" numberOfLines={1} style={tw`flex-1`}>
+        {name}
+      </Text>
+      <Icon name="chevron-down" size={18} color="onPrimary" />
+    </Touchable>
+  );
+}
+
+interface SidebarProps {
+  controls: SectionControls;
+  onClose: () => void;
+  onOpenEntitySwitcher: () => void;
+}
+
+export function Sidebar({ controls, onClose, onOpenEntitySwitcher }: SidebarProps) {
+  const insets = useSafeAreaInsets();
+  function selectSection(section: SectionName) {
+    onClose();
+    controls.openSection(section);
+  }
+  return (
+    <View
+      role="navigation"
+      aria-label="Menu"
+      style={[tw`flex-1`, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}
+    >
+      <View style={tw`gap-2.5 px-4 pb-2 pt-4`}>
+        <View style={tw`pb-1 pl-1.5`}>
+          <Logo color="onPrimary" showsName />
+        </View>
+        <ProfileCard onPress={() => selectSection('Profile')} />
+        <EntitySelector
+          onPress={() => {
+            onClose();
+            onOpenEntitySwitcher();
+          }}
+        />
+      </View>
+      <ScrollView contentContainerStyle={tw`px-4 pb-2`}>
+        <SidebarMenu activeSection={controls.activeSection} onSelect={selectSection} />
+      </ScrollView>
+      <View style={tw`mx-4 border-t border-onPrimaryOverlay py-2`}>
+        <SidebarRow label="Sign out" icon="logout" onPress={() => controls.leaveScreen(signOut)} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,55 @@
+import type { IconName } from '../components';
+import type { SectionName } from './types';
+
+/** The bottom tabs in order. A member sees the first five that lead to a screen which they can open. */
+export const TABS = [
+  { id: 'home', label: 'Home', icon: 'view-dashboard-outline' },
+  { id: 'approvals', label: 'Approvals', icon: 'check-decagram-outline' },
+  { id: 'spend', label: 'Spend', icon: 'receipt-text-outline' },
+  { id: 'books', label: 'Books', icon: 'book-open-outline' },
+  { id: 'reports', label: 'Reports', icon: 'chart-box-outline' },
+  { id: 'time', label: 'Time', icon: 'clock-outline' },
+] as const satisfies readonly { id: string; label: string; icon: IconName }[];
+
+export type TabId = (typeof TABS)[number]['id'];
+
+export interface MenuLink {
+  label: string;
+  icon: IconName;
+  route: SectionName;
+  /** A second line for the Books hub. */
+  description?: string;
+  /** Defaults to the group's tab. A tab opens its first link, except that Books opens the hub. */
+  tab?: TabId;
+  /** A hook that returns the number on the link's badge, and on its tab's. */
+  useBadgeCount?: () => number | undefined;
+}
+
+export interface MenuGroup {
+  label: string;
+  icon: IconName;
+  tab?: TabId;
+  links: MenuLink[];
+}
+
+export type MenuEntry = MenuLink | MenuGroup;
+
+/** The sidebar, in order. A link needs its route's permissions, and a group without a visible link is hidden. */
+// prettier-ignore
+export const MENU: MenuEntry[] = [
+  { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
+  ] },
+
+  { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
+  ] },
+
+  { label: 'Books', icon: 'book-open-outline', tab: 'books', links: [
+  ] },
+
+  { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [
+  ] },
+
+  { label: 'Admin', icon: 'shield-account-outline', links: [
+    { label: 'Entities', icon: 'domain', route: 'Entities' },
+  ] },
+];

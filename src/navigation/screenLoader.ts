@@ -1,0 +1,30 @@
+import { useEffect, useState, type ComponentType } from 'react';
+
+export type ScreenLoader<Props> = () => Promise<{ default: ComponentType<Props> }>;
+
+const loadedScreens = new Map<unknown, unknown>();
+
+export async function loadScreen<Props>(load: ScreenLoader<Props>): Promise<void> {
+  loadedScreens.set(load, (await load()).default);
+}
+
+/** Loads a screen on first use. Unlike `React.lazy`, it can retry, and it does not hold a fallback for 300 ms. */
+export function useLoadedScreen<Props>(load: ScreenLoader<Props>) {
+  const [status, setStatus] = useState<'loading' | 'loaded' | 'failed'>(loadedScreens.has(load) ? 'loaded' : 'loading');
+  useEffect(() => {
+    if (status === 'loading') {
+      loadScreen(load).then(
+        () => setStatus('loaded'),
+        error => {
+          console.error('Loading a screen failed.', error);
+          setStatus('failed');
+        },
+      );
+    }
+  }, [load, status]);
+  return {
+    Component: status === 'loaded' ? (loadedScreens.get(load) as ComponentType<Props>) : undefined,
+    hasFailed: status === 'failed',
+    retry: () => setStatus('loading'),
+  };
+}

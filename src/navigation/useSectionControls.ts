@@ -1,0 +1,56 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { StackActions, usePreventRemoveContext } from '@react-navigation/native';
+import { ROUTES } from './routes';
+import { getRouteName, getSectionScreenName, getVisibleRoute } from './sections';
+import type { RouteName, SectionName } from './types';
+import { useVisibleMenu } from './visibleMenu';
+
+export type TabNavigatorProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+
+export interface SectionControls {
+  /** The section that the sidebar and the tab bar mark as current. */
+  activeSection: RouteName;
+  hidesTabBar: boolean;
+  openSection(section: SectionName): void;
+  /** Runs `action`, unless a changed form is open; that form then asks whether to discard its changes. */
+  leaveScreen(action: () => void): void;
+}
+
+export function useSectionControls({ state, navigation }: TabNavigatorProps): SectionControls {
+  const { preventedRoutes } = usePreventRemoveContext();
+  const { sections } = useVisibleMenu();
+  const focusedScreen = state.routes[state.index];
+  const visibleRouteName = getVisibleRoute(state).name;
+  const { parent, hidesTabBar = false } = ROUTES[visibleRouteName];
+
+  /** Returns false when the stack is already on its first screen. */
+  function popToFirstScreen(screenName: string): boolean {
+    const stack = navigation.getState().routes.find(route => route.name === screenName)?.state;
+    if (!stack?.index) {
+      return false;
+    }
+    navigation.dispatch({ ...StackActions.popToTop(), target: stack.key });
+    return true;
+  }
+
+  function leaveScreen(action: () => void): void {
+    const hasChangedForm = preventedRoutes[focusedScreen.key]?.preventRemove;
+    if (!hasChangedForm || !popToFirstScreen(focusedScreen.name)) {
+      action();
+    }
+  }
+
+  function openSection(section: SectionName): void {
+    const screenName = getSectionScreenName(section);
+    leaveScreen(() => {
+      popToFirstScreen(screenName);
+      navigation.navigate(screenName);
+    });
+  }
+
+  const activeSection =
+    sections.find(section => section === visibleRouteName) ??
+    sections.find(section => section === parent) ??
+    getRouteName(focusedScreen.name);
+  return { activeSection, hidesTabBar, openSection, leaveScreen };
+}

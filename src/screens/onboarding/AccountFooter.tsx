@@ -1,0 +1,34 @@
+import { useContext } from 'react';
+import { View } from 'react-native';
+import { Button, Text, tw } from '../../components';
+import { useProfile } from '../../hooks/useOrganization';
+import { selectOrganization, signOut } from '../../store/sessionActions';
+import { MembershipContext } from '../../store/SessionContext';
+import { InvitationCard } from '../workspace/InvitationCard';
+
+/** The ways out of an onboarding step: an invitation, another organization, or signing out. */
+export function AccountFooter() {
+  const { email, memberships, invitations } = useProfile();
+  const current = useContext(MembershipContext);
+  return (
+    <View style={tw`gap-2`}>
+      {current && invitations.map(invitation => <InvitationCard key={invitation.id} invitation={invitation} />)}
+      {memberships
+        .filter(({ orgId }) => orgId !== current?.orgId)
+        .map(({ orgId, organizationName }) => (
+          <Button
+            key={orgId}
+            label={`Switch to ${organizationName}`}
+            variant="text"
+            onPress={() => selectOrganization(orgId)}
+          />
+        ))}
+      <View style={tw`flex-row items-center justify-between gap-2 border-t border-border pt-2`}>
+        <Text variant="secondary" numberOfLines={1} style={tw`shrink`}>
+          Signed in as {email}
+        </Text>
+        <Button label="Sign out" variant="text" size="small" onPress={signOut} />
+      </View>
+    </View>
+  );
+}

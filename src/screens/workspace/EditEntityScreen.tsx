@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import type { Entity } from '../../api/generated/api.schemas';
+import { updateEntity } from '../../api/generated/organizations';
+import { EmptyState, FormScreen, FormSection, Screen, showToast, useZodForm } from '../../components';
+import { useOrganization } from '../../hooks/useOrganization';
+import type { RouteProps } from '../../navigation/types';
+import { EntityFields } from './EntityFields';
+import { entitySchema, getEntityValues, type EntityValues } from './entityForm';
+
+function EntityEditor({ entity, onSaved }: { entity: Entity; onSaved: () => void }) {
+  const { orgId } = useOrganization();
+  const form = useZodForm(entitySchema, getEntityValues(entity));
+  // The version that the form's values came from, so that another Admin's later change is not overwritten.
+  const [version] = useState(entity.version);
+
+  async function saveEntity({ name, country, timeZone }: EntityValues) {
+    await updateEntity(orgId, entity.id, { name, country, timeZone, version });
+    showToast(`${name} was saved.`);
+    onSaved();
+  }
+
+  return (
+    <FormScreen
+      title="Edit entity"
+      subtitle={entity.name}
+      form={form}
+      submitActions={[{ label: 'Save', onSubmit: saveEntity }]}
+    >
+      <FormSection title="Legal entity" icon="office-building-outline">
+        <EntityFields form={form} isExisting />
+      </FormSection>
+    </FormScreen>
+  );
+}
+
+export default function EditEntityScreen({ route, navigation }: RouteProps<'EditEntity'>) {
+  const entity = useOrganization().entities.find(({ id }) => id === route.params.entityId);
+  return entity ? (
+    <EntityEditor entity={entity} onSaved={navigation.goBack} />
+  ) : (
+    <Screen title="Edit entity">
+      <EmptyState icon="help-circle-outline" tone="neutral" title="We couldn't find this entity" />
+    </Screen>
+  );
+}

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { create } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Profile } from '../api/generated/api.schemas';
+
+export const SESSION_STORAGE_KEY = 'ledgerspan.session';
+
+/** The `entity` parameter that selects all of the member's entities. */
+export const CONSOLIDATED = 'consolidated';
+
+export interface SessionState {
+  isSignedIn: boolean;
+  /** True after the server ended the session, as opposed to the user. */
+  hasExpired: boolean;
+  /** True until the server has confirmed a sign-out. Until then the browser's cookie is still valid. */
+  isSignOutPending: boolean;
+  /** The last `/me` response. It is stored so that the app opens without a connection. */
+  profile: Profile | null;
+  orgId: string | null;
+  /** An entity ID or `CONSOLIDATED`, by organization ID. */
+  entitySelections: Record<string, string>;
+  /** Increases whenever cached data must no longer be shown. */
+  cacheVersion: number;
+}
+
+export const SIGNED_OUT_STATE: SessionState = {
+  isSignedIn: false,
+  hasExpired: false,
+  isSignOutPending: false,
+  profile: null,
+  orgId: null,
+  entitySelections: {},
+  cacheVersion: 0,
+};
+
+export const useSessionStore = create<SessionState>()(
+  persist(() => SIGNED_OUT_STATE, {
+    name: SESSION_STORAGE_KEY,
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+);
+
+/** The selected organization's membership, or the first one when none or a lost one is selected. */
+export function selectMembership({ profile, orgId }: SessionState) {
+  return profile?.memberships.find(item => item.orgId === orgId) ?? profile?.memberships[0];
+}
