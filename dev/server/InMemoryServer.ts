@@ -18,11 +18,7 @@ export interface ServerRequest<Body = unknown> {
 
 /** Thrown by a handler, or passed to `refuse`, to answer with the API's error body. */
 export class Refusal {
-  constructor(
-    readonly status: number,
-    readonly body: ErrorBody,
-    readonly headers: Record<string, string> = {},
-  ) {}
+  constructor(readonly status: number, readonly body: ErrorBody, readonly headers: Record<string, string> = {}) {}
 }
 
 /** Returns the first record that matches, or refuses the request with 404. */

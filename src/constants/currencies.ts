@@ -11,5 +11,7 @@ function getSortIndex(code: string): number {
 
 /** Every currency for a select field: the common ones first, then by code. */
 export const CURRENCY_OPTIONS: Option[] = ISO_CURRENCIES.filter(({ code }) => !NON_CURRENCY_PATTERN.test(code))
-  .sort((first, second) => getSortIndex(first.code) - getSortIndex(second.code) || first.code.localeCompare(second.code))
+  .sort(
+    (first, second) => getSortIndex(first.code) - getSortIndex(second.code) || first.code.localeCompare(second.code),
+  )
   .map(({ code, currency }) => ({ value: code, label: code, description: currency }));

@@ -58,7 +58,7 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
       <Drawer
         drawerType={isWide ? 'permanent' : 'front'}
         open={drawer.state === 'open'}
-        onOpen={drawer.open}
+        onOpen={() => {}}
         onClose={drawer.close}
         onTransitionEnd={drawer.finishClosing}
         // A swipe from the edge means Back on both platforms, so a swipe only closes the drawer.

@@ -37,6 +37,8 @@ export type MenuEntry = MenuLink | MenuGroup;
 /** The sidebar, in order. A link needs its route's permissions, and a group without a visible link is hidden. */
 // prettier-ignore
 export const MENU: MenuEntry[] = [
+  // Command center (tab: 'home') and Approvals (tab: 'approvals') are single links, and go first.
+
   { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
   ] },
 

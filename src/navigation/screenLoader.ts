@@ -1,6 +1,8 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 
-export type ScreenLoader<Props> = () => Promise<{ default: ComponentType<Props> }>;
+type ScreenComponent<Props> = (props: Props) => ReactNode;
+
+export type ScreenLoader<Props> = () => Promise<{ default: ScreenComponent<Props> }>;
 
 const loadedScreens = new Map<unknown, unknown>();
 
@@ -23,7 +25,7 @@ export function useLoadedScreen<Props>(load: ScreenLoader<Props>) {
     }
   }, [load, status]);
   return {
-    Component: status === 'loaded' ? (loadedScreens.get(load) as ComponentType<Props>) : undefined,
+    Component: status === 'loaded' ? (loadedScreens.get(load) as ScreenComponent<Props>) : undefined,
     hasFailed: status === 'failed',
     retry: () => setStatus('loading'),
   };

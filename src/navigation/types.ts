@@ -1,7 +1,7 @@
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 import type { Permission } from '../api/generated/api.schemas';
 import type { RouteParams } from './routes';
+import type { ScreenLoader } from './screenLoader';
 
 export type RouteName = keyof RouteParams;
 
@@ -18,7 +18,7 @@ export interface RouteDefinition<Props = never> {
   /** The browser tab's title. */
   title: string;
   /** Imports the module whose default export is the screen. */
-  load(): Promise<{ default: ComponentType<Props> }>;
+  load: ScreenLoader<Props>;
   /** The member needs one of these. Without any, every member can open the screen. */
   permissions?: readonly Permission[];
   /** The menu's screen that Back leads to when this one is opened from a URL. */

@@ -1,11 +1,19 @@
-import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { StackActions, usePreventRemoveContext } from '@react-navigation/native';
+import {
+  StackActions,
+  usePreventRemoveContext,
+  type NavigationHelpers,
+  type ParamListBase,
+  type TabNavigationState,
+} from '@react-navigation/native';
 import { ROUTES } from './routes';
 import { getRouteName, getSectionScreenName, getVisibleRoute } from './sections';
 import type { RouteName, SectionName } from './types';
 import { useVisibleMenu } from './visibleMenu';
 
-export type TabNavigatorProps = Pick<BottomTabBarProps, 'state' | 'navigation'>;
+export interface TabNavigatorProps {
+  state: TabNavigationState<ParamListBase>;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'getState' | 'navigate'>;
+}
 
 export interface SectionControls {
   /** The section that the sidebar and the tab bar mark as current. */

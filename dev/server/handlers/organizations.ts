@@ -2,6 +2,7 @@ import { v4 as createUuid } from 'uuid';
 import type {
   Entity,
   EntityChanges,
+  EntityPage,
   NewEntity,
   NewOrganization,
   Organization,
@@ -10,6 +11,7 @@ import type {
 } from '../../../src/api/generated/api.schemas';
 import { createMembership } from '../fixtures';
 import { findRecord, type InMemoryServer } from '../InMemoryServer';
+import { getPage } from '../pagination';
 
 /** Serves and changes `profile`, which holds the user's organizations and their entities. */
 export function registerOrganizationHandlers(server: InMemoryServer, profile: Profile): void {
@@ -24,6 +26,11 @@ export function registerOrganizationHandlers(server: InMemoryServer, profile: Pr
     const createdAt = new Date().toISOString();
     return { id, name: body.name, ownerId: profile.id, fiscalStartMonth: 1, createdAt, version: 1 };
   });
+
+  server.on(
+    'GET /orgs/:orgId/entities',
+    (request): EntityPage => getPage(findMembership(request.params.orgId).entities, request),
+  );
 
   server.on<NewEntity>('POST /orgs/:orgId/entities', ({ params, body }): Entity => {
     const entity = { ...body, id: createUuid(), timeZone: body.timeZone ?? 'UTC', version: 1 };

@@ -60,7 +60,11 @@ export function CodeStep({ email, onChangeEmail }: { email: string; onChangeEmai
       title="Check your e-mail"
       description={
         <>
-          We sent a code to <Text color="text" weight="medium">{email}</Text>. It works for 10 minutes.
+          We sent a code to{' '}
+          <Text color="text" weight="medium">
+            {email}
+          </Text>
+          . It works for 10 minutes.
         </>
       }
     >

@@ -60,7 +60,12 @@ export default function EntitiesScreen({ navigation }: RouteProps<'Entities'>) {
       getKey={entity => entity.id}
       onPressItem={entity => navigation.navigate('EditEntity', { entityId: entity.id })}
       empty={{ icon: 'domain', title: 'No entities yet', action: addAction }}
-      footer={<TotalBar label={formatCount(entities.length, 'entity', 'entities')} value={`Consolidated in ${groupCurrency}`} />}
+      footer={
+        <TotalBar
+          label={formatCount(entities.length, 'entity', 'entities')}
+          value={`Consolidated in ${groupCurrency}`}
+        />
+      }
     />
   );
 }

@@ -1,4 +1,10 @@
-import { getAllCountries, getAllTimezones, getCountry, getCountryForTimezone, getTimezone } from 'countries-and-timezones';
+import {
+  getAllCountries,
+  getAllTimezones,
+  getCountry,
+  getCountryForTimezone,
+  getTimezone,
+} from 'countries-and-timezones';
 import countryCurrencies from 'country-to-currency';
 import { z } from 'zod';
 import type { Entity, NewEntity } from '../../api/generated/api.schemas';
@@ -62,7 +68,11 @@ export function getTimeZoneOptions(country: string, selectedTimeZone: string): O
   return [...names].filter(Boolean).map(name => {
     const offset = `UTC${getTimezone(name)?.utcOffsetStr ?? ''}`;
     const countryName = getCountryForTimezone(name)?.name;
-    return { value: name, label: getTimeZoneLabel(name), description: [offset, countryName].filter(Boolean).join(' | ') };
+    return {
+      value: name,
+      label: getTimeZoneLabel(name),
+      description: [offset, countryName].filter(Boolean).join(' | '),
+    };
   });
 }
 
