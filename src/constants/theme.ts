@@ -13,7 +13,7 @@ export const colors = {
   surface: '#ffffff',
   text: '#0e172b',
   textSecondary: '#566074',
-  placeholder: '#6a7489',
+  placeholder: '#636d82',
   border: '#e3eaf2',
   inputBorder: '#7f8aa3',
   neutralSurface: '#edf0f6',

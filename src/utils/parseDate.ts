@@ -12,6 +12,10 @@ const PATTERNS = ['yyyy M d', 'd MMMM yyyy', 'MMMM d yyyy', 'd MMMM yy', 'd MMMM
  */
 export function parseDate(text: string, now = new Date()): string | null {
   const normalizedText = text.replace(/[\s,./-]+/g, ' ').trim();
+  // date-fns would read "J" as January, and a one-digit year as one of this century.
+  if (/\b[a-z]{1,2}\b|^\d+ [a-z]+ \d$/i.test(normalizedText)) {
+    return null;
+  }
   const readings = PATTERNS.map(pattern => parse(normalizedText, pattern, now))
     .filter(date => isValid(date) && date.getFullYear() >= MIN_YEAR && date.getFullYear() <= MAX_YEAR)
     .map(toIsoDate);

@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors, shadows, type ColorName } from '../../constants/theme';
 import { useLazyModule } from '../../hooks/useLazyModule';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
@@ -14,6 +14,9 @@ const TOOLTIP_WIDTH = 184;
 const LABEL_CHARACTER_WIDTH = 6.2;
 const MAX_LABEL_WIDTH = 72;
 const MAX_TAB_STOP_COUNT = 24;
+
+// The library's data points are focusable on the web.
+const inertProps = Platform.OS === 'web' ? { inert: true } : {};
 
 const loadPlots = () => import('./plots');
 
@@ -146,7 +149,7 @@ function CategoryAxis({ categories, width }: { categories: readonly Category[]; 
   const labelWidth = Math.min(MAX_LABEL_WIDTH, longestLength * LABEL_CHARACTER_WIDTH + 4);
   // A few categories are names, and all need a label. Many are a time series, whose labels can be thinned out.
   const stride = categories.length <= 8 ? 1 : Math.ceil(labelWidth / slotWidth);
-  const boxWidth = stride === 1 ? slotWidth : labelWidth;
+  const boxWidth = stride === 1 ? slotWidth + 8 : labelWidth;
   return (
     <View aria-hidden style={tw`mt-1.5 h-4`}>
       {categories.map(
@@ -210,7 +213,7 @@ export function ChartFrame(props: ChartFrameProps) {
                 ]}
               />
             ))}
-            <View aria-hidden style={styles.plot}>
+            <View aria-hidden {...inertProps} style={styles.plot}>
               {plots && width > 0 && renderPlot(plots, area)}
             </View>
             <TouchLayer categories={categories} area={area} onPressCategory={props.onPressCategory} />

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { colors, type ColorName } from '../../constants/theme';
+import { useIsWide } from '../../hooks/useIsWide';
 import { Card } from '../primitives/Card';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
-import { tw } from '../tw';
+import { mergeClasses, tw } from '../tw';
 
 const SPARKLINE_WIDTH = 100;
 const SPARKLINE_HEIGHT = 30;
@@ -61,7 +61,8 @@ interface KpiTileProps extends TileProps {
 }
 
 /** A dark tile for a headline figure. */
-export function KpiTile({ label, value, caption, onPress, color = 'navy', trend = [] }: KpiTileProps): ReactNode {
+export function KpiTile({ label, value, caption, onPress, color = 'navy', trend = [] }: KpiTileProps) {
+  const isWide = useIsWide();
   const style = [tw`grow justify-between overflow-hidden rounded-tile`, { backgroundColor: tileColors[color] }];
   const content = (
     <>
@@ -69,7 +70,7 @@ export function KpiTile({ label, value, caption, onPress, color = 'navy', trend 
         <Text variant="overline" color="onPrimarySecondary">
           {label}
         </Text>
-        <Text variant={value.length > 12 ? 'title' : 'headline'} weight="bold" color="onPrimary">
+        <Text variant={value.length > 12 && !isWide ? 'title' : 'headline'} weight="bold" color="onPrimary">
           {value}
         </Text>
         {caption ? (
@@ -92,12 +93,13 @@ export function KpiTile({ label, value, caption, onPress, color = 'navy', trend 
 
 /** A light tile for a supporting figure. */
 export function StatTile({ label, value, caption, captionColor, onPress }: TileProps & { captionColor?: ColorName }) {
+  const isWide = useIsWide();
   return (
-    <Card onPress={onPress} style={tw`gap-px px-2.5 py-2.5`}>
-      <Text variant="overline" style={tw`tracking-normal`}>
+    <Card onPress={onPress} style={mergeClasses('gap-px p-2.5', isWide && 'px-3')}>
+      <Text variant="overline" style={tw`tracking-[0px]`}>
         {label}
       </Text>
-      <Text variant={value.length > 9 ? 'body' : 'title'} weight="bold">
+      <Text variant={value.length > 9 && !isWide ? 'body' : 'title'} weight="bold">
         {value}
       </Text>
       {caption ? (

@@ -2,6 +2,8 @@ import { createContext } from 'react';
 
 export interface Focusable {
   focus: () => void;
+  /** Present on a browser's text input. */
+  select?: () => void;
 }
 
 export interface GridCell {

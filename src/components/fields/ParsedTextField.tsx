@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { Platform } from 'react-native';
 import { TextField, type TextFieldProps } from './TextField';
 
 export interface ValueFieldProps extends Omit<TextFieldProps, 'onChangeText'> {
@@ -21,7 +22,8 @@ export function ParsedTextField({ value, onChange, parseText, formatValue, onBlu
     <TextField
       autoCorrect={false}
       autoComplete="off"
-      selectTextOnFocus
+      // react-native-web selects after a timeout, which would overwrite the first digit of a fast typist.
+      selectTextOnFocus={Platform.OS !== 'web'}
       {...props}
       value={edit?.value === value ? edit.text : formatValue(value)}
       onChangeText={text => {

@@ -3,6 +3,7 @@ import { useContext, useState, type ComponentType, type ReactNode, type Ref } fr
 import { StyleSheet, type StyleProp, type TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { colors, fontFamily, fontSizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { AllowsAutoFocusContext } from '../layout/contexts';
 import { Text } from '../primitives/Text';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 import { getAccessibleLabel, GridCellContext } from './GridCellContext';
@@ -30,6 +31,7 @@ export function TextField(props: TextFieldProps) {
   const { label, isLabelHidden, hint, error, isOptional, isDisabled, style, ...rest } = props;
   const { leading, trailing, inputStyle, onFocus, onBlur, ref, ...inputProps } = rest;
   const cell = useContext(GridCellContext);
+  const allowsAutoFocus = useContext(AllowsAutoFocusContext);
   const isWide = useIsWide();
   const [isFocused, setIsFocused] = useState(false);
   return (
@@ -50,6 +52,7 @@ export function TextField(props: TextFieldProps) {
           onKeyPress={cell ? event => cell.handleKey(event.nativeEvent.key) : undefined}
           blurOnSubmit={cell ? false : undefined}
           {...inputProps}
+          autoFocus={props.autoFocus && allowsAutoFocus}
           onFocus={() => {
             setIsFocused(true);
             onFocus?.();

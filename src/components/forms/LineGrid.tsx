@@ -43,7 +43,9 @@ function useGridNavigation(rowCount: number, onAdd: () => void): GridNavigation 
         if (key === 'Enter' && rowIndex === latest.current.rowCount - 1) {
           latest.current.onAdd();
         } else if (key === 'Enter' || key === 'ArrowDown' || key === 'ArrowUp') {
-          controls.current.get(`${rowIndex + (key === 'ArrowUp' ? -1 : 1)}:${columnIndex}`)?.focus();
+          const control = controls.current.get(`${rowIndex + (key === 'ArrowUp' ? -1 : 1)}:${columnIndex}`);
+          control?.focus();
+          control?.select?.();
         }
       },
     }),

@@ -143,7 +143,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
           {header}
         </>
       }
-      footer={hasItems && footer}
+      footer={hasItems && openKey === undefined && footer}
     >
       <View onLayout={onLayout} style={tw`flex-1 flex-row`}>
         <View style={tw`flex-2`}>
@@ -169,6 +169,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
               </QueryBoundary>
             </ScrollBody>
           )}
+          {hasItems && openKey !== undefined && footer}
         </View>
         {pane && openKey !== undefined && <RecordPaneView pane={pane} openKey={openKey} />}
       </View>

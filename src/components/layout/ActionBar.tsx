@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useGutter, useIsWide } from '../../hooks/useIsWide';
@@ -43,7 +42,7 @@ export function ActionRow(props: ActionRowProps) {
 }
 
 /** An ActionRow pinned at the bottom of a screen. `maxWidth` aligns it with centered content. */
-export function ActionBar({ actions, maxWidth }: ActionRowProps & { maxWidth?: number }): ReactNode {
+export function ActionBar({ actions, maxWidth }: ActionRowProps & { maxWidth?: number }) {
   const gutter = useGutter();
   if (getPresentActions(actions).length === 0) {
     return null;

@@ -17,3 +17,6 @@ export const RecordPaneContext = createContext<{ close: () => void } | null>(nul
 
 /** True inside a CardGrid, where a card stretches to the height of its row. */
 export const IsGridItemContext = createContext(false);
+
+/** False inside a bottom sheet on the web, where focusing a field that is still sliding in would scroll the sheet. */
+export const AllowsAutoFocusContext = createContext(true);

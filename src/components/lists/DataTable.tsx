@@ -1,4 +1,3 @@
-import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
@@ -18,7 +17,7 @@ interface DataTableProps<TItem> extends ServerSortProps {
 }
 
 /** A short list inside a scrolling screen: a table where it fits, otherwise dense rows. It is not virtualized. */
-export function DataTable<TItem>(props: DataTableProps<TItem>): ReactNode {
+export function DataTable<TItem>(props: DataTableProps<TItem>) {
   const { getKey, onPressItem, totals } = props;
   const columns = getPresentColumns(props.columns);
   const { width, onLayout } = useMeasuredWidth();

@@ -2,7 +2,7 @@ import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useRef, useState } from 'react';
 import { View, type LayoutChangeEvent } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { interpolate, useAnimatedStyle, useSharedValue } from 'react-native-reanimated';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { mergeClasses, tw } from '../tw';
 import { SheetHeader } from './SheetHeader';
@@ -11,6 +11,8 @@ import type { SheetProps } from './sheetTypes';
 const HANDLE_HEIGHT = 16;
 const TOP_MARGIN = 24;
 const ANIMATION = { duration: 220 };
+
+const fadeIn = { animationName: { from: { opacity: 0 }, to: { opacity: 1 } }, animationDuration: ANIMATION.duration };
 
 function Handle() {
   return (
@@ -38,17 +40,13 @@ export function BottomSheetPanel(props: SheetProps) {
   const insets = useSafeAreaInsets();
   const sheetRef = useRef<BottomSheet>(null);
   const { height, measurePart } = useSheetHeight();
-  const animatedIndex = useSharedValue(-1);
-  const backdropStyle = useAnimatedStyle(
-    () => ({ opacity: interpolate(animatedIndex.value, [-1, 0], [0, 1], 'clamp') }),
-    [animatedIndex],
-  );
+  const isMotionReduced = useReducedMotion();
   return (
     <GestureHandlerRootView style={tw`flex-1`}>
       <Animated.View
         onStartShouldSetResponder={() => true}
         onResponderRelease={() => (isCloseGuarded ? onClose() : sheetRef.current?.close())}
-        style={[tw`absolute inset-0 bg-backdrop`, backdropStyle]}
+        style={[tw`absolute inset-0 bg-backdrop`, !isMotionReduced && fadeIn]}
       />
       <BottomSheet
         ref={sheetRef}
@@ -59,7 +57,6 @@ export function BottomSheetPanel(props: SheetProps) {
         topInset={insets.top + TOP_MARGIN}
         enableDynamicSizing={false}
         enablePanDownToClose={!isCloseGuarded}
-        animatedIndex={animatedIndex}
         animationConfigs={ANIMATION}
         handleComponent={Handle}
         backgroundComponent={null}

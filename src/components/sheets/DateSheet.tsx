@@ -1,6 +1,6 @@
-import { getMonthRange } from '../../utils/periods';
-import { getToday, isIsoDate, toDate, toIsoDate } from '../../utils/dates';
 import { subDays } from 'date-fns';
+import { getToday, isIsoDate, toDate, toIsoDate } from '../../utils/dates';
+import { getMonthRange } from '../../utils/periods';
 import { BadgeRow } from '../primitives/Badge';
 import { Chip } from '../primitives/Chip';
 import { Calendar } from './Calendar';

@@ -59,6 +59,7 @@ function OpenPeriodSheet({ value, onChange, fiscalStartMonth, presets, onClear, 
   return (
     <Sheet
       title="Period"
+      width={520}
       isOpen
       onClose={onClose}
       footer={<ActionRow actions={[{ label: 'Apply', onPress: applyDraft }]} />}

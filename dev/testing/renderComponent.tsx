@@ -1,0 +1,26 @@
+import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { render } from '@testing-library/react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import { Dimensions } from 'react-native';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { DesignSystemProvider } from '../../src/components';
+
+const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
+const DESKTOP_WINDOW = { width: 1440, height: 900, scale: 1, fontScale: 1 };
+
+/** Renders a design system part with its providers, but without navigation, a session or a server. */
+export function renderComponent(element: ReactElement, { isWide = false, isOnline = true } = {}) {
+  Dimensions.set({ window: isWide ? DESKTOP_WINDOW : PHONE_WINDOW });
+  onlineManager.setOnline(isOnline);
+  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
+  function Providers({ children }: PropsWithChildren) {
+    return (
+      <SafeAreaProvider>
+        <QueryClientProvider client={queryClient}>
+          <DesignSystemProvider>{children}</DesignSystemProvider>
+        </QueryClientProvider>
+      </SafeAreaProvider>
+    );
+  }
+  return render(element, { wrapper: Providers });
+}
