@@ -25,17 +25,36 @@ CREATE TABLE entities (
 );
 CREATE UNIQUE INDEX entities_name_key ON entities (organization_id, lower(name));
 
+CREATE TABLE custom_roles (
+    id uuid PRIMARY KEY,
+    organization_id uuid NOT NULL REFERENCES organizations ON DELETE CASCADE,
+    name text NOT NULL,
+    description text NOT NULL,
+    -- Keys of the permission catalogue.
+    permissions text[] NOT NULL,
+    version integer NOT NULL DEFAULT 1,
+    UNIQUE (organization_id, id)
+);
+CREATE UNIQUE INDEX custom_roles_name_key ON custom_roles (organization_id, lower(name));
+
 CREATE TABLE members (
     organization_id uuid NOT NULL REFERENCES organizations,
     user_id uuid NOT NULL REFERENCES users,
+    -- A built-in role's key, or a custom role's ID.
     role text NOT NULL,
+    custom_role_id uuid GENERATED ALWAYS AS (CASE WHEN length(role) = 36 THEN role::uuid END) STORED,
     -- Covers entities created later too. Otherwise member_entities lists the member's entities.
     has_all_entities boolean NOT NULL,
     -- In the group currency.
-    approval_limit numeric(20, 4),
+    approval_limit numeric,
+    -- The last day of access, in the time zone of the organization's first entity.
+    end_date date,
+    manager_id uuid CHECK (manager_id <> user_id),
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL,
-    PRIMARY KEY (organization_id, user_id)
+    PRIMARY KEY (organization_id, user_id),
+    FOREIGN KEY (organization_id, custom_role_id) REFERENCES custom_roles (organization_id, id),
+    FOREIGN KEY (organization_id, manager_id) REFERENCES members
 );
 CREATE INDEX ON members (user_id);
 
@@ -55,9 +74,12 @@ CREATE TABLE invitations (
     role text NOT NULL,
     has_all_entities boolean NOT NULL,
     entity_ids uuid[] NOT NULL,
-    approval_limit numeric(20, 4),
-    status text NOT NULL,
+    approval_limit numeric,
+    end_date date,
+    status text NOT NULL CHECK (status IN ('pending', 'accepted', 'declined', 'cancelled', 'expired')),
+    -- Whoever sent it last. It can be accepted only while they could still grant its access.
     invited_by uuid NOT NULL REFERENCES users,
+    send_count integer NOT NULL DEFAULT 1,
     expires_at timestamptz NOT NULL,
     version integer NOT NULL DEFAULT 1,
     created_at timestamptz NOT NULL

@@ -16,6 +16,7 @@ pub mod auth;
 pub mod live;
 pub mod notifications;
 pub mod progress;
+pub mod duties;
 pub mod transaction;
 
 // The report structure and its exports
@@ -25,9 +26,11 @@ pub mod report;
 // The ledger
 
 // Subledgers and administration
+pub mod invitations;
 pub mod members;
 pub mod organizations;
 pub mod profile;
+pub mod roles;
 
 // Reports
 

@@ -1,13 +1,18 @@
+use aws_lc_rs::digest::{SHA256, digest};
 use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 use ledgerspan_domain::currency::Currency;
 use rust_decimal::Decimal;
 use serde::Serialize;
+use serde_json::json;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{BuiltInRole, Permission, queries};
+use super::{
+    Permission, RoleDefinition, RoleId,
+    queries::{self, MemberRow},
+};
 use crate::{
     error::{ApiError, ApiResult},
     http::EntityScope,
@@ -32,7 +37,11 @@ pub struct Entity {
 
 impl Entity {
     pub fn get_today(&self, now: DateTime<Utc>) -> NaiveDate {
-        now.with_timezone(&self.time_zone.parse().unwrap_or(Tz::UTC)).date_naive()
+        now.with_timezone(&self.parse_time_zone()).date_naive()
+    }
+
+    fn parse_time_zone(&self) -> Tz {
+        self.time_zone.parse().unwrap_or(Tz::UTC)
     }
 }
 
@@ -61,37 +70,109 @@ pub struct Access {
     pub group_currency: Option<Currency>,
     pub group_fiscal_start_month: i32,
     pub user_id: Uuid,
-    pub role: BuiltInRole,
+    pub role: RoleId,
+    pub role_name: String,
     /// In the group currency.
     pub approval_limit: Option<Decimal>,
     /// Whether access extends to every present and future entity.
     pub has_all_entities: bool,
+    /// The last day of access.
+    pub end_date: Option<NaiveDate>,
+    pub manager_id: Option<Uuid>,
+    /// The time zone of the first entity, which decides when an end date has passed.
+    pub group_time_zone: Tz,
     permissions: Vec<Permission>,
     entities: Vec<Entity>,
     organization_entity_count: usize,
 }
 
 impl Access {
-    /// Answers 404 when `user_id` is not a member.
-    pub async fn load(db: &mut PgConnection, organization_id: Uuid, user_id: Uuid) -> ApiResult<Self> {
-        let member = queries::find_member(db, organization_id, user_id).await?.ok_or_else(ApiError::not_found)?;
-        let mut entities = queries::list_entities(db, organization_id).await?;
-        let organization_entity_count = entities.len();
-        entities.retain(|entity| member.has_all_entities || member.entity_ids.contains(&entity.id));
-        Ok(Self {
+    /// Answers 404 when `user_id` is not a member, or their end date has passed.
+    pub async fn load(
+        db: &mut PgConnection,
+        organization_id: Uuid,
+        user_id: Uuid,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Self> {
+        Self::find(db, organization_id, user_id, now).await?.ok_or_else(ApiError::not_found)
+    }
+
+    pub async fn find(
+        db: &mut PgConnection,
+        organization_id: Uuid,
+        user_id: Uuid,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Option<Self>> {
+        Ok(Self::load_active(db, organization_id, Some(user_id), now).await?.pop())
+    }
+
+    /// Every member whose end date has not passed, for choosing approvers or recipients.
+    pub async fn load_all(db: &mut PgConnection, organization_id: Uuid, now: DateTime<Utc>) -> ApiResult<Vec<Self>> {
+        Self::load_active(db, organization_id, None, now).await
+    }
+
+    async fn load_active(
+        db: &mut PgConnection,
+        organization_id: Uuid,
+        user_id: Option<Uuid>,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Vec<Self>> {
+        let members = queries::list_members(db, organization_id, user_id).await?;
+        let entities = queries::list_entities(db, organization_id).await?;
+        let is_active = |access: &Self| access.end_date.is_none_or(|date| date >= access.get_group_today(now));
+        Ok(members
+            .into_iter()
+            .map(|member| Self::build(organization_id, member, &entities))
+            .filter(is_active)
+            .collect())
+    }
+
+    fn build(organization_id: Uuid, member: MemberRow, entities: &[Entity]) -> Self {
+        let (role_name, permissions) = match member.role {
+            RoleId::BuiltIn(role) => (role.get_name().to_owned(), role.list_permissions()),
+            RoleId::Custom(_) => (
+                member.custom_role_name.unwrap_or_default(),
+                Permission::parse_keys(&member.custom_role_permissions.unwrap_or_default()),
+            ),
+        };
+        let is_in_scope = |entity: &&Entity| member.has_all_entities || member.entity_ids.contains(&entity.id);
+        Self {
             organization_id,
             organization_name: member.organization_name,
             owner_id: member.owner_id,
             group_currency: member.group_currency,
             group_fiscal_start_month: member.fiscal_start_month,
-            user_id,
+            user_id: member.user_id,
             role: member.role,
+            role_name,
             approval_limit: member.approval_limit,
             has_all_entities: member.has_all_entities,
-            permissions: member.role.list_permissions(),
-            entities,
-            organization_entity_count,
-        })
+            end_date: member.end_date,
+            manager_id: member.manager_id,
+            group_time_zone: entities.first().map_or(Tz::UTC, Entity::parse_time_zone),
+            permissions,
+            entities: entities.iter().filter(is_in_scope).cloned().collect(),
+            organization_entity_count: entities.len(),
+        }
+    }
+
+    /// The same person and entities, with the permissions of `role`.
+    pub(super) fn with_role(self, role: &RoleDefinition) -> Self {
+        Self { role: role.id, role_name: role.name.clone(), permissions: role.permissions.clone(), ..self }
+    }
+
+    pub fn is_admin(&self) -> bool {
+        self.role == RoleId::ADMIN
+    }
+
+    pub fn get_group_today(&self, now: DateTime<Utc>) -> NaiveDate {
+        now.with_timezone(&self.group_time_zone).date_naive()
+    }
+
+    /// Changes whenever the member's role, permissions, entities or limit do, which tells a client to drop its cache.
+    pub fn compute_fingerprint(&self) -> String {
+        let facts = json!([self.role, self.permissions, self.list_entity_ids(), self.approval_limit]);
+        hex::encode(&digest(&SHA256, facts.to_string().as_bytes()).as_ref()[..8])
     }
 
     pub fn has_permission(&self, permission: Permission) -> bool {

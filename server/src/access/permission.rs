@@ -68,4 +68,8 @@ define_permissions! {
     OrganizationManage = "organization.manage", "manage the organization and its entities", [];
     MembersView = "members.view", "see members and their access", [Accountant];
     MembersManage = "members.manage", "invite members or change their access", [];
+    RolesManage = "roles.manage", "create or edit custom roles", [];
+    AccessReviewsView = "access_reviews.view", "see access reviews and conflicting duties", [Accountant];
+    AccessReviewsExport = "access_reviews.export", "export access reviews", [Accountant];
+    AccessReviewsApprove = "access_reviews.approve", "sign off access reviews", [];
 }

@@ -8,9 +8,9 @@ pub fn register_routes(config: &mut ServiceConfig) {
     crate::auth::routes::register_routes(config);
     crate::profile::routes::register_user_routes(config);
     crate::organizations::routes::register_user_routes(config);
-    crate::members::routes::register_user_routes(config);
     crate::progress::routes::register_user_routes(config);
     crate::notifications::routes::register_user_routes(config);
+    crate::invitations::routes::register_user_routes(config);
     config.service(scope("/orgs/{orgId}").configure(register_organization_routes));
 }
 
@@ -19,6 +19,9 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::notifications::routes::register_routes(config);
     crate::organizations::routes::register_routes(config);
     crate::members::routes::register_routes(config);
+    crate::invitations::routes::register_routes(config);
+    crate::roles::routes::register_routes(config);
+    crate::duties::routes::register_routes(config);
 }
 
 /// Check that the server can reach its database.

@@ -4,7 +4,7 @@ use actix_web::{
     App, HttpServer,
     dev::Server,
     http::header,
-    middleware::{Compress, DefaultHeaders},
+    middleware::{Compress, DefaultHeaders, from_fn},
     web::{self, Data, PathConfig, QueryConfig},
 };
 use anyhow::{Context, Result};
@@ -16,7 +16,7 @@ use tracing_actix_web::TracingLogger;
 use utoipa_actix_web::AppExt;
 
 use super::{routes::register_routes, web_client::serve_web_client};
-use crate::{config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState};
+use crate::{access::add_fingerprint_header, config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState};
 
 /// The returned future serves until it is stopped or the process gets a termination signal.
 pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: usize) -> Result<Server> {
@@ -33,6 +33,7 @@ pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: u
             .configure(register_routes)
             .into_app()
             .default_service(web::to(serve_web_client))
+            .wrap(from_fn(add_fingerprint_header))
             .wrap(Compress::default())
             .wrap(build_default_headers())
             .wrap(TracingLogger::default())

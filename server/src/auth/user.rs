@@ -18,6 +18,8 @@ use crate::{
 pub struct AuthenticatedUser {
     pub id: Uuid,
     pub session_id: Uuid,
+    /// The `X-Preview-Id` header: the access preview through which an Admin makes this request.
+    pub preview_id: Option<Uuid>,
     pub client: Client,
     pub state: Arc<AppState>,
     pub request: HttpRequest,
@@ -36,6 +38,7 @@ impl AuthenticatedUser {
         Ok(Self {
             id: claims.user_id,
             session_id: claims.session_id,
+            preview_id: read_preview_id(request)?,
             client: Client::from_request(request, state.config.trusted_proxy),
             state: state.clone().into_inner(),
             request: request.clone(),
@@ -46,6 +49,11 @@ impl AuthenticatedUser {
     pub async fn check_session(&self, db: &mut PgConnection) -> ApiResult<()> {
         if queries::has_session(db, self.session_id).await? { Ok(()) } else { Err(ApiError::unauthorized()) }
     }
+}
+
+fn read_preview_id(request: &HttpRequest) -> ApiResult<Option<Uuid>> {
+    let Some(value) = request.headers().get("x-preview-id") else { return Ok(None) };
+    Uuid::try_parse_ascii(value.as_bytes()).map(Some).map_err(|_| ApiError::invalid("X-Preview-Id must be a UUID."))
 }
 
 impl FromRequest for AuthenticatedUser {

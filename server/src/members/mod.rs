@@ -1,13 +1,15 @@
-//! Members of an organization, and invitations to become one.
+//! Members of an organization, and the rules for granting them access.
 
+mod authority;
 mod grant;
-mod invitations;
 mod membership;
+mod previews;
 mod queries;
+mod removal;
 pub mod routes;
 mod service;
 
-pub use grant::Grant;
-pub use invitations::{ReceivedInvitation, list_received_invitations};
-pub use membership::Membership;
-pub use service::{insert_member, record_own_membership};
+pub use authority::Authority;
+pub use grant::{Grant, GrantDetails};
+pub use membership::{Membership, find_membership};
+pub use service::{Member, insert_member, list_all_members, list_members, record_own_membership};

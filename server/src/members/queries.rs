@@ -1,27 +1,66 @@
 use chrono::{DateTime, Utc};
-use sqlx::{PgConnection, PgPool, Result};
+use sqlx::{PgConnection, Result};
 use uuid::Uuid;
 
-use super::{Grant, ReceivedInvitation, invitations::Invitation, service::Member};
+use super::{Grant, GrantDetails, Member};
 use crate::{
-    access::BuiltInRole,
+    access::{RoleDirectory, RoleId},
+    http::MemberReference,
     transaction::{ReadTransaction, WriteTransaction},
 };
 
-/// Lists every member, or only `user_id`.
-pub async fn list_members(tx: &mut ReadTransaction, user_id: Option<Uuid>) -> Result<Vec<Member>> {
-    sqlx::query_as!(
-        Member,
-        r#"SELECT m.user_id, u.email, u.name, m.role AS "role: BuiltInRole", m.has_all_entities, m.approval_limit, m.version,
-                  array(SELECT entity_id FROM member_entities e
-                        WHERE e.organization_id = $1 AND e.user_id = m.user_id ORDER BY 1) AS "entity_ids!"
-           FROM members m JOIN users u ON u.id = m.user_id
-           WHERE m.organization_id = $1 AND ($2::uuid IS NULL OR m.user_id = $2)
+pub async fn list_members(tx: &mut ReadTransaction, roles: &RoleDirectory) -> Result<Vec<Member>> {
+    sqlx::query!(
+        r#"SELECT m.user_id, u.email, u.name, m.role AS "role: RoleId", m.has_all_entities, m.approval_limit, m.end_date,
+                  m.manager_id, coalesce(manager.name, manager.email) AS manager_name, m.version,
+                  m.user_id = o.owner_id AS "is_owner!",
+                  coalesce(scope.ids, '{}') AS "entity_ids!", coalesce(scope.names, '{}') AS "entity_names!"
+           FROM members m
+           JOIN organizations o ON o.id = m.organization_id
+           JOIN users u ON u.id = m.user_id
+           LEFT JOIN users manager ON manager.id = m.manager_id,
+           LATERAL (SELECT array_agg(e.id ORDER BY e.id) AS ids, array_agg(e.name ORDER BY e.id) AS names
+                    FROM member_entities me JOIN entities e ON e.id = me.entity_id
+                    WHERE me.organization_id = $1 AND me.user_id = m.user_id) scope
+           WHERE m.organization_id = $1
            ORDER BY lower(coalesce(u.name, u.email))"#,
         tx.organization_id(),
-        user_id,
     )
+    .map(|row| Member {
+        user_id: row.user_id,
+        email: row.email,
+        name: row.name,
+        access: GrantDetails {
+            grant: Grant {
+                role: row.role,
+                has_all_entities: row.has_all_entities,
+                entity_ids: row.entity_ids,
+                approval_limit: row.approval_limit,
+                end_date: row.end_date,
+            },
+            role_name: roles.get_name(row.role),
+            entity_names: row.entity_names,
+        },
+        manager_id: row.manager_id,
+        manager: row.manager_id.zip(row.manager_name).map(|(user_id, name)| MemberReference { user_id, name }),
+        is_owner: row.is_owner,
+        version: row.version,
+        allowed_actions: Vec::new(),
+    })
     .fetch_all(tx.db())
+    .await
+}
+
+/// The users among `user_ids` whose displayed name matches the `ILIKE` pattern, by name.
+pub async fn list_references(db: &mut PgConnection, user_ids: &[Uuid], pattern: &str) -> Result<Vec<MemberReference>> {
+    sqlx::query_as!(
+        MemberReference,
+        r#"SELECT id AS user_id, coalesce(name, email) AS "name!" FROM users
+           WHERE id = ANY($1) AND coalesce(name, email) ILIKE $2 ORDER BY lower(coalesce(name, email)), id"#,
+        user_ids,
+        pattern,
+    )
+    .fetch_all(db)
     .await
 }
 
@@ -30,18 +69,22 @@ pub async fn upsert_member(
     organization_id: Uuid,
     user_id: Uuid,
     grant: &Grant,
+    manager_id: Option<Uuid>,
     now: DateTime<Utc>,
 ) -> Result<()> {
     sqlx::query!(
-        "INSERT INTO members (organization_id, user_id, role, has_all_entities, approval_limit, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6)
-         ON CONFLICT (organization_id, user_id)
-         DO UPDATE SET role = $3, has_all_entities = $4, approval_limit = $5, version = members.version + 1",
+        "INSERT INTO members (organization_id, user_id, role, has_all_entities, approval_limit, end_date, manager_id, created_at)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+         ON CONFLICT (organization_id, user_id) DO UPDATE
+         SET role = $3, has_all_entities = $4, approval_limit = $5, end_date = $6, manager_id = $7,
+             version = members.version + 1",
         organization_id,
         user_id,
-        grant.role as _,
+        grant.role.to_string(),
         grant.has_all_entities,
         grant.approval_limit,
+        grant.end_date,
+        manager_id,
         now,
     )
     .execute(&mut *db)
@@ -66,86 +109,13 @@ pub async fn delete_member(tx: &mut WriteTransaction, user_id: Uuid) -> Result<(
     Ok(())
 }
 
-pub async fn is_member_or_invited(tx: &mut ReadTransaction, email: &str) -> Result<bool> {
-    sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM members m JOIN users u ON u.id = m.user_id WHERE m.organization_id = $1 AND u.email = $2)
-               OR EXISTS (SELECT FROM invitations
-                          WHERE organization_id = $1 AND email = $2 AND status = 'pending' AND expires_at > $3) AS "exists!""#,
-        tx.organization_id(),
-        email,
-        tx.now(),
-    )
-    .fetch_one(tx.db())
-    .await
-}
-
-pub async fn insert_invitation(tx: &mut WriteTransaction, invitation: &Invitation) -> Result<()> {
+pub async fn update_owner(tx: &mut WriteTransaction, user_id: Uuid) -> Result<()> {
     sqlx::query!(
-        "INSERT INTO invitations (id, organization_id, email, role, has_all_entities, entity_ids, approval_limit, status,
-                                  invited_by, expires_at, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, 'pending', $8, $9, $10)",
-        invitation.id,
+        "UPDATE organizations SET owner_id = $2, version = version + 1 WHERE id = $1",
         tx.organization_id(),
-        invitation.email,
-        invitation.role as _,
-        invitation.has_all_entities,
-        &invitation.entity_ids,
-        invitation.approval_limit,
-        tx.user_id(),
-        invitation.expires_at,
-        tx.now(),
+        user_id,
     )
     .execute(tx.db())
     .await?;
     Ok(())
-}
-
-pub async fn list_received_invitations(
-    db: &mut PgConnection,
-    user_id: Uuid,
-    now: DateTime<Utc>,
-) -> Result<Vec<ReceivedInvitation>> {
-    sqlx::query_as!(
-        ReceivedInvitation,
-        r#"SELECT i.id, o.id AS org_id, o.name AS organization_name, i.role AS "role: BuiltInRole", i.expires_at,
-                  coalesce(inviter.name, inviter.email) AS "invited_by_name!"
-           FROM invitations i
-           JOIN users recipient ON recipient.email = i.email
-           JOIN users inviter ON inviter.id = i.invited_by
-           JOIN organizations o ON o.id = i.organization_id
-           WHERE recipient.id = $1 AND i.status = 'pending' AND i.expires_at > $2
-           ORDER BY i.id"#,
-        user_id,
-        now,
-    )
-    .fetch_all(db)
-    .await
-}
-
-pub async fn find_inviting_organization_id(pool: &PgPool, invitation_id: Uuid, user_id: Uuid) -> Result<Option<Uuid>> {
-    sqlx::query_scalar!(
-        "SELECT i.organization_id FROM invitations i JOIN users u ON u.email = i.email WHERE i.id = $1 AND u.id = $2",
-        invitation_id,
-        user_id,
-    )
-    .fetch_optional(pool)
-    .await
-}
-
-/// Returns the offered access, or nothing if the invitation is no longer open.
-pub async fn mark_invitation_accepted(
-    db: &mut PgConnection,
-    invitation_id: Uuid,
-    now: DateTime<Utc>,
-) -> Result<Option<Grant>> {
-    sqlx::query_as!(
-        Grant,
-        r#"UPDATE invitations SET status = 'accepted', version = version + 1
-           WHERE id = $1 AND status = 'pending' AND expires_at > $2
-           RETURNING role AS "role: BuiltInRole", has_all_entities, entity_ids, approval_limit"#,
-        invitation_id,
-        now,
-    )
-    .fetch_optional(db)
-    .await
 }

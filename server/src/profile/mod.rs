@@ -1,4 +1,5 @@
 //! The signed-in user's own record, which belongs to no organization.
 
+mod devices;
 pub mod routes;
 mod service;

@@ -3,11 +3,11 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    access::Access,
     auth::AuthenticatedUser,
     error::ApiResult,
     http::Name,
-    members::{self, Membership, ReceivedInvitation},
+    invitations::{self, ReceivedInvitation},
+    members::{self, Membership},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -37,9 +37,9 @@ pub async fn get_profile(user: &AuthenticatedUser) -> ApiResult<Profile> {
 
     let mut memberships = Vec::new();
     for organization_id in row.organization_ids {
-        memberships.push(Membership::from(&Access::load(&mut db, organization_id, user.id).await?));
+        memberships.extend(members::find_membership(&mut db, user, organization_id).await?);
     }
-    let invitations = members::list_received_invitations(&mut db, user).await?;
+    let invitations = invitations::list_received_invitations(&mut db, user).await?;
     Ok(Profile { id: user.id, email: row.email, name: row.name, memberships, invitations })
 }
 

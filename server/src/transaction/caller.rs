@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::{Lock, ReadTransaction, Reply, WriteTransaction, idempotency::IdempotencyKey, lock::lock_organization};
 use crate::{
-    access::{Access, Requirement},
+    access::{self, Access, Requirement},
     audit::{self, Actor, AuditAction, NewEvent, RecordType},
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
@@ -37,6 +37,7 @@ enum WriteStart {
 impl Caller {
     /// Opens a read-only transaction in which every query sees the same snapshot.
     pub async fn read(&self, requirement: impl Into<Requirement>) -> ApiResult<ReadTransaction> {
+        self.record_activity().await?;
         let mut db = self.user.state.pool.begin_with(BEGIN_READ).await?;
         let access = self.authorize(&mut db, requirement.into()).await?;
         Ok(build_read_transaction(&self.user, db, access))
@@ -50,6 +51,12 @@ impl Caller {
         lock: Lock,
         operation: impl AsyncFnOnce(&mut WriteTransaction) -> ApiResult<T>,
     ) -> ApiResult<Reply> {
+        if self.user.preview_id.is_some() {
+            let message = "A preview is read-only. Exit the preview to make changes.";
+            let error = ApiError::new(StatusCode::FORBIDDEN, "preview_read_only", message);
+            self.record_refusal(&lock, &error).await?;
+            return Err(error);
+        }
         let key = IdempotencyKey::read_header(&self.user, self.organization_id)?;
         let result = async {
             match self.begin_write(requirement.into(), &lock, key.as_ref()).await? {
@@ -93,9 +100,28 @@ impl Caller {
 
     async fn authorize(&self, db: &mut PgConnection, requirement: Requirement) -> ApiResult<Access> {
         self.user.check_session(db).await?;
-        let access = Access::load(db, self.organization_id, self.user.id).await?;
+        let access = self.load_access(db).await?;
         access.require(requirement)?;
         Ok(access)
+    }
+
+    /// The member's own access, or the access that they are previewing.
+    async fn load_access(&self, db: &mut PgConnection) -> ApiResult<Access> {
+        let now = self.user.state.clock.now();
+        let mut access = Access::load(db, self.organization_id, self.user.id, now).await?;
+        if let Some(preview_id) = self.user.preview_id {
+            access = access::find_previewed_access(db, &access, preview_id, now)
+                .await?
+                .ok_or_else(|| ApiError::new(StatusCode::FORBIDDEN, "preview_ended", "This preview has ended."))?;
+        }
+        access::attach_fingerprint(&self.user.request, &access);
+        Ok(access)
+    }
+
+    /// Outside the request's transaction, which may be read-only or roll back.
+    async fn record_activity(&self) -> ApiResult<()> {
+        let state = &self.user.state;
+        Ok(access::record_activity(&state.pool, self.organization_id, self.user.id, state.clock.now()).await?)
     }
 
     async fn begin_write(
@@ -104,6 +130,7 @@ impl Caller {
         lock: &Lock,
         key: Option<&IdempotencyKey>,
     ) -> ApiResult<WriteStart> {
+        self.record_activity().await?;
         let mut db = self.user.state.pool.begin_with(BEGIN_WRITE).await?;
         let access = self.authorize(&mut db, requirement).await?;
         // Before the lock, so that a repeated delete is answered although its record is gone.
@@ -115,7 +142,7 @@ impl Caller {
         let locked_entity_ids = lock.acquire(&mut db, &access).await?;
 
         // The member's access or a period may have changed while this request waited for the lock.
-        let access = Access::load(&mut db, self.organization_id, self.user.id).await?;
+        let access = self.load_access(&mut db).await?;
         access.require(requirement)?;
         for entity_id in &locked_entity_ids {
             access.get_entity(*entity_id)?;
@@ -176,10 +203,24 @@ pub async fn join_organization<T: Serialize>(
     lock_organization(&mut db, organization_id).await?;
     add_member(&mut db).await?;
 
-    let access = Access::load(&mut db, organization_id, user.id).await?;
+    let access = Access::load(&mut db, organization_id, user.id, user.state.clock.now()).await?;
     let mut tx = build_write_transaction(user, db, access, Vec::new());
     let body = serde_json::to_string(&operation(&mut tx).await?)?;
     finish_write(tx, key.as_ref(), body).await
+}
+
+/// The write path for a user who stays outside `organization_id`, such as one who declines an invitation.
+pub async fn write_as_outsider(
+    user: &AuthenticatedUser,
+    organization_id: Uuid,
+    operation: impl AsyncFnOnce(&mut PgConnection) -> ApiResult<NewEvent>,
+) -> ApiResult<()> {
+    let mut db = user.state.pool.begin_with(BEGIN_WRITE).await?;
+    user.check_session(&mut db).await?;
+    lock_organization(&mut db, organization_id).await?;
+    let event = operation(&mut db).await?;
+    audit::append_events(&mut db, &build_actor(user, organization_id), &[event]).await?;
+    Ok(db.commit().await?)
 }
 
 async fn finish_write(mut tx: WriteTransaction, key: Option<&IdempotencyKey>, body: String) -> ApiResult<Reply> {

@@ -83,8 +83,8 @@ impl WriteTransaction {
 
     /// Rereads the access value after this transaction changed an entity, the organization or the member.
     pub async fn reload_access(&mut self) -> ApiResult<()> {
-        let (organization_id, user_id) = (self.organization_id(), self.user_id());
-        self.read.access = Arc::new(Access::load(self.db(), organization_id, user_id).await?);
+        let (organization_id, user_id, now) = (self.organization_id(), self.user_id(), self.now());
+        self.read.access = Arc::new(Access::load(self.db(), organization_id, user_id, now).await?);
         Ok(())
     }
 

@@ -8,7 +8,7 @@ mod lock;
 mod reply;
 mod scheduled;
 
-pub use caller::{Caller, join_organization};
+pub use caller::{Caller, join_organization, write_as_outsider};
 pub use context::{ReadTransaction, WriteTransaction};
 pub use idempotency::delete_expired_keys;
 pub use lock::Lock;

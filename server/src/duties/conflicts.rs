@@ -1,0 +1,59 @@
+//! Pairs of duties that one person should not perform on the same record.
+
+use serde::Serialize;
+use utoipa::ToSchema;
+
+use crate::{
+    access::Permission,
+    audit::{AuditAction, RecordType},
+};
+
+pub const DUTY_CONFLICTS: &[DutyConflict] = &[DutyConflict {
+    key: "prepare_and_post_journal",
+    name: "Prepare and post the same journal",
+    risk: "One person can change the books without anyone checking the entry.",
+    first: Duty {
+        permissions: &[Permission::JournalsCreate, Permission::JournalsEdit],
+        record_type: RecordType::JournalEntry,
+        actions: &[AuditAction::Create, AuditAction::Update],
+        subject_path: None,
+    },
+    second: Duty {
+        permissions: &[Permission::JournalsPost],
+        record_type: RecordType::JournalEntry,
+        actions: &[AuditAction::Post],
+        subject_path: None,
+    },
+}];
+
+#[derive(Clone, Copy, Serialize, ToSchema)]
+pub struct DutyConflict {
+    pub key: &'static str,
+    pub name: &'static str,
+    pub risk: &'static str,
+    pub first: Duty,
+    pub second: Duty,
+}
+
+/// One half of a conflict.
+#[derive(Clone, Copy, Serialize, ToSchema)]
+pub struct Duty {
+    /// Any one of these allows it.
+    pub permissions: &'static [Permission],
+    /// With `actions`, the audit events that show it was performed.
+    #[serde(skip)]
+    pub record_type: RecordType,
+    #[serde(skip)]
+    pub actions: &'static [AuditAction],
+    /// A JSON path to the IDs, in an event's snapshot, of the records that both halves must share. Without one, that
+    /// is the event's own record.
+    #[serde(skip)]
+    pub subject_path: Option<&'static str>,
+}
+
+impl DutyConflict {
+    pub fn is_held_with(&self, permissions: &[Permission]) -> bool {
+        let is_held = |duty: &Duty| duty.permissions.iter().any(|permission| permissions.contains(permission));
+        is_held(&self.first) && is_held(&self.second)
+    }
+}
