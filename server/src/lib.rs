@@ -13,10 +13,10 @@ pub mod state;
 pub mod access;
 pub mod audit;
 pub mod auth;
+pub mod duties;
 pub mod live;
 pub mod notifications;
 pub mod progress;
-pub mod duties;
 pub mod transaction;
 
 // The report structure and its exports
@@ -26,6 +26,7 @@ pub mod report;
 // The ledger
 
 // Subledgers and administration
+pub mod access_reviews;
 pub mod invitations;
 pub mod members;
 pub mod organizations;

@@ -70,6 +70,5 @@ define_permissions! {
     MembersManage = "members.manage", "invite members or change their access", [];
     RolesManage = "roles.manage", "create or edit custom roles", [];
     AccessReviewsView = "access_reviews.view", "see access reviews and conflicting duties", [Accountant];
-    AccessReviewsExport = "access_reviews.export", "export access reviews", [Accountant];
     AccessReviewsApprove = "access_reviews.approve", "sign off access reviews", [];
 }

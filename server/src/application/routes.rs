@@ -22,6 +22,7 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::invitations::routes::register_routes(config);
     crate::roles::routes::register_routes(config);
     crate::duties::routes::register_routes(config);
+    crate::access_reviews::routes::register_routes(config);
 }
 
 /// Check that the server can reach its database.

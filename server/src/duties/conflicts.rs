@@ -16,14 +16,13 @@ pub const DUTY_CONFLICTS: &[DutyConflict] = &[DutyConflict {
         permissions: &[Permission::JournalsCreate, Permission::JournalsEdit],
         record_type: RecordType::JournalEntry,
         actions: &[AuditAction::Create, AuditAction::Update],
-        subject_path: None,
     },
     second: Duty {
         permissions: &[Permission::JournalsPost],
         record_type: RecordType::JournalEntry,
         actions: &[AuditAction::Post],
-        subject_path: None,
     },
+    link_field: None,
 }];
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -33,6 +32,10 @@ pub struct DutyConflict {
     pub risk: &'static str,
     pub first: Duty,
     pub second: Duty,
+    /// The field of the second duty's snapshot that holds the ID of the first duty's record. Without one, both duties
+    /// are events of the same record.
+    #[serde(skip)]
+    pub link_field: Option<&'static str>,
 }
 
 /// One half of a conflict.
@@ -45,10 +48,6 @@ pub struct Duty {
     pub record_type: RecordType,
     #[serde(skip)]
     pub actions: &'static [AuditAction],
-    /// A JSON path to the IDs, in an event's snapshot, of the records that both halves must share. Without one, that
-    /// is the event's own record.
-    #[serde(skip)]
-    pub subject_path: Option<&'static str>,
 }
 
 impl DutyConflict {

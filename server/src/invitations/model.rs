@@ -30,7 +30,7 @@ pub struct Invitation {
     pub send_count: i32,
 }
 
-#[derive(Clone, Copy, PartialEq, Serialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum InvitationStatus {

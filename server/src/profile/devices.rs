@@ -49,11 +49,12 @@ pub struct Device {
 }
 
 pub async fn list_devices(user: &AuthenticatedUser) -> ApiResult<Vec<Device>> {
+    let current_id = user.session_id;
     let devices = sqlx::query!(
         r#"SELECT id, client AS "client: ClientKind", user_agent, client_address, created_at, last_used_at
            FROM sessions WHERE user_id = $1 ORDER BY id = $2 DESC, last_used_at DESC, id DESC"#,
         user.id,
-        user.session_id,
+        current_id,
     )
     .map(|row| Device {
         id: row.id,
@@ -62,7 +63,7 @@ pub async fn list_devices(user: &AuthenticatedUser) -> ApiResult<Vec<Device>> {
         address: row.client_address,
         signed_in_at: row.created_at,
         last_used_at: row.last_used_at,
-        is_current: row.id == user.session_id,
+        is_current: row.id == current_id,
     });
     Ok(devices.fetch_all(&mut *connect_with_session(user).await?).await?)
 }
