@@ -23,15 +23,9 @@ pub async fn list_recipients(
 ) -> Result<Vec<Recipient>> {
     sqlx::query_as!(
         Recipient,
-        r#"SELECT m.user_id, u.email, $3 <> ALL(u.muted_mail_categories) AS "accepts_mail!"
-           FROM members m JOIN users u ON u.id = m.user_id
-           WHERE m.organization_id = $1 AND m.user_id = ANY($2)
-             AND ($4::uuid IS NULL OR m.has_all_entities OR EXISTS (
-                 SELECT FROM member_entities e WHERE e.organization_id = $1 AND e.user_id = m.user_id AND e.entity_id = $4))"#,
-        tx.organization_id(),
+        r#"SELECT id AS user_id, email, $2 <> ALL(muted_mail_categories) AS "accepts_mail!" FROM users WHERE id = ANY($1)"#,
         user_ids,
         notification.category as _,
-        notification.entity_id,
     )
     .fetch_all(tx.db())
     .await

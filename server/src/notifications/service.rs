@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::queries;
 use crate::{
+    access::Access,
     error::ApiResult,
     http::{PageQuery, split_page},
     mail::Mail,
@@ -57,7 +58,7 @@ pub struct NotificationPage {
     pub unread_count: i64,
 }
 
-/// Notifies those of `recipient_ids` who are members with access to the notification's entity.
+/// Notifies those of `recipient_ids` who are active members with access to the notification's entity.
 pub async fn send_notification(
     tx: &mut WriteTransaction,
     recipient_ids: &[Uuid],
@@ -65,7 +66,15 @@ pub async fn send_notification(
 ) -> ApiResult<()> {
     let link = tx.state().config.build_link(&notification.path);
     let organization_name = tx.access().organization_name.clone();
-    for recipient in queries::list_recipients(tx, recipient_ids, notification).await? {
+    let (organization_id, now) = (tx.organization_id(), tx.now());
+    let members = Access::load_all(tx.db(), organization_id, now).await?;
+    let member_ids: Vec<Uuid> = members
+        .iter()
+        .filter(|member| recipient_ids.contains(&member.user_id))
+        .filter(|member| notification.entity_id.is_none_or(|entity_id| member.get_entity(entity_id).is_ok()))
+        .map(|member| member.user_id)
+        .collect();
+    for recipient in queries::list_recipients(tx, &member_ids, notification).await? {
         queries::insert_notification(tx, recipient.user_id, notification).await?;
         if recipient.accepts_mail {
             let body = format!("{}\n\nOpen it in Ledgerspan ({organization_name}):\n{link}\n", notification.body);

@@ -20,7 +20,7 @@ pub async fn write_as_system(
     let owner_id = sqlx::query_scalar!("SELECT owner_id FROM organizations WHERE id = $1", organization_id)
         .fetch_one(&mut *db)
         .await?;
-    let access = Access::load(&mut db, organization_id, owner_id, state.clock.now()).await?;
+    let access = Access::load(&mut db, organization_id, owner_id, now).await?;
     let locked_entity_ids = lock.acquire(&mut db, &access).await?;
 
     let mut tx = WriteTransaction {
