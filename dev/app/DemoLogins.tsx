@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { View } from 'react-native';
 import { sendSignInCode } from '../../src/api/generated/auth';
 import { Banner, Text, Touchable, tw } from '../../src/components';
-import { ROLE_NAMES } from '../../src/constants/roles';
+import { ROLE_NAMES } from './roleNames';
 import { signIn } from '../../src/store/sessionActions';
 import { DEMO_MEMBERS } from '../demo/members';
 import { requestSignInCode } from '../mail/readSignInCode';

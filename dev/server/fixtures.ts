@@ -33,6 +33,8 @@ export function createMembership(overrides: Partial<Membership> = {}): Membershi
     permissions: Object.values(Permission),
     entities: [US_ENTITY],
     hasPartialScope: false,
+    hasAllEntities: true,
+    accessFingerprint: 'initial',
     groupCurrency: 'USD',
     groupFiscalStartMonth: 1,
     ...overrides,

@@ -3,13 +3,12 @@ import { View } from 'react-native';
 import type { ReceivedInvitation } from '../../api/generated/api.schemas';
 import { acceptInvitation } from '../../api/generated/members';
 import { Avatar, Button, Card, showErrorToast, Text, tw } from '../../components';
-import { ROLE_NAMES } from '../../constants/roles';
 import { formatShortDate } from '../../utils/dates';
 import { joinFacts } from '../../utils/text';
 import { openOrganization } from './openOrganization';
 
 export function InvitationCard({ invitation }: { invitation: ReceivedInvitation }) {
-  const { id, orgId, organizationName, invitedByName, role, expiresAt } = invitation;
+  const { id, orgId, organizationName, invitedByName, roleName, expiresAt } = invitation;
   const acceptance = useMutation({
     mutationFn: () => acceptInvitation(id),
     onSuccess: () => openOrganization(orgId),
@@ -20,7 +19,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
       <Avatar name={organizationName} size={40} />
       <View style={tw`flex-1`}>
         <Text variant="subtitle">{organizationName}</Text>
-        <Text variant="secondary">{joinFacts([ROLE_NAMES[role], `From ${invitedByName}`])}</Text>
+        <Text variant="secondary">{joinFacts([roleName, `From ${invitedByName}`])}</Text>
         <Text variant="secondary">Open until {formatShortDate(expiresAt)}</Text>
       </View>
       <Button

@@ -1,4 +1,4 @@
-import type { BuiltInRole } from '../api/generated/api.schemas';
+import type { BuiltInRole } from '../demo/members';
 
 export const ROLE_NAMES: Record<BuiltInRole, string> = {
   admin: 'Admin',
