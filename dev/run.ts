@@ -10,8 +10,10 @@ import { requireNode } from './stack/prerequisites';
 import { runScript, type Service, startService } from './stack/processes';
 
 function startWebClient(port: Port): Promise<Service> {
-  const args = ['--config', 'dev/vite.config.mts', '--logLevel', 'warn', '--clearScreen', 'false'];
-  return startService({ name: 'web', program: getPackageBinary('vite'), args }, getLoopbackUrl(port));
+  const args = ['--config', 'dev/vite.config.mts', '--logLevel', 'warn'];
+  // The config imports TypeScript modules, so it needs Vite's default, bundling config loader.
+  const env = { VITE_CONFIG_NATIVE_IGNORE_WARNING: 'true' };
+  return startService({ name: 'web', program: getPackageBinary('vite'), args, env }, getLoopbackUrl(port));
 }
 
 function startMetro(port: Port): Promise<Service> {

@@ -90,6 +90,8 @@ export async function runScript(main: () => Promise<void>, { signalExitCode = 13
   const interruption = new Promise<number>(resolve => {
     ['SIGINT', 'SIGTERM', 'SIGHUP'].forEach(signal => process.on(signal, () => resolve(signalExitCode)));
   });
+  // Covers an uncaught error, such as writing to a closed pipe, which ends this process without the steps below.
+  process.on('exit', () => runningProcesses.forEach(({ child }) => child.kill('SIGTERM')));
   let exitCode = 1;
   try {
     exitCode = await Promise.race([interruption, main().then(() => 0)]);

@@ -22,7 +22,6 @@ export const test = base.extend<Fixtures>({
     expect(problems, 'page problems').toEqual([]);
   },
 
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   organization: async ({}, use) => use(await TestOrganization.create()),
 
   isPhone: ({ isMobile }, use) => use(isMobile),
