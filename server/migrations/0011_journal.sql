@@ -84,8 +84,9 @@ CREATE INDEX journal_lines_by_customer ON journal_lines (customer_id, date) WHER
 CREATE INDEX journal_lines_by_job ON journal_lines (job_id, date) WHERE job_id IS NOT NULL;
 CREATE INDEX journal_lines_by_product ON journal_lines (product_id, date) WHERE product_id IS NOT NULL;
 
--- The lines of a draft as entered. Posting converts and moves them to journal_lines.
+-- The lines of a draft, converted as of its last save. Posting converts them again and moves them to journal_lines.
 CREATE TABLE journal_draft_lines (
+    id uuid NOT NULL,
     organization_id uuid NOT NULL,
     entity_id uuid NOT NULL,
     entry_id uuid NOT NULL,
@@ -93,8 +94,9 @@ CREATE TABLE journal_draft_lines (
     account_id uuid NOT NULL,
     currency text NOT NULL,
     amount numeric NOT NULL,
-    -- NULL takes the table rate at posting.
-    fx_rate numeric CHECK (fx_rate > 0),
+    fx_rate numeric NOT NULL,
+    fx_rate_date date,
+    base_amount numeric NOT NULL,
     memo text,
     customer_id uuid,
     job_id uuid,
@@ -185,3 +187,7 @@ CREATE TRIGGER journal_entries_immutable BEFORE UPDATE ON journal_entries
         OLD.status = 'posted' AND NEW.status = 'void'
         AND to_jsonb(OLD) - 'status' - 'version' = to_jsonb(NEW) - 'status' - 'version'
     )) EXECUTE FUNCTION reject_change();
+
+-- Whether a line's dimension passes a filter: NULL passes all, and the nil UUID passes lines that have no value.
+CREATE FUNCTION matches_dimension(value_id uuid, filter_id uuid) RETURNS boolean LANGUAGE sql IMMUTABLE PARALLEL SAFE
+    RETURN filter_id IS NULL OR coalesce(value_id, '00000000-0000-0000-0000-000000000000') = filter_id;

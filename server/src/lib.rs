@@ -24,12 +24,22 @@ pub mod pdf;
 pub mod report;
 
 // The ledger
+pub mod accounts;
+pub mod dimensions;
+pub mod fx;
+pub mod journals;
+pub mod ledger;
+pub mod parties;
 
 // Subledgers and administration
 pub mod access_reviews;
+pub mod attachments;
+pub mod banking;
 pub mod invitations;
 pub mod members;
 pub mod organizations;
+pub mod periods;
+pub mod pickers;
 pub mod profile;
 pub mod roles;
 

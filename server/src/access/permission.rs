@@ -61,6 +61,7 @@ define_permissions! {
     BankingView = "banking.view", "see bank accounts", [Accountant, Staff, Viewer];
     BankingManage = "banking.manage", "add or edit bank accounts", [Accountant];
 
+    CostRatesView = "cost_rates.view", "see cost rates and each person's labor cost", [Accountant];
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];

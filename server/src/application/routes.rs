@@ -18,6 +18,16 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::live::routes::register_routes(config);
     crate::notifications::routes::register_routes(config);
     crate::organizations::routes::register_routes(config);
+    crate::accounts::routes::register_routes(config);
+    crate::ledger::routes::register_routes(config);
+    crate::journals::routes::register_routes(config);
+    crate::periods::routes::register_routes(config);
+    crate::fx::routes::register_routes(config);
+    crate::attachments::routes::register_routes(config);
+    crate::parties::routes::register_routes(config);
+    crate::dimensions::routes::register_routes(config);
+    crate::banking::routes::register_routes(config);
+    crate::pickers::routes::register_routes(config);
     crate::members::routes::register_routes(config);
     crate::invitations::routes::register_routes(config);
     crate::roles::routes::register_routes(config);

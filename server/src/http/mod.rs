@@ -2,6 +2,7 @@
 
 mod body;
 mod client;
+mod download;
 mod input;
 mod page;
 mod parameters;
@@ -9,8 +10,9 @@ mod reference;
 
 pub use body::{Json, Upload, get_body_hash};
 pub use client::{Client, ClientKind};
+pub use download::respond_with_file;
 pub use input::{AccountingDate, Amount, Code, EmailAddress, Memo, Name, Quantity, Rate, deserialize_present};
 pub(crate) use page::define_page;
 pub use page::{PageQuery, split_page};
-pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath};
+pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath, SingleEntityQuery};
 pub use reference::{MemberReference, RecordReference};

@@ -48,3 +48,10 @@ pub struct EntityQuery {
     #[param(value_type = Option<String>)]
     pub entity: EntityScope,
 }
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+pub struct SingleEntityQuery {
+    /// An entity's ID.
+    pub entity: Uuid,
+}

@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::queries;
 use crate::{
     access::Entity,
+    accounts::create_default_chart,
     audit::{AuditAction, NewEvent, RecordType},
     database::violates_constraint,
     error::{ApiError, ApiResult, check_version},
@@ -64,6 +65,7 @@ pub async fn create_entity(tx: &mut WriteTransaction, input: &NewEntity) -> ApiR
     queries::set_initial_group_settings(tx, &entity).await?;
 
     let entity = tx.adopt_entity(entity.id).await?;
+    create_default_chart(tx, entity.id).await?;
     tx.record_event(build_event(AuditAction::Create, &entity));
     Ok(entity)
 }

@@ -1,10 +1,6 @@
 //! Answers a request with a report, as JSON or as a file.
 
-use actix_web::{
-    HttpResponse,
-    http::header::{Charset, ContentDisposition, DispositionParam, DispositionType, ExtendedValue},
-    web,
-};
+use actix_web::{HttpResponse, web};
 use chrono::{DateTime, Utc};
 use ledgerspan_domain::currency::group_digits;
 use serde::Deserialize;
@@ -18,6 +14,7 @@ use crate::{
     access::Permission,
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
+    http::respond_with_file,
     transaction::{Caller, ReadTransaction},
 };
 
@@ -81,7 +78,7 @@ pub async fn respond_with_report(
     let now = tx.now();
     caller.record_read(tx, build_export_event(&report, extension)).await?;
 
-    let disposition = build_disposition(&format!("{}.{extension}", build_file_stem(&report)));
+    let file_name = format!("{}.{extension}", build_file_stem(&report));
     let permit = match report.rows.len() {
         ..=LARGE_ROW_COUNT => None,
         _ => Some(LARGE_EXPORT_PERMIT.acquire().await.map_err(ApiError::internal)?),
@@ -92,7 +89,7 @@ pub async fn respond_with_report(
         write_file(&report, now)
     })
     .await??;
-    Ok(HttpResponse::Ok().content_type(content_type).insert_header(disposition).body(bytes))
+    Ok(respond_with_file(&file_name, content_type, bytes))
 }
 
 fn build_export_event(report: &Report, extension: &str) -> NewEvent {
@@ -117,17 +114,6 @@ fn build_file_stem(report: &Report) -> String {
     stem[..stem.floor_char_boundary(MAX_FILE_STEM_LENGTH)].to_owned()
 }
 
-fn build_disposition(file_name: &str) -> ContentDisposition {
-    let mut parameters =
-        vec![DispositionParam::Filename(file_name.replace(|character: char| !character.is_ascii(), "_"))];
-    if !file_name.is_ascii() {
-        let value =
-            ExtendedValue { charset: Charset::Ext("UTF-8".to_owned()), language_tag: None, value: file_name.into() };
-        parameters.push(DispositionParam::FilenameExt(value));
-    }
-    ContentDisposition { disposition: DispositionType::Attachment, parameters }
-}
-
 #[cfg(test)]
 mod tests {
     use ledgerspan_domain::currency::Currency;
@@ -138,12 +124,6 @@ mod tests {
     fn file_stem_drops_path_separators_and_quotes() {
         let report = Report::new("Profit & Loss", "../North\"gate\r\nInc.", Currency::USD);
         assert_eq!(build_file_stem(&report), "Profit-Loss_North-gate-Inc");
-    }
-
-    #[test]
-    fn disposition_encodes_a_name_outside_ascii() {
-        let expected = "attachment; filename=\"M_ller.csv\"; filename*=UTF-8''M%C3%BCller.csv";
-        assert_eq!(build_disposition("Müller.csv").to_string(), expected);
     }
 
     #[test]

@@ -212,4 +212,14 @@ impl Dimension {
             Self::Class => "class",
         }
     }
+
+    /// The request field that holds a value of this dimension.
+    pub fn get_id_field(self) -> &'static str {
+        match self {
+            Self::Customer => "customerId",
+            Self::Job => "jobId",
+            Self::Product => "productId",
+            Self::Class => "classId",
+        }
+    }
 }

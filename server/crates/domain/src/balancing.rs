@@ -7,7 +7,7 @@ use rust_decimal::{Decimal, dec};
 use crate::{currency::Currency, fx::convert_amount};
 
 /// A manual entry that is out by at most this much in the base currency posts with a Rounding line.
-pub const ROUNDING_TOLERANCE: Decimal = dec!(0.01);
+const ROUNDING_TOLERANCE: Decimal = dec!(0.01);
 
 /// Amounts are positive for a debit and negative for a credit.
 #[derive(Clone, Copy, Debug)]
@@ -29,11 +29,9 @@ pub struct BalancedAmounts {
     pub difference: Decimal,
 }
 
-impl BalancedAmounts {
-    /// Whether a Rounding line of `-difference` may complete a manual entry.
-    pub fn is_within_tolerance(&self) -> bool {
-        self.difference.abs() <= ROUNDING_TOLERANCE
-    }
+/// Whether a Rounding line of `-difference` may complete a manual entry.
+pub fn is_within_tolerance(difference: Decimal) -> bool {
+    difference.abs() <= ROUNDING_TOLERANCE
 }
 
 /// Converts each line, and places the residue that rounding the conversions leaves.

@@ -1,9 +1,12 @@
 //! Exchange rates: conversion, and lookup in a table of stored rates.
 
-use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::{
+    collections::{BTreeMap, BTreeSet, HashMap},
+    ops::RangeInclusive,
+};
 
 use chrono::NaiveDate;
-use rust_decimal::Decimal;
+use rust_decimal::{Decimal, dec};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -14,6 +17,9 @@ use crate::{
 
 /// The decimals that a stored or displayed rate keeps.
 pub const RATE_DECIMAL_COUNT: u32 = 10;
+
+/// The range of a stored rate and its inverse. Keeping cross rates within it keeps conversions from overflowing.
+const CROSS_RATE_RANGE: RangeInclusive<Decimal> = dec!(0.0000000001)..=dec!(10_000_000_000);
 
 /// Converts `amount` at `rate` and rounds the result to the `target` currency.
 pub fn convert_amount(amount: Decimal, rate: Decimal, target: Currency) -> Decimal {
@@ -137,8 +143,9 @@ impl RateTable {
         let (second_date, second) = self.find_ratio(via, quote, date)?;
         let rate_date = first_date.min(second_date);
         let numerator = first.numerator.checked_mul(second.numerator)?;
-        Some(ResolvedRate {
-            rate: numerator.checked_div(first.denominator.checked_mul(second.denominator)?)?,
+        let rate = numerator.checked_div(first.denominator.checked_mul(second.denominator)?)?;
+        CROSS_RATE_RANGE.contains(&rate).then_some(ResolvedRate {
+            rate,
             date: rate_date,
             is_prior: rate_date < date,
             source: first.source.max(second.source),

@@ -23,12 +23,12 @@ fn tenths_balance_exactly() {
 
 #[test]
 fn a_difference_of_one_cent_is_within_tolerance() {
-    assert!(balance_manual(&[dec!(100.00), dec!(-99.99)].map(create_base_line)).is_within_tolerance());
+    assert!(is_within_tolerance(balance_manual(&[dec!(100.00), dec!(-99.99)].map(create_base_line)).difference));
 }
 
 #[test]
 fn a_difference_of_two_cents_exceeds_the_tolerance() {
-    assert!(!balance_manual(&[dec!(99.98), dec!(-100.00)].map(create_base_line)).is_within_tolerance());
+    assert!(!is_within_tolerance(balance_manual(&[dec!(99.98), dec!(-100.00)].map(create_base_line)).difference));
 }
 
 #[test]

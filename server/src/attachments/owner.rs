@@ -1,0 +1,60 @@
+//! A file is as visible as the record that owns it. Every attachment route asks here first.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use crate::{
+    access::{Permission, Requirement},
+    error::ApiResult,
+    journals,
+    ledger::EntryStatus,
+    transaction::ReadTransaction,
+};
+
+/// The permissions that let a member read the files of some kind of record.
+pub const VIEW_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsView]);
+/// The permissions that let a member change the files of some kind of record.
+pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsCreate]);
+
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[serde(rename_all = "snake_case")]
+#[sqlx(type_name = "text", rename_all = "snake_case")]
+pub enum AttachmentRecordType {
+    JournalEntry,
+}
+
+impl AttachmentRecordType {
+    pub fn get_table(self) -> &'static str {
+        match self {
+            Self::JournalEntry => "journal_entries",
+        }
+    }
+}
+
+pub struct Owner {
+    pub entity_id: Uuid,
+    /// Names the record in audit events.
+    pub label: String,
+    pub can_add: bool,
+    pub can_remove: bool,
+}
+
+/// Fails unless the member may see the record.
+pub async fn authorize_owner(
+    tx: &mut ReadTransaction,
+    record_type: AttachmentRecordType,
+    id: Uuid,
+) -> ApiResult<Owner> {
+    let access = tx.access();
+    match record_type {
+        AttachmentRecordType::JournalEntry => {
+            access.require(Permission::JournalsView)?;
+            let entry = journals::get_summary(tx, id).await?;
+            let can_add = access.has_permission(Permission::JournalsCreate);
+            // A posted entry keeps its evidence.
+            let can_remove = can_add && entry.status == EntryStatus::Draft;
+            Ok(Owner { entity_id: entry.entity_id, label: entry.label, can_add, can_remove })
+        }
+    }
+}

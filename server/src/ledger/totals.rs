@@ -1,0 +1,41 @@
+//! The monthly summary tables. The views `account_lines` and `dimension_lines` define what they hold.
+
+use sqlx::PgConnection;
+use uuid::Uuid;
+
+pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH account_totals AS (
+             INSERT INTO account_period_totals AS total
+             SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, sum(debit), sum(credit)
+             FROM account_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5
+             ON CONFLICT (entity_id, month, account_id, counterparty_entity_id)
+             DO UPDATE SET debit = total.debit + excluded.debit, credit = total.credit + excluded.credit
+         )
+         INSERT INTO dimension_period_totals AS total
+         SELECT organization_id, entity_id, dimension, month, value_id, counterparty_entity_id,
+             sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity)
+         FROM dimension_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5, 6
+         ON CONFLICT (entity_id, dimension, month, value_id, counterparty_entity_id)
+         DO UPDATE SET revenue = total.revenue + excluded.revenue,
+             cost_of_sales = total.cost_of_sales + excluded.cost_of_sales, labor = total.labor + excluded.labor,
+             other_costs = total.other_costs + excluded.other_costs, quantity = total.quantity + excluded.quantity",
+        entry_ids,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Recomputes both summaries of an entity from its lines. The caller holds the entity's lock.
+pub async fn rebuild_totals(db: &mut PgConnection, entity_id: Uuid) -> sqlx::Result<()> {
+    let entry_ids = sqlx::query_scalar!(
+        "WITH account_totals AS (DELETE FROM account_period_totals WHERE entity_id = $1),
+             dimension_totals AS (DELETE FROM dimension_period_totals WHERE entity_id = $1)
+         SELECT id FROM journal_entries WHERE entity_id = $1",
+        entity_id,
+    )
+    .fetch_all(&mut *db)
+    .await?;
+    add_to_totals(db, &entry_ids).await
+}
