@@ -1,8 +1,9 @@
-import { onlineManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { render } from '@testing-library/react-native';
 import type { PropsWithChildren, ReactElement } from 'react';
 import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { setHasNetwork } from '../../src/api/connectionStatus';
 import { DesignSystemProvider } from '../../src/components';
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
@@ -11,7 +12,7 @@ const DESKTOP_WINDOW = { width: 1440, height: 900, scale: 1, fontScale: 1 };
 /** Renders a design system part with its providers, but without navigation, a session or a server. */
 export function renderComponent(element: ReactElement, { isWide = false, isOnline = true } = {}) {
   Dimensions.set({ window: isWide ? DESKTOP_WINDOW : PHONE_WINDOW });
-  onlineManager.setOnline(isOnline);
+  setHasNetwork(isOnline);
   const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false, gcTime: Infinity } } });
   function Providers({ children }: PropsWithChildren) {
     return (

@@ -95,7 +95,7 @@ export function KpiTile({ label, value, caption, onPress, color = 'navy', trend 
 export function StatTile({ label, value, caption, captionColor, onPress }: TileProps & { captionColor?: ColorName }) {
   const isWide = useIsWide();
   return (
-    <Card onPress={onPress} style={mergeClasses('gap-px p-2.5', isWide && 'px-3')}>
+    <Card onPress={onPress} style={mergeClasses('gap-px py-2.5 pl-2.5 pr-1', isWide && 'pl-3')}>
       <Text variant="overline" style={tw`tracking-[0px]`}>
         {label}
       </Text>

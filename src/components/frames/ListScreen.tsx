@@ -1,4 +1,4 @@
-import { useMemo, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -108,6 +108,18 @@ function RecordPaneView({ pane: { render, onChange }, openKey }: { pane: RecordP
   );
 }
 
+/** Unchecks items that have left the list, so that a bulk action never reaches a row that the user cannot see. */
+function useSelectionPruning<TItem>({ selection, getKey }: ListScreenProps<TItem>, items: readonly TItem[]) {
+  useEffect(() => {
+    if (selection && selection.keys.size > 0) {
+      const listedKeys = items.map(getKey).filter(key => selection.keys.has(key));
+      if (listedKeys.length < selection.keys.size) {
+        selection.setKeys(listedKeys);
+      }
+    }
+  }, [selection, getKey, items]);
+}
+
 function useListLayout<TItem>(props: ListScreenProps<TItem>) {
   const { query, recordPane, getKey } = props;
   const isWide = useIsWide();
@@ -128,6 +140,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
   const { query, search, header, footer, actions = [] } = props;
   const { pane, onLayout, list } = useListLayout(props);
   const { items, columns, sorting, isTable, openKey } = list;
+  useSelectionPruning(props, items);
   const sortSheet = useDisclosure();
   const hasItems = getVisibleData(query) !== undefined && items.length > 0;
   const isFirstUse = query.data !== undefined && !hasItems && !search?.text && !props.onClearFilters;

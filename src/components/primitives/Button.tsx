@@ -65,7 +65,7 @@ export function Button(props: ButtonProps) {
         hitSlop={size === 'small' ? 4 : undefined}
         style={mergeClasses(
           'min-h-11 flex-row items-center justify-center gap-1.5 rounded-card border px-3 py-1',
-          isWide && 'min-h-10 px-5',
+          isWide && 'min-h-10 px-4',
           size === 'small' && 'min-h-9 px-3',
           variants[variant].classes,
           isDisabled && variant !== 'text' && 'border-border bg-border',

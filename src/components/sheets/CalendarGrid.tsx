@@ -1,3 +1,4 @@
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { fontFamily, fontSizes } from '../../constants/theme';
 import { toDate, toIsoDate } from '../../utils/dates';
@@ -56,26 +57,29 @@ function convertToIsoDate(date: DateType): string | undefined {
 }
 
 export function CalendarGrid({ from, to, isRange, onChange }: CalendarProps) {
-  const startDate = from ? toDate(from) : undefined;
-  const reportChange = (start: DateType, end?: DateType) => {
-    const nextFrom = convertToIsoDate(start);
+  // The picker returns to the selected month whenever a date or its handler changes identity, so all three are stable.
+  const startDate = useMemo(() => (from ? toDate(from) : undefined), [from]);
+  const endDate = useMemo(() => (to ? toDate(to) : undefined), [to]);
+  const latestOnChange = useRef(onChange);
+  useEffect(() => {
+    latestOnChange.current = onChange;
+  });
+  const reportChange = useCallback((change: { date?: DateType; startDate?: DateType; endDate?: DateType }) => {
+    const nextFrom = convertToIsoDate(change.date ?? change.startDate);
     if (nextFrom) {
-      onChange(nextFrom, convertToIsoDate(end));
+      latestOnChange.current(nextFrom, convertToIsoDate(change.endDate));
     }
-  };
-  if (!isRange) {
-    return (
-      <DateTimePicker {...sharedProps} mode="single" date={startDate} onChange={({ date }) => reportChange(date)} />
-    );
-  }
-  return (
+  }, []);
+  return isRange ? (
     <DateTimePicker
       {...sharedProps}
       mode="range"
       allowRangeReset
       startDate={startDate}
-      endDate={to ? toDate(to) : undefined}
-      onChange={range => reportChange(range.startDate, range.endDate)}
+      endDate={endDate}
+      onChange={reportChange}
     />
+  ) : (
+    <DateTimePicker {...sharedProps} mode="single" date={startDate} onChange={reportChange} />
   );
 }

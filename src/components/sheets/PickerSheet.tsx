@@ -1,5 +1,5 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -68,16 +68,18 @@ function usePicker<TOption extends Option>({
 
   // Enter can arrive before the results for the typed text. It waits for them rather than choose a stale option.
   const [submittedName, setSubmittedName] = useState<string | null>(null);
-  useEffect(() => {
-    if (submittedName === null || !isCurrent) {
-      return;
-    }
+  const completeSubmission = useEffectEvent(() => {
     setSubmittedName(null);
     const option = options[activeIndex];
     if (submittedName === name && option && !option.disabledReason) {
       chooseOption(option);
     }
   });
+  useEffect(() => {
+    if (submittedName !== null && isCurrent) {
+      completeSubmission();
+    }
+  }, [submittedName, isCurrent]);
   const submitSearch = () => (canCreate && activeIndex === options.length ? createOption() : setSubmittedName(name));
 
   return {
@@ -152,7 +154,7 @@ function OpenPickerSheet<TOption extends Option>(props: PickerSheetProps<TOption
           isCompact
           icon="magnify"
           title={name ? 'No matches' : 'Nothing to choose yet'}
-          message={source.createOption ? 'Type a name to create the first one.' : undefined}
+          message={source.createOption && !name ? 'Type a name to create the first one.' : undefined}
         />
       )}
     </Sheet>
