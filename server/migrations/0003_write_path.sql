@@ -23,14 +23,18 @@ CREATE TABLE audit_events (
     before json,
     after json,
     reason text,
+    -- A permission that a member needs to see this event, besides the one for its record type.
+    restriction text,
     client text NOT NULL,
     at timestamptz NOT NULL,
     hash_version smallint NOT NULL,
     hash bytea NOT NULL,
+    -- Derived from the hashed columns, for text search only.
+    search_terms tsvector NOT NULL DEFAULT '',
     UNIQUE (chain_id, sequence),
     FOREIGN KEY (organization_id, chain_id) REFERENCES audit_chains (organization_id, id)
 );
-CREATE INDEX ON audit_events (record_id);
+CREATE INDEX audit_events_by_record ON audit_events (record_id);
 
 -- Outside the hash and the immutability rule, so that deleting an account can clear it.
 CREATE TABLE audit_event_addresses (

@@ -47,6 +47,8 @@ define_permissions! {
     JournalsPost = "journals.post", "post journal entries", [Accountant];
     JournalsVoid = "journals.void", "void journal entries", [Accountant];
 
+    AuditView = "audit.view", "see and verify the audit trail", [Accountant];
+
     PeriodsView = "periods.view", "see accounting periods", [Accountant];
     PeriodsClose = "periods.close", "close or reopen periods", [];
 
@@ -64,6 +66,7 @@ define_permissions! {
     CostRatesView = "cost_rates.view", "see cost rates and each person's labor cost", [Accountant];
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
+    CostRatesView = "cost_rates.view", "see cost rates", [Accountant];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];
 
     OrganizationManage = "organization.manage", "manage the organization and its entities", [];

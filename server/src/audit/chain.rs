@@ -8,7 +8,7 @@ use sqlx::{PgConnection, Result};
 use uuid::Uuid;
 
 use super::{HASH_VERSION, HashedEvent, NewEvent};
-use crate::{database::collect_column, http::ClientKind};
+use crate::{access::Permission, database::collect_column, http::ClientKind};
 
 /// On commit, each changed chain sends `{organizationId, entityId, recordTypes}` here.
 pub const CHANGE_CHANNEL: &str = "ledgerspan_changes";
@@ -98,6 +98,7 @@ fn link_event<'a>(actor: &Actor, head: &mut ChainHead, event: &'a NewEvent) -> (
         before: event.before.as_deref(),
         after: event.after.as_deref(),
         reason: event.reason.as_deref(),
+        restriction: event.restriction.map(Permission::get_key),
         client: actor.client.into(),
         at: actor.at,
     };
@@ -113,10 +114,14 @@ async fn insert_events(db: &mut PgConnection, actor: &Actor, head: &mut ChainHea
              SELECT unnest($8::uuid[]), $1, $7::text WHERE $7 IS NOT NULL
          )
          INSERT INTO audit_events (organization_id, chain_id, user_id, client, at, hash_version, id, sequence, entity_id,
-                                   action, record_type, record_id, record_label, before, after, reason, hash)
-         SELECT $1, $2, $3, $4, $5, $6, *
+                                   action, record_type, record_id, record_label, before, after, reason, hash, restriction,
+                                   search_terms)
+         SELECT $1, $2, $3, $4, $5, $6, id, sequence, entity_id, action, record_type, record_id, record_label, before,
+                after, reason, hash, restriction, array_to_tsvector(array_remove(string_to_array(terms, ' '), ''))
          FROM unnest($8, $9::bigint[], $10::uuid[], $11::text[], $12::text[], $13::uuid[], $14::text[],
-                     $15::text[]::json[], $16::text[]::json[], $17::text[], $18::bytea[])",
+                     $15::text[]::json[], $16::text[]::json[], $17::text[], $18::bytea[], $19::text[], $20::text[])
+             AS event (id, sequence, entity_id, action, record_type, record_id, record_label, before, after, reason,
+                       hash, restriction, terms)",
         actor.organization_id,
         head.id,
         actor.user_id,
@@ -135,6 +140,8 @@ async fn insert_events(db: &mut PgConnection, actor: &Actor, head: &mut ChainHea
         &collect_column(&rows, |row| row.after) as _,
         &collect_column(&rows, |row| row.reason) as _,
         &hashes,
+        &collect_column(&rows, |row| row.restriction) as _,
+        &collect_column(events, |event| event.search_terms.as_str()) as _,
     )
     .execute(db)
     .await?;

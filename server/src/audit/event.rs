@@ -1,77 +1,8 @@
-use serde::{Deserialize, Serialize};
-use serde_json::Value;
-use utoipa::ToSchema;
+use serde::Serialize;
 use uuid::Uuid;
 
-#[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, ToSchema, sqlx::Type, strum::IntoStaticStr)]
-#[serde(rename_all = "snake_case")]
-#[strum(serialize_all = "snake_case")]
-#[sqlx(type_name = "text", rename_all = "snake_case")]
-pub enum AuditAction {
-    Create,
-    Update,
-    Delete,
-    Post,
-    Void,
-    Close,
-    Reopen,
-    Accept,
-    Decline,
-    Cancel,
-    Resend,
-    Expire,
-    Leave,
-    Transfer,
-    Preview,
-    SignOff,
-    Import,
-    Export,
-    Reveal,
-    /// A write that the member's access or the state of the books forbade.
-    Refuse,
-}
-
-#[derive(
-    Clone,
-    Copy,
-    Debug,
-    PartialEq,
-    Eq,
-    PartialOrd,
-    Ord,
-    Serialize,
-    Deserialize,
-    ToSchema,
-    sqlx::Type,
-    strum::IntoStaticStr,
-)]
-#[serde(rename_all = "snake_case")]
-#[strum(serialize_all = "snake_case")]
-#[sqlx(type_name = "text", rename_all = "snake_case")]
-pub enum RecordType {
-    Organization,
-    Entity,
-    Member,
-    Invitation,
-    Role,
-    AccessPreview,
-    AccessReview,
-    PostingRule,
-    Account,
-    JournalEntry,
-    Period,
-    FxRate,
-    Attachment,
-    Party,
-    BankAccount,
-    Job,
-    Product,
-    Class,
-    Import,
-    Report,
-    /// The subject of a refused write.
-    Request,
-}
+use super::{AuditAction, RecordType, search::SearchTerms, snapshot::take_snapshot};
+use crate::access::Permission;
 
 /// An event that a service hands to its transaction, which appends it to the chain on commit.
 #[derive(Debug)]
@@ -84,13 +15,34 @@ pub struct NewEvent {
     pub(super) before: Option<String>,
     pub(super) after: Option<String>,
     pub(super) reason: Option<String>,
+    pub(super) restriction: Option<Permission>,
+    /// Words separated by spaces.
+    pub(super) search_terms: String,
 }
 
 impl NewEvent {
     /// `record_label` names the record in the log, as in `JE-1042`. It is hashed, so it is empty for a person.
     pub fn new(action: AuditAction, record_type: RecordType, record_id: Uuid, record_label: impl Into<String>) -> Self {
         let record_label = record_label.into();
-        Self { action, record_type, record_id, record_label, entity_id: None, before: None, after: None, reason: None }
+        let mut terms = SearchTerms::default();
+        terms.add_text(record_type.get_noun());
+        terms.add_text(&record_label);
+        if record_label.is_empty() {
+            // A search for a person's name is translated into their ID.
+            terms.add_text(&record_id.simple().to_string());
+        }
+        Self {
+            action,
+            record_type,
+            record_id,
+            record_label,
+            entity_id: None,
+            before: None,
+            after: None,
+            reason: None,
+            restriction: None,
+            search_terms: terms.join(),
+        }
     }
 
     /// Puts the event on the entity's chain instead of the organization's.
@@ -99,58 +51,36 @@ impl NewEvent {
     }
 
     /// `record` is the record as the API returns it.
-    pub fn with_before(self, record: &impl Serialize) -> Self {
-        Self { before: Some(take_snapshot(record)), ..self }
+    pub fn with_before(mut self, record: &impl Serialize) -> Self {
+        self.before = Some(self.index_snapshot(record));
+        self
     }
 
-    pub fn with_after(self, record: &impl Serialize) -> Self {
-        Self { after: Some(take_snapshot(record)), ..self }
+    pub fn with_after(mut self, record: &impl Serialize) -> Self {
+        self.after = Some(self.index_snapshot(record));
+        self
     }
 
-    pub fn with_reason(self, reason: Option<&str>) -> Self {
-        Self { reason: reason.filter(|reason| !reason.is_empty()).map(str::to_owned), ..self }
-    }
-}
-
-fn take_snapshot(record: &impl Serialize) -> String {
-    let mut value = serde_json::to_value(record).expect("API records have only string keys");
-    remove_unaudited_fields(&mut value);
-    value.to_string()
-}
-
-/// Removes empty fields, fields that describe the request rather than the record, and people's names and addresses,
-/// which must stay erasable.
-fn remove_unaudited_fields(value: &mut Value) {
-    match value {
-        Value::Object(fields) => {
-            let is_person = fields.contains_key("userId");
-            fields.retain(|key, value| match key.as_str() {
-                "version" | "allowedActions" => false,
-                "name" | "email" if is_person => false,
-                _ => !value.is_null(),
-            });
-            fields.values_mut().for_each(remove_unaudited_fields);
-        }
-        Value::Array(items) => items.iter_mut().for_each(remove_unaudited_fields),
-        _ => {}
-    }
-}
-
-#[cfg(test)]
-mod tests {
-    use serde_json::json;
-
-    use super::*;
-
-    #[test]
-    fn snapshot_keeps_only_the_id_of_a_person() {
-        let record = json!({"createdBy": {"userId": "1", "name": "Ada", "email": "ada@example.com"}});
-        assert_eq!(take_snapshot(&record), r#"{"createdBy":{"userId":"1"}}"#);
+    pub fn with_reason(mut self, reason: Option<&str>) -> Self {
+        self.reason = reason.filter(|reason| !reason.is_empty()).map(str::to_owned);
+        self.add_search_terms(|terms| terms.add_text(reason.unwrap_or_default()));
+        self
     }
 
-    #[test]
-    fn snapshot_omits_request_dependent_fields() {
-        let record = json!({"name": "Rent", "version": 2, "allowedActions": ["edit"]});
-        assert_eq!(take_snapshot(&record), r#"{"name":"Rent"}"#);
+    /// Hides the whole event from members who lack `permission`, as for a posting whose amount reveals a cost rate.
+    pub fn with_restriction(self, permission: Permission) -> Self {
+        Self { restriction: Some(permission), ..self }
+    }
+
+    fn index_snapshot(&mut self, record: &impl Serialize) -> String {
+        let snapshot = take_snapshot(record);
+        self.add_search_terms(|terms| terms.add_snapshot(&snapshot));
+        snapshot.to_string()
+    }
+
+    fn add_search_terms(&mut self, add_terms: impl FnOnce(&mut SearchTerms)) {
+        let mut terms = SearchTerms::default();
+        add_terms(&mut terms);
+        self.search_terms = format!("{} {}", self.search_terms, terms.join());
     }
 }

@@ -21,6 +21,7 @@ pub struct HashedEvent<'a> {
     pub before: Option<&'a str>,
     pub after: Option<&'a str>,
     pub reason: Option<&'a str>,
+    pub restriction: Option<&'a str>,
     pub client: &'a str,
     pub at: DateTime<Utc>,
 }
@@ -29,7 +30,7 @@ impl HashedEvent<'_> {
     /// SHA-256 over the fields, each preceded by its length as a big-endian 64-bit integer, or -1 when absent.
     /// `previous_hash` is empty for a chain's first event.
     pub fn compute_hash(&self, previous_hash: &[u8]) -> Vec<u8> {
-        let fields: [Option<&[u8]>; 17] = [
+        let fields: [Option<&[u8]>; 18] = [
             Some(&HASH_VERSION.to_be_bytes()),
             Some(previous_hash),
             Some(self.id.as_bytes()),
@@ -45,6 +46,7 @@ impl HashedEvent<'_> {
             self.before.map(str::as_bytes),
             self.after.map(str::as_bytes),
             self.reason.map(str::as_bytes),
+            self.restriction.map(str::as_bytes),
             Some(self.client.as_bytes()),
             Some(&self.at.timestamp_micros().to_be_bytes()),
         ];

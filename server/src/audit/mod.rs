@@ -3,7 +3,12 @@
 mod chain;
 mod event;
 mod hash;
+mod search;
+mod snapshot;
+mod vocabulary;
 
 pub use chain::{Actor, CHANGE_CHANNEL, append_events};
-pub use event::{AuditAction, NewEvent, RecordType};
+pub use event::NewEvent;
 pub use hash::{HASH_VERSION, HashedEvent};
+pub use search::split_words;
+pub use vocabulary::{AuditAction, RESTRICTED_FIELDS, RecordType};

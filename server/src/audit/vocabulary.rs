@@ -1,0 +1,118 @@
+//! Every action and record type, with the words that the log uses for it and who may see it.
+
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::access::Permission;
+
+macro_rules! define_stored_enum {
+    ($name:ident { $($variant:ident,)* }) => {
+        #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Serialize, Deserialize, ToSchema)]
+        #[derive(sqlx::Type, strum::IntoStaticStr, strum::EnumString)]
+        #[serde(rename_all = "snake_case")]
+        #[strum(serialize_all = "snake_case")]
+        #[sqlx(type_name = "text", rename_all = "snake_case")]
+        pub enum $name { $($variant,)* }
+
+        impl $name {
+            pub const ALL: &[Self] = &[$(Self::$variant),*];
+        }
+    };
+}
+
+macro_rules! define_actions {
+    ($($variant:ident = $verb:literal;)*) => {
+        define_stored_enum!(AuditAction { $($variant,)* });
+
+        impl AuditAction {
+            /// Stands between the member and the record: "Ada *posted* Journal entry JE-1042".
+            pub fn get_verb(self) -> &'static str {
+                match self { $(Self::$variant => $verb,)* }
+            }
+        }
+    };
+}
+
+macro_rules! define_record_types {
+    ($($variant:ident = $noun:literal, $permission:ident $(, owner = $owner_field:literal)?;)*) => {
+        define_stored_enum!(RecordType { $($variant,)* });
+
+        impl RecordType {
+            pub fn get_noun(self) -> &'static str {
+                match self { $(Self::$variant => $noun,)* }
+            }
+
+            /// Lets a member see the events of every record of this type, within their entities.
+            pub fn get_view_permission(self) -> Permission {
+                match self { $(Self::$variant => Permission::$permission,)* }
+            }
+
+            /// The snapshot field that names the person who may see a record's history without the view permission.
+            pub fn get_owner_field(self) -> Option<&'static str> {
+                match self { $(Self::$variant => None$(.or(Some($owner_field)))?,)* }
+            }
+        }
+    };
+}
+
+define_actions! {
+    Create = "created";
+    Update = "edited";
+    Delete = "deleted";
+
+    Post = "posted";
+    Void = "voided";
+    Close = "closed";
+    Reopen = "reopened";
+
+    Accept = "accepted";
+    Decline = "declined";
+    Cancel = "canceled";
+    Resend = "resent";
+    Expire = "expired";
+    Leave = "left";
+    Transfer = "transferred";
+    Preview = "previewed";
+    SignOff = "signed off";
+
+    Import = "imported";
+    Export = "exported";
+    Reveal = "viewed the tax ID of";
+    Verify = "verified";
+    // A write that the member's access or the state of the books forbade.
+    Refuse = "was not allowed to";
+}
+
+// Variant = "noun", permission to view every record[, owner = "snapshot field"];
+define_record_types! {
+    Organization = "organization", AuditView;
+    Entity = "entity", AuditView;
+    Member = "member", MembersView;
+    Invitation = "invitation", MembersView;
+    Role = "role", MembersView;
+    AccessPreview = "access preview", MembersView;
+    AccessReview = "access review", MembersView;
+    PostingRule = "posting rule", MembersView;
+
+    Account = "account", AccountsView;
+    JournalEntry = "journal entry", JournalsView;
+    Period = "period", PeriodsView;
+    FxRate = "exchange rate", CurrenciesView;
+    Attachment = "attachment", AuditView;
+
+    Party = "contact", PartiesView;
+    BankAccount = "bank account", BankingView;
+    Job = "job", JobsView;
+    Product = "product", JobsView;
+    Class = "class", JobsView;
+
+    Import = "import", AuditView;
+    Report = "report", AuditView;
+    AuditTrail = "audit trail", AuditView;
+    // The subject of a refused write.
+    Request = "refused request", AuditView;
+}
+
+/// Snapshot fields, at any depth, that only holders of the permission see. They are never searchable.
+pub const RESTRICTED_FIELDS: &[(&str, Permission)] =
+    &[("costRate", Permission::CostRatesView), ("laborCost", Permission::CostRatesView)];
