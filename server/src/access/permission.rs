@@ -66,7 +66,6 @@ define_permissions! {
     CostRatesView = "cost_rates.view", "see cost rates and each person's labor cost", [Accountant];
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
-    CostRatesView = "cost_rates.view", "see cost rates", [Accountant];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];
 
     OrganizationManage = "organization.manage", "manage the organization and its entities", [];
