@@ -1,9 +1,21 @@
 import type { BackendUrls } from '../stack/backend';
 import type { DemoStep } from './context';
 import { createDemoContext, ORGANIZATION_NAME } from './organization';
+import { loadJournals } from './steps/journals';
+import { closePeriods } from './steps/periods';
+import { loadRates } from './steps/rates';
+import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
 
 /** One step per area, in order. Periods close last, so that any other step can post into any month. */
-const DEMO_STEPS: Record<string, DemoStep> = {};
+const DEMO_STEPS: Record<string, DemoStep> = {
+  'Exchange rates': loadRates,
+  'Chart of accounts': readAccounts,
+  'Customers and vendors': loadParties,
+  'Classes, products and jobs': loadDimensions,
+  'Bank accounts': loadBankAccounts,
+  Journals: loadJournals,
+  'Period close': closePeriods,
+};
 
 /** Loads the demo group through the public API. */
 export async function loadDemo(urls: BackendUrls): Promise<void> {
