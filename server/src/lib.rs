@@ -44,6 +44,8 @@ pub mod profile;
 pub mod roles;
 
 // Reports
+pub mod command_center;
+pub mod statements;
 
 // Assembly
 pub mod application;

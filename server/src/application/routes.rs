@@ -28,6 +28,8 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::dimensions::routes::register_routes(config);
     crate::banking::routes::register_routes(config);
     crate::pickers::routes::register_routes(config);
+    crate::statements::routes::register_routes(config);
+    crate::command_center::routes::register_routes(config);
     crate::members::routes::register_routes(config);
     crate::invitations::routes::register_routes(config);
     crate::roles::routes::register_routes(config);

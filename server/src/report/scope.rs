@@ -59,7 +59,8 @@ impl ReportScope {
     pub fn get_partial_scope_note(&self) -> Option<Note> {
         self.is_partial.then(|| {
             let names: Vec<&str> = self.entities.iter().map(|entity| entity.name.as_str()).collect();
-            let text = format!("This is a partial consolidation. It covers only {}.", names.join(", "));
+            let text =
+                format!("This is a partial consolidation. It covers only {}.", names.join(", ").trim_end_matches('.'));
             Note { kind: NoteKind::PartialScope, text }
         })
     }

@@ -8,4 +8,5 @@ mod notifications;
 mod openapi;
 mod organizations;
 mod sign_in;
+mod statements;
 mod write_path;

@@ -43,11 +43,11 @@ impl std::fmt::Display for RateTime {
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, thiserror::Error)]
-#[error("There is no {base} to {quote} exchange rate for {time} or earlier. Add one under Currencies.")]
+#[error("no rate on or before date={date}: base={base} quote={quote}")]
 pub struct MissingRate {
     pub base: Currency,
     pub quote: Currency,
-    pub time: RateTime,
+    pub date: NaiveDate,
 }
 
 /// A rate of `rate_date` that stood in for the missing one of `time`.
@@ -220,11 +220,14 @@ impl<'a> Translator<'a> {
         if let Some(rate) = self.cached_rates.get(&(base, time)) {
             return Ok(*rate);
         }
-        let resolved = match time {
-            RateTime::Day(date) => self.rate_table.find_rate(base, self.target, date),
-            RateTime::MonthlyAverage(month) => self.rate_table.find_average_rate(base, self.target, month),
+        let quote = self.target;
+        let (resolved, date) = match time {
+            RateTime::Day(date) => (self.rate_table.find_rate(base, quote, date), date),
+            RateTime::MonthlyAverage(month) => {
+                (self.rate_table.find_average_rate(base, quote, month), month.last_day())
+            }
         };
-        let resolved = resolved.ok_or(MissingRate { base, quote: self.target, time })?;
+        let resolved = resolved.ok_or(MissingRate { base, quote, date })?;
         if resolved.is_prior {
             self.prior_rates.insert(PriorRate { base, time, rate_date: resolved.date });
         }

@@ -136,10 +136,7 @@ fn a_missing_rate_is_named() {
     let movements = [build_movement("sales", Income, "2026-03-10", dec!(-100))];
     let range = parse_range("2026-01-01", "2026-12-31");
     let error = Translator::new(&rates, Currency::USD).translate_income(Currency::EUR, &movements, range).unwrap_err();
-    assert_eq!(
-        error.to_string(),
-        "There is no EUR to USD exchange rate for March 2026 or earlier. Add one under Currencies."
-    );
+    assert_eq!(error, MissingRate { base: Currency::EUR, quote: Currency::USD, date: parse_date("2026-03-31") });
 }
 
 #[test]

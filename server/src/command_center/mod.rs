@@ -1,0 +1,4 @@
+//! The key figures of the home screen.
+
+pub mod routes;
+mod service;

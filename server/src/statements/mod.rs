@@ -1,0 +1,25 @@
+//! Trial Balance, Profit & Loss and Balance Sheet, for one entity or consolidated.
+//!
+//! `loader` reads sums into `Books`, which translates and adds them; each statement then lays out its rows.
+
+mod account_ledger;
+mod balance_sheet;
+mod books;
+mod chart;
+mod columns;
+mod entity_breakdown;
+mod loader;
+mod notes;
+mod profit_and_loss;
+mod queries;
+pub mod routes;
+mod service;
+mod timeline;
+mod trial_balance;
+mod writer;
+
+pub use books::Books;
+pub use chart::Section;
+pub use loader::{Selection, load_books, load_lines};
+pub use notes::list_translation_notes;
+pub use queries::has_posted_lines;

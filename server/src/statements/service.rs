@@ -1,0 +1,88 @@
+//! Reads the books for each statement and builds it.
+
+use ledgerspan_domain::{
+    calendar::{DateRange, format_date},
+    translation::MissingRate,
+};
+
+use super::{
+    balance_sheet::{build_balance_sheet, list_fiscal_years},
+    columns::{Period, PeriodSelection},
+    entity_breakdown::{RESERVE_LINE, build_line_breakdown, build_reserve_breakdown},
+    loader::{Selection, load_books, load_lines},
+    profit_and_loss::build_profit_and_loss,
+    trial_balance::build_trial_balance,
+};
+use crate::{
+    error::{ApiError, ApiResult},
+    fx::build_missing_rate_error,
+    report::{Report, ReportScope},
+    transaction::ReadTransaction,
+};
+
+impl From<MissingRate> for ApiError {
+    fn from(missing: MissingRate) -> Self {
+        build_missing_rate_error(missing.base, missing.quote, missing.date)
+    }
+}
+
+fn list_ranges(periods: &[Period]) -> Vec<DateRange> {
+    periods.iter().map(|period| period.range).collect()
+}
+
+pub async fn get_trial_balance(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    dates: PeriodSelection,
+) -> ApiResult<Report> {
+    let periods = dates.list_cumulative_periods();
+    let lines = load_lines(tx, scope).await?;
+    let selection = Selection::for_balances(&lines, list_ranges(&periods), |_| true);
+    let report = build_trial_balance(&load_books(tx, scope, lines, &[selection]).await?, &periods)?;
+    Ok(Report { subtitle: dates.format_range_subtitle(), ..report })
+}
+
+pub async fn get_profit_and_loss(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    dates: PeriodSelection,
+) -> ApiResult<Report> {
+    let periods = dates.list_activity_periods();
+    let lines = load_lines(tx, scope).await?;
+    let selection = Selection::for_income(&lines, list_ranges(&periods));
+    let report = build_profit_and_loss(&load_books(tx, scope, lines, &[selection]).await?, &periods)?;
+    Ok(Report { subtitle: dates.format_range_subtitle(), ..report })
+}
+
+pub async fn get_balance_sheet(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    dates: PeriodSelection,
+) -> ApiResult<Report> {
+    let periods = dates.list_balance_periods();
+    let lines = load_lines(tx, scope).await?;
+    let selection = Selection::for_balance_sheet(&lines, list_fiscal_years(&periods, scope.fiscal_start_month));
+    let report = build_balance_sheet(&load_books(tx, scope, lines, &[selection]).await?, &periods)?;
+    Ok(Report { subtitle: dates.format_subtitle(format!("As of {}", format_date(dates.range.to))), ..report })
+}
+
+pub async fn get_entity_breakdown(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    line_key: &str,
+    range: DateRange,
+) -> ApiResult<Report> {
+    let lines = load_lines(tx, scope).await?;
+    if line_key == RESERVE_LINE {
+        let selection = Selection::for_balance_sheet(&lines, vec![range]);
+        return Ok(build_reserve_breakdown(&load_books(tx, scope, lines, &[selection]).await?, range)?);
+    }
+    let line_index = lines.iter().position(|line| line.get_key() == line_key).ok_or_else(ApiError::not_found)?;
+    // An income account's rounding depends on the others of its month, so all of them are read.
+    let selection = if lines[line_index].account_type.is_profit_and_loss() {
+        Selection::for_income(&lines, vec![range])
+    } else {
+        Selection::for_balances(&lines, vec![range], |line| line.get_key() == line_key)
+    };
+    Ok(build_line_breakdown(&load_books(tx, scope, lines, &[selection]).await?, line_index, range)?)
+}
