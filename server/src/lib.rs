@@ -35,6 +35,7 @@ pub mod parties;
 pub mod access_reviews;
 pub mod attachments;
 pub mod banking;
+pub mod imports;
 pub mod invitations;
 pub mod members;
 pub mod organizations;

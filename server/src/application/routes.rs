@@ -31,6 +31,7 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::statements::routes::register_routes(config);
     crate::command_center::routes::register_routes(config);
     crate::members::routes::register_routes(config);
+    crate::imports::routes::register_routes(config);
     crate::invitations::routes::register_routes(config);
     crate::roles::routes::register_routes(config);
     crate::duties::routes::register_routes(config);

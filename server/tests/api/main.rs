@@ -2,6 +2,7 @@
 
 mod support;
 
+mod imports;
 mod live;
 mod members;
 mod notifications;

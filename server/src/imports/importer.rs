@@ -1,0 +1,73 @@
+//! What an import kind supplies to the flow.
+
+use chrono::NaiveDate;
+use ledgerspan_domain::{calendar::DateRange, currency::Currency};
+use uuid::Uuid;
+
+use super::{
+    preview::{ImportSection, ImportTotal},
+    refusal::Refusal,
+    table::{Schema, Table},
+};
+use crate::{
+    access::{Entity, Permission},
+    error::{ApiError, ApiResult},
+    progress::Progress,
+    transaction::WriteTransaction,
+};
+
+pub trait Importer {
+    const DEFINITION: &'static Definition;
+    type Record: Send + 'static;
+
+    /// Checks everything that needs no database. It runs off the request thread and before any lock is taken.
+    fn parse_records(table: &Table, currency: Currency) -> Result<Vec<Self::Record>, Refusal>;
+
+    /// Stores the records that are new. A dry run calls it too, and rolls back.
+    async fn store_records(
+        tx: &mut WriteTransaction,
+        context: &ImportContext<'_>,
+        records: Vec<Self::Record>,
+    ) -> Result<Outcome, Refusal>;
+}
+
+pub struct Definition {
+    pub title: &'static str,
+    pub description: &'static str,
+    /// What `importedCount` counts, in the singular and the plural.
+    pub record_names: (&'static str, &'static str),
+    pub permission: Permission,
+    /// Whether the records belong to the organization instead of one entity.
+    pub is_organization_wide: bool,
+    pub schema: Schema,
+    /// A CSV file with example rows.
+    pub template: &'static str,
+}
+
+pub struct ImportContext<'a> {
+    pub table: &'a Table,
+    pub entity_id: Option<Uuid>,
+    pub progress: &'a Progress,
+}
+
+impl ImportContext<'_> {
+    pub fn get_entity(&self, tx: &WriteTransaction) -> ApiResult<Entity> {
+        tx.get_locked_entity(
+            self.entity_id.ok_or_else(|| ApiError::internal("organization-wide import has no entity"))?,
+        )
+    }
+}
+
+#[derive(Default)]
+pub struct Outcome {
+    pub imported_count: usize,
+    /// Records that the books already have.
+    pub skipped_count: usize,
+    pub date_range: Option<DateRange>,
+    pub totals: Vec<ImportTotal>,
+    pub sections: Vec<ImportSection>,
+}
+
+pub fn find_date_range(dates: impl Iterator<Item = NaiveDate> + Clone) -> Option<DateRange> {
+    Some(DateRange { from: dates.clone().min()?, to: dates.max()? })
+}

@@ -1,0 +1,132 @@
+//! Reads delimited text in any common encoding.
+
+use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
+
+use super::{
+    FileError,
+    grid::{Cell, CellType, Grid},
+};
+
+const DELIMITERS: &[u8] = b",;\t|";
+const SNIFFED_BYTE_COUNT: usize = 32_768;
+
+pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
+    let text = decode_text(bytes)?;
+    let delimiter = detect_delimiter(&text);
+    let text = remove_spaces_before_quotes(text, delimiter);
+
+    let mut reader =
+        csv::ReaderBuilder::new().delimiter(delimiter).has_headers(false).flexible(true).from_reader(text.as_bytes());
+    let mut record = csv::StringRecord::new();
+    let mut grid = Grid::default();
+    let mut row_number = 0;
+    let mut record_start = 0;
+    while reader.read_record(&mut record).map_err(|_| FileError::UnreadableText)? {
+        let record_end = reader.position().byte() as usize;
+        let source = &text.as_bytes()[record_start..record_end];
+        record_start = record_end;
+        // The reader skips empty lines, which a spreadsheet numbers.
+        row_number += 1 + source.iter().take_while(|byte| **byte == b'\n').count() as u32;
+
+        // An unclosed quote would silently turn the rows below it into one cell.
+        if record.as_slice().contains('\n') && source.iter().filter(|byte| **byte == b'"').count() % 2 == 1 {
+            return Err(FileError::UnclosedQuote { row_number });
+        }
+        for (column_index, text) in record.iter().enumerate() {
+            grid.push_cell(
+                row_number,
+                Cell { column_index, text: unwrap_text_formula(text), cell_type: CellType::Text },
+            )?;
+        }
+        grid.set_field_count(row_number, record.len());
+    }
+    Ok(grid)
+}
+
+fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
+    let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
+    detector.feed(bytes, true);
+    let (text, _, had_errors) = detector.guess(None, Utf8Detection::Allow).decode(bytes);
+    if had_errors { Err(FileError::UnreadableText) } else { Ok(text.replace("\r\n", "\n").replace('\r', "\n")) }
+}
+
+fn detect_delimiter(text: &str) -> u8 {
+    let sample = &text[..text.floor_char_boundary(SNIFFED_BYTE_COUNT)];
+    // Excel reads a first line such as `sep=;`.
+    let declared_delimiter = sample.strip_prefix("sep=").and_then(|rest| rest.bytes().next());
+    declared_delimiter
+        .or_else(|| csv_nose::Sniffer::new().sniff_bytes(sample.as_bytes()).ok().map(|file| file.dialect.delimiter))
+        .filter(|delimiter| DELIMITERS.contains(delimiter))
+        .unwrap_or(b',')
+}
+
+/// The reader takes a quote only directly after a delimiter, but typed files have `a, "b, c"`.
+fn remove_spaces_before_quotes(text: String, delimiter: u8) -> String {
+    let delimiter = char::from(delimiter);
+    let spaced_quote = format!("{delimiter} \"");
+    if !text.contains(&spaced_quote) {
+        return text;
+    }
+    // Splitting at quotes alternates between text outside and inside a quoted field.
+    let parts: Vec<&str> = text.split('"').collect();
+    let last_index = parts.len() - 1;
+    let trimmed_parts = parts.iter().enumerate().map(|(index, part)| match part.strip_suffix(' ') {
+        Some(trimmed) if index % 2 == 0 && index < last_index && trimmed.ends_with(delimiter) => trimmed,
+        _ => part,
+    });
+    trimmed_parts.collect::<Vec<_>>().join("\"")
+}
+
+/// Exporters write `="0100"` so that a spreadsheet keeps the leading zero.
+fn unwrap_text_formula(text: &str) -> &str {
+    text.strip_prefix("=\"")
+        .and_then(|rest| rest.strip_suffix('"'))
+        .filter(|inner| !inner.contains('"'))
+        .unwrap_or(text)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn read_rows(bytes: &[u8]) -> Vec<Vec<String>> {
+        let grid = read_csv(bytes).unwrap();
+        grid.list_rows().map(|row| row.list_cells().map(|cell| cell.text.to_owned()).collect()).collect()
+    }
+
+    #[test]
+    fn reads_every_common_delimiter() {
+        for delimiter in [",", ";", "\t", "|"] {
+            let text = "code,name,type\n1000,Petty cash,asset\n".replace(',', delimiter);
+            assert_eq!(read_rows(text.as_bytes())[1], ["1000", "Petty cash", "asset"], "{delimiter}");
+        }
+    }
+
+    #[test]
+    fn reads_windows_1252() {
+        assert_eq!(read_rows(b"code,name\n6100,B\xfcrobedarf f\xfcr Gesch\xe4fte\n")[1][1], "Bürobedarf für Geschäfte");
+    }
+
+    #[test]
+    fn reads_utf_16_with_a_byte_order_mark() {
+        let bytes: Vec<u8> = "\u{feff}code\tname\r\n6100\tCafé\r\n".encode_utf16().flat_map(u16::to_le_bytes).collect();
+        assert_eq!(read_rows(&bytes), [["code", "name"], ["6100", "Café"]]);
+    }
+
+    #[test]
+    fn reads_a_quoted_field_after_a_space() {
+        assert_eq!(read_rows(b"code, name, type\n6100, \"Rent, office\", expense\n")[1][1], "Rent, office");
+    }
+
+    #[test]
+    fn numbers_rows_as_a_spreadsheet_does() {
+        let grid = read_csv(b"a,b\r\n\r\n1,\"two\r\nlines\"\r\n,\r\n3,4\r\n").unwrap();
+        assert_eq!(grid.list_rows().map(|row| row.number).collect::<Vec<_>>(), [1, 3, 5]);
+    }
+
+    #[test]
+    fn rejects_an_unclosed_quote() {
+        let result = read_csv(b"code,name\n6100,\"Rent\n6200,Freight\n");
+        assert_eq!(result.err(), Some(FileError::UnclosedQuote { row_number: 2 }));
+    }
+}

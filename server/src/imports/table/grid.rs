@@ -1,0 +1,145 @@
+//! The cells of one sheet, stored in one buffer so that the largest file stays small in memory.
+
+use ledgerspan_domain::parsing::text::clean_text;
+
+use super::FileError;
+
+pub const MAX_ROW_COUNT: usize = 500_000;
+/// A header is looked for in this many non-empty rows, which do not count against `MAX_ROW_COUNT`.
+pub const HEADER_SEARCH_ROW_COUNT: usize = 50;
+pub const MAX_COLUMN_COUNT: usize = 256;
+const MAX_CELL_COUNT: usize = 10_000_000;
+/// A workbook can repeat one shared string in any number of cells, so its unpacked size does not bound its text.
+const MAX_TEXT_BYTES: usize = 100_000_000;
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum CellType {
+    Text,
+    /// A workbook's numeric cell. Its text has a decimal point whatever the locale.
+    Number,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub struct Cell<'a> {
+    pub column_index: usize,
+    pub text: &'a str,
+    pub cell_type: CellType,
+}
+
+struct CellSpan {
+    start: u32,
+    end: u32,
+    column_index: u16,
+    cell_type: CellType,
+}
+
+struct RowSpan {
+    number: u32,
+    first_cell_index: u32,
+    end_cell_index: u32,
+    field_count: u32,
+}
+
+/// Holds only non-empty cells, and only rows that have one.
+#[derive(Default)]
+pub struct Grid {
+    pub sheet_name: Option<String>,
+    text: String,
+    cells: Vec<CellSpan>,
+    rows: Vec<RowSpan>,
+}
+
+impl Grid {
+    pub fn for_sheet(sheet_name: String) -> Self {
+        Self { sheet_name: Some(sheet_name), ..Self::default() }
+    }
+
+    /// Cells must arrive row by row. `row_number` starts at 1, as in a spreadsheet.
+    pub fn push_cell(&mut self, row_number: u32, cell: Cell) -> Result<(), FileError> {
+        let text = clean_text(cell.text);
+        if text.is_empty() {
+            return Ok(());
+        }
+        if cell.column_index >= MAX_COLUMN_COUNT {
+            return Err(FileError::TooManyColumns);
+        }
+        if self.cells.len() == MAX_CELL_COUNT || self.text.len() + text.len() > MAX_TEXT_BYTES {
+            return Err(FileError::TooMuchContent);
+        }
+
+        let cell_index = self.cells.len() as u32;
+        let start = self.text.len() as u32;
+        self.text.push_str(&text);
+        let (column_index, cell_type) = (cell.column_index as u16, cell.cell_type);
+        self.cells.push(CellSpan { start, end: self.text.len() as u32, column_index, cell_type });
+
+        let end_cell_index = cell_index + 1;
+        match self.rows.last_mut() {
+            Some(row) if row.number == row_number => row.end_cell_index = end_cell_index,
+            _ => self.rows.push(RowSpan {
+                number: row_number,
+                first_cell_index: cell_index,
+                end_cell_index,
+                field_count: 0,
+            }),
+        }
+        if self.rows.len() > MAX_ROW_COUNT + HEADER_SEARCH_ROW_COUNT {
+            return Err(FileError::TooManyRows);
+        }
+        Ok(())
+    }
+
+    /// Records how many fields, empty ones included, the CSV record at `row_number` had.
+    pub fn set_field_count(&mut self, row_number: u32, field_count: usize) {
+        if let Some(row) = self.rows.last_mut().filter(|row| row.number == row_number) {
+            row.field_count = field_count as u32;
+        }
+    }
+
+    pub fn row_count(&self) -> usize {
+        self.rows.len()
+    }
+
+    pub fn get_row(&self, index: usize) -> GridRow<'_> {
+        let row = &self.rows[index];
+        GridRow {
+            number: row.number,
+            field_count: row.field_count as usize,
+            text: &self.text,
+            cells: &self.cells[row.first_cell_index as usize..row.end_cell_index as usize],
+        }
+    }
+
+    pub fn list_rows(&self) -> impl Iterator<Item = GridRow<'_>> + Clone {
+        (0..self.rows.len()).map(|index| self.get_row(index))
+    }
+}
+
+#[derive(Clone, Copy)]
+pub struct GridRow<'a> {
+    pub number: u32,
+    /// Zero in a workbook.
+    pub field_count: usize,
+    text: &'a str,
+    cells: &'a [CellSpan],
+}
+
+impl<'a> GridRow<'a> {
+    pub fn list_cells(self) -> impl Iterator<Item = Cell<'a>> + Clone {
+        self.cells.iter().map(move |span| self.to_cell(span))
+    }
+
+    pub fn get_cell(self, column_index: usize) -> Option<Cell<'a>> {
+        self.cells.iter().find(|span| usize::from(span.column_index) == column_index).map(|span| self.to_cell(span))
+    }
+
+    /// The number of columns up to the last non-empty cell.
+    pub fn column_count(self) -> usize {
+        self.cells.iter().map(|span| usize::from(span.column_index) + 1).max().unwrap_or(0)
+    }
+
+    fn to_cell(self, span: &CellSpan) -> Cell<'a> {
+        let text = &self.text[span.start as usize..span.end as usize];
+        Cell { column_index: span.column_index.into(), text, cell_type: span.cell_type }
+    }
+}
