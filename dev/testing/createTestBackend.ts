@@ -3,6 +3,7 @@ import { httpClient } from '../../src/api/httpClient';
 import { createMembership, createProfile } from '../server/fixtures';
 import { registerAuthHandlers } from '../server/handlers/auth';
 import { registerOrganizationHandlers } from '../server/handlers/organizations';
+import { registerCommandCenterHandler } from '../server/handlers/reports';
 import { InMemoryServer } from '../server/InMemoryServer';
 import { createInMemoryServices } from '../services/inMemoryServices';
 
@@ -12,7 +13,7 @@ export interface TestBackendOptions {
   profile?: Partial<Profile>;
 }
 
-/** Connects the app's HTTP client to a new in-memory server that knows sign-in, `/me` and organizations. */
+/** Connects the app's HTTP client to a new in-memory server that knows sign-in, `/me`, organizations and the home screen. */
 export function createTestBackend(options: TestBackendOptions = {}) {
   const server = new InMemoryServer();
   const initialProfile = createProfile({ memberships: [createMembership(options.membership)], ...options.profile });
@@ -20,6 +21,7 @@ export function createTestBackend(options: TestBackendOptions = {}) {
   const profile: Profile = JSON.parse(JSON.stringify(initialProfile));
   const auth = registerAuthHandlers(server);
   registerOrganizationHandlers(server, profile);
+  registerCommandCenterHandler(server);
   httpClient.defaults.adapter = server.adapter;
   return { server, profile, auth, services: createInMemoryServices() };
 }

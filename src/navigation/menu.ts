@@ -38,6 +38,7 @@ export type MenuEntry = MenuLink | MenuGroup;
 // prettier-ignore
 export const MENU: MenuEntry[] = [
   // Command center (tab: 'home') and Approvals (tab: 'approvals') are single links, and go first.
+  { label: 'Command center', icon: 'view-dashboard-outline', route: 'CommandCenter', tab: 'home' },
 
   { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
   ] },
@@ -49,6 +50,10 @@ export const MENU: MenuEntry[] = [
   ] },
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [
+    { label: 'All reports', icon: 'chart-box-outline', route: 'ReportsHome' },
+    { label: 'Profit & Loss', icon: 'chart-line', route: 'ProfitAndLoss' },
+    { label: 'Balance Sheet', icon: 'scale-balance', route: 'BalanceSheet' },
+    { label: 'Trial Balance', icon: 'table', route: 'TrialBalance' },
   ] },
 
   { label: 'Admin', icon: 'shield-account-outline', links: [

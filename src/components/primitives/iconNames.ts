@@ -216,6 +216,8 @@ export const ICON_NAMES = [
   'tune',
   'tune-variant',
   'undo',
+  'unfold-less-horizontal',
+  'unfold-more-horizontal',
   'upload-outline',
   'view-dashboard-outline',
   'view-grid-outline',

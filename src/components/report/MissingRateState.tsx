@@ -1,0 +1,24 @@
+import { getErrorMessage, isApiError } from '../../api/ApiError';
+import { EmptyState } from '../feedback/EmptyState';
+import type { Action } from '../primitives/Button';
+
+export function isMissingRateError(error: unknown): boolean {
+  return isApiError(error) && error.code === 'rate_missing';
+}
+
+export function useOpenCurrenciesAction(): Action | false {
+  return false;
+}
+
+/** Stands in for consolidated figures that cannot be translated. */
+export function MissingRateState({ error }: { error: unknown }) {
+  return (
+    <EmptyState
+      icon="swap-horizontal"
+      tone="warning"
+      title="An exchange rate is missing"
+      message={getErrorMessage(error)}
+      action={useOpenCurrenciesAction()}
+    />
+  );
+}

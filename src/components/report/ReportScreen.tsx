@@ -1,0 +1,93 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { Report } from '../../api/generated/api.schemas';
+import { useIsWide } from '../../hooks/useIsWide';
+import { formatMoney } from '../../utils/money';
+import { KpiTile } from '../charts/Tiles';
+import type { EmptyStateProps } from '../feedback/EmptyState';
+import { ListSkeleton } from '../feedback/Skeleton';
+import { getVisibleData, QueryBoundary, RefreshErrorBanner, type QueryState } from '../frames/QueryBoundary';
+import type { AppBarProps } from '../layout/AppBar';
+import { CardGrid } from '../layout/CardGrid';
+import { ContextStrip } from '../layout/ContextStrip';
+import { Screen } from '../layout/Screen';
+import { TotalBar } from '../layout/TotalBar';
+import { Button } from '../primitives/Button';
+import { tw } from '../tw';
+import { isMissingRateError, MissingRateState } from './MissingRateState';
+import { ReportTable } from './ReportTable';
+import { ReportWarnings } from './ReportWarnings';
+import { useDrillDown } from './useDrillDown';
+import { useReportExport, type ExportRequest } from './useReportExport';
+
+interface ReportScreenProps extends AppBarProps {
+  query: QueryState<Report>;
+  exportRequest: ExportRequest;
+  /** The items of the context strip, such as a ContextPeriod. */
+  controls: ReactNode;
+  /** Shown when the report has no rows. */
+  empty: EmptyStateProps;
+}
+
+function SummaryBar({ report: { summary, currency } }: { report: Report }) {
+  const [main, ...others] = summary.map(({ label, amount }) => ({ label, value: formatMoney(amount, currency) }));
+  return main ? <TotalBar {...main} breakdown={others} /> : null;
+}
+
+function SummaryTiles({ report: { summary, currency } }: { report: Report }) {
+  return (
+    <CardGrid minItemWidth={150}>
+      {summary.map(({ key, label, amount }, index) => (
+        <KpiTile key={key} label={label} value={formatMoney(amount, currency)} color={index === 0 ? 'green' : 'navy'} />
+      ))}
+    </CardGrid>
+  );
+}
+
+function ReportBody({ report, onRefresh }: { report: Report; onRefresh: () => Promise<unknown> }) {
+  const table = <ReportTable report={report} onRefresh={onRefresh} {...useDrillDown(report)} />;
+  if (!useIsWide()) {
+    return table;
+  }
+  return (
+    <View style={tw`flex-1 gap-4 px-6 py-5`}>
+      {report.summary.length > 1 && <SummaryTiles report={report} />}
+      {table}
+    </View>
+  );
+}
+
+/** Shows any report that the server builds, with its states, totals, notes, drill-down and export. */
+export function ReportScreen({ query, exportRequest, controls, empty, actions = [], ...props }: ReportScreenProps) {
+  const isWide = useIsWide();
+  const { exportAction, exportSheet } = useReportExport(exportRequest);
+  const isRateMissing = isMissingRateError(query.error);
+  const report = isRateMissing ? undefined : getVisibleData(query);
+  const exportButton = exportAction && (
+    <Button {...exportAction} icon="download-outline" variant="secondary" size="small" isDisabled={!report} />
+  );
+  return (
+    <Screen
+      {...props}
+      actions={[...actions, !isWide && exportAction && { ...exportAction, isDisabled: !report }]}
+      dataUpdatedAt={query.dataUpdatedAt}
+      header={
+        <>
+          <ContextStrip trailing={exportButton}>{controls}</ContextStrip>
+          {report && <RefreshErrorBanner query={query} />}
+          {report && <ReportWarnings notes={report.notes} />}
+        </>
+      }
+      footer={!isWide && report && report.rows.length > 0 && <SummaryBar report={report} />}
+    >
+      {isRateMissing ? (
+        <MissingRateState error={query.error} />
+      ) : (
+        <QueryBoundary query={query} skeleton={<ListSkeleton />} empty={empty} isEmpty={data => data.rows.length === 0}>
+          {data => <ReportBody report={data} onRefresh={query.refetch} />}
+        </QueryBoundary>
+      )}
+      {exportSheet}
+    </Screen>
+  );
+}

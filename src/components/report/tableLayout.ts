@@ -1,0 +1,84 @@
+import type { Report, ReportColumn } from '../../api/generated/api.schemas';
+import { formatDate } from '../../utils/dates';
+import { formatAmount, formatNumber, formatPercent } from '../../utils/money';
+
+export const CELL_PADDING = 8;
+/** The width of a bold tabular digit at the body size, rounded up. A separator takes half of it. */
+const DIGIT_WIDTH = 8.2;
+const HEADING_CHARACTER_WIDTH = 7;
+const MAX_HEADING_WIDTH = 132;
+const TEXT_COLUMN_WIDTH = 220;
+const DATE_COLUMN_WIDTH = 84;
+
+export interface ColumnLayout {
+  column: ReportColumn;
+  width: number;
+  isNumeric: boolean;
+}
+
+export interface TableLayout {
+  columns: ColumnLayout[];
+  /** The label column takes the rest of the row, and at least this. */
+  labelWidth: number;
+  contentWidth: number;
+  scrollsSideways: boolean;
+}
+
+interface Viewport {
+  width: number;
+  gutter: number;
+  fontScale: number;
+  isWide: boolean;
+}
+
+export function formatCell(value: string | undefined, column: ReportColumn, currency: string): string {
+  if (value === undefined) {
+    return '';
+  }
+  switch (column.type) {
+    case 'amount':
+      return formatAmount(value, currency);
+    case 'number':
+      return formatNumber(value, { decimals: value.split('.')[1]?.length ?? 0 });
+    case 'percent':
+      return formatPercent(value);
+    case 'date':
+      return formatDate(value);
+    case 'text':
+      return value;
+  }
+}
+
+/** Figures are never cut, so a column is as wide as its longest one, whether or not that row is rendered. */
+function measureContent(report: Report, column: ReportColumn): number {
+  if (column.type === 'text' || column.type === 'date') {
+    return column.type === 'text' ? TEXT_COLUMN_WIDTH : DATE_COLUMN_WIDTH;
+  }
+  const values = report.rows.map(row => row.values[column.key] ?? '');
+  const longestValue = values.reduce((longest, value) => (value.length > longest.length ? value : longest), '0');
+  const text = formatCell(longestValue, column, report.currency);
+  const separatorCount = text.replace(/[^.,]/g, '').length;
+  const headingWidth = Math.min(column.label.length * HEADING_CHARACTER_WIDTH, MAX_HEADING_WIDTH);
+  return Math.max((text.length - separatorCount / 2 + 0.5) * DIGIT_WIDTH, headingWidth);
+}
+
+export function planTableLayout(report: Report, { width, gutter, fontScale, isWide }: Viewport): TableLayout {
+  const labelWidth = isWide ? 280 : 148;
+  const edgePadding = gutter - CELL_PADDING;
+  const minimumWidths = report.columns.map(column =>
+    Math.ceil(measureContent(report, column) * fontScale + 2 * CELL_PADDING),
+  );
+  const minimumWidth = minimumWidths.reduce((sum, columnWidth) => sum + columnWidth, labelWidth + edgePadding);
+  const spareWidth = Math.max(width - minimumWidth, 0);
+  const extraWidth = isWide ? Math.min(Math.floor(spareWidth / (report.columns.length + 2)), 56) : 0;
+  return {
+    columns: report.columns.map((column, index) => ({
+      column,
+      width: minimumWidths[index] + extraWidth,
+      isNumeric: column.type !== 'text' && column.type !== 'date',
+    })),
+    labelWidth,
+    contentWidth: minimumWidth + extraWidth * report.columns.length,
+    scrollsSideways: minimumWidth > width,
+  };
+}

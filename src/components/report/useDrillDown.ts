@@ -1,0 +1,38 @@
+import { useCallback } from 'react';
+import type { Report, ReportColumn, ReportDrillDown, ReportRow } from '../../api/generated/api.schemas';
+import type { RouteName } from '../../navigation/types';
+import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
+
+const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
+  entityBreakdown: 'EntityBreakdown',
+  profitAndLoss: 'ProfitAndLoss',
+};
+
+/** A row's label stands for the report's main figure, which is in the `amount` column or else the first with dates. */
+function findMainColumn(columns: readonly ReportColumn[]): ReportColumn | undefined {
+  return columns.find(column => column.key === 'amount') ?? columns.find(column => column.range);
+}
+
+/** Opens what makes up a figure, for the dates of its column. */
+export function useDrillDown({ columns }: Report) {
+  const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const onOpen = useCallback(
+    ({ drillDown }: ReportRow, column = findMainColumn(columns)) => {
+      const ownRange = drillDown && 'ranges' in drillDown && column ? drillDown.ranges[column.key] : undefined;
+      const range = ownRange ?? column?.range;
+      switch (drillDown?.type) {
+        case 'entityBreakdown':
+          return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
+        case 'profitAndLoss':
+          return navigation.push('ProfitAndLoss', { ...range });
+      }
+    },
+    [columns, navigation],
+  );
+  const canOpen = ({ drillDown }: ReportRow) => {
+    const route = drillDown && TARGET_ROUTES[drillDown.type];
+    return route !== undefined && canOpenRoute(route);
+  };
+  return { canOpen, onOpen };
+}

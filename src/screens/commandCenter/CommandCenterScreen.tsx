@@ -1,0 +1,66 @@
+import { useQueryClient } from '@tanstack/react-query';
+import type { ComponentType } from 'react';
+import { View } from 'react-native';
+import type { CommandCenter } from '../../api/generated/api.schemas';
+import { useGetCommandCenter } from '../../api/generated/reports';
+import { invalidateAllQueries } from '../../api/queryClient';
+import { CardGrid, DetailScreen, Screen, Skeleton, SkeletonGroup, tw } from '../../components';
+import { isMissingRateError, MissingRateState, ReportWarnings } from '../../components/report';
+import { useEntityScope } from '../../hooks/useEntityScope';
+import { FINANCIAL_STATEMENTS } from '../reports/reportCatalog';
+import { ReportGroupSection } from '../reports/ReportGroupSection';
+import { FirstSteps } from './FirstSteps';
+import { KeyFigureTiles } from './KeyFigureTiles';
+import { TrendCharts } from './TrendCharts';
+
+const TITLE = 'Command center';
+
+function StatementLinks() {
+  return <ReportGroupSection group={FINANCIAL_STATEMENTS} />;
+}
+
+/** In order. A section may run its own query, and renders nothing when it has nothing for this member. */
+const SECTIONS: Record<string, ComponentType<{ figures: CommandCenter }>> = {
+  KeyFigureTiles,
+  FirstSteps,
+  TrendCharts,
+  StatementLinks,
+};
+
+function CommandCenterSkeleton() {
+  const renderBlocks = (count: number, height: number) =>
+    Array.from({ length: count }, (_, index) => <Skeleton key={index} height={height} />);
+  return (
+    <SkeletonGroup>
+      <View style={tw`gap-3`}>
+        <CardGrid minItemWidth={140}>{renderBlocks(2, 104)}</CardGrid>
+        <CardGrid minItemWidth={100}>{renderBlocks(3, 76)}</CardGrid>
+        <CardGrid minItemWidth={400}>{renderBlocks(2, 260)}</CardGrid>
+      </View>
+    </SkeletonGroup>
+  );
+}
+
+export default function CommandCenterScreen() {
+  const { orgId, entityParam } = useEntityScope();
+  const queryClient = useQueryClient();
+  const query = useGetCommandCenter(orgId, { entity: entityParam });
+  if (isMissingRateError(query.error)) {
+    return (
+      <Screen title={TITLE}>
+        <MissingRateState error={query.error} />
+      </Screen>
+    );
+  }
+  return (
+    <DetailScreen
+      title={TITLE}
+      query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
+      header={<ReportWarnings notes={query.data?.notes ?? []} />}
+      skeleton={<CommandCenterSkeleton />}
+      isFullWidth
+    >
+      {figures => Object.entries(SECTIONS).map(([name, Section]) => <Section key={name} figures={figures} />)}
+    </DetailScreen>
+  );
+}

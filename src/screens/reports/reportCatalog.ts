@@ -1,0 +1,31 @@
+import type { IconName } from '../../components';
+import type { SectionName } from '../../navigation/types';
+
+export interface ReportLink {
+  label: string;
+  description: string;
+  icon: IconName;
+  route: SectionName;
+}
+
+export interface ReportGroup {
+  title: string;
+  icon: IconName;
+  reports: ReportLink[];
+}
+
+// prettier-ignore
+export const FINANCIAL_STATEMENTS: ReportGroup = { title: 'Financial statements', icon: 'finance', reports: [
+  { label: 'Profit & Loss', description: 'Income, expenses and net income', icon: 'chart-line', route: 'ProfitAndLoss' },
+  { label: 'Balance Sheet', description: 'Assets, liabilities and equity', icon: 'scale-balance', route: 'BalanceSheet' },
+  { label: 'Trial Balance', description: "Every account's debit or credit", icon: 'table', route: 'TrialBalance' },
+] };
+
+/** The Reports home, in order. A report needs its route's permissions, and a group without one is hidden. */
+// prettier-ignore
+export const REPORT_CATALOG: ReportGroup[] = [
+  FINANCIAL_STATEMENTS,
+
+  { title: 'Ledger', icon: 'book-open-outline', reports: [
+  ] },
+];
