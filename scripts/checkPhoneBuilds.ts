@@ -66,17 +66,20 @@ function requireLinkedPackages(platform: Platform, modulePaths: string[], config
   }
 }
 
+async function checkPlatform(platform: Platform, autolinkingConfig: AutolinkingConfig): Promise<void> {
+  const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
+  const modulePaths = await buildBundle(platform, bundlePath);
+  rejectDevModules(platform, modulePaths);
+  requireLinkedPackages(platform, modulePaths, autolinkingConfig);
+  await compileBundle(platform, bundlePath);
+  console.log(`${platform}: ${modulePaths.length} modules compile, native packages are linked, none is from dev/.`);
+}
+
 async function checkPhoneBuilds(): Promise<void> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const autolinkingConfig = readAutolinkingConfig();
-  for (const platform of PLATFORMS) {
-    const bundlePath = path.join(OUTPUT_DIRECTORY, `${platform}.bundle`);
-    const modulePaths = await buildBundle(platform, bundlePath);
-    rejectDevModules(platform, modulePaths);
-    requireLinkedPackages(platform, modulePaths, autolinkingConfig);
-    await compileBundle(platform, bundlePath);
-    console.log(`${platform}: ${modulePaths.length} modules compile, native packages are linked, none is from dev/.`);
-  }
+  // At once, because Metro takes about half of the cores and hermesc takes one.
+  await Promise.all(PLATFORMS.map(platform => checkPlatform(platform, autolinkingConfig)));
 }
 
 void runScript(checkPhoneBuilds);

@@ -1,5 +1,5 @@
 import type { BackendUrls } from '../stack/backend';
-import type { DemoStep } from './context';
+import type { DemoContext, DemoStep } from './context';
 import { createDemoContext, ORGANIZATION_NAME } from './organization';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
@@ -18,7 +18,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
 };
 
 /** Loads the demo group through the public API. */
-export async function loadDemo(urls: BackendUrls): Promise<void> {
+export async function loadDemo(urls: BackendUrls): Promise<DemoContext> {
   console.log(`Loading the ${ORGANIZATION_NAME} demo`);
   const context = await createDemoContext(urls);
   for (const [name, runStep] of Object.entries(DEMO_STEPS)) {
@@ -26,4 +26,5 @@ export async function loadDemo(urls: BackendUrls): Promise<void> {
     await runStep(context);
     console.log(`  ${name} (${((Date.now() - startTime) / 1000).toFixed(1)} s)`);
   }
+  return context;
 }
