@@ -53,6 +53,7 @@ async fn list_notifications(caller: Caller, page: web::Query<PageQuery>) -> ApiR
 #[utoipa::path(tag = "notifications", params(OrganizationPath), responses((status = 204, description = "Marked")))]
 #[post("/notifications/read")]
 async fn mark_notifications_read(caller: Caller, body: Json<NotificationSelection>) -> ApiResult<HttpResponse> {
+    caller.check_not_previewing()?;
     let access = caller.read(Requirement::Membership).await?.access();
     let state = &caller.user.state;
     queries::mark_read(&state.pool, &access, body.ids.as_deref(), state.clock.now()).await?;

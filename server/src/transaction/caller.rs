@@ -3,7 +3,11 @@ use std::{
     sync::Arc,
 };
 
-use actix_web::{FromRequest, HttpRequest, dev::Payload, http::StatusCode};
+use actix_web::{
+    FromRequest, HttpRequest,
+    dev::Payload,
+    http::{Method, StatusCode},
+};
 use serde::Serialize;
 use serde_json::json;
 use sqlx::{PgConnection, Postgres, Transaction};
@@ -38,9 +42,14 @@ impl Caller {
     /// Opens a read-only transaction in which every query sees the same snapshot.
     pub async fn read(&self, requirement: impl Into<Requirement>) -> ApiResult<ReadTransaction> {
         self.record_activity().await?;
-        let mut db = self.user.state.pool.begin_with(BEGIN_READ).await?;
-        let access = self.authorize(&mut db, requirement.into()).await?;
-        Ok(build_read_transaction(&self.user, db, access))
+        let result = self.begin_read(requirement.into()).await;
+        // An action that only reads, such as revealing a tax ID, is audited when refused, as a write is.
+        if let Err(error) = &result
+            && self.user.request.method() != Method::GET
+        {
+            self.record_refusal(&Lock::Organization, error).await?;
+        }
+        result
     }
 
     /// The write path: authorize, claim the idempotency key, lock, authorize again, run `operation`, append its audit
@@ -51,9 +60,7 @@ impl Caller {
         lock: Lock,
         operation: impl AsyncFnOnce(&mut WriteTransaction) -> ApiResult<T>,
     ) -> ApiResult<Reply> {
-        if self.user.preview_id.is_some() {
-            let message = "A preview is read-only. Exit the preview to make changes.";
-            let error = ApiError::new(StatusCode::FORBIDDEN, "preview_read_only", message);
+        if let Err(error) = self.check_not_previewing() {
             self.record_refusal(&lock, &error).await?;
             return Err(error);
         }
@@ -98,6 +105,15 @@ impl Caller {
         Ok(db.commit().await?)
     }
 
+    /// `write` checks this itself. Call it before a change that bypasses the write path.
+    pub fn check_not_previewing(&self) -> ApiResult<()> {
+        if self.user.preview_id.is_none() {
+            return Ok(());
+        }
+        let message = "A preview is read-only. Exit the preview to make changes.";
+        Err(ApiError::new(StatusCode::FORBIDDEN, "preview_read_only", message))
+    }
+
     async fn authorize(&self, db: &mut PgConnection, requirement: Requirement) -> ApiResult<Access> {
         self.user.check_session(db).await?;
         let access = self.load_access(db).await?;
@@ -122,6 +138,12 @@ impl Caller {
     async fn record_activity(&self) -> ApiResult<()> {
         let state = &self.user.state;
         Ok(access::record_activity(&state.pool, self.organization_id, self.user.id, state.clock.now()).await?)
+    }
+
+    async fn begin_read(&self, requirement: Requirement) -> ApiResult<ReadTransaction> {
+        let mut db = self.user.state.pool.begin_with(BEGIN_READ).await?;
+        let access = self.authorize(&mut db, requirement).await?;
+        Ok(build_read_transaction(&self.user, db, access))
     }
 
     async fn begin_write(
@@ -155,7 +177,7 @@ impl Caller {
         if !is_refusal || UNAUDITED_CONFLICTS.contains(&error.body.code) {
             return Ok(());
         }
-        let mut tx = self.read(Requirement::Membership).await?;
+        let mut tx = self.begin_read(Requirement::Membership).await?;
         let access = tx.access();
         let entity_ids = lock.resolve_entity_ids(tx.db(), &access).await.unwrap_or_default();
         let record_id = self.user.request.match_info().get("id").and_then(|id| id.parse().ok()).unwrap_or_default();

@@ -3,11 +3,13 @@
 mod support;
 
 mod imports;
+mod access;
+mod health;
 mod live;
-mod members;
 mod notifications;
 mod openapi;
 mod organizations;
+mod permissions;
 mod sign_in;
 mod statements;
 mod write_path;

@@ -1,0 +1,25 @@
+//! The table, with a file per area. Its roles are written out from the specification, not derived from the catalogue.
+
+mod account;
+mod administration;
+mod ledger;
+mod parties;
+
+use std::sync::LazyLock;
+
+use super::row::Row;
+
+#[rustfmt::skip]
+const AREAS: &[fn() -> Vec<Row>] = &[
+    account::list_rows,
+    administration::list_rows,
+    ledger::list_rows,
+    parties::list_rows,
+];
+
+pub static ROWS: LazyLock<Vec<Row>> = LazyLock::new(|| AREAS.iter().flat_map(|list_rows| list_rows()).collect());
+
+pub fn get_row(operation_id: &str) -> &'static Row {
+    let row = ROWS.iter().find(|row| row.operation_id == operation_id);
+    row.unwrap_or_else(|| panic!("operation={operation_id} has no row"))
+}
