@@ -9,29 +9,25 @@ import type { SectionName } from './types';
 import type { SectionControls } from './useSectionControls';
 
 function ProfileCard({ onPress }: { onPress: () => void }) {
-  const { email, invitations } = useProfile();
-  const { organizationName: name, roleName } = useOrganization();
+  const { name, invitations } = useProfile();
+  const { organizationName, roleName } = useOrganization();
   return (
     <Touchable
-      aria-label={`Profile and organizations: ${name}`}
+      aria-label={`Profile and organizations: ${organizationName}`}
       highlight="opacity"
       onPress={onPress}
       style={tw`flex-row items-center gap-1 rounded-tile bg-onPrimaryOverlay py-2.5 pl-3.5 pr-2.5`}
     >
       <View style={tw`flex-1`}>
         <Text weight="bold" color="onPrimary" numberOfLines={1}>
-          {name}
+          {organizationName}
         </Text>
-        <View style={tw`flex-row`}>
-          <Text variant="secondary" color="onPrimarySecondary" numberOfLines={1} style={tw`shrink`}>
-            {email}
-          </Text>
-          <Text variant="secondary" color="onPrimarySecondary" numberOfLines={1} style={tw`max-w-28 shrink-0 pl-1`}>
-            · {roleName}
-          </Text>
-        </View>
+        <Text variant="secondary" color="onPrimarySecondary" numberOfLines={2}>
+          {name} · {roleName}
+        </Text>
       </View>
       {invitations.length > 0 && <CountBadge count={invitations.length} />}
+      <Icon name="chevron-right" size={18} color="onPrimarySecondary" />
     </Touchable>
   );
 }

@@ -1,18 +1,15 @@
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import { createMembership, GERMAN_ENTITY, US_ENTITY } from '../../../dev/server/fixtures';
 import { Refusal } from '../../../dev/server/InMemoryServer';
+import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
 const TWO_ENTITIES = { entities: [US_ENTITY, GERMAN_ENTITY] };
 
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
-}
-
 describe('entities', () => {
   it('lists an entity after it is added', async () => {
     await renderScreen('NewEntity');
-    fireEvent.changeText(screen.getByLabelText('Legal name'), 'Northgate Ltd');
+    enterText('Legal name', 'Northgate Ltd');
     pressButton('Create entity');
     expect(await screen.findByText('Northgate Ltd')).toBeOnTheScreen();
   });
@@ -29,14 +26,14 @@ describe('entities', () => {
     const { server } = await renderScreen('NewEntity');
     const fieldErrors = { name: 'Another entity already has this name.' };
     server.refuse('POST /orgs/:orgId/entities', new Refusal(422, { code: 'invalid', message: 'Check.', fieldErrors }));
-    fireEvent.changeText(screen.getByLabelText('Legal name'), 'Northgate Inc.');
+    enterText('Legal name', 'Northgate Inc.');
     pressButton('Create entity');
     expect(await screen.findByText(fieldErrors.name)).toBeOnTheScreen();
   });
 
   it('saves an edit with the version that was opened', async () => {
     const { server } = await renderScreen('EditEntity', { entityId: US_ENTITY.id });
-    fireEvent.changeText(screen.getByLabelText('Legal name'), 'Northgate Corp.');
+    enterText('Legal name', 'Northgate Corp.');
     pressButton('Save');
     await screen.findByText('Northgate Corp.');
     expect(server.getRequests('PATCH /orgs/:orgId/entities/:id')[0].body).toMatchObject({ version: 1 });
@@ -82,7 +79,7 @@ describe('organizations', () => {
 
   it('asks for the first entity of an added organization', async () => {
     await renderScreen('NewOrganization');
-    fireEvent.changeText(screen.getByLabelText('Organization name'), 'Harbor Foods');
+    enterText('Organization name', 'Harbor Foods');
     pressButton('Create organization');
     expect(await screen.findByText('Create your first entity')).toBeOnTheScreen();
   });
