@@ -1,6 +1,6 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import { US_ENTITY } from '../../dev/server/fixtures';
-import { enterText, pressButton } from '../../dev/testing/actions';
+import { pressButton } from '../../dev/testing/actions';
 import { renderApp, renderScreen } from '../../dev/testing/renderApp';
 import { DesignSystemProvider, Text } from '../components';
 import { ErrorBoundary } from './ErrorBoundary';
@@ -60,7 +60,7 @@ describe('menu', () => {
 
   it('asks before the sidebar leaves a changed form', async () => {
     await renderScreen('NewEntity', undefined, { isWide: true });
-    enterText('Legal name', 'Northgate Ltd');
+    await userEvent.paste(screen.getByLabelText('Legal name'), 'Northgate Ltd');
     fireEvent.press(screen.getByLabelText(/^Profile and organizations/));
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
   });

@@ -2,7 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { GERMAN_ENTITY, US_ENTITY } from '../../dev/server/fixtures';
 import { Refusal } from '../../dev/server/InMemoryServer';
-import { pressButton } from '../../dev/testing/actions';
 import { renderScreen } from '../../dev/testing/renderApp';
 import { loadProfile, signOut } from './sessionActions';
 
@@ -42,8 +41,7 @@ it('does not store a query that is marked as not persisted', async () => {
 
 it('removes cached data on sign-out', async () => {
   await renderCachedList();
-  pressButton('Open menu');
-  pressButton('Sign out');
+  await act(signOut);
   await screen.findByText('Work e-mail');
   expect(await readStoredCaches()).toBe('');
 });

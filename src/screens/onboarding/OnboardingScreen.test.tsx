@@ -9,6 +9,7 @@ const INVITATION: ReceivedInvitation = {
   organizationName: 'Harbor Foods',
   invitedByName: 'Lena Fischer',
   role: 'accountant',
+  roleName: 'Accountant',
   expiresAt: '2099-01-01T00:00:00Z',
 };
 

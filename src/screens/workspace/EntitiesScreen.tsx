@@ -26,7 +26,13 @@ const COLUMNS: Column<Entity>[] = [
     render: ({ country }) => getCountryName(country),
     getSortValue: ({ country }) => getCountryName(country),
   },
-  { key: 'year', title: 'Fiscal year', slot: 'hidden', flex: 1.5, render: entity => describeFiscalYear(entity.fiscalStartMonth) },
+  {
+    key: 'year',
+    title: 'Fiscal year',
+    slot: 'hidden',
+    flex: 1.5,
+    render: entity => describeFiscalYear(entity.fiscalStartMonth),
+  },
   { key: 'timeZone', title: 'Time zone', slot: 'hidden', render: ({ timeZone }) => getTimeZoneLabel(timeZone) },
   {
     key: 'closedThrough',

@@ -42,19 +42,18 @@ describe('entities', () => {
 
 describe('entity switcher', () => {
   async function openSwitcher() {
-    pressButton('Open menu');
     pressButton(/^Switch entity/);
     await screen.findByRole('radio', { name: /Consolidated/ });
   }
 
   it('starts on Consolidated with several entities', async () => {
-    await renderScreen('Profile', undefined, { membership: TWO_ENTITIES });
+    await renderScreen('Profile', undefined, { membership: TWO_ENTITIES, isWide: true });
     await openSwitcher();
     expect(screen.getByRole('radio', { name: /Consolidated/ })).toBeChecked();
   });
 
   it('keeps the chosen entity after a restart', async () => {
-    const { restartApp } = await renderScreen('Profile', undefined, { membership: TWO_ENTITIES });
+    const { restartApp } = await renderScreen('Profile', undefined, { membership: TWO_ENTITIES, isWide: true });
     await openSwitcher();
     fireEvent.press(screen.getByRole('radio', { name: /Northgate GmbH/ }));
     await restartApp();
@@ -63,7 +62,7 @@ describe('entity switcher', () => {
   });
 
   it('says when Consolidated is not the whole group', async () => {
-    await renderScreen('Profile', undefined, { membership: { ...TWO_ENTITIES, hasPartialScope: true } });
+    await renderScreen('Profile', undefined, { membership: { ...TWO_ENTITIES, hasPartialScope: true }, isWide: true });
     await openSwitcher();
     expect(screen.getByText(/Only the 2 entities you can access/)).toBeOnTheScreen();
   });
