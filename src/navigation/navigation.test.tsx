@@ -19,7 +19,7 @@ describe('URLs', () => {
   it.each(ROUTE_NAMES.filter(name => name !== 'NotFound'))('leads from the URL of %s back to it', name => {
     const pathParams = [...ROUTES[name].path.matchAll(/:(\w+)/g)].map(([, paramName]) => [paramName, 'a/b c']);
     const params = { ...Object.fromEntries(pathParams), search: 'R&D 100%' };
-    const state = createLinking(['Profile']).getStateFromPath?.(getRoutePath(name, params));
+    const state = createLinking(['CommandCenter']).getStateFromPath?.(getRoutePath(name, params));
     expect(state && getVisibleRoute(state)).toMatchObject({ name, params });
   });
 

@@ -1,10 +1,12 @@
 import {
+  NavigationContainerRefContext,
   StackActions,
   usePreventRemoveContext,
   type NavigationHelpers,
   type ParamListBase,
   type TabNavigationState,
 } from '@react-navigation/native';
+import { useContext } from 'react';
 import { ROUTES } from './routes';
 import { getRouteName, getSectionScreenName, getVisibleRoute } from './sections';
 import type { RouteName, SectionName } from './types';
@@ -12,7 +14,7 @@ import { useVisibleMenu } from './visibleMenu';
 
 export interface TabNavigatorProps {
   state: TabNavigationState<ParamListBase>;
-  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'getState' | 'navigate'>;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'navigate'>;
 }
 
 export interface SectionControls {
@@ -26,6 +28,7 @@ export interface SectionControls {
 
 export function useSectionControls({ state, navigation }: TabNavigatorProps): SectionControls {
   const { preventedRoutes } = usePreventRemoveContext();
+  const container = useContext(NavigationContainerRefContext);
   const { sections } = useVisibleMenu();
   const focusedScreen = state.routes[state.index];
   const visibleRouteName = getVisibleRoute(state).name;
@@ -33,7 +36,8 @@ export function useSectionControls({ state, navigation }: TabNavigatorProps): Se
 
   /** Returns false when the stack is already on its first screen. */
   function popToFirstScreen(screenName: string): boolean {
-    const stack = navigation.getState().routes.find(route => route.name === screenName)?.state;
+    // Only the container's state has the key of a stack that was opened from a URL.
+    const stack = container?.getRootState()?.routes.find(route => route.name === screenName)?.state;
     if (!stack?.index) {
       return false;
     }

@@ -2,6 +2,8 @@ import { screen } from '@testing-library/react-native';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderApp } from '../../../dev/testing/renderApp';
 import type { ReceivedInvitation } from '../../api/generated/api.schemas';
+import { ROUTES } from '../../navigation/routes';
+import { loadScreen } from '../../navigation/screenLoader';
 
 const INVITATION: ReceivedInvitation = {
   id: 'invitation',
@@ -28,9 +30,10 @@ it("requires the organization's name", async () => {
 });
 
 it('opens the books once the first entity exists', async () => {
+  await loadScreen(ROUTES.CommandCenter.load);
   await renderApp({ membership: { entities: [] } });
   pressButton('Create entity');
-  expect(await screen.findByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Command center' })).toBeOnTheScreen();
 });
 
 it('asks an invited user for their name after they accept', async () => {
