@@ -5,6 +5,7 @@ import { acquireIdempotencyKey } from './idempotencyKeys';
 import { assertSameSession, getAccessToken, getSessionVersion } from './tokens';
 
 /** orval reads this name to type the errors of the generated hooks. */
+// eslint-disable-next-line @typescript-eslint/no-unused-vars -- orval always passes the error body's type.
 export type ErrorType<_ErrorBody> = ApiError;
 
 export interface RequestOptions extends AxiosRequestConfig {

@@ -7,7 +7,9 @@ export function SignInScreen({ footer }: { footer: ReactNode }) {
   const [{ email, isCodeSent }, setProgress] = useState({ email: '', isCodeSent: false });
 
   // Shows an unreachable server before the user has typed anything.
-  useEffect(() => void checkServerHealth(), []);
+  useEffect(() => {
+    void checkServerHealth();
+  }, []);
 
   return isCodeSent ? (
     <CodeStep email={email} onChangeEmail={() => setProgress({ email, isCodeSent: false })} />
