@@ -1,5 +1,5 @@
 import { useQuery, type QueryKey } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -24,6 +24,8 @@ export interface PickerSource<TOption extends Option = Option> {
   searchOptions: (term: string | undefined, signal: AbortSignal) => Promise<TOption[]>;
   /** Offers "Create …" for a name without an exact match. Resolve to undefined when nothing was created. */
   createOption?: (name: string) => Promise<TOption | undefined>;
+  /** A form that `createOption` opens. The picker renders it, because iOS presents one modal per parent. */
+  createSheet?: ReactNode;
 }
 
 export interface PickerSheetProps<TOption extends Option> extends SheetVisibility {
@@ -157,6 +159,7 @@ function OpenPickerSheet<TOption extends Option>(props: PickerSheetProps<TOption
           message={source.createOption && !name ? 'Type a name to create the first one.' : undefined}
         />
       )}
+      {source.createSheet}
     </Sheet>
   );
 }
