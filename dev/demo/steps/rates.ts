@@ -28,8 +28,14 @@ function planRates(today: Date): NewFxRate[] {
   });
 }
 
-export async function loadRates({ members, today }: DemoContext): Promise<void> {
-  for (const rate of planRates(today)) {
-    await members.accountant.api.post<unknown, NewFxRate>('/fx', rate);
-  }
+/** Imports the rates as one file, which stores them as fetched. */
+export async function loadRates({ members, entities, today }: DemoContext): Promise<void> {
+  const rows = planRates(today).map(({ date, base, quote, rate }) => [date, base, quote, rate].join(','));
+  await members.accountant.api.sendRequest({
+    method: 'POST',
+    url: '/imports/fx-rates',
+    params: { entity: entities[0].id, fileName: 'daily-rates.csv', decimalSeparator: 'point' },
+    headers: { 'Content-Type': 'text/csv' },
+    data: ['date,base,quote,rate', ...rows].join('\n'),
+  });
 }
