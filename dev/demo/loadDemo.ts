@@ -1,12 +1,13 @@
 import type { BackendUrls } from '../stack/backend';
 import type { DemoContext, DemoStep } from './context';
 import { createDemoContext, ORGANIZATION_NAME } from './organization';
+import { loadLateChanges } from './steps/auditTrail';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
 import { loadRates } from './steps/rates';
 import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
 
-/** One step per area, in order. Periods close last, so that any other step can post into any month. */
+/** One step per area, in order. Periods close near the end, so that any earlier step can post into any month. */
 const DEMO_STEPS: Record<string, DemoStep> = {
   'Exchange rates': loadRates,
   'Chart of accounts': readAccounts,
@@ -15,6 +16,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
   'Period close': closePeriods,
+  'Changes after the close': loadLateChanges,
 };
 
 /** Loads the demo group through the public API. */

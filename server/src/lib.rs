@@ -45,6 +45,7 @@ pub mod profile;
 pub mod roles;
 
 // Reports
+pub mod audit_trail;
 pub mod command_center;
 pub mod statements;
 

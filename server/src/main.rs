@@ -4,7 +4,8 @@ use anyhow::{Context, Result};
 use clap::Parser;
 use ledgerspan_server::{
     application::{build_openapi_document, start_scheduler, start_server},
-    clock::SystemClock,
+    audit_trail::verification::verify_all_chains,
+    clock::{Clock, SystemClock},
     config::{Config, Environment, load_database_options},
     database::{MIGRATOR, connect_pool},
     mail::SmtpMailer,
@@ -23,6 +24,8 @@ enum Command {
     Migrate,
     /// Print the OpenAPI document
     Openapi,
+    /// Check every audit chain and posted entry; exits with 1 if one was tampered with
+    VerifyAudit,
 }
 
 #[tokio::main]
@@ -43,6 +46,7 @@ async fn run_command(command: Command) -> Result<()> {
         Command::Serve => serve_api(Config::load(&Environment::PROCESS)?).await?,
         Command::Migrate => connect_and_migrate(load_database_options(&Environment::PROCESS)?).await?.close().await,
         Command::Openapi => print!("{}", build_openapi_document()?),
+        Command::VerifyAudit => verify_audit(load_database_options(&Environment::PROCESS)?).await?,
     }
     Ok(())
 }
@@ -51,6 +55,13 @@ async fn connect_and_migrate(options: PgConnectOptions) -> Result<PgPool> {
     let pool = connect_pool(options).await.context("cannot connect to DATABASE_URL")?;
     MIGRATOR.run(&pool).await.context("migration failed")?;
     Ok(pool)
+}
+
+async fn verify_audit(options: PgConnectOptions) -> Result<()> {
+    let pool = connect_pool(options).await.context("cannot connect to DATABASE_URL")?;
+    let is_intact = verify_all_chains(&pool, SystemClock.now(), &mut std::io::stdout()).await?;
+    anyhow::ensure!(is_intact, "audit verification failed: see the lines that start with FAILED");
+    Ok(())
 }
 
 async fn serve_api(config: Config) -> Result<()> {

@@ -95,6 +95,8 @@ export { ListScreen } from './frames/ListScreen';
 export { QueryBoundary, RefreshErrorBanner, type QueryState } from './frames/QueryBoundary';
 export { RecordSummary } from './frames/RecordSummary';
 
+export { HistorySheet } from './history/HistorySheet';
+
 export { ChartCard } from './charts/ChartCard';
 export { Legend } from './charts/ChartFrame';
 export { BarChart, LineChart, WaterfallChart, type ChartSeries, type WaterfallStep } from './charts/charts';

@@ -58,5 +58,7 @@ export const MENU: MenuEntry[] = [
 
   { label: 'Admin', icon: 'shield-account-outline', links: [
     { label: 'Entities', icon: 'domain', route: 'Entities' },
+    { label: 'Audit trail', icon: 'history', route: 'AuditTrail' },
+    { label: 'Changed since close', icon: 'calendar-lock-outline', route: 'ChangedSinceClose' },
   ] },
 ];

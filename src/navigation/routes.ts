@@ -1,4 +1,5 @@
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
+import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -6,11 +7,13 @@ import type { RouteDefinition, RouteName } from './types';
 // prettier-ignore
 export type RouteParams =
   & ReportParams
+  & AuditParams
   & WorkspaceParams
   ;
 
 export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...reportRoutes,
+  ...auditRoutes,
   ...workspaceRoutes,
 };
 

@@ -2,7 +2,7 @@ import type { CloseRequest, Period } from '../../../src/api/generated/api.schema
 import { listDemoMonths } from '../calendar';
 import { forEachEntity } from '../context';
 
-const OPEN_MONTH_COUNT = 2;
+export const OPEN_MONTH_COUNT = 2;
 
 export const closePeriods = forEachEntity(async ({ members, today }, entity) => {
   for (const month of listDemoMonths(today).slice(0, -OPEN_MONTH_COUNT)) {

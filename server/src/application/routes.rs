@@ -30,6 +30,7 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::pickers::routes::register_routes(config);
     crate::statements::routes::register_routes(config);
     crate::command_center::routes::register_routes(config);
+    crate::audit_trail::routes::register_routes(config);
     crate::members::routes::register_routes(config);
     crate::imports::routes::register_routes(config);
     crate::invitations::routes::register_routes(config);

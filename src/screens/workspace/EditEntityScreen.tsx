@@ -23,6 +23,7 @@ function EntityEditor({ entity, onSaved }: { entity: Entity; onSaved: () => void
     <FormScreen
       title="Edit entity"
       subtitle={entity.name}
+      history={{ type: 'entity', id: entity.id }}
       form={form}
       submitActions={[{ label: 'Save', onSubmit: saveEntity }]}
     >

@@ -1,0 +1,128 @@
+//! Finds the IDs of the newest events that match the log's filters.
+//!
+//! PostgreSQL cannot tell a rare filter value from a common one well enough to choose between reading in time order
+//! and reading the filter's index, and a wrong choice scans the table. So the choice is made here: read a bounded
+//! window in time order, and use the filter's index only if the window does not fill the page.
+
+use chrono::{DateTime, Utc};
+use sqlx::{PgConnection, Postgres, QueryBuilder, Result};
+use uuid::Uuid;
+
+use super::visibility::Partition;
+use crate::{audit::AuditAction, database::collect_column};
+
+const WINDOW_EVENT_COUNT: i64 = 10_000;
+
+/// An event's position in the log: its time, then its ID.
+pub type EventKey = (DateTime<Utc>, Uuid);
+
+pub struct EventSelection {
+    pub organization_id: Uuid,
+    pub partitions: Vec<Partition>,
+    pub lifted_restrictions: Vec<&'static str>,
+    pub user_id: Option<Uuid>,
+    pub action: Option<AuditAction>,
+    pub start_time: Option<DateTime<Utc>>,
+    /// Exclusive.
+    pub end_key: Option<EventKey>,
+    /// A `tsquery` over `search_terms`.
+    pub text_query: Option<String>,
+}
+
+type Sql = QueryBuilder<Postgres>;
+
+impl EventSelection {
+    /// Newest first.
+    pub async fn select_keys(&self, db: &mut PgConnection, limit: i64) -> Result<Vec<EventKey>> {
+        let recent_keys = fetch_keys(db, self.build_window_query(), limit).await?;
+        if recent_keys.len() as i64 == limit {
+            return Ok(recent_keys);
+        }
+        let query = if self.text_query.is_some() { self.build_text_query() } else { self.build_partition_query(limit) };
+        fetch_keys(db, query, limit).await
+    }
+
+    fn build_window_query(&self) -> Sql {
+        let mut sql = Sql::new(
+            "SELECT at, id FROM (SELECT at, id, chain_id, record_type, action, user_id, restriction, search_terms
+             FROM audit_events WHERE organization_id = ",
+        );
+        sql.push_bind(self.organization_id);
+        self.push_time_conditions(&mut sql);
+        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(WINDOW_EVENT_COUNT).push(") event WHERE true");
+        self.push_partition_condition(&mut sql);
+        self.push_filter_conditions(&mut sql);
+        self.push_text_condition(&mut sql);
+        sql
+    }
+
+    /// Merges the newest matches of each partition, which its indexes hold in order.
+    fn build_partition_query(&self, limit: i64) -> Sql {
+        let mut sql = Sql::new("SELECT at, id FROM ");
+        self.push_partitions(&mut sql);
+        sql.push(
+            " AS partition (chain_id, record_type), LATERAL (SELECT at, id FROM audit_events
+              WHERE chain_id = partition.chain_id AND record_type = partition.record_type",
+        );
+        self.push_time_conditions(&mut sql);
+        self.push_filter_conditions(&mut sql);
+        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(limit).push(") event");
+        sql
+    }
+
+    /// `OFFSET 0` keeps the outer order from tempting the planner away from the text index.
+    fn build_text_query(&self) -> Sql {
+        let mut sql = Sql::new("SELECT at, id FROM (SELECT at, id, chain_id, record_type FROM audit_events");
+        sql.push(" WHERE organization_id = ").push_bind(self.organization_id);
+        self.push_time_conditions(&mut sql);
+        self.push_filter_conditions(&mut sql);
+        self.push_text_condition(&mut sql);
+        sql.push(" OFFSET 0) event WHERE true");
+        self.push_partition_condition(&mut sql);
+        sql
+    }
+
+    fn push_partitions(&self, sql: &mut Sql) {
+        let chain_ids = collect_column(&self.partitions, |partition| partition.chain_id);
+        let record_types = collect_column(&self.partitions, |partition| <&'static str>::from(partition.record_type));
+        sql.push("unnest(").push_bind(chain_ids).push(", ").push_bind(record_types).push(")");
+    }
+
+    /// `IS TRUE` makes it a hashed filter rather than a join, which would lose the order of the rows.
+    fn push_partition_condition(&self, sql: &mut Sql) {
+        sql.push(" AND ((chain_id, record_type) IN (SELECT * FROM ");
+        self.push_partitions(sql);
+        sql.push(")) IS TRUE");
+    }
+
+    fn push_time_conditions(&self, sql: &mut Sql) {
+        if let Some(start_time) = self.start_time {
+            sql.push(" AND at >= ").push_bind(start_time);
+        }
+        if let Some((at, id)) = self.end_key {
+            sql.push(" AND (at, id) < (").push_bind(at).push(", ").push_bind(id).push(")");
+        }
+    }
+
+    fn push_filter_conditions(&self, sql: &mut Sql) {
+        sql.push(" AND (restriction IS NULL OR restriction = ANY(").push_bind(&self.lifted_restrictions).push("))");
+        if let Some(user_id) = self.user_id {
+            sql.push(" AND user_id = ").push_bind(user_id);
+        }
+        if let Some(action) = self.action {
+            sql.push(" AND action = ").push_bind(<&str>::from(action));
+        }
+    }
+
+    fn push_text_condition(&self, sql: &mut Sql) {
+        if let Some(text_query) = &self.text_query {
+            sql.push(" AND search_terms @@ ").push_bind(text_query).push("::tsquery");
+        }
+    }
+}
+
+async fn fetch_keys(db: &mut PgConnection, mut sql: Sql, limit: i64) -> Result<Vec<EventKey>> {
+    sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(limit);
+    // A cached statement would get a generic plan, which ignores the filters' values.
+    sql.build_query_as().persistent(false).fetch_all(db).await
+}

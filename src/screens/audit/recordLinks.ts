@@ -1,0 +1,15 @@
+import type { AuditEvent, RecordType } from '../../api/generated/api.schemas';
+import type { RouteParams } from '../../navigation/routes';
+import type { RouteName } from '../../navigation/types';
+
+export type RecordLink = { [Name in RouteName]: { name: Name; params: RouteParams[Name] } }[RouteName];
+
+/** The screen that shows each type of record. An event of any other type has no link. */
+const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) => RecordLink>> = {
+  entity: entityId => ({ name: 'EditEntity', params: { entityId } }),
+};
+
+export function findRecordLink(event: AuditEvent): RecordLink | undefined {
+  const isGone = event.action === 'delete' || event.action === 'leave';
+  return isGone ? undefined : RECORD_LINKS[event.entityType]?.(event.recordId, event);
+}
