@@ -47,6 +47,10 @@ export const MENU: MenuEntry[] = [
   ] },
 
   { label: 'Books', icon: 'book-open-outline', tab: 'books', links: [
+    { label: 'Chart of accounts', icon: 'file-tree-outline', route: 'Accounts', description: 'Balances and ledgers' },
+    { label: 'Journals', icon: 'notebook-outline', route: 'Journals', description: 'Drafts and posted entries' },
+    { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
+    { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
   ] },
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [

@@ -1,3 +1,7 @@
+import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
+import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
+import { journalRoutes, type JournalParams } from '../screens/journals/routes';
+import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
@@ -6,12 +10,20 @@ import type { RouteDefinition, RouteName } from './types';
 // One area a line.
 // prettier-ignore
 export type RouteParams =
+  & AccountParams
+  & CurrencyParams
+  & JournalParams
+  & PeriodParams
   & ReportParams
   & AuditParams
   & WorkspaceParams
   ;
 
 export const ROUTES: Record<RouteName, RouteDefinition> = {
+  ...accountRoutes,
+  ...currencyRoutes,
+  ...journalRoutes,
+  ...periodRoutes,
   ...reportRoutes,
   ...auditRoutes,
   ...workspaceRoutes,

@@ -1,4 +1,4 @@
-import { addMonths, endOfMonth, startOfMonth, subMonths } from 'date-fns';
+import { addDays, addMonths, endOfMonth, startOfMonth, subMonths } from 'date-fns';
 import { getToday, toDate, toIsoDate, type DateInput, type DateRange } from './dates';
 
 export interface PeriodPreset extends DateRange {
@@ -45,4 +45,16 @@ export function getPeriodPresets(fiscalStartMonth: number, today: string = getTo
     { label: `Last ${yearLabel}`, ...getFiscalYear(getMonthsAgo(12), fiscalStartMonth) },
     { label: 'Last 12 months', ...createMonthSpan(getMonthsAgo(11), 12) },
   ];
+}
+
+type ClosingState = { closedThrough?: string | null } | null;
+
+export function isDateClosed(date: string, entity: ClosingState): boolean {
+  return date <= (entity?.closedThrough ?? '');
+}
+
+/** `date`, or the first day after the closed months if it is in one. */
+export function getFirstOpenDate(date: string, entity: ClosingState): string {
+  const closedThrough = entity?.closedThrough;
+  return closedThrough && date <= closedThrough ? toIsoDate(addDays(toDate(closedThrough), 1)) : date;
 }

@@ -1,3 +1,4 @@
+import { formatDateTime } from './dates';
 import { formatNumber } from './money';
 
 export type Fact = string | false | null | undefined;
@@ -10,6 +11,11 @@ export function joinFacts(facts: readonly Fact[]): string {
 /** "1 line", "1,200 lines" */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
+}
+
+/** "Maya Okafor, 8 Dec, 09:14", or undefined for an event that has not happened. */
+export function formatActorAndTime(actor: { name: string } | null | undefined, time: string | null | undefined) {
+  return time ? [actor?.name, formatDateTime(time)].filter(Boolean).join(', ') : undefined;
 }
 
 /** "AL" for "Ada King Lovelace". */

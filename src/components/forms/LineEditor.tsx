@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo, useState, type ReactNode } from 'react';
 import {
   get,
   useFieldArray,
@@ -37,6 +37,8 @@ interface LineEditorProps<TValues extends FieldValues, TOutput, TName extends Fi
   title?: string;
   addLabel?: string;
   minLineCount?: number;
+  /** Beside the grid's heading on a wide screen. */
+  gridControls?: ReactNode;
 }
 
 /** The first message in a react-hook-form error tree. */
@@ -151,7 +153,10 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
   if (isWide) {
     return (
       <View style={tw`gap-2`}>
-        {heading}
+        <View style={tw`min-h-8 flex-row items-center gap-4`}>
+          <View style={tw`flex-1`}>{heading}</View>
+          {props.gridControls}
+        </View>
         <Card isPadded={false}>
           <LineGrid
             columns={columns}

@@ -46,6 +46,8 @@ export interface ListScreenProps<TItem>
   searchPlaceholder?: string;
   /** Set while filters apply: an empty result then reads "No results" and offers to clear them. */
   onClearFilters?: (() => void) | false;
+  /** For a footer that means something without rows, such as a closing balance. */
+  keepsFooterWhenEmpty?: boolean;
   /** Sheets and dialogs that belong to the screen. */
   children?: ReactNode;
 }
@@ -156,7 +158,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
           {header}
         </>
       }
-      footer={hasItems && openKey === undefined && footer}
+      footer={(hasItems || props.keepsFooterWhenEmpty) && openKey === undefined && footer}
     >
       <View onLayout={onLayout} style={tw`flex-1 flex-row`}>
         <View style={tw`flex-2`}>

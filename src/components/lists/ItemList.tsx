@@ -27,6 +27,8 @@ export interface ItemOptions<TItem> {
   renderItem?: (item: TItem, state: ItemState) => ReactElement;
   /** Starts a captioned group wherever the title changes. */
   getSectionTitle?: (item: TItem) => string;
+  /** Indents the item's title, for a hierarchy. */
+  getIndentLevel?: (item: TItem) => number;
   /** Adds checkboxes. Put a BulkBar in `footer`. */
   selection?: Selection;
   isSelectable?: (item: TItem) => boolean;
@@ -80,6 +82,7 @@ function Item<TItem>({ list, item, index }: { list: ItemListProps<TItem>; item: 
       ) : (
         <ColumnRow
           {...{ columns, item, isTable, onPress }}
+          indentLevel={list.getIndentLevel?.(item)}
           isHighlighted={isOpen || isChecked}
           leadingControl={selection && checkbox}
           trailingControl={

@@ -8,6 +8,8 @@ import { getCellStyle, getNextSort, isRightAligned, type Column, type ColumnLayo
 import { ListRow } from './ListRow';
 import { RowFrame, type RowFrameProps } from './RowFrame';
 
+const INDENT_WIDTH = 16;
+
 const cellsStyle = tw`min-h-10 flex-row items-center gap-4`;
 
 function getTableColumns<TItem>(columns: readonly Column<TItem>[]) {
@@ -63,7 +65,14 @@ export function TableHeader<TItem>({ columns, sorting, style, ...frameProps }: T
   );
 }
 
-function TableCell<TItem>({ column, item, isLink }: { column: Column<TItem>; item: TItem; isLink: boolean }) {
+interface TableCellProps<TItem> {
+  column: Column<TItem>;
+  item: TItem;
+  isLink: boolean;
+  indent: number;
+}
+
+function TableCell<TItem>({ column, item, isLink, indent }: TableCellProps<TItem>) {
   const { slot } = column;
   const isRight = isRightAligned(column);
   const content = column.render(item);
@@ -77,6 +86,7 @@ function TableCell<TItem>({ column, item, isLink }: { column: Column<TItem>; ite
           color={slot === 'title' && isLink ? 'primary' : 'text'}
           align={isRight ? 'right' : 'left'}
           numberOfLines={isRight ? undefined : 2}
+          style={slot === 'title' && { paddingLeft: indent }}
         >
           {content}
         </Text>
@@ -89,15 +99,17 @@ interface ColumnRowProps<TItem> extends RowFrameProps {
   columns: readonly Column<TItem>[];
   item: TItem;
   isTable: boolean;
+  indentLevel?: number;
 }
 
 /** One item as a table row or as a dense row. */
-export function ColumnRow<TItem>({ columns, item, isTable, ...frameProps }: ColumnRowProps<TItem>) {
+export function ColumnRow<TItem>({ columns, item, isTable, indentLevel = 0, ...frameProps }: ColumnRowProps<TItem>) {
+  const indent = indentLevel * INDENT_WIDTH;
   if (isTable) {
     return (
       <RowFrame {...frameProps} contentStyle={cellsStyle}>
         {getTableColumns(columns).map(column => (
-          <TableCell key={column.key} column={column} item={item} isLink={Boolean(frameProps.onPress)} />
+          <TableCell key={column.key} {...{ column, item, indent }} isLink={Boolean(frameProps.onPress)} />
         ))}
       </RowFrame>
     );
@@ -108,6 +120,7 @@ export function ColumnRow<TItem>({ columns, item, isTable, ...frameProps }: Colu
   return (
     <ListRow
       {...frameProps}
+      style={[frameProps.style, { paddingLeft: indent }]}
       leading={renderSlot('leading')[0]}
       title={renderSlot('title')[0]}
       amount={renderSlot('amount').find(Boolean)}

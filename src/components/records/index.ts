@@ -1,5 +1,6 @@
 export { pendingFilesSchema, uploadAttachments, useAttachmentImage } from './attachmentFiles';
 export { AttachmentsSection, FormAttachments } from './AttachmentsSection';
+export { EditGate } from './EditGate';
 export { EntityGate } from './EntityGate';
 export { ExchangeRateField, exchangeRateSchema, FormExchangeRateField } from './ExchangeRateField';
 export { RateSheet } from './RateSheet';

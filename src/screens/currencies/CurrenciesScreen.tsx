@@ -1,0 +1,63 @@
+import Big from 'big.js';
+import type { CurrencyPair } from '../../api/generated/api.schemas';
+import { useListCurrencyPairs } from '../../api/generated/currencies';
+import { ContextItem, ContextStrip, getListItems, ListScreen, type Column } from '../../components';
+import { useOrganization } from '../../hooks/useOrganization';
+import { useSearch } from '../../hooks/useSearch';
+import type { RouteProps } from '../../navigation/types';
+import { formatDate } from '../../utils/dates';
+import { calculatePercent, formatPercent, formatRate } from '../../utils/money';
+import { matchesSearch } from '../../utils/text';
+import { formatPair, formatPairNames, RATE_SOURCE_LABELS } from './rateDisplay';
+import { useRateActions } from './useRateActions';
+
+function formatChange({ rate, previousRate }: CurrencyPair): string {
+  const percent = previousRate ? calculatePercent(Big(rate).minus(previousRate), previousRate) : null;
+  return formatPercent(percent, { decimals: 2, showsPlus: true });
+}
+
+const COLUMNS: Column<CurrencyPair>[] = [
+  { key: 'pair', title: 'Pair', slot: 'title', flex: 1, render: formatPair, getSortValue: formatPair },
+  { key: 'names', title: 'Currencies', slot: 'hidden', flex: 2, render: formatPairNames },
+  { key: 'date', title: 'Latest date', render: pair => formatDate(pair.date), getSortValue: pair => pair.date },
+  { key: 'source', title: 'Source', render: pair => RATE_SOURCE_LABELS[pair.source] },
+  { key: 'rate', title: 'Rate', slot: 'amount', render: pair => formatRate(pair.rate) },
+  { key: 'change', title: 'Change', slot: 'secondaryAmount', render: formatChange },
+];
+
+export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'>) {
+  const { orgId, organizationName } = useOrganization();
+  const query = useListCurrencyPairs(orgId);
+  const search = useSearch();
+  const { addAction, lookupAction, sheets } = useRateActions();
+  const pairs = getListItems(query.data);
+  return (
+    <ListScreen
+      title="Currencies"
+      subtitle={organizationName}
+      actions={[addAction]}
+      header={
+        pairs.length > 0 && (
+          <ContextStrip>
+            <ContextItem {...lookupAction} title="Rates" />
+          </ContextStrip>
+        )
+      }
+      query={query}
+      items={pairs.filter(pair => matchesSearch(`${formatPair(pair)} ${formatPairNames(pair)}`, search.text))}
+      columns={COLUMNS}
+      getKey={formatPair}
+      search={search}
+      searchPlaceholder="Search currencies"
+      onPressItem={({ base, quote }) => navigation.navigate('CurrencyPair', { base, quote })}
+      empty={{
+        icon: 'swap-horizontal',
+        title: 'No exchange rates yet',
+        message: 'Rates convert foreign amounts, and translate entities for consolidation.',
+        action: addAction && { ...addAction, label: 'Add first rate', icon: undefined },
+      }}
+    >
+      {sheets}
+    </ListScreen>
+  );
+}

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import type { FxRate } from '../../api/generated/api.schemas';
+import { deleteRate } from '../../api/generated/currencies';
+import { ConfirmDialog, showToast, type ActionList } from '../../components';
+import { RateSheet } from '../../components/records';
+import { useOrganization } from '../../hooks/useOrganization';
+import { formatDate } from '../../utils/dates';
+
+/** The menu of a stored rate, and the dialogs to render beside it. */
+export function useRateRowActions() {
+  const { orgId } = useOrganization();
+  const [rateToCorrect, setRateToCorrect] = useState<FxRate>();
+  const [rateToDelete, setRateToDelete] = useState<FxRate>();
+
+  function getRateActions(rate: FxRate): ActionList {
+    const state = {
+      needsConnection: true,
+      disabledReason: rate.isFrozen ? 'A closed month uses this rate.' : undefined,
+    };
+    return [
+      (rate.isFrozen || rate.allowedActions.includes('edit')) && {
+        ...state,
+        label: 'Correct rate',
+        icon: 'pencil-outline',
+        onPress: () => setRateToCorrect(rate),
+      },
+      rate.allowedActions.includes('delete') && {
+        ...state,
+        label: 'Delete rate',
+        icon: 'trash-can-outline',
+        variant: 'danger',
+        onPress: () => setRateToDelete(rate),
+      },
+    ];
+  }
+
+  const dialogs = (
+    <>
+      {rateToCorrect && <RateSheet initialValues={rateToCorrect} onClose={() => setRateToCorrect(undefined)} />}
+      {rateToDelete && (
+        <ConfirmDialog
+          isOpen
+          title={`Delete the rate of ${formatDate(rateToDelete.date)}?`}
+          message="This date then uses its other rate, or else the prior one. Posted entries keep their rates."
+          confirmLabel="Delete rate"
+          variant="danger"
+          onConfirm={() => deleteRate(orgId, rateToDelete.id).then(() => showToast('The rate was deleted.'))}
+          onClose={() => setRateToDelete(undefined)}
+        />
+      )}
+    </>
+  );
+  return { getRateActions, dialogs };
+}

@@ -1,0 +1,66 @@
+import { useFormContext, useWatch } from 'react-hook-form';
+import type { LineSide } from '../../api/generated/api.schemas';
+import { FormAmountField, FormSelectField } from '../../components';
+import { FormExchangeRateField } from '../../components/records';
+import { CURRENCY_OPTIONS } from '../../constants/currencies';
+import { hasAmount, type JournalValues } from './journalForm';
+
+function useLineCurrency(index: number) {
+  const { control, setValue } = useFormContext<JournalValues>();
+  const [entryCurrency, ownCurrency] = useWatch({ control, name: ['currency', `lines.${index}.currency`] });
+  return { control, setValue, entryCurrency, currency: ownCurrency || entryCurrency };
+}
+
+/** An amount on one side clears the other. */
+export function LineAmountField({ index, side }: { index: number; side: LineSide }) {
+  const { control, setValue, currency } = useLineCurrency(index);
+  const { getFieldState, clearErrors } = useFormContext<JournalValues>();
+  const otherName = `lines.${index}.${side === 'debit' ? 'credit' : 'debit'}` as const;
+
+  function clearOtherSide(amount: string) {
+    if (hasAmount(amount)) {
+      setValue(otherName, '');
+      if (getFieldState(otherName).invalid) {
+        clearErrors(otherName);
+      }
+    }
+  }
+
+  return (
+    <FormAmountField
+      control={control}
+      name={`lines.${index}.${side}`}
+      label={side === 'debit' ? 'Debit' : 'Credit'}
+      currency={currency}
+      onValueChange={clearOtherSide}
+    />
+  );
+}
+
+export function LineCurrencyField({ index }: { index: number }) {
+  const { control, setValue, entryCurrency } = useLineCurrency(index);
+  const options = [
+    { value: '', label: entryCurrency, description: "The entry's currency" },
+    ...CURRENCY_OPTIONS.filter(option => option.value !== entryCurrency),
+  ];
+  return (
+    <FormSelectField
+      control={control}
+      name={`lines.${index}.currency`}
+      label="Currency"
+      options={options}
+      onValueChange={() => setValue(`lines.${index}.fxRate`, '')}
+    />
+  );
+}
+
+/** Renders nothing for a line in the entry's currency, which takes the entry's rate. */
+export function LineRateField({ index, baseCurrency }: { index: number; baseCurrency: string }) {
+  const { control, entryCurrency, currency } = useLineCurrency(index);
+  const date = useWatch({ control, name: 'date' });
+  return (
+    currency !== entryCurrency && (
+      <FormExchangeRateField name={`lines.${index}.fxRate`} {...{ control, currency, baseCurrency, date }} />
+    )
+  );
+}

@@ -1,0 +1,29 @@
+import type { EntrySource } from '../../api/generated/api.schemas';
+import type { RouteParams } from '../../navigation/routes';
+import type { RouteName } from '../../navigation/types';
+
+/** A route that opens a record by its ID. */
+type RecordRouteName = { [Name in RouteName]: RouteParams[Name] extends { id: string } ? Name : never }[RouteName];
+
+interface EntrySourceDefinition {
+  label: string;
+  /** Opens the record whose ID is the entry's `sourceId`. */
+  route?: RecordRouteName;
+}
+
+export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
+  manual: { label: 'Manual' },
+  import: { label: 'Import' },
+  opening: { label: 'Opening balance' },
+  reclassification: { label: 'Reclassification' },
+  invoice: { label: 'Invoice' },
+  bill: { label: 'Bill' },
+  payment: { label: 'Payment' },
+  expense: { label: 'Expense' },
+  time: { label: 'Time' },
+  bank: { label: 'Bank' },
+  inventory: { label: 'Inventory' },
+  depreciation: { label: 'Depreciation' },
+  fx: { label: 'Revaluation' },
+  intercompany: { label: 'Intercompany' },
+};
