@@ -7,6 +7,7 @@ import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
+import { startAccessTracking } from './src/store/accessTracking';
 import { restoreSession } from './src/store/sessionActions';
 
 export interface AppProps {
@@ -20,6 +21,7 @@ export interface AppProps {
 export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
   const [isRestored, setIsRestored] = useState(false);
 
+  useEffect(startAccessTracking, []);
   useEffect(() => {
     void restoreSession(apiBaseUrl, services.tokenStore).finally(() => setIsRestored(true));
     return startConnectionMonitor();

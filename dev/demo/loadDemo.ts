@@ -2,6 +2,7 @@ import type { BackendUrls } from '../stack/backend';
 import type { DemoContext, DemoStep } from './context';
 import { createDemoContext, ORGANIZATION_NAME } from './organization';
 import { loadLateChanges } from './steps/auditTrail';
+import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
 import { loadRates } from './steps/rates';
@@ -9,6 +10,7 @@ import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './s
 
 /** One step per area, in order. Periods close near the end, so that any earlier step can post into any month. */
 const DEMO_STEPS: Record<string, DemoStep> = {
+  Managers: loadManagers,
   'Exchange rates': loadRates,
   'Chart of accounts': readAccounts,
   'Customers and vendors': loadParties,
@@ -16,6 +18,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
   'Period close': closePeriods,
+  'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,
 };
 

@@ -6,6 +6,7 @@ import { colors, sizes } from '../constants/theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEntityScope } from '../hooks/useEntityScope';
 import { useIsWide } from '../hooks/useIsWide';
+import { PreviewBanner } from '../screens/access/PreviewBanner';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
 import { Sidebar } from './Sidebar';
 import { useSectionControls, type TabNavigatorProps } from './useSectionControls';
@@ -41,6 +42,7 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
   const chrome = useMemo(
     () => ({
       openDrawer: drawer.open,
+      banner: <PreviewBanner />,
       entityLabel: `${name} · ${currency}`,
       openEntitySwitcher: () => setIsSwitcherOpen(true),
     }),

@@ -39,15 +39,16 @@ function SignedInRoot({ opensUrl }: { opensUrl: boolean }) {
   );
 }
 
-/** The URL belongs to the first organization that opens, until the user leaves it or signs out. */
+/** The URL belongs to the first organization that opens, until the user leaves it, signs out or changes preview. */
 function useOpensUrl(): boolean {
-  const orgId = useSessionStore(state => selectMembership(state)?.orgId);
+  const membership = useSessionStore(selectMembership);
+  const accessKey = membership && [membership.orgId, membership.preview?.id].join();
   const hasExpired = useSessionStore(state => state.hasExpired);
   const isSignedIn = useSessionStore(state => state.isSignedIn);
   const [urlOwner, setUrlOwner] = useState<string | null>();
-  if (urlOwner === undefined && orgId) {
-    setUrlOwner(orgId);
-  } else if (urlOwner && (orgId ? orgId !== urlOwner : !isSignedIn && !hasExpired)) {
+  if (urlOwner === undefined && accessKey) {
+    setUrlOwner(accessKey);
+  } else if (urlOwner && (accessKey ? accessKey !== urlOwner : !isSignedIn && !hasExpired)) {
     setUrlOwner(null);
   }
   return urlOwner !== null;

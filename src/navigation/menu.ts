@@ -62,6 +62,9 @@ export const MENU: MenuEntry[] = [
 
   { label: 'Admin', icon: 'shield-account-outline', links: [
     { label: 'Entities', icon: 'domain', route: 'Entities' },
+    { label: 'Members and roles', icon: 'account-group-outline', route: 'Members' },
+    { label: 'Access review', icon: 'clipboard-check-outline', route: 'AccessReview' },
+    { label: 'Conflicting duties', icon: 'scale-unbalanced', route: 'DutyConflicts' },
     { label: 'Audit trail', icon: 'history', route: 'AuditTrail' },
     { label: 'Changed since close', icon: 'calendar-lock-outline', route: 'ChangedSinceClose' },
   ] },

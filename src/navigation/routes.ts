@@ -1,3 +1,4 @@
+import { accessRoutes, type AccessParams } from '../screens/access/routes';
 import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
@@ -17,6 +18,7 @@ export type RouteParams =
   & ReportParams
   & AuditParams
   & WorkspaceParams
+  & AccessParams
   ;
 
 export const ROUTES: Record<RouteName, RouteDefinition> = {
@@ -27,6 +29,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...reportRoutes,
   ...auditRoutes,
   ...workspaceRoutes,
+  ...accessRoutes,
 };
 
 export const ROUTE_NAMES = Object.keys(ROUTES) as RouteName[];

@@ -80,6 +80,7 @@ export async function signOut(): Promise<void> {
 function hasLostAccess(before: Membership, after: Membership | undefined): boolean {
   return (
     !after ||
+    before.preview?.id !== after.preview?.id ||
     before.permissions.some(permission => !after.permissions.includes(permission)) ||
     before.entities.some(entity => !after.entities.some(({ id }) => id === entity.id))
   );

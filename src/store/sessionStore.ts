@@ -19,6 +19,8 @@ export interface SessionState {
   orgId: string | null;
   /** An entity ID or `CONSOLIDATED`, by organization ID. */
   entitySelections: Record<string, string>;
+  /** The access preview that `/me` is asked for. The server ignores one that has ended. */
+  previewId: string | null;
   /** Increases whenever cached data must no longer be shown. */
   cacheVersion: number;
 }
@@ -30,6 +32,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   profile: null,
   orgId: null,
   entitySelections: {},
+  previewId: null,
   cacheVersion: 0,
 };
 

@@ -8,7 +8,7 @@ import { OfflineBanner } from '../feedback/OfflineBanner';
 import { HistorySheet, type RecordKey } from '../history/HistorySheet';
 import { mergeClasses, tw } from '../tw';
 import { AppBar, type AppBarProps } from './AppBar';
-import { RecordPaneContext } from './contexts';
+import { AppChromeContext, RecordPaneContext } from './contexts';
 
 export interface ScreenProps extends AppBarProps {
   /** Fills the space between `header` and `footer`. Wrap it in ScrollBody unless it scrolls by itself. */
@@ -29,12 +29,14 @@ export function Screen({ children, header, footer, dataUpdatedAt, history, ...ap
   const historyAction = history && ({ label: 'History', icon: 'history', onPress: historySheet.open } as const);
   const insets = useSafeAreaInsets();
   const isWide = useIsWide();
+  const { banner } = useContext(AppChromeContext);
   const isInPane = useContext(RecordPaneContext) !== null;
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined && !isWide;
   return (
     <KeyboardAvoidingView behavior="padding" style={tw`flex-1 bg-background`}>
       <AppBar {...appBarProps} actions={[...(appBarProps.actions ?? []), historyAction]} />
       {history && <HistorySheet record={history} subtitle={appBarProps.title} {...historySheet.props} />}
+      {!isInPane && banner}
       {!isInPane && <OfflineBanner dataUpdatedAt={dataUpdatedAt} />}
       <View style={[tw`flex-1`, { paddingLeft: insets.left, paddingRight: insets.right }]}>
         {header}

@@ -8,6 +8,8 @@ export interface AppChrome {
   openEntitySwitcher?: () => void;
   /** Shown at the right of the app bar on a wide screen. */
   trailing?: ReactNode;
+  /** Shown under every app bar. */
+  banner?: ReactNode;
 }
 
 export const AppChromeContext = createContext<AppChrome>({});

@@ -22,6 +22,7 @@ import { useProfileQuery } from '../../hooks/useProfileQuery';
 import type { RouteProps } from '../../navigation/types';
 import { selectOrganization } from '../../store/sessionActions';
 import { formatCount, joinFacts } from '../../utils/text';
+import { AccountAccessSection } from '../access/AccountAccessSection';
 import { InvitationCard } from './InvitationCard';
 import { personNameSchema } from './nameSchema';
 
@@ -95,6 +96,7 @@ export default function ProfileScreen({ navigation }: RouteProps<'Profile'>) {
             style={tw`self-start`}
           />
         </Section>
+        <AccountAccessSection />
       </ScrollBody>
     </Screen>
   );
