@@ -39,6 +39,11 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("close_period", ADMIN_ONLY).with_path(month()).with_body(json!({"confirmNotReady": true, "reason": "Month end"})),
         Row::new("reopen_period", ADMIN_ONLY).after("close_period").with_path(month()).with_body(json!({"reason": "Late bill"})),
 
+        Row::new("list_import_kinds", ALL_ROLES).organization_wide(),
+        Row::new("list_imports", ALL_ROLES).after("import_file"),
+        Row::new("get_import_template", &[Accountant]).organization_wide().with_path(json!({"kind": "accounts"})),
+        Row::new("import_file", &[Accountant]).with_path(json!({"kind": "accounts"})).with_file(b"code,name,type\n6115,Storage,expense\n"),
+
         Row::new("save_rate", &[Accountant]).organization_wide().with_body(currency_pair()),
         Row::new("delete_rate", &[Accountant]).organization_wide().after("save_rate"),
         Row::new("look_up_rate", ALL_ROLES).organization_wide().after("save_rate").with_query(currency_pair()),
