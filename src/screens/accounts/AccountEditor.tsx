@@ -146,6 +146,7 @@ export function AccountEditor({ entity, account, onSaved }: AccountFieldsProps &
     <FormScreen
       title={account ? 'Edit account' : 'New account'}
       subtitle={entity.name}
+      history={account && { type: 'account', id: account.id }}
       form={form}
       submitActions={[{ label: 'Save', onSubmit: saveAccount }]}
     >

@@ -16,7 +16,7 @@ import { formatAccountName } from '../../components/records';
 import { useReportExport } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useOrganization } from '../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { getYearToDate } from '../../utils/periods';
 import { parseDateRange } from '../../utils/routeParams';
@@ -65,6 +65,7 @@ export default function AccountLedgerScreen({ route, navigation }: RouteProps<'A
   const { orgId, entities } = useOrganization();
   const { today, fiscalStartMonth, currency } = useEntityScope(entityId);
   const isWide = useIsWide();
+  const canViewAccounts = useHasPermission('accounts.view');
   const period = parseDateRange(route.params) ?? getYearToDate(today, fiscalStartMonth);
   const filters = { customerId, jobId, productId, classId };
   const params = { ...period, ...filters };
@@ -85,6 +86,7 @@ export default function AccountLedgerScreen({ route, navigation }: RouteProps<'A
       title={ledger ? formatAccountName(ledger.account) : 'Account ledger'}
       subtitle={entity?.name}
       actions={[exportAction]}
+      history={ledger && canViewAccounts && { type: 'account', id: accountId }}
       menuActions={ledger && getAccountActions(ledger.account)}
       header={
         <>

@@ -14,7 +14,6 @@ import {
 } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useHasPermission } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { formatDate, toDate, toIsoDate } from '../../utils/dates';
 import { formatRate } from '../../utils/money';
@@ -45,7 +44,6 @@ const COLUMNS: Column<FxRate>[] = [
 export default function CurrencyPairScreen({ route, navigation }: RouteProps<'CurrencyPair'>) {
   const { orgId, fiscalStartMonth } = useEntityScope();
   const isWide = useIsWide();
-  const canEdit = useHasPermission('currencies.edit');
   const pair = { base: route.params.base, quote: route.params.quote };
   const period = parseDateRange(route.params);
   const params = { ...pair, ...period };
@@ -82,7 +80,7 @@ export default function CurrencyPairScreen({ route, navigation }: RouteProps<'Cu
       query={query}
       columns={COLUMNS}
       getKey={rate => rate.id}
-      getItemActions={canEdit ? getRateActions : undefined}
+      getItemActions={getRateActions}
       empty={{ icon: 'swap-horizontal', title: period ? 'No rates in this period' : 'No rates yet', action: addAction }}
     >
       {sheets}

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import type { FxRate } from '../../api/generated/api.schemas';
 import { deleteRate } from '../../api/generated/currencies';
-import { ConfirmDialog, showToast, type ActionList } from '../../components';
+import { ConfirmDialog, HistorySheet, showToast, type ActionList } from '../../components';
 import { RateSheet } from '../../components/records';
-import { useOrganization } from '../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { formatDate } from '../../utils/dates';
 
 /** The menu of a stored rate, and the dialogs to render beside it. */
@@ -11,6 +11,8 @@ export function useRateRowActions() {
   const { orgId } = useOrganization();
   const [rateToCorrect, setRateToCorrect] = useState<FxRate>();
   const [rateToDelete, setRateToDelete] = useState<FxRate>();
+  const [historyRate, setHistoryRate] = useState<FxRate>();
+  const canEdit = useHasPermission('currencies.edit');
 
   function getRateActions(rate: FxRate): ActionList {
     const state = {
@@ -18,12 +20,13 @@ export function useRateRowActions() {
       disabledReason: rate.isFrozen ? 'A closed month uses this rate.' : undefined,
     };
     return [
-      (rate.isFrozen || rate.allowedActions.includes('edit')) && {
+      ((rate.isFrozen && canEdit) || rate.allowedActions.includes('edit')) && {
         ...state,
         label: 'Correct rate',
         icon: 'pencil-outline',
         onPress: () => setRateToCorrect(rate),
       },
+      { label: 'History', icon: 'history', onPress: () => setHistoryRate(rate) },
       rate.allowedActions.includes('delete') && {
         ...state,
         label: 'Delete rate',
@@ -37,6 +40,14 @@ export function useRateRowActions() {
   const dialogs = (
     <>
       {rateToCorrect && <RateSheet initialValues={rateToCorrect} onClose={() => setRateToCorrect(undefined)} />}
+      {historyRate && (
+        <HistorySheet
+          isOpen
+          record={{ type: 'fx_rate', id: historyRate.id }}
+          subtitle={formatDate(historyRate.date)}
+          onClose={() => setHistoryRate(undefined)}
+        />
+      )}
       {rateToDelete && (
         <ConfirmDialog
           isOpen

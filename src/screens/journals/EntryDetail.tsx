@@ -18,6 +18,7 @@ export function EntryDetail({ id, onDeleted }: { id: string; onDeleted: () => vo
         title={query.data?.number ? query.data.label : 'Journal entry'}
         subtitle={entityName}
         query={query}
+        history={query.data && { type: 'journal_entry', id }}
         menuActions={menuActions}
         getPinnedActions={() => pinnedActions}
       >

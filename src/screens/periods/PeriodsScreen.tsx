@@ -56,6 +56,7 @@ export default function PeriodsScreen() {
   return (
     <ListScreen
       title="Periods"
+      history={entity !== null && { type: 'period', id: entity.id }}
       header={
         <Banner icon="calendar-lock-outline" message={entity ? closingMessage : 'Each entity closes its own months.'} />
       }
