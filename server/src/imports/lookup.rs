@@ -2,7 +2,10 @@
 
 use std::collections::HashMap;
 
-use ledgerspan_domain::parsing::text::normalize_name;
+use ledgerspan_domain::parsing::{
+    number::{DecimalSeparator, parse_number},
+    text::normalize_name,
+};
 use uuid::Uuid;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -35,7 +38,43 @@ impl RecordLookup {
     pub fn find(&self, text: &str) -> Option<Match> {
         self.by_exact_code.get(text).map(|id| Match::One(*id)).or_else(|| {
             let key = normalize_name(text);
-            self.by_code.get(&key).or_else(|| self.by_name.get(&key)).copied()
+            let find_ungrouped_code = || self.by_code.get(&ungroup_digits(text)?);
+            self.by_code.get(&key).or_else(|| self.by_name.get(&key)).or_else(find_ungrouped_code).copied()
         })
+    }
+}
+
+/// A spreadsheet that formats a column of codes as numbers saves `61010` as `61,010`.
+fn ungroup_digits(text: &str) -> Option<String> {
+    let digits = text.replace([',', '.', ' '], "");
+    let is_grouped = |separator| parse_number(text, separator).is_some_and(|number| number.value.to_string() == digits);
+    let is_whole_number = digits.bytes().all(|byte| byte.is_ascii_digit());
+    (is_whole_number && DecimalSeparator::ALL.into_iter().any(is_grouped)).then_some(digits)
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    fn create_lookup() -> RecordLookup {
+        let mut lookup = RecordLookup::default();
+        lookup.insert(Uuid::from_u128(1), Some("61010"), "Rent");
+        lookup.insert(Uuid::from_u128(2), Some("61020"), "RENT");
+        lookup
+    }
+
+    #[test]
+    fn finds_a_code_with_thousands_marks() {
+        assert_eq!(create_lookup().find("61,010"), Some(Match::One(Uuid::from_u128(1))));
+    }
+
+    #[test]
+    fn does_not_read_a_sub_code_as_thousands() {
+        assert_eq!(create_lookup().find("610.10"), None);
+    }
+
+    #[test]
+    fn a_shared_name_matches_several() {
+        assert_eq!(create_lookup().find("rent"), Some(Match::Several));
     }
 }

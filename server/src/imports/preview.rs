@@ -1,5 +1,7 @@
 //! What a dry run shows the user.
 
+use std::collections::HashSet;
+
 use ledgerspan_domain::{
     calendar::{DateRange, format_date},
     currency::{Currency, group_digits},
@@ -49,7 +51,7 @@ pub struct ImportColumn {
     /// True for a column with a field, and for one whose name is data, such as a currency.
     pub is_imported: bool,
     pub is_numeric: bool,
-    /// The first values, as the file spells them.
+    /// The first distinct values, as the file spells them.
     pub examples: Vec<String>,
 }
 
@@ -105,7 +107,8 @@ impl ImportTotal {
     }
 
     fn date_range(range: DateRange) -> Self {
-        let (first, last) = (format_date(range.from), format_date(range.to));
+        // A narrow screen then wraps between the dates, not inside one.
+        let [first, last] = [range.from, range.to].map(|date| format_date(date).replace(' ', "\u{a0}"));
         Self { label: "Dates", value: if first == last { first } else { format!("{first} – {last}") } }
     }
 }
@@ -130,7 +133,9 @@ impl ImportSection {
 
 pub fn build_layout(table: &Table) -> ImportLayout {
     let describe_column = |column: &Column| {
+        let mut seen_texts = HashSet::new();
         let texts = table.list_rows().take(EXAMPLE_SEARCH_ROW_COUNT).filter_map(|row| row.read_text(column));
+        let texts = texts.filter(|text| seen_texts.insert(*text));
         ImportColumn {
             index: column.index,
             name: shorten(&column.name, MAX_DISPLAYED_LENGTH),

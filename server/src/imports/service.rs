@@ -41,7 +41,7 @@ pub struct ImportRequest {
 #[serde(rename_all = "camelCase")]
 pub struct ImportResult {
     pub imported_count: usize,
-    /// Records that the books already have.
+    /// Records that the books already have, and rates that a closed month keeps.
     pub skipped_count: usize,
     /// Only in a dry run.
     #[serde(skip_serializing_if = "Option::is_none")]

@@ -15,7 +15,7 @@ use super::{
 use crate::{access::Access, error::ApiResult};
 
 macro_rules! define_import_kinds {
-    ($($variant:ident = $key:literal, $importer:ty;)*) => {
+    ($($variant:ident = $key:tt, $importer:ty;)*) => {
         #[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema, sqlx::Type)]
         #[sqlx(type_name = "text")]
         pub enum ImportKind {

@@ -81,9 +81,9 @@ impl Importer for JournalImporter {
             skipped_count: file_entry_count - entries.len(),
             date_range: find_date_range(entries.iter().map(|entry| entry.date)),
             totals: vec![
-                ImportTotal::count("Lines", entries.iter().map(|entry| entry.lines.len()).sum()),
                 ImportTotal::amount("Debits", debits, currency),
                 ImportTotal::amount("Credits", debits - difference, currency),
+                ImportTotal::count("Lines", entries.iter().map(|entry| entry.lines.len()).sum()),
             ],
             sections: [reused_numbers, list_rounded_entries(&entries, currency)]
                 .into_iter()

@@ -179,7 +179,12 @@ fn list_account_changes(
         ImportSection::new("Change by account", "Compare it with the trial balance of your other system.");
     for (account, change) in accounts.iter().filter_map(|account| Some((account, *changes.get(&account.id)?))) {
         let side = if change < Decimal::ZERO { "Cr" } else { "Dr" };
-        section.push(account.format_label(), format!("{} {side}", currency.format_amount(change.abs())));
+        let detail = if change.is_zero() {
+            "No net change".into()
+        } else {
+            format!("{} {side}", currency.format_amount(change.abs()))
+        };
+        section.push(account.format_label(), detail);
     }
     section
 }
