@@ -51,6 +51,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Journals', icon: 'notebook-outline', route: 'Journals', description: 'Drafts and posted entries' },
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
+    { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in accounts, entries and rates from a file' },
   ] },
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [

@@ -3,6 +3,7 @@ import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
+import { importRoutes, type ImportParams } from '../screens/imports/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
@@ -15,6 +16,7 @@ export type RouteParams =
   & CurrencyParams
   & JournalParams
   & PeriodParams
+  & ImportParams
   & ReportParams
   & AuditParams
   & WorkspaceParams
@@ -26,6 +28,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...currencyRoutes,
   ...journalRoutes,
   ...periodRoutes,
+  ...importRoutes,
   ...reportRoutes,
   ...auditRoutes,
   ...workspaceRoutes,

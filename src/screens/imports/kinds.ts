@@ -1,0 +1,36 @@
+import type { ImportKind, ImportKindDescription } from '../../api/generated/api.schemas';
+import type { IconName } from '../../components';
+import type { SectionName } from '../../navigation/types';
+import { formatCount } from '../../utils/text';
+
+interface KindPresentation {
+  icon: IconName;
+  /** The screen that lists the imported records. */
+  listRoute: SectionName;
+  /** What the user should know before importing. */
+  effect: string;
+}
+
+/** What only the app knows about each kind. Titles and columns come from the server. */
+export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
+  accounts: {
+    icon: 'file-tree-outline',
+    listRoute: 'Accounts',
+    effect: 'You can edit or deactivate the accounts afterwards.',
+  },
+  journals: {
+    icon: 'notebook-outline',
+    listRoute: 'Journals',
+    effect: "The entries are posted at once. A posted entry can be voided, but it can't be edited or deleted.",
+  },
+  'fx-rates': {
+    icon: 'swap-horizontal',
+    listRoute: 'Currencies',
+    effect: 'The rates apply to every entity. A rate that was entered by hand still overrides them.',
+  },
+};
+
+/** "1,359 entries" */
+export function formatRecordCount(count: number, kind: ImportKindDescription): string {
+  return formatCount(count, kind.recordName, kind.pluralRecordName);
+}

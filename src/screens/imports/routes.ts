@@ -1,0 +1,23 @@
+import type { ImportKind } from '../../api/generated/api.schemas';
+import type { AreaRoutes } from '../../navigation/types';
+
+export type ImportParams = {
+  Imports: undefined;
+  /** Without `entityId`, the flow starts on the entity in the switcher. */
+  ImportFile: { kind: ImportKind; entityId?: string };
+};
+
+/** The permissions of all import kinds. */
+const permissions = ['accounts.create', 'journals.post', 'currencies.edit'] as const;
+
+export const importRoutes: AreaRoutes<ImportParams> = {
+  Imports: { path: 'imports', title: 'Imports', permissions, load: () => import('./ImportsScreen') },
+  ImportFile: {
+    path: 'imports/:kind',
+    title: 'Import a file',
+    permissions,
+    parent: 'Imports',
+    hidesTabBar: true,
+    load: () => import('./ImportFileScreen'),
+  },
+};
