@@ -50,11 +50,11 @@ impl Font {
             .map_or((primary, MISSING_CHARACTER_MARK), |font| (font, character))
     }
 
-    /// The advance width of `character` at a font size of 1.
+    /// The advance width of `character` at a font size of 1, in the whole thousandths that a PDF stores.
     pub fn measure_character(self, character: char) -> f32 {
         let font = self.get_parsed_font();
         let width = self.find_glyph(character).and_then(|glyph| font.get_glyph_width(glyph));
-        f32::from(width.unwrap_or(0)) / f32::from(font.units_per_em)
+        (f32::from(width.unwrap_or(0)) * 1000.0 / f32::from(font.units_per_em)).trunc() / 1000.0
     }
 
     pub fn get_resource_id(self) -> FontId {

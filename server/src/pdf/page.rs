@@ -33,8 +33,8 @@ impl PageSize {
     pub const A4_LANDSCAPE: Self = Self { width: 841.89, height: 595.28 };
 }
 
-/// Shapes are painted below all text. The text forms a single text section that sets a font or color only
-/// when it changes, which halves the memory of a long document.
+/// Shapes are painted below all text. printpdf holds every operation of a document in memory, so the text forms one
+/// section, a font or color is set only when it changes, and texts on one baseline share an operation.
 pub struct Page {
     size: PageSize,
     shape_operations: Vec<Op>,
@@ -42,6 +42,8 @@ pub struct Page {
     text_operations: Vec<Op>,
     text_color: Option<Color>,
     text_font: Option<(Font, f32)>,
+    /// The right edge and the baseline of the last text.
+    text_end: (f32, f32),
     used_characters: BTreeSet<(Font, char)>,
 }
 
@@ -54,6 +56,7 @@ impl Page {
             text_operations: Vec::new(),
             text_color: None,
             text_font: None,
+            text_end: (0.0, 0.0),
             used_characters: BTreeSet::new(),
         }
     }
@@ -72,13 +75,14 @@ impl Page {
             self.text_operations.push(style.color.to_fill_operation());
         }
         let baseline = self.size.height - top - style.size;
-        self.text_operations.push(Op::SetTextMatrix { matrix: TextMatrix::Translate(Pt(left), Pt(baseline)) });
-
         let characters: Vec<_> = text.chars().map(|character| Font::select(character, style.weight)).collect();
+        let mut run_left = left;
         for run in characters.chunk_by(|(first_font, _), (second_font, _)| first_font == second_font) {
-            self.set_font(run[0].0, style.size);
-            let run_text = run.iter().map(|(_, character)| character).collect();
-            self.text_operations.push(Op::ShowText { items: vec![TextItem::Text(run_text)] });
+            let font = run[0].0;
+            self.set_font(font, style.size);
+            self.show_text(run.iter().map(|(_, character)| character).collect(), run_left, baseline, style.size);
+            run_left += run.iter().map(|(_, character)| font.measure_character(*character)).sum::<f32>() * style.size;
+            self.text_end = (run_left, baseline);
         }
         self.used_characters.extend(characters);
     }
@@ -100,6 +104,23 @@ impl Page {
     pub fn shrink_to_fit(&mut self) {
         self.shape_operations.shrink_to_fit();
         self.text_operations.shrink_to_fit();
+    }
+
+    fn show_text(&mut self, text: String, left: f32, baseline: f32, font_size: f32) {
+        let (last_right, last_baseline) = self.text_end;
+        match self.text_operations.last_mut() {
+            Some(Op::ShowText { items }) if last_baseline == baseline => {
+                items.reserve_exact(2);
+                items.extend([
+                    TextItem::Offset(((last_right - left) * 1000.0 / font_size).round()),
+                    TextItem::Text(text),
+                ]);
+            }
+            _ => self.text_operations.extend([
+                Op::SetTextMatrix { matrix: TextMatrix::Translate(Pt(left), Pt(baseline)) },
+                Op::ShowText { items: vec![TextItem::Text(text)] },
+            ]),
+        }
     }
 
     fn set_font(&mut self, font: Font, size: f32) {

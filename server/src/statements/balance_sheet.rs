@@ -36,6 +36,7 @@ pub fn build_balance_sheet(books: &Books, periods: &[Period]) -> Result<Report, 
     });
 
     let assets = write_sections(&mut writer, "Assets", &ASSET_SECTIONS);
+    writer.promote_last_subtotal();
     let liabilities = write_sections(&mut writer, "Liabilities", &LIABILITY_SECTIONS);
     let equity = writer.write_group("Equity", 0, |writer| write_equity(writer, books, &years, &positions));
     writer.write_total("Total liabilities and equity", &(&liabilities + &equity));

@@ -1,8 +1,6 @@
 //! Reads the books at the coarsest detail that a statement's dates and rates allow.
 
-use std::collections::HashMap;
-
-use chrono::NaiveDate;
+use chrono::{Days, NaiveDate};
 use ledgerspan_domain::{
     account::AccountType,
     calendar::{DateRange, Month},
@@ -12,9 +10,9 @@ use ledgerspan_domain::{
 
 use super::{
     books::Books,
-    chart::{Line, merge_accounts},
-    queries::{self, AccountGroups},
-    timeline::Timeline,
+    chart::{Line, LineAccount, merge_accounts},
+    queries::{self, AccountGroups, GroupSum},
+    timeline::{Timeline, get_span},
 };
 use crate::{error::ApiResult, fx, report::ReportScope, transaction::ReadTransaction};
 
@@ -24,39 +22,43 @@ const START_OF_BOOKS: NaiveDate = NaiveDate::from_ymd_opt(1000, 1, 1).expect("a 
 /// The lines and dates to read.
 pub struct Selection {
     ranges: Vec<DateRange>,
-    /// Each line's index, and the index of the line that it is summed into.
-    line_targets: Vec<(usize, usize)>,
+    line_indexes: Vec<usize>,
+    /// Puts all income on the first income line and all expenses on the first expense line, which reads far less.
+    merges_earnings: bool,
 }
 
 impl Selection {
+    fn new(lines: &[Line], ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
+        let line_indexes = (0..lines.len()).filter(|index| is_selected(&lines[*index])).collect();
+        Self { ranges, line_indexes, merges_earnings: false }
+    }
+
     /// Income and expenses within each of `ranges`.
     pub fn for_income(lines: &[Line], ranges: Vec<DateRange>) -> Self {
-        Self { ranges, line_targets: select_lines(lines, |line| line.account_type.is_profit_and_loss()) }
+        Self::new(lines, ranges, |line| line.account_type.is_profit_and_loss())
     }
 
     /// The selected lines from the first entry on, so that they can be summed up to either end of each of `ranges`.
     pub fn for_balances(lines: &[Line], mut ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
-        ranges.extend(ranges.iter().map(|range| range.to).max().map(|to| DateRange { from: START_OF_BOOKS, to }));
-        Self { ranges, line_targets: select_lines(lines, is_selected) }
+        ranges.push(DateRange { from: START_OF_BOOKS, ..get_span(&ranges) });
+        Self::new(lines, ranges, is_selected)
     }
 
-    /// Like `for_balances` of every line, with all income in one line and all expenses in another. The database
-    /// then returns two sums for a month of a foreign entity, instead of one for each account.
+    /// Every balance, with earnings only as totals.
     pub fn for_balance_sheet(lines: &[Line], ranges: Vec<DateRange>) -> Self {
-        let mut selection = Self::for_balances(lines, ranges, |_| true);
-        let mut first_indexes = HashMap::new();
-        for (line_index, target_index) in &mut selection.line_targets {
-            let account_type = lines[*line_index].account_type;
-            if account_type.is_profit_and_loss() {
-                *target_index = *first_indexes.entry(account_type).or_insert(*line_index);
-            }
-        }
-        selection
+        Self { merges_earnings: true, ..Self::for_balances(lines, ranges, |_| true) }
     }
-}
 
-fn select_lines(lines: &[Line], is_selected: impl Fn(&Line) -> bool) -> Vec<(usize, usize)> {
-    (0..lines.len()).filter(|index| is_selected(&lines[*index])).map(|index| (index, index)).collect()
+    /// Every balance, with income and expenses by account over the span of `ranges` and only as totals before it.
+    pub fn for_trial_balance(lines: &[Line], ranges: Vec<DateRange>) -> [Self; 3] {
+        let span = get_span(&ranges);
+        let earlier_range = DateRange { from: START_OF_BOOKS, to: span.from - Days::new(1) };
+        [
+            Self::for_income(lines, [&ranges[..], &[span]].concat()),
+            Self { merges_earnings: true, ..Self::for_income(lines, vec![earlier_range]) },
+            Self::for_balances(lines, ranges, |line| !line.account_type.is_profit_and_loss()),
+        ]
+    }
 }
 
 pub async fn load_lines(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Line>> {
@@ -64,7 +66,7 @@ pub async fn load_lines(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiRes
     Ok(merge_accounts(queries::list_accounts(tx.db(), &entity_ids).await?, &entity_ids))
 }
 
-/// `selections` must not have a line in common.
+/// `selections` must not cover the same line on the same day.
 pub async fn load_books<'a>(
     tx: &mut ReadTransaction,
     scope: &'a ReportScope,
@@ -91,30 +93,57 @@ pub async fn load_books<'a>(
 }
 
 async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selection: &Selection) -> ApiResult<()> {
-    let (scope, line_count) = (books.scope, books.lines.len());
-    let (mut by_segment, mut by_day) = (AccountGroups::default(), AccountGroups::default());
-    for (line_index, target_index) in &selection.line_targets {
-        let line = &books.lines[*line_index];
-        for account in &line.accounts {
+    let (scope, lines) = (books.scope, &books.lines);
+    // Every chart has both, since system accounts cannot be removed.
+    let [income_index, expense_index] = [AccountType::Income, AccountType::Expense]
+        .map(|account_type| lines.iter().position(|line| line.account_type == account_type).unwrap_or_default());
+    let get_group_index = |entity_index: usize, line_index: usize| (entity_index * lines.len() + line_index) as i32;
+
+    let [mut whole_months, mut partial_months, mut days]: [AccountGroups; 3] = Default::default();
+    for line_index in &selection.line_indexes {
+        let line = &lines[*line_index];
+        let merged_index = match line.account_type {
+            AccountType::Income if selection.merges_earnings => Some(income_index),
+            AccountType::Expense if selection.merges_earnings => Some(expense_index),
+            _ => None,
+        };
+        for LineAccount { entity_index, account_id } in line.accounts.iter().copied() {
+            let group_index = get_group_index(entity_index, merged_index.unwrap_or(*line_index));
             // A foreign entity's capital translates day by day, and its income month by month.
-            let is_foreign = scope.entities[account.entity_index].base_currency != scope.currency;
-            let groups =
-                if is_foreign && line.account_type == AccountType::Equity { &mut by_day } else { &mut by_segment };
-            groups.account_ids.push(account.account_id);
-            groups.group_indexes.push((account.entity_index * line_count + target_index) as i32);
-            groups.monthly_flags.push(is_foreign && line.account_type.is_profit_and_loss());
+            let is_foreign = scope.entities[entity_index].base_currency != scope.currency;
+            let is_monthly = is_foreign && line.account_type.is_profit_and_loss();
+            if is_foreign && line.account_type == AccountType::Equity {
+                days.add_account(account_id, group_index, false);
+                continue;
+            }
+            partial_months.add_account(account_id, group_index, is_monthly);
+            if merged_index.is_none() {
+                whole_months.add_account(account_id, group_index, is_monthly);
+            }
         }
     }
 
     let timeline = Timeline::new(&selection.ranges);
-    let mut sums = queries::sum_by_segment(tx.db(), &scope.list_entity_ids(), &by_segment, &timeline).await?;
-    if let Some(end_date) = timeline.boundaries.last().filter(|_| !by_day.account_ids.is_empty()) {
-        sums.extend(queries::sum_by_day(tx.db(), &by_day, *end_date).await?);
+    let mut sums = queries::sum_whole_months(tx.db(), &whole_months, &timeline).await?;
+    sums.extend(queries::sum_partial_months(tx.db(), &partial_months, &timeline).await?);
+    sums.extend(queries::sum_by_day(tx.db(), &days, timeline.span.to).await?);
+    if selection.merges_earnings {
+        let entity_ids = scope.list_entity_ids();
+        for earnings in queries::sum_earnings_by_whole_month(tx.db(), &entity_ids, &timeline).await? {
+            let entity_index = entity_ids.iter().position(|id| *id == earnings.entity_id).unwrap_or_default();
+            sums.extend([(income_index, earnings.income), (expense_index, earnings.expenses)].map(
+                |(line_index, amount)| GroupSum {
+                    group_index: get_group_index(entity_index, line_index),
+                    date: earnings.month,
+                    amount,
+                },
+            ));
+        }
     }
-    for sum in sums {
-        let (entity_index, key) = (sum.group_index as usize / line_count, sum.group_index as usize % line_count);
-        let account_type = books.lines[key].account_type;
-        books.movements[entity_index].push(Movement { key, account_type, date: sum.date, amount: sum.amount });
+
+    for GroupSum { group_index, date, amount } in sums {
+        let (entity_index, key) = (group_index as usize / lines.len(), group_index as usize % lines.len());
+        books.movements[entity_index].push(Movement { key, account_type: lines[key].account_type, date, amount });
     }
     Ok(())
 }

@@ -20,10 +20,18 @@ pub async fn list_accounts(db: &mut PgConnection, entity_ids: &[Uuid]) -> sqlx::
 /// Accounts to sum, as parallel arrays. Accounts with the same group index are summed together.
 #[derive(Default)]
 pub struct AccountGroups {
-    pub account_ids: Vec<Uuid>,
-    pub group_indexes: Vec<i32>,
+    account_ids: Vec<Uuid>,
+    group_indexes: Vec<i32>,
     /// Whether the account's sums also end with every month.
-    pub monthly_flags: Vec<bool>,
+    monthly_flags: Vec<bool>,
+}
+
+impl AccountGroups {
+    pub fn add_account(&mut self, account_id: Uuid, group_index: i32, is_monthly: bool) {
+        self.account_ids.push(account_id);
+        self.group_indexes.push(group_index);
+        self.monthly_flags.push(is_monthly);
+    }
 }
 
 /// Debits less credits of one group. `date` is a day of the segment or month that was summed.
@@ -33,55 +41,108 @@ pub struct GroupSum {
     pub amount: Decimal,
 }
 
-/// Sums each group over each segment of `timeline`: whole months from the summaries, other days from the lines.
-pub async fn sum_by_segment(
+/// Sums each group over the whole months of each segment of `timeline`.
+pub async fn sum_whole_months(
     db: &mut PgConnection,
-    entity_ids: &[Uuid],
     groups: &AccountGroups,
     timeline: &Timeline,
 ) -> sqlx::Result<Vec<GroupSum>> {
-    let partial_months: Vec<NaiveDate> = timeline.partial_months.iter().map(|month| month.first_day()).collect();
-    let (part_starts, part_ends): (Vec<_>, Vec<_>) =
-        timeline.partial_ranges.iter().map(|part| (part.from, part.to)).unzip();
+    if groups.account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
     sqlx::query_as!(
         GroupSum,
         r#"
-        WITH selected AS (
-            SELECT * FROM unnest($2::uuid[], $3::integer[], $4::boolean[]) AS selected (account_id, group_index, is_monthly)
-        )
         SELECT group_index AS "group_index!", min(month) AS "date!", sum(debit - credit) AS "amount!"
-        FROM account_period_totals JOIN selected USING (account_id)
-        WHERE entity_id = ANY($1) AND month >= ($5::date[])[1] AND month < $5[cardinality($5)] AND month <> ALL($6)
-        GROUP BY group_index, width_bucket(month, $5), CASE WHEN is_monthly THEN month END
-        UNION ALL
-        SELECT group_index, part.start_date, sum(line.amount)
-        FROM unnest($7::date[], $8::date[]) AS part (start_date, end_date)
-        CROSS JOIN selected
+        FROM unnest($1::uuid[], $2::integer[], $3::boolean[]) AS selected (account_id, group_index, is_monthly)
+        JOIN account_period_totals USING (account_id)
+        WHERE month BETWEEN $4 AND $5 AND month <> ALL($6)
+        GROUP BY group_index, width_bucket(month, $7::date[]), CASE WHEN is_monthly THEN month END
+        "#,
+        &groups.account_ids,
+        &groups.group_indexes,
+        &groups.monthly_flags,
+        timeline.span.from,
+        timeline.span.to,
+        &timeline.partial_months as _,
+        &timeline.boundaries,
+    )
+    .fetch_all(db)
+    .await
+}
+
+/// Sums each group over each needed part of the months that `timeline` divides.
+pub async fn sum_partial_months(
+    db: &mut PgConnection,
+    groups: &AccountGroups,
+    timeline: &Timeline,
+) -> sqlx::Result<Vec<GroupSum>> {
+    if timeline.partial_ranges.is_empty() {
+        return Ok(Vec::new());
+    }
+    let (starts, ends): (Vec<_>, Vec<_>) = timeline.partial_ranges.iter().map(|part| (part.from, part.to)).unzip();
+    sqlx::query_as!(
+        GroupSum,
+        r#"
+        SELECT group_index AS "group_index!", part.start_date AS "date!", sum(line.amount) AS "amount!"
+        FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
+        CROSS JOIN unnest($3::date[], $4::date[]) AS part (start_date, end_date)
         JOIN LATERAL (
             SELECT sum(base_amount) AS amount FROM journal_lines
             WHERE account_id = selected.account_id AND date BETWEEN part.start_date AND part.end_date
         ) line ON line.amount <> 0
         GROUP BY group_index, part.start_date
         "#,
-        entity_ids,
         &groups.account_ids,
         &groups.group_indexes,
-        &groups.monthly_flags,
-        &timeline.boundaries,
-        &partial_months,
-        &part_starts,
-        &part_ends,
+        &starts,
+        &ends,
     )
     .fetch_all(db)
     .await
 }
 
-/// Sums each group for each day before `end_date` on which it has lines.
+/// An entity's income and expenses in one month, both as debits less credits.
+pub struct MonthlyEarnings {
+    pub entity_id: Uuid,
+    pub month: NaiveDate,
+    pub income: Decimal,
+    pub expenses: Decimal,
+}
+
+/// Every dimension's summary adds up to all income and expenses. That of classes has the fewest rows: several times
+/// fewer than the summary by account.
+pub async fn sum_earnings_by_whole_month(
+    db: &mut PgConnection,
+    entity_ids: &[Uuid],
+    timeline: &Timeline,
+) -> sqlx::Result<Vec<MonthlyEarnings>> {
+    sqlx::query_as!(
+        MonthlyEarnings,
+        r#"
+        SELECT entity_id, month, -sum(revenue) AS "income!", sum(cost_of_sales + labor + other_costs) AS "expenses!"
+        FROM dimension_period_totals
+        WHERE entity_id = ANY($1) AND dimension = 'class' AND month BETWEEN $2 AND $3 AND month <> ALL($4)
+        GROUP BY entity_id, month
+        "#,
+        entity_ids,
+        timeline.span.from,
+        timeline.span.to,
+        &timeline.partial_months as _,
+    )
+    .fetch_all(db)
+    .await
+}
+
+/// Sums each group for each day up to `end_date` on which it has lines.
 pub async fn sum_by_day(
     db: &mut PgConnection,
     groups: &AccountGroups,
     end_date: NaiveDate,
 ) -> sqlx::Result<Vec<GroupSum>> {
+    if groups.account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
     sqlx::query_as!(
         GroupSum,
         r#"
@@ -89,7 +150,7 @@ pub async fn sum_by_day(
         FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
         CROSS JOIN LATERAL (
             SELECT date, sum(base_amount) AS amount FROM journal_lines
-            WHERE account_id = selected.account_id AND date < $3 GROUP BY date
+            WHERE account_id = selected.account_id AND date <= $3 GROUP BY date
         ) line
         "#,
         &groups.account_ids,

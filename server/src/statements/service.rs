@@ -37,8 +37,8 @@ pub async fn get_trial_balance(
 ) -> ApiResult<Report> {
     let periods = dates.list_cumulative_periods();
     let lines = load_lines(tx, scope).await?;
-    let selection = Selection::for_balances(&lines, list_ranges(&periods), |_| true);
-    let report = build_trial_balance(&load_books(tx, scope, lines, &[selection]).await?, &periods)?;
+    let selections = Selection::for_trial_balance(&lines, list_ranges(&periods));
+    let report = build_trial_balance(&load_books(tx, scope, lines, &selections).await?, &periods)?;
     Ok(Report { subtitle: dates.format_range_subtitle(), ..report })
 }
 

@@ -8,6 +8,8 @@ use ledgerspan_domain::calendar::{DateRange, Month};
 /// Time cut at both ends of every range that a statement needs, so that no sum crosses the end of a range.
 #[derive(Debug, PartialEq)]
 pub struct Timeline {
+    /// From the first day of any range to the last.
+    pub span: DateRange,
     /// The first day of each segment, ascending. The last one is the day after the timeline ends.
     pub boundaries: Vec<NaiveDate>,
     /// The months that a boundary divides, whose summaries cannot be used.
@@ -34,7 +36,19 @@ impl Timeline {
             let parts = starts.windows(2).map(|pair| DateRange { from: pair[0], to: pair[1] - Days::new(1) });
             partial_ranges.extend(parts.filter(|part| ranges.iter().any(|range| range.contains(part.from))));
         }
-        Self { boundaries: Vec::from_iter(boundaries), partial_months: Vec::from_iter(partial_months), partial_ranges }
+        Self {
+            span: get_span(ranges),
+            boundaries: Vec::from_iter(boundaries),
+            partial_months: Vec::from_iter(partial_months),
+            partial_ranges,
+        }
+    }
+}
+
+pub fn get_span(ranges: &[DateRange]) -> DateRange {
+    DateRange {
+        from: ranges.iter().map(|range| range.from).min().unwrap_or_default(),
+        to: ranges.iter().map(|range| range.to).max().unwrap_or_default(),
     }
 }
 

@@ -132,6 +132,13 @@ impl<'a> StatementWriter<'a> {
         self.write_row(Row::new(RowKind::Total, format!("result:{}", to_row_key(label)), label), amounts);
     }
 
+    /// Shows the last subtotal as a result of the statement.
+    pub fn promote_last_subtotal(&mut self) {
+        if let Some(row) = self.report.rows.last_mut() {
+            row.kind = RowKind::Total;
+        }
+    }
+
     /// Pairs each amount column with the range at its index.
     pub fn map_ranges(&self, ranges: impl IntoIterator<Item = DateRange>) -> BTreeMap<String, DateRange> {
         self.column_keys.iter().cloned().zip(ranges).collect()

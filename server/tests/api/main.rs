@@ -2,9 +2,9 @@
 
 mod support;
 
-mod imports;
 mod access;
 mod health;
+mod imports;
 mod live;
 mod notifications;
 mod openapi;

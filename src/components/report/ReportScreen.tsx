@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Report } from '../../api/generated/api.schemas';
+import { sizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
-import { formatMoney } from '../../utils/money';
+import { formatMoney, isNegative } from '../../utils/money';
 import { KpiTile } from '../charts/Tiles';
 import type { EmptyStateProps } from '../feedback/EmptyState';
 import { ListSkeleton } from '../feedback/Skeleton';
@@ -38,7 +39,12 @@ function SummaryTiles({ report: { summary, currency } }: { report: Report }) {
   return (
     <CardGrid minItemWidth={150}>
       {summary.map(({ key, label, amount }, index) => (
-        <KpiTile key={key} label={label} value={formatMoney(amount, currency)} color={index === 0 ? 'green' : 'navy'} />
+        <KpiTile
+          key={key}
+          label={label}
+          value={formatMoney(amount, currency)}
+          color={index > 0 ? 'navy' : isNegative(amount) ? 'purple' : 'green'}
+        />
       ))}
     </CardGrid>
   );
@@ -49,8 +55,10 @@ function ReportBody({ report, onRefresh }: { report: Report; onRefresh: () => Pr
   if (!useIsWide()) {
     return table;
   }
+  // With few columns, the full width would put a figure too far from its label.
+  const isNarrow = report.columns.length <= 2;
   return (
-    <View style={tw`flex-1 gap-4 px-6 py-5`}>
+    <View style={[tw`w-full flex-1 gap-4 self-center px-6 py-5`, isNarrow && { maxWidth: sizes.contentMaxWidth }]}>
       {report.summary.length > 1 && <SummaryTiles report={report} />}
       {table}
     </View>

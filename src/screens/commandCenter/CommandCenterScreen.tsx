@@ -15,6 +15,11 @@ import { TrendCharts } from './TrendCharts';
 
 const TITLE = 'Command center';
 
+/** Today's rate is often not stored yet, so this note stands below the figures instead of above them. */
+function RateWarnings({ figures }: { figures: CommandCenter }) {
+  return <ReportWarnings notes={figures.notes.filter(note => note.kind === 'priorRate')} isInset />;
+}
+
 function StatementLinks() {
   return <ReportGroupSection group={FINANCIAL_STATEMENTS} />;
 }
@@ -25,6 +30,7 @@ const SECTIONS: Record<string, ComponentType<{ figures: CommandCenter }>> = {
   FirstSteps,
   TrendCharts,
   StatementLinks,
+  RateWarnings,
 };
 
 function CommandCenterSkeleton() {
@@ -56,7 +62,7 @@ export default function CommandCenterScreen() {
     <DetailScreen
       title={TITLE}
       query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
-      header={<ReportWarnings notes={query.data?.notes ?? []} />}
+      header={<ReportWarnings notes={query.data?.notes.filter(note => note.kind === 'partialScope') ?? []} />}
       skeleton={<CommandCenterSkeleton />}
       isFullWidth
     >

@@ -1,6 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createReport, registerReportHandlers } from '../../../dev/server/handlers/reports';
 import { Refusal } from '../../../dev/server/InMemoryServer';
+import { pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
 import type { Report } from '../../api/generated/api.schemas';
 
@@ -14,10 +15,6 @@ async function openReport(report: Report = createReport(), options: RenderOption
   });
   await screen.findByText('4010 Product sales');
   return app;
-}
-
-function pressButton(name: string | RegExp) {
-  fireEvent.press(screen.getByRole('button', { name }));
 }
 
 it('shows the main total in the total bar', async () => {

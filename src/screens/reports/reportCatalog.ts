@@ -25,7 +25,4 @@ export const FINANCIAL_STATEMENTS: ReportGroup = { title: 'Financial statements'
 // prettier-ignore
 export const REPORT_CATALOG: ReportGroup[] = [
   FINANCIAL_STATEMENTS,
-
-  { title: 'Ledger', icon: 'book-open-outline', reports: [
-  ] },
 ];

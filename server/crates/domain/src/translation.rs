@@ -3,7 +3,7 @@
 //! Amounts are debits less credits unless stated. Consolidation sums the results of every entity; an elimination
 //! is a further set of movements to translate and add.
 
-use std::collections::{BTreeMap, BTreeSet, HashMap};
+use std::collections::{BTreeMap, BTreeSet, HashMap, HashSet};
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
@@ -241,7 +241,7 @@ fn is_net_asset(account_type: AccountType) -> bool {
 }
 
 /// Converts `amounts` so that the results sum to their converted total. The parts that rounding moved furthest
-/// give or take one minor unit each.
+/// give or take one minor unit each, except that two opposite parts, such as labor and labor absorbed, stay opposite.
 fn convert_parts(amounts: &[Decimal], rate: Decimal, target: Currency) -> Vec<Decimal> {
     let mut parts: Vec<Decimal> = amounts.iter().map(|amount| convert_amount(*amount, rate, target)).collect();
     let mut residue = convert_amount(amounts.iter().sum(), rate, target) - parts.iter().sum::<Decimal>();
@@ -250,7 +250,14 @@ fn convert_parts(amounts: &[Decimal], rate: Decimal, target: Currency) -> Vec<De
     }
     let step = Decimal::new(if residue > Decimal::ZERO { 1 } else { -1 }, target.decimal_count());
     let mut indexes: Vec<usize> = (0..parts.len()).collect();
-    indexes.sort_by_cached_key(|index| (parts[*index] - amounts[*index] * rate) / step);
+    let distinct_amounts: HashSet<Decimal> = amounts.iter().copied().collect();
+    indexes.sort_by_cached_key(|index| {
+        let rounding_error = parts[*index] - amounts[*index] * rate;
+        (
+            distinct_amounts.contains(&-amounts[*index]),
+            if step.is_sign_positive() { rounding_error } else { -rounding_error },
+        )
+    });
     for index in indexes {
         if !residue.is_zero() {
             parts[index] += step;

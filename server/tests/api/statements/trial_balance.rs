@@ -26,6 +26,12 @@ async fn income_before_the_range_is_brought_forward() {
 }
 
 #[tokio::test]
+async fn income_between_compared_ranges_is_brought_forward() {
+    let report = get_trial_balance("from=2026-03-04&to=2026-03-20&compare=prior_year").await;
+    assert_eq!(get_row(&report, "Earnings brought forward")["values"], json!({"credit": "1200.00"}));
+}
+
+#[tokio::test]
 async fn a_comparison_has_its_own_debit_and_credit() {
     let report = get_trial_balance("from=2026-01-01&to=2026-12-31&compare=prior_year").await;
     let expected = json!({"debit": "1200.00", "credit": "1200.00", "priorDebit": "700.00", "priorCredit": "700.00"});

@@ -90,6 +90,19 @@ fn accounts_share_the_rounded_total_of_their_month() {
 }
 
 #[test]
+fn opposite_amounts_stay_opposite() {
+    let rates = build_euro_rates(&[("2026-01-15", dec!(1.10))]);
+    let movements = [
+        build_movement("labor", Expense, "2026-01-10", dec!(10.05)),
+        build_movement("labor absorbed", Expense, "2026-01-10", dec!(-10.05)),
+        build_movement("rent", Expense, "2026-01-10", dec!(10.04)),
+        build_movement("travel", Expense, "2026-01-10", dec!(20.04)),
+    ];
+    let amounts = translate_income(&rates, &movements);
+    assert_eq!([amounts["labor"], amounts["labor absorbed"]], [dec!(11.06), dec!(-11.06)]);
+}
+
+#[test]
 fn first_year_has_a_reserve_of_125() {
     let (rates, movements) = build_subsidiary();
     let expected = Position {

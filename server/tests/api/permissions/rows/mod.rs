@@ -4,6 +4,7 @@ mod account;
 mod administration;
 mod ledger;
 mod parties;
+mod reports;
 
 use std::sync::LazyLock;
 
@@ -15,6 +16,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     administration::list_rows,
     ledger::list_rows,
     parties::list_rows,
+    reports::list_rows,
 ];
 
 pub static ROWS: LazyLock<Vec<Row>> = LazyLock::new(|| AREAS.iter().flat_map(|list_rows| list_rows()).collect());
