@@ -56,7 +56,8 @@ impl RateFreeze {
         let is_frozen = |rate: &StoredRate| self.is_frozen(rate.base, rate.quote, rate.date);
 
         let mut rated_partners: HashMap<Currency, BTreeSet<Currency>> = HashMap::new();
-        for rate in rates.iter().filter(|rate| is_frozen(rate)) {
+        let last_closed_day = self.closed_through.values().max();
+        for rate in rates.iter().filter(|rate| Some(&rate.date) <= last_closed_day) {
             let month = Month::containing(rate.date);
             for (currency, partner) in list_sides(rate) {
                 if !has_rate(currency, month) && has_rate(partner, month) {

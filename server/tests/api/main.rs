@@ -5,6 +5,7 @@ mod support;
 mod access;
 mod health;
 mod imports;
+mod ledger;
 mod live;
 mod notifications;
 mod openapi;

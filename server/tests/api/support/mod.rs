@@ -1,4 +1,5 @@
 mod app;
+pub mod books;
 mod client;
 mod database;
 mod organization;

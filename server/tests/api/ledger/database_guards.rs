@@ -1,0 +1,99 @@
+//! What PostgreSQL refuses by itself, whatever the server does.
+
+use ledgerspan_server::ledger::compute_entry_digests;
+use sqlx::AssertSqlSafe;
+use uuid::Uuid;
+
+use super::start_books;
+use crate::support::{TestApp, books::*};
+
+const INSERT_SECOND_ENTRY: &str = "
+    INSERT INTO journal_entries (id, organization_id, entity_id, number, date, status, source, total, line_count, created_at, posted_at)
+    SELECT gen_random_uuid(), organization_id, entity_id, 2, date, status, source, total, line_count, created_at, posted_at
+    FROM journal_entries RETURNING id";
+const INSERT_LINES: &str = "
+    INSERT INTO journal_lines (id, organization_id, entity_id, date, currency, amount, fx_rate,
+        entry_id, entry_number, line_number, account_id, base_amount)
+    SELECT gen_random_uuid(), organization_id, entity_id, date, currency, amount, fx_rate,";
+
+/// Starts books with one posted entry of two lines.
+async fn start_with_entry() -> TestApp {
+    let (app, _, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "100").await;
+    app
+}
+
+async fn assert_sql_fails(app: &TestApp, sql: &str, expected_message: &str) {
+    let error = sqlx::raw_sql(AssertSqlSafe(sql)).execute(&app.pool).await.expect_err(sql);
+    assert!(error.to_string().contains(expected_message), "sql={sql} error={error}");
+}
+
+async fn is_digest_current(app: &TestApp) -> bool {
+    let sql = "SELECT record_id, after ->> 'digest' FROM audit_events WHERE action = 'post'";
+    let (entry_id, recorded): (Uuid, String) = sqlx::query_as(sql).fetch_one(&app.pool).await.unwrap();
+    compute_entry_digests(&mut app.pool.acquire().await.unwrap(), &[entry_id]).await.unwrap()[&entry_id] == recorded
+}
+
+#[tokio::test]
+async fn posted_rows_are_immutable() {
+    let app = start_with_entry().await;
+    for sql in [
+        "UPDATE journal_lines SET memo = 'edited'",
+        "DELETE FROM journal_lines",
+        "TRUNCATE journal_lines CASCADE",
+        "UPDATE journal_entries SET date = '2026-04-01'",
+        "UPDATE journal_entries SET status = 'void', memo = 'edited'",
+        "DELETE FROM journal_entries",
+    ] {
+        assert_sql_fails(&app, sql, "row is immutable").await;
+    }
+}
+
+#[tokio::test]
+async fn unbalanced_lines_are_rejected() {
+    let values = "entry.id, 2, line_number, account_id, base_amount + 1 FROM journal_lines, entry";
+    let sql = format!("WITH entry AS ({INSERT_SECOND_ENTRY}) {INSERT_LINES} {values}");
+    assert_sql_fails(&start_with_entry().await, &sql, "difference=2.00").await;
+}
+
+#[tokio::test]
+async fn posted_entry_without_lines_is_rejected() {
+    assert_sql_fails(&start_with_entry().await, INSERT_SECOND_ENTRY, "lacks its lines").await;
+}
+
+#[tokio::test]
+async fn balanced_lines_cannot_be_appended_to_a_posted_entry() {
+    let sql =
+        format!("{INSERT_LINES} entry_id, entry_number, line_number + 2, account_id, base_amount FROM journal_lines");
+    assert_sql_fails(&start_with_entry().await, &sql, "do not match their entry").await;
+}
+
+#[tokio::test]
+async fn line_cannot_use_an_account_of_another_entity() {
+    let (app, organization, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "100").await;
+    let account_id = organization.create_books("GmbH", "EUR").await.get_account_id(RENT).await;
+    let values = format!("entry.id, 2, line_number, '{account_id}', base_amount FROM journal_lines, entry");
+    assert_sql_fails(&app, &format!("WITH entry AS ({INSERT_SECOND_ENTRY}) {INSERT_LINES} {values}"), "foreign key")
+        .await;
+}
+
+#[tokio::test]
+async fn purge_may_delete_posted_entries() {
+    let app = start_with_entry().await;
+    sqlx::raw_sql("SET LOCAL ledgerspan.purging = 'on'; DELETE FROM journal_entries").execute(&app.pool).await.unwrap();
+    assert_eq!(
+        sqlx::query_scalar::<_, i64>("SELECT count(*) FROM journal_lines").fetch_one(&app.pool).await.unwrap(),
+        0
+    );
+}
+
+#[tokio::test]
+async fn digest_differs_after_a_direct_edit_of_the_lines() {
+    let app = start_with_entry().await;
+    assert!(is_digest_current(&app).await);
+    let sql =
+        "ALTER TABLE journal_lines DISABLE TRIGGER journal_lines_immutable; UPDATE journal_lines SET date = date + 1";
+    sqlx::raw_sql(sql).execute(&app.pool).await.unwrap();
+    assert!(!is_digest_current(&app).await);
+}
