@@ -1,4 +1,5 @@
 import { getErrorMessage, isApiError } from '../../api/ApiError';
+import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { EmptyState } from '../feedback/EmptyState';
 import type { Action } from '../primitives/Button';
 
@@ -7,7 +8,10 @@ export function isMissingRateError(error: unknown): boolean {
 }
 
 export function useOpenCurrenciesAction(): Action | false {
-  return false;
+  const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const onPress = () => navigation.push('Currencies');
+  return canOpenRoute('Currencies') && { label: 'Open Currencies', variant: 'primary', onPress };
 }
 
 /** Stands in for consolidated figures that cannot be translated. */

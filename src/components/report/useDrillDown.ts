@@ -3,7 +3,9 @@ import type { Report, ReportColumn, ReportDrillDown, ReportRow } from '../../api
 import type { RouteName } from '../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 
-const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
+const TARGET_ROUTES: Record<ReportDrillDown['type'], RouteName> = {
+  ledger: 'AccountLedger',
+  journalEntry: 'JournalEntry',
   entityBreakdown: 'EntityBreakdown',
   profitAndLoss: 'ProfitAndLoss',
 };
@@ -22,6 +24,14 @@ export function useDrillDown({ columns }: Report) {
       const ownRange = drillDown && 'ranges' in drillDown && column ? drillDown.ranges[column.key] : undefined;
       const range = ownRange ?? column?.range;
       switch (drillDown?.type) {
+        case 'ledger':
+          return navigation.push('AccountLedger', {
+            accountId: drillDown.accountId,
+            entityId: drillDown.entityId,
+            ...range,
+          });
+        case 'journalEntry':
+          return navigation.push('JournalEntry', { id: drillDown.entryId });
         case 'entityBreakdown':
           return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
         case 'profitAndLoss':
@@ -30,9 +40,6 @@ export function useDrillDown({ columns }: Report) {
     },
     [columns, navigation],
   );
-  const canOpen = ({ drillDown }: ReportRow) => {
-    const route = drillDown && TARGET_ROUTES[drillDown.type];
-    return route !== undefined && canOpenRoute(route);
-  };
+  const canOpen = ({ drillDown }: ReportRow) => drillDown !== undefined && canOpenRoute(TARGET_ROUTES[drillDown.type]);
   return { canOpen, onOpen };
 }

@@ -60,5 +60,5 @@ it('offers no first steps once an entry is posted', async () => {
 
 it('tells a viewer that the books are empty', async () => {
   await openCommandCenter(createCommandCenter(), { membership: { permissions: ['reports.view'] } });
-  expect(screen.getByText('No entries yet')).toBeOnTheScreen();
+  expect(screen.getByText('The books are empty')).toBeOnTheScreen();
 });

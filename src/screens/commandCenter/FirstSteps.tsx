@@ -9,6 +9,20 @@ function useSteps(): LinkCardProps[] {
   const canOpenRoute = useCanOpenRoute();
   const steps: (LinkCardProps & { route: RouteName })[] = [
     {
+      label: 'Import your books',
+      description: 'Accounts and entries from CSV or Excel',
+      icon: 'file-import-outline',
+      route: 'Imports',
+      onPress: () => navigation.push('Imports'),
+    },
+    {
+      label: 'Create first journal entry',
+      description: 'Start with your opening balances',
+      icon: 'notebook-outline',
+      route: 'NewJournalEntry',
+      onPress: () => navigation.push('NewJournalEntry'),
+    },
+    {
       label: 'Add another entity',
       description: 'See the whole group consolidated',
       icon: 'domain',
@@ -29,7 +43,7 @@ export function FirstSteps({ figures }: { figures: CommandCenter }) {
   if (steps.length === 0) {
     return (
       <Card>
-        <EmptyState isCompact icon="chart-line" title="No entries yet" message={message} />
+        <EmptyState isCompact icon="chart-line" title="The books are empty" message={message} />
       </Card>
     );
   }

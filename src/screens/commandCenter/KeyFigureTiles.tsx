@@ -80,7 +80,9 @@ function useTiles(figures: CommandCenter): Tile[] {
 }
 
 export function KeyFigureTiles({ figures }: { figures: CommandCenter }) {
-  const tiles = useTiles(figures);
+  const tiles = useTiles(figures).map(tile =>
+    figures.hasEntries ? tile : { ...tile, change: 'No entries yet', basis: undefined },
+  );
   const darkTileCount = useIsWide() ? tiles.length : 2;
   const renderDarkTile = ({ change, basis, ...tile }: Tile) => (
     <KpiTile key={tile.label} {...tile} caption={basis ? `${change} on ${basis}` : change} />

@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createReport, registerReportHandlers } from '../../../dev/server/handlers/reports';
+import { createReport, registerReportHandlers, SALES_ACCOUNT_ID } from '../../../dev/server/handlers/reports';
 import { Refusal } from '../../../dev/server/InMemoryServer';
 import { pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
@@ -54,6 +54,15 @@ it('drills down for the dates of the pressed column', async () => {
   pressButton('4010 Product sales, Mar 2025: 800.00');
   const getQuery = () => server.getRequests('GET /orgs/:orgId/reports/entity-breakdown')[0]?.query;
   await waitFor(() => expect(getQuery()).toEqual({ line: 'revenue:4010', ...priorRange }));
+});
+
+it("opens an account's ledger for the dates of the report", async () => {
+  const { server } = await openReport();
+  pressButton('4010 Product sales');
+  const getRequest = () => server.getRequests('GET /orgs/:orgId/accounts/:id/ledger')[0];
+  await waitFor(() =>
+    expect(getRequest()).toMatchObject({ path: expect.stringContaining(SALES_ACCOUNT_ID), query: MARCH }),
+  );
 });
 
 it('offers no ledger to a member who cannot see journals', async () => {

@@ -4,7 +4,7 @@ import { ContextDate, ContextPeriod, ContextSelect, tw, type QueryState } from '
 import { ReportScreen, useReportPeriod } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { formatDate, formatDateRange } from '../../utils/dates';
 import type { StatementParams } from './routes';
 
@@ -67,6 +67,7 @@ function ColumnSelects({ query, onChange }: { query: StatementQuery; onChange: (
 /** A statement with its dates, columns and comparison, all of which live in the URL. */
 export function StatementScreen({ title, name, useReport, params, isAsOfDate = false }: StatementScreenProps) {
   const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
   const { orgId, entityParam, fiscalStartMonth } = useEntityScope();
   const period = useReportPeriod(params);
   const query: StatementQuery = {
@@ -77,7 +78,7 @@ export function StatementScreen({ title, name, useReport, params, isAsOfDate = f
   };
   const setParams = (changes: StatementParams) => navigation.setParams(changes);
   const needsOnlyEndDate = isAsOfDate && !query.interval && query.compare !== 'prior_period';
-  const dates = isAsOfDate ? `on or before ${formatDate(period.to)}` : `in ${formatDateRange(period)}`;
+  const dates = isAsOfDate ? `as of ${formatDate(period.to)}` : `for ${formatDateRange(period)}`;
 
   return (
     <ReportScreen
@@ -97,7 +98,11 @@ export function StatementScreen({ title, name, useReport, params, isAsOfDate = f
       empty={{
         icon: 'file-chart-outline',
         title: 'Nothing to report yet',
-        message: `No posted entry ${dates} appears on the ${title}. Choose other dates, or post an entry.`,
+        message: `This statement has no figures ${dates}. Posted entries appear here; drafts do not.`,
+        action: canOpenRoute('NewJournalEntry') && {
+          label: 'Create journal entry',
+          onPress: () => navigation.push('NewJournalEntry'),
+        },
       }}
     />
   );

@@ -25,4 +25,9 @@ export const FINANCIAL_STATEMENTS: ReportGroup = { title: 'Financial statements'
 // prettier-ignore
 export const REPORT_CATALOG: ReportGroup[] = [
   FINANCIAL_STATEMENTS,
+
+  { title: 'Ledger', icon: 'book-open-outline', reports: [
+    { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
+    { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },
+  ] },
 ];
