@@ -47,28 +47,22 @@ test('a voided entry nets to zero in the ledger', async ({ page, organization, s
 });
 
 test('a month closes and reopens', async ({ page, organization, signIn }) => {
-  await postEntries(organization.admin, organization.entity, [RENT_ENTRY]);
   await signIn(organization.admin, '/books/periods');
-  const march = page.getByRole('button', { name: /March 2025/ });
-  await page
-    .getByRole('button', { name: /entries/ })
-    .first()
-    .hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 2000);
-    await expect(march).toBeVisible({ timeout: 500 });
-  }).toPass();
-  await march.click();
+  // An entity without entries lists the current month and the one before it.
+  const lastMonth = page.getByRole('button', { name: /0 entries/ }).last();
+  await lastMonth.click();
   await getButton(page, 'Close period').click();
   await getButton(page, 'Close month').click();
-  await expect(page.getByText('The books are closed through 31 Mar 2025.')).toBeVisible();
+  await expect(page.getByText(/^The books are closed through/)).toBeVisible();
+  await expect(lastMonth).toContainText('Closed');
 
-  await march.click();
+  await lastMonth.click();
   await getButton(page, 'Reopen').click();
   await page.getByLabel('Reason', { exact: true }).fill('Late freight bill');
   await getButton(page, 'Reopen month').click();
 
-  await expect(march).toContainText('Open');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(lastMonth).toContainText('Open');
 });
 
 test('the grid takes an entry from the keyboard', async ({ page, organization, signIn, isPhone }) => {

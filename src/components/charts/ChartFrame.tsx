@@ -13,6 +13,8 @@ import type { Scale } from './scale';
 const TOOLTIP_WIDTH = 184;
 const LABEL_CHARACTER_WIDTH = 6.2;
 const MAX_LABEL_WIDTH = 72;
+/** How far the last label may extend past the plot. A label that needs more is left out. */
+const AXIS_OVERHANG = 12;
 const MAX_TAB_STOP_COUNT = 24;
 
 // The library's data points are focusable on the web.
@@ -150,20 +152,19 @@ function CategoryAxis({ categories, width }: { categories: readonly Category[]; 
   // A few categories are names, and all need a label. Many are a time series, whose labels can be thinned out.
   const stride = categories.length <= 8 ? 1 : Math.ceil(labelWidth / slotWidth);
   const boxWidth = stride === 1 ? slotWidth + 8 : labelWidth;
+  const getLeft = (index: number) => (index + 0.5) * slotWidth - boxWidth / 2;
   return (
     <View aria-hidden style={tw`mt-1.5 h-4`}>
       {categories.map(
         ({ label }, index) =>
-          index % stride === 0 && (
+          index % stride === 0 &&
+          getLeft(index) + boxWidth <= width + AXIS_OVERHANG && (
             <Text
               key={index}
               variant="caption"
               align="center"
               numberOfLines={1}
-              style={[
-                tw`absolute`,
-                { width: boxWidth, left: Math.min((index + 0.5) * slotWidth - boxWidth / 2, width - boxWidth + 8) },
-              ]}
+              style={[tw`absolute`, { width: boxWidth, left: getLeft(index) }]}
             >
               {label}
             </Text>

@@ -18,7 +18,9 @@ export interface ListRowContent {
   leading?: ReactNode;
 }
 
-type ListRowProps = PropsWithChildren<ListRowContent & RowFrameProps & { showsChevron?: boolean }>;
+type ListRowProps = PropsWithChildren<
+  ListRowContent & RowFrameProps & { showsChevron?: boolean; isUntruncated?: boolean }
+>;
 
 /** The dense phone row. Children, such as a ProgressBar, go between the title and the facts. */
 export function ListRow(props: ListRowProps) {
@@ -41,7 +43,7 @@ export function ListRow(props: ListRowProps) {
         {children ? <View style={tw`py-1`}>{children}</View> : null}
         {facts.length > 0 || secondaryAmount || secondLineBadge ? (
           <View style={tw`flex-row items-start gap-2`}>
-            <Text variant="secondary" numberOfLines={2} style={tw`flex-1`}>
+            <Text variant="secondary" numberOfLines={props.isUntruncated ? undefined : 2} style={tw`flex-1`}>
               {facts.map((fact, index) => (
                 <Fragment key={index}>
                   {index > 0 && ' | '}

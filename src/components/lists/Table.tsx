@@ -85,7 +85,7 @@ function TableCell<TItem>({ column, item, isLink, indent }: TableCellProps<TItem
           weight={slot === 'title' || slot === 'amount' ? 'medium' : 'regular'}
           color={slot === 'title' && isLink ? 'primary' : 'text'}
           align={isRight ? 'right' : 'left'}
-          numberOfLines={isRight ? undefined : 2}
+          numberOfLines={isRight || column.isUntruncated ? undefined : 2}
           style={slot === 'title' && { paddingLeft: indent }}
         >
           {content}
@@ -126,6 +126,7 @@ export function ColumnRow<TItem>({ columns, item, isTable, indentLevel = 0, ...f
       amount={renderSlot('amount').find(Boolean)}
       secondaryAmount={renderSlot('secondaryAmount').find(Boolean)}
       facts={renderSlot('fact')}
+      isUntruncated={columns.some(column => column.isUntruncated)}
       badge={badges.length > 0 && badges.map((badge, index) => <Fragment key={index}>{badge}</Fragment>)}
     />
   );

@@ -22,6 +22,8 @@ export interface Column<TItem> extends ColumnLayout {
   slot?: 'leading' | 'title' | 'amount' | 'fact' | 'secondaryAmount' | 'badge' | 'hidden';
   /** Appears only in the phone row, for example one amount with Dr or Cr in place of two table columns. */
   isPhoneOnly?: boolean;
+  /** Shows the whole text in place of its first two lines. */
+  isUntruncated?: boolean;
   /** The server can sort by `key`. Needs the list's `sort` and `onSortChange`. */
   isSortable?: boolean;
   /** Sorts on the device once every page is loaded. Return a Big for an amount. */

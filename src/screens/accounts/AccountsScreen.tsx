@@ -1,11 +1,11 @@
 import { getListAccountsQueryKey, listAccounts } from '../../api/generated/accounts';
 import { AccountType, type ChartAccount } from '../../api/generated/api.schemas';
 import { Amount, ContextSelect, ContextStrip, ListScreen, Text, useListQuery, type ColumnList } from '../../components';
-import { formatAccountName, useEntityColumn } from '../../components/records';
+import { formatAccountName } from '../../components/records';
 import { ACCOUNT_SUBTYPES, ACCOUNT_TYPES } from '../../constants/accounts';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useHasPermission } from '../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
 import { isZero } from '../../utils/money';
@@ -37,9 +37,17 @@ function describeRules(account: ChartAccount): string {
   ]);
 }
 
-function getSectionTitle({ type }: ChartAccount): string {
+function getTypeHeading(type: AccountType): string {
   const { pluralLabel } = ACCOUNT_TYPES[type];
   return type === 'income' || type === 'expense' ? `${pluralLabel}, fiscal year to date` : pluralLabel;
+}
+
+/** The server lists each entity's chart in turn, so under Consolidated a heading also names the entity. */
+function useSectionTitle() {
+  const { isConsolidated } = useEntityScope();
+  const { entities } = useOrganization();
+  return ({ entityId, type }: ChartAccount) =>
+    joinFacts([isConsolidated && entities.find(({ id }) => id === entityId)?.name, getTypeHeading(type)]);
 }
 
 function getRowStyle({ hasChildren, active }: ChartAccount) {
@@ -56,7 +64,6 @@ function useColumns(): ColumnList<ChartAccount> {
       flex: 2.5,
       render: account => <Text {...getRowStyle(account)}>{formatAccountName(account)}</Text>,
     },
-    useEntityColumn(),
     { key: 'subtype', title: 'Type', flex: 1.5, render: account => ACCOUNT_SUBTYPES[account.subtype].label },
     { key: 'rules', title: 'Notes', flex: 1.5, render: describeRules },
     {
@@ -122,7 +129,7 @@ export default function AccountsScreen({ route, navigation }: RouteProps<'Accoun
       query={query}
       columns={useColumns()}
       getKey={account => account.id}
-      getSectionTitle={getSectionTitle}
+      getSectionTitle={useSectionTitle()}
       getIndentLevel={account => (search.term ? 0 : account.level)}
       getItemLabel={formatAccountName}
       getItemActions={canEdit ? getAccountActions : undefined}

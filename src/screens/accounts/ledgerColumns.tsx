@@ -8,7 +8,8 @@ import { ENTRY_SOURCES } from '../journals/entrySources';
 
 function renderDetails(line: LedgerLine, baseCurrency: string) {
   const foreignAmount = line.currency !== baseCurrency && formatMoney(line.amount.replace('-', ''), line.currency);
-  const text = joinFacts([line.entryStatus === 'void' && 'Void', foreignAmount, ...listDimensionNames(line)]);
+  const dimensionNames = listDimensionNames(line).filter(name => name !== line.memo);
+  const text = joinFacts([line.entryStatus === 'void' && 'Void', foreignAmount, ...dimensionNames]);
   return line.isPriorRate ? (
     <>
       <Text color="warning" weight="medium">
@@ -34,7 +35,7 @@ export function createLedgerColumns(currency: string): ColumnList<LedgerLine> {
     { key: 'date', title: 'Date', width: 96, render: line => formatDate(line.date) },
     { key: 'entry', title: 'Entry', width: 72, render: line => line.entryLabel },
     { key: 'memo', title: 'Memo', slot: 'title', render: line => line.memo || ENTRY_SOURCES[line.source].label },
-    { key: 'details', title: 'Details', flex: 2, render: line => renderDetails(line, currency) },
+    { key: 'details', title: 'Details', flex: 2.5, render: line => renderDetails(line, currency) },
     createSideColumn('debit', 'Debit'),
     createSideColumn('credit', 'Credit'),
     {

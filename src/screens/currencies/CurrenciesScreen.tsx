@@ -1,7 +1,9 @@
 import Big from 'big.js';
+import { View } from 'react-native';
 import type { CurrencyPair } from '../../api/generated/api.schemas';
 import { useListCurrencyPairs } from '../../api/generated/currencies';
-import { ContextItem, ContextStrip, getListItems, ListScreen, type Column } from '../../components';
+import { ContextItem, ContextStrip, getListItems, ListScreen, tw, type Column } from '../../components';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
@@ -9,7 +11,10 @@ import { formatDate } from '../../utils/dates';
 import { calculatePercent, formatPercent, formatRate } from '../../utils/money';
 import { matchesSearch } from '../../utils/text';
 import { formatPair, formatPairNames, RATE_SOURCE_LABELS } from './rateDisplay';
+import { getYearEndingOn, RateHistoryCard } from './RateHistoryCard';
 import { useRateActions } from './useRateActions';
+
+const MAX_CHART_COUNT = 2;
 
 function formatChange({ rate, previousRate }: CurrencyPair): string {
   const percent = previousRate ? calculatePercent(Big(rate).minus(previousRate), previousRate) : null;
@@ -25,10 +30,26 @@ const COLUMNS: Column<CurrencyPair>[] = [
   { key: 'change', title: 'Change', slot: 'secondaryAmount', render: formatChange },
 ];
 
+/** The history of the first pairs between the entities' own currencies, which consolidation depends on. */
+function EntityPairCharts({ pairs }: { pairs: readonly CurrencyPair[] }) {
+  const currencies = useOrganization().entities.map(entity => entity.baseCurrency);
+  const entityPairs = pairs.filter(({ base, quote }) => currencies.includes(base) && currencies.includes(quote));
+  return (
+    <View style={tw`flex-row gap-4 px-6`}>
+      {entityPairs.slice(0, MAX_CHART_COUNT).map(({ base, quote, date }) => (
+        <View key={base + quote} style={tw`flex-1 pt-4`}>
+          <RateHistoryCard base={base} quote={quote} {...getYearEndingOn(date)} />
+        </View>
+      ))}
+    </View>
+  );
+}
+
 export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'>) {
   const { orgId, organizationName } = useOrganization();
   const query = useListCurrencyPairs(orgId);
   const search = useSearch();
+  const isWide = useIsWide();
   const { addAction, lookupAction, sheets } = useRateActions();
   const pairs = getListItems(query.data);
   return (
@@ -43,6 +64,7 @@ export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'
           </ContextStrip>
         )
       }
+      listHeader={isWide && !search.text && <EntityPairCharts pairs={pairs} />}
       query={query}
       items={pairs.filter(pair => matchesSearch(`${formatPair(pair)} ${formatPairNames(pair)}`, search.text))}
       columns={COLUMNS}

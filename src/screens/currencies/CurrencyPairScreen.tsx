@@ -1,4 +1,3 @@
-import { subYears } from 'date-fns';
 import { View } from 'react-native';
 import type { FxRate } from '../../api/generated/api.schemas';
 import { getListRatesQueryKey, listRates } from '../../api/generated/currencies';
@@ -15,12 +14,12 @@ import {
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
 import type { RouteProps } from '../../navigation/types';
-import { formatDate, toDate, toIsoDate } from '../../utils/dates';
+import { formatDate } from '../../utils/dates';
 import { formatRate } from '../../utils/money';
 import { parseDateRange } from '../../utils/routeParams';
 import { joinFacts } from '../../utils/text';
 import { formatPair, formatPairNames, RATE_SOURCE_LABELS } from './rateDisplay';
-import { RateHistoryCard } from './RateHistoryCard';
+import { getYearEndingOn, RateHistoryCard } from './RateHistoryCard';
 import { useRateActions } from './useRateActions';
 import { useRateRowActions } from './useRateRowActions';
 
@@ -54,7 +53,7 @@ export default function CurrencyPairScreen({ route, navigation }: RouteProps<'Cu
   const { addAction, lookupAction, sheets } = useRateActions(pair);
   const { getRateActions, dialogs } = useRateRowActions();
   const latestDate = getListItems(query.data)[0]?.date;
-  const chartPeriod = period ?? (latestDate && { from: toIsoDate(subYears(toDate(latestDate), 1)), to: latestDate });
+  const chartPeriod = period ?? (latestDate && getYearEndingOn(latestDate));
   return (
     <ListScreen
       title={formatPair(pair)}

@@ -1,10 +1,11 @@
 import Big from 'big.js';
+import { subYears } from 'date-fns';
 import type { GetRateHistoryParams, RateQuote } from '../../api/generated/api.schemas';
 import { useGetRateHistory } from '../../api/generated/currencies';
 import { ChartCard, LineChart, QueryBoundary } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
-import { formatShortDate } from '../../utils/dates';
+import { formatDate, formatDateRange, toDate, toIsoDate, type DateRange } from '../../utils/dates';
 import { formatNumber, formatRate } from '../../utils/money';
 import { joinFacts } from '../../utils/text';
 import { formatPair } from './rateDisplay';
@@ -18,11 +19,13 @@ function sampleRates(rates: readonly RateQuote[]): RateQuote[] {
   return rates.filter((_, index) => (rates.length - 1 - index) % step === 0);
 }
 
-function describeRange(rates: readonly RateQuote[]): string | undefined {
+function describeRange(rates: readonly RateQuote[]): string | false {
   const values = rates.map(({ rate }) => Big(rate)).sort((first, second) => first.cmp(second));
-  return values.length > 1
-    ? joinFacts([`Low ${formatRate(values[0])}`, `High ${formatRate(values[values.length - 1])}`])
-    : undefined;
+  return values.length > 1 && `Low ${formatRate(values[0])} | High ${formatRate(values[values.length - 1])}`;
+}
+
+export function getYearEndingOn(date: string): DateRange {
+  return { from: toIsoDate(subYears(toDate(date), 1)), to: date };
 }
 
 export function RateHistoryCard(params: GetRateHistoryParams) {
@@ -31,14 +34,18 @@ export function RateHistoryCard(params: GetRateHistoryParams) {
   const rates = query.data?.items ?? [];
   const points = sampleRates(rates);
   return (
-    <ChartCard title={`${params.quote} for 1 ${params.base}`} icon="chart-line" description={describeRange(rates)}>
+    <ChartCard
+      title={`${params.quote} for 1 ${params.base}`}
+      icon="chart-line"
+      description={joinFacts([formatDateRange(params), describeRange(rates)])}
+    >
       <QueryBoundary query={query} isCompact>
         {() => (
           <LineChart
             label={`${formatPair(params)} rate history`}
             height={isWide ? 200 : 150}
             startsAtZero={false}
-            categories={points.map(({ date }) => formatShortDate(date))}
+            categories={points.map(({ date }) => formatDate(date))}
             series={[{ label: 'Rate', values: points.map(({ rate }) => rate) }]}
             formatValue={formatRate}
             formatTick={tick => formatNumber(Big(tick).prec(TICK_PRECISION))}

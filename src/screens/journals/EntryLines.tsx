@@ -44,7 +44,7 @@ export function EntryLines({ entry }: { entry: JournalEntry }) {
     title,
     slot: 'hidden' as const,
     align: 'right' as const,
-    width: 120,
+    width: 112,
     render: (line: JournalLine) => line.side === side && <Amount value={line.baseAmount} currency={currency} />,
   });
   const columns: ColumnList<JournalLine> = [
@@ -52,10 +52,17 @@ export function EntryLines({ entry }: { entry: JournalEntry }) {
     lines.some(isForeign) && {
       key: 'conversion',
       title: 'Foreign amount',
+      isUntruncated: true,
       flex: 2,
       render: line => isForeign(line) && describeConversion(line),
     },
-    lines.some(describeLine) && { key: 'details', title: 'Details', flex: 2, render: describeLine },
+    lines.some(describeLine) && {
+      key: 'details',
+      title: 'Details',
+      flex: 2,
+      isUntruncated: true,
+      render: describeLine,
+    },
     createSideColumn('debit', 'Debit'),
     createSideColumn('credit', 'Credit'),
     {
