@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { expect, expectAccessible, test } from '../support';
 import { drawReceipt } from '../support/drawReceipt';
 import { postEntries } from '../support/entries';
@@ -31,7 +32,7 @@ test('a foreign entry posts with its rate and picture', async ({ page, organizat
   await expect(page.getByRole('dialog').locator('img')).toHaveAttribute('src', /^data:image/);
 });
 
-test('a voided entry nets to zero in the ledger', async ({ page, organization, signIn }) => {
+test('a voided entry nets to zero in the exported ledger', async ({ page, organization, signIn }) => {
   await postEntries(organization.admin, organization.entity, [RENT_ENTRY]);
   await signIn(organization.admin, '/books/journals');
   await page.getByText('March rent').click();
@@ -44,12 +45,27 @@ test('a voided entry nets to zero in the ledger', async ({ page, organization, s
 
   await expect(page.getByRole('button', { name: /Reversal of JE-0001/ })).toBeVisible();
   await expect(page.getByRole('button', { name: /Closing balance/ })).toHaveText(/USD\s*0\.00/);
+  await getButton(page, 'Export').click();
+  const [download] = await Promise.all([page.waitForEvent('download'), page.getByText('CSV', { exact: true }).click()]);
+  expect(await readFile(await download.path(), 'utf8')).toContain('Reversal of JE-0001');
+});
+
+test('an account becomes a sub-account', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/books/accounts');
+  await getButton(page, 'Actions for 1020 Savings account').click();
+  await getButton(page, 'Edit account').click();
+  await getButton(page, 'Parent account').click();
+  await chooseOption(page, 'Parent account', '1010');
+  await getButton(page, 'Save').click();
+
+  await expect(page.getByRole('button', { name: /^1010 Operating account/ })).toContainText('With sub-accounts');
+  await expectAccessible(page);
 });
 
 test('a month closes and reopens', async ({ page, organization, signIn }) => {
   await signIn(organization.admin, '/books/periods');
   // An entity without entries lists the current month and the one before it.
-  const lastMonth = page.getByRole('button', { name: /0 entries/ }).last();
+  const lastMonth = page.getByRole('button', { name: /0 entries/ }).nth(1);
   await lastMonth.click();
   await getButton(page, 'Close period').click();
   await getButton(page, 'Close month').click();

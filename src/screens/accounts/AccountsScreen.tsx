@@ -5,6 +5,7 @@ import { formatAccountName } from '../../components/records';
 import { ACCOUNT_SUBTYPES, ACCOUNT_TYPES } from '../../constants/accounts';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import { useImportAction } from '../../hooks/useImportAction';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
@@ -88,6 +89,7 @@ function useColumns(): ColumnList<ChartAccount> {
 export default function AccountsScreen({ route, navigation }: RouteProps<'Accounts'>) {
   const { orgId, entityParam } = useEntityScope();
   const chooseEntity = useChooseEntity();
+  const importAction = useImportAction('accounts', 'Import accounts');
   const { getAccountActions, dialogs } = useAccountActions();
   const canOpenLedger = useHasPermission('journals.view');
   const canEdit = useHasPermission('accounts.edit');
@@ -107,7 +109,7 @@ export default function AccountsScreen({ route, navigation }: RouteProps<'Accoun
   return (
     <ListScreen
       title="Chart of accounts"
-      actions={[createAction && { ...createAction, label: 'New account', icon: 'plus', isPrimary: true }]}
+      actions={[createAction && { ...createAction, label: 'New account', icon: 'plus', isPrimary: true }, importAction]}
       header={
         <ContextStrip>
           <ContextSelect
@@ -145,6 +147,7 @@ export default function AccountsScreen({ route, navigation }: RouteProps<'Accoun
         icon: 'file-tree-outline',
         title: 'No accounts yet',
         action: createAction && { ...createAction, label: 'Create first account' },
+        secondaryAction: importAction,
       }}
     >
       {dialogs}

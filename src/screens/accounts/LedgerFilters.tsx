@@ -6,6 +6,8 @@ import { useDisclosure } from '../../hooks/useDisclosure';
 import type { LedgerFilterParams } from './routes';
 
 const DIMENSIONS = Object.values(Dimension);
+/** The filter value for lines without that dimension. */
+const UNASSIGNED = 'unassigned';
 
 type DimensionOptions = Partial<Record<Dimension, Option | null>>;
 
@@ -26,6 +28,9 @@ export function LedgerFilters({ entityId, value, firstLine, onChange }: LedgerFi
     const id = value[`${kind}Id`];
     if (!id) {
       return null;
+    }
+    if (id === UNASSIGNED) {
+      return { value: id, label: `No ${kind}` };
     }
     const chosenOption = chosenOptions[kind];
     return chosenOption?.value === id ? chosenOption : { value: id, label: firstLine?.[kind]?.name ?? `One ${kind}` };

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { CurrencyPair } from '../../api/generated/api.schemas';
 import { useListCurrencyPairs } from '../../api/generated/currencies';
 import { ContextItem, ContextStrip, getListItems, ListScreen, tw, type Column } from '../../components';
+import { useImportAction } from '../../hooks/useImportAction';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
@@ -50,13 +51,14 @@ export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'
   const query = useListCurrencyPairs(orgId);
   const search = useSearch();
   const isWide = useIsWide();
+  const importAction = useImportAction('fx-rates', 'Import rates');
   const { addAction, lookupAction, sheets } = useRateActions();
   const pairs = getListItems(query.data);
   return (
     <ListScreen
       title="Currencies"
       subtitle={organizationName}
-      actions={[addAction]}
+      actions={[addAction, importAction]}
       header={
         pairs.length > 0 && (
           <ContextStrip>
@@ -77,6 +79,7 @@ export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'
         title: 'No exchange rates yet',
         message: 'Rates convert foreign amounts, and translate entities for consolidation.',
         action: addAction && { ...addAction, label: 'Add first rate', icon: undefined },
+        secondaryAction: importAction,
       }}
     >
       {sheets}

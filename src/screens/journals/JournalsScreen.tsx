@@ -21,6 +21,7 @@ import {
 import { useEntityColumn } from '../../components/records';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import { useImportAction } from '../../hooks/useImportAction';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
@@ -123,6 +124,7 @@ function FilterBar({ filters, onChange }: { filters: JournalFilters; onChange: (
 export default function JournalsScreen({ route, navigation }: RouteProps<'Journals'>) {
   const { orgId, entityParam } = useEntityScope();
   const chooseEntity = useChooseEntity();
+  const importAction = useImportAction('journals', 'Import entries');
   const search = useSearch();
   const [sort, setSort] = useState<Sort>({ key: 'date', direction: 'desc' });
   const filters = parseFilters(route.params);
@@ -140,7 +142,7 @@ export default function JournalsScreen({ route, navigation }: RouteProps<'Journa
   return (
     <ListScreen
       title="Journals"
-      actions={[createAction && { ...createAction, label: 'New entry', icon: 'plus', isPrimary: true }]}
+      actions={[createAction && { ...createAction, label: 'New entry', icon: 'plus', isPrimary: true }, importAction]}
       header={<FilterBar filters={filters} onChange={changes => navigation.setParams(changes)} />}
       query={query}
       columns={useColumns()}
@@ -161,6 +163,7 @@ export default function JournalsScreen({ route, navigation }: RouteProps<'Journa
         title: 'No journal entries yet',
         message: 'Every posting to the books appears here.',
         action: createAction && { ...createAction, label: 'Create first entry' },
+        secondaryAction: importAction,
       }}
     />
   );

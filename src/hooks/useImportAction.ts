@@ -1,0 +1,18 @@
+import type { ImportKind, Permission } from '../api/generated/api.schemas';
+import type { AppBarAction } from '../components';
+import { useAppNavigation } from '../navigation/useAppNavigation';
+import { useHasPermission } from './useOrganization';
+
+const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
+  accounts: 'accounts.create',
+  journals: 'journals.post',
+  'fx-rates': 'currencies.edit',
+};
+
+/** The action that opens the import flow for `kind`, or false for a member who may not import it. */
+export function useImportAction(kind: ImportKind, label: string): AppBarAction | false {
+  const navigation = useAppNavigation();
+  const canImport = useHasPermission(IMPORT_PERMISSIONS[kind]);
+  const onPress = () => navigation.navigate('ImportFile', { kind });
+  return canImport && { label, icon: 'file-import-outline', needsConnection: true, onPress };
+}
