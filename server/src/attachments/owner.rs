@@ -6,6 +6,7 @@ use uuid::Uuid;
 
 use crate::{
     access::{Permission, Requirement},
+    audit::RecordType,
     error::ApiResult,
     journals,
     ledger::EntryStatus,
@@ -25,6 +26,12 @@ pub enum AttachmentRecordType {
 }
 
 impl AttachmentRecordType {
+    pub fn get_audited_type(self) -> RecordType {
+        match self {
+            Self::JournalEntry => RecordType::JournalEntry,
+        }
+    }
+
     pub fn get_table(self) -> &'static str {
         match self {
             Self::JournalEntry => "journal_entries",

@@ -152,7 +152,8 @@ fn build_event(action: AuditAction, owner: &Owner, attachment: &Attachment) -> N
     let snapshot = json!({
         "record": owner.label, "fileName": file_name, "contentType": content_type, "byteCount": byte_count, "sha256": sha256,
     });
-    let event =
-        NewEvent::new(action, RecordType::Attachment, attachment.record_id, file_name).with_entity(owner.entity_id);
+    let event = NewEvent::new(action, RecordType::Attachment, attachment.record_id, file_name)
+        .with_entity(owner.entity_id)
+        .with_restriction(attachment.record_type.get_audited_type().get_view_permission());
     if action == AuditAction::Delete { event.with_before(&snapshot) } else { event.with_after(&snapshot) }
 }

@@ -58,3 +58,34 @@ impl HashedEvent<'_> {
         context.finish().as_ref().to_vec()
     }
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn canonical_form_of_version_1_is_fixed() {
+        let event = HashedEvent {
+            id: Uuid::from_u128(1),
+            organization_id: Uuid::from_u128(2),
+            chain_id: Uuid::from_u128(3),
+            sequence: 1,
+            entity_id: Some(Uuid::from_u128(3)),
+            user_id: None,
+            action: "create",
+            record_type: "job",
+            record_id: Uuid::from_u128(4),
+            record_label: "Müller",
+            before: None,
+            after: Some("{}"),
+            reason: None,
+            restriction: None,
+            client: "web",
+            at: DateTime::from_timestamp_micros(1_000_001).unwrap(),
+        };
+        assert_eq!(
+            hex::encode(event.compute_hash(&[])),
+            "60574bbf19426ba9b933cf32f8f9115a41109bb447ea7e1cdcddb44cae850d38"
+        );
+    }
+}

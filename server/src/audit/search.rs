@@ -2,7 +2,7 @@
 
 use std::collections::BTreeSet;
 
-use chrono::NaiveDate;
+use chrono::{DateTime, NaiveDate};
 use serde_json::Value;
 use uuid::Uuid;
 
@@ -63,7 +63,7 @@ impl SearchTerms {
 }
 
 fn is_id_or_date(text: &str) -> bool {
-    Uuid::try_parse(text).is_ok() || text.get(..10).is_some_and(|prefix| prefix.parse::<NaiveDate>().is_ok())
+    Uuid::try_parse(text).is_ok() || text.parse::<NaiveDate>().is_ok() || DateTime::parse_from_rfc3339(text).is_ok()
 }
 
 #[cfg(test)]

@@ -1,8 +1,7 @@
 //! Finds the IDs of the newest events that match the log's filters.
 //!
-//! PostgreSQL cannot tell a rare filter value from a common one well enough to choose between reading in time order
-//! and reading the filter's index, and a wrong choice scans the table. So the choice is made here: read a bounded
-//! window in time order, and use the filter's index only if the window does not fill the page.
+//! PostgreSQL cannot tell a rare word from a common one well enough to choose an index for a text search, and a wrong
+//! choice reads the whole table. So the choice is made here, and each attempt but the last reads a bounded number of rows.
 
 use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, Postgres, QueryBuilder, Result};
@@ -11,7 +10,8 @@ use uuid::Uuid;
 use super::visibility::Partition;
 use crate::{audit::AuditAction, database::collect_column};
 
-const WINDOW_EVENT_COUNT: i64 = 10_000;
+/// How many events are worth reading to test their words, rather than using the text index.
+const MAX_SCAN_COUNT: i64 = 10_000;
 
 /// An event's position in the log: its time, then its ID.
 pub type EventKey = (DateTime<Utc>, Uuid);
@@ -34,14 +34,25 @@ type Sql = QueryBuilder<Postgres>;
 impl EventSelection {
     /// Newest first.
     pub async fn select_keys(&self, db: &mut PgConnection, limit: i64) -> Result<Vec<EventKey>> {
+        if self.text_query.is_none() || self.has_few_candidates(db).await? {
+            return fetch_keys(db, self.build_partition_query(limit), limit).await;
+        }
         let recent_keys = fetch_keys(db, self.build_window_query(), limit).await?;
         if recent_keys.len() as i64 == limit {
             return Ok(recent_keys);
         }
-        let query = if self.text_query.is_some() { self.build_text_query() } else { self.build_partition_query(limit) };
-        fetch_keys(db, query, limit).await
+        fetch_keys(db, self.build_text_query(), limit).await
     }
 
+    /// Whether the other filters leave few enough events to test each one's words.
+    async fn has_few_candidates(&self, db: &mut PgConnection) -> Result<bool> {
+        let mut sql = Sql::new("SELECT true FROM ");
+        self.push_partition_scan(&mut sql);
+        sql.push(" ORDER BY at DESC, id DESC OFFSET 0) event LIMIT 1 OFFSET ").push_bind(MAX_SCAN_COUNT);
+        Ok(sql.build().persistent(false).fetch_optional(db).await?.is_none())
+    }
+
+    /// Tests the newest events, which fill a page if the words are common.
     fn build_window_query(&self) -> Sql {
         let mut sql = Sql::new(
             "SELECT at, id FROM (SELECT at, id, chain_id, record_type, action, user_id, restriction, search_terms
@@ -49,25 +60,31 @@ impl EventSelection {
         );
         sql.push_bind(self.organization_id);
         self.push_time_conditions(&mut sql);
-        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(WINDOW_EVENT_COUNT).push(") event WHERE true");
+        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(MAX_SCAN_COUNT).push(") event WHERE true");
         self.push_partition_condition(&mut sql);
         self.push_filter_conditions(&mut sql);
-        self.push_text_condition(&mut sql);
+        self.push_text_filter(&mut sql);
         sql
     }
 
     /// Merges the newest matches of each partition, which its indexes hold in order.
     fn build_partition_query(&self, limit: i64) -> Sql {
         let mut sql = Sql::new("SELECT at, id FROM ");
-        self.push_partitions(&mut sql);
+        self.push_partition_scan(&mut sql);
+        self.push_text_filter(&mut sql);
+        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(limit).push(") event");
+        sql
+    }
+
+    /// Leaves the lateral subquery open.
+    fn push_partition_scan(&self, sql: &mut Sql) {
+        self.push_partitions(sql);
         sql.push(
             " AS partition (chain_id, record_type), LATERAL (SELECT at, id FROM audit_events
               WHERE chain_id = partition.chain_id AND record_type = partition.record_type",
         );
-        self.push_time_conditions(&mut sql);
-        self.push_filter_conditions(&mut sql);
-        sql.push(" ORDER BY at DESC, id DESC LIMIT ").push_bind(limit).push(") event");
-        sql
+        self.push_time_conditions(sql);
+        self.push_filter_conditions(sql);
     }
 
     /// `OFFSET 0` keeps the outer order from tempting the planner away from the text index.
@@ -76,8 +93,7 @@ impl EventSelection {
         sql.push(" WHERE organization_id = ").push_bind(self.organization_id);
         self.push_time_conditions(&mut sql);
         self.push_filter_conditions(&mut sql);
-        self.push_text_condition(&mut sql);
-        sql.push(" OFFSET 0) event WHERE true");
+        sql.push(" AND search_terms @@ ").push_bind(&self.text_query).push("::tsquery OFFSET 0) event WHERE true");
         self.push_partition_condition(&mut sql);
         sql
     }
@@ -114,9 +130,10 @@ impl EventSelection {
         }
     }
 
-    fn push_text_condition(&self, sql: &mut Sql) {
+    /// `IS TRUE` keeps the text index out of the plan.
+    fn push_text_filter(&self, sql: &mut Sql) {
         if let Some(text_query) = &self.text_query {
-            sql.push(" AND search_terms @@ ").push_bind(text_query).push("::tsquery");
+            sql.push(" AND (search_terms @@ ").push_bind(text_query).push("::tsquery) IS TRUE");
         }
     }
 }

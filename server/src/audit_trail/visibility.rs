@@ -1,6 +1,6 @@
 //! Which events, and which of their fields, a member may see.
 
-use serde_json::Value;
+use serde_json::{Map, Value};
 use uuid::Uuid;
 
 use crate::{
@@ -55,9 +55,21 @@ pub fn remove_restricted_fields(value: &mut Value, access: &Access) {
             for (field, _) in RESTRICTED_FIELDS.iter().filter(|(_, permission)| !access.has_permission(*permission)) {
                 fields.remove(*field);
             }
+            if access.has_partial_scope() {
+                remove_other_entities(fields, access);
+            }
             fields.values_mut().for_each(|value| remove_restricted_fields(value, access));
         }
         Value::Array(items) => items.iter_mut().for_each(|item| remove_restricted_fields(item, access)),
         _ => {}
+    }
+}
+
+/// An organization-wide record, such as a member, lists entities. Those that remain are named by a lookup.
+fn remove_other_entities(fields: &mut Map<String, Value>, access: &Access) {
+    fields.remove("entityNames");
+    if let Some(Value::Array(entity_ids)) = fields.get_mut("entityIds") {
+        entity_ids
+            .retain(|id| id.as_str().and_then(|id| id.parse().ok()).is_some_and(|id| access.get_entity(id).is_ok()));
     }
 }

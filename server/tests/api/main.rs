@@ -3,6 +3,7 @@
 mod support;
 
 mod access;
+mod audit;
 mod health;
 mod imports;
 mod ledger;

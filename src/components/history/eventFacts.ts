@@ -39,8 +39,8 @@ const ACTION_ICONS: Partial<Record<string, IconName>> = {
 };
 
 export function getEventIcon({ action, entityType }: AuditEvent): IconName {
-  if (entityType === 'member' && action === 'update') {
-    return 'account-key-outline';
+  if (entityType === 'member' && (action === 'create' || action === 'update')) {
+    return action === 'create' ? 'account-plus-outline' : 'account-key-outline';
   }
   if (entityType === 'attachment' && action === 'create') {
     return 'paperclip';

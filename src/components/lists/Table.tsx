@@ -78,7 +78,7 @@ function TableCell<TItem>({ column, item, isLink, indent }: TableCellProps<TItem
   const content = column.render(item);
   return (
     <View style={[mergeClasses('py-2', isRight && 'items-end'), getCellStyle(column)]}>
-      {slot === 'badge' || slot === 'leading' ? (
+      {column.isBlock || slot === 'badge' || slot === 'leading' ? (
         content
       ) : (
         <Text

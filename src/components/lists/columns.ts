@@ -13,8 +13,10 @@ export interface ColumnLayout {
 
 /** One description gives a table column on a wide screen and a part of the dense row on a phone. */
 export interface Column<TItem> extends ColumnLayout {
-  /** Text, or an inline element such as Amount. Only a `badge` or `leading` column may return a view. */
+  /** Text, or an inline element such as Amount. Only a `badge`, `leading` or `isBlock` column may return a view. */
   render: (item: TItem) => ReactNode;
+  /** The table cell is a view of any height. The list then needs `renderItem` for the phone. */
+  isBlock?: boolean;
   /**
    * The column's position in the phone row; the default is `fact`. `amount` and `secondaryAmount` are right-aligned,
    * and `hidden` appears only in the table.

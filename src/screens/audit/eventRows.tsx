@@ -43,10 +43,9 @@ export function listEventColumns(showsEntity: boolean): ColumnList<AuditEvent> {
       key: 'event',
       title: 'Event',
       flex: 4,
-      // This slot's cell is a view rather than two lines of text.
-      slot: 'leading',
+      isBlock: true,
       render: event => (
-        <View style={tw`self-stretch py-1`}>
+        <View style={tw`self-stretch`}>
           <EventSummary event={event} facts={[event.formattedAmount, formatReason(event)]}>
             {isComparison(event) && event.changes.length > 0 && (
               <View style={tw`max-w-120`}>

@@ -7,6 +7,7 @@ export type RecordLink = { [Name in RouteName]: { name: Name; params: RouteParam
 /** The screen that shows each type of record. An event of any other type has no link. */
 const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) => RecordLink>> = {
   account: accountId => ({ name: 'AccountLedger', params: { accountId } }),
+  fx_rate: () => ({ name: 'Currencies', params: undefined }),
   journal_entry: id => ({ name: 'JournalEntry', params: { id } }),
   period: () => ({ name: 'Periods', params: undefined }),
   entity: entityId => ({ name: 'EditEntity', params: { entityId } }),

@@ -25,7 +25,6 @@ const TEXT_WORDS: &[&str] = &[
     "comment",
     "description",
     "email",
-    "ID",
     "label",
     "mask",
     "memo",
@@ -72,9 +71,11 @@ pub fn format_value(key: &str, value: &Value, context: &Context) -> Option<Strin
         Value::Bool(is_set) => Some(if *is_set { "Yes" } else { "No" }.to_owned()),
         Value::Number(number) => Some(format_number(&last_word, number)),
         Value::String(text) if text.is_empty() => None,
+        Value::String(text) if TEXT_WORDS.contains(&last_word.as_str()) => Some(text.clone()),
         Value::String(text) => match parse_id(value) {
             Some(id) => context.names.get(&id).cloned(),
-            None if TEXT_WORDS.contains(&last_word.as_str()) => Some(text.clone()),
+            // Such as a tax ID.
+            None if last_word == "ID" => Some(text.clone()),
             None => Some(format_typed_text(&last_word, value, context).unwrap_or_else(|| text.clone())),
         },
         Value::Object(fields) => match (fields.get("userId").and_then(parse_id), value["code"].as_str()) {

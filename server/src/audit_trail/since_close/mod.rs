@@ -18,7 +18,7 @@ use super::{
 };
 use crate::{
     access::{Entity, Permission},
-    audit::RecordType,
+    audit::{AuditAction, RecordType},
     error::ApiResult,
     http::EntityScope,
     ledger::{EntrySource, format_entry_number},
@@ -67,12 +67,12 @@ pub async fn build_report(tx: &mut ReadTransaction, entity: EntityScope, dates: 
         let month_name = Month::containing(*month).format_name();
         let heading = match scope.is_consolidated {
             true => format!("{month_name} · {} ({})", entity.name, entity.base_currency),
-            false => month_name.clone(),
+            false => month_name,
         };
         let key = format!("{entity_id}-{month}");
         report.rows.push(Row::new(RowKind::Section, &key, heading));
         report.rows.extend(build_detail_rows(&key, entity, changes, shows_labor));
-        let subtotal = Row::new(RowKind::Subtotal, format!("{key}-total"), format!("Change to {month_name}"));
+        let subtotal = Row::new(RowKind::Subtotal, format!("{key}-total"), "Net change");
         report.rows.push(add_effects(subtotal, entity, sum_effects(changes.entries.iter().copied())));
     }
     if has_one_currency {
@@ -127,8 +127,11 @@ fn build_detail_rows(month_key: &str, entity: &Entity, changes: &MonthChanges, s
 }
 
 fn format_event(event: &AuditEvent) -> String {
-    let name = event.record_name.as_deref().unwrap_or_default();
-    let label = capitalize(&format!("{} {name}", event.predicate));
+    let label = match (event.entity_type, event.action) {
+        (RecordType::Period, AuditAction::Close) => "Closed again".to_owned(),
+        (RecordType::Period, _) => capitalize(&event.predicate),
+        _ => capitalize(&format!("{} {}", event.predicate, event.record_name.as_deref().unwrap_or_default())),
+    };
     let changes = event.changes.iter().filter(|_| event.entity_type != RecordType::Period).filter_map(|change| {
         Some(format!("{} from {} to {}", change.label, change.before.as_ref()?, change.after.as_ref()?))
     });

@@ -79,6 +79,7 @@ pub async fn get_status(tx: &mut ReadTransaction) -> ApiResult<AuditVerification
 }
 
 pub async fn verify_for_member(caller: &Caller, progress: &Progress) -> ApiResult<AuditVerification> {
+    caller.check_not_previewing()?;
     let mut tx = caller.read(Permission::AuditView).await?;
     let (state, organization_id) = (tx.state(), tx.organization_id());
     let chain_ids = list_member_chain_ids(&mut tx).await?;

@@ -51,6 +51,11 @@ fn typed_text_stays_as_typed() {
 }
 
 #[test]
+fn typed_text_that_looks_like_an_id_is_not_resolved() {
+    assert_eq!(compare(json!({}), json!({"reference": ADA_ID})), [format!("Reference:  > {ADA_ID}")]);
+}
+
+#[test]
 fn enum_values_are_words() {
     let changes = compare(json!({"subtype": "direct_labor"}), json!({"subtype": "cost_of_sales"}));
     assert_eq!(changes, ["Subtype: Direct labor > Cost of sales"]);

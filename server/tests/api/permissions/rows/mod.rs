@@ -2,6 +2,7 @@
 
 mod account;
 mod administration;
+mod audit;
 mod ledger;
 mod parties;
 mod reports;
@@ -14,6 +15,7 @@ use super::row::Row;
 const AREAS: &[fn() -> Vec<Row>] = &[
     account::list_rows,
     administration::list_rows,
+    audit::list_rows,
     ledger::list_rows,
     parties::list_rows,
     reports::list_rows,
