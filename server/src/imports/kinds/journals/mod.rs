@@ -70,6 +70,9 @@ impl Importer for JournalImporter {
         check_open_periods(context.table, &entity, &entries)?;
         check_second_person_rule(tx, context.table, &entity, &entries).await?;
         let references = References::resolve(tx, context.table, &entity, &entries).await?;
+        if entries.len() > POSTING_BATCH_SIZE {
+            refresh_statistics(tx).await?;
+        }
         post_in_batches(tx, context, &entity, &entries, &references).await?;
         repeats::record_imported_entries(tx, entity.id, &entries).await?;
 
@@ -120,6 +123,13 @@ async fn check_second_person_rule(
         errors.push(table.build_error(entry.row_number, &ENTRY, &cause));
     }
     errors.into_conflict("second_person_required")
+}
+
+/// With statistics from before the file's accounts and customers existed, each line's foreign key check reads all of
+/// the entity's rows through an index on their names.
+async fn refresh_statistics(tx: &mut WriteTransaction) -> sqlx::Result<()> {
+    sqlx::query!("ANALYZE (SKIP_LOCKED) accounts, parties, jobs, products, classes").execute(tx.db()).await?;
+    Ok(())
 }
 
 /// Goes on after a refused batch, so that the refusal counts every faulty entry.
