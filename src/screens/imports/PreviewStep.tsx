@@ -22,6 +22,10 @@ export function PreviewStep({ kind, flow, result: { importedCount, skippedCount 
   // Import takes the position of Continue, so without a confirmation a double tap would post the file.
   const confirmation = useDisclosure();
   const importLabel = `Import ${formatRecordCount(importedCount, kind)}`;
+  const startImport = () => {
+    // Not awaited, so that the dialog closes and shows the progress behind it.
+    void flow.importFile();
+  };
   const renderSections = (isWarning: boolean) =>
     preview.sections
       .filter(section => section.isWarning === isWarning)
@@ -58,7 +62,7 @@ export function PreviewStep({ kind, flow, result: { importedCount, skippedCount 
         title={`${importLabel}?`}
         message={KIND_PRESENTATIONS[kind.kind].effect}
         confirmLabel="Import now"
-        onConfirm={() => void flow.importFile()}
+        onConfirm={startImport}
       />
     </StepLayout>
   );

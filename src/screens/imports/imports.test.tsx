@@ -9,6 +9,8 @@ import {
 import type { InMemoryServer } from '../../../dev/server/InMemoryServer';
 import { createPickedFile } from '../../../dev/services/inMemoryServices';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
+import { ROUTES } from '../../navigation/routes';
+import { loadScreen } from '../../navigation/screenLoader';
 
 const DATE_QUESTION = {
   parameter: 'dateOrder',
@@ -59,6 +61,15 @@ describe('the import flow', () => {
     await press('Continue');
     await confirmImport();
     expect(await screen.findByText('2 entries imported')).toBeOnTheScreen();
+  });
+
+  it('opens the imported records from the result', async () => {
+    await chooseFile(server => server.on('GET /orgs/:orgId/journals', () => ({ items: [], nextCursor: null })));
+    await loadScreen(ROUTES.Journals.load);
+    await press('Continue');
+    await confirmImport();
+    await press('View journal entries');
+    expect(await screen.findByRole('heading', { name: 'Journals' })).toBeOnTheScreen();
   });
 
   it('sends the mapping that the user changed', async () => {
