@@ -29,10 +29,12 @@ pub mod dimensions;
 pub mod fx;
 pub mod journals;
 pub mod ledger;
+pub mod numbering;
 pub mod parties;
 
 // Subledgers and administration
 pub mod access_reviews;
+pub mod approvals;
 pub mod attachments;
 pub mod banking;
 pub mod imports;
@@ -43,6 +45,7 @@ pub mod periods;
 pub mod pickers;
 pub mod profile;
 pub mod roles;
+pub mod spend;
 
 // Reports
 pub mod audit_trail;

@@ -4,7 +4,7 @@
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::BuiltInRole::{self, Accountant, Staff, Viewer};
+use super::BuiltInRole::{self, Accountant, Approver, Employee, Staff, Viewer};
 
 // `$key` is a `tt`: utoipa ignores a `rename` whose value is a `literal` fragment.
 macro_rules! define_permissions {
@@ -67,6 +67,15 @@ define_permissions! {
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];
+
+    SpendCreate = "spend.create", "submit expenses and purchase requests", [Accountant, Staff, Employee, Approver];
+    SpendView = "spend.view", "see everyone's spend requests", [Accountant, Staff, Approver, Viewer];
+    SpendApprove = "spend.approve", "approve or reject spend", [Approver];
+    SpendPay = "spend.pay", "pay reimbursements", [Accountant];
+    SpendVoid = "spend.void", "cancel approved spend or void its payment", [Accountant];
+    SpendManage = "spend.manage", "set mileage rates, per diem rates and category caps", [Accountant];
+    PoliciesManage = "approval_policies.manage", "manage approval policies and anyone's delegations", [];
+    BudgetsView = "budgets.view", "see budgets", [Accountant, Viewer];
 
     OrganizationManage = "organization.manage", "manage the organization and its entities", [];
     MembersView = "members.view", "see members and their access", [Accountant];

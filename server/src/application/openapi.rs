@@ -2,7 +2,7 @@ use actix_web::App;
 use utoipa::{
     OpenApi,
     openapi::{
-        ContentBuilder, Ref, ResponseBuilder,
+        ContentBuilder, Ref, RefOr, ResponseBuilder,
         path::Operation,
         security::{Http, HttpAuthScheme, SecurityScheme},
     },
@@ -38,6 +38,14 @@ pub fn build_openapi_document() -> serde_json::Result<String> {
 }
 
 fn complete_operation(operation: &mut Operation) {
+    // OpenAPI requires a description of every response.
+    for response in operation.responses.responses.values_mut() {
+        if let RefOr::T(response) = response
+            && response.description.is_empty()
+        {
+            response.description = "Succeeded".to_owned();
+        }
+    }
     let content = ContentBuilder::new().schema(Some(Ref::from_schema_name("ErrorBody"))).build();
     let response = ResponseBuilder::new().description("Refused or failed").content("application/json", content);
     operation.responses.responses.insert("default".to_owned(), response.build().into());

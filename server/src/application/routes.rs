@@ -31,6 +31,9 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::statements::routes::register_routes(config);
     crate::command_center::routes::register_routes(config);
     crate::audit_trail::routes::register_routes(config);
+    crate::spend::register_routes(config);
+    crate::approvals::policies::routes::register_routes(config);
+    crate::approvals::delegations::routes::register_routes(config);
     crate::members::routes::register_routes(config);
     crate::imports::routes::register_routes(config);
     crate::invitations::routes::register_routes(config);

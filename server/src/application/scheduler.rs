@@ -7,7 +7,7 @@ use futures_util::future::BoxFuture;
 use tokio::sync::Mutex;
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::{auth, invitations, mail::outbox, notifications, progress, state::AppState, transaction};
+use crate::{auth, invitations, mail::outbox, notifications, progress, spend, state::AppState, transaction};
 
 const EVERY_TWO_SECONDS: &str = "*/2 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -30,6 +30,7 @@ pub async fn run_hourly_tasks(state: Arc<AppState>) -> Result<()> {
     notifications::delete_expired_notifications(&state.pool, now).await?;
     transaction::delete_expired_keys(&state.pool, now).await?;
     invitations::expire_invitations(&state).await?;
+    spend::process_overdue_requests(&state).await?;
     progress::delete_abandoned_progress(&state.pool, now).await?;
     Ok(())
 }

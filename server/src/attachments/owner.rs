@@ -10,19 +10,27 @@ use crate::{
     error::ApiResult,
     journals,
     ledger::EntryStatus,
+    spend,
     transaction::ReadTransaction,
 };
 
 /// The permissions that let a member read the files of some kind of record.
-pub const VIEW_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsView]);
+pub const VIEW_REQUIREMENT: Requirement = Requirement::AnyOf(&[
+    Permission::JournalsView,
+    Permission::SpendView,
+    Permission::SpendCreate,
+    Permission::SpendApprove,
+    Permission::SpendPay,
+]);
 /// The permissions that let a member change the files of some kind of record.
-pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsCreate]);
+pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsCreate, Permission::SpendCreate]);
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum AttachmentRecordType {
     JournalEntry,
+    SpendRequest,
 }
 
 impl AttachmentRecordType {
@@ -35,6 +43,7 @@ impl AttachmentRecordType {
     pub fn get_table(self) -> &'static str {
         match self {
             Self::JournalEntry => "journal_entries",
+            Self::SpendRequest => "spend_requests",
         }
     }
 }
@@ -62,6 +71,16 @@ pub async fn authorize_owner(
             // A posted entry keeps its evidence.
             let can_remove = can_add && entry.status == EntryStatus::Draft;
             Ok(Owner { entity_id: entry.entity_id, label: entry.label, can_add, can_remove })
+        }
+        AttachmentRecordType::SpendRequest => {
+            let request = spend::load_request(tx, id).await?;
+            let can_change = spend::check_action(&request, &access, spend::SpendAction::Attach).is_ok();
+            Ok(Owner {
+                entity_id: request.entity_id,
+                label: request.number,
+                can_add: can_change,
+                can_remove: can_change,
+            })
         }
     }
 }

@@ -75,6 +75,16 @@ define_actions! {
     Preview = "previewed";
     SignOff = "signed off";
 
+    Submit = "submitted";
+    Withdraw = "withdrew";
+    Approve = "approved";
+    Reject = "rejected";
+    Return = "asked for changes to";
+    Comment = "commented on";
+    Remind = "sent a reminder for";
+    Escalate = "escalated";
+    Pay = "paid";
+
     Import = "imported";
     Export = "exported";
     Reveal = "viewed the tax ID of";
@@ -105,6 +115,13 @@ define_record_types! {
     Job = "job", JobsView;
     Product = "product", JobsView;
     Class = "class", JobsView;
+
+    SpendRequest = "spend request", SpendView, owner = "requester";
+    ReimbursementBatch = "reimbursement payment", SpendPay;
+    AllowanceRate = "allowance rate", SpendManage;
+    CategoryCap = "category cap", SpendManage;
+    ApprovalPolicy = "approval policy", PoliciesManage;
+    Delegation = "delegation", MembersView;
 
     Import = "import", AuditView;
     Report = "report", AuditView;

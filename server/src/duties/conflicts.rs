@@ -8,22 +8,40 @@ use crate::{
     audit::{AuditAction, RecordType},
 };
 
-pub const DUTY_CONFLICTS: &[DutyConflict] = &[DutyConflict {
-    key: "prepare_and_post_journal",
-    name: "Prepare and post the same journal",
-    risk: "One person can change the books without anyone checking the entry.",
-    first: Duty {
-        permissions: &[Permission::JournalsCreate, Permission::JournalsEdit],
-        record_type: RecordType::JournalEntry,
-        actions: &[AuditAction::Create, AuditAction::Update],
+pub const DUTY_CONFLICTS: &[DutyConflict] = &[
+    DutyConflict {
+        key: "prepare_and_post_journal",
+        name: "Prepare and post the same journal",
+        risk: "One person can change the books without anyone checking the entry.",
+        first: Duty {
+            permissions: &[Permission::JournalsCreate, Permission::JournalsEdit],
+            record_type: RecordType::JournalEntry,
+            actions: &[AuditAction::Create, AuditAction::Update],
+        },
+        second: Duty {
+            permissions: &[Permission::JournalsPost],
+            record_type: RecordType::JournalEntry,
+            actions: &[AuditAction::Post],
+        },
+        link_field: None,
     },
-    second: Duty {
-        permissions: &[Permission::JournalsPost],
-        record_type: RecordType::JournalEntry,
-        actions: &[AuditAction::Post],
+    DutyConflict {
+        key: "approve_and_pay_spend",
+        name: "Approve spend and pay it",
+        risk: "One person can send money to a colleague without anyone else seeing the claim.",
+        first: Duty {
+            permissions: &[Permission::SpendApprove],
+            record_type: RecordType::SpendRequest,
+            actions: &[AuditAction::Approve],
+        },
+        second: Duty {
+            permissions: &[Permission::SpendPay],
+            record_type: RecordType::SpendRequest,
+            actions: &[AuditAction::Pay],
+        },
+        link_field: None,
     },
-    link_field: None,
-}];
+];
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
 pub struct DutyConflict {

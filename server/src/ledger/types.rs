@@ -33,6 +33,7 @@ pub enum EntrySource {
     Bill,
     Payment,
     Expense,
+    Reimbursement,
     Time,
     Bank,
     Inventory,

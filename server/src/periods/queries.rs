@@ -140,3 +140,17 @@ pub async fn record_reopen(tx: &mut WriteTransaction, entity_id: Uuid, month: Mo
     .await?;
     Ok(())
 }
+
+pub async fn count_pending_requests(
+    tx: &mut ReadTransaction,
+    entity_id: Uuid,
+    last_day: NaiveDate,
+) -> sqlx::Result<i64> {
+    sqlx::query_scalar!(
+        r#"SELECT count(*) AS "count!" FROM spend_requests WHERE entity_id = $1 AND status = 'submitted' AND date <= $2"#,
+        entity_id,
+        last_day,
+    )
+    .fetch_one(tx.db())
+    .await
+}

@@ -11,6 +11,7 @@ use crate::{access::Entity, error::ApiResult, transaction::ReadTransaction};
 #[serde(rename_all = "snake_case")]
 pub enum CloseCheckKey {
     Drafts,
+    Approvals,
 }
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
@@ -51,7 +52,7 @@ impl PeriodReadiness {
 }
 
 pub async fn assess_readiness(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<PeriodReadiness> {
-    let checks = vec![check_drafts(tx, entity, month).await?];
+    let checks = vec![check_drafts(tx, entity, month).await?, check_approvals(tx, entity, month).await?];
     Ok(PeriodReadiness {
         month,
         is_ready: !checks.iter().any(|check| check.is_required && check.status == CloseCheckStatus::Failed),
@@ -62,17 +63,27 @@ pub async fn assess_readiness(tx: &mut ReadTransaction, entity: &Entity, month: 
 
 async fn check_drafts(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<CloseCheck> {
     let draft_count = queries::count_drafts(tx, entity.id, month.last_day()).await?;
+    Ok(build_count_check(CloseCheckKey::Drafts, "No unposted drafts", "draft", draft_count, month))
+}
+
+async fn check_approvals(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<CloseCheck> {
+    let pending_count = queries::count_pending_requests(tx, entity.id, month.last_day()).await?;
+    Ok(build_count_check(CloseCheckKey::Approvals, "No pending approvals", "pending request", pending_count, month))
+}
+
+/// A required check that fails when any record named `noun` is dated on or before the month's end.
+fn build_count_check(key: CloseCheckKey, label: &'static str, noun: &str, count: i64, month: Month) -> CloseCheck {
     let last_day = format_date(month.last_day());
-    Ok(CloseCheck {
-        key: CloseCheckKey::Drafts,
-        label: "No unposted drafts",
-        status: if draft_count == 0 { CloseCheckStatus::Passed } else { CloseCheckStatus::Failed },
+    CloseCheck {
+        key,
+        label,
+        status: if count == 0 { CloseCheckStatus::Passed } else { CloseCheckStatus::Failed },
         is_required: true,
-        failure_count: draft_count,
-        message: match draft_count {
-            0 => format!("No drafts are dated on or before {last_day}."),
-            1 => format!("1 draft is dated on or before {last_day}."),
-            _ => format!("{draft_count} drafts are dated on or before {last_day}."),
+        failure_count: count,
+        message: match count {
+            0 => format!("No {noun}s are dated on or before {last_day}."),
+            1 => format!("1 {noun} is dated on or before {last_day}."),
+            _ => format!("{count} {noun}s are dated on or before {last_day}."),
         },
-    })
+    }
 }

@@ -95,6 +95,22 @@ impl WriteTransaction {
         self.get_entity(entity_id)
     }
 
+    /// Runs one item of a bulk write. A refusal undoes that item alone and is returned as the inner error.
+    pub async fn run_in_savepoint<T>(
+        &mut self,
+        operation: impl AsyncFnOnce(&mut Self) -> ApiResult<T>,
+    ) -> ApiResult<ApiResult<T>> {
+        let event_count = self.events.len();
+        sqlx::raw_sql("SAVEPOINT item").execute(self.db()).await?;
+        let result = operation(self).await;
+        if result.is_err() {
+            self.events.truncate(event_count);
+            sqlx::raw_sql("ROLLBACK TO item").execute(self.db()).await?;
+        }
+        sqlx::raw_sql("RELEASE item").execute(self.db()).await?;
+        Ok(result)
+    }
+
     pub(super) async fn commit(mut self) -> ApiResult<()> {
         if self.events.is_empty() {
             return Err(ApiError::internal("write recorded no audit event"));

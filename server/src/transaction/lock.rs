@@ -21,6 +21,11 @@ pub enum Lock {
         table: &'static str,
         id: Uuid,
     },
+    /// The member's entities that own any of the rows `ids` of `table`.
+    Records {
+        table: &'static str,
+        ids: Vec<Uuid>,
+    },
 }
 
 impl Lock {
@@ -47,6 +52,10 @@ impl Lock {
                 let sql = format!("SELECT entity_id FROM {table} WHERE organization_id = $1 AND id = $2");
                 let query = sqlx::query_scalar(AssertSqlSafe(sql)).bind(access.organization_id).bind(id);
                 vec![query.fetch_optional(db).await?.ok_or_else(ApiError::not_found)?]
+            }
+            Self::Records { table, ids } => {
+                let sql = format!("SELECT DISTINCT entity_id FROM {table} WHERE entity_id = ANY($1) AND id = ANY($2)");
+                sqlx::query_scalar(AssertSqlSafe(sql)).bind(access.list_entity_ids()).bind(ids).fetch_all(db).await?
             }
         };
         for entity_id in &entity_ids {

@@ -13,5 +13,6 @@ mod openapi;
 mod organizations;
 mod permissions;
 mod sign_in;
+mod spend;
 mod statements;
 mod write_path;

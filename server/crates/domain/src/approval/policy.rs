@@ -17,6 +17,16 @@ pub enum SpendType {
     Reimbursement,
 }
 
+impl SpendType {
+    pub fn get_name(self) -> &'static str {
+        match self {
+            Self::Purchase => "Purchase request",
+            Self::Expense => "Expense",
+            Self::Reimbursement => "Reimbursement",
+        }
+    }
+}
+
 /// What routing knows about a request, frozen at submission.
 #[derive(Clone, Debug, Serialize, Deserialize)]
 pub struct RequestFacts {

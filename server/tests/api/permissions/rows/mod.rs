@@ -6,6 +6,7 @@ mod audit;
 mod ledger;
 mod parties;
 mod reports;
+mod spend;
 
 use std::sync::LazyLock;
 
@@ -18,6 +19,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     audit::list_rows,
     ledger::list_rows,
     parties::list_rows,
+    spend::list_rows,
     reports::list_rows,
 ];
 

@@ -1,0 +1,9 @@
+//! Approval policies, delegations and the members who can approve. `spend` applies them to requests.
+
+pub mod delegations;
+mod directory;
+pub mod policies;
+mod progress;
+
+pub use directory::Directory;
+pub use progress::{ApprovalProgress, describe_progress, join_names};

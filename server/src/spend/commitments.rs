@@ -1,0 +1,83 @@
+//! An approved purchase request commits budget until expenses or other records consume it, or it is closed.
+
+use ledgerspan_domain::{approval::SpendType, split::split_amount};
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use super::{
+    model::{Request, SpendStatus},
+    storage::load_requests,
+};
+use crate::{
+    error::{ApiError, ApiResult},
+    transaction::WriteTransaction,
+};
+
+/// Sets how much of a purchase request the record `record_id` uses up, in the base currency. Zero releases it.
+pub async fn consume_commitment(
+    tx: &mut WriteTransaction,
+    purchase_request_id: Uuid,
+    record_id: Uuid,
+    base_amount: Decimal,
+) -> ApiResult<()> {
+    let purchase = load_requests(tx, &[purchase_request_id]).await?.pop().ok_or_else(ApiError::not_found)?;
+    sqlx::query!(
+        "INSERT INTO commitment_consumptions (organization_id, entity_id, request_id, record_id, amount)
+         VALUES ($1, $2, $3, $4, $5) ON CONFLICT (request_id, record_id) DO UPDATE SET amount = $5",
+        tx.organization_id(),
+        purchase.entity_id,
+        purchase.id,
+        record_id,
+        base_amount,
+    )
+    .execute(tx.db())
+    .await?;
+    refresh_commitment(tx, &purchase).await
+}
+
+/// Brings the commitments that `after` holds or consumes in line with its status.
+pub(super) async fn synchronize_commitments(
+    tx: &mut WriteTransaction,
+    before: &Request,
+    after: &Request,
+) -> ApiResult<()> {
+    if let Some((purchase_request_id, _)) = get_consumption(before) {
+        consume_commitment(tx, purchase_request_id, before.id, Decimal::ZERO).await?;
+    }
+    if let Some((purchase_request_id, base_amount)) = get_consumption(after) {
+        consume_commitment(tx, purchase_request_id, after.id, base_amount).await?;
+    }
+    if after.content.spend_type == SpendType::Purchase && before.status != after.status {
+        refresh_commitment(tx, after).await?;
+    }
+    Ok(())
+}
+
+/// A linked expense consumes from its submission on, because it then counts as pending itself.
+fn get_consumption(request: &Request) -> Option<(Uuid, Decimal)> {
+    let is_live = matches!(request.status, SpendStatus::Submitted | SpendStatus::Approved | SpendStatus::Paid);
+    let submission = request.submission.as_ref().filter(|_| is_live)?;
+    Some((request.content.purchase_request_id?, submission.get_base_amount()))
+}
+
+/// Spreads what is left of the purchase over its lines, in proportion to their amounts.
+async fn refresh_commitment(tx: &mut WriteTransaction, purchase: &Request) -> ApiResult<()> {
+    let mut committed_amounts = Vec::new();
+    if let Some(submission) = purchase.submission.as_ref().filter(|_| purchase.status == SpendStatus::Approved) {
+        let consumed =
+            sqlx::query_scalar!("SELECT sum(amount) FROM commitment_consumptions WHERE request_id = $1", purchase.id)
+                .fetch_one(tx.db())
+                .await?;
+        let remaining = (submission.get_base_amount() - consumed.unwrap_or_default()).max(Decimal::ZERO);
+        let currency = tx.get_entity(purchase.entity_id)?.base_currency;
+        committed_amounts = split_amount(remaining, &submission.line_base_amounts, currency).unwrap_or_default();
+    }
+    sqlx::query!(
+        "UPDATE spend_lines SET committed_amount = coalesce(($2::numeric[])[line_number], 0) WHERE request_id = $1",
+        purchase.id,
+        &committed_amounts,
+    )
+    .execute(tx.db())
+    .await?;
+    Ok(())
+}

@@ -1,0 +1,25 @@
+//! Purchase requests, expenses and reimbursements, from draft to payment.
+
+mod activity;
+mod budget;
+mod commitments;
+mod model;
+mod reimbursements;
+mod requests;
+mod settings;
+mod storage;
+mod workflow;
+
+pub use commitments::consume_commitment;
+pub use model::SpendStatus;
+pub use requests::{SpendAction, check_action};
+pub use storage::load_request;
+use utoipa_actix_web::service_config::ServiceConfig;
+pub use workflow::process_overdue_requests;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    workflow::routes::register_routes(config);
+    requests::routes::register_routes(config);
+    reimbursements::routes::register_routes(config);
+    settings::routes::register_routes(config);
+}

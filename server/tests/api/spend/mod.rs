@@ -1,0 +1,10 @@
+mod budgets;
+mod decisions;
+mod delegations;
+pub mod fixture;
+mod flags;
+mod policies;
+mod postings;
+mod reimbursements;
+mod requests;
+mod simulation;
