@@ -7,6 +7,7 @@ import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
 import { loadRates } from './steps/rates';
 import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
+import { loadApprovalPolicies, loadSpend, loadSpendSettings } from './steps/spend';
 
 /** One step per area, in order. Periods close near the end, so that any earlier step can post into any month. */
 const DEMO_STEPS: Record<string, DemoStep> = {
@@ -17,6 +18,9 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Classes, products and jobs': loadDimensions,
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
+  'Approval policies': loadApprovalPolicies,
+  'Allowances and caps': loadSpendSettings,
+  'Spend requests': loadSpend,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

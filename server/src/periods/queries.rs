@@ -141,11 +141,7 @@ pub async fn record_reopen(tx: &mut WriteTransaction, entity_id: Uuid, month: Mo
     Ok(())
 }
 
-pub async fn count_pending_requests(
-    tx: &mut ReadTransaction,
-    entity_id: Uuid,
-    last_day: NaiveDate,
-) -> sqlx::Result<i64> {
+pub async fn count_pending_requests(tx: &mut ReadTransaction, entity_id: Uuid, last_day: NaiveDate) -> Result<i64> {
     sqlx::query_scalar!(
         r#"SELECT count(*) AS "count!" FROM spend_requests WHERE entity_id = $1 AND status = 'submitted' AND date <= $2"#,
         entity_id,

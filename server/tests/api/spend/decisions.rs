@@ -2,7 +2,7 @@ use chrono::TimeDelta;
 use serde_json::{Value, json};
 
 use super::fixture::*;
-use crate::support::{TestApp, collect_field};
+use crate::support::{TestApp, books::collect_field};
 
 async fn approve_foreign_amount(currency: &str, rate: &str, amount: &str) -> Value {
     let fixture = SpendFixture::start().await;

@@ -1,7 +1,7 @@
 use reqwest::Method;
 use serde_json::{Value, json};
 
-use crate::support::{TestApp, TestBooks, TestClient, TestOrganization, TestResponse, get_id};
+use crate::support::{TestApp, TestClient, TestOrganization, TestResponse, books::TestBooks, get_id};
 
 pub const TRAVEL: &str = "6310";
 pub const CARD: &str = "2100";

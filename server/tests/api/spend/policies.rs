@@ -1,7 +1,7 @@
 use serde_json::{Value, json};
 
 use super::fixture::*;
-use crate::support::{collect_field, get_id};
+use crate::support::{books::collect_field, get_id};
 
 fn build_admin_step() -> Value {
     json!({"kind": "role", "roleId": "admin"})

@@ -1,7 +1,7 @@
 use serde_json::json;
 
 use super::fixture::*;
-use crate::support::{collect_field, get_id};
+use crate::support::{books::collect_field, get_id};
 
 #[tokio::test]
 async fn employee_lists_only_their_own_requests() {
