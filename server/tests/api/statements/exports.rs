@@ -6,9 +6,9 @@ use super::*;
 use crate::support::TestResponse;
 
 async fn export_profit_and_loss(format: &str) -> (TestApp, TestResponse) {
-    let (app, _, books) = TestBooks::start().await;
-    books.post_entry("2026-03-05", BANK, SALES, "1000").await;
-    books.post_entry("2026-03-07", RENT, BANK, "250.50").await;
+    let (app, _, books) = start_books().await;
+    books.post_amount("2026-03-05", BANK, SALES, "1000").await;
+    books.post_amount("2026-03-07", RENT, BANK, "250.50").await;
     (app, books.client.get(&format!("/reports/profit-and-loss?entity={}&format={format}", books.entity_id)).await)
 }
 
@@ -42,12 +42,12 @@ async fn an_export_is_audited() {
 
 #[tokio::test]
 async fn a_viewer_cannot_export() {
-    let (app, organization, _) = TestBooks::start().await;
+    let (app, organization, _) = start_books().await;
     app.add_member(&organization, "viewer").await.get("/reports/trial-balance?format=pdf").await.expect_status(403);
 }
 
 #[tokio::test]
 async fn an_unknown_format_is_refused() {
-    let (_app, _, books) = TestBooks::start().await;
+    let (_app, _, books) = start_books().await;
     books.client.get("/reports/trial-balance?format=docx").await.expect_status(422);
 }

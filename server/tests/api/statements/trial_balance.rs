@@ -1,11 +1,11 @@
 use super::*;
 
 async fn get_trial_balance(query: &str) -> Value {
-    let (_app, _, books) = TestBooks::start().await;
-    books.post_entry("2025-06-05", BANK, SALES, "700").await;
-    books.post_entry("2026-02-05", BANK, SALES, "500").await;
-    books.post_entry("2026-03-05", RENT, BANK, "200").await;
-    books.get_report("trial-balance", query).await
+    let (_app, _, books) = start_books().await;
+    books.post_amount("2025-06-05", BANK, SALES, "700").await;
+    books.post_amount("2026-02-05", BANK, SALES, "500").await;
+    books.post_amount("2026-03-05", RENT, BANK, "200").await;
+    books.get_statement("trial-balance", query).await
 }
 
 #[tokio::test]
