@@ -20,6 +20,7 @@ export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
   bill: { label: 'Bill' },
   payment: { label: 'Payment' },
   expense: { label: 'Expense' },
+  reimbursement: { label: 'Reimbursement payment' },
   time: { label: 'Time' },
   bank: { label: 'Bank' },
   inventory: { label: 'Inventory' },
