@@ -37,6 +37,7 @@ impl AttachmentRecordType {
     pub fn get_audited_type(self) -> RecordType {
         match self {
             Self::JournalEntry => RecordType::JournalEntry,
+            Self::SpendRequest => RecordType::SpendRequest,
         }
     }
 
