@@ -109,7 +109,8 @@ export default function AccountsScreen({ route, navigation }: RouteProps<'Accoun
   return (
     <ListScreen
       title="Chart of accounts"
-      actions={[createAction && { ...createAction, label: 'New account', icon: 'plus', isPrimary: true }, importAction]}
+      actions={[createAction && { ...createAction, label: 'New account', icon: 'plus', isPrimary: true }]}
+      menuActions={[importAction]}
       header={
         <ContextStrip>
           <ContextSelect

@@ -58,7 +58,8 @@ export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'
     <ListScreen
       title="Currencies"
       subtitle={organizationName}
-      actions={[addAction, importAction]}
+      actions={[addAction]}
+      menuActions={[importAction]}
       header={
         pairs.length > 0 && (
           <ContextStrip>

@@ -13,8 +13,8 @@ function useLineCurrency(index: number) {
 
 /** An amount on one side clears the other. */
 export function LineAmountField({ index, side }: { index: number; side: LineSide }) {
-  const { control, setValue, currency } = useLineCurrency(index);
-  const { getFieldState, clearErrors } = useFormContext<JournalValues>();
+  const { currency } = useLineCurrency(index);
+  const { control, setValue, getFieldState, clearErrors } = useFormContext<JournalValues>();
   const otherName = `lines.${index}.${side === 'debit' ? 'credit' : 'debit'}` as const;
 
   function clearOtherSide(amount: string) {

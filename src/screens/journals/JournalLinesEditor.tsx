@@ -32,7 +32,7 @@ function createColumns(control: Control<JournalValues>, entity: Entity, showsPro
   const createDimensionColumn = (kind: Dimension): LineColumn => ({
     key: kind,
     title: RECORD_KINDS[kind].label,
-    flex: 1.2,
+    flex: 1,
     isHalfWidth: true,
     render: index => (
       <FormRecordPicker {...pickerProps} kind={kind} name={`lines.${index}.${kind}`} clearLabel="None" />
@@ -41,7 +41,7 @@ function createColumns(control: Control<JournalValues>, entity: Entity, showsPro
   const accountColumn: LineColumn = {
     key: 'account',
     title: 'Account',
-    flex: 2.2,
+    flex: 2,
     render: index => (
       <FormRecordPicker {...pickerProps} kind="account" name={`lines.${index}.account`} filter={ACCOUNT_FILTER} />
     ),
@@ -49,15 +49,14 @@ function createColumns(control: Control<JournalValues>, entity: Entity, showsPro
   const memoColumn: LineColumn = {
     key: 'memo',
     title: 'Line memo',
-    flex: 1.4,
+    flex: 1.1,
     render: index => <FormTextField control={control} name={`lines.${index}.memo`} label="Line memo" />,
   };
   const quantityColumn: LineColumn = {
     key: 'quantity',
     title: 'Quantity',
-    width: 80,
+    width: 72,
     align: 'right',
-    isHalfWidth: true,
     render: index => (
       <FormAmountField
         control={control}
@@ -71,10 +70,10 @@ function createColumns(control: Control<JournalValues>, entity: Entity, showsPro
     accountColumn,
     createAmountColumn('debit', 'Debit'),
     createAmountColumn('credit', 'Credit'),
+    ...(showsCurrency ? createCurrencyColumns(entity.baseCurrency) : []),
     memoColumn,
     ...(['customer', 'job', 'class'] as const).map(createDimensionColumn),
     ...(showsProduct ? [createDimensionColumn('product'), quantityColumn] : []),
-    ...(showsCurrency ? createCurrencyColumns(entity.baseCurrency) : []),
   ];
 }
 
@@ -84,7 +83,6 @@ function createCurrencyColumns(baseCurrency: string): LineColumn[] {
       key: 'currency',
       title: 'Currency',
       width: 84,
-      isHalfWidth: true,
       render: index => <LineCurrencyField index={index} />,
     },
     {

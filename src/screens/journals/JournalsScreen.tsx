@@ -142,7 +142,8 @@ export default function JournalsScreen({ route, navigation }: RouteProps<'Journa
   return (
     <ListScreen
       title="Journals"
-      actions={[createAction && { ...createAction, label: 'New entry', icon: 'plus', isPrimary: true }, importAction]}
+      actions={[createAction && { ...createAction, label: 'New entry', icon: 'plus', isPrimary: true }]}
+      menuActions={[importAction]}
       header={<FilterBar filters={filters} onChange={changes => navigation.setParams(changes)} />}
       query={query}
       columns={useColumns()}
