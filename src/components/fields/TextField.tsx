@@ -34,6 +34,13 @@ export function TextField(props: TextFieldProps) {
   const allowsAutoFocus = useContext(AllowsAutoFocusContext);
   const isWide = useIsWide();
   const [isFocused, setIsFocused] = useState(false);
+  const handleCellKey: TextInputProps['onKeyPress'] = event => {
+    if (event.nativeEvent.key === 'Enter') {
+      // Enter moves the focus, and a browser would then press the newly focused control.
+      event.preventDefault();
+    }
+    cell?.handleKey(event.nativeEvent.key);
+  };
   return (
     <FieldFrame {...{ label, isLabelHidden, hint, error, isOptional, style }}>
       <Input
@@ -49,7 +56,7 @@ export function TextField(props: TextFieldProps) {
           ref={cell ? cell.registerControl : ref}
           aria-label={getAccessibleLabel(label, cell)}
           placeholderTextColor={colors.placeholder}
-          onKeyPress={cell ? event => cell.handleKey(event.nativeEvent.key) : undefined}
+          onKeyPress={cell ? handleCellKey : undefined}
           blurOnSubmit={cell ? false : undefined}
           {...inputProps}
           autoFocus={props.autoFocus && allowsAutoFocus}
