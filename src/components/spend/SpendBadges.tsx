@@ -1,0 +1,17 @@
+import type { SpendFlag, SpendRequest, SpendType } from '../../api/generated/api.schemas';
+import { Badge } from '../primitives/Badge';
+import { SPEND_FLAG_BADGES, SPEND_STATUS_BADGES, SPEND_TYPES } from './spendLabels';
+
+export function SpendTypeBadge({ type }: { type: SpendType }) {
+  return <Badge label={SPEND_TYPES[type].label} />;
+}
+
+export function SpendStatusBadge({ request }: { request: Pick<SpendRequest, 'status' | 'allowedActions'> }) {
+  const badge = SPEND_STATUS_BADGES[request.status];
+  return <Badge {...badge} label={request.allowedActions.includes('approve') ? 'Waiting for you' : badge.label} />;
+}
+
+/** Render inside a BadgeRow. */
+export function SpendFlagBadges({ flags }: { flags: readonly SpendFlag[] }) {
+  return flags.map(({ kind, message }) => <Badge key={message} {...SPEND_FLAG_BADGES[kind]} label={message} />);
+}

@@ -1,0 +1,12 @@
+export { ApprovalPath } from './ApprovalPath';
+export { SpendFlagBadges, SpendStatusBadge, SpendTypeBadge } from './SpendBadges';
+export {
+  ALLOWANCE_KINDS,
+  describeAllowance,
+  describeWaiting,
+  formatAllowanceRate,
+  formatApprovers,
+  SPEND_FLAG_BADGES,
+  SPEND_STATUS_BADGES,
+  SPEND_TYPES,
+} from './spendLabels';
