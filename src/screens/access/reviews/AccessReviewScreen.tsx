@@ -91,13 +91,17 @@ function buildColumns(currency: string | null | undefined): Column<ReviewedMembe
   ];
 }
 
+function isSignedOff({ date, version, signOffs }: AccessReview): boolean {
+  return signOffs.some(signOff => signOff.date === date && signOff.reviewVersion === version);
+}
+
 function SignOffStatus({ review }: { review: AccessReview }) {
   const signOff = review.signOffs.find(({ date }) => date === review.date);
   if (!signOff) {
     return <Banner tone="neutral" icon="clipboard-text-outline" message="This date has not been signed off." />;
   }
   const signature = `Signed off by ${signOff.signedBy.name} on ${formatDateTime(signOff.signedAt)}.`;
-  return signOff.reviewVersion === review.version ? (
+  return isSignedOff(review) ? (
     <Banner tone="success" icon="shield-check-outline" message={signature} />
   ) : (
     <Banner tone="warning" message={`${signature} Access has changed since.`} />
@@ -200,9 +204,10 @@ export default function AccessReviewScreen({ route, navigation }: RouteProps<'Ac
           {query.data && query.data.members.length > 0 && <SignOffStatus review={query.data} />}
         </>
       }
-      getPinnedActions={({ allowedActions }) => [
-        allowedActions.includes('signOff') && {
-          label: 'Sign off review',
+      getPinnedActions={review => [
+        review.allowedActions.includes('signOff') && {
+          label: isSignedOff(review) ? 'Add a sign-off' : 'Sign off review',
+          variant: isSignedOff(review) ? 'secondary' : 'primary',
           icon: 'check',
           needsConnection: true,
           onPress: signOffDialog.open,

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { Fragment, useState } from 'react';
 import { View } from 'react-native';
 import type { CataloguedPermission, Permission, PermissionArea } from '../../../api/generated/api.schemas';
 import { Checkbox, Chip, Icon, mergeClasses, SearchField, Text, Touchable, tw } from '../../../components';
@@ -9,6 +9,8 @@ import { matchesSearch } from '../../../utils/text';
 /** The grid's columns. An area's other actions are chips under its name. */
 const COLUMN_ACTIONS = ['View', 'Create', 'Edit', 'Post', 'Void', 'Approve', 'Pay', 'Export', 'Close', 'Manage'];
 const MIN_GRID_WIDTH = 860;
+/** The headings repeat, so that one row of them is always on screen. */
+const ROWS_PER_HEADING = 10;
 
 interface Selection {
   value: readonly Permission[];
@@ -81,6 +83,7 @@ function AreaRow({ area, columns, value, grantable, onChange }: AreaRowProps) {
             <Chip
               key={key}
               label={action}
+              icon={value.includes(key) ? 'check' : undefined}
               accessibilityLabel={description}
               isSelected={value.includes(key)}
               isDisabled={!grantable.includes(key)}
@@ -91,6 +94,14 @@ function AreaRow({ area, columns, value, grantable, onChange }: AreaRowProps) {
       )}
     </View>
   );
+}
+
+function ColumnHeadings({ columns }: { columns: string[] }) {
+  return columns.map(column => (
+    <Text key={column} variant="secondary" weight="medium" align="center" style={tw`w-16`}>
+      {column}
+    </Text>
+  ));
 }
 
 /** The server's catalogue by area and action: a grid where it fits, and a row of chips for each area on a phone. */
@@ -113,14 +124,17 @@ export function PermissionMatrix({ areas, ...selection }: Selection & { areas: P
             style={mergeClasses(columns.length > 0 && 'max-w-80')}
           />
         </View>
-        {columns.map(column => (
-          <Text key={column} variant="secondary" weight="medium" align="center" style={tw`w-16`}>
-            {column}
-          </Text>
-        ))}
+        <ColumnHeadings columns={columns} />
       </View>
-      {shownAreas.map(area => (
-        <AreaRow key={area.name} area={area} columns={columns} {...selection} />
+      {shownAreas.map((area, index) => (
+        <Fragment key={area.name}>
+          {columns.length > 0 && index > 0 && index % ROWS_PER_HEADING === 0 && (
+            <View style={tw`flex-row justify-end border-t border-border bg-primaryTint py-2`}>
+              <ColumnHeadings columns={columns} />
+            </View>
+          )}
+          <AreaRow area={area} columns={columns} {...selection} />
+        </Fragment>
       ))}
       {shownAreas.length === 0 && <Text variant="secondary">No permission matches “{search}”.</Text>}
     </View>

@@ -24,6 +24,7 @@ function GrantedAreas({ catalogue, permissions }: { catalogue: PermissionCatalog
           ))}
         </View>
       ))}
+      {areas.length === 0 && <Text style={tw`p-4`}>This role has no permissions.</Text>}
     </Card>
   );
 }
