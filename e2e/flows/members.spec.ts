@@ -38,9 +38,9 @@ test('an invited person gets a custom role, then loses it on revocation', async 
   await test.step('accept', async () => {
     await pressButton(clerkPage, 'Accept the invitation to Acme Group');
     await expect(clerkPage.getByRole('button', { name: /^Accept/ })).toBeHidden();
-    await clerkPage.goto('/journals');
+    await clerkPage.goto('/books/journals');
     await expect(clerkPage.getByText("You don't have access")).toBeVisible();
-    await clerkPage.goto('/accounts');
+    await clerkPage.goto('/books/accounts');
     await expect(clerkPage.getByText('Operating account')).toBeVisible();
   });
 

@@ -107,7 +107,7 @@ export interface MemberRecords {
 export function registerMemberHandlers(server: InMemoryServer, profile: Profile, records: MemberRecords = {}): void {
   let { members = [createMember()], invitations = [] } = records;
   const roles = [
-    createRole({ id: 'approver', name: 'Approver', permissions: [] }),
+    createRole({ id: 'approver', name: 'Approver', permissions: ['spend.approve'] }),
     createRole({ id: 'viewer', name: 'Viewer', permissions: ['journals.view', 'reports.view'] }),
   ];
   const findMember = (id: string) => findRecord(members, ({ userId }) => userId === id);

@@ -15,7 +15,7 @@ import {
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { getMemberName } from '../grants';
-import { PendingForm } from '../PendingForm';
+import { omitCachedData, PendingForm } from '../PendingForm';
 import { GrantFields } from './GrantFields';
 import { buildGrant, getGrantValues, grantSchema } from './grantForm';
 
@@ -85,7 +85,7 @@ function MemberForm({ roles, colleagues, onSaved, ...props }: MemberFormProps) {
 
 export default function EditMemberScreen({ route, navigation }: RouteProps<'EditMember'>) {
   const { orgId } = useOrganization();
-  const member = useGetMember(orgId, route.params.userId);
+  const member = omitCachedData(useGetMember(orgId, route.params.userId));
   const roles = useListRoles(orgId);
   const colleagues = useListMemberOptions(orgId);
   return member.data && roles.data && colleagues.data ? (

@@ -19,10 +19,7 @@ export type GrantValues = z.output<typeof grantSchema>;
 
 /** An Admin needs no limit, and a role that approves nothing has no use for one. */
 export function needsApprovalLimit(role: Role | undefined): boolean {
-  const isSpendApproval = (key: string) => key.endsWith('.approve') && key !== 'access_reviews.approve';
-  return (
-    role !== undefined && role.id !== 'admin' && (role.id === 'approver' || role.permissions.some(isSpendApproval))
-  );
+  return role !== undefined && role.id !== 'admin' && role.permissions.includes('spend.approve');
 }
 
 export function getGrantValues({ role, hasAllEntities, entityIds, approvalLimit, endDate }: Grant): GrantValues {

@@ -6,7 +6,7 @@ import { useGetPermissionCatalogue } from '../../../api/generated/roles';
 import { Banner, FormRow, FormScreen, FormSection, FormTextField, Text, useZodForm } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatCount } from '../../../utils/text';
-import { PendingForm } from '../PendingForm';
+import { omitCachedData, PendingForm } from '../PendingForm';
 import { listHeldConflicts } from './conflicts';
 import { PermissionMatrix } from './PermissionMatrix';
 import { useRole } from './useRole';
@@ -87,7 +87,7 @@ function RoleForm(props: EditorOptions & { role: Role; catalogue: PermissionCata
 
 /** A role's form, filled from the role `sourceId`. */
 export function RoleEditor({ sourceId, ...options }: EditorOptions & { sourceId: string }) {
-  const role = useRole(sourceId);
+  const role = omitCachedData(useRole(sourceId));
   const catalogue = useGetPermissionCatalogue(useOrganization().orgId);
   return role.data && catalogue.data ? (
     <RoleForm {...options} role={role.data} catalogue={catalogue.data} />

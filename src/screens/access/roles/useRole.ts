@@ -11,9 +11,9 @@ const MISSING_ROLE_ERROR = new ApiError({
 });
 
 /** One role out of the list of all of them. */
-export function useRole(roleId: string): QueryState<Role> {
-  const { data, error, fetchStatus, dataUpdatedAt, refetch } = useListRoles(useOrganization().orgId);
+export function useRole(roleId: string): QueryState<Role> & { isFetchedAfterMount: boolean } {
+  const { data, error, ...query } = useListRoles(useOrganization().orgId);
   const role = data?.items.find(({ id }) => id === roleId);
-  const isMissing = data && !role && fetchStatus === 'idle';
-  return { data: role, error: isMissing ? MISSING_ROLE_ERROR : error, fetchStatus, dataUpdatedAt, refetch };
+  const isMissing = data && !role && query.fetchStatus === 'idle';
+  return { ...query, data: role, error: isMissing ? MISSING_ROLE_ERROR : error };
 }
