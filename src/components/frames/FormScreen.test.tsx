@@ -133,6 +133,7 @@ describe('LineEditor', () => {
     fireEvent(screen.getByLabelText('Amount, line 2'), 'keyPress', {
       nativeEvent: { key: 'Enter' },
       persist: jest.fn(),
+      preventDefault: jest.fn(),
     });
     expect(screen.getByLabelText('Amount, line 3')).toBeOnTheScreen();
   });
