@@ -41,7 +41,7 @@ export function EventSummary({ event, facts, children }: PropsWithChildren<Event
   );
 }
 
-/** The member's reason in quotes, or the server's reason for a refusal. */
+/** The member's reason in quotes, or the server's own words for a refusal or a failed verification. */
 export function formatReason({ action, reason }: AuditEvent): Fact {
-  return reason && (action === 'refuse' ? reason : `“${reason}”`);
+  return reason && (action === 'refuse' || action === 'verify' ? reason : `“${reason}”`);
 }

@@ -1,4 +1,4 @@
-import { screen, userEvent } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { US_ENTITY } from '../../../dev/server/fixtures';
 import { createAuditEvent, registerAuditHandlers, type AuditData } from '../../../dev/server/handlers/audit';
 import { renderScreen } from '../../../dev/testing/renderApp';
@@ -38,16 +38,16 @@ describe('the log', () => {
 
   it("shows a new record's values when its event is opened", async () => {
     await renderLog({ events: [CREATION] });
-    await userEvent.press(await screen.findByText(/created account/));
+    fireEvent.press(await screen.findByText(/created account/));
     expect(await screen.findByText('Cost of sales')).toBeOnTheScreen();
   });
 
   it('sends the chosen filter to the server', async () => {
     const { server } = await renderLog({ events: [EDIT] });
-    await userEvent.press(await screen.findByLabelText('Filter: Everyone · All records'));
-    await userEvent.press(await screen.findByLabelText(/^Record type/));
-    await userEvent.press(await screen.findByText('Account'));
-    await userEvent.press(screen.getByText('Apply'));
+    fireEvent.press(await screen.findByLabelText('Filter: Everyone · All records'));
+    fireEvent.press(await screen.findByLabelText(/^Record type/));
+    fireEvent.press(await screen.findByText('Account'));
+    fireEvent.press(screen.getByText('Apply'));
     expect(await screen.findByLabelText('Filter: Everyone · Account')).toBeOnTheScreen();
     expect(server.getRequests(LIST_ROUTE).at(-1)?.query).toMatchObject({ entityType: 'account' });
   });
@@ -58,7 +58,7 @@ describe('the log', () => {
       { action: 'void' },
       { setUp: server => registerAuditHandlers(server, { events: [] }) },
     );
-    await userEvent.press(await screen.findByText('Clear filters'));
+    fireEvent.press(await screen.findByText('Clear filters'));
     expect(await screen.findByText('No events yet')).toBeOnTheScreen();
   });
 });
@@ -66,7 +66,7 @@ describe('the log', () => {
 describe('Verify', () => {
   it('shows its result in the banner', async () => {
     await renderLog({ events: [EDIT, CREATION] });
-    await userEvent.press(await screen.findByText('Verify'));
+    fireEvent.press(await screen.findByText('Verify'));
     expect(await screen.findByText(/^2 events checked .* None was altered\.$/)).toBeOnTheScreen();
   });
 
@@ -78,7 +78,7 @@ describe('Verify', () => {
       totalCount: 48211,
     }));
     server.delay(VERIFY_ROUTE);
-    await userEvent.press(await screen.findByText('Verify'));
+    fireEvent.press(await screen.findByText('Verify'));
     expect(
       await screen.findByText('Verifying… 2,000 of 48,211 events checked.', {}, { timeout: 5000 }),
     ).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('Verify', () => {
   it('names the altered event', async () => {
     await renderLog({ events: [], verification: TAMPERED });
     expect(await screen.findByText('Event 2 of Northgate Inc. was altered.')).toBeOnTheScreen();
-    await userEvent.press(screen.getByText('Details'));
+    fireEvent.press(screen.getByText('Details'));
     expect(await screen.findByText('Ada Byron edited account 6200 Freight')).toBeOnTheScreen();
   });
 });
@@ -101,7 +101,7 @@ describe('History', () => {
       { entityId },
       { setUp: server => registerAuditHandlers(server, { events: [event, EDIT] }) },
     );
-    await userEvent.press(await screen.findByLabelText('History'));
+    fireEvent.press(await screen.findByLabelText('History'));
     expect(await screen.findByText('Ada Byron edited entity Northgate Inc.')).toBeOnTheScreen();
     expect(screen.queryByText(/6200 Freight/)).not.toBeOnTheScreen();
   });

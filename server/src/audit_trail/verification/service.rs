@@ -93,7 +93,8 @@ pub async fn verify_for_member(caller: &Caller, progress: &Progress) -> ApiResul
     })?;
     let result = if verification.valid { "intact" } else { "tampering_found" };
     let event = NewEvent::new(AuditAction::Verify, RecordType::AuditTrail, organization_id, "")
-        .with_after(&json!({"result": result, "eventCount": verification.event_count}));
+        .with_after(&json!({"result": result, "eventCount": verification.event_count}))
+        .with_reason((!verification.valid).then_some("Tampering was found."));
     match caller.record_read(tx, event).await {
         // A chain whose head was tampered with may refuse the event, and the member must still learn why.
         Err(_) if !verification.valid => tracing::error!(%organization_id, "verification event was not appended"),
