@@ -1,11 +1,13 @@
 import type { ExportedFile, PickedFile, Services, TokenStore } from '../../src/services/types';
 import { createFakeReceiptCamera, type FakeReceiptCamera } from './fakeReceiptCamera';
 import { createFakeReceiptReader, type FakeReceiptReader } from './fakeReceiptReader';
+import { createInMemoryFileStore, type InMemoryFileStore } from './inMemoryFileStore';
 
 export interface InMemoryServices extends Services {
   /** The results of the next file or image picks, in order. With none left, the user cancels. */
   filesToPick: PickedFile[];
   exportedFiles: ExportedFile[];
+  fileStore: InMemoryFileStore;
   receiptCamera: FakeReceiptCamera;
   receiptReader: FakeReceiptReader;
 }
@@ -40,6 +42,7 @@ export function createInMemoryServices(): InMemoryServices {
     tokenStore: createInMemoryTokenStore(),
     filePicker: { pickFile: takeNextFile },
     imagePicker: { pickImage: takeNextFile },
+    fileStore: createInMemoryFileStore(),
     receiptCamera: createFakeReceiptCamera(createPickedFile('Receipt.jpg', 'image/jpeg')),
     receiptReader: createFakeReceiptReader(),
     fileExporter: {

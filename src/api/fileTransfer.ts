@@ -21,6 +21,8 @@ export interface DownloadRequest extends TransferRequest {
 
 export interface UploadRequest extends TransferRequest {
   file: PickedFile;
+  /** Replaces the generated key, for an upload that is stored and replayed later. */
+  idempotencyKey?: string;
 }
 
 function createProgressListener(onProgress: TransferRequest['onProgress']) {

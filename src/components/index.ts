@@ -45,7 +45,7 @@ export { ChipGroup, FilterSheet } from './sheets/FilterSheet';
 export { OptionRow, type Option } from './sheets/OptionRow';
 export { MultiOptionSheet, OptionSheet } from './sheets/OptionSheet';
 export { PeriodSheet } from './sheets/PeriodSheet';
-export { PickerSheet, type PickerSource } from './sheets/PickerSheet';
+export { getPickerQuery, PickerSheet, type PickerSource } from './sheets/PickerSheet';
 export { Sheet } from './sheets/Sheet';
 
 export { ActionBar, ActionRow } from './layout/ActionBar';

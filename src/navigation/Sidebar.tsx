@@ -3,7 +3,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Logo, Text, Touchable, tw } from '../components';
 import { useEntityScope } from '../hooks/useEntityScope';
 import { useOrganization, useProfile } from '../hooks/useOrganization';
-import { signOut } from '../store/sessionActions';
+import { useSignOut } from '../screens/drafts/useSignOut';
 import { SidebarMenu, SidebarRow } from './SidebarMenu';
 import type { SectionName } from './types';
 import type { SectionControls } from './useSectionControls';
@@ -58,6 +58,7 @@ interface SidebarProps {
 
 export function Sidebar({ controls, onClose, onOpenEntitySwitcher }: SidebarProps) {
   const insets = useSafeAreaInsets();
+  const { requestSignOut, signOutDialog } = useSignOut();
   function selectSection(section: SectionName) {
     onClose();
     controls.openSection(section);
@@ -84,8 +85,9 @@ export function Sidebar({ controls, onClose, onOpenEntitySwitcher }: SidebarProp
         <SidebarMenu activeSection={controls.activeSection} onSelect={selectSection} />
       </ScrollView>
       <View style={tw`mx-4 border-t border-onPrimaryOverlay py-2`}>
-        <SidebarRow label="Sign out" icon="logout" onPress={() => controls.leaveScreen(signOut)} />
+        <SidebarRow label="Sign out" icon="logout" onPress={() => controls.leaveScreen(requestSignOut)} />
       </View>
+      {signOutDialog}
     </View>
   );
 }

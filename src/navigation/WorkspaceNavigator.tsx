@@ -3,6 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useOrganization } from '../hooks/useOrganization';
+import { useAutomaticReplay } from '../store/drafts/useDraftReplay';
 import { CONTAINER_OPTIONS } from './containerOptions';
 import { createLinking, getSectionState } from './linking';
 import { MainNavigator } from './MainNavigator';
@@ -33,6 +34,7 @@ export function WorkspaceNavigator({ opensUrl }: { opensUrl: boolean }) {
   const { sections } = useVisibleMenu();
   const linking = useMemo(() => createLinking(sections), [sections]);
   useScreenPreloading();
+  useAutomaticReplay();
   return (
     <NavigationContainer
       {...CONTAINER_OPTIONS}

@@ -1,4 +1,6 @@
+import type { Permission } from '../api/generated/api.schemas';
 import type { IconName } from '../components';
+import { useDraftCount } from '../store/drafts/useDrafts';
 import type { SectionName } from './types';
 
 /** The bottom tabs in order. A member sees the first five that lead to a screen which they can open. */
@@ -21,6 +23,8 @@ export interface MenuLink {
   description?: string;
   /** Defaults to the group's tab. A tab opens its first link, except that Books opens the hub. */
   tab?: TabId;
+  /** Hides the link from members with this permission, who have another screen in its position. */
+  hiddenWith?: Permission;
   /** A hook that returns the number on the link's badge, and on its tab's. */
   useBadgeCount?: () => number | undefined;
 }
@@ -39,8 +43,13 @@ export type MenuEntry = MenuLink | MenuGroup;
 export const MENU: MenuEntry[] = [
   // Command center (tab: 'home') and Approvals (tab: 'approvals') are single links, and go first.
   { label: 'Command center', icon: 'view-dashboard-outline', route: 'CommandCenter', tab: 'home' },
+  { label: 'Home', icon: 'home-outline', route: 'EmployeeHome', tab: 'home', hiddenWith: 'reports.view' },
 
   { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
+    { label: 'Requests', icon: 'receipt-text-outline', route: 'Spend' },
+    { label: 'Reimbursements', icon: 'cash-refund', route: 'Reimbursements' },
+    { label: 'Rates and caps', icon: 'tune-variant', route: 'SpendSettings' },
+    { label: 'Unsent drafts', icon: 'cloud-upload-outline', route: 'UnsentDrafts', useBadgeCount: useDraftCount },
   ] },
 
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [

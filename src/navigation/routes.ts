@@ -6,6 +6,8 @@ import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
+import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
+import { spendRoutes, type SpendParams } from '../screens/spend/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -19,6 +21,8 @@ export type RouteParams =
   & ImportParams
   & ReportParams
   & AuditParams
+  & DraftParams
+  & SpendParams
   & WorkspaceParams
   & AccessParams
   ;
@@ -31,6 +35,8 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...importRoutes,
   ...reportRoutes,
   ...auditRoutes,
+  ...draftRoutes,
+  ...spendRoutes,
   ...workspaceRoutes,
   ...accessRoutes,
 };

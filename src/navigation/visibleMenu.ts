@@ -36,7 +36,8 @@ export function canOpenRoute(name: RouteName, granted: readonly Permission[]): b
 }
 
 export function buildVisibleMenu(menu: MenuEntry[], granted: readonly Permission[]): VisibleMenu {
-  const canOpenLink = (link: MenuLink) => canOpenRoute(link.route, granted);
+  const canOpenLink = (link: MenuLink) =>
+    canOpenRoute(link.route, granted) && !(link.hiddenWith && granted.includes(link.hiddenWith));
   const entries = menu
     .map(entry => (isMenuGroup(entry) ? { ...entry, links: entry.links.filter(canOpenLink) } : entry))
     .filter(entry => getEntryLinks(entry).some(canOpenLink));

@@ -35,6 +35,19 @@ export interface ImagePicker {
   pickImage(): Promise<PickedFile | null>;
 }
 
+/** Names a file in the DurableFileStore. It is plain data, so it can be stored with a draft. */
+export interface StoredFile extends Pick<PickedFile, 'name' | 'mimeType' | 'size'> {
+  id: string;
+}
+
+/** Keeps files across restarts, which a picked file's temporary URI does not survive. */
+export interface DurableFileStore {
+  saveFile(storedFile: StoredFile, source: PickedFile): Promise<void>;
+  /** Rejects when the file is gone. */
+  loadFile(storedFile: StoredFile): Promise<PickedFile>;
+  deleteFile(storedFile: StoredFile): Promise<void>;
+}
+
 export interface ExportedFile {
   name: string;
   mimeType: string;
@@ -78,6 +91,7 @@ export interface Services {
   filePicker: FilePicker;
   imagePicker: ImagePicker;
   fileExporter: FileExporter;
+  fileStore: DurableFileStore;
   receiptCamera: ReceiptCamera;
   receiptReader: ReceiptReader;
 }

@@ -1,6 +1,7 @@
 import type { Services } from '../../src/services/types';
 import { cookieTokenStore } from './cookieTokenStore';
 import { downloadFileExporter } from './downloadFileExporter';
+import { indexedDbFileStore } from './indexedDbFileStore';
 import { inputFilePicker, inputImagePicker } from './inputFilePicker';
 import { MediaStreamCaptureView } from './MediaStreamCaptureView';
 import { tesseractReceiptReader } from './tesseractReceiptReader';
@@ -10,6 +11,7 @@ export const browserServices: Services = {
   filePicker: inputFilePicker,
   imagePicker: inputImagePicker,
   fileExporter: downloadFileExporter,
+  fileStore: indexedDbFileStore,
   receiptCamera: { CaptureView: MediaStreamCaptureView },
   receiptReader: tesseractReceiptReader,
 };

@@ -1,9 +1,11 @@
-import { useQuery, type QueryKey } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type QueryClient, type QueryKey } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { isApiError } from '../../api/ApiError';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useSearch } from '../../hooks/useSearch';
+import { matchesSearch } from '../../utils/text';
 import { Banner } from '../feedback/Banner';
 import { EmptyState } from '../feedback/EmptyState';
 import { ListSkeleton } from '../feedback/Skeleton';
@@ -38,6 +40,26 @@ export interface PickerSheetProps<TOption extends Option> extends SheetVisibilit
   initialSearchText?: string;
 }
 
+/** Without a connection, a search runs over the cached options. Prefetch it without `term` to fill that cache. */
+export function getPickerQuery<TOption extends Option>(
+  client: QueryClient,
+  source: PickerSource<TOption>,
+  term?: string,
+) {
+  const getQueryKey = (searchTerm = '') => [...source.queryKey, 'picker', searchTerm];
+  function searchCachedOptions(error: unknown) {
+    const options = client.getQueryData<TOption[]>(getQueryKey());
+    if (!term || !options || !isApiError(error) || !error.isConnectionFailure) {
+      throw error;
+    }
+    return options.filter(({ label, description = '' }) => matchesSearch(`${label} ${description}`, term));
+  }
+  return {
+    queryKey: getQueryKey(term),
+    queryFn: ({ signal }: { signal: AbortSignal }) => source.searchOptions(term, signal).catch(searchCachedOptions),
+  };
+}
+
 function usePicker<TOption extends Option>({
   source,
   onChange,
@@ -46,10 +68,7 @@ function usePicker<TOption extends Option>({
 }: PickerSheetProps<TOption>) {
   const search = useSearch(initialSearchText);
   const creation = useAsyncAction();
-  const query = useQuery({
-    queryKey: [...source.queryKey, 'picker', search.term ?? ''],
-    queryFn: ({ signal }) => source.searchOptions(search.term, signal),
-  });
+  const query = useQuery(getPickerQuery(useQueryClient(), source, search.term));
   const name = search.text.trim();
   const options = query.data ?? [];
   const isCurrent = query.data !== undefined && (search.term ?? '') === name;

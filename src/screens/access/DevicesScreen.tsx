@@ -2,11 +2,12 @@ import { useState } from 'react';
 import type { Device } from '../../api/generated/api.schemas';
 import { signOutDevice, signOutOtherDevices, useListDevices } from '../../api/generated/profile';
 import { NOT_PERSISTED } from '../../api/queryClient';
-import { Avatar, Badge, Card, ConfirmDialog, DetailScreen, ListRow, showToast, Text } from '../../components';
+import { Avatar, Badge, Banner, Card, ConfirmDialog, DetailScreen, ListRow, showToast, Text } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
 import { signOut } from '../../store/sessionActions';
 import { formatRelativeTime, formatShortDate } from '../../utils/dates';
+import { useUnsentDraftsWarning } from '../drafts/useSignOut';
 
 const DEVICE_ICONS = {
   web: 'monitor',
@@ -51,6 +52,7 @@ export default function DevicesScreen() {
   const query = useListDevices({ query: NOT_PERSISTED });
   const [chosenDevice, setChosenDevice] = useState<Device>();
   const othersDialog = useDisclosure();
+  const draftsWarning = useUnsentDraftsWarning();
   return (
     <DetailScreen
       title="Signed-in devices"
@@ -83,7 +85,9 @@ export default function DevicesScreen() {
               variant="danger"
               onConfirm={() => signOutOne(chosenDevice)}
               onClose={() => setChosenDevice(undefined)}
-            />
+            >
+              {chosenDevice.isCurrent && draftsWarning && <Banner isInset tone="warning" message={draftsWarning} />}
+            </ConfirmDialog>
           )}
           <ConfirmDialog
             {...othersDialog.props}

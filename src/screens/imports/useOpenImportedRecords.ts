@@ -1,6 +1,6 @@
 import type { ImportKind } from '../../api/generated/api.schemas';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
+import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { selectEntity } from '../../store/sessionActions';
 import { KIND_PRESENTATIONS } from './kinds';
 
@@ -18,7 +18,7 @@ export function useOpenImportedRecords() {
       if (entityId && entityId !== entity?.id) {
         selectEntity(orgId, entityId);
       }
-      navigation.navigate(listRoute);
+      navigateToSection(navigation, listRoute);
     };
   };
 }

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { Avatar, Card, Icon, Section, Text, tw, type IconName } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { navigateToSection, useAppNavigation } from '../../navigation/useAppNavigation';
 import type { ReportGroup } from './reportCatalog';
 
 export interface LinkCardProps {
@@ -42,7 +42,9 @@ export function ReportGroupSection({ group: { title, icon, reports } }: { group:
   const navigation = useAppNavigation();
   return (
     <Section title={title} icon={icon}>
-      <LinkCardGrid links={reports.map(report => ({ ...report, onPress: () => navigation.push(report.route) }))} />
+      <LinkCardGrid
+        links={reports.map(report => ({ ...report, onPress: () => navigateToSection(navigation, report.route) }))}
+      />
     </Section>
   );
 }

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { Avatar, ListRow, ListSectionHeader, Screen, ScrollBody } from '../../components';
 import { MenuBadge } from '../../navigation/MenuBadge';
 import type { RouteProps } from '../../navigation/types';
+import { navigateToSection } from '../../navigation/useAppNavigation';
 import { getEntryLinks, useVisibleMenu } from '../../navigation/visibleMenu';
 
 /** The Books tab: every part of the menu that has no tab of its own, starting with the general ledger. */
@@ -25,7 +26,7 @@ export default function BooksHubScreen({ navigation }: RouteProps<'BooksHub'>) {
                 facts={[link.description]}
                 badge={<MenuBadge links={[link]} />}
                 showsChevron
-                onPress={() => navigation.navigate(link.route)}
+                onPress={() => navigateToSection(navigation, link.route)}
               />
             ))}
           </View>

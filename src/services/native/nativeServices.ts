@@ -1,4 +1,5 @@
 import type { Services } from '../types';
+import { directoryFileStore } from './directoryFileStore';
 import { documentFilePicker } from './documentFilePicker';
 import { galleryImagePicker } from './galleryImagePicker';
 import { keychainTokenStore } from './keychainTokenStore';
@@ -11,6 +12,7 @@ export const nativeServices: Services = {
   filePicker: documentFilePicker,
   imagePicker: galleryImagePicker,
   fileExporter: shareSheetFileExporter,
+  fileStore: directoryFileStore,
   receiptCamera: { CaptureView: VisionCaptureView },
   receiptReader: mlKitReceiptReader,
 };

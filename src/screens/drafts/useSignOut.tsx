@@ -1,0 +1,38 @@
+import { ConfirmDialog } from '../../components';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useProfile } from '../../hooks/useOrganization';
+import { useDraftStore } from '../../store/drafts/draftStore';
+import { signOut } from '../../store/sessionActions';
+import { formatCount } from '../../utils/text';
+
+/** What signing out means for the user's unsent drafts in any organization, or undefined when there are none. */
+export function useUnsentDraftsWarning(): string | undefined {
+  const userId = useProfile().id;
+  const draftCount = useDraftStore(({ drafts }) => drafts.filter(draft => draft.userId === userId).length);
+  if (draftCount === 0) {
+    return undefined;
+  }
+  return `You have ${formatCount(
+    draftCount,
+    'unsent draft',
+  )}. Drafts stay on this device, and aren't sent until you sign in here again.`;
+}
+
+/** Signs out, asking first when drafts are unsent. Render `signOutDialog` beside the button. */
+export function useSignOut() {
+  const warning = useUnsentDraftsWarning();
+  const dialog = useDisclosure();
+  const signOutDialog = (
+    <ConfirmDialog
+      title="Sign out with unsent drafts?"
+      message={warning}
+      cancelLabel="Stay signed in"
+      confirmLabel="Sign out"
+      variant="danger"
+      needsConnection={false}
+      onConfirm={signOut}
+      {...dialog.props}
+    />
+  );
+  return { requestSignOut: warning ? dialog.open : signOut, signOutDialog };
+}

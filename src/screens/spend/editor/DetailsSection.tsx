@@ -1,0 +1,117 @@
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { SpendType } from '../../../api/generated/api.schemas';
+import {
+  FormDateField,
+  FormRow,
+  FormSection,
+  FormSelectField,
+  FormTextField,
+  mergeClasses,
+  SegmentedTabs,
+  SelectField,
+  Text,
+  tw,
+} from '../../../components';
+import { SPEND_TYPES } from '../../../components/spend';
+import { CURRENCY_OPTIONS } from '../../../constants/currencies';
+import { useIsWide } from '../../../hooks/useIsWide';
+import { useSpendOptions } from '../spendOptions';
+import { SuggestedCategoryField } from './CategoryField';
+import { LineValueField } from './LineValueField';
+import { ReceiptPanel } from './ReceiptPanel';
+import { listPaymentAccounts, type RequestValues } from './requestForm';
+import type { ReceiptScanOptions } from './useReceiptScan';
+import { VendorField } from './VendorField';
+
+const TYPE_TABS = (['expense', 'reimbursement', 'purchase'] as const).map(value => ({
+  value,
+  label: SPEND_TYPES[value].label,
+}));
+
+const TYPE_HINTS: Record<SpendType, string> = {
+  expense: 'The company paid, by card or from its bank.',
+  reimbursement: 'You paid yourself, and the company pays you back.',
+  purchase: "Ask for approval before you buy. It isn't paid yet.",
+};
+
+function TypeField() {
+  const { field, fieldState } = useController<RequestValues, 'type'>({ name: 'type' });
+  return (
+    <View style={tw`gap-1.5`}>
+      <SegmentedTabs isInset tabs={TYPE_TABS} value={field.value} onChange={field.onChange} />
+      <Text variant="secondary" align="center" color={fieldState.error && 'danger'}>
+        {fieldState.error?.message ?? TYPE_HINTS[field.value]}
+      </Text>
+    </View>
+  );
+}
+
+function DescriptionField() {
+  const { control } = useFormContext<RequestValues>();
+  const vendorName = useWatch({ control, name: 'vendorName' }).trim();
+  return (
+    <FormTextField
+      control={control}
+      name="description"
+      label="Description"
+      placeholder={vendorName || 'What is it for?'}
+    />
+  );
+}
+
+function PaymentAccountField({ entityId }: { entityId: string }) {
+  const { field, fieldState } = useController<RequestValues, 'paymentAccountId'>({ name: 'paymentAccountId' });
+  const currency = useWatch<RequestValues, 'currency'>({ name: 'currency' });
+  const accounts = listPaymentAccounts(useSpendOptions(entityId), currency);
+  return (
+    <SelectField
+      label="Paid with"
+      placeholder={field.value ? 'Choose a card or account' : 'Your usual card'}
+      options={accounts.map(({ id, name }) => ({ value: id, label: name }))}
+      value={field.value || accounts.at(0)?.id}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
+    />
+  );
+}
+
+interface DetailsSectionProps extends ReceiptScanOptions {
+  isSplit: boolean;
+  asksForReceipt: boolean;
+}
+
+/** The top of an expense, a reimbursement or a purchase request. */
+export function DetailsSection({ isSplit, asksForReceipt, ...scanOptions }: DetailsSectionProps) {
+  const { control } = useFormContext<RequestValues>();
+  const [type, receipt] = useWatch({ control, name: ['type', 'receipt'] });
+  const isWide = useIsWide();
+  const entityId = scanOptions.entity.id;
+  const isPurchase = type === 'purchase';
+  const currencyAndCategory = (
+    <View style={mergeClasses('flex-row items-start', isWide ? 'gap-4' : 'gap-3')}>
+      <FormSelectField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} style={tw`w-28`} />
+      <View style={tw`min-w-0 flex-1`}>{!isSplit && <SuggestedCategoryField entityId={entityId} />}</View>
+    </View>
+  );
+  return (
+    <FormSection>
+      <TypeField />
+      <ReceiptPanel {...scanOptions} showsPrompt={asksForReceipt && !isPurchase}>
+        <VendorField entityId={entityId} />
+        <FormRow stacksOnPhone={receipt !== null}>
+          <FormDateField control={control} name="date" label="Date" />
+          {!isSplit && (
+            <LineValueField entityId={entityId} index={0} amountLabel={isPurchase ? 'Expected total' : 'Total'} />
+          )}
+        </FormRow>
+        {isWide && currencyAndCategory}
+      </ReceiptPanel>
+      {!isWide && currencyAndCategory}
+      <FormRow stacksOnPhone>
+        <DescriptionField />
+        {type === 'expense' && <PaymentAccountField entityId={entityId} />}
+      </FormRow>
+    </FormSection>
+  );
+}

@@ -1,0 +1,63 @@
+import { useEffect, useRef, useState } from 'react';
+import { v4 as createUuid } from 'uuid';
+import { useOrganization, useProfile } from '../../hooks/useOrganization';
+import { useServices } from '../../services/ServicesContext';
+import type { PickedFile } from '../../services/types';
+import { lockDraft, submitDraft } from './draftQueue';
+import { loadDraftFiles, readDraft, removeDraft } from './draftStore';
+import type { DraftKindName } from './kinds';
+import { createDraftError } from './sendDraft';
+import type { Draft, SavedRecord } from './types';
+import { useReplayDrafts } from './useDraftReplay';
+
+interface DraftContent<Payload> extends Pick<Draft<Payload>, 'entityId' | 'summary' | 'payload' | 'record'> {
+  files?: readonly PickedFile[];
+  /** Receives what is left to upload after a refusal. These must replace the form's `files`. */
+  onFilesChange?: (files: PickedFile[]) => void;
+}
+
+/** Saves a form through the queue, online or not. With `queuedId`, the form edits that unsent draft. */
+export function useDraftEditor<Payload>(kind: DraftKindName, queuedId?: string) {
+  const { fileStore } = useServices();
+  const { orgId, preview } = useOrganization();
+  const userId = useProfile().id;
+  const replay = useReplayDrafts();
+  const [draftId] = useState(() => queuedId ?? createUuid());
+  const isRefused = useRef(false);
+
+  useEffect(() => {
+    const unlockDraft = lockDraft(draftId);
+    return () => {
+      unlockDraft();
+      if (queuedId) {
+        void replay();
+      } else if (isRefused.current) {
+        // The user saw the refusal on the form, and then chose to discard the input.
+        void removeDraft(draftId, fileStore);
+      }
+    };
+  }, [draftId, queuedId, fileStore, replay]);
+
+  /** Resolves to the saved record, or to null when the draft waits for a connection. A refusal rejects. */
+  async function saveDraft({
+    files = [],
+    onFilesChange,
+    ...content
+  }: DraftContent<Payload>): Promise<SavedRecord | null> {
+    if (preview) {
+      throw createDraftError('preview_read_only', "Nothing can be saved while you preview someone's access.");
+    }
+    isRefused.current = false;
+    const input = { ...content, id: draftId, kind, userId, orgId, files, isReplacement: queuedId !== undefined };
+    const outcome = await submitDraft(input, fileStore);
+    if (outcome.status === 'refused') {
+      isRefused.current = true;
+      const draft = await readDraft(draftId);
+      onFilesChange?.(draft ? await loadDraftFiles(draft, fileStore) : []);
+      throw outcome.error;
+    }
+    return outcome.status === 'sent' ? outcome.record : null;
+  }
+
+  return { draftId, saveDraft };
+}
