@@ -2,6 +2,7 @@ import type { ExportedFile, PickedFile, Services, TokenStore } from '../../src/s
 import { createFakeReceiptCamera, type FakeReceiptCamera } from './fakeReceiptCamera';
 import { createFakeReceiptReader, type FakeReceiptReader } from './fakeReceiptReader';
 import { createInMemoryFileStore, type InMemoryFileStore } from './inMemoryFileStore';
+import { createFakeSocketConnector, type FakeSocketConnector } from './fakeSocketConnector';
 
 export interface InMemoryServices extends Services {
   /** The results of the next file or image picks, in order. With none left, the user cancels. */
@@ -10,6 +11,7 @@ export interface InMemoryServices extends Services {
   fileStore: InMemoryFileStore;
   receiptCamera: FakeReceiptCamera;
   receiptReader: FakeReceiptReader;
+  socketConnector: FakeSocketConnector;
 }
 
 export function createInMemoryTokenStore(): TokenStore {
@@ -45,6 +47,7 @@ export function createInMemoryServices(): InMemoryServices {
     fileStore: createInMemoryFileStore(),
     receiptCamera: createFakeReceiptCamera(createPickedFile('Receipt.jpg', 'image/jpeg')),
     receiptReader: createFakeReceiptReader(),
+    socketConnector: createFakeSocketConnector(),
     fileExporter: {
       exportFile: async file => {
         exportedFiles.push(file);

@@ -2,8 +2,10 @@ import type { Membership, Profile } from '../../src/api/generated/api.schemas';
 import { httpClient } from '../../src/api/httpClient';
 import { createMembership, createProfile } from '../server/fixtures';
 import { registerAuthHandlers } from '../server/handlers/auth';
+import { registerNotificationHandlers } from '../server/handlers/notifications';
 import { registerOrganizationHandlers } from '../server/handlers/organizations';
 import { registerCommandCenterHandler } from '../server/handlers/reports';
+import { registerSpendSummaryHandler } from '../server/handlers/spend';
 import { InMemoryServer } from '../server/InMemoryServer';
 import { createInMemoryServices } from '../services/inMemoryServices';
 
@@ -13,7 +15,7 @@ export interface TestBackendOptions {
   profile?: Partial<Profile>;
 }
 
-/** Connects the app's HTTP client to a new in-memory server that knows sign-in, `/me`, organizations and the home screen. */
+/** Connects the app's HTTP client to a new in-memory server that answers what the shell and the home screen request. */
 export function createTestBackend(options: TestBackendOptions = {}) {
   const server = new InMemoryServer();
   const initialProfile = createProfile({ memberships: [createMembership(options.membership)], ...options.profile });
@@ -22,6 +24,8 @@ export function createTestBackend(options: TestBackendOptions = {}) {
   const auth = registerAuthHandlers(server);
   registerOrganizationHandlers(server, profile);
   registerCommandCenterHandler(server);
+  registerNotificationHandlers(server);
+  registerSpendSummaryHandler(server);
   httpClient.defaults.adapter = server.adapter;
   return { server, profile, auth, services: createInMemoryServices() };
 }

@@ -6,7 +6,9 @@ import { colors, sizes } from '../constants/theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEntityScope } from '../hooks/useEntityScope';
 import { useIsWide } from '../hooks/useIsWide';
+import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { PreviewBanner } from '../screens/access/PreviewBanner';
+import { NotificationBell } from '../screens/notifications/NotificationBell';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
 import { Sidebar } from './Sidebar';
 import { useSectionControls, type TabNavigatorProps } from './useSectionControls';
@@ -39,10 +41,12 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
   const drawer = useDrawerState();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const { name, currency } = useEntityScope();
+  useLiveUpdates();
   const chrome = useMemo(
     () => ({
       openDrawer: drawer.open,
       banner: <PreviewBanner />,
+      trailing: <NotificationBell />,
       entityLabel: `${name} · ${currency}`,
       openEntitySwitcher: () => setIsSwitcherOpen(true),
     }),

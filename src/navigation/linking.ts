@@ -12,6 +12,10 @@ export function getRoutePath(name: RouteName, params?: object): string {
   return getPathFromState({ routes: [{ name, params }] }, PATH_CONFIG);
 }
 
+export function getRouteForPath(path: string): { name: string; params?: object; path?: string } {
+  return getStateFromPath(path, PATH_CONFIG)?.routes[0] ?? { name: 'NotFound', path };
+}
+
 export function getSectionState(section: SectionName, routes: { name: string }[] = [{ name: section }]) {
   return { routes: [{ name: getSectionScreenName(section), state: { index: routes.length - 1, routes } }] };
 }
@@ -21,7 +25,7 @@ function getStateForPath(path: string, sections: SectionName[]) {
   if (/^\/?(\?|$)/.test(path) && ROUTES[firstSection].path !== '') {
     return getSectionState(firstSection);
   }
-  const route = getStateFromPath(path, PATH_CONFIG)?.routes[0] ?? { name: 'NotFound', path };
+  const route = getRouteForPath(path);
   const ownSection = sections.find(section => section === route.name);
   if (ownSection) {
     return getSectionState(ownSection, [route]);

@@ -1,6 +1,8 @@
 import type { Permission } from '../api/generated/api.schemas';
 import type { IconName } from '../components';
 import { useDraftCount } from '../store/drafts/useDrafts';
+import { useInboxCount } from '../screens/approvals/inbox/useInboxSummary';
+import { useUnreadCount } from '../screens/notifications/useUnreadCount';
 import type { SectionName } from './types';
 
 /** The bottom tabs in order. A member sees the first five that lead to a screen which they can open. */
@@ -44,6 +46,7 @@ export const MENU: MenuEntry[] = [
   // Command center (tab: 'home') and Approvals (tab: 'approvals') are single links, and go first.
   { label: 'Command center', icon: 'view-dashboard-outline', route: 'CommandCenter', tab: 'home' },
   { label: 'Home', icon: 'home-outline', route: 'EmployeeHome', tab: 'home', hiddenWith: 'reports.view' },
+  { label: 'Approvals', icon: 'check-decagram-outline', route: 'Approvals', tab: 'approvals', useBadgeCount: useInboxCount },
 
   { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
     { label: 'Requests', icon: 'receipt-text-outline', route: 'Spend' },
@@ -73,9 +76,12 @@ export const MENU: MenuEntry[] = [
   { label: 'Admin', icon: 'shield-account-outline', links: [
     { label: 'Entities', icon: 'domain', route: 'Entities' },
     { label: 'Members and roles', icon: 'account-group-outline', route: 'Members' },
+    { label: 'Approval policies', icon: 'source-branch', route: 'ApprovalPolicies' },
     { label: 'Access review', icon: 'clipboard-check-outline', route: 'AccessReview' },
     { label: 'Conflicting duties', icon: 'scale-unbalanced', route: 'DutyConflicts' },
     { label: 'Audit trail', icon: 'history', route: 'AuditTrail' },
     { label: 'Changed since close', icon: 'calendar-lock-outline', route: 'ChangedSinceClose' },
   ] },
+
+  { label: 'Notifications', icon: 'bell-outline', route: 'Notifications', useBadgeCount: useUnreadCount },
 ];

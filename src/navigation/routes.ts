@@ -1,5 +1,7 @@
 import { accessRoutes, type AccessParams } from '../screens/access/routes';
 import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
+import { approvalRoutes, type ApprovalParams } from '../screens/approvals/routes';
+import { notificationRoutes, type NotificationParams } from '../screens/notifications/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
@@ -15,6 +17,8 @@ import type { RouteDefinition, RouteName } from './types';
 // prettier-ignore
 export type RouteParams =
   & AccountParams
+  & ApprovalParams
+  & NotificationParams
   & CurrencyParams
   & JournalParams
   & PeriodParams
@@ -29,6 +33,8 @@ export type RouteParams =
 
 export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...accountRoutes,
+  ...approvalRoutes,
+  ...notificationRoutes,
   ...currencyRoutes,
   ...journalRoutes,
   ...periodRoutes,

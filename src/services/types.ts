@@ -85,9 +85,22 @@ export interface ReceiptCamera {
   CaptureView: ComponentType<CaptureViewProps>;
 }
 
+export interface SocketListeners {
+  onOpen(): void;
+  onMessage(text: string): void;
+  /** Also called when the connection fails. */
+  onClose(): void;
+}
+
+export interface SocketConnector {
+  /** `url` has the form of an API request's. The result closes the socket, after which no listener is called. */
+  openSocket(url: string, protocols: string[], listeners: SocketListeners): () => void;
+}
+
 /** What an entry point hands to the app. */
 export interface Services {
   tokenStore: TokenStore;
+  socketConnector: SocketConnector;
   filePicker: FilePicker;
   imagePicker: ImagePicker;
   fileExporter: FileExporter;

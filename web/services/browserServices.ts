@@ -1,3 +1,4 @@
+import { createSocketConnector } from '../../src/services/createSocketConnector';
 import type { Services } from '../../src/services/types';
 import { cookieTokenStore } from './cookieTokenStore';
 import { downloadFileExporter } from './downloadFileExporter';
@@ -8,6 +9,7 @@ import { tesseractReceiptReader } from './tesseractReceiptReader';
 
 export const browserServices: Services = {
   tokenStore: cookieTokenStore,
+  socketConnector: createSocketConnector(window.location.origin),
   filePicker: inputFilePicker,
   imagePicker: inputImagePicker,
   fileExporter: downloadFileExporter,

@@ -54,6 +54,10 @@ function summarizeRequests(requests: SpendRequestDetail[]): SpendSummary {
   };
 }
 
+export function registerSpendSummaryHandler(server: InMemoryServer, requests: SpendRequestDetail[] = []): void {
+  server.on('GET /orgs/:orgId/spend/summary', () => summarizeRequests(requests));
+}
+
 function registerBatchHandlers(server: InMemoryServer, batches: ReimbursementBatch[]): void {
   const findBatch = (id: string) => findRecord(batches, batch => batch.id === id);
   server.on('GET /orgs/:orgId/reimbursement-batches', request => getPage(batches, request));
@@ -87,7 +91,7 @@ export function registerSpendHandlers(server: InMemoryServer, records: SpendReco
     return getPage(requests.filter(VIEW_FILTERS[view]).filter(matches), request);
   });
   server.on('GET /orgs/:orgId/spend/:id', ({ params }) => findRequest(params.id));
-  server.on('GET /orgs/:orgId/spend/summary', () => summarizeRequests(requests));
+  registerSpendSummaryHandler(server, requests);
   server.on<NewSpendRequest>('POST /orgs/:orgId/spend', ({ body }) => {
     const position = requests.length + 1;
     const identity = { id: `request-${position}`, number: `SR-${String(position).padStart(4, '0')}`, version: 1 };

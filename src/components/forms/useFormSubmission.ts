@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { get, type FieldPath, type FieldValues, type UseFormReturn } from 'react-hook-form';
 import { getErrorMessage, isApiError } from '../../api/ApiError';
+import { suspendLiveRefetches } from '../../api/refetchScheduler';
 import { showErrorToast } from '../feedback/toast';
 import type { Action } from '../primitives/Button';
 import { getPresentActions, type ActionList } from '../sheets/ActionMenu';
@@ -12,6 +13,8 @@ export interface SubmitAction<TOutput> extends Omit<Action, 'onPress' | 'isBusy'
   onSubmit: (values: TOutput) => unknown;
   /** Defaults to true. Set to false for a draft that is queued offline. */
   needsConnection?: boolean;
+  /** Validates without saving, so the form's changes still count as unsaved afterwards. */
+  isDryRun?: boolean;
 }
 
 export interface FormProps<TValues extends FieldValues, TOutput> {
@@ -48,6 +51,9 @@ export function useFormSubmission<TValues extends FieldValues, TOutput>(
   const isSubmitting = useRef(false);
   const isMounted = useRef(true);
 
+  // A live refetch would replace the record, and the `version`, that the form's values came from.
+  useEffect(suspendLiveRefetches, []);
+
   useEffect(() => {
     isMounted.current = true;
     const subscription = form.watch(() => setErrorMessage(undefined));
@@ -57,7 +63,7 @@ export function useFormSubmission<TValues extends FieldValues, TOutput>(
     };
   }, [form]);
 
-  async function submitForm({ label, onSubmit }: SubmitAction<TOutput>) {
+  async function submitForm({ label, onSubmit, isDryRun }: SubmitAction<TOutput>) {
     if (isSubmitting.current) {
       return;
     }
@@ -68,9 +74,11 @@ export function useFormSubmission<TValues extends FieldValues, TOutput>(
       await form.handleSubmit(
         async values => {
           await onSubmit(values);
-          // The saved values become the baseline for unsaved changes.
-          form.reset(form.getValues(), { keepValues: true });
-          onSuccess?.();
+          if (!isDryRun) {
+            // The saved values become the baseline for unsaved changes.
+            form.reset(form.getValues(), { keepValues: true });
+            onSuccess?.();
+          }
         },
         () => setErrorMessage(INVALID_FORM_MESSAGE),
       )();

@@ -12,16 +12,20 @@ export interface SwitchProps {
   value: boolean;
   onChange: (value: boolean) => void;
   description?: string;
+  /** Keeps `label` as the accessible name only. */
+  isLabelHidden?: boolean;
   isDisabled?: boolean;
 }
 
-export function Switch({ label, value, onChange, description, isDisabled }: SwitchProps) {
+export function Switch({ label, value, onChange, description, isLabelHidden, isDisabled }: SwitchProps) {
   return (
     <View style={tw`min-h-11 flex-row items-center gap-4`}>
-      <View style={tw`flex-1`}>
-        <Text weight="medium">{label}</Text>
-        {description ? <Text variant="secondary">{description}</Text> : null}
-      </View>
+      {!isLabelHidden && (
+        <View style={tw`flex-1`}>
+          <Text weight="medium">{label}</Text>
+          {description ? <Text variant="secondary">{description}</Text> : null}
+        </View>
+      )}
       <GluestackSwitch
         aria-label={label}
         value={value}

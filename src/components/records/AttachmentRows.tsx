@@ -76,6 +76,27 @@ function StoredPicture({ attachment }: { attachment: Attachment }) {
   );
 }
 
+/** A picture above the rows of files, which opens at full size. */
+export function InlinePicture({ attachment }: { attachment: Attachment }) {
+  const { data: uri } = useAttachmentImage(attachment);
+  const preview = useDisclosure();
+  return (
+    <>
+      <Touchable
+        aria-label={`Enlarge ${attachment.fileName}`}
+        highlight="opacity"
+        onPress={preview.open}
+        style={tw`h-56 border-b border-border bg-neutralSurface p-2`}
+      >
+        {uri ? <Image source={{ uri }} alt="" resizeMode="contain" style={tw`flex-1`} /> : null}
+      </Touchable>
+      <Sheet title={attachment.fileName} width={PREVIEW_WIDTH} {...preview.props}>
+        <StoredPicture attachment={attachment} />
+      </Sheet>
+    </>
+  );
+}
+
 export function StoredFileRow({ attachment }: { attachment: Attachment }) {
   const { id, fileName, contentType, byteCount, uploadedBy, uploadedAt, allowedActions } = attachment;
   const { orgId } = useOrganization();

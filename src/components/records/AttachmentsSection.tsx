@@ -15,8 +15,13 @@ import { Card } from '../primitives/Card';
 import { Section } from '../primitives/SectionHeading';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';
-import { MAX_ATTACHMENT_BYTE_COUNT, uploadAttachments, type AttachmentOwner } from './attachmentFiles';
-import { PendingFileRow, StoredFileRow } from './AttachmentRows';
+import {
+  isDisplayableImage,
+  MAX_ATTACHMENT_BYTE_COUNT,
+  uploadAttachments,
+  type AttachmentOwner,
+} from './attachmentFiles';
+import { InlinePicture, PendingFileRow, StoredFileRow } from './AttachmentRows';
 
 interface AddButtonsProps extends Pick<Action, 'isBusy' | 'needsConnection'> {
   onAdd: (file: PickedFile) => void;
@@ -58,8 +63,19 @@ function AddButtons({ onAdd, ...state }: AddButtonsProps) {
   );
 }
 
-function StoredFiles({ emptyText, recordType, recordId }: AttachmentOwner & { emptyText?: string }) {
+interface StoredFilesProps extends AttachmentOwner {
+  /** Shows the first picture, such as a receipt, without a press. */
+  showsFirstPicture?: boolean;
+}
+
+function StoredFiles({
+  emptyText,
+  showsFirstPicture,
+  recordType,
+  recordId,
+}: StoredFilesProps & { emptyText?: string }) {
   const query = useListAttachments(useOrganization().orgId, { recordType, recordId });
+  const picture = showsFirstPicture && query.data?.items.find(item => isDisplayableImage(item.contentType));
   return (
     <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />} isCompact>
       {({ items }) =>
@@ -68,7 +84,12 @@ function StoredFiles({ emptyText, recordType, recordId }: AttachmentOwner & { em
             {emptyText}
           </Text>
         ) : (
-          items.map(attachment => <StoredFileRow key={attachment.id} attachment={attachment} />)
+          <>
+            {picture && <InlinePicture attachment={picture} />}
+            {items.map(attachment => (
+              <StoredFileRow key={attachment.id} attachment={attachment} />
+            ))}
+          </>
         )
       }
     </QueryBoundary>
@@ -76,13 +97,17 @@ function StoredFiles({ emptyText, recordType, recordId }: AttachmentOwner & { em
 }
 
 /** The files of a saved record. An added file is uploaded at once. */
-export function AttachmentsSection({ canAdd, ...owner }: AttachmentOwner & { canAdd: boolean }) {
+export function AttachmentsSection({ canAdd, showsFirstPicture, ...owner }: StoredFilesProps & { canAdd: boolean }) {
   const { orgId } = useOrganization();
   const upload = useMutation({ mutationFn: (file: PickedFile) => uploadAttachments(orgId, owner, [file]) });
   return (
     <Section title="Attachments" icon="paperclip">
       <Card isPadded={false}>
-        <StoredFiles {...owner} emptyText={canAdd ? undefined : 'No files are attached.'} />
+        <StoredFiles
+          {...owner}
+          showsFirstPicture={showsFirstPicture}
+          emptyText={canAdd ? undefined : 'No files are attached.'}
+        />
         {canAdd && <AddButtons onAdd={upload.mutate} isBusy={upload.isPending} needsConnection />}
       </Card>
     </Section>

@@ -1,5 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import type { Entity } from '../../api/generated/api.schemas';
+import { useFreshRecord } from '../../hooks/useFreshRecord';
 import { useOrganization } from '../../hooks/useOrganization';
 import { EmptyState } from '../feedback/EmptyState';
 import { QueryBoundary, type QueryState } from '../frames/QueryBoundary';
@@ -26,10 +27,7 @@ interface EditGateProps<TRecord> {
 export function EditGate<TRecord extends EditableRecord>(props: EditGateProps<TRecord>) {
   const { title, query, lockedMessage, children } = props;
   const { entities } = useOrganization();
-  const [record, setRecord] = useState<TRecord>();
-  if (!record && query.data && query.isFetchedAfterMount && !query.error) {
-    setRecord(query.data);
-  }
+  const record = useFreshRecord(query);
   const entity = entities.find(({ id }) => id === record?.entityId);
   if (entity && record?.allowedActions.includes('edit')) {
     return children(record, entity);

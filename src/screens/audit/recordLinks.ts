@@ -12,6 +12,12 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
   period: () => ({ name: 'Periods', params: undefined }),
   entity: entityId => ({ name: 'EditEntity', params: { entityId } }),
   member: userId => ({ name: 'Member', params: { userId } }),
+  spend_request: id => ({ name: 'SpendRequest', params: { id } }),
+  reimbursement_batch: id => ({ name: 'ReimbursementBatch', params: { id } }),
+  allowance_rate: (_, { entityId }) => ({ name: 'SpendSettings', params: { entityId: entityId ?? undefined } }),
+  category_cap: (_, { entityId }) => ({ name: 'SpendSettings', params: { entityId: entityId ?? undefined } }),
+  approval_policy: id => ({ name: 'EditApprovalPolicy', params: { id } }),
+  delegation: () => ({ name: 'Delegations', params: undefined }),
   role: id => ({ name: 'Role', params: { id } }),
 };
 

@@ -7,6 +7,8 @@ import { invalidateAllQueries } from '../../api/queryClient';
 import { CardGrid, DetailScreen, Screen, Skeleton, SkeletonGroup, tw } from '../../components';
 import { isMissingRateError, MissingRateState, ReportWarnings } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import { WaitingSection } from '../approvals/inbox/WaitingSection';
+import { useNotificationsAction } from '../notifications/NotificationBell';
 import { FINANCIAL_STATEMENTS } from '../reports/reportCatalog';
 import { ReportGroupSection } from '../reports/ReportGroupSection';
 import { FirstSteps } from './FirstSteps';
@@ -27,6 +29,7 @@ function StatementLinks() {
 /** In order. A section may run its own query, and renders nothing when it has nothing for this member. */
 const SECTIONS: Record<string, ComponentType<{ figures: CommandCenter }>> = {
   KeyFigureTiles,
+  WaitingSection,
   FirstSteps,
   TrendCharts,
   StatementLinks,
@@ -51,9 +54,10 @@ export default function CommandCenterScreen() {
   const { orgId, entityParam } = useEntityScope();
   const queryClient = useQueryClient();
   const query = useGetCommandCenter(orgId, { entity: entityParam });
+  const actions = [useNotificationsAction()];
   if (isMissingRateError(query.error)) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={TITLE} actions={actions}>
         <MissingRateState error={query.error} />
       </Screen>
     );
@@ -61,6 +65,7 @@ export default function CommandCenterScreen() {
   return (
     <DetailScreen
       title={TITLE}
+      actions={actions}
       query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
       header={<ReportWarnings notes={query.data?.notes.filter(note => note.kind === 'partialScope') ?? []} />}
       skeleton={<CommandCenterSkeleton />}

@@ -76,7 +76,7 @@ export function PeriodStatusSheet({ period, onClose }: PeriodSheetProps) {
       <PeriodFacts period={period} onClose={onClose} />
       {isOpenMonth && (
         <QueryBoundary query={query} skeleton={<ListSkeleton rowCount={1} />} isCompact>
-          {readiness => <ReadinessChecks readiness={readiness} />}
+          {readiness => <ReadinessChecks readiness={readiness} entityId={entityId} onLeave={onClose} />}
         </QueryBoundary>
       )}
       {dialog.isOpen && isOpenMonth && query.data && <ClosePeriodDialog {...dialogProps} readiness={query.data} />}

@@ -1,3 +1,4 @@
+import { createSocketConnector } from '../createSocketConnector';
 import type { Services } from '../types';
 import { directoryFileStore } from './directoryFileStore';
 import { documentFilePicker } from './documentFilePicker';
@@ -9,6 +10,7 @@ import { VisionCaptureView } from './VisionCaptureView';
 
 export const nativeServices: Services = {
   tokenStore: keychainTokenStore,
+  socketConnector: createSocketConnector(),
   filePicker: documentFilePicker,
   imagePicker: galleryImagePicker,
   fileExporter: shareSheetFileExporter,
