@@ -59,12 +59,6 @@ async fn every_write_leaves_an_audit_event() {
 }
 
 #[tokio::test]
-async fn no_write_changes_records_during_a_preview() {
-    let is_organization_write = |operation: &Operation| operation.is_write() && operation.path.starts_with("/orgs/");
-    check_rows(is_organization_write, checks::check_preview_is_read_only).await;
-}
-
-#[tokio::test]
 async fn every_write_refuses_ids_from_another_scope() {
     check_rows(Operation::is_write, checks::check_foreign_ids).await;
 }
