@@ -3,7 +3,7 @@ use serde_json::json;
 use super::{list_events, list_sentences};
 use crate::support::{
     TestApp,
-    books::{BANK, RENT, build_lines},
+    books::{BANK, RENT, TestBooks, build_lines},
     get_id,
 };
 
@@ -78,4 +78,25 @@ async fn history_includes_the_records_attachments() {
 
     let viewer = app.add_member(&organization, "viewer").await;
     assert_eq!(list_sentences(&viewer, &build_path(&entry_id)).await[0], "owner@example.com attached lease.pdf");
+}
+
+async fn create_spend_history_path(requester: &TestBooks) -> String {
+    let request =
+        json!({"type": "expense", "date": "2026-06-01", "amount": "30.00", "currency": "USD", "description": "Taxi"});
+    format!("/audit/records/{}?entityType=spend_request", requester.create("/spend", request).await)
+}
+
+#[tokio::test]
+async fn employee_sees_the_history_of_their_own_request() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let employee = organization.get_books().with_client(app.add_member(&organization, "employee").await);
+    let path = create_spend_history_path(&employee).await;
+    assert_eq!(list_events(&employee.client, &path).await[0]["action"], "create");
+}
+
+#[tokio::test]
+async fn employee_does_not_see_the_history_of_another_members_request() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let path = create_spend_history_path(&organization.get_books()).await;
+    app.add_member(&organization, "employee").await.get(&path).await.expect_status(404);
 }
