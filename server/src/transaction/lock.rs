@@ -21,7 +21,7 @@ pub enum Lock {
         table: &'static str,
         id: Uuid,
     },
-    /// The member's entities that own any of the rows `ids` of `table`.
+    /// The entities that own the rows `ids` of `table`.
     Records {
         table: &'static str,
         ids: Vec<Uuid>,
@@ -54,8 +54,13 @@ impl Lock {
                 vec![query.fetch_optional(db).await?.ok_or_else(ApiError::not_found)?]
             }
             Self::Records { table, ids } => {
-                let sql = format!("SELECT DISTINCT entity_id FROM {table} WHERE entity_id = ANY($1) AND id = ANY($2)");
-                sqlx::query_scalar(AssertSqlSafe(sql)).bind(access.list_entity_ids()).bind(ids).fetch_all(db).await?
+                let sql = format!(
+                    "SELECT DISTINCT entity_id FROM unnest($2) AS requested (id)
+                     LEFT JOIN {table} record ON record.id = requested.id AND organization_id = $1"
+                );
+                let query = sqlx::query_scalar(AssertSqlSafe(sql)).bind(access.organization_id).bind(ids);
+                let entity_ids: Vec<Option<Uuid>> = query.fetch_all(db).await?;
+                entity_ids.into_iter().collect::<Option<_>>().ok_or_else(ApiError::not_found)?
             }
         };
         for entity_id in &entity_ids {

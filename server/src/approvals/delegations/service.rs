@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use super::queries::{self, StoredDelegation};
 use crate::{
-    access::Permission,
+    access::{Access, Permission},
     approvals::Directory,
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
@@ -45,7 +45,7 @@ pub struct NewApprovalDelegation {
 /// The caller's own delegations, or everyone's for a member who manages policies.
 pub async fn list_delegations(tx: &mut ReadTransaction) -> ApiResult<Vec<ApprovalDelegation>> {
     let directory = Directory::load(tx).await?;
-    let (user_id, sees_all) = (tx.user_id(), tx.access().has_permission(Permission::PoliciesManage));
+    let (user_id, sees_all) = (tx.user_id(), can_manage_all(&tx.access()));
     let mut delegations = queries::list_delegations(tx).await?;
     delegations.retain(|stored| sees_all || [stored.delegator_id, stored.delegate_id].contains(&user_id));
     Ok(delegations.iter().map(|stored| describe_delegation(stored, &directory)).collect())
@@ -62,8 +62,8 @@ pub async fn create_delegation(
         start_date: *input.start_date,
         end_date: *input.end_date,
     };
-    if stored.delegator_id != tx.user_id() {
-        tx.access().require(Permission::PoliciesManage)?;
+    if stored.delegator_id != tx.user_id() && !can_manage_all(&tx.access()) {
+        return Err(ApiError::forbidden("You can delegate only your own approvals."));
     }
     let directory = Directory::load(tx).await?;
     validate_delegation(tx, &stored, &directory).await?;
@@ -92,6 +92,10 @@ pub async fn delete_delegation(tx: &mut WriteTransaction, delegation_id: Uuid) -
         NewEvent::new(AuditAction::Delete, RecordType::Delegation, delegation_id, "").with_before(delegation),
     );
     Ok(())
+}
+
+fn can_manage_all(access: &Access) -> bool {
+    access.has_permission(Permission::PoliciesManage) && access.has_all_entities
 }
 
 async fn validate_delegation(tx: &mut ReadTransaction, new: &StoredDelegation, directory: &Directory) -> ApiResult<()> {

@@ -6,6 +6,7 @@ use super::{
     ApprovalPolicyInput, StoredPolicy, build_policy, description::describe_policies, queries, types::ApprovalPolicy,
 };
 use crate::{
+    access::Access,
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult, check_version},
     transaction::{ReadTransaction, WriteTransaction},
@@ -21,13 +22,16 @@ pub struct ApprovalPolicyChanges {
     pub policy: ApprovalPolicyInput,
 }
 
-pub async fn list_policies(tx: &mut ReadTransaction) -> ApiResult<Vec<ApprovalPolicy>> {
-    // A policy can name any entity's records and route any entity's money.
-    if !tx.access().has_all_entities {
-        return Err(ApiError::forbidden(
-            "Approval policies apply to every entity, so they need access to all of them.",
-        ));
+/// A policy can name any entity's records and route any entity's money.
+pub fn require_all_entities(access: &Access) -> ApiResult<()> {
+    if access.has_all_entities {
+        return Ok(());
     }
+    Err(ApiError::forbidden("Approval policies apply to every entity, so they need access to all of them."))
+}
+
+pub async fn list_policies(tx: &mut ReadTransaction) -> ApiResult<Vec<ApprovalPolicy>> {
+    require_all_entities(&tx.access())?;
     let policies = queries::list_policies(tx).await?;
     describe_policies(tx, &policies).await
 }

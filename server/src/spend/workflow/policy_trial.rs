@@ -63,6 +63,7 @@ pub struct RouteChange {
 }
 
 pub async fn replay_requests(tx: &mut ReadTransaction, trial: &PolicyTrial) -> ApiResult<PolicyTrialResult> {
+    policies::require_all_entities(&tx.access())?;
     let mut current = policies::list_policies(tx).await?;
     let draft = StoredPolicy { active: true, ..policies::build_policy(tx, &trial.policy).await? };
     let mut proposed = insert_draft(current.clone(), trial.policy_id, draft.clone())?;

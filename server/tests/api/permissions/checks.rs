@@ -76,7 +76,7 @@ pub async fn check_foreign_ids(fixture: &Fixture, row: &Row, failures: &mut Vec<
     {
         let mut scenario = Scenario::new(&fixture.app.pool, scope, None);
         for (placeholder, pointer) in request.placeholders.iter().filter(|(_, pointer)| is_body_id(pointer)) {
-            if scope_name == "entity" && !belongs_to_one_entity(placeholder) {
+            if scope_name == "entity" && (row.spans_entities || !belongs_to_one_entity(placeholder)) {
                 continue;
             }
             let foreign_request = request.with_field(pointer, scenario.resolve_placeholder(placeholder).await?);

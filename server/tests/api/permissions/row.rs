@@ -44,6 +44,7 @@ pub struct Row {
     pub body: Value,
     pub file: Option<&'static [u8]>,
     pub is_audited: bool,
+    pub spans_entities: bool,
     pub is_tested_elsewhere: bool,
 }
 
@@ -61,6 +62,7 @@ impl Row {
             body: Value::Null,
             file: None,
             is_audited: true,
+            spans_entities: false,
             is_tested_elsewhere: false,
         }
     }
@@ -130,6 +132,11 @@ impl Row {
     /// For a request other than GET that changes none of the organization's records, such as a preview.
     pub fn without_event(self) -> Self {
         Self { is_audited: false, ..self }
+    }
+
+    /// The body may name records of any of the caller's entities.
+    pub fn spanning_entities(self) -> Self {
+        Self { spans_entities: true, ..self }
     }
 
     pub fn allows(&self, actor: Actor) -> bool {

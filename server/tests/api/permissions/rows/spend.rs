@@ -25,7 +25,7 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("approve_spend_request", &[Approver]).after("submit_spend_request"),
         Row::new("reject_spend_request", &[Approver]).after("submit_spend_request").with_body(reason()),
         Row::new("return_spend_request", &[Approver]).after("submit_spend_request").with_body(reason()),
-        Row::new("decide_spend_requests", &[Approver]).with_body(json!({"verdict": "approve", "requests": [{"id": "{submit_spend_request.id}", "version": 2}]})),
+        Row::new("decide_spend_requests", &[Approver]).spanning_entities().with_body(json!({"verdict": "approve", "requests": [{"id": "{submit_spend_request.id}", "version": 2}]})),
         Row::new("cancel_spend_request", &[Accountant]).after("approve_spend_request").with_body(reason()),
         Row::new("close_spend_request", &[Accountant, Employee]).after_with("create_spend_request", json!({"type": "purchase"})).after("approve_spend_request"),
 
@@ -43,10 +43,10 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("delete_category_cap", &[Accountant]).after("set_category_cap"),
 
         Row::new("list_approval_policies", ADMIN_ONLY),
-        Row::new("create_approval_policy", ADMIN_ONLY).with_body(policy()),
+        Row::new("create_approval_policy", ADMIN_ONLY).spanning_entities().with_body(policy()),
         Row::new("preview_approval_policy", ADMIN_ONLY).with_body(json!({"policy": {"name": "Draft", "steps": steps()}})).without_event(),
         Row::new("get_approval_policy", ADMIN_ONLY).after("create_approval_policy"),
-        Row::new("update_approval_policy", ADMIN_ONLY).after("create_approval_policy").with_body(policy()),
+        Row::new("update_approval_policy", ADMIN_ONLY).spanning_entities().after("create_approval_policy").with_body(policy()),
         Row::new("move_approval_policy", ADMIN_ONLY).after("create_approval_policy").with_body(json!({"position": 1})),
         Row::new("delete_approval_policy", ADMIN_ONLY).after("create_approval_policy"),
 
