@@ -30,7 +30,7 @@ function ReceiptPrompt({ scan }: { scan: ReceiptScan }) {
         </View>
       </View>
       <View style={tw`flex-row flex-wrap gap-2`}>
-        <Button {...buttonProps} label="Take photo" icon="camera-outline" onPress={scan.openCamera} />
+        <Button {...buttonProps} label="Use camera" icon="camera-outline" onPress={scan.openCamera} />
         <Button {...buttonProps} label="Choose picture" icon="image-outline" onPress={scan.pickImage} />
       </View>
     </View>

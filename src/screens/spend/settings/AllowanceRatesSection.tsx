@@ -109,7 +109,7 @@ export function AllowanceRatesSection({ entity, kind, options }: AllowanceRatesS
       <SettingList
         title={label}
         icon={icon}
-        addLabel="Add rate"
+        addLabel={`Add ${label.toLowerCase()} rate`}
         emptyText={`Add a rate so that members can claim ${label.toLowerCase()}.`}
         deletionMessage="Saved requests keep their amounts. New claims for these dates use the rate before it, if there is one."
         rows={rows}
