@@ -21,12 +21,18 @@ const serve = (records?: SpendRecords) => (server: InMemoryServer) => {
 
 describe('the request list', () => {
   it('says whom a request waits for', async () => {
-    await renderScreen('Spend', undefined, { membership: EMPLOYEE, setUp: serve({ requests: [createSpendRequestFixture()] }) });
+    await renderScreen('Spend', undefined, {
+      membership: EMPLOYEE,
+      setUp: serve({ requests: [createSpendRequestFixture()] }),
+    });
     expect(await screen.findByText(/Waiting for Priya Raman/)).toBeOnTheScreen();
   });
 
   it('filters by the status tab', async () => {
-    await renderScreen('Spend', undefined, { membership: EMPLOYEE, setUp: serve({ requests: [createSpendRequestFixture()] }) });
+    await renderScreen('Spend', undefined, {
+      membership: EMPLOYEE,
+      setUp: serve({ requests: [createSpendRequestFixture()] }),
+    });
     fireEvent.press(screen.getByRole('tab', { name: 'Rejected' }));
     expect(await screen.findByText('No results')).toBeOnTheScreen();
   });
@@ -51,7 +57,9 @@ describe('reimbursements', () => {
   }
 
   it('pays from the only account in the base currency', async () => {
-    const { server } = await renderScreen('Reimbursements', undefined, { setUp: serve({ requests: [PAYABLE_REQUEST] }) });
+    const { server } = await renderScreen('Reimbursements', undefined, {
+      setUp: serve({ requests: [PAYABLE_REQUEST] }),
+    });
     await selectAll();
     pressButton('Record payment');
     await screen.findByText('Operating account');
@@ -89,6 +97,9 @@ describe('rates and caps', () => {
     enterText('Rate', '0.75');
     pressButton('Add rate');
     await waitFor(() => expect(server.getRequests('POST /orgs/:orgId/allowance-rates')).toHaveLength(1));
-    expect(server.getRequests('POST /orgs/:orgId/allowance-rates')[0].body).toMatchObject({ unit: 'mile', rate: '0.75' });
+    expect(server.getRequests('POST /orgs/:orgId/allowance-rates')[0].body).toMatchObject({
+      unit: 'mile',
+      rate: '0.75',
+    });
   });
 });

@@ -24,6 +24,7 @@ import { useDrafts } from '../../../store/drafts/useDrafts';
 import { formatMoney, formatNumber } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
+import { useNotificationsAction } from '../../notifications/NotificationBell';
 import { useRequestColumns } from '../list/useRequestColumns';
 import { SpendOptionsPrefetch } from '../spendOptions';
 import { StartTiles } from './StartTiles';
@@ -137,6 +138,7 @@ export default function EmployeeHomeScreen() {
   return (
     <Screen
       title="Home"
+      actions={[useNotificationsAction()]}
       dataUpdatedAt={summaryQuery.dataUpdatedAt}
       header={<RefreshErrorBanner query={summaryQuery} />}
     >

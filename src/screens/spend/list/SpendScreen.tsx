@@ -17,6 +17,7 @@ import { useHasPermission } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
 import { useDrafts } from '../../../store/drafts/useDrafts';
+import { SpendRequestDetail } from '../../approvals/SpendRequestDetail';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
 import type { SpendListParams } from '../routes';
 import { SpendOptionsPrefetch } from '../spendOptions';
@@ -104,6 +105,11 @@ export default function SpendScreen({ route: { params: filters = {} }, navigatio
       searchPlaceholder="Search description, vendor or number"
       onClearFilters={isFiltered && (() => setFilters({ ...NO_SHEET_FILTERS, status: undefined }))}
       onPressItem={({ id }) => navigation.navigate('SpendRequest', { id })}
+      recordPane={{
+        openKey: filters.open,
+        onChange: open => setFilters({ open }),
+        render: id => <SpendRequestDetail id={id} onDeleted={() => setFilters({ open: undefined })} />,
+      }}
       empty={{
         icon: 'receipt-text-outline',
         title: 'No requests yet',

@@ -112,7 +112,7 @@ export function BatchDetail({ id }: { id: string }) {
             needsConnection: true,
             onPress: voidDialog.open,
           },
-          canPay && status === 'paid' && exportAction && { ...exportAction, label: 'Export payment list' },
+          canPay && status === 'paid' && exportAction && { ...exportAction, label: 'Export list' },
         ]}
       >
         {batch => (
