@@ -62,10 +62,10 @@ it('sends a refused draft once it is edited', async () => {
   fireEvent.press(screen.getByText('Harbor Office Supply'));
   pressButton('Edit');
   await screen.findByLabelText('Enlarge the receipt');
-  enterText('Total', '280.50');
+  enterText('Total', '280.25');
   pressButton('Submit');
   await screen.findByText('Submitted for approval');
-  expect(server.getRequests(CREATE)[1].body).toMatchObject({ lines: [{ amount: '280.50' }] });
+  expect(server.getRequests(CREATE)[1].body).toMatchObject({ lines: [{ amount: '280.25' }] });
 });
 
 it("removes a deleted draft's picture from the device", async () => {

@@ -2,13 +2,15 @@ import { ConfirmDialog } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
 import { useDraftStore } from '../../store/drafts/draftStore';
+import type { Draft } from '../../store/drafts/types';
 import { signOut } from '../../store/sessionActions';
 import { formatCount } from '../../utils/text';
 
 /** What signing out means for the user's unsent drafts in any organization, or undefined when there are none. */
 export function useUnsentDraftsWarning(): string | undefined {
-  const userId = useProfile().id;
-  const draftCount = useDraftStore(({ drafts }) => drafts.filter(draft => draft.userId === userId).length);
+  const { id: userId, memberships } = useProfile();
+  const canBeSent = (draft: Draft) => draft.userId === userId && memberships.some(({ orgId }) => orgId === draft.orgId);
+  const draftCount = useDraftStore(({ drafts }) => drafts.filter(canBeSent).length);
   if (draftCount === 0) {
     return undefined;
   }

@@ -1,15 +1,10 @@
 import type { AreaRoutes } from '../../navigation/types';
+import type { InboxFilters } from '../approvals/routes';
 
-export type SpendListParams = {
+export type SpendListParams = InboxFilters & {
   /** `mine` or `all`. */
   view?: string;
   status?: string;
-  type?: string;
-  from?: string;
-  to?: string;
-  flagged?: string;
-  /** Narrows the list to one entity, whatever the switcher shows. */
-  entityId?: string;
   open?: string;
 };
 

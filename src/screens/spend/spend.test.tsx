@@ -52,15 +52,11 @@ describe("an employee's home", () => {
 });
 
 describe('reimbursements', () => {
-  async function selectAll() {
-    fireEvent.press(await screen.findByRole('button', { name: 'Select all to pay' }));
-  }
-
   it('pays from the only account in the base currency', async () => {
     const { server } = await renderScreen('Reimbursements', undefined, {
       setUp: serve({ requests: [PAYABLE_REQUEST] }),
     });
-    await selectAll();
+    fireEvent.press(await screen.findByRole('button', { name: 'Select all to pay' }));
     pressButton('Record payment');
     await screen.findByText('Operating account');
     fireEvent.press(screen.getAllByRole('button', { name: 'Record payment' })[0]);
@@ -77,7 +73,7 @@ describe('reimbursements', () => {
       membership: { entities: [US_ENTITY, GERMAN_ENTITY] },
       setUp: serve({ requests }),
     });
-    await selectAll();
+    (await screen.findAllByRole('checkbox')).forEach(checkbox => fireEvent.press(checkbox));
     expect(screen.getByRole('button', { name: /Record payment/ })).toBeDisabled();
   });
 

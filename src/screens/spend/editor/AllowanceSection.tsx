@@ -31,7 +31,7 @@ interface AllowanceSectionProps {
   isSplit: boolean;
 }
 
-function AllowanceTotal({ entity, kind }: Omit<AllowanceSectionProps, 'isSplit'>) {
+function AllowanceTotal({ entity, kind, isSplit }: AllowanceSectionProps) {
   const navigation = useAppNavigation();
   const canAddRate = useCanOpenRoute()('SpendSettings');
   const { control } = useFormContext<RequestValues>();
@@ -39,7 +39,7 @@ function AllowanceTotal({ entity, kind }: Omit<AllowanceSectionProps, 'isSplit'>
   const options = useSpendOptions(entity.id);
   const rate = findAllowanceRate(options, kind, date);
   const { label, icon } = ALLOWANCE_KINDS[kind];
-  if (!options || !isIsoDate(date)) {
+  if (!options || !isIsoDate(date) || (rate && isSplit)) {
     return null;
   }
   if (!rate) {
@@ -82,7 +82,7 @@ export function AllowanceSection({ entity, kind, isSplit }: AllowanceSectionProp
         <FormDateField control={control} name="date" label="Date" />
         {!isSplit && <LineValueField entityId={entity.id} index={0} amountLabel="Total" />}
       </FormRow>
-      <AllowanceTotal entity={entity} kind={kind} />
+      <AllowanceTotal entity={entity} kind={kind} isSplit={isSplit} />
       {!isSplit && <CategoryField entityId={entity.id} index={0} />}
     </FormSection>
   );

@@ -88,10 +88,13 @@ export function DetailsSection({ isSplit, asksForReceipt, ...scanOptions }: Deta
   const isWide = useIsWide();
   const entityId = scanOptions.entity.id;
   const isPurchase = type === 'purchase';
-  const currencyAndCategory = (
+  const currencyProps = { control, name: 'currency', label: 'Currency', options: CURRENCY_OPTIONS } as const;
+  const currencyAndCategory = !isSplit && (
     <View style={mergeClasses('flex-row items-start', isWide ? 'gap-4' : 'gap-3')}>
-      <FormSelectField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} style={tw`w-28`} />
-      <View style={tw`min-w-0 flex-1`}>{!isSplit && <SuggestedCategoryField entityId={entityId} />}</View>
+      <FormSelectField {...currencyProps} style={tw`w-28`} />
+      <View style={tw`min-w-0 flex-1`}>
+        <SuggestedCategoryField entityId={entityId} />
+      </View>
     </View>
   );
   return (
@@ -101,7 +104,9 @@ export function DetailsSection({ isSplit, asksForReceipt, ...scanOptions }: Deta
         <VendorField entityId={entityId} />
         <FormRow stacksOnPhone={receipt !== null}>
           <FormDateField control={control} name="date" label="Date" />
-          {!isSplit && (
+          {isSplit ? (
+            <FormSelectField {...currencyProps} />
+          ) : (
             <LineValueField entityId={entityId} index={0} amountLabel={isPurchase ? 'Expected total' : 'Total'} />
           )}
         </FormRow>

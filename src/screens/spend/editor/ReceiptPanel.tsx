@@ -105,7 +105,9 @@ export function ReceiptPanel({ showsPrompt, children, ...scanOptions }: PropsWit
   const gap = useIsWide() ? 'gap-4' : 'gap-3';
   return (
     <>
-      {scan.cameraNotice && <Banner isInset tone="warning" icon="camera-outline" message={scan.cameraNotice} />}
+      {!receipt && scan.cameraNotice && (
+        <Banner isInset tone="warning" icon="camera-outline" message={scan.cameraNotice} />
+      )}
       {receipt && <ReadingBanner reading={reading} isReading={scan.isReading} />}
       {!receipt && showsPrompt && <ReceiptPrompt scan={scan} />}
       <View style={mergeClasses('flex-row', gap)}>

@@ -12,6 +12,7 @@ import {
 } from '../../../components';
 import { FormRecordPicker, RECORD_KINDS } from '../../../components/records';
 import { ALLOWANCE_KINDS, describeAllowance } from '../../../components/spend';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { isDecimal } from '../../../utils/money';
 import { useSpendOptions } from '../spendOptions';
 import { CategoryField, DEFAULT_CATEGORY_NAME } from './CategoryField';
@@ -51,14 +52,17 @@ function DimensionField({ entityId, kind, index }: DimensionFieldProps) {
 
 /** The job, customer and class of a one-line request. */
 export function AllocationSection({ entityId, onSplit }: { entityId: string; onSplit: () => void }) {
+  const isWide = useIsWide();
+  const jobField = <DimensionField entityId={entityId} kind="job" index={0} />;
   return (
     <FormSection
       title="Charge to"
       icon="briefcase-outline"
       action={{ label: 'Split', icon: 'call-split', onPress: onSplit }}
     >
-      <DimensionField entityId={entityId} kind="job" index={0} />
+      {!isWide && jobField}
       <FormRow>
+        {isWide && jobField}
         <DimensionField entityId={entityId} kind="customer" index={0} />
         <DimensionField entityId={entityId} kind="class" index={0} />
       </FormRow>

@@ -181,9 +181,9 @@ describe('editing a submitted request', () => {
   it('saves against the version that it loaded', async () => {
     const { server } = await openEditor();
     await screen.findByLabelText('Total');
-    enterText('Total', '320.50');
+    enterText('Total', '320.25');
     pressButton('Save changes');
     await waitFor(() => expect(server.getRequests(UPDATE)).toHaveLength(1));
-    expect(server.getRequests(UPDATE)[0].body).toMatchObject({ version: 2, lines: [{ amount: '320.50' }] });
+    expect(server.getRequests(UPDATE)[0].body).toMatchObject({ version: 2, lines: [{ amount: '320.25' }] });
   });
 });

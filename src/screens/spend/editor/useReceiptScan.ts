@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { Entity } from '../../../api/generated/api.schemas';
 import { showErrorToast, showToast } from '../../../components';
@@ -22,19 +22,18 @@ export interface ReceiptScanOptions {
   onCancelFirstCapture?: () => void;
 }
 
-/** Takes or picks a receipt, reads it, and fills in the fields that the user has not typed. */
-export function useReceiptScan({ entity, defaultDate, onCancelFirstCapture }: ReceiptScanOptions) {
-  const { imagePicker, receiptReader } = useServices();
+/** Reads a receipt, and fills in the fields that the user has not typed. */
+function useReceiptReading({ entity, defaultDate }: ReceiptScanOptions) {
+  const { receiptReader } = useServices();
   const { getValues, setValue, formState } = useFormContext<RequestValues>();
-  const [camera, setCamera] = useState<'first' | 'open' | 'closed'>(onCancelFirstCapture ? 'first' : 'closed');
-  const [cameraNotice, setCameraNotice] = useState<string>();
   const [readingUri, setReadingUri] = useState<string>();
   const lastReading = useRef<ReceiptFields>(null);
+  const shouldValidate = formState.isSubmitted;
 
   function applyReading(reading: ReceiptFields) {
     const suggestValue = (name: 'vendorName' | 'date' | 'lines.0.amount', field: keyof ReceiptFields, initial = '') => {
       if (['', initial, lastReading.current?.[field]].includes(getValues(name))) {
-        setValue(name, reading[field] ?? '', { shouldDirty: true, shouldValidate: formState.isSubmitted });
+        setValue(name, reading[field] ?? '', { shouldDirty: true, shouldValidate });
       }
     };
     suggestValue('vendorName', 'vendor');
@@ -50,7 +49,6 @@ export function useReceiptScan({ entity, defaultDate, onCancelFirstCapture }: Re
     setValue('receipt', image, { shouldDirty: true });
     setValue('ocrData', null);
     setReadingUri(image?.uri);
-    setCameraNotice(undefined);
   }
 
   async function readImage(image: PickedFile) {
@@ -67,28 +65,44 @@ export function useReceiptScan({ entity, defaultDate, onCancelFirstCapture }: Re
     setReadingUri(uri => (uri === image.uri ? undefined : uri));
   }
 
+  return { isReading: readingUri !== undefined, readImage, removeReceipt: () => setReceipt(null) };
+}
+
+/** Gets a receipt from the camera or the gallery, and reads it. */
+export function useReceiptScan(options: ReceiptScanOptions) {
+  const { onCancelFirstCapture } = options;
+  const { imagePicker } = useServices();
+  const { readImage, ...reading } = useReceiptReading(options);
+  const [camera, setCamera] = useState<'first' | 'open' | 'closed'>(onCancelFirstCapture ? 'first' : 'closed');
+  const [fallback, setFallback] = useState<CaptureResult>();
+
   function pickImage() {
     imagePicker.pickImage().then(image => image && readImage(image), showErrorToast);
   }
 
+  // iOS cannot present the gallery while the camera's modal is up, so it opens after that render.
+  const openGallery = useEffectEvent(pickImage);
+  useEffect(() => {
+    if (fallback) {
+      openGallery();
+    }
+  }, [fallback]);
+
   function finishCapture(result: CaptureResult) {
     setCamera('closed');
-    setCameraNotice(CAMERA_NOTICES[result.status]);
+    setFallback(result.status === 'captured' || result.status === 'cancelled' ? undefined : result);
     if (result.status === 'captured') {
       void readImage(result.image);
-    } else if (result.status !== 'cancelled') {
-      pickImage();
-    } else if (camera === 'first') {
+    } else if (result.status === 'cancelled' && camera === 'first') {
       onCancelFirstCapture?.();
     }
   }
 
   return {
+    ...reading,
     isCameraOpen: camera !== 'closed',
-    isReading: readingUri !== undefined,
-    cameraNotice,
+    cameraNotice: fallback && CAMERA_NOTICES[fallback.status],
     openCamera: () => setCamera('open'),
-    removeReceipt: () => setReceipt(null),
     pickImage,
     finishCapture,
   };

@@ -1,5 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
+import type { OwedAmount } from '../../../api/generated/api.schemas';
 import { useGetSpendSummary, useListSpendRequests } from '../../../api/generated/spend';
 import { invalidateAllQueries } from '../../../api/queryClient';
 import {
@@ -36,6 +37,16 @@ function useSummaryQuery() {
   return useGetSpendSummary(orgId, { entity: entityParam });
 }
 
+/** Each entity pays in its own currency, so the amounts are listed rather than added. */
+function describeOwedAmounts(owed: readonly OwedAmount[], scopeCurrency: string) {
+  const main = owed.find(({ currency }) => currency === scopeCurrency) ?? owed.at(0);
+  if (!main) {
+    return { value: formatMoney('0', scopeCurrency), caption: 'Nothing outstanding' };
+  }
+  const others = owed.filter(item => item !== main).map(({ amount, currency }) => `+ ${formatMoney(amount, currency)}`);
+  return { value: formatMoney(main.amount, main.currency), caption: others.join(' ') || 'Approved, not paid yet' };
+}
+
 function SummaryTiles() {
   const navigation = useAppNavigation();
   const { currency } = useEntityScope();
@@ -59,16 +70,12 @@ function SummaryTiles() {
             />
           )}
           <CardGrid minItemWidth={140}>
-            {(owedToMember.length > 0 ? owedToMember : [{ currency, amount: '0' }]).map(owed => (
-              <KpiTile
-                key={owed.currency}
-                label="Owed to you"
-                color="green"
-                value={formatMoney(owed.amount, owed.currency)}
-                caption={owedToMember.length > 0 ? 'Approved, not paid yet' : 'Nothing outstanding'}
-                onPress={() => openRequests('approved', 'reimbursement')}
-              />
-            ))}
+            <KpiTile
+              label="Owed to you"
+              color="green"
+              {...describeOwedAmounts(owedToMember, currency)}
+              onPress={() => openRequests('approved', 'reimbursement')}
+            />
             <KpiTile
               label="With approvers"
               value={formatNumber(ownSubmittedCount)}

@@ -1,57 +1,34 @@
-import { SpendStatus, SpendType, type ListSpendRequestsParams } from '../../../api/generated/api.schemas';
+import { SpendStatus, type Entity } from '../../../api/generated/api.schemas';
 import { useGetSpendSummary } from '../../../api/generated/spend';
-import {
-  Banner,
-  ChipGroup,
-  ContextSelect,
-  ContextStrip,
-  FilterSheet,
-  SegmentedTabs,
-  Switch,
-} from '../../../components';
-import { SPEND_TYPES } from '../../../components/spend';
+import { Banner, ContextSelect, ContextStrip, SegmentedTabs } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { formatDate, isIsoDate } from '../../../utils/dates';
-import { getPeriodPresets } from '../../../utils/periods';
 import { parseEnumValue } from '../../../utils/routeParams';
+import { parseFilters } from '../../approvals/inbox/InboxFilterSheet';
 import type { SpendListParams } from '../routes';
 import { useCanViewAllSpend } from '../spendOptions';
-
-export const NO_SHEET_FILTERS: SpendListParams = {
-  type: undefined,
-  from: undefined,
-  to: undefined,
-  flagged: undefined,
-  entityId: undefined,
-};
 
 const VIEW_OPTIONS = [
   { value: 'mine', label: 'My requests' },
   { value: 'all', label: "Everyone's requests" },
 ];
 
-const TYPE_OPTIONS = Object.entries(SPEND_TYPES).map(([value, { label, icon }]) => ({ value, label, icon }));
-
 /** A member who can see everyone's requests starts with them. */
 export function useShowsEveryone({ view }: SpendListParams): boolean {
   return useCanViewAllSpend() && view !== 'mine';
 }
 
-export function toListParams(filters: SpendListParams, showsEveryone: boolean): Partial<ListSpendRequestsParams> {
-  return {
-    view: showsEveryone ? 'all' : 'mine',
-    status: parseEnumValue(SpendStatus, filters.status),
-    type: parseEnumValue(SpendType, filters.type),
-    isFlagged: filters.flagged === 'true' || undefined,
-    from: isIsoDate(filters.from ?? '') ? filters.from : undefined,
-    to: isIsoDate(filters.to ?? '') ? filters.to : undefined,
-  };
+/** A link from a close check has an end date and no start. */
+function findOpenEndDate({ from, to = '' }: SpendListParams): string | undefined {
+  return !from && isIsoDate(to) ? to : undefined;
 }
 
-export function countSheetFilters({ type, from, to, flagged, entityId }: SpendListParams): number {
-  return [type, from ?? to, flagged, entityId].filter(Boolean).length;
+export function toListParams(filters: SpendListParams, entities: readonly Entity[]) {
+  const { type, requesterId, from, to = findOpenEndDate(filters), flagged } = parseFilters(filters, entities);
+  const status = parseEnumValue(SpendStatus, filters.status);
+  return { status, type, requesterId, from, to, isFlagged: flagged ? true : undefined };
 }
 
 interface FilterProps {
@@ -103,40 +80,9 @@ export function SpendFilterBar({ filters, onChange }: FilterProps) {
   );
 }
 
-/** Names the limits that a link from another screen set, which the filter sheet has no control for. */
-export function LinkedFilterBanner({ filters: { entityId, from, to = '' }, onChange }: FilterProps) {
-  const { name } = useEntityScope(entityId);
-  const limits = [entityId && `of ${name}`, !from && isIsoDate(to) && `up to ${formatDate(to)}`].filter(Boolean);
-  const clearAction = { label: 'Show all', onPress: () => onChange(NO_SHEET_FILTERS) };
-  return (
-    limits.length > 0 && <Banner icon="filter-variant" message={`Requests ${limits.join(', ')}`} action={clearAction} />
-  );
-}
-
-export function SpendFilterSheet({ filters, ...sheetProps }: FilterProps & { isOpen: boolean; onClose: () => void }) {
-  const { fiscalStartMonth, today } = useEntityScope();
-  const presets = getPeriodPresets(fiscalStartMonth, today);
-  return (
-    <FilterSheet {...sheetProps} value={filters} defaultValue={NO_SHEET_FILTERS}>
-      {(draft, updateDraft) => (
-        <>
-          <ChipGroup label="Type" options={TYPE_OPTIONS} value={draft.type} onChange={type => updateDraft({ type })} />
-          <ChipGroup
-            label="Date"
-            options={presets.map(({ label }) => ({ value: label, label }))}
-            value={presets.find(({ from, to }) => from === draft.from && to === draft.to)?.label}
-            onChange={label => {
-              const preset = presets.find(candidate => candidate.label === label);
-              updateDraft({ from: preset?.from, to: preset?.to });
-            }}
-          />
-          <Switch
-            label="Only requests with a warning"
-            value={draft.flagged === 'true'}
-            onChange={isFlagged => updateDraft({ flagged: isFlagged ? 'true' : undefined })}
-          />
-        </>
-      )}
-    </FilterSheet>
-  );
+/** Shows the end date that a link set, which the filter sheet cannot. */
+export function EndDateBanner({ filters, onChange }: FilterProps) {
+  const endDate = findOpenEndDate(filters);
+  const clearAction = { label: 'All dates', onPress: () => onChange({ to: undefined }) };
+  return endDate && <Banner icon="calendar-outline" message={`Up to ${formatDate(endDate)}`} action={clearAction} />;
 }

@@ -11,10 +11,11 @@ import {
   type ColumnList,
 } from '../../../components';
 import { useEntityColumn } from '../../../components/records';
+import { useChooseEntity } from '../../../hooks/useChooseEntity';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
-import { useSelection } from '../../../hooks/useSelection';
+import { useSelection, type Selection } from '../../../hooks/useSelection';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney, sumAmounts } from '../../../utils/money';
@@ -22,8 +23,12 @@ import { RecordPaymentSheet } from './RecordPaymentSheet';
 
 const MAX_BATCH_SIZE = 500;
 
+function spansEntities(requests: readonly SpendRequest[]): boolean {
+  return new Set(requests.map(request => request.entityId)).size > 1;
+}
+
 function findPaymentObstacle(requests: readonly SpendRequest[]): string | undefined {
-  if (new Set(requests.map(request => request.entityId)).size > 1) {
+  if (spansEntities(requests)) {
     return 'Each entity pays its own. Select from one entity at a time.';
   }
   return requests.length > MAX_BATCH_SIZE ? `Select at most ${MAX_BATCH_SIZE}.` : undefined;
@@ -44,19 +49,20 @@ function usePaymentAmounts() {
   return { getCurrency, formatTotals };
 }
 
-function useColumns(): ColumnList<SpendRequest> {
+function useColumns(requests: readonly SpendRequest[]): ColumnList<SpendRequest> {
   const { getCurrency } = usePaymentAmounts();
+  const isConverted = (item: SpendRequest) => item.currency !== getCurrency(item);
   return [
     { key: 'payee', title: 'Pay to', slot: 'title', flex: 1.4, render: item => (item.payee ?? item.requester).name },
     { key: 'description', title: 'Description', flex: 2.4, render: item => item.description },
     { key: 'number', title: 'Number', slot: 'hidden', width: 80, render: item => item.number },
     { key: 'date', title: 'Date', width: 92, render: item => formatShortDate(item.date) },
     useEntityColumn(),
-    {
+    requests.some(isConverted) && {
       key: 'claimed',
       title: 'Claimed as',
       slot: 'secondaryAmount',
-      render: item => item.currency !== getCurrency(item) && formatMoney(item.amount, item.currency),
+      render: item => isConverted(item) && formatMoney(item.amount, item.currency),
     },
     {
       key: 'amount',
@@ -76,6 +82,15 @@ function usePayableQuery(search: string | undefined) {
   });
 }
 
+/** A payment belongs to one entity, so this asks which when the list has several. */
+function useSelectAll(requests: readonly SpendRequest[], selection: Selection): () => void {
+  const chooseEntity = useChooseEntity();
+  const selectEntity = (entityId: string) =>
+    selection.setKeys(requests.filter(request => request.entityId === entityId).map(request => request.id));
+  return () =>
+    spansEntities(requests) ? chooseEntity(({ id }) => selectEntity(id)) : selectEntity(requests[0].entityId);
+}
+
 export function PayableList({ header }: { header: ReactNode }) {
   const navigation = useAppNavigation();
   const search = useSearch();
@@ -86,7 +101,7 @@ export function PayableList({ header }: { header: ReactNode }) {
   const [requestsToPay, setRequestsToPay] = useState<SpendRequest[]>();
   const requests = getListItems(query.data);
   const selected = requests.filter(request => selection.keys.has(request.id));
-  const selectAll = () => selection.setKeys(requests.map(request => request.id));
+  const selectAll = useSelectAll(requests, selection);
   const payAction = {
     label: 'Record payment',
     needsConnection: true,
@@ -100,7 +115,7 @@ export function PayableList({ header }: { header: ReactNode }) {
         requests.length > 0 && { label: 'Select all to pay', icon: 'check-all', isPrimary: true, onPress: selectAll },
       ]}
       {...{ header, query, search, selection }}
-      columns={useColumns()}
+      columns={useColumns(requests)}
       getKey={request => request.id}
       getItemLabel={request => `${request.number} ${request.description}`}
       searchPlaceholder="Search name, description or number"
