@@ -44,12 +44,15 @@ pub mod organizations;
 pub mod periods;
 pub mod pickers;
 pub mod profile;
+pub mod reclassifications;
 pub mod roles;
 pub mod spend;
 
 // Reports
 pub mod audit_trail;
 pub mod command_center;
+pub mod overhead_pools;
+pub mod profitability;
 pub mod statements;
 
 // Assembly

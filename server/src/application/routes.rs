@@ -29,6 +29,9 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::banking::routes::register_routes(config);
     crate::pickers::routes::register_routes(config);
     crate::statements::routes::register_routes(config);
+    crate::profitability::routes::register_routes(config);
+    crate::overhead_pools::routes::register_routes(config);
+    crate::reclassifications::routes::register_routes(config);
     crate::command_center::routes::register_routes(config);
     crate::audit_trail::routes::register_routes(config);
     crate::spend::register_routes(config);

@@ -125,6 +125,8 @@ define_record_types! {
 
     Import = "import", AuditView;
     Report = "report", AuditView;
+    OverheadPool = "overhead pool", ReportsView;
+    SavedView = "saved view", ReportsView;
     AuditTrail = "audit trail", AuditView;
     // The subject of a refused write.
     Request = "refused request", AuditView;

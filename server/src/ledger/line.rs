@@ -53,7 +53,7 @@ pub struct JournalLine {
 }
 
 /// Codes and names of accounts, dimension values and entities, by ID.
-pub(super) struct References(HashMap<Uuid, RecordReference>);
+pub struct References(HashMap<Uuid, RecordReference>);
 
 impl References {
     pub async fn load(tx: &mut ReadTransaction, ids: impl Iterator<Item = Uuid>) -> sqlx::Result<Self> {

@@ -19,7 +19,7 @@ mod types;
 pub use account_ledger::{AccountLedger, DimensionFilter, LedgerFilter, LedgerLine, LedgerPosition, LedgerTotals};
 pub use conversion::{ConvertedEntry, convert_entry};
 pub use digest::compute_entry_digests;
-pub use line::{JournalLine, describe_lines, load_lines};
+pub use line::{JournalLine, References, describe_lines, load_lines};
 pub use open_period::{check_period_open, get_first_open_date, is_date_closed};
 pub use posting::{post_draft, post_entries, post_entry};
 pub use refusal::{EntryRefusal, PostingError};

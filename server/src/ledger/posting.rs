@@ -118,7 +118,10 @@ fn prepare_entry(context: &PostingContext, id: Uuid, entry: &NewEntry) -> Result
 fn complete_dimensions(context: &PostingContext, source: EntrySource, line: &mut PostedLine) -> Result<(), LineFault> {
     let dimensions = &mut line.dimensions;
     let job_customer_id = dimensions.job_id.and_then(|id| context.dimension_values[&(Dimension::Job, id)]);
-    dimensions.customer_id = dimensions.customer_id.or(job_customer_id);
+    // A reclassification must offset a line exactly, even if its job has gained a customer since.
+    if source != EntrySource::Reclassification {
+        dimensions.customer_id = dimensions.customer_id.or(job_customer_id);
+    }
 
     let account = &context.accounts[&line.account_id.into()];
     match account.required_dimension {

@@ -56,6 +56,8 @@ pub async fn reverse_entry(
     sqlx::query!("UPDATE journal_entries SET status = 'void', version = version + 1 WHERE id = $1", entry_id)
         .execute(tx.db())
         .await?;
+    // A void entry no longer depends on others, such as those whose lines it reclassified.
+    remove_void_restrictions(tx, entry_id).await?;
     let event = NewEvent::new(AuditAction::Void, RecordType::JournalEntry, entry_id, label)
         .with_entity(entity.id)
         .with_before(&json!({"status": "posted"}))

@@ -14,12 +14,14 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
          )
          INSERT INTO dimension_period_totals AS total
          SELECT organization_id, entity_id, dimension, month, value_id, counterparty_entity_id,
-             sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity)
+             sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity),
+             coalesce(sum(revenue) FILTER (WHERE quantity <> 0), 0)
          FROM dimension_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5, 6
          ON CONFLICT (entity_id, dimension, month, value_id, counterparty_entity_id)
          DO UPDATE SET revenue = total.revenue + excluded.revenue,
              cost_of_sales = total.cost_of_sales + excluded.cost_of_sales, labor = total.labor + excluded.labor,
-             other_costs = total.other_costs + excluded.other_costs, quantity = total.quantity + excluded.quantity",
+             other_costs = total.other_costs + excluded.other_costs, quantity = total.quantity + excluded.quantity,
+             priced_revenue = total.priced_revenue + excluded.priced_revenue",
         entry_ids,
     )
     .execute(db)

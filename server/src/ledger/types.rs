@@ -72,6 +72,15 @@ impl Dimensions {
         }
     }
 
+    pub fn with_value(self, dimension: Dimension, id: Uuid) -> Self {
+        match dimension {
+            Dimension::Customer => Self { customer_id: Some(id), ..self },
+            Dimension::Job => Self { job_id: Some(id), ..self },
+            Dimension::Product => Self { product_id: Some(id), ..self },
+            Dimension::Class => Self { class_id: Some(id), ..self },
+        }
+    }
+
     pub fn list_values(&self) -> impl Iterator<Item = (Dimension, Uuid)> {
         Dimension::ALL.into_iter().filter_map(|dimension| Some((dimension, self.get(dimension)?)))
     }

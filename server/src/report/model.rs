@@ -59,7 +59,7 @@ impl Report {
     }
 
     /// Gives every value of an amount column the decimals of the currency.
-    pub(super) fn normalize_amounts(&mut self) {
+    pub fn normalize_amounts(&mut self) {
         for column in self.columns.iter().filter(|column| column.column_type == ColumnType::Amount) {
             for (key, cell) in self.rows.iter_mut().flat_map(|row| &mut row.values.0) {
                 if let (true, Cell::Number(amount)) = (*key == column.key, cell) {

@@ -19,7 +19,8 @@ mod trial_balance;
 mod writer;
 
 pub use books::Books;
-pub use chart::Section;
+pub use chart::{Line, Section};
 pub use loader::{Selection, load_books, load_lines};
 pub use notes::list_translation_notes;
 pub use queries::has_posted_lines;
+pub use timeline::Timeline;

@@ -12,6 +12,7 @@ mod notifications;
 mod openapi;
 mod organizations;
 mod permissions;
+mod profitability;
 mod sign_in;
 mod spend;
 mod statements;

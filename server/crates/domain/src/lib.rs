@@ -8,6 +8,7 @@ pub mod currency;
 pub mod fx;
 pub mod parsing;
 pub mod percentage;
+pub mod profitability;
 pub mod report_period;
 pub mod spend;
 pub mod split;

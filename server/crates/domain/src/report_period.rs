@@ -1,7 +1,7 @@
 //! The date ranges of a report's columns, and their names.
 
 use chrono::{Datelike, Days, Months, NaiveDate};
-use serde::Deserialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use crate::calendar::{DateRange, Month, format_date, get_fiscal_year_start};
@@ -14,7 +14,7 @@ pub enum Interval {
     Quarter,
 }
 
-#[derive(Clone, Copy, Debug, PartialEq, Deserialize, ToSchema)]
+#[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum Comparison {
     PriorPeriod,

@@ -213,7 +213,7 @@ impl<'a> Translator<'a> {
         Ok(if amount.is_zero() { amount } else { amount * self.find_rate(currency, time)? })
     }
 
-    fn find_rate(&mut self, base: Currency, time: RateTime) -> Result<Decimal, MissingRate> {
+    pub fn find_rate(&mut self, base: Currency, time: RateTime) -> Result<Decimal, MissingRate> {
         if base == self.target {
             return Ok(Decimal::ONE);
         }

@@ -5,6 +5,7 @@ mod administration;
 mod audit;
 mod ledger;
 mod parties;
+mod profitability;
 mod reports;
 mod spend;
 
@@ -20,6 +21,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     ledger::list_rows,
     parties::list_rows,
     spend::list_rows,
+    profitability::list_rows,
     reports::list_rows,
 ];
 
