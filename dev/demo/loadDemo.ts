@@ -5,6 +5,7 @@ import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
+import { loadProfitability } from './steps/profitability';
 import { loadRates } from './steps/rates';
 import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
 import { loadApprovalPolicies, loadSpend, loadSpendSettings } from './steps/spend';
@@ -21,6 +22,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
   'Spend requests': loadSpend,
+  Profitability: loadProfitability,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

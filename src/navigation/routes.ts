@@ -6,6 +6,7 @@ import { currencyRoutes, type CurrencyParams } from '../screens/currencies/route
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
+import { profitabilityRoutes, type ProfitabilityParams } from '../screens/profitability/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
@@ -24,6 +25,7 @@ export type RouteParams =
   & PeriodParams
   & ImportParams
   & ReportParams
+  & ProfitabilityParams
   & AuditParams
   & DraftParams
   & SpendParams
@@ -40,6 +42,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...periodRoutes,
   ...importRoutes,
   ...reportRoutes,
+  ...profitabilityRoutes,
   ...auditRoutes,
   ...draftRoutes,
   ...spendRoutes,

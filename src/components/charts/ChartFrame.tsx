@@ -150,7 +150,7 @@ function CategoryAxis({ categories, width }: { categories: readonly Category[]; 
   const longestLength = Math.max(...categories.map(category => category.label.length));
   const labelWidth = Math.min(MAX_LABEL_WIDTH, longestLength * LABEL_CHARACTER_WIDTH + 4);
   // A few categories are names, and all need a label. Many are a time series, whose labels can be thinned out.
-  const stride = categories.length <= 8 ? 1 : Math.ceil(labelWidth / slotWidth);
+  const stride = categories.length <= 9 ? 1 : Math.ceil(labelWidth / slotWidth);
   const boxWidth = stride === 1 ? slotWidth + 8 : labelWidth;
   const getLeft = (index: number) => (index + 0.5) * slotWidth - boxWidth / 2;
   return (

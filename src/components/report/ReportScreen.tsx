@@ -21,13 +21,30 @@ import { ReportWarnings } from './ReportWarnings';
 import { useDrillDown } from './useDrillDown';
 import { useReportExport, type ExportRequest } from './useReportExport';
 
-interface ReportScreenProps extends AppBarProps {
-  query: QueryState<Report>;
+interface ReportScreenProps<TReport extends Report> extends AppBarProps {
+  query: QueryState<TReport>;
   exportRequest: ExportRequest;
   /** The items of the context strip, such as a ContextPeriod. */
   controls: ReactNode;
   /** Shown when the report has no rows. */
   empty: EmptyStateProps;
+  isEmpty?: (report: TReport) => boolean;
+  /** Pinned under the context strip. */
+  header?: ReactNode;
+  /** Replaces what the rows' own `drillDown` opens. */
+  drillDown?: DrillDown;
+  /** Replaces the summary tiles and the table. */
+  renderBody?: (report: TReport) => ReactNode;
+  /** Sheets that belong to the screen. */
+  children?: ReactNode;
+}
+
+type DrillDown = ReturnType<typeof useDrillDown>;
+
+interface ReportBodyProps {
+  report: Report;
+  drillDown: DrillDown | undefined;
+  onRefresh: () => Promise<unknown>;
 }
 
 function SummaryBar({ report: { summary, currency } }: { report: Report }) {
@@ -50,8 +67,9 @@ function SummaryTiles({ report: { summary, currency } }: { report: Report }) {
   );
 }
 
-function ReportBody({ report, onRefresh }: { report: Report; onRefresh: () => Promise<unknown> }) {
-  const table = <ReportTable report={report} onRefresh={onRefresh} {...useDrillDown(report)} />;
+function ReportBody({ report, drillDown, onRefresh }: ReportBodyProps) {
+  const defaultDrillDown = useDrillDown(report);
+  const table = <ReportTable report={report} onRefresh={onRefresh} {...(drillDown ?? defaultDrillDown)} />;
   if (!useIsWide()) {
     return table;
   }
@@ -66,7 +84,9 @@ function ReportBody({ report, onRefresh }: { report: Report; onRefresh: () => Pr
 }
 
 /** Shows any report that the server builds, with its states, totals, notes, drill-down and export. */
-export function ReportScreen({ query, exportRequest, controls, empty, actions = [], ...props }: ReportScreenProps) {
+export function ReportScreen<TReport extends Report>(props: ReportScreenProps<TReport>) {
+  const { query, exportRequest, controls, empty, drillDown, renderBody, actions = [] } = props;
+  const { isEmpty = data => data.rows.length === 0 } = props;
   const isWide = useIsWide();
   const { exportAction, exportSheet } = useReportExport(exportRequest);
   const isRateMissing = isMissingRateError(query.error);
@@ -82,20 +102,22 @@ export function ReportScreen({ query, exportRequest, controls, empty, actions = 
       header={
         <>
           <ContextStrip trailing={exportButton}>{controls}</ContextStrip>
+          {props.header}
           {report && <RefreshErrorBanner query={query} />}
           {report && <ReportWarnings notes={report.notes} />}
         </>
       }
-      footer={!isWide && report && report.rows.length > 0 && <SummaryBar report={report} />}
+      footer={!isWide && report && !isEmpty(report) && <SummaryBar report={report} />}
     >
       {isRateMissing ? (
         <MissingRateState error={query.error} />
       ) : (
-        <QueryBoundary query={query} skeleton={<ListSkeleton />} empty={empty} isEmpty={data => data.rows.length === 0}>
-          {data => <ReportBody report={data} onRefresh={query.refetch} />}
+        <QueryBoundary query={query} skeleton={<ListSkeleton />} empty={empty} isEmpty={isEmpty}>
+          {renderBody ?? (data => <ReportBody report={data} drillDown={drillDown} onRefresh={query.refetch} />)}
         </QueryBoundary>
       )}
       {exportSheet}
+      {props.children}
     </Screen>
   );
 }

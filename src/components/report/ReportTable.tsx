@@ -18,6 +18,7 @@ interface ReportTableProps {
   report: Report;
   canOpen: (row: ReportRow) => boolean;
   onOpen: NonNullable<ReportTableRowProps['onOpen']>;
+  getCellBackground?: ReportTableRowProps['getCellBackground'];
   onRefresh?: () => Promise<unknown>;
 }
 
@@ -91,7 +92,7 @@ function useCollapsedSections(rows: readonly ReportRow[]) {
 }
 
 /** A report's columns and rows. It fills its parent, and scrolls sideways under the labels when it is wider. */
-export function ReportTable({ report, canOpen, onOpen, onRefresh }: ReportTableProps) {
+export function ReportTable({ report, canOpen, onOpen, getCellBackground, onRefresh }: ReportTableProps) {
   const isWide = useIsWide();
   const { width: windowWidth, fontScale } = useWindowDimensions();
   const measured = useMeasuredWidth();
@@ -119,6 +120,7 @@ export function ReportTable({ report, canOpen, onOpen, onRefresh }: ReportTableP
             layout={layout}
             isCollapsed={collapsedKeys.has(row.key)}
             onToggle={toggleSection}
+            getCellBackground={getCellBackground}
             onOpen={canOpen(row) ? onOpen : undefined}
           />
         )}

@@ -25,6 +25,8 @@ export interface ReportTableRowProps {
   onToggle: (sectionKey: string) => void;
   /** Absent when the row opens nothing. Without `column`, the row's label was pressed. */
   onOpen?: (row: ReportRow, column?: ReportColumn) => void;
+  /** Shades a cell, as in a heat map. */
+  getCellBackground?: (row: ReportRow, column: ReportColumn) => string | undefined;
 }
 
 interface CellBodyProps {
@@ -94,9 +96,10 @@ function Row(props: ReportTableRowProps) {
         const opensDetail = onOpen && text && column.range;
         const expandsSection = row.kind === 'section' && text;
         const isLoss = row.kind === 'total' && isNumeric && value?.startsWith('-');
-        const color: ColorName = isLoss ? 'dangerText' : opensDetail ? 'primary' : 'text';
+        const backgroundColor = props.getCellBackground?.(row, column);
+        const color: ColorName = isLoss ? 'dangerText' : opensDetail && !backgroundColor ? 'primary' : 'text';
         return (
-          <View key={column.key} role="cell" style={{ width }}>
+          <View key={column.key} role="cell" style={{ width, backgroundColor }}>
             <CellBody
               onPress={opensDetail ? () => onOpen(row, column) : expandsSection ? () => onToggle(row.key) : undefined}
               label={`${row.label}, ${column.label}: ${text}`}

@@ -9,6 +9,7 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
   account: accountId => ({ name: 'AccountLedger', params: { accountId } }),
   fx_rate: () => ({ name: 'Currencies', params: undefined }),
   journal_entry: id => ({ name: 'JournalEntry', params: { id } }),
+  overhead_pool: () => ({ name: 'OverheadPools', params: undefined }),
   period: () => ({ name: 'Periods', params: undefined }),
   entity: entityId => ({ name: 'EditEntity', params: { entityId } }),
   member: userId => ({ name: 'Member', params: { userId } }),

@@ -26,6 +26,11 @@ export const FINANCIAL_STATEMENTS: ReportGroup = { title: 'Financial statements'
 export const REPORT_CATALOG: ReportGroup[] = [
   FINANCIAL_STATEMENTS,
 
+  { title: 'Analysis', icon: 'lightbulb-on-outline', reports: [
+    { label: 'Profitability', description: 'Who and what makes money, and why that changed', icon: 'chart-waterfall', route: 'Profitability' },
+    { label: 'Overhead pools', description: 'How shared costs are spread', icon: 'call-split', route: 'OverheadPools' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },
