@@ -33,7 +33,7 @@ async function openReport(params: SettingParams = {}, data?: ProfitabilityData, 
   return app;
 }
 
-async function expectLastQuery(server: InMemoryServer, route: string, query: object) {
+async function expectLastQuery(server: InMemoryServer, route: `GET /${string}`, query: object) {
   await waitFor(() => expect(server.getRequests(route).at(-1)?.query).toMatchObject(query));
 }
 

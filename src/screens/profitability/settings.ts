@@ -1,4 +1,10 @@
-import { ProfitDimension, ProfitLayout, ProfitMeasure, type ProfitViewSettings } from '../../api/generated/api.schemas';
+import {
+  ProfitDimension,
+  ProfitLayout,
+  ProfitMeasure,
+  type Comparison,
+  type ProfitViewSettings,
+} from '../../api/generated/api.schemas';
 import { useReportPeriod } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { parseEnumValue } from '../../utils/routeParams';
@@ -12,11 +18,11 @@ function pickFilters(source: Partial<Record<FilterName, string | null>>): Filter
   return Object.fromEntries(names.map(name => [name, source[name] || undefined]));
 }
 
-function parseComparison(text: string | undefined) {
+function parseComparison(text: string | undefined): Comparison | undefined {
   if (text === NO_COMPARISON) {
     return undefined;
   }
-  return text === 'prior_period' ? text : ('prior_year' as const);
+  return text === 'prior_period' ? text : 'prior_year';
 }
 
 /** Everything that decides what the report shows. It lives in the URL, so that Back, reload and links keep it. */
