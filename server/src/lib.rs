@@ -39,6 +39,7 @@ pub mod attachments;
 pub mod banking;
 pub mod imports;
 pub mod invitations;
+pub mod invoicing;
 pub mod members;
 pub mod organizations;
 pub mod periods;

@@ -78,6 +78,20 @@ define_permissions! {
     PoliciesManage = "approval_policies.manage", "manage approval policies and anyone's delegations", [];
     BudgetsView = "budgets.view", "see budgets", [Accountant, Viewer];
 
+    InvoicesView = "invoices.view", "see invoices, their payments and their aging", [Accountant, Staff, Viewer];
+    InvoicesCreate = "invoices.create", "prepare invoices and credit notes", [Accountant, Staff];
+    InvoicesEdit = "invoices.edit", "edit invoices and credit notes", [Accountant, Staff];
+    InvoicesPost = "invoices.post", "post invoices and credit notes", [Accountant, Staff];
+    InvoicesVoid = "invoices.void", "void or write off invoices, and void their payments", [Accountant, Staff];
+    InvoicesPay = "invoices.pay", "record customers' payments and refunds", [Accountant, Staff];
+    BillsView = "bills.view", "see bills, their payments and their aging", [Accountant, Staff, Viewer];
+    BillsCreate = "bills.create", "prepare bills and vendor credits", [Accountant, Staff];
+    BillsEdit = "bills.edit", "edit bills and vendor credits", [Accountant, Staff];
+    BillsPost = "bills.post", "post bills and vendor credits", [Accountant, Staff];
+    BillsVoid = "bills.void", "void or write off bills, and void their payments", [Accountant, Staff];
+    BillsPay = "bills.pay", "pay bills", [Accountant, Staff];
+    TaxCodesManage = "tax_codes.manage", "add or archive tax codes", [Accountant];
+
     OrganizationManage = "organization.manage", "manage the organization and its entities", [];
     MembersView = "members.view", "see members and their access", [Accountant];
     MembersManage = "members.manage", "invite members or change their access", [];

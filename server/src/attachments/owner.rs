@@ -8,6 +8,10 @@ use crate::{
     access::{Permission, Requirement},
     audit::RecordType,
     error::ApiResult,
+    invoicing::{
+        DocumentSide,
+        documents::{self, DocumentAction, DocumentStatus},
+    },
     journals,
     ledger::EntryStatus,
     spend,
@@ -21,9 +25,16 @@ pub const VIEW_REQUIREMENT: Requirement = Requirement::AnyOf(&[
     Permission::SpendCreate,
     Permission::SpendApprove,
     Permission::SpendPay,
+    Permission::InvoicesView,
+    Permission::BillsView,
 ]);
 /// The permissions that let a member change the files of some kind of record.
-pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::JournalsCreate, Permission::SpendCreate]);
+pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[
+    Permission::JournalsCreate,
+    Permission::SpendCreate,
+    Permission::InvoicesCreate,
+    Permission::BillsCreate,
+]);
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
@@ -31,6 +42,8 @@ pub const CHANGE_REQUIREMENT: Requirement = Requirement::AnyOf(&[Permission::Jou
 pub enum AttachmentRecordType {
     JournalEntry,
     SpendRequest,
+    Invoice,
+    Bill,
 }
 
 impl AttachmentRecordType {
@@ -38,6 +51,8 @@ impl AttachmentRecordType {
         match self {
             Self::JournalEntry => RecordType::JournalEntry,
             Self::SpendRequest => RecordType::SpendRequest,
+            Self::Invoice => RecordType::Invoice,
+            Self::Bill => RecordType::Bill,
         }
     }
 
@@ -45,6 +60,7 @@ impl AttachmentRecordType {
         match self {
             Self::JournalEntry => "journal_entries",
             Self::SpendRequest => "spend_requests",
+            Self::Invoice | Self::Bill => "documents",
         }
     }
 }
@@ -73,6 +89,8 @@ pub async fn authorize_owner(
             let can_remove = can_add && entry.status == EntryStatus::Draft;
             Ok(Owner { entity_id: entry.entity_id, label: entry.label, can_add, can_remove })
         }
+        AttachmentRecordType::Invoice => authorize_document(tx, DocumentSide::Sales, id).await,
+        AttachmentRecordType::Bill => authorize_document(tx, DocumentSide::Purchases, id).await,
         AttachmentRecordType::SpendRequest => {
             let request = spend::load_request(tx, id).await?;
             let can_change = spend::check_action(&request, &access, spend::SpendAction::Attach).is_ok();
@@ -84,4 +102,12 @@ pub async fn authorize_owner(
             })
         }
     }
+}
+
+async fn authorize_document(tx: &mut ReadTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Owner> {
+    tx.access().require(side.get_rules().view)?;
+    let document = documents::load_document(tx, side, id).await?;
+    let can_add = documents::check_action(&document, &tx.access(), DocumentAction::Attach).is_ok();
+    let can_remove = can_add && document.status == DocumentStatus::Draft;
+    Ok(Owner { entity_id: document.entity_id, label: document.get_label(), can_add, can_remove })
 }

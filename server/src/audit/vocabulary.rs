@@ -123,6 +123,12 @@ define_record_types! {
     ApprovalPolicy = "approval policy", PoliciesManage;
     Delegation = "delegation", MembersView;
 
+    Invoice = "invoice", InvoicesView;
+    CustomerPayment = "customer payment", InvoicesView;
+    Bill = "bill", BillsView;
+    VendorPayment = "vendor payment", BillsView;
+    TaxCode = "tax code", TaxCodesManage;
+
     Import = "import", AuditView;
     Report = "report", AuditView;
     OverheadPool = "overhead pool", ReportsView;

@@ -41,6 +41,22 @@ pub const DUTY_CONFLICTS: &[DutyConflict] = &[
         },
         link_field: None,
     },
+    DutyConflict {
+        key: "edit_and_pay_vendor",
+        name: "Edit a vendor and pay it",
+        risk: "One person can set up a false vendor, or redirect a real one, and send it money.",
+        first: Duty {
+            permissions: &[Permission::PartiesCreate, Permission::PartiesEdit],
+            record_type: RecordType::Party,
+            actions: &[AuditAction::Create, AuditAction::Update],
+        },
+        second: Duty {
+            permissions: &[Permission::BillsPay],
+            record_type: RecordType::VendorPayment,
+            actions: &[AuditAction::Pay],
+        },
+        link_field: Some("partyId"),
+    },
 ];
 
 #[derive(Clone, Copy, Serialize, ToSchema)]

@@ -7,6 +7,7 @@ mod input;
 mod page;
 mod parameters;
 mod reference;
+mod void_reason;
 
 pub use body::{Json, Upload, get_body_hash};
 pub use client::{Client, ClientKind};
@@ -16,3 +17,4 @@ pub(crate) use page::define_page;
 pub use page::{PageQuery, split_page};
 pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath, SingleEntityQuery};
 pub use reference::{MemberReference, RecordReference};
+pub use void_reason::VoidReason;

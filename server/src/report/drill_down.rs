@@ -2,6 +2,7 @@
 
 use std::collections::BTreeMap;
 
+use chrono::NaiveDate;
 use ledgerspan_domain::calendar::DateRange;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -25,6 +26,19 @@ pub enum DrillDown {
     EntityBreakdown {
         line: String,
         ranges: BTreeMap<String, DateRange>,
+    },
+    /// An invoice, or with `isBill` a bill, or a credit of either.
+    #[serde(rename_all = "camelCase")]
+    Document {
+        document_id: Uuid,
+        is_bill: bool,
+    },
+    /// The aging of one customer's documents, or with `isVendor` one vendor's.
+    #[serde(rename_all = "camelCase")]
+    PartyAging {
+        party_id: Uuid,
+        is_vendor: bool,
+        as_of: NaiveDate,
     },
     ProfitAndLoss {
         ranges: BTreeMap<String, DateRange>,

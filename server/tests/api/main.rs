@@ -6,6 +6,7 @@ mod access;
 mod audit;
 mod health;
 mod imports;
+mod invoicing;
 mod ledger;
 mod live;
 mod notifications;

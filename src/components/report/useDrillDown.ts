@@ -3,7 +3,7 @@ import type { Report, ReportColumn, ReportDrillDown, ReportRow } from '../../api
 import type { RouteName } from '../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 
-const TARGET_ROUTES: Record<ReportDrillDown['type'], RouteName> = {
+const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   ledger: 'AccountLedger',
   journalEntry: 'JournalEntry',
   entityBreakdown: 'EntityBreakdown',
@@ -40,6 +40,9 @@ export function useDrillDown({ columns }: Report) {
     },
     [columns, navigation],
   );
-  const canOpen = ({ drillDown }: ReportRow) => drillDown !== undefined && canOpenRoute(TARGET_ROUTES[drillDown.type]);
+  const canOpen = ({ drillDown }: ReportRow) => {
+    const route = drillDown && TARGET_ROUTES[drillDown.type];
+    return route !== undefined && canOpenRoute(route);
+  };
   return { canOpen, onOpen };
 }

@@ -1,6 +1,7 @@
 //! Pure accounting calculations. Nothing in this crate performs I/O or reads the clock.
 
 pub mod account;
+pub mod aging;
 pub mod approval;
 pub mod balancing;
 pub mod calendar;
@@ -10,8 +11,10 @@ pub mod parsing;
 pub mod percentage;
 pub mod profitability;
 pub mod report_period;
+pub mod settlement;
 pub mod spend;
 pub mod split;
+pub mod tax;
 #[cfg(test)]
 mod testing;
 pub mod translation;

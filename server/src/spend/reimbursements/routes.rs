@@ -1,6 +1,4 @@
 use actix_web::{HttpResponse, Responder, get, post, web};
-use serde::Deserialize;
-use utoipa::ToSchema;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
@@ -14,17 +12,12 @@ use crate::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, Memo, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
     report::{FormatQuery, Report, respond_with_report},
     transaction::{Caller, Lock, Reply},
 };
 
 const READ: Requirement = Requirement::AnyOf(&[SpendView, SpendPay]);
-
-#[derive(Deserialize, ToSchema)]
-struct BatchVoid {
-    reason: Option<Memo>,
-}
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config
@@ -86,9 +79,8 @@ async fn pay_reimbursements(caller: Caller, body: Json<NewReimbursementBatch>) -
 async fn void_reimbursement_batch(
     caller: Caller,
     path: web::Path<RecordPath>,
-    body: Json<BatchVoid>,
+    body: Json<VoidReason>,
 ) -> ApiResult<Reply> {
     let lock = Lock::Record { table: "reimbursement_batches", id: path.id };
-    let reason = body.reason.as_deref().map(String::as_str);
-    caller.write(SpendVoid, lock, async |tx| service::void_batch(tx, path.id, reason).await).await
+    caller.write(SpendVoid, lock, async |tx| service::void_batch(tx, path.id, body.get_text()).await).await
 }

@@ -1,10 +1,12 @@
 //! The entries that decisions post, at the amounts frozen at submission.
 
-use ledgerspan_domain::{account::SystemRole, approval::SpendType};
+use chrono::NaiveDate;
+use ledgerspan_domain::{account::SystemRole, approval::SpendType, currency::Currency, settlement::CarriedAmount};
 use uuid::Uuid;
 
 use crate::{
     access::Entity,
+    banking::build_bank_lines,
     error::ApiResult,
     ledger::{Dimensions, EntrySource, NewEntry, NewLine, get_first_open_date, post_entry},
     spend::model::Request,
@@ -43,8 +45,8 @@ async fn post_debits(
     request: &Request,
     mut lines: Vec<NewLine>,
 ) -> ApiResult<Uuid> {
-    lines.push(build_credit(tx, request).await?);
     let date = get_first_open_date(entity, request.content.date);
+    lines.extend(build_credits(tx, entity, request, date).await?);
     let entry = NewEntry {
         reference: Some(request.number.clone()),
         party_id: request.content.vendor_id,
@@ -54,17 +56,19 @@ async fn post_debits(
 }
 
 /// A reimbursement is owed in the base currency. An expense leaves its payment account in that account's currency.
-async fn build_credit(tx: &mut ReadTransaction, request: &Request) -> ApiResult<NewLine> {
-    let (content, submission) = (&request.content, request.get_submission()?);
-    let base_amount = submission.get_base_amount();
-    let Some(account_id) = content.payment_account_id else {
-        return Ok(NewLine::credit(SystemRole::EmployeePayable, base_amount));
+async fn build_credits(
+    tx: &mut ReadTransaction,
+    entity: &Entity,
+    request: &Request,
+    date: NaiveDate,
+) -> ApiResult<Vec<NewLine>> {
+    let base_amount = request.get_submission()?.get_base_amount();
+    let Some(account_id) = request.content.payment_account_id else {
+        return Ok(vec![NewLine::credit(SystemRole::EmployeePayable, base_amount)]);
     };
-    let foreign_currency =
-        sqlx::query_scalar!("SELECT currency FROM accounts WHERE id = $1", account_id).fetch_one(tx.db()).await?;
-    if foreign_currency.is_none() {
-        return Ok(NewLine::credit(account_id, base_amount));
-    }
-    let line = NewLine::credit(account_id, content.amount).with_currency(content.currency, Some(submission.fx_rate));
-    Ok(NewLine { base_amount: Some(-base_amount), ..line })
+    let query =
+        sqlx::query_scalar!(r#"SELECT currency AS "currency: Currency" FROM accounts WHERE id = $1"#, account_id);
+    let currency = query.fetch_one(tx.db()).await?.unwrap_or(entity.base_currency);
+    let movement = CarriedAmount { amount: -request.content.amount, base_amount: -base_amount };
+    build_bank_lines(tx, entity, account_id, currency, date, movement).await
 }

@@ -3,6 +3,7 @@
 mod account;
 mod administration;
 mod audit;
+mod invoicing;
 mod ledger;
 mod parties;
 mod profitability;
@@ -18,6 +19,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     account::list_rows,
     administration::list_rows,
     audit::list_rows,
+    invoicing::list_rows,
     ledger::list_rows,
     parties::list_rows,
     spend::list_rows,

@@ -1,0 +1,22 @@
+//! Invoices, bills, credit notes and vendor credits, from draft to void.
+
+mod actions;
+mod description;
+mod input;
+mod line_input;
+mod listing;
+mod model;
+mod posting;
+pub mod routes;
+mod service;
+mod storage;
+mod types;
+
+pub use actions::{DocumentAction, check_action};
+pub use description::describe_document;
+pub use input::{DocumentInput, build_content};
+pub use line_input::DocumentLineInput;
+pub use model::{Content, DocumentKind, DocumentStatus, Line, StoredDocument};
+pub use service::{create_document, get_document, insert_draft, post_document};
+pub use storage::{load_document, load_documents, mark_void, store_document};
+pub use types::{Document, DocumentSummary};

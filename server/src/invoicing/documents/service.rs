@@ -1,0 +1,176 @@
+use uuid::Uuid;
+
+use super::{
+    Content, Document, DocumentAction, DocumentInput, DocumentStatus, StoredDocument,
+    actions::find_amounts_lock,
+    build_content, check_action, describe_document,
+    input::apply_table_rate,
+    posting::issue_document,
+    storage::{self, load_document, store_document},
+};
+use crate::{
+    audit::AuditAction,
+    error::{ApiError, ApiResult, check_version},
+    invoicing::{DocumentSide, movements::reverse_posting},
+    transaction::{ReadTransaction, WriteTransaction},
+};
+
+pub async fn get_document(tx: &mut ReadTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    let document = load_document(tx, side, id).await?;
+    describe_document(tx, &document).await
+}
+
+/// The totals, rate and duplicate warning of a document that is not saved. `id` is that of the one being edited.
+pub async fn preview_document(
+    tx: &mut ReadTransaction,
+    side: DocumentSide,
+    id: Option<Uuid>,
+    input: &DocumentInput,
+) -> ApiResult<Document> {
+    let draft = StoredDocument::new_draft(input.entity_id, side, build_content(tx, side, input).await?, tx.user_id());
+    describe_document(tx, &StoredDocument { id: id.unwrap_or(draft.id), ..draft }).await
+}
+
+pub async fn create_document(
+    tx: &mut WriteTransaction,
+    side: DocumentSide,
+    input: &DocumentInput,
+) -> ApiResult<Document> {
+    let content = build_content(tx, side, input).await?;
+    let draft = StoredDocument::new_draft(input.entity_id, side, content, tx.user_id());
+    insert_draft(tx, &draft).await
+}
+
+pub async fn insert_draft(tx: &mut WriteTransaction, draft: &StoredDocument) -> ApiResult<Document> {
+    store_document(tx, draft).await?;
+    record_change(tx, draft, AuditAction::Create, None, None).await
+}
+
+/// A new draft dated today, with the same terms and today's rate.
+pub async fn duplicate_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    let original = load_for_action(tx, side, id, DocumentAction::Duplicate).await?;
+    let entity = tx.get_entity(original.entity_id)?;
+    let date = entity.get_today(tx.now());
+    let due_date = date + (original.content.due_date - original.content.date);
+    let mut content = Content { date, due_date, reference: None, original_id: None, ..original.content };
+    apply_table_rate(tx, &entity, &mut content).await?;
+    let draft = StoredDocument::new_draft(entity.id, side, content, tx.user_id());
+    insert_draft(tx, &draft).await
+}
+
+/// Changing an issued document's amounts reverses its entry and posts a new one.
+pub async fn update_document(
+    tx: &mut WriteTransaction,
+    side: DocumentSide,
+    id: Uuid,
+    input: &DocumentInput,
+) -> ApiResult<Document> {
+    let mut document = load_for_action(tx, side, id, DocumentAction::Edit).await?;
+    check_version(
+        document.version,
+        input.version.ok_or_else(|| ApiError::invalid_field("version", "Fill in this field."))?,
+    )?;
+    let content = build_edited_content(tx, &document, input).await?;
+    let before = describe_document(tx, &document).await?;
+
+    match document.entry_id.filter(|_| !content.posts_same_entry(&document.content)) {
+        Some(entry_id) => {
+            tx.access().require(side.get_rules().post)?;
+            if let Some(reason) = find_amounts_lock(&document, &tx.get_entity(document.entity_id)?) {
+                return Err(ApiError::conflict("amounts_locked", reason));
+            }
+            reverse_posting(tx, entry_id, None).await?;
+            document.content = content;
+            issue_document(tx, &mut document).await?;
+        }
+        None => {
+            document.content = content;
+            store_document(tx, &document).await?;
+        }
+    }
+    record_change(tx, &document, AuditAction::Update, Some(&before), None).await
+}
+
+pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    let mut document = load_for_action(tx, side, id, DocumentAction::Post).await?;
+    let before = describe_document(tx, &document).await?;
+    // A better table rate may have arrived since the draft was saved.
+    if document.content.fx_rate_date.is_some() {
+        let entity = tx.get_entity(document.entity_id)?;
+        apply_table_rate(tx, &entity, &mut document.content).await?;
+    }
+    issue_document(tx, &mut document).await?;
+    record_change(tx, &document, AuditAction::Post, Some(&before), None).await
+}
+
+pub async fn void_document(
+    tx: &mut WriteTransaction,
+    side: DocumentSide,
+    id: Uuid,
+    reason: Option<&str>,
+) -> ApiResult<Document> {
+    let document = load_for_action(tx, side, id, DocumentAction::Void).await?;
+    let before = describe_document(tx, &document).await?;
+    let entry_id =
+        document.entry_id.ok_or_else(|| ApiError::internal(format!("posted document has no entry: id={id}")))?;
+    reverse_posting(tx, entry_id, reason).await?;
+    storage::mark_void(tx, id).await?;
+    record_change(tx, &document, AuditAction::Void, Some(&before), reason).await
+}
+
+pub async fn delete_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<()> {
+    let document = load_for_action(tx, side, id, DocumentAction::Delete).await?;
+    let before = describe_document(tx, &document).await?;
+    storage::delete_draft(tx, id).await?;
+    tx.record_event(document.build_event(AuditAction::Delete).with_before(&before));
+    Ok(())
+}
+
+async fn load_for_action(
+    tx: &mut ReadTransaction,
+    side: DocumentSide,
+    id: Uuid,
+    action: DocumentAction,
+) -> ApiResult<StoredDocument> {
+    let document = load_document(tx, side, id).await?;
+    check_action(&document, &tx.access(), action)?;
+    Ok(document)
+}
+
+async fn build_edited_content(
+    tx: &mut ReadTransaction,
+    document: &StoredDocument,
+    input: &DocumentInput,
+) -> ApiResult<Content> {
+    if input.entity_id != document.entity_id {
+        return Err(ApiError::invalid_field("entityId", "A document can't move to another entity."));
+    }
+    let (stored, mut content) = (&document.content, build_content(tx, document.side, input).await?);
+    if content.kind != stored.kind {
+        return Err(ApiError::invalid_field("isCredit", "A document can't change to or from a credit."));
+    }
+    // An issued document keeps its booked rate, even if the table has changed since.
+    let is_issued = document.status != DocumentStatus::Draft;
+    let keeps_rate = input.fx_rate.is_none_or(|rate| *rate == stored.fx_rate) && content.original_id.is_none();
+    if is_issued && keeps_rate && (content.date, content.currency) == (stored.date, stored.currency) {
+        content.set_rate(stored.fx_rate, stored.fx_rate_date, tx.get_entity(document.entity_id)?.base_currency);
+    }
+    Ok(content)
+}
+
+/// Rereads the document, whose balance and status movements may have changed, and audits it.
+async fn record_change(
+    tx: &mut WriteTransaction,
+    document: &StoredDocument,
+    action: AuditAction,
+    before: Option<&Document>,
+    reason: Option<&str>,
+) -> ApiResult<Document> {
+    let after = get_document(tx, document.side, document.id).await?;
+    let event = document.build_event(action).with_after(&after).with_reason(reason);
+    tx.record_event(match before {
+        Some(before) => event.with_before(before),
+        None => event,
+    });
+    Ok(after)
+}

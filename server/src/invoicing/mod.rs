@@ -1,0 +1,18 @@
+//! Invoices, bills, their credits and payments: the receivable and payable subledgers.
+
+pub mod aging;
+pub mod documents;
+mod movements;
+pub mod payments;
+mod side;
+pub mod tax;
+
+pub use side::DocumentSide;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    documents::routes::register_routes(config);
+    payments::routes::register_routes(config);
+    tax::routes::register_routes(config);
+    aging::routes::register_routes(config);
+}

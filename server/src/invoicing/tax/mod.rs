@@ -1,0 +1,7 @@
+//! Tax codes, and the summary of the tax charged and paid.
+
+mod codes;
+pub mod routes;
+mod summary;
+
+pub use codes::{TaxCode, list_tax_codes};

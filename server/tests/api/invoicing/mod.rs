@@ -1,0 +1,7 @@
+mod aging;
+mod credits;
+mod documents;
+pub mod fixture;
+mod payments;
+mod simulation;
+mod tax;
