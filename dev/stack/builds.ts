@@ -3,6 +3,10 @@ import { getPackageBinary, PROJECT_ROOT, SERVER_DIRECTORY } from './paths';
 import { requireRust } from './prerequisites';
 import { runCommand } from './processes';
 
+export function getCargoBinary(profile: 'debug' | 'release', name: string): string {
+  return path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target', profile, name);
+}
+
 /** Builds the debug server and returns its path. SERVER_BINARY names a finished build to use instead. */
 export async function buildServer(): Promise<string> {
   if (process.env.SERVER_BINARY) {
@@ -15,7 +19,7 @@ export async function buildServer(): Promise<string> {
     args: ['build', '--locked', '--workspace', '--bin', 'ledgerspan-server'],
     cwd: SERVER_DIRECTORY,
   });
-  return path.resolve(SERVER_DIRECTORY, process.env.CARGO_TARGET_DIR ?? 'target', 'debug/ledgerspan-server');
+  return getCargoBinary('debug', 'ledgerspan-server');
 }
 
 /** Builds the production web client and returns its directory. WEB_ROOT names a finished build to use instead. */
