@@ -40,6 +40,7 @@ pub mod banking;
 pub mod imports;
 pub mod invitations;
 pub mod invoicing;
+pub mod jobs;
 pub mod members;
 pub mod organizations;
 pub mod periods;
@@ -48,6 +49,7 @@ pub mod profile;
 pub mod reclassifications;
 pub mod roles;
 pub mod spend;
+pub mod timesheets;
 
 // Reports
 pub mod audit_trail;

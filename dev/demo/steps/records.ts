@@ -4,6 +4,7 @@ import type {
   DimensionValue,
   NewBankAccount,
   NewDimensionValue,
+  NewJob,
   NewParty,
   Party,
 } from '../../../src/api/generated/api.schemas';
@@ -35,8 +36,8 @@ async function createParty(api: ApiClient, entity: DemoEntity, kind: NewParty['k
   return party.id;
 }
 
-async function createDimensionValue(api: ApiClient, path: string, value: NewDimensionValue) {
-  return (await api.post<DimensionValue, NewDimensionValue>(path, value)).id;
+async function createDimensionValue(api: ApiClient, path: string, value: NewDimensionValue | NewJob) {
+  return (await api.post<DimensionValue>(path, value)).id;
 }
 
 export const readAccounts = forEachEntity(async ({ members }, entity) => {

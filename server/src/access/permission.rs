@@ -65,8 +65,13 @@ define_permissions! {
     BankingManage = "banking.manage", "add or edit bank accounts", [Accountant];
 
     CostRatesView = "cost_rates.view", "see cost rates and each person's labor cost", [Accountant];
+    CostRatesEdit = "cost_rates.edit", "set cost rates", [Accountant];
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
+    JobsEdit = "jobs.edit", "edit jobs and their budgets, projects and classes", [Accountant, Staff];
+    TimeCreate = "time.create", "enter their own time", [Accountant, Staff, Employee, Approver];
+    TimeView = "time.view", "see everyone's time", [Accountant];
+    TimeManage = "time.manage", "enter or change anyone's time", [Accountant];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];
 
     SpendCreate = "spend.create", "submit expenses and purchase requests", [Accountant, Staff, Employee, Approver];

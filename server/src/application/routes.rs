@@ -26,6 +26,8 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::attachments::routes::register_routes(config);
     crate::parties::routes::register_routes(config);
     crate::dimensions::routes::register_routes(config);
+    crate::jobs::register_routes(config);
+    crate::timesheets::routes::register_routes(config);
     crate::banking::routes::register_routes(config);
     crate::pickers::routes::register_routes(config);
     crate::statements::routes::register_routes(config);

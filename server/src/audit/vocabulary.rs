@@ -115,6 +115,9 @@ define_record_types! {
     Job = "job", JobsView;
     Product = "product", JobsView;
     Class = "class", JobsView;
+    Project = "project", JobsView;
+    TimeEntry = "time entry", TimeView, owner = "member";
+    CostRate = "cost rate", CostRatesView;
 
     SpendRequest = "spend request", SpendView, owner = "requester";
     ReimbursementBatch = "reimbursement payment", SpendPay;

@@ -1,48 +1,67 @@
-use actix_web::post;
+use actix_web::{Responder, get, patch, post, web};
 use ledgerspan_domain::account::Dimension;
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::{DimensionValue, NewDimensionValue, create_dimension_value};
+use super::{
+    DimensionValue, NewDimensionValue, create_dimension_value,
+    named_records::{CLASSES, NamedRecord, NamedRecordChanges, NamedRecordFilter},
+};
 use crate::{
     access::Permission,
     error::ApiResult,
-    http::{Json, OrganizationPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page},
     transaction::{Caller, Lock, Reply},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
-    config.service(create_job).service(create_product).service(create_class);
-}
+define_page!(ClassPage, NamedRecord);
 
-/// Add a job.
-#[utoipa::path(tag = "dimensions", params(OrganizationPath), responses((status = 201, body = DimensionValue)))]
-#[post("/jobs")]
-async fn create_job(caller: Caller, body: Json<NewDimensionValue>) -> ApiResult<Reply> {
-    write_value(caller, Permission::JobsCreate, Dimension::Job, &body).await
+pub fn register_routes(config: &mut ServiceConfig) {
+    config.service(create_product).service(list_classes).service(create_class).service(update_class);
 }
 
 /// Add a product.
 #[utoipa::path(tag = "dimensions", params(OrganizationPath), responses((status = 201, body = DimensionValue)))]
 #[post("/products")]
 async fn create_product(caller: Caller, body: Json<NewDimensionValue>) -> ApiResult<Reply> {
-    write_value(caller, Permission::ProductsCreate, Dimension::Product, &body).await
+    caller
+        .write(Permission::ProductsCreate, Lock::Entity(body.entity_id), async |tx| {
+            create_dimension_value(tx, Dimension::Product, &body).await
+        })
+        .await
+        .map(Reply::into_created)
+}
+
+/// List classes by name.
+#[utoipa::path(
+    tag = "dimensions",
+    params(OrganizationPath, EntityQuery, NamedRecordFilter, PageQuery),
+    responses((status = 200, body = ClassPage))
+)]
+#[get("/classes")]
+async fn list_classes(
+    caller: Caller,
+    scope: web::Query<EntityQuery>,
+    filter: web::Query<NamedRecordFilter>,
+    page: web::Query<PageQuery>,
+) -> ApiResult<impl Responder> {
+    let mut tx = caller.read(Permission::JobsView).await?;
+    let (items, next_cursor) = CLASSES.list_records(&mut tx, scope.entity, &filter, &page).await?;
+    Ok(web::Json(ClassPage { items, next_cursor }))
 }
 
 /// Add a class, which is a business activity.
-#[utoipa::path(tag = "dimensions", params(OrganizationPath), responses((status = 201, body = DimensionValue)))]
+#[utoipa::path(tag = "dimensions", params(OrganizationPath), responses((status = 201, body = NamedRecord)))]
 #[post("/classes")]
 async fn create_class(caller: Caller, body: Json<NewDimensionValue>) -> ApiResult<Reply> {
-    write_value(caller, Permission::JobsCreate, Dimension::Class, &body).await
+    let lock = Lock::Entity(body.entity_id);
+    let reply = caller.write(Permission::JobsCreate, lock, async |tx| CLASSES.create_record(tx, &body).await).await?;
+    Ok(reply.into_created())
 }
 
-async fn write_value(
-    caller: Caller,
-    permission: Permission,
-    dimension: Dimension,
-    input: &NewDimensionValue,
-) -> ApiResult<Reply> {
-    caller
-        .write(permission, Lock::Entity(input.entity_id), async |tx| create_dimension_value(tx, dimension, input).await)
-        .await
-        .map(Reply::into_created)
+/// Change or archive a class.
+#[utoipa::path(tag = "dimensions", params(RecordPath), responses((status = 200, body = NamedRecord)))]
+#[patch("/classes/{id}")]
+async fn update_class(caller: Caller, path: web::Path<RecordPath>, body: Json<NamedRecordChanges>) -> ApiResult<Reply> {
+    let lock = CLASSES.build_lock(path.id);
+    caller.write(Permission::JobsEdit, lock, async |tx| CLASSES.update_record(tx, path.id, &body).await).await
 }

@@ -6,7 +6,7 @@ use uuid::Uuid;
 use crate::{
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
-    http::{Code, Name, RecordReference},
+    http::{Code, Name},
     parties::{self, NewParty, PartyKind},
     transaction::WriteTransaction,
 };
@@ -19,8 +19,6 @@ pub struct NewDimensionValue {
     /// A product's SKU. Records of several entities that share a code are one row in consolidated reports.
     #[serde(alias = "sku")]
     pub code: Option<Code>,
-    /// Only a job has a customer.
-    pub customer_id: Option<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -30,7 +28,6 @@ pub struct DimensionValue {
     pub entity_id: Uuid,
     pub name: String,
     pub code: Option<String>,
-    pub customer: Option<RecordReference>,
 }
 
 /// Creates a customer, job, product or class from a name and an optional code.
@@ -44,9 +41,8 @@ pub async fn create_dimension_value(
         entity_id: tx.get_locked_entity(input.entity_id)?.id,
         name: input.name.to_string(),
         code: input.code.as_deref().cloned(),
-        customer: find_customer(tx, dimension, input).await?,
     };
-    let DimensionValue { id, entity_id, name, code, .. } = &value;
+    let DimensionValue { id, entity_id, name, code } = &value;
     let organization_id = tx.organization_id();
     let (record_type, query) = match dimension {
         Dimension::Customer => {
@@ -59,13 +55,12 @@ pub async fn create_dimension_value(
         Dimension::Job => (
             RecordType::Job,
             sqlx::query!(
-                "INSERT INTO jobs (id, organization_id, entity_id, name, code, customer_id) VALUES ($1, $2, $3, $4, $5, $6)",
+                "INSERT INTO jobs (id, organization_id, entity_id, name, code) VALUES ($1, $2, $3, $4, $5)",
                 id,
                 organization_id,
                 entity_id,
                 name,
                 code.as_deref(),
-                input.customer_id,
             ),
         ),
         Dimension::Product => (
@@ -91,36 +86,17 @@ pub async fn create_dimension_value(
             ),
         ),
     };
-    query.execute(tx.db()).await.map_err(|error| describe_insert_error(dimension, error))?;
+    query.execute(tx.db()).await.map_err(|error| describe_code_conflict(record_type, error))?;
     tx.record_event(
         NewEvent::new(AuditAction::Create, record_type, *id, name).with_entity(*entity_id).with_after(&value),
     );
     Ok(value)
 }
 
-async fn find_customer(
-    tx: &mut WriteTransaction,
-    dimension: Dimension,
-    input: &NewDimensionValue,
-) -> ApiResult<Option<RecordReference>> {
-    let Some(customer_id) = input.customer_id else { return Ok(None) };
-    if dimension != Dimension::Job {
-        return Err(ApiError::invalid_field("customerId", "Only a job has a customer."));
-    }
-    let customer = sqlx::query_as!(
-        RecordReference,
-        "SELECT id, code, name FROM parties WHERE id = $1 AND entity_id = $2 AND kind = 'customer'",
-        customer_id,
-        input.entity_id,
-    )
-    .fetch_optional(tx.db())
-    .await?;
-    customer.map(Some).ok_or_else(|| ApiError::invalid_field("customerId", "Choose a customer of this entity."))
-}
-
-fn describe_insert_error(dimension: Dimension, error: sqlx::Error) -> ApiError {
+/// For a write to a table whose only unique constraint besides the ID is on the code.
+pub fn describe_code_conflict(record_type: RecordType, error: sqlx::Error) -> ApiError {
     if error.as_database_error().is_some_and(|error| error.is_unique_violation()) {
-        return ApiError::invalid_field("code", format!("Another {} already has this code.", dimension.as_str()));
+        return ApiError::invalid_field("code", format!("Another {} already has this code.", record_type.get_noun()));
     }
     error.into()
 }

@@ -12,4 +12,6 @@ mod service;
 pub use authority::Authority;
 pub use grant::{Grant, GrantDetails};
 pub use membership::{Membership, find_membership};
-pub use service::{Member, insert_member, list_all_members, list_members, record_own_membership};
+pub use service::{
+    Member, insert_member, is_entity_member, list_all_members, list_member_options, list_members, record_own_membership,
+};

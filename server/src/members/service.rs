@@ -99,6 +99,13 @@ pub async fn list_member_options(
     Ok(queries::list_references(tx.db(), &user_ids, &build_search_pattern(search)).await?)
 }
 
+/// Whether `user_id` is a member with current access to the entity.
+pub async fn is_entity_member(tx: &mut ReadTransaction, entity_id: Uuid, user_id: Uuid) -> ApiResult<bool> {
+    let (organization_id, now) = (tx.organization_id(), tx.now());
+    let access = Access::find(tx.db(), organization_id, user_id, now).await?;
+    Ok(access.is_some_and(|access| access.get_entity(entity_id).is_ok()))
+}
+
 pub async fn insert_member(
     db: &mut PgConnection,
     organization_id: Uuid,

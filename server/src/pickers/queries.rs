@@ -19,6 +19,7 @@ pub enum PickerKind {
     /// Vendors and contractors.
     Vendors,
     Jobs,
+    Projects,
     Products,
     Classes,
     BankAccounts,
@@ -69,6 +70,7 @@ pub async fn search_options(
                UNION ALL SELECT id, entity_id, code, name, active, name FROM parties
                WHERE $1 = 'vendors' AND kind IN ('vendor', 'contractor')
                UNION ALL SELECT id, entity_id, code, name, status = 'active', name FROM jobs WHERE $1 = 'jobs'
+               UNION ALL SELECT id, entity_id, code, name, active, name FROM projects WHERE $1 = 'projects'
                UNION ALL SELECT id, entity_id, code, name, active, name FROM products WHERE $1 = 'products'
                UNION ALL SELECT id, entity_id, code, name, active, name FROM classes WHERE $1 = 'classes'
                UNION ALL SELECT id, entity_id, currency, name, true, name FROM bank_accounts WHERE $1 = 'bank-accounts'

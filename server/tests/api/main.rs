@@ -7,6 +7,7 @@ mod audit;
 mod health;
 mod imports;
 mod invoicing;
+mod jobs;
 mod ledger;
 mod live;
 mod notifications;

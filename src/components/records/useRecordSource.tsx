@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Permission, RecordReference, SearchPickerOptionsParams } from '../../api/generated/api.schemas';
-import { createClass, createJob, createProduct } from '../../api/generated/dimensions';
+import { createClass, createProduct } from '../../api/generated/dimensions';
+import { createJob, createProject } from '../../api/generated/jobs';
 import { createParty } from '../../api/generated/parties';
 import { getSearchPickerOptionsQueryKey, searchPickerOptions } from '../../api/generated/pickers';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
@@ -11,7 +12,7 @@ import { toAccountOption, toRecordOption, type RecordOption } from './recordOpti
 
 const OPTION_LIMIT = 100;
 
-export type RecordKind = 'account' | 'customer' | 'vendor' | 'job' | 'product' | 'class' | 'bankAccount';
+export type RecordKind = 'account' | 'customer' | 'vendor' | 'job' | 'project' | 'product' | 'class' | 'bankAccount';
 
 interface RecordKindDefinition {
   label: string;
@@ -37,6 +38,7 @@ export const RECORD_KINDS: Record<RecordKind, RecordKindDefinition> = {
     createRecord: (orgId, body) => createParty(orgId, { ...body, kind: 'vendor' }),
   },
   job: { label: 'Job', path: 'jobs', createPermission: 'jobs.create', createRecord: createJob },
+  project: { label: 'Project', path: 'projects', createPermission: 'jobs.create', createRecord: createProject },
   product: { label: 'Product', path: 'products', createPermission: 'products.create', createRecord: createProduct },
   class: { label: 'Class', path: 'classes', createPermission: 'jobs.create', createRecord: createClass },
 };

@@ -30,7 +30,7 @@ pub fn build_predicate(
         (Action::Transfer, Type::Organization, _) => "transferred ownership of".to_owned(),
         (Action::Preview, Type::AccessPreview, _) => "previewed the app as".to_owned(),
         (_, Type::AccessPreview, _) => "ended the preview as".to_owned(),
-        (_, Type::AccessReview | Type::PostingRule, _) => format!("{verb} the {noun} of"),
+        (_, Type::AccessReview | Type::PostingRule | Type::CostRate, _) => format!("{verb} the {noun} of"),
         (_, Type::Import | Type::Period | Type::Report, _) | (Action::Reveal, _, _) => verb.to_owned(),
 
         (_, _, Some(name)) if name.to_lowercase().starts_with(&format!("{noun} ")) => verb.to_owned(),

@@ -140,8 +140,7 @@ async fn create_value(tx: &mut WriteTransaction, entity_id: Uuid, dimension: Dim
         Dimension::Job | Dimension::Class => Permission::JobsCreate,
         Dimension::Product => Permission::ProductsCreate,
     })?;
-    let input =
-        NewDimensionValue { entity_id, name: name.parse().map_err(ApiError::invalid)?, code: None, customer_id: None };
+    let input = NewDimensionValue { entity_id, name: name.parse().map_err(ApiError::invalid)?, code: None };
     Ok(create_dimension_value(tx, dimension, &input).await?.id)
 }
 

@@ -4,6 +4,7 @@ mod account;
 mod administration;
 mod audit;
 mod invoicing;
+mod jobs;
 mod ledger;
 mod parties;
 mod profitability;
@@ -20,6 +21,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     administration::list_rows,
     audit::list_rows,
     invoicing::list_rows,
+    jobs::list_rows,
     ledger::list_rows,
     parties::list_rows,
     spend::list_rows,
