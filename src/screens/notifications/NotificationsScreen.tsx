@@ -6,7 +6,7 @@ import {
   listNotifications,
   useMarkNotificationsRead,
 } from '../../api/generated/notifications';
-import { Avatar, ListScreen, mergeClasses, showErrorToast, Text, Touchable, tw, useListQuery } from '../../components';
+import { Avatar, ListScreen, showErrorToast, Text, Touchable, tw, useListQuery } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useGutter } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
@@ -22,10 +22,7 @@ function NotificationRow({ notification, onPress }: { notification: MemberNotifi
   return (
     <Touchable
       onPress={onPress}
-      style={[
-        mergeClasses('flex-row gap-3 border-b border-border py-3', isRead ? 'bg-surface' : 'bg-primaryTint'),
-        { paddingHorizontal: useGutter() },
-      ]}
+      style={[tw`flex-row gap-3 border-b border-border bg-surface py-3`, { paddingHorizontal: useGutter() }]}
     >
       <Avatar icon={icon} tone={isRead ? 'neutral' : tone} />
       <View style={tw`flex-1 gap-0.5`}>

@@ -86,11 +86,10 @@ function DecisionSubject({ requests }: Pick<PendingDecision, 'requests'>) {
   const amount = isBulk
     ? formatMoney(sumAmounts(requests.map(request => request.groupAmount)), groupCurrency)
     : formatMoney(first.amount, first.currency);
-  const flags = requests.flatMap(({ number, flags: ownFlags }) =>
-    ownFlags
+  const listWarnings = ({ number, flags }: SpendRequest) =>
+    flags
       .filter(flag => flag.kind !== 'receipt_matches')
-      .map(flag => (isBulk ? { ...flag, message: `${number}: ${flag.message}` } : flag)),
-  );
+      .map(flag => (isBulk ? { ...flag, message: `${number}: ${flag.message}` } : flag));
   return (
     <Card style={tw`bg-background`}>
       <View style={tw`flex-row items-start gap-3`}>
@@ -104,9 +103,11 @@ function DecisionSubject({ requests }: Pick<PendingDecision, 'requests'>) {
           {amount}
         </Text>
       </View>
-      {flags.length > 0 && (
+      {requests.some(request => listWarnings(request).length > 0) && (
         <BadgeRow>
-          <SpendFlagBadges flags={flags} />
+          {requests.map(request => (
+            <SpendFlagBadges key={request.id} flags={listWarnings(request)} />
+          ))}
         </BadgeRow>
       )}
     </Card>

@@ -6,6 +6,8 @@ import { getFirstOpenDate, isDateClosed } from '../../../utils/periods';
 import { formatCount } from '../../../utils/text';
 
 export const MAX_COMMENT_LENGTH = 2000;
+export const ABOVE_LIMIT_MESSAGE =
+  'This is above your limit, so your approval counts as a sign-off. Someone with a higher limit must approve it too.';
 
 /** In the order of their buttons. */
 export const VERDICTS: Record<Verdict, Pick<Action, 'label' | 'variant'>> = {
@@ -39,7 +41,7 @@ function describeFinalApproval(request: SpendRequest, entity: Entity | undefined
 
 function describeApproval(request: SpendRequest, entity: Entity | undefined): string {
   if (request.isAboveOwnLimit) {
-    return 'This is above your limit, so your approval counts as a sign-off and it moves on.';
+    return ABOVE_LIMIT_MESSAGE;
   }
   const steps = request.approval?.steps ?? [];
   // A step for amounts above a limit is only projected, and a member with authority makes it unnecessary.

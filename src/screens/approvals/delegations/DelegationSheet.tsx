@@ -1,3 +1,4 @@
+import { addWeeks } from 'date-fns';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { createDelegation, useListApprovers } from '../../../api/generated/delegations';
@@ -15,6 +16,7 @@ import {
 } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useHasPermission, useProfile } from '../../../hooks/useOrganization';
+import { toDate, toIsoDate } from '../../../utils/dates';
 import { toApproverOption } from '../approverOptions';
 import { describeDelegation } from './delegationText';
 
@@ -32,7 +34,12 @@ export function DelegationSheet({ onClose }: { onClose: () => void }) {
   const canDelegateForOthers = useHasPermission('approval_policies.manage');
   const defaultDelegatorId = useHasPermission('spend.approve') ? userId : '';
   const approvers = useListApprovers(orgId);
-  const form = useZodForm(schema, { delegatorId: defaultDelegatorId, delegateId: '', startDate: today, endDate: '' });
+  const form = useZodForm(schema, {
+    delegatorId: defaultDelegatorId,
+    delegateId: '',
+    startDate: today,
+    endDate: toIsoDate(addWeeks(toDate(today), 1)),
+  });
   const { control } = form;
   const delegatorId = useWatch({ control, name: 'delegatorId' });
   const options = approvers.data?.members.map(toApproverOption) ?? [];

@@ -19,7 +19,7 @@ function CardContent({ request, hasCheckbox }: { request: SpendRequest; hasCheck
   const { entities } = useOrganization();
   const groupCurrency = useGroupCurrency();
   const { currency, groupAmount, lines } = request;
-  const entityName = entities.length > 1 && entities.find(({ id }) => id === request.entityId)?.name;
+  const entityName = entities.length > 1 ? entities.find(({ id }) => id === request.entityId)?.name : undefined;
   return (
     <>
       <View style={mergeClasses('flex-row flex-wrap items-center gap-x-2', hasCheckbox && 'pl-8')}>
@@ -43,12 +43,11 @@ function CardContent({ request, hasCheckbox }: { request: SpendRequest; hasCheck
             request.requester.name,
             request.vendorName ?? lines[0]?.account.name,
             lines.find(line => line.job)?.job?.name,
-            entityName,
             formatRelativeDay(request.date),
           ])}
         </Text>
       </View>
-      <RequestBadges request={request} />
+      <RequestBadges request={request} entityName={entityName} />
     </>
   );
 }

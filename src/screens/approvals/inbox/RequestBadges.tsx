@@ -23,9 +23,9 @@ function listProgressBadges(request: SpendRequest, userId: string): BadgeProps[]
 }
 
 /** A request's flags and its progress. */
-export function RequestBadges({ request }: { request: SpendRequest }) {
+export function RequestBadges({ request, entityName }: { request: SpendRequest; entityName?: string }) {
   const progressBadges = listProgressBadges(request, useProfile().id);
-  if (request.flags.length + progressBadges.length === 0) {
+  if (request.flags.length + progressBadges.length === 0 && !entityName) {
     return null;
   }
   return (
@@ -34,6 +34,7 @@ export function RequestBadges({ request }: { request: SpendRequest }) {
       {progressBadges.map(badge => (
         <Badge key={badge.label} {...badge} />
       ))}
+      {entityName ? <Badge label={entityName} tone="neutral" icon="domain" /> : null}
     </BadgeRow>
   );
 }

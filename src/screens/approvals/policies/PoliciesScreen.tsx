@@ -52,7 +52,7 @@ export default function PoliciesScreen({ navigation }: RouteProps<'ApprovalPolic
               />
             </Card>
           ) : (
-            <Text color="textSecondary">A request follows the first policy that covers it, from the top.</Text>
+            <Text color="textSecondary">A request follows the first policy that covers it.</Text>
           )}
           {items.map((policy, index) => (
             <PolicyCard key={policy.id} policy={policy} isLast={index === items.length - 1} />

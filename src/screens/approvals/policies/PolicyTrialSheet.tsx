@@ -84,7 +84,11 @@ function TrialResult({ result }: { result: PolicyTrialResult }) {
           icon="source-branch"
           tone="neutral"
           title="No route would change"
-          message={requestCount === 0 ? 'No request was submitted in the last 90 days.' : undefined}
+          message={
+            requestCount === 0
+              ? 'No request was submitted in the last 90 days.'
+              : "Every request would take the same route as under today's policies."
+          }
         />
       )}
       {changes.map(change => (
@@ -106,7 +110,6 @@ export function PolicyTrialSheet({ trial, onClose }: { trial: PolicyTrial; onClo
   return (
     <Sheet
       isOpen
-      isTall
       title="Test this policy"
       subtitle="On the last 90 days' requests. Nothing is saved."
       width={SHEET_WIDTH}

@@ -3,6 +3,7 @@ import { Banner } from '../../../components';
 import { describeWaiting } from '../../../components/spend';
 import { useProfile } from '../../../hooks/useOrganization';
 import { formatDate, formatMonth } from '../../../utils/dates';
+import { ABOVE_LIMIT_MESSAGE } from '../decisions/decisionEffects';
 
 function describeRejectedExpense({ type, status, entryId, requester }: SpendRequestDetail): string | undefined {
   if (type !== 'expense' || status !== 'rejected') {
@@ -18,21 +19,29 @@ function describeStop({ status, approver, comment }: SpendRequestDetail): string
   return verb && approver && comment ? `${approver.name} ${verb}: “${comment}”` : undefined;
 }
 
+/** Says nothing to an approver whom the request waits for, as its status badge does. */
+function describeWait(request: SpendRequestDetail, userId: string): string | undefined {
+  const message = describeWaiting(request, userId);
+  if (!request.allowedActions.includes('approve')) {
+    return message;
+  }
+  const isAwaited = request.approval?.waitingFor.some(member => member.userId === userId);
+  return isAwaited ? undefined : `${message}. You can decide it too.`;
+}
+
 /** What the request waits for, why it stopped, and anything unusual about its posting. */
 export function RequestNotices({ request }: { request: SpendRequestDetail }) {
-  const { approval, allowedActions, date, postingDate, priorRateDate } = request;
-  const waitingMessage = describeWaiting(request, useProfile().id);
+  const { approval, date, postingDate, priorRateDate } = request;
+  const waitingMessage = describeWait(request, useProfile().id);
   const stopMessage = describeStop(request);
   const debtMessage = describeRejectedExpense(request);
   return (
     <>
       {approval?.blockedMessage ? <Banner isInset tone="warning" message={approval.blockedMessage} /> : null}
-      {waitingMessage && !approval?.blockedMessage && !allowedActions.includes('approve') ? (
+      {waitingMessage && !approval?.blockedMessage ? (
         <Banner isInset icon="timer-sand" message={waitingMessage} />
       ) : null}
-      {request.isAboveOwnLimit && (
-        <Banner isInset message="This is above your limit, so your approval counts as a sign-off and it moves on." />
-      )}
+      {request.isAboveOwnLimit && <Banner isInset message={ABOVE_LIMIT_MESSAGE} />}
       {stopMessage ? (
         <Banner isInset tone={request.status === 'rejected' ? 'danger' : 'warning'} message={stopMessage} />
       ) : null}
