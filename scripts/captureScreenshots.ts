@@ -66,6 +66,10 @@ function createIdleWaiter(page: Page): () => Promise<void> {
   const pendingRequests = new Set<unknown>();
   let requestCount = 0;
   page.on('request', request => {
+    // A request that a navigation cuts off may never report its end.
+    if (request.isNavigationRequest()) {
+      pendingRequests.clear();
+    }
     pendingRequests.add(request);
     requestCount += 1;
   });

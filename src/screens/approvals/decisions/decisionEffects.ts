@@ -7,7 +7,7 @@ import { formatCount } from '../../../utils/text';
 
 export const MAX_COMMENT_LENGTH = 2000;
 export const ABOVE_LIMIT_MESSAGE =
-  'This is above your limit, so your approval counts as a sign-off. Someone with a higher limit must approve it too.';
+  'Above your limit: your approval counts as a sign-off, and someone with a higher limit decides.';
 
 /** In the order of their buttons. */
 export const VERDICTS: Record<Verdict, Pick<Action, 'label' | 'variant'>> = {

@@ -6,6 +6,7 @@ import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatDateRange } from '../../../utils/dates';
 import { parseDateRange, parseEnumValue } from '../../../utils/routeParams';
+import { useCanViewAllSpend } from '../../spend/spendOptions';
 import type { InboxFilters } from '../routes';
 
 export const NO_FILTERS: InboxFilters = {
@@ -38,7 +39,8 @@ export function countFilters({ entityId, type, requesterId, from, flagged }: Inb
 
 function FilterFields({ draft, onChange }: { draft: InboxFilters; onChange: (changes: InboxFilters) => void }) {
   const { orgId, entities, groupFiscalStartMonth } = useOrganization();
-  const members = useListMemberOptions(orgId).data?.items ?? [];
+  const canViewAll = useCanViewAllSpend();
+  const members = useListMemberOptions(orgId, undefined, { query: { enabled: canViewAll } }).data?.items ?? [];
   const periodSheet = useDisclosure();
   const range = parseDateRange(draft);
   return (
@@ -52,15 +54,17 @@ function FilterFields({ draft, onChange }: { draft: InboxFilters; onChange: (cha
         />
       )}
       <ChipGroup<string> label="Type" options={TYPE_OPTIONS} value={draft.type} onChange={type => onChange({ type })} />
-      <SelectField
-        label="Requested by"
-        options={[
-          { value: '', label: 'Anyone' },
-          ...members.map(({ userId, name }) => ({ value: userId, label: name })),
-        ]}
-        value={draft.requesterId ?? ''}
-        onChange={requesterId => onChange({ requesterId: requesterId || undefined })}
-      />
+      {canViewAll && (
+        <SelectField
+          label="Requested by"
+          options={[
+            { value: '', label: 'Anyone' },
+            ...members.map(({ userId, name }) => ({ value: userId, label: name })),
+          ]}
+          value={draft.requesterId ?? ''}
+          onChange={requesterId => onChange({ requesterId: requesterId || undefined })}
+        />
+      )}
       <FieldTrigger
         label="Period"
         valueLabel={range ? formatDateRange(range) : 'All dates'}
