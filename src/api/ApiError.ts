@@ -50,3 +50,12 @@ export function isApiError(error: unknown): error is ApiError {
 export function getErrorMessage(error: unknown): string {
   return isApiError(error) ? error.message : 'Something went wrong. Try again.';
 }
+
+/** Renames the fields of a refusal, for a form whose fields differ from the request's. */
+export function mapFieldErrors(error: unknown, mapPath: (path: string) => string): unknown {
+  if (!isApiError(error)) {
+    return error;
+  }
+  const fieldErrors = Object.entries(error.fieldErrors).map(([path, message]) => [mapPath(path), message]);
+  return new ApiError({ ...error, message: error.message, fieldErrors: Object.fromEntries(fieldErrors) });
+}

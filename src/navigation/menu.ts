@@ -55,6 +55,14 @@ export const MENU: MenuEntry[] = [
     { label: 'Unsent drafts', icon: 'cloud-upload-outline', route: 'UnsentDrafts', useBadgeCount: useDraftCount },
   ] },
 
+  { label: 'Sales', icon: 'file-document-outline', tab: 'books', links: [
+    { label: 'Invoices', icon: 'file-document-outline', route: 'Invoices', description: 'Invoices and credit notes' },
+  ] },
+
+  { label: 'Purchases', icon: 'cart-outline', tab: 'books', links: [
+    { label: 'Bills', icon: 'clipboard-text-outline', route: 'Bills', description: 'Bills and vendor credits' },
+  ] },
+
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
   ] },
 

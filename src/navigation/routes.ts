@@ -3,6 +3,7 @@ import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
 import { approvalRoutes, type ApprovalParams } from '../screens/approvals/routes';
 import { notificationRoutes, type NotificationParams } from '../screens/notifications/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
+import { documentRoutes, type DocumentParams } from '../screens/documents/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
@@ -21,6 +22,7 @@ export type RouteParams =
   & ApprovalParams
   & NotificationParams
   & CurrencyParams
+  & DocumentParams
   & JournalParams
   & PeriodParams
   & ImportParams
@@ -38,6 +40,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...approvalRoutes,
   ...notificationRoutes,
   ...currencyRoutes,
+  ...documentRoutes,
   ...journalRoutes,
   ...periodRoutes,
   ...importRoutes,

@@ -37,6 +37,8 @@ interface LineEditorProps<TValues extends FieldValues, TOutput, TName extends Fi
   title?: string;
   addLabel?: string;
   minLineCount?: number;
+  /** Lines can be edited, but neither added nor removed. */
+  isCountFixed?: boolean;
   /** Beside the grid's heading on a wide screen. */
   gridControls?: ReactNode;
 }
@@ -126,17 +128,17 @@ function LineSheet({ index, columns, onDone, onRemove, onClose }: LineSheetProps
 export function LineEditor<TValues extends FieldValues, TOutput, TName extends FieldArrayPath<TValues>>(
   props: LineEditorProps<TValues, TOutput, TName>,
 ) {
-  const { form, name, createLine, title = 'Lines', addLabel = 'Add line', minLineCount = 1 } = props;
+  const { form, name, createLine, isCountFixed, title = 'Lines', addLabel = 'Add line', minLineCount = 1 } = props;
   const isWide = useIsWide();
   const { fields, append, remove } = useFieldArray({ control: form.control, name, keyName: 'lineKey' });
   const [editedIndex, setEditedIndex] = useState<number>();
   const columns = useMemo(() => props.columns.filter(column => column !== false), [props.columns]);
-  const canRemove = fields.length > minLineCount;
+  const canRemove = !isCountFixed && fields.length > minLineCount;
   const canAdd = fields.length < MAX_LINE_COUNT;
   const closeSheet = () => setEditedIndex(undefined);
 
   function addLine() {
-    if (canAdd) {
+    if (canAdd && !isCountFixed) {
       append(createLine(), { shouldFocus: false });
       setEditedIndex(isWide ? undefined : fields.length);
     }
@@ -166,10 +168,12 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
             onAdd={addLine}
           />
           <LinesError form={form} name={name} />
-          <View style={tw`flex-row items-center justify-between gap-4 border-t border-border py-1 pl-2 pr-4`}>
-            <Button {...addAction} variant="text" size="small" />
-            <Text variant="caption">Tab: next field · Up and Down: change line · Enter: next or new line</Text>
-          </View>
+          {!isCountFixed && (
+            <View style={tw`flex-row items-center justify-between gap-4 border-t border-border py-1 pl-2 pr-4`}>
+              <Button {...addAction} variant="text" size="small" />
+              <Text variant="caption">Tab: next field · Up and Down: change line · Enter: next or new line</Text>
+            </View>
+          )}
         </Card>
       </View>
     );
@@ -181,7 +185,7 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
         <LineRow key={field.lineKey} {...props} index={index} onPress={() => setEditedIndex(index)} />
       ))}
       <LinesError form={form} name={name} />
-      <Button {...addAction} variant="secondary" style={tw`mx-4 my-3`} />
+      {!isCountFixed && <Button {...addAction} variant="secondary" style={tw`mx-4 my-3`} />}
       {editedIndex !== undefined && (
         <LineSheet
           index={editedIndex}

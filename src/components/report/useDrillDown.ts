@@ -10,6 +10,10 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   profitAndLoss: 'ProfitAndLoss',
 };
 
+function getDocumentRoute({ isBill }: { isBill: boolean }) {
+  return isBill ? 'Bill' : 'Invoice';
+}
+
 /** A row's label stands for the report's main figure, which is in the `amount` column or else the first with dates. */
 function findMainColumn(columns: readonly ReportColumn[]): ReportColumn | undefined {
   return columns.find(column => column.key === 'amount') ?? columns.find(column => column.range);
@@ -32,6 +36,8 @@ export function useDrillDown({ columns }: Report) {
           });
         case 'journalEntry':
           return navigation.push('JournalEntry', { id: drillDown.entryId });
+        case 'document':
+          return navigation.push(getDocumentRoute(drillDown), { id: drillDown.documentId });
         case 'entityBreakdown':
           return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
         case 'profitAndLoss':
@@ -41,7 +47,8 @@ export function useDrillDown({ columns }: Report) {
     [columns, navigation],
   );
   const canOpen = ({ drillDown }: ReportRow) => {
-    const route = drillDown && TARGET_ROUTES[drillDown.type];
+    const route =
+      drillDown?.type === 'document' ? getDocumentRoute(drillDown) : drillDown && TARGET_ROUTES[drillDown.type];
     return route !== undefined && canOpenRoute(route);
   };
   return { canOpen, onOpen };

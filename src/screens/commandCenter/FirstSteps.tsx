@@ -9,6 +9,13 @@ function useSteps(): LinkCardProps[] {
   const canOpenRoute = useCanOpenRoute();
   const steps: (LinkCardProps & { route: RouteName })[] = [
     {
+      label: 'Create first invoice',
+      description: 'Bill a customer and get paid',
+      icon: 'file-document-outline',
+      route: 'NewInvoice',
+      onPress: () => navigation.push('NewInvoice'),
+    },
+    {
       label: 'Import your books',
       description: 'Accounts and entries from CSV or Excel',
       icon: 'file-import-outline',

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import { ApiError, isApiError } from '../../api/ApiError';
+import { mapFieldErrors } from '../../api/ApiError';
 import type { JournalEntry, JournalLine, JournalLineInput } from '../../api/generated/api.schemas';
 import { createAmountSchema, createDateSchema, createOptionalOptionSchema, findAmountError } from '../../components';
 import {
@@ -147,9 +147,6 @@ export function toLineInputs(values: JournalValues): JournalLineInput[] {
 
 /** Maps the field errors of a request, which has no blank lines and a rate on each line, to the form's fields. */
 export function mapErrorToForm(error: unknown, values: JournalValues): unknown {
-  if (!isApiError(error)) {
-    return error;
-  }
   const formIndexes = values.lines.flatMap((line, index) => (line.account ? [index] : []));
   const mapPath = (path: string) =>
     path.replace(/^lines\.(\d+)\.(\w+)$/, (_, requestIndex: string, field: string) => {
@@ -157,6 +154,5 @@ export function mapErrorToForm(error: unknown, values: JournalValues): unknown {
       const isEntryRate = field === 'fxRate' && [values.currency, ''].includes(values.lines[index].currency);
       return isEntryRate ? 'fxRate' : `lines.${index}.${field}`;
     });
-  const fieldErrors = Object.entries(error.fieldErrors).map(([path, message]) => [mapPath(path), message]);
-  return new ApiError({ ...error, message: error.message, fieldErrors: Object.fromEntries(fieldErrors) });
+  return mapFieldErrors(error, mapPath);
 }

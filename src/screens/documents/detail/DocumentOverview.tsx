@@ -1,0 +1,58 @@
+import type { Document } from '../../../api/generated/api.schemas';
+import { Badge, Banner, RecordSummary } from '../../../components';
+import { useEntityScope } from '../../../hooks/useEntityScope';
+import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
+import { formatDate } from '../../../utils/dates';
+import { formatMoney, formatRate } from '../../../utils/money';
+import { getStatusBadge, isPosted } from '../documentDisplay';
+import { DOCUMENT_SIDES } from '../documentSides';
+import { DuplicateBanner } from '../DuplicateBanner';
+
+export function DocumentOverview({ document }: { document: Document }) {
+  const navigation = useAppNavigation();
+  const canOpenEntry = useCanOpenRoute()('JournalEntry');
+  const { currency: baseCurrency } = useEntityScope(document.entityId);
+  const { referenceLabel, routes } = DOCUMENT_SIDES[document.side];
+  const { currency, original, entryId, fxRateDate, possibleDuplicate } = document;
+  const isStandard = document.kind === 'standard';
+  return (
+    <RecordSummary
+      figure={formatMoney(document.total, currency)}
+      title={document.party.name}
+      badge={<Badge {...getStatusBadge(document)} />}
+      facts={[
+        isPosted(document) && {
+          label: isStandard ? 'Balance due' : 'Left to use',
+          value: formatMoney(document.balance, currency),
+        },
+        { label: 'Date', value: formatDate(document.date) },
+        isStandard && { label: 'Due date', value: formatDate(document.dueDate) },
+        { label: referenceLabel, value: document.reference },
+        original && {
+          label: 'Corrects',
+          value: original.name,
+          onPress: () => navigation.push(routes.detail, { id: original.id }),
+        },
+        currency !== baseCurrency && {
+          label: `In ${baseCurrency}`,
+          value: `${formatMoney(document.baseTotal, baseCurrency)} at ${formatRate(document.fxRate)}`,
+        },
+        entryId && canOpenEntry
+          ? {
+              label: 'Journal entry',
+              value: 'Open entry',
+              onPress: () => navigation.push('JournalEntry', { id: entryId }),
+            }
+          : null,
+      ]}
+    >
+      {document.status === 'void' && (
+        <Banner isInset tone="neutral" message="Its entry was reversed, and nothing is owed on it." />
+      )}
+      {fxRateDate && fxRateDate < document.date ? (
+        <Banner isInset tone="warning" message={`Prior rate, from ${formatDate(fxRateDate)}, as this date had none.`} />
+      ) : null}
+      {possibleDuplicate && <DuplicateBanner isInset duplicate={possibleDuplicate} />}
+    </RecordSummary>
+  );
+}

@@ -1,0 +1,41 @@
+import Big from 'big.js';
+import type { Document, DocumentSummary } from '../../api/generated/api.schemas';
+import type { BadgeProps, FactRowProps } from '../../components';
+import { formatMoney } from '../../utils/money';
+import { formatCount } from '../../utils/text';
+import { DOCUMENT_SIDES } from './documentSides';
+
+export function getKindName({ side, kind }: Pick<DocumentSummary, 'side' | 'kind'>): string {
+  const { documentName, creditName } = DOCUMENT_SIDES[side];
+  return { standard: documentName, credit: creditName, overpayment: 'Overpayment' }[kind];
+}
+
+export function getStatusBadge({ status, kind, daysOverdue }: DocumentSummary): BadgeProps {
+  if (daysOverdue) {
+    return { label: `${formatCount(daysOverdue, 'day')} overdue`, tone: 'danger' };
+  }
+  const isCredit = kind !== 'standard';
+  const badges: Record<typeof status, BadgeProps> = {
+    draft: { label: 'Draft', tone: 'warning' },
+    open: { label: isCredit ? 'Unused' : 'Open', tone: 'info' },
+    partial: { label: isCredit ? 'Partly used' : 'Partly paid', tone: 'info' },
+    paid: { label: isCredit ? 'Used' : 'Paid', tone: 'success' },
+    void: { label: 'Void', tone: 'neutral' },
+  };
+  return badges[status];
+}
+
+/** `amount` as it counts in a list that mixes documents and credits. */
+export function getSignedAmount({ kind }: DocumentSummary, amount: string): string {
+  return kind === 'standard' ? amount : Big(amount).neg().toFixed();
+}
+
+export function isPosted({ status }: DocumentSummary): boolean {
+  return status !== 'draft' && status !== 'void';
+}
+
+/** The subtotal and each tax. Empty when the document has no tax. */
+export function listTaxFacts({ subtotal, taxes, currency }: Document): FactRowProps[] {
+  const rows = taxes.length > 0 ? [{ name: 'Subtotal', amount: subtotal }, ...taxes] : [];
+  return rows.map(({ name, amount }) => ({ label: name, value: formatMoney(amount, currency) }));
+}

@@ -1,0 +1,80 @@
+import { useQuery } from '@tanstack/react-query';
+import Big from 'big.js';
+import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { getErrorMessage, isApiError } from '../../../api/ApiError';
+import { NOT_PERSISTED } from '../../../api/queryClient';
+import { Banner, TotalBar } from '../../../components';
+import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
+import { useOrganization } from '../../../hooks/useOrganization';
+import { formatMoney, sumAmounts } from '../../../utils/money';
+import { listTaxFacts } from '../documentDisplay';
+import { DOCUMENT_SIDES } from '../documentSides';
+import { DuplicateBanner } from '../DuplicateBanner';
+import { calculateLineAmount } from '../linePricing';
+import { documentSchema, toDocumentInput, type DocumentValues } from './documentForm';
+import { getIdentity, type EditorSubject } from './editorSubject';
+
+interface EditorTotalsProps {
+  subject: EditorSubject;
+  /** The saved document, which is no duplicate of itself. */
+  documentId: string | undefined;
+}
+
+/** The server's figures for `values`. Both results are absent while the values are incomplete or changing. */
+function usePreview({ subject, documentId }: EditorTotalsProps, values: DocumentValues) {
+  const { orgId } = useOrganization();
+  const { api } = DOCUMENT_SIDES[subject.side];
+  const validValues = documentSchema.safeParse({ ...values, notes: '' }).data;
+  const bodyText = validValues && JSON.stringify(toDocumentInput(validValues, getIdentity(subject)));
+  const settledText = useDebouncedValue(bodyText);
+  const { data, error } = useQuery({
+    ...NOT_PERSISTED,
+    queryKey: [orgId, 'documentPreview', subject.side, documentId, settledText],
+    queryFn: ({ signal }) =>
+      api.previewDocument(orgId, JSON.parse(settledText ?? ''), { documentId }, undefined, signal),
+    enabled: settledText !== undefined,
+  });
+  return bodyText === settledText ? { preview: data, error } : {};
+}
+
+function describeRefusal(error: unknown): string {
+  return (isApiError(error) && Object.values(error.fieldErrors)[0]) || getErrorMessage(error);
+}
+
+/** The live total. The lines are added here until the server has worked out the tax. */
+export function EditorTotals(props: EditorTotalsProps) {
+  const { control, getValues } = useFormContext<DocumentValues>();
+  const { submitCount } = useFormState({ control });
+  useWatch({ control });
+  const values = getValues();
+  const { currency, lines, ocrData } = values;
+  const { baseCurrency } = props.subject.entity;
+  const { preview, error } = usePreview(props, values);
+  if (!preview) {
+    const sum = sumAmounts(lines.map(line => calculateLineAmount(line, currency)));
+    return (
+      <>
+        {error && submitCount === 0 && <Banner tone="warning" message={describeRefusal(error)} />}
+        <TotalBar
+          label={lines.some(line => line.taxCodeId) ? 'Sum of lines' : 'Total'}
+          value={formatMoney(sum, currency)}
+        />
+      </>
+    );
+  }
+  const conversion = { label: `In ${baseCurrency}`, value: formatMoney(preview.baseTotal, baseCurrency) };
+  const tax = sumAmounts(preview.taxes.map(({ amount }) => amount));
+  return (
+    <>
+      {preview.possibleDuplicate && <DuplicateBanner duplicate={preview.possibleDuplicate} />}
+      {ocrData?.total && !Big(ocrData.total).eq(preview.total) ? (
+        <Banner tone="warning" message={`The picture's total reads ${formatMoney(ocrData.total, currency)}.`} />
+      ) : null}
+      <TotalBar
+        label={preview.taxes.length > 0 ? `Total with ${formatMoney(tax, currency)} tax` : 'Total'}
+        value={formatMoney(preview.total, currency)}
+        breakdown={[...listTaxFacts(preview), ...(currency === baseCurrency ? [] : [conversion])]}
+      />
+    </>
+  );
+}
