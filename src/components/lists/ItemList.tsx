@@ -1,5 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import { FlashList } from '@shopify/flash-list';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { Selection } from '../../hooks/useSelection';
@@ -134,25 +134,11 @@ function ListFooter<TItem>({ query, isTable }: Pick<ItemListProps<TItem>, 'query
   );
 }
 
-/** Opening the pane turns the table into taller rows, which can push the open item out of view. */
-function useOpenItemScrolling<TItem>({ items, getKey, openKey, isTable }: ItemListProps<TItem>) {
-  const listRef = useRef<FlashListRef<TItem>>(null);
-  const scrollToOpenItem = useEffectEvent(() => {
-    const index = items.findIndex(item => getKey(item) === openKey);
-    if (index > 0) {
-      void listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
-    }
-  });
-  useEffect(() => scrollToOpenItem(), [isTable]);
-  return listRef;
-}
-
 /** The virtualized rows of a ListScreen, with paging and pull to refresh. */
 export function ItemList<TItem>(props: ItemListProps<TItem>) {
   const { query, items, isTable, getKey, listHeader } = props;
   // The pinned header takes the width of the scrolling content, which a classic scroll bar narrows.
   const content = useMeasuredWidth();
-  const listRef = useOpenItemScrolling(props);
   const hasPinnedHeader = isTable && !listHeader;
   const loadNextPage = () => {
     if (query.hasNextPage && query.fetchStatus === 'idle' && !query.isFetchNextPageError) {
@@ -167,7 +153,6 @@ export function ItemList<TItem>(props: ItemListProps<TItem>) {
         </View>
       )}
       <FlashList
-        ref={listRef}
         data={items}
         keyExtractor={getKey}
         renderItem={({ item, index }) => <Item list={props} item={item} index={index} />}
