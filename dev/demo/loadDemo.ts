@@ -3,6 +3,7 @@ import type { DemoContext, DemoStep } from './context';
 import { createDemoContext, ORGANIZATION_NAME } from './organization';
 import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
+import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
 import { loadProfitability } from './steps/profitability';
@@ -23,6 +24,8 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Allowances and caps': loadSpendSettings,
   'Spend requests': loadSpend,
   Profitability: loadProfitability,
+  'Projects and job budgets': loadJobBudgets,
+  'Cost rates and timesheets': loadTimesheets,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

@@ -55,6 +55,7 @@ export { BulkBar } from './layout/BulkBar';
 export { CardGrid } from './layout/CardGrid';
 export { AppChromeContext, RecordPaneContext, type AppChrome } from './layout/contexts';
 export { ContextDate, ContextItem, ContextPeriod, ContextSelect, ContextStrip } from './layout/ContextStrip';
+export { FilterHeader } from './layout/FilterHeader';
 export { Screen } from './layout/Screen';
 export { ScrollBody, useRefreshControl } from './layout/ScrollBody';
 export { TotalBar } from './layout/TotalBar';

@@ -64,6 +64,12 @@ export const MENU: MenuEntry[] = [
   ] },
 
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
+    { label: 'Jobs', icon: 'briefcase-outline', route: 'Jobs', description: 'Budgets, costs and margins' },
+    { label: 'Projects', icon: 'folder-outline', route: 'Projects', description: 'Groups of jobs' },
+    { label: 'Classes', icon: 'shape-outline', route: 'Classes', description: 'Business activities' },
+    { label: 'Timesheet', icon: 'clock-outline', route: 'Timesheet', description: 'Hours by week', tab: 'time' },
+    { label: 'Time entries', icon: 'format-list-bulleted', route: 'TimeEntries', description: 'Search and filter time', tab: 'time' },
+    { label: 'Cost rates', icon: 'account-cash-outline', route: 'CostRates', description: 'What an hour of each person costs' },
   ] },
 
   { label: 'Books', icon: 'book-open-outline', tab: 'books', links: [

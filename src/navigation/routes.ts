@@ -4,6 +4,8 @@ import { approvalRoutes, type ApprovalParams } from '../screens/approvals/routes
 import { notificationRoutes, type NotificationParams } from '../screens/notifications/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
 import { documentRoutes, type DocumentParams } from '../screens/documents/routes';
+import { jobRoutes, type JobParams } from '../screens/jobs/routes';
+import { timeRoutes, type TimeParams } from '../screens/time/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
@@ -23,6 +25,8 @@ export type RouteParams =
   & NotificationParams
   & CurrencyParams
   & DocumentParams
+  & JobParams
+  & TimeParams
   & JournalParams
   & PeriodParams
   & ImportParams
@@ -41,6 +45,8 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...notificationRoutes,
   ...currencyRoutes,
   ...documentRoutes,
+  ...jobRoutes,
+  ...timeRoutes,
   ...journalRoutes,
   ...periodRoutes,
   ...importRoutes,

@@ -53,10 +53,13 @@ function planOrder(plan: MonthPlan, customer: CustomerProfile, day: number): Pla
   };
 }
 
+const CREW_HOURLY_COST = 52;
+
 function planJobProgress({ month, random }: MonthPlan, job: JobProfile): PlannedEntry {
   const revenue = Math.round(random.varyValue(job.contractValue / job.monthCount, 0.12) / 50) * 50;
   const cost = revenue * job.costShare;
   const details: LineDetails = { customerCode: job.customerCode, jobCode: job.code, classCode: 'INS' };
+  const laborHours = Math.round((cost * 0.3) / CREW_HOURLY_COST);
   const purchases = [
     createDebit('jobMaterials', random.varyValue(cost * 0.45, 0.1), details),
     createDebit('subcontractors', Math.round(random.varyValue(cost * 0.25, 0.1)), details),
@@ -67,7 +70,10 @@ function planJobProgress({ month, random }: MonthPlan, job: JobProfile): Planned
     lines: [
       ...balanceLines([createCredit('serviceRevenue', revenue, details)], 'accruedIncome'),
       ...balanceLines(purchases, 'accruedExpenses'),
-      ...balanceLines([createDebit('jobLabor', Math.round(cost * 0.3), details)], 'laborAbsorbed'),
+      ...balanceLines(
+        [createDebit('jobLabor', laborHours * CREW_HOURLY_COST, { ...details, quantity: laborHours })],
+        'laborAbsorbed',
+      ),
     ],
   };
 }

@@ -30,6 +30,9 @@ pub async fn create_entry(tx: &mut WriteTransaction, input: &NewTimeEntry) -> Ap
     let user_id = input.user_id.unwrap_or(access.user_id);
     check_can_write(&access, user_id)?;
     let entity_id = queries::find_job(tx, input.job_id).await?.ok_or_else(ApiError::not_found)?.entity_id;
+    if input.entity_id.is_some_and(|id| id != entity_id) {
+        return Err(ApiError::invalid_field("jobId", "Choose a job of this entity."));
+    }
     let cost_rate = find_cost_rate(tx, entity_id, user_id).await?;
     let rate = match (input.cost_rate, cost_rate) {
         (Some(_), _) if !can_set_rate(&access, cost_rate.is_some()) => return Err(build_override_error()),

@@ -81,10 +81,11 @@ pub struct EntryValues {
     pub rate: EntryRate,
 }
 
-/// The entry belongs to its job's entity.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct NewTimeEntry {
+    /// Defaults to the job's entity, and must be that one.
+    pub entity_id: Option<Uuid>,
     pub job_id: Uuid,
     /// Defaults to the caller. Someone else's time needs `time.manage`.
     pub user_id: Option<Uuid>,

@@ -15,3 +15,4 @@ export { FormRecordPicker, RecordPicker } from './RecordPicker';
 export { useEntityColumn } from './useEntityColumn';
 export { useRateLookup } from './useRateLookup';
 export { RECORD_KINDS, useRecordSource, type RecordKind } from './useRecordSource';
+export { ContextMember, createMemberSource, useMemberName } from './ContextMember';

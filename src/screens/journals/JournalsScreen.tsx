@@ -11,9 +11,8 @@ import {
   Badge,
   ContextPeriod,
   ContextSelect,
-  ContextStrip,
+  FilterHeader,
   ListScreen,
-  SegmentedTabs,
   useListQuery,
   type ColumnList,
   type Sort,
@@ -22,7 +21,6 @@ import { useEntityColumn } from '../../components/records';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useImportAction } from '../../hooks/useImportAction';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
@@ -90,34 +88,26 @@ function useColumns(): ColumnList<JournalEntrySummary> {
 
 function FilterBar({ filters, onChange }: { filters: JournalFilters; onChange: (changes: JournalFilters) => void }) {
   const { fiscalStartMonth } = useEntityScope();
-  const isWide = useIsWide();
-  const tabs = (
-    <SegmentedTabs
-      isInset={isWide}
+  return (
+    <FilterHeader
       tabs={STATUS_TABS}
       value={filters.status ?? ''}
       onChange={status => onChange({ status: status || undefined })}
-    />
-  );
-  return (
-    <>
-      <ContextStrip trailing={tabs}>
-        <ContextPeriod
-          value={parseDateRange(filters)}
-          fiscalStartMonth={fiscalStartMonth}
-          onChange={onChange}
-          onClear={() => onChange({ from: undefined, to: undefined })}
-        />
-        <ContextSelect
-          icon="filter-variant"
-          title="Source"
-          options={SOURCE_OPTIONS}
-          value={filters.source ?? ''}
-          onChange={source => onChange({ source: source || undefined })}
-        />
-      </ContextStrip>
-      {!isWide && tabs}
-    </>
+    >
+      <ContextPeriod
+        value={parseDateRange(filters)}
+        fiscalStartMonth={fiscalStartMonth}
+        onChange={onChange}
+        onClear={() => onChange({ from: undefined, to: undefined })}
+      />
+      <ContextSelect
+        icon="filter-variant"
+        title="Source"
+        options={SOURCE_OPTIONS}
+        value={filters.source ?? ''}
+        onChange={source => onChange({ source: source || undefined })}
+      />
+    </FilterHeader>
   );
 }
 

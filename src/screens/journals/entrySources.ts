@@ -21,7 +21,7 @@ export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
   payment: { label: 'Payment' },
   expense: { label: 'Expense', route: 'SpendRequest' },
   reimbursement: { label: 'Reimbursement payment', route: 'ReimbursementBatch' },
-  time: { label: 'Time' },
+  time: { label: 'Time', route: 'TimeEntry' },
   bank: { label: 'Bank' },
   inventory: { label: 'Inventory' },
   depreciation: { label: 'Depreciation' },

@@ -26,6 +26,7 @@ import { formatMoney, formatNumber } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
 import { useNotificationsAction } from '../../notifications/NotificationBell';
+import { WeekHoursSection } from '../../time/timesheet/WeekHoursSection';
 import { useRequestColumns } from '../list/useRequestColumns';
 import { SpendOptionsPrefetch } from '../spendOptions';
 import { StartTiles } from './StartTiles';
@@ -135,6 +136,7 @@ const SECTIONS: Record<string, ComponentType> = {
   SummaryTiles,
   UnsentDrafts,
   StartTiles,
+  WeekHoursSection,
   RecentRequests,
 };
 

@@ -10,7 +10,7 @@ const TIMEKEEPERS: &[Actor] = &[Accountant, Staff, Employee, Approver];
 pub fn list_rows() -> Vec<Row> {
     let job = || json!({"customerId": "{create_party.id}", "projectId": "{create_project.id}", "managerId": "{user.approver}"});
     let renaming = || json!({"name": "Renamed"});
-    let time = || json!({"jobId": "{create_job.id}", "date": "2026-06-22", "hours": "2", "costRate": "40"});
+    let time = || json!({"entityId": "{entity}", "jobId": "{create_job.id}", "date": "2026-06-22", "hours": "2", "costRate": "40"});
     vec![
         Row::new("list_jobs", READERS).after("create_job"),
         Row::new("count_jobs", READERS),

@@ -1,0 +1,153 @@
+import Big from 'big.js';
+import { useRef, type ReactNode } from 'react';
+import { useWatch, type Control } from 'react-hook-form';
+import { View } from 'react-native';
+import type { TimeOptions } from '../../../api/generated/api.schemas';
+import {
+  Banner,
+  Chip,
+  FormAmountField,
+  FormDateField,
+  FormPickerField,
+  FormRow,
+  FormScreen,
+  FormSection,
+  FormSwitch,
+  FormTextField,
+  TotalBar,
+  tw,
+  useZodForm,
+  type SubmitAction,
+} from '../../../components';
+import { useOrganization } from '../../../hooks/useOrganization';
+import { formatDate, formatMonth, isIsoDate } from '../../../utils/dates';
+import { formatMoney, isDecimal } from '../../../utils/money';
+import { getFirstOpenDate, isDateClosed } from '../../../utils/periods';
+import { formatHours } from '../timeDisplay';
+import {
+  createTimeSchema,
+  type JobOption,
+  type RateRuleLookup,
+  type TimeValues,
+  type ValidTimeValues,
+} from './timeForm';
+import { useJobSource } from './useJobSource';
+
+const QUICK_HOURS = ['0.5', '1', '2', '4', '8'];
+
+interface WatcherProps {
+  control: Control<TimeValues, unknown, ValidTimeValues>;
+  findRateRule: RateRuleLookup;
+}
+
+function QuickHours({ control, onChoose }: Pick<WatcherProps, 'control'> & { onChoose: (hours: string) => void }) {
+  const value = useWatch({ control, name: 'hours' });
+  return (
+    <View style={tw`flex-row flex-wrap gap-2`}>
+      {QUICK_HOURS.map(hours => (
+        <Chip key={hours} label={formatHours(hours)} isSelected={hours === value} onPress={() => onChoose(hours)} />
+      ))}
+    </View>
+  );
+}
+
+function RateField({ control, findRateRule }: WatcherProps) {
+  const rule = findRateRule(useWatch({ control, name: 'job' })?.entityId);
+  if (!rule?.canSetRate) {
+    return null;
+  }
+  return (
+    <FormAmountField
+      control={control}
+      name="costRate"
+      label="Rate per hour"
+      currency={rule.currency}
+      hint={rule.hasCostRate ? 'A change applies to this entry only.' : 'What an hour of this time costs the company.'}
+    />
+  );
+}
+
+function PostingFooter({ control, findRateRule }: WatcherProps) {
+  const [job, date, hours, costRate] = useWatch({ control, name: ['job', 'date', 'hours', 'costRate'] });
+  const entity = useOrganization().entities.find(({ id }) => id === job?.entityId);
+  const rule = findRateRule(job?.entityId);
+  return (
+    <>
+      {entity && isIsoDate(date) && isDateClosed(date, entity) && (
+        <Banner
+          icon="calendar-lock-outline"
+          message={`${formatMonth(date)} is closed, so the cost will post on ${formatDate(
+            getFirstOpenDate(date, entity),
+          )}.`}
+        />
+      )}
+      {rule?.canSetRate && isDecimal(hours) && isDecimal(costRate) && (
+        <TotalBar label="Labor cost" value={formatMoney(Big(hours).times(costRate), rule.currency)} />
+      )}
+    </>
+  );
+}
+
+interface TimeEditorProps {
+  title: string;
+  subtitle: string;
+  header?: ReactNode;
+  options: TimeOptions;
+  /** Limits the jobs to one entity. */
+  entityId: string | undefined;
+  initialValues: TimeValues;
+  findRateRule: RateRuleLookup;
+  submitAction: SubmitAction<ValidTimeValues>;
+}
+
+export function TimeEditor(props: TimeEditorProps) {
+  const { options, entityId, initialValues, findRateRule, submitAction, ...screenProps } = props;
+  const form = useZodForm(createTimeSchema(findRateRule), initialValues);
+  const { control } = form;
+  const watcherProps = { control, findRateRule };
+  const rateEntityId = useRef(initialValues.job?.entityId ?? entityId);
+
+  // A rate is in its entity's currency, so it never carries over to a job of another entity.
+  function resetRate(job: JobOption | null) {
+    if (job && job.entityId !== rateEntityId.current) {
+      rateEntityId.current = job.entityId;
+      form.setValue('costRate', findRateRule(job.entityId)?.defaultRate ?? '');
+    }
+  }
+
+  return (
+    <FormScreen
+      {...screenProps}
+      form={form}
+      footer={<PostingFooter {...watcherProps} />}
+      submitActions={[submitAction]}
+    >
+      <FormSection>
+        <FormPickerField
+          control={control}
+          name="job"
+          label="Job"
+          placeholder="Choose a job"
+          source={useJobSource(options, entityId)}
+          onValueChange={resetRate}
+        />
+        <FormRow>
+          <FormDateField control={control} name="date" label="Date" />
+          <FormAmountField control={control} name="hours" label="Hours" maxDecimals={2} placeholder="0" />
+        </FormRow>
+        <QuickHours
+          control={control}
+          onChoose={hours => form.setValue('hours', hours, { shouldDirty: true, shouldValidate: true })}
+        />
+        <RateField {...watcherProps} />
+        <FormSwitch
+          control={control}
+          name="billable"
+          label="Billable"
+          description="The customer can be charged for it."
+        />
+        <FormTextField control={control} name="note" label="Note" placeholder="What was done" isOptional multiline />
+      </FormSection>
+    </FormScreen>
+  );
+}
