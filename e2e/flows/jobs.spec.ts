@@ -12,14 +12,14 @@ test('time takes a new job over budget, and correcting it clears the flag', asyn
 
   await getButton(page, 'More actions').click();
   await getButton(page, 'Add time').click();
-  await getButton(page, '8 h').click();
+  await page.getByLabel('8 h', { exact: true }).click();
   await page.getByLabel('Rate per hour', { exact: true }).fill('40');
   await expectAccessible(page);
   await getButton(page, 'Save').click();
   await expect(page.getByText('Costs are $20.00 over budget.')).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByText(/^Time of /).click();
+  await page.getByText(/'s time$/).click();
   await expect(page.getByText('$40.00 an hour')).toBeVisible();
   await getButton(page, 'Edit').click();
   await page.getByLabel('Hours', { exact: true }).fill('6');

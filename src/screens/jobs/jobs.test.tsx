@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor, within } from '@testing-library/react-native';
 import { US_ENTITY } from '../../../dev/server/fixtures';
 import { registerJobHandlers } from '../../../dev/server/handlers/jobs';
 import { LAKESIDE_JOB, LAKESIDE_PERFORMANCE } from '../../../dev/server/jobFixtures';
@@ -37,7 +37,8 @@ describe('the job list', () => {
 
   it('flags a job that is over budget', async () => {
     await renderJobs({ jobs: [{ ...LAKESIDE_JOB, isOverBudget: true }] });
-    expect(await screen.findByRole('button', { name: /Lakeside.*Over budget/ })).toBeOnTheScreen();
+    const row = await screen.findByRole('button', { name: 'Lakeside' });
+    expect(within(row).getByText('Over budget')).toBeOnTheScreen();
   });
 
   it.each([

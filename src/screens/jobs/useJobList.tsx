@@ -1,6 +1,7 @@
+import { View } from 'react-native';
 import type { Job, ListJobsParams } from '../../api/generated/api.schemas';
 import { getListJobsQueryKey, listJobs } from '../../api/generated/jobs';
-import { Amount, Badge, ListRow, Text, useListQuery, type ColumnList } from '../../components';
+import { Amount, Badge, ListRow, Text, tw, useListQuery, type ColumnList } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
@@ -31,7 +32,9 @@ export function useJobList(params: ListJobsParams) {
       getSortValue: job => job.name,
       render: job => (
         <>
-          <Text weight="medium">{job.name}</Text>
+          <Text weight="medium" color="primary">
+            {job.name}
+          </Text>
           <Text variant="secondary">{joinFacts(listFacts(job))}</Text>
         </>
       ),
@@ -40,7 +43,7 @@ export function useJobList(params: ListJobsParams) {
       key: 'status',
       title: 'Status',
       slot: 'badge',
-      width: 104,
+      width: 124,
       render: job => <Badge {...(job.isOverBudget ? OVER_BUDGET_BADGE : getStatusBadge(job))} />,
     },
     ...useFigureColumns<Job>(),
@@ -50,11 +53,17 @@ export function useJobList(params: ListJobsParams) {
       title={job.name}
       amount={<Amount value={job.actuals.margin} currency={job.currency} showsSymbol={isConsolidated} />}
       facts={[...listFacts(job), job.status === 'done' && 'Done']}
-      secondaryAmount={!job.isOverBudget && describeMargin(job.actuals)}
-      badge={job.isOverBudget && <Badge {...OVER_BUDGET_BADGE} />}
+      secondaryAmount={describeMargin(job.actuals)}
       onPress={onPress}
     >
-      {job.budgetCost && <BudgetUsage record={job} />}
+      {job.budgetCost && (
+        <View style={tw`flex-row items-center gap-2`}>
+          <View style={tw`flex-1`}>
+            <BudgetUsage record={job} />
+          </View>
+          {job.isOverBudget && <Badge {...OVER_BUDGET_BADGE} />}
+        </View>
+      )}
     </ListRow>
   );
   return {

@@ -29,7 +29,7 @@ export function CostChartCard({ performance, currency }: { performance: JobPerfo
     <ChartCard title="Cumulative cost" icon="chart-line" description="At the end of each month.">
       <LineChart
         label="Cumulative cost and revenue by month"
-        height={isWide ? 360 : undefined}
+        height={isWide ? 340 : undefined}
         categories={categories.map(month => formatShortMonth(month))}
         series={series}
         formatValue={value => formatMoney(value, currency)}

@@ -20,7 +20,7 @@ export function HoursCard({ jobId, performance }: { jobId: string; performance: 
       description={
         journalHours.gt(0) ? `From timesheets. Journals posted ${formatHours(journalHours)} more.` : undefined
       }
-      action={{ label: 'All time', onPress: () => navigation.navigate('TimeEntries', { jobId }) }}
+      action={{ label: 'See entries', onPress: () => navigation.navigate('TimeEntries', { jobId }) }}
     >
       {memberHours.slice(0, MAX_ROW_COUNT).map(({ member, hours: memberTotal }) => (
         <Touchable

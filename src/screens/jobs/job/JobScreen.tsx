@@ -131,7 +131,7 @@ function JobOverview({ job, performance }: { job: Job; performance: JobPerforman
         extraTile={{
           label: 'Hours',
           value: formatNumber(performance.hours),
-          caption: `${formatHours(performance.billableHours)} billable`,
+          caption: `${formatHours(performance.billableHours)} marked billable`,
           onPress: () => openTransactions('labor'),
         }}
       />

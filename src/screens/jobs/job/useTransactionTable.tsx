@@ -3,6 +3,7 @@ import { Amount, Badge, showToast, type ColumnList } from '../../../components';
 import { formatAccountName } from '../../../components/records';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatDate, formatMonth } from '../../../utils/dates';
+import { isNegative } from '../../../utils/money';
 import { ENTRY_SOURCES } from '../../journals/entrySources';
 import { formatHours } from '../../time/timeDisplay';
 import { JOB_CATEGORY_LABELS } from '../jobDisplay';
@@ -12,7 +13,7 @@ function describeTransaction({ entryId, date, memberName, memo, account, amount 
     return `Labor for ${formatMonth(date)}`;
   }
   if (memberName) {
-    return amount.startsWith('-') ? `Reversed time of ${memberName}` : `Time of ${memberName}`;
+    return `${memberName}'s time${isNegative(amount) ? ', reversed' : ''}`;
   }
   return memo ?? account.name;
 }

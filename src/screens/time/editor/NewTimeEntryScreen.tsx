@@ -11,6 +11,8 @@ export default function NewTimeEntryScreen({ route }: RouteProps<'NewTimeEntry'>
   const { entity, today } = useEntityScope(jobEntityId);
   return (
     <DraftTimeEditor
+      // Cached options can predate the job. The form then starts again once they include it.
+      key={jobEntityId}
       title="Add time"
       userId={userId}
       entityId={entity?.id}

@@ -3,6 +3,7 @@ import { copyPreviousWeek } from '../../../api/generated/time';
 import { ConfirmDialog, QueryBoundary, RefreshErrorBanner, Screen, ScrollBody, showToast } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useEntityScope } from '../../../hooks/useEntityScope';
+import { useIsWide } from '../../../hooks/useIsWide';
 import { useHasPermission, useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useDrafts } from '../../../store/drafts/useDrafts';
@@ -42,6 +43,7 @@ export default function TimesheetScreen({ route, navigation }: RouteProps<'Times
   const date = isIsoDate(dateParam) ? dateParam : today;
   const query = useWeekQuery(date, userId);
   useTimeOptionsQuery();
+  const isWide = useIsWide();
   const copyDialog = useDisclosure();
   const canAddOwnTime = useHasPermission('time.create');
   const canAddTime = useHasPermission('time.manage') || (canAddOwnTime && !userId);
@@ -57,13 +59,18 @@ export default function TimesheetScreen({ route, navigation }: RouteProps<'Times
       title="Timesheet"
       dataUpdatedAt={query.dataUpdatedAt}
       actions={[
-        copyAction,
+        !isWide && copyAction,
         canAddTime && { label: 'Add time', icon: 'plus', isPrimary: true, onPress: () => addTime(date) },
       ]}
       header={
         <>
           <RefreshErrorBanner query={query} />
-          <WeekHeader date={date} userId={userId} onChange={changes => navigation.setParams(changes)} />
+          <WeekHeader
+            date={date}
+            userId={userId}
+            copyAction={copyAction}
+            onChange={changes => navigation.setParams(changes)}
+          />
         </>
       }
     >

@@ -1,5 +1,14 @@
 import { View } from 'react-native';
-import { Button, ContextItem, ContextStrip, DateSheet, IconButton, mergeClasses, tw } from '../../../components';
+import {
+  Button,
+  ContextItem,
+  ContextStrip,
+  DateSheet,
+  IconButton,
+  mergeClasses,
+  tw,
+  type Action,
+} from '../../../components';
 import { ContextMember } from '../../../components/records';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useEntityScope } from '../../../hooks/useEntityScope';
@@ -12,10 +21,12 @@ import { useCanViewAllTime } from '../timeQueries';
 interface WeekHeaderProps {
   date: string;
   userId: string | undefined;
+  /** Shown on a wide screen. A phone has it in the app bar. */
+  copyAction: Action | false;
   onChange: (changes: { date?: string; userId?: string }) => void;
 }
 
-export function WeekHeader({ date, userId, onChange }: WeekHeaderProps) {
+export function WeekHeader({ date, userId, copyAction, onChange }: WeekHeaderProps) {
   const { today } = useEntityScope();
   const ownId = useProfile().id;
   const isWide = useIsWide();
@@ -24,7 +35,7 @@ export function WeekHeader({ date, userId, onChange }: WeekHeaderProps) {
   const label = formatDateRange({ from: dates[0], to: dates[DAYS_PER_WEEK - 1] });
   const moveWeek = (weekCount: number) => onChange({ date: shiftDate(date, weekCount * DAYS_PER_WEEK) });
   return (
-    <ContextStrip>
+    <ContextStrip trailing={copyAction && <Button {...copyAction} size="small" variant="secondary" />}>
       {useCanViewAllTime() && (
         <ContextMember
           title="Person"
