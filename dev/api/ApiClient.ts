@@ -1,6 +1,9 @@
+import { Agent } from 'node:http';
 import axios, { type AxiosInstance, type AxiosRequestConfig } from 'axios';
 
 const MAX_PAGE_SIZE = 200;
+/** A reused connection can be closed by the server's idle timeout just as a request starts, which fails that request. */
+const httpAgent = new Agent({ keepAlive: false });
 
 interface Page<Item> {
   items: Item[];
@@ -13,7 +16,7 @@ export class ApiClient {
 
   constructor(baseUrl: string, accessToken?: string) {
     const headers = accessToken ? { Authorization: `Bearer ${accessToken}` } : {};
-    this.http = axios.create({ baseURL: baseUrl, headers, proxy: false, validateStatus: null });
+    this.http = axios.create({ baseURL: baseUrl, headers, httpAgent, proxy: false, validateStatus: null });
   }
 
   /** Throws with the server's error body unless the response is a success. */
