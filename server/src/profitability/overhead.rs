@@ -25,8 +25,14 @@ pub struct Allocation {
     pub month: Option<Month>,
     /// The cost on the pool's accounts that has no value of the dimension.
     pub amount: Decimal,
-    /// Keyed by row index. Empty when the pool stays unassigned.
+    /// Keyed by row index. Empty when the driver totals zero.
     pub shares: Vec<Share<usize>>,
+}
+
+impl Allocation {
+    pub fn stays_unassigned(&self) -> bool {
+        self.shares.iter().all(|share| share.key == UNASSIGNED_INDEX)
+    }
 }
 
 /// `sums` are the period's, by the selected dimension.
@@ -53,15 +59,20 @@ pub async fn allocate_overhead(
 
     let mut allocations = Vec::new();
     for group in sums.chunk_by(is_same_group) {
+        let group_costs: Vec<&Sum> = costs.iter().filter(|cost| is_same_group(cost, &group[0])).collect();
         for (pool_index, pool) in pools.iter().enumerate().filter(|(_, pool)| pool.entity_id == group[0].entity_id) {
-            let is_pool_cost = |cost: &&Sum| {
-                is_same_group(cost, &group[0]) && pool.accounts.iter().any(|account| Some(account.id) == cost.row_id)
-            };
-            let amount: Decimal = costs.iter().filter(is_pool_cost).map(|cost| cost.figures.get_direct_costs()).sum();
+            let pool_costs =
+                group_costs.iter().filter(|cost| pool.accounts.iter().any(|account| Some(account.id) == cost.row_id));
+            let amount: Decimal = pool_costs.map(|cost| cost.figures.get_direct_costs()).sum();
             if !amount.is_zero() {
-                let driver_values = list_driver_values(pool, *dimension, group, &hours);
-                let driver_values = sum_by_row(driver_values, pool.driver, values);
-                let shares = allocate_pool(amount, driver_values, period.currency);
+                let driver_values = match pool.driver {
+                    Driver::Revenue => group.iter().map(|sum| (sum.row_id, sum.figures.revenue)).collect(),
+                    Driver::Quantity => group.iter().map(|sum| (sum.row_id, sum.quantity)).collect(),
+                    Driver::DirectCost => list_direct_costs(group, &group_costs, values),
+                    Driver::LaborHours => list_hours(&hours, &group[0]),
+                    Driver::Fixed => list_fixed_shares(pool, *dimension),
+                };
+                let shares = allocate_pool(amount, sum_by_row(driver_values, values), period.currency);
                 allocations.push(Allocation { pool_index, month: group[0].month, amount, shares });
             }
         }
@@ -69,38 +80,36 @@ pub async fn allocate_overhead(
     Ok(allocations)
 }
 
-/// The pool's driver by the ID that journal lines carry, within one entity and month.
-fn list_driver_values(
-    pool: &OverheadPool,
-    dimension: ProfitDimension,
-    group: &[Sum],
-    hours: &[LaborHours],
-) -> Vec<(Option<Uuid>, Decimal)> {
-    let list_measure = |get_value: fn(&Sum) -> Decimal| group.iter().map(|sum| (sum.row_id, get_value(sum))).collect();
-    match pool.driver {
-        Driver::Revenue => list_measure(|sum| sum.figures.revenue),
-        Driver::DirectCost => list_measure(|sum| sum.figures.get_direct_costs()),
-        Driver::Quantity => list_measure(|sum| sum.quantity),
-        Driver::LaborHours => (hours.iter())
-            .filter(|labor| (labor.entity_id, labor.month) == (pool.entity_id, group[0].month))
-            .map(|labor| (labor.row_id, labor.hours))
-            .collect(),
-        Driver::Fixed if pool.share_dimension == dimension.get_line_dimension() => {
-            pool.shares.iter().map(|share| (Some(share.value.id), share.percent)).collect()
-        }
-        Driver::Fixed => Vec::new(),
-    }
+/// A driver's values by the ID that journal lines carry.
+type DriverValues = Vec<(Option<Uuid>, Decimal)>;
+
+/// Of the unassigned costs, only cost of sales outside the pools is direct. The rest is the overhead itself.
+fn list_direct_costs(group: &[Sum], pooled_costs: &[&Sum], values: &Values) -> DriverValues {
+    let direct_costs = group.iter().map(|sum| match values.find_record(sum.row_id) {
+        Some(_) => (sum.row_id, sum.figures.get_direct_costs()),
+        None => (None, sum.figures.cost_of_sales),
+    });
+    direct_costs.chain(pooled_costs.iter().map(|cost| (None, -cost.figures.cost_of_sales))).collect()
 }
 
+/// The hours in the entity and month of `sum`.
+fn list_hours(hours: &[LaborHours], sum: &Sum) -> DriverValues {
+    let selected = hours.iter().filter(|labor| (labor.entity_id, labor.month) == (sum.entity_id, sum.month));
+    selected.map(|labor| (labor.row_id, labor.hours)).collect()
+}
+
+fn list_fixed_shares(pool: &OverheadPool, dimension: ProfitDimension) -> DriverValues {
+    let shares = pool.shares.iter().filter(|_| pool.share_dimension == dimension.get_line_dimension());
+    shares.map(|share| (Some(share.value.id), share.percent)).collect()
+}
+
+/// Unassigned keeps the share of its own activity: otherwise a few jobs would carry the overhead of every sale.
 /// Ordered by record ID, so that an odd cent goes to the same row in every view.
-fn sum_by_row(driver_values: Vec<(Option<Uuid>, Decimal)>, driver: Driver, values: &Values) -> Vec<(usize, Decimal)> {
+fn sum_by_row(driver_values: DriverValues, values: &Values) -> Vec<(usize, Decimal)> {
     let mut totals: BTreeMap<Uuid, (usize, Decimal)> = BTreeMap::new();
     for (line_value_id, value) in driver_values {
-        // The fixed share of a job without a project stays unassigned, so that the others keep their percentages.
-        let fallback = (driver == Driver::Fixed).then_some((UNASSIGNED_INDEX, Uuid::nil()));
-        if let Some((row_index, record_id)) = values.find_record(line_value_id).or(fallback) {
-            totals.entry(record_id).or_insert((row_index, Decimal::ZERO)).1 += value;
-        }
+        let (row_index, record_id) = values.find_record(line_value_id).unwrap_or((UNASSIGNED_INDEX, Uuid::max()));
+        totals.entry(record_id).or_insert((row_index, Decimal::ZERO)).1 += value;
     }
     totals.into_values().collect()
 }

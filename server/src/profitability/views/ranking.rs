@@ -94,7 +94,7 @@ fn fill_row(row: Row, figures: Figures, prior: Option<Figures>) -> Row {
 
 fn note_unallocated_pools(view: &mut ProfitabilityReport, selection: &Selection, breakdown: &Breakdown) {
     let noun = selection.dimension.get_noun();
-    for allocation in breakdown.periods[0].allocations.iter().filter(|allocation| allocation.shares.is_empty()) {
+    for allocation in breakdown.periods[0].allocations.iter().filter(|allocation| allocation.stays_unassigned()) {
         let pool = &selection.pools[allocation.pool_index];
         let reason = match pool.driver {
             Driver::Fixed => format!("its percentages are not by {noun}"),

@@ -20,6 +20,15 @@ async fn revenue_driver_moves_the_pool_out_of_unassigned() {
 }
 
 #[tokio::test]
+async fn revenue_without_a_customer_keeps_its_share_unassigned() {
+    let fixture = Fixture::start().await;
+    fixture.create_rent_pool(json!({"driver": "revenue"})).await;
+    post_income(&fixture.books, "2026-03-12", "8000", json!({})).await;
+    let expected = [("Alder", "450.00"), ("Birch", "150.00"), ("Unassigned", "-600.00"), ("Total", "0.00")];
+    assert_eq!(list_values(&get_allocated_ranking(&fixture, "").await, "overhead"), expected);
+}
+
+#[tokio::test]
 async fn a_pool_cost_that_has_a_customer_stays_direct() {
     let fixture = Fixture::start().await;
     fixture.create_rent_pool(json!({"driver": "revenue"})).await;
