@@ -102,7 +102,7 @@ function Warnings({ report, settings }: { report: ProfitabilityReport | undefine
     )}. Rely on Profit & Loss, and tell your administrator.`;
     return <Banner tone="danger" message={message} />;
   }
-  const filtersOverhead = settings.isAllocated && report?.filters.some(filter => filter.dimension !== 'entity');
+  const filtersOverhead = settings.showsAllocation && report?.filters.some(filter => filter.dimension !== 'entity');
   return filtersOverhead && <Banner message="Only overhead that passes these filters is allocated." />;
 }
 

@@ -50,7 +50,7 @@ describe('the ranking', () => {
 
   it('hides profitable rows under Losing money', async () => {
     await openReport();
-    pressButton('Losing money (1)');
+    fireEvent.press(screen.getByRole('checkbox', { name: 'Losing money (1)' }));
     await waitFor(() => expect(screen.queryByText('Alder Clinics')).not.toBeOnTheScreen());
   });
 
@@ -75,7 +75,7 @@ describe('the ranking', () => {
   it('asks for allocation when its switch is turned on', async () => {
     const { server } = await openReport();
     fireEvent.press(screen.getByText('Allocate'));
-    fireEvent.press(await screen.findByRole('switch', { name: /Allocate overhead/ }));
+    fireEvent(await screen.findByRole('switch', { name: 'Allocate overhead' }), 'valueChange', true);
     await expectLastQuery(server, RANKING_ROUTE, { allocate: 'true' });
   });
 });
@@ -88,7 +88,8 @@ describe('the other layouts', () => {
   });
 
   it('leaves a cause without effect out of What changed', async () => {
-    await openReport({ layout: 'change' });
+    await renderScreen('Profitability', { ...MARCH, layout: 'change' }, createOptions());
+    await screen.findByText('Step by step');
     expect(screen.queryByText('Mix')).not.toBeOnTheScreen();
   });
 

@@ -32,6 +32,7 @@ export function useSettings(params: SettingParams = {}) {
   const dimension = parseEnumValue(ProfitDimension, params.dimension) ?? 'customer';
   const across = parseEnumValue(ProfitDimension, params.across);
   const filters = pickFilters(params);
+  const layout = parseEnumValue(ProfitLayout, params.layout) ?? 'ranking';
   const isAllocated = params.allocate === 'true';
   return {
     orgId,
@@ -40,7 +41,9 @@ export function useSettings(params: SettingParams = {}) {
     dimension,
     filters,
     isAllocated,
-    layout: parseEnumValue(ProfitLayout, params.layout) ?? 'ranking',
+    layout,
+    /** A pivot keeps the choice for the other layouts, but never allocates. */
+    showsAllocation: isAllocated && layout !== 'pivot',
     across: across && across !== dimension ? across : DIMENSIONS[dimension].detail,
     measure: parseEnumValue(ProfitMeasure, params.measure) ?? 'margin',
     compare: parseComparison(params.compare),
