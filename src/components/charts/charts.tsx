@@ -49,6 +49,15 @@ function stackSegments(segments: readonly BarSegment[]): BarSegment[] {
   });
 }
 
+/** Cuts each segment to the part that the shorter ones on its side of zero leave visible. */
+function overlaySegments(segments: readonly BarSegment[]): BarSegment[] {
+  const sorted = [...segments].sort((first, second) => Math.abs(first.to) - Math.abs(second.to));
+  return sorted.map((segment, index) => {
+    const shorter = sorted.slice(0, index).filter(other => other.to < 0 === segment.to < 0);
+    return { ...segment, from: shorter.at(-1)?.to ?? 0 };
+  });
+}
+
 function BarFrame({
   groups,
   ...props
@@ -59,14 +68,23 @@ function BarFrame({
   );
 }
 
-/** Bars side by side, or stacked. With one series, negative bars are red. */
-export function BarChart({ isStacked, ...props }: SeriesChartProps & { isStacked?: boolean }) {
+interface BarChartProps extends SeriesChartProps {
+  isStacked?: boolean;
+  /** Draws the series in one bar, each from zero, as for a part inside its whole. */
+  isOverlaid?: boolean;
+}
+
+/** Bars side by side, stacked or overlaid. With one series, negative bars are red. */
+export function BarChart({ isStacked, isOverlaid, ...props }: BarChartProps) {
   const { legend, categories } = describeSeries(props);
   const groups = categories.map((_, index) => {
     const segments = legend.map(({ values, color }): BarSegment => {
       const value = Number(values[index] ?? 0);
       return { from: 0, to: value, color: value < 0 && legend.length === 1 ? 'danger' : color };
     });
+    if (isOverlaid) {
+      return [overlaySegments(segments)];
+    }
     return isStacked ? [stackSegments(segments)] : segments.map(segment => [segment]);
   });
   return <BarFrame {...props} categories={categories} legend={legend} groups={groups} />;

@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { BarChart, LineChart } from 'react-native-gifted-charts';
 import { colors, type ColorName } from '../../constants/theme';
 import type { Scale } from './scale';
@@ -71,14 +72,17 @@ export function BarPlot({ groups, ...area }: PlotArea & { groups: readonly (read
       spacing: index === barCount - 1 ? groupGap : BAR_GAP,
     })),
   );
+  // The library applies a bar chart's `initialSpacing` twice, so a wrapper makes the first gap.
   return (
-    <BarChart
-      {...getSharedProps(area)}
-      stackData={stackData}
-      barWidth={barWidth}
-      initialSpacing={groupGap / 2}
-      disablePress
-    />
+    <View style={{ paddingLeft: groupGap / 2 }}>
+      <BarChart
+        {...getSharedProps({ ...area, width: area.width - groupGap / 2 })}
+        stackData={stackData}
+        barWidth={barWidth}
+        initialSpacing={0}
+        disablePress
+      />
+    </View>
   );
 }
 

@@ -1,7 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import type { AllocationExplanation, ReportColumn, ReportRow } from '../../api/generated/api.schemas';
+import type {
+  AllocationExplanation,
+  ProfitabilityReport,
+  ReportColumn,
+  ReportRow,
+} from '../../api/generated/api.schemas';
 import { getGetProfitabilityStatementQueryOptions } from '../../api/generated/profitability';
 import { Banner, Chip, Text, tw } from '../../components';
 import { ReportScreen } from '../../components/report';
@@ -73,6 +78,11 @@ function useStatementDrillDown(params: StatementParams, allocations: readonly Al
   return { drillDown: { canOpen, onOpen }, explained: findAllocation(explainedKey), closeExplanation };
 }
 
+/** A phone has room for the two periods only. */
+function omitChangeColumn(report: ProfitabilityReport): ProfitabilityReport {
+  return { ...report, columns: report.columns.filter(column => column.range) };
+}
+
 /** One row's own Profit & Loss. */
 export default function ProfitStatementScreen({ route, navigation }: RouteProps<'ProfitStatement'>) {
   const { params = {} } = route;
@@ -87,7 +97,7 @@ export default function ProfitStatementScreen({ route, navigation }: RouteProps<
     compare,
     row: params.row,
   });
-  const query = useQuery(options);
+  const query = useQuery({ ...options, select: isWide ? undefined : omitChangeColumn });
   const allocationSheet = useDisclosure();
   const { drillDown, explained, closeExplanation } = useStatementDrillDown(params, query.data?.allocations);
   const canAssign =

@@ -9,7 +9,12 @@ export function useOpenStatement({ params }: Settings) {
   const navigation = useAppNavigation();
   return useCallback(
     (rowKey: string, changes?: SettingParams) =>
-      navigation.push('ProfitStatement', { ...params, layout: undefined, ...changes, row: rowKey === TOTAL_KEY ? undefined : rowKey }),
+      navigation.push('ProfitStatement', {
+        ...params,
+        layout: undefined,
+        ...changes,
+        row: rowKey === TOTAL_KEY ? undefined : rowKey,
+      }),
     [navigation, params],
   );
 }

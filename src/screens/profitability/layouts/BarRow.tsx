@@ -12,15 +12,17 @@ interface BarRowProps {
   fullScale?: number;
   /** Shows the amount as a signed change. */
   isChange?: boolean;
+  /** Follows the bar. */
+  barCaption?: string;
   onPress: () => void;
   children?: ReactNode;
 }
 
 /** A name and an amount over a bar of its size. */
-export function BarRow({ label, amount, currency, fullScale, isChange, onPress, children }: BarRowProps) {
+export function BarRow({ label, amount, currency, fullScale, isChange, barCaption, onPress, children }: BarRowProps) {
   const positiveColor = isChange ? 'success' : 'primary';
   return (
-    <RowFrame onPress={onPress} contentStyle={tw`gap-1.5 py-2.5`}>
+    <RowFrame onPress={onPress} contentStyle={tw`gap-1 py-2.5`}>
       <View style={tw`flex-row items-start gap-3`}>
         <Text variant="subtitle" weight="medium" numberOfLines={2} style={tw`flex-1`}>
           {label}
@@ -36,12 +38,19 @@ export function BarRow({ label, amount, currency, fullScale, isChange, onPress, 
         />
       </View>
       {fullScale !== undefined && (
-        <View aria-hidden>
-          <ProgressBar
-            label={label}
-            percent={(100 * Math.abs(Number(amount))) / fullScale}
-            color={isNegative(amount) ? 'danger' : positiveColor}
-          />
+        <View style={tw`flex-row items-center gap-3`}>
+          <View aria-hidden style={tw`flex-1`}>
+            <ProgressBar
+              label={label}
+              percent={(100 * Math.abs(Number(amount))) / fullScale}
+              color={isNegative(amount) ? 'danger' : positiveColor}
+            />
+          </View>
+          {barCaption && (
+            <Text variant="caption" align="right" style={tw`min-w-24`}>
+              {barCaption}
+            </Text>
+          )}
         </View>
       )}
       {children}

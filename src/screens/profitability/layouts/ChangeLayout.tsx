@@ -22,6 +22,7 @@ import { useOpenStatement } from '../useOpenStatement';
 import { DIMENSIONS, TOTAL_KEY } from '../vocabulary';
 import { BarRow } from './BarRow';
 import { BridgeChart } from './charts';
+import { Headline } from './Headline';
 import type { LayoutProps } from './layoutProps';
 import { RowsCard } from './RowsCard';
 
@@ -120,7 +121,7 @@ export function ChangeLayout({ report, settings, onRefresh }: LayoutProps) {
   return (
     <ScrollBody onRefresh={onRefresh}>
       <ChartCard title={`Why ${getMarginLabel(report).toLowerCase()} changed`} icon="chart-waterfall">
-        <Text>{report.headline}</Text>
+        <Headline text={report.headline} />
         <BridgeChart bridge={report} height={isWide ? 200 : undefined} />
       </ChartCard>
       <CardGrid minItemWidth={400}>

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { ReportRow } from '../../../api/generated/api.schemas';
-import { CardGrid, ChartCard, EmptyState, LineChart, ScrollBody, StatTile, Text } from '../../../components';
+import { CardGrid, ChartCard, EmptyState, LineChart, ScrollBody, StatTile } from '../../../components';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { formatMoney, formatNumber, isZero } from '../../../utils/money';
 import { findLargestMagnitude, isLoss, listAssignedRows } from '../rows';
@@ -8,6 +8,7 @@ import { toFlagParam } from '../settings';
 import { useOpenStatement } from '../useOpenStatement';
 import { DIMENSIONS, UNASSIGNED_KEY } from '../vocabulary';
 import { BarRow } from './BarRow';
+import { Headline } from './Headline';
 import type { LayoutProps } from './layoutProps';
 import { RowsCard } from './RowsCard';
 
@@ -81,7 +82,7 @@ export function CurveLayout(props: LayoutProps) {
         />
       </CardGrid>
       <ChartCard title="Cumulative profit" icon="chart-line">
-        {report.headline && <Text>{report.headline}</Text>}
+        <Headline text={report.headline} />
         <LineChart
           label={`Cumulative margin of the ${plural}, best first`}
           height={isWide ? 200 : undefined}

@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
 import type { Report } from '../../../api/generated/api.schemas';
 import { CardGrid, ChartCard, KpiTile, QueryBoundary, Skeleton } from '../../../components';
-import { calculatePercent, formatMoney, formatPercent, sumAmounts } from '../../../utils/money';
+import { calculatePercent, formatMoney, formatPercent, isNegative, sumAmounts } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { getLayoutQueryOptions, getSummaryQueryOptions } from '../queries';
 import { findRow, getMarginLabel, isLoss, listAssignedRows } from '../rows';
@@ -18,6 +18,10 @@ interface DashboardProps extends SettingsProps {
   ranking: Report;
 }
 
+function getTileColor(margin: string) {
+  return isNegative(margin) ? 'purple' : 'green';
+}
+
 export function KeyFigures({ ranking, settings, onChange }: DashboardProps) {
   const summary = useQuery(getSummaryQueryOptions(settings)).data;
   const openStatement = useOpenStatement(settings);
@@ -30,7 +34,7 @@ export function KeyFigures({ ranking, settings, onChange }: DashboardProps) {
     sumAmounts(assignedRows.map(row => row.values[key])),
   );
   const losses = assignedRows.filter(isLoss).map(row => row.values.margin);
-  const priorName = settings.compare === 'prior_period' ? 'the prior period' : 'the prior year';
+  const priorName = settings.compare === 'prior_period' ? 'prior period' : 'prior year';
   const growth = priorRevenue && calculatePercent(Big(revenue).minus(priorRevenue), Big(priorRevenue).abs());
   const hasRevenue = Big(assignedRevenue).gt(0);
   return (
@@ -43,7 +47,7 @@ export function KeyFigures({ ranking, settings, onChange }: DashboardProps) {
         onPress={() => openStatement(TOTAL_KEY)}
       />
       <KpiTile
-        color="green"
+        color={getTileColor(assignedMargin)}
         label={`${label} margin`}
         value={format(assignedMargin)}
         caption={
@@ -55,7 +59,7 @@ export function KeyFigures({ ranking, settings, onChange }: DashboardProps) {
         onPress={() => onChange({ layout: 'curve' })}
       />
       <KpiTile
-        color="green"
+        color={getTileColor(margin)}
         label={getMarginLabel(ranking)}
         value={format(margin)}
         caption={change ? `${format(change, true)} on ${priorName}` : 'In this period'}

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import type { ReportRow } from '../../../api/generated/api.schemas';
 import { Text, TextLink, tw } from '../../../components';
-import { formatMoney } from '../../../utils/money';
+import { formatCompact, formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 import { BarRow } from './BarRow';
 import { MarginPercent } from './rankingColumns';
@@ -14,8 +14,15 @@ interface RankingRowProps {
 
 export function RankingRow({ row, fullScale, ...props }: RankingRowProps & { fullScale: number }) {
   const format = (amount: string) => formatMoney(amount, props.currency, { decimals: 0 });
+  const { change } = row.values;
   return (
-    <BarRow {...props} label={row.label} amount={row.values.margin} fullScale={fullScale}>
+    <BarRow
+      {...props}
+      label={row.label}
+      amount={row.values.margin}
+      fullScale={fullScale}
+      barCaption={change && `${formatCompact(change, { showsPlus: true })} on prior`}
+    >
       <View style={tw`flex-row gap-3`}>
         <Text variant="secondary" style={tw`flex-1`}>
           {joinFacts([`Revenue ${format(row.values.revenue)}`, `Costs ${format(row.values.costs)}`])}

@@ -35,6 +35,7 @@ export function listSeries(summary: Report | undefined, rowKey: string): string[
 export function MonthlyChart({ summary, height }: { summary: Report; height?: number }) {
   return (
     <BarChart
+      isOverlaid
       label={`Revenue and ${getMarginLabel(summary).toLowerCase()} by month`}
       height={height}
       categories={listMonthLabels(summary)}

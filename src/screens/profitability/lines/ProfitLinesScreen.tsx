@@ -128,7 +128,8 @@ export default function ProfitLinesScreen({ route, navigation }: RouteProps<'Pro
   const canAssign = useHasPermission('journals.post') && row === UNASSIGNED_KEY;
   const dimension = canAssign ? ASSIGNED_DIMENSIONS[settings.dimension] : undefined;
   const isSelectable = (line: ProfitLine) => line.allowedActions.includes('assign') && !!dimension && !line[dimension];
-  const selectedLines = getListItems(query.data).filter(line => selection.keys.has(line.id) && isSelectable(line));
+  const lines = getListItems(query.data);
+  const selectedLines = lines.filter(line => selection.keys.has(line.id) && isSelectable(line));
   const accountKey = account && ACCOUNT_KEY_PREFIX + account;
   const { noun, icon } = DIMENSIONS[settings.dimension];
   return (
@@ -139,7 +140,7 @@ export default function ProfitLinesScreen({ route, navigation }: RouteProps<'Pro
       }
       actions={[exportAction]}
       query={query}
-      columns={listLineColumns(useEntityColumn(), !account)}
+      columns={listLineColumns(lines, useEntityColumn(), !account)}
       getKey={line => line.id}
       getItemLabel={getLineTitle}
       onPressItem={useOpenSource()}

@@ -23,7 +23,13 @@ export function getLineTitle(line: ProfitLine): string {
   return line.description ?? line.account?.name ?? 'No description';
 }
 
+function listDimensionNames({ customer, job, product, class: lineClass }: ProfitLine): string[] {
+  return [customer, job, product, lineClass].flatMap(record => record?.name ?? []);
+}
+
+/** Leaves out a column that none of `lines` has a value for. */
 export function listLineColumns(
+  lines: readonly ProfitLine[],
   entityColumn: Column<ProfitLine> | false,
   showsAccount: boolean,
 ): ColumnList<ProfitLine> {
@@ -37,15 +43,14 @@ export function listLineColumns(
       flex: 1.5,
       render: line => line.account && formatAccountName(line.account),
     },
-    {
+    lines.some(line => listDimensionNames(line).length > 0) && {
       key: 'dimensions',
       title: 'Assigned to',
       flex: 1.5,
-      render: line =>
-        [line.customer, line.job, line.product, line.class].flatMap(record => record?.name ?? []).join(', '),
+      render: line => listDimensionNames(line).join(', '),
     },
     entityColumn,
-    {
+    lines.some(describeState) && {
       key: 'state',
       title: 'Status',
       slot: 'badge',
