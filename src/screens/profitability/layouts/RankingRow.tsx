@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { ReportRow } from '../../../api/generated/api.schemas';
-import { Text, TextLink, tw } from '../../../components';
+import { Text, Touchable, tw } from '../../../components';
 import { formatCompact, formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 import { BarRow } from './BarRow';
@@ -45,9 +45,15 @@ export function UnassignedRow({
       <BarRow {...props} label={row.label} amount={row.values.margin}>
         <Text variant="secondary" style={tw`pr-20`}>{`Income and overhead with no ${noun}`}</Text>
       </BarRow>
-      <View style={tw`absolute bottom-2.5 right-4`}>
-        <TextLink label="Allocate" variant="secondary" onPress={onAllocate} />
-      </View>
+      <Touchable
+        onPress={() => onAllocate()}
+        hitSlop={4}
+        style={tw`absolute bottom-px right-0 min-h-9 justify-center px-4`}
+      >
+        <Text variant="secondary" weight="medium" color="primary">
+          Allocate
+        </Text>
+      </Touchable>
     </View>
   );
 }
