@@ -124,14 +124,17 @@ pub async fn list_lines(
         .await?;
     }
 
-    let mut sql = QueryBuilder::new("SELECT * FROM (");
+    // A page from each entity reads the date index in order, and stops early.
+    let mut sql = QueryBuilder::new("SELECT * FROM (SELECT page.* FROM unnest(");
+    sql.push_bind(lines.entity_ids.clone()).push(") scope (scope_id), LATERAL (");
     push_single_lines(&mut sql, &lines, &summarized_account_ids, query.open_only);
     push_page(&mut sql, before, limit);
+    sql.push(") page");
     if !summarized_account_ids.is_empty() && !query.open_only {
-        sql.push(") UNION ALL (");
+        sql.push(" UNION ALL ");
         push_labor_totals(&mut sql, &lines.with_conditions([Condition::new(Field::Account, summarized_account_ids)]));
     }
-    sql.push(")) line WHERE true");
+    sql.push(") line WHERE true");
     push_page(&mut sql, before, limit);
     let rows: Vec<LineRow> = sql.build_query_as().persistent(false).fetch_all(tx.db()).await?;
 
@@ -160,14 +163,15 @@ fn push_single_lines(
     is_open_only: bool,
 ) {
     sql.push(
-        "(SELECT id, entity_id, date, entry_id, entry_number, source, source_id, account_id, description, customer_id,
+        "SELECT id, entity_id, date, entry_id, entry_number, source, source_id, account_id, description, customer_id,
              job_id, product_id, class_id, base_amount, state, reclassification_id, reclassification_number
          FROM profit_line_details",
     );
     lines.push_where(sql);
-    sql.push(" AND account_id <> ALL(").push_bind(hidden_account_ids.to_vec()).push(")");
+    sql.push(" AND entity_id = scope_id AND account_id <> ALL(").push_bind(hidden_account_ids.to_vec()).push(")");
     if is_open_only {
-        sql.push(" AND state = 'open'");
+        // For a bare equality PostgreSQL expects few matches, and sorts every line instead of following the index.
+        sql.push(" AND coalesce(state = 'open', false)");
     }
 }
 

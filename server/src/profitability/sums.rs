@@ -54,8 +54,12 @@ impl LineSet {
 
     /// Appends the `WHERE` clause for a relation with the columns of `journal_lines`.
     pub fn push_where(&self, sql: &mut QueryBuilder<Postgres>) {
-        sql.push(" WHERE entity_id = ANY(").push_bind(self.entity_ids.clone());
-        sql.push(") AND date BETWEEN ").push_bind(self.range.from).push(" AND ").push_bind(self.range.to);
+        // An equality lets PostgreSQL drop the entity from join and grouping keys.
+        match self.entity_ids[..] {
+            [entity_id] => sql.push(" WHERE entity_id = ").push_bind(entity_id),
+            _ => sql.push(" WHERE entity_id = ANY(").push_bind(self.entity_ids.clone()).push(")"),
+        };
+        sql.push(" AND date BETWEEN ").push_bind(self.range.from).push(" AND ").push_bind(self.range.to);
         for condition in &self.conditions {
             condition.push_sql(sql, condition.field.get_column_name());
         }
@@ -120,6 +124,10 @@ pub async fn sum_lines(
     }
     sql.push(" GROUP BY 1, 2, 3, 4");
 
+    if grouping.column.is_some() {
+        // PostgreSQL expects nearly a group per line, and with its default memory would sort the lines on disk.
+        sqlx::query("SET LOCAL work_mem = '32MB'").execute(&mut *db).await?;
+    }
     // The best plan depends on the dates and filters, so no generic plan is kept.
     let query = sql.build().persistent(false).try_map(|row| read_sum(&row, grouping));
     let mut sums = query.fetch_all(db).await?;
