@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ProfitDimension } from '../../../api/generated/api.schemas';
 import { getGetProfitabilityQueryOptions } from '../../../api/generated/profitability';
-import { ActionRow, FormSection, PickerField, SelectField, Sheet, type PickerSource } from '../../../components';
+import { ActionRow, Section, PickerField, SelectField, Sheet, type PickerSource } from '../../../components';
 import type { SheetVisibility } from '../../../components/sheets/sheetTypes';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useIsWide } from '../../../hooks/useIsWide';
@@ -74,12 +74,12 @@ export function OptionsSheet({ isOpen, onClose, ...props }: FilterLabelProps & S
             value={settings.compare ?? NO_COMPARISON}
             onChange={compare => onChange({ compare })}
           />
-          <FormSection title="Filters" icon="filter-variant">
+          <Section title="Filters" icon="filter-variant">
             {filterFields}
-          </FormSection>
-          <FormSection title="Overhead" icon="call-split">
+          </Section>
+          <Section title="Overhead" icon="call-split">
             <AllocationFields settings={settings} onChange={onChange} onLeave={onClose} />
-          </FormSection>
+          </Section>
         </>
       )}
     </Sheet>

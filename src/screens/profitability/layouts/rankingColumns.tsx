@@ -4,13 +4,15 @@ import { Amount, Text, type Column } from '../../../components';
 import { fitsTable } from '../../../components/lists/columns';
 import { formatAmount, formatPercent, isNegative } from '../../../utils/money';
 import type { Settings } from '../settings';
+import { UNASSIGNED_KEY } from '../vocabulary';
 
 const DIGIT_WIDTH = 8;
 /** Sorts a row that has no percentage below every row that has one. */
 const MISSING_PERCENT = '-1e30';
 
 export function MarginPercent({ row, variant }: { row: ReportRow; variant?: 'secondary' }) {
-  const { marginPercent } = row.values;
+  // Unassigned sets overhead against stray income, so its percentage would mean nothing.
+  const marginPercent = row.key === UNASSIGNED_KEY ? undefined : row.values.marginPercent;
   const signColor = marginPercent && isNegative(marginPercent) ? 'dangerText' : 'success';
   return (
     <Text variant={variant} weight="medium" color={marginPercent ? signColor : 'textSecondary'}>
