@@ -3,10 +3,16 @@ import type { Account, Document, DocumentInput, Entity, Party } from '../../src/
 import { getToday } from '../../src/utils/dates';
 
 /** Posts a one-line invoice to a new customer, Alder Clinics, through the API. */
-export async function postInvoice({ api }: ApiMember, entity: Entity, amount: string): Promise<Document> {
+export async function postInvoice(
+  { api }: ApiMember,
+  entity: Entity,
+  amount: string,
+  pricing?: Pick<DocumentInput, 'currency' | 'fxRate'>,
+): Promise<Document> {
   const [account] = await api.listAll<Account>('/pickers/accounts', { entity: entity.id, search: '4020' });
   const customer = await api.post<Party>('/parties', { entityId: entity.id, kind: 'customer', name: 'Alder Clinics' });
   const draft = await api.post<Document, DocumentInput>('/invoices', {
+    ...pricing,
     entityId: entity.id,
     partyId: customer.id,
     date: getToday(),

@@ -57,10 +57,14 @@ export const MENU: MenuEntry[] = [
 
   { label: 'Sales', icon: 'file-document-outline', tab: 'books', links: [
     { label: 'Invoices', icon: 'file-document-outline', route: 'Invoices', description: 'Invoices and credit notes' },
+    { label: 'Payments received', icon: 'cash-plus', route: 'CustomerPayments', description: 'Payments, refunds and write-offs' },
+    { label: 'Receivables aging', icon: 'clock-alert-outline', route: 'ReceivablesAging', description: 'Who owes you, and for how long' },
   ] },
 
   { label: 'Purchases', icon: 'cart-outline', tab: 'books', links: [
     { label: 'Bills', icon: 'clipboard-text-outline', route: 'Bills', description: 'Bills and vendor credits' },
+    { label: 'Payments made', icon: 'cash-minus', route: 'VendorPayments', description: 'Pay one bill or many at once' },
+    { label: 'Payables aging', icon: 'clock-alert-outline', route: 'PayablesAging', description: 'Whom you owe, and for how long' },
   ] },
 
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
@@ -77,6 +81,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Journals', icon: 'notebook-outline', route: 'Journals', description: 'Drafts and posted entries' },
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
+    { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
     { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in accounts, entries and rates from a file' },
   ] },
 

@@ -14,6 +14,9 @@ import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
 import { spendRoutes, type SpendParams } from '../screens/spend/routes';
+import { agingRoutes, type AgingParams } from '../screens/aging/routes';
+import { paymentRoutes, type PaymentParams } from '../screens/payments/routes';
+import { taxRoutes, type TaxParams } from '../screens/tax/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -35,6 +38,9 @@ export type RouteParams =
   & AuditParams
   & DraftParams
   & SpendParams
+  & AgingParams
+  & PaymentParams
+  & TaxParams
   & WorkspaceParams
   & AccessParams
   ;
@@ -55,6 +61,9 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...auditRoutes,
   ...draftRoutes,
   ...spendRoutes,
+  ...agingRoutes,
+  ...paymentRoutes,
+  ...taxRoutes,
   ...workspaceRoutes,
   ...accessRoutes,
 };

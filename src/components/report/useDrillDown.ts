@@ -8,6 +8,7 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   journalEntry: 'JournalEntry',
   entityBreakdown: 'EntityBreakdown',
   profitAndLoss: 'ProfitAndLoss',
+  partyAging: 'Aging',
 };
 
 function getDocumentRoute({ isBill }: { isBill: boolean }) {
@@ -38,6 +39,12 @@ export function useDrillDown({ columns }: Report) {
           return navigation.push('JournalEntry', { id: drillDown.entryId });
         case 'document':
           return navigation.push(getDocumentRoute(drillDown), { id: drillDown.documentId });
+        case 'partyAging':
+          return navigation.push('Aging', {
+            side: drillDown.isVendor ? 'purchases' : 'sales',
+            partyId: drillDown.partyId,
+            to: drillDown.asOf,
+          });
         case 'entityBreakdown':
           return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
         case 'profitAndLoss':

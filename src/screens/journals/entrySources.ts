@@ -18,7 +18,7 @@ export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
   reclassification: { label: 'Reclassification' },
   invoice: { label: 'Invoice', route: 'Invoice' },
   bill: { label: 'Bill', route: 'Bill' },
-  payment: { label: 'Payment' },
+  payment: { label: 'Payment', route: 'Payment' },
   expense: { label: 'Expense', route: 'SpendRequest' },
   reimbursement: { label: 'Reimbursement payment', route: 'ReimbursementBatch' },
   time: { label: 'Time', route: 'TimeEntry' },

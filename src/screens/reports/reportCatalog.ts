@@ -31,6 +31,12 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Overhead pools', description: 'How shared costs are spread', icon: 'call-split', route: 'OverheadPools' },
   ] },
 
+  { title: 'Receivables, payables and tax', icon: 'cash-multiple', reports: [
+    { label: 'Receivables aging', description: 'Who owes you, and for how long', icon: 'clock-alert-outline', route: 'ReceivablesAging' },
+    { label: 'Payables aging', description: 'Whom you owe, and for how long', icon: 'calendar-clock-outline', route: 'PayablesAging' },
+    { label: 'Tax summary', description: 'Tax on sales and purchases, by code', icon: 'percent-outline', route: 'TaxSummary' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },

@@ -4,6 +4,7 @@ import type { Document, DocumentAction } from '../../../api/generated/api.schema
 import { showErrorToast, showToast, type ActionList } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useSettlementActions } from '../../payments/adjustments/useSettlementActions';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { DeleteDocumentDialog, PostDocumentDialog, VoidDocumentSheet } from './DocumentDialogs';
 
@@ -27,6 +28,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const navigation = useAppNavigation();
   const [dialog, setDialog] = useState<DocumentDialog>();
   const duplication = useDuplication();
+  const settlement = useSettlementActions(document);
   if (!document) {
     return { pinnedActions: [], menuActions: [], dialogs: null };
   }
@@ -37,8 +39,10 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const pinnedActions: ActionList = [
     allows('edit') && { label: 'Edit', variant: 'secondary', onPress: () => navigation.push(routes.edit, { id }) },
     allows('post') && { label: 'Post', ...openDialog('post') },
+    ...settlement.pinnedActions,
   ];
   const menuActions: ActionList = [
+    ...settlement.menuActions,
     allows('credit') && {
       label: `Create ${creditName.toLowerCase()}`,
       icon: 'arrow-u-left-top',
@@ -66,6 +70,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
       {dialog === 'post' && <PostDocumentDialog {...dialogProps} />}
       {dialog === 'void' && <VoidDocumentSheet {...dialogProps} />}
       {dialog === 'delete' && <DeleteDocumentDialog {...dialogProps} onDeleted={onDeleted} />}
+      {settlement.sheets}
     </>
   );
   return { pinnedActions, menuActions, dialogs };

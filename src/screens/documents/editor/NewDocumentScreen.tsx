@@ -1,10 +1,8 @@
-import { useMemo, type ReactNode } from 'react';
+import { useMemo } from 'react';
 import type { Document, DocumentSide, Entity, Party } from '../../../api/generated/api.schemas';
 import { useGetParty } from '../../../api/generated/parties';
-import { QueryBoundary, Screen, ScrollBody, type QueryState } from '../../../components';
 import { EntityGate } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
-import { useFreshRecord } from '../../../hooks/useFreshRecord';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
@@ -12,6 +10,7 @@ import { DOCUMENT_SIDES, getRouteSide, useDocument } from '../documentSides';
 import { DocumentEditor } from './DocumentEditor';
 import { createBlankValues, getCreditValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
+import { SourceGate } from './SourceGate';
 
 interface NewDocumentProps {
   title: string;
@@ -39,28 +38,6 @@ function NewDocumentEditor(props: NewDocumentProps & { entity: Entity; party?: P
       initialValues={original ? getCreditValues(original, today) : createBlankValues(today, entity.baseCurrency, party)}
       onSaved={({ id }) => navigation.replace(DOCUMENT_SIDES[side].routes.detail, { id })}
     />
-  );
-}
-
-interface SourceGateProps<TRecord> {
-  title: string;
-  query: QueryState<TRecord> & { isFetchedAfterMount: boolean };
-  children: (record: TRecord, entity: Entity) => ReactNode;
-}
-
-/** Loads the record that a new document starts from. The document belongs to that record's entity. */
-function SourceGate<TRecord extends { entityId: string }>({ title, query, children }: SourceGateProps<TRecord>) {
-  const record = useFreshRecord(query);
-  return record ? (
-    <EntityGate title={title} entityId={record.entityId}>
-      {entity => children(record, entity)}
-    </EntityGate>
-  ) : (
-    <Screen title={title} leading="close">
-      <ScrollBody isNarrow>
-        <QueryBoundary query={{ ...query, data: undefined }}>{() => null}</QueryBoundary>
-      </ScrollBody>
-    </Screen>
   );
 }
 
