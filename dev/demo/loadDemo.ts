@@ -4,6 +4,7 @@ import { createDemoContext, ORGANIZATION_NAME } from './organization';
 import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
+import { loadBudgets } from './steps/budgets';
 import { loadJournals } from './steps/journals';
 import { closePeriods } from './steps/periods';
 import { loadProfitability } from './steps/profitability';
@@ -22,6 +23,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Journals: loadJournals,
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
+  Budgets: loadBudgets,
   'Spend requests': loadSpend,
   Profitability: loadProfitability,
   'Projects and job budgets': loadJobBudgets,

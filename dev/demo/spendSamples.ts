@@ -14,6 +14,8 @@ export interface SpendSample {
   amount: string;
   outcome: SpendOutcome;
   isMileage?: boolean;
+  /** The budget of its account and month is set so that this request nearly uses it up. */
+  isNearBudget?: boolean;
   /** Charges the entity's latest job. */
   isForJob?: boolean;
   /** The total printed on the receipt when it differs from `amount`, or null for no receipt. */
@@ -31,7 +33,7 @@ const SUPPLIES = '6420';
 
 /** Every entity has these. */
 // prettier-ignore
-export const ROUTINE_SAMPLES: SpendSample[] = [
+const ROUTINE_SAMPLES: SpendSample[] = [
   { daysAgo: 82, requester: 'employee', type: 'reimbursement', description: 'Hotel for the site survey', vendorName: 'Harborview Inn', accountCode: TRAVEL, amount: '412.60', outcome: 'paid', isForJob: true },
   { daysAgo: 66, requester: 'staff', type: 'expense', description: 'Label printer and labels', vendorName: 'Paper & Pin', accountCode: SUPPLIES, amount: '189.95', outcome: 'approved' },
   { daysAgo: 48, requester: 'employee', type: 'reimbursement', description: 'Site visits', accountCode: MILEAGE, amount: '214', outcome: 'paid', isMileage: true, isForJob: true },
@@ -42,15 +44,21 @@ export const ROUTINE_SAMPLES: SpendSample[] = [
 
 /** The first entity also has one request for each flag and outcome. */
 // prettier-ignore
-export const FEATURED_SAMPLES: SpendSample[] = [
+const FEATURED_SAMPLES: SpendSample[] = [
   { daysAgo: 27, requester: 'employee', type: 'reimbursement', description: 'Noise-canceling headphones', vendorName: 'Volt Electronics', accountCode: SUPPLIES, amount: '349.00', outcome: 'rejected', comment: 'Personal equipment is not covered.' },
   { daysAgo: 18, requester: 'staff', type: 'purchase', description: 'Lift rental for the spring installs', vendorName: 'Harbor Freightways', accountCode: REPAIRS, amount: '1850.00', outcome: 'approved', isForJob: true },
+  { daysAgo: 9, requester: 'staff', type: 'expense', description: 'Streaming subscription', vendorName: 'Reel Media', accountCode: SOFTWARE, amount: '22.99', outcome: 'rejected', comment: 'This is a personal subscription.' },
+  { daysAgo: 8, requester: 'staff', type: 'expense', description: 'Tolls on the delivery run', vendorName: 'State Turnpike', accountCode: TRAVEL, amount: '37.50', outcome: 'approved', receiptTotal: null },
   { daysAgo: 6, requester: 'employee', type: 'expense', description: 'Team lunch', vendorName: 'Green Fork', accountCode: MEALS, amount: '142.75', outcome: 'sentBack', receiptTotal: null, comment: 'Please add the receipt and who attended.' },
   { daysAgo: 5, requester: 'staff', type: 'purchase', description: 'Lighting design licenses', vendorName: 'Cirrus Software', accountCode: SOFTWARE, amount: '5400.00', outcome: 'signedOff', comment: 'Needed for the campus bid.' },
   { daysAgo: 4, requester: 'staff', type: 'reimbursement', description: 'Train to the customer', vendorName: 'Coastal Rail', accountCode: TRAVEL, amount: '184.20', outcome: 'submitted' },
   { daysAgo: 3, requester: 'approver', type: 'reimbursement', description: 'Flight to the supplier audit', vendorName: 'Skyline Air', accountCode: TRAVEL, amount: '486.30', outcome: 'submitted' },
-  { daysAgo: 2, requester: 'employee', type: 'purchase', description: 'Survey equipment', vendorName: 'Meridian Instruments', accountCode: REPAIRS, amount: '2480.00', outcome: 'submitted', isForJob: true },
+  { daysAgo: 2, requester: 'employee', type: 'purchase', description: 'Survey equipment', vendorName: 'Meridian Instruments', accountCode: REPAIRS, amount: '2480.00', outcome: 'submitted', isNearBudget: true, isForJob: true },
   { daysAgo: 1, requester: 'staff', type: 'expense', description: 'Toner', vendorName: 'Paper & Pin', accountCode: SUPPLIES, amount: '96.00', outcome: 'submitted', receiptTotal: '69.00' },
   { daysAgo: 0, requester: 'employee', type: 'expense', description: 'Client dinner', vendorName: 'Osteria Nove', accountCode: MEALS, amount: '300.00', outcome: 'submitted' },
   { daysAgo: 0, requester: 'employee', type: 'reimbursement', description: 'Parking at the site', vendorName: 'Metro Parking', accountCode: TRAVEL, amount: '24.00', outcome: 'draft' },
 ];
+
+export function listSpendSamples(isFirstEntity: boolean): SpendSample[] {
+  return [...ROUTINE_SAMPLES, ...(isFirstEntity ? FEATURED_SAMPLES : [])];
+}

@@ -37,6 +37,7 @@ pub mod access_reviews;
 pub mod approvals;
 pub mod attachments;
 pub mod banking;
+pub mod budgets;
 pub mod imports;
 pub mod invitations;
 pub mod invoicing;

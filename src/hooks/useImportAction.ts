@@ -7,12 +7,13 @@ const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   accounts: 'accounts.create',
   journals: 'journals.post',
   'fx-rates': 'currencies.edit',
+  budgets: 'budgets.edit',
 };
 
 /** The action that opens the import flow for `kind`, or false for a member who may not import it. */
-export function useImportAction(kind: ImportKind, label: string): AppBarAction | false {
+export function useImportAction(kind: ImportKind, label: string, entityId?: string): AppBarAction | false {
   const navigation = useAppNavigation();
   const canImport = useHasPermission(IMPORT_PERMISSIONS[kind]);
-  const onPress = () => navigation.navigate('ImportFile', { kind });
+  const onPress = () => navigation.navigate('ImportFile', { kind, entityId });
   return canImport && { label, icon: 'file-import-outline', needsConnection: true, onPress };
 }

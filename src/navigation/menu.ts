@@ -51,6 +51,9 @@ export const MENU: MenuEntry[] = [
   { label: 'Spend', icon: 'receipt-text-outline', tab: 'spend', links: [
     { label: 'Requests', icon: 'receipt-text-outline', route: 'Spend' },
     { label: 'Reimbursements', icon: 'cash-refund', route: 'Reimbursements' },
+    { label: 'Spend analysis', icon: 'chart-bar', route: 'SpendReport' },
+    { label: 'Time to approve', icon: 'timer-sand', route: 'ApprovalTimes' },
+    { label: 'Exceptions', icon: 'flag-outline', route: 'SpendExceptions' },
     { label: 'Rates and caps', icon: 'tune-variant', route: 'SpendSettings' },
     { label: 'Unsent drafts', icon: 'cloud-upload-outline', route: 'UnsentDrafts', useBadgeCount: useDraftCount },
   ] },
@@ -82,6 +85,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
     { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
+    { label: 'Budgets', icon: 'target', route: 'Budgets', description: 'Monthly plans against actuals' },
     { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in accounts, entries and rates from a file' },
   ] },
 

@@ -17,6 +17,8 @@ import { spendRoutes, type SpendParams } from '../screens/spend/routes';
 import { agingRoutes, type AgingParams } from '../screens/aging/routes';
 import { paymentRoutes, type PaymentParams } from '../screens/payments/routes';
 import { taxRoutes, type TaxParams } from '../screens/tax/routes';
+import { spendReportRoutes, type SpendReportParams } from '../screens/spend/reports/routes';
+import { budgetRoutes, type BudgetParams } from '../screens/budgets/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -41,6 +43,8 @@ export type RouteParams =
   & AgingParams
   & PaymentParams
   & TaxParams
+  & SpendReportParams
+  & BudgetParams
   & WorkspaceParams
   & AccessParams
   ;
@@ -64,6 +68,8 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...agingRoutes,
   ...paymentRoutes,
   ...taxRoutes,
+  ...spendReportRoutes,
+  ...budgetRoutes,
   ...workspaceRoutes,
   ...accessRoutes,
 };

@@ -13,7 +13,7 @@ import { ACCOUNT_CODES } from '../activity/plannedEntry';
 import { formatApiDate, listDemoMonths } from '../calendar';
 import { type DemoContext, type DemoEntity, forEachEntity } from '../context';
 import { drawReceiptPicture } from '../receiptPicture';
-import { FEATURED_SAMPLES, ROUTINE_SAMPLES, type SpendSample } from '../spendSamples';
+import { listSpendSamples, type SpendSample } from '../spendSamples';
 
 const MEALS_ACCOUNT_CODE = '6320';
 const PAYMENT_DAYS_AGO = 30;
@@ -124,7 +124,7 @@ async function loadSample(context: DemoContext, entity: DemoEntity, sample: Spen
 }
 
 export const loadSpend = forEachEntity(async (context, entity) => {
-  const samples = entity === context.entities[0] ? [...ROUTINE_SAMPLES, ...FEATURED_SAMPLES] : [...ROUTINE_SAMPLES];
+  const samples = listSpendSamples(entity === context.entities[0]);
   const paidRequestIds: string[] = [];
   for (const sample of samples.sort((first, second) => second.daysAgo - first.daysAgo)) {
     const { id } = await loadSample(context, entity, sample);

@@ -82,6 +82,7 @@ define_permissions! {
     SpendManage = "spend.manage", "set mileage rates, per diem rates and category caps", [Accountant];
     PoliciesManage = "approval_policies.manage", "manage approval policies and anyone's delegations", [];
     BudgetsView = "budgets.view", "see budgets", [Accountant, Viewer];
+    BudgetsEdit = "budgets.edit", "edit or import budgets", [Accountant];
 
     InvoicesView = "invoices.view", "see invoices, their payments and their aging", [Accountant, Staff, Viewer];
     InvoicesCreate = "invoices.create", "prepare invoices and credit notes", [Accountant, Staff];

@@ -38,6 +38,7 @@ fn register_organization_routes(config: &mut ServiceConfig) {
     crate::audit_trail::routes::register_routes(config);
     crate::spend::register_routes(config);
     crate::invoicing::register_routes(config);
+    crate::budgets::routes::register_routes(config);
     crate::approvals::policies::routes::register_routes(config);
     crate::approvals::delegations::routes::register_routes(config);
     crate::members::routes::register_routes(config);

@@ -125,6 +125,7 @@ define_record_types! {
     CategoryCap = "category cap", SpendManage;
     ApprovalPolicy = "approval policy", PoliciesManage;
     Delegation = "delegation", MembersView;
+    Budget = "budget", BudgetsView;
 
     Invoice = "invoice", InvoicesView;
     CustomerPayment = "customer payment", InvoicesView;

@@ -8,6 +8,9 @@ use ledgerspan_domain::parsing::{
 };
 use uuid::Uuid;
 
+use super::table::quote;
+use crate::accounts::Account;
+
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum Match {
     One(Uuid),
@@ -23,6 +26,25 @@ pub struct RecordLookup {
 }
 
 impl RecordLookup {
+    /// Also finds an account by its label, such as `6110 Rent`, which is how exports write it.
+    pub fn from_accounts(accounts: &[Account]) -> Self {
+        let mut lookup = Self::default();
+        for account in accounts {
+            lookup.insert(account.id, Some(&account.code), &account.name);
+            lookup.insert(account.id, None, &account.format_label());
+        }
+        lookup
+    }
+
+    /// The error is the cause to show beside the row.
+    pub fn find_account(&self, text: &str) -> Result<Uuid, String> {
+        match self.find(text) {
+            Some(Match::One(id)) => Ok(id),
+            Some(Match::Several) => Err(format!("Several accounts are named {}. Use the code instead.", quote(text))),
+            None => Err(format!("There is no account {}. Add or import it first, or correct the code.", quote(text))),
+        }
+    }
+
     pub fn insert(&mut self, id: Uuid, code: Option<&str>, name: &str) {
         let add_key = |matches: &mut HashMap<String, Match>, text: &str| {
             matches.entry(normalize_name(text)).and_modify(|found| *found = Match::Several).or_insert(Match::One(id));

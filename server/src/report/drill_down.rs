@@ -3,7 +3,7 @@
 use std::collections::BTreeMap;
 
 use chrono::NaiveDate;
-use ledgerspan_domain::calendar::DateRange;
+use ledgerspan_domain::{calendar::DateRange, spend::SpendGrouping};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -21,6 +21,20 @@ pub enum DrillDown {
     #[serde(rename_all = "camelCase")]
     JournalEntry {
         entry_id: Uuid,
+    },
+    #[serde(rename_all = "camelCase")]
+    SpendRequest {
+        request_id: Uuid,
+    },
+    /// The parameters of the `spend-group` report.
+    #[serde(rename_all = "camelCase")]
+    SpendGroup {
+        group_by: SpendGrouping,
+        group: String,
+    },
+    #[serde(rename_all = "camelCase")]
+    ApproverTimes {
+        approver_id: Uuid,
     },
     /// Each entity's share of a consolidated line; `line` is the parameter of the `entity-breakdown` report.
     EntityBreakdown {

@@ -5,6 +5,7 @@ mod budget;
 mod commitments;
 mod model;
 mod reimbursements;
+mod reports;
 mod requests;
 mod settings;
 mod storage;
@@ -21,5 +22,6 @@ pub fn register_routes(config: &mut ServiceConfig) {
     workflow::routes::register_routes(config);
     requests::routes::register_routes(config);
     reimbursements::routes::register_routes(config);
+    reports::routes::register_routes(config);
     settings::routes::register_routes(config);
 }

@@ -4,6 +4,7 @@ mod support;
 
 mod access;
 mod audit;
+mod budgets;
 mod health;
 mod imports;
 mod invoicing;

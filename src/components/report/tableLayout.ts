@@ -5,7 +5,7 @@ import { formatAmount, formatNumber, formatPercent } from '../../utils/money';
 export const CELL_PADDING = 8;
 /** The width of a bold tabular digit at the body size, rounded up. A separator takes half of it. */
 const DIGIT_WIDTH = 8.2;
-const HEADING_CHARACTER_WIDTH = 7;
+const HEADING_CHARACTER_WIDTH = 7.5;
 const MAX_HEADING_WIDTH = 132;
 const TEXT_COLUMN_WIDTH = 220;
 const DATE_COLUMN_WIDTH = 84;

@@ -6,6 +6,9 @@ import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNaviga
 const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   ledger: 'AccountLedger',
   journalEntry: 'JournalEntry',
+  spendRequest: 'SpendRequest',
+  spendGroup: 'SpendGroup',
+  approverTimes: 'ApproverTimes',
   entityBreakdown: 'EntityBreakdown',
   profitAndLoss: 'ProfitAndLoss',
   partyAging: 'Aging',
@@ -45,6 +48,12 @@ export function useDrillDown({ columns }: Report) {
             partyId: drillDown.partyId,
             to: drillDown.asOf,
           });
+        case 'spendRequest':
+          return navigation.push('SpendRequest', { id: drillDown.requestId });
+        case 'spendGroup':
+          return navigation.push('SpendGroup', { groupBy: drillDown.groupBy, group: drillDown.group, ...range });
+        case 'approverTimes':
+          return navigation.push('ApproverTimes', { approverId: drillDown.approverId, ...range });
         case 'entityBreakdown':
           return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
         case 'profitAndLoss':

@@ -28,6 +28,10 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
   allowance_rate: (_, { entityId }) => ({ name: 'SpendSettings', params: { entityId: entityId ?? undefined } }),
   category_cap: (_, { entityId }) => ({ name: 'SpendSettings', params: { entityId: entityId ?? undefined } }),
   approval_policy: id => ({ name: 'EditApprovalPolicy', params: { id } }),
+  budget: (_, { entityId, recordName }) => ({
+    name: 'Budgets',
+    params: { entityId: entityId ?? undefined, year: recordName?.slice(0, 4) },
+  }),
   delegation: () => ({ name: 'Delegations', params: undefined }),
   role: id => ({ name: 'Role', params: { id } }),
 };

@@ -23,6 +23,11 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
     listRoute: 'Journals',
     effect: "The entries are posted at once. A posted entry can be voided, but it can't be edited or deleted.",
   },
+  budgets: {
+    icon: 'target',
+    listRoute: 'Budgets',
+    effect: "The file's amounts replace those of the same account and month. All other amounts stay.",
+  },
   'fx-rates': {
     icon: 'swap-horizontal',
     listRoute: 'Currencies',

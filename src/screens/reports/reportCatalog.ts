@@ -37,6 +37,13 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Tax summary', description: 'Tax on sales and purchases, by code', icon: 'percent-outline', route: 'TaxSummary' },
   ] },
 
+  { title: 'Spend', icon: 'receipt-text-outline', reports: [
+    { label: 'Spend analysis', description: 'By account, vendor, member or job', icon: 'chart-bar', route: 'SpendReport' },
+    { label: 'Time to approve', description: "Each approver's median and slowest", icon: 'timer-sand', route: 'ApprovalTimes' },
+    { label: 'Spend exceptions', description: 'Flags, escalations and delegations', icon: 'flag-outline', route: 'SpendExceptions' },
+    { label: 'Budgets', description: 'Budget, actual, committed and remaining', icon: 'target', route: 'Budgets' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },

@@ -1,7 +1,7 @@
 //! Budget and limit arithmetic for spend requests.
 
 use rust_decimal::Decimal;
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 /// One account's budget for one month, in the entity's base currency.
@@ -21,6 +21,31 @@ pub struct BudgetUsage {
 impl BudgetUsage {
     pub fn get_remaining(&self) -> Decimal {
         self.budget - self.spent - self.committed - self.pending - self.requested
+    }
+}
+
+/// What a spend report has one row for.
+#[derive(Clone, Copy, Debug, Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "snake_case")]
+pub enum SpendGrouping {
+    Account,
+    Vendor,
+    Member,
+    Job,
+}
+
+impl SpendGrouping {
+    pub fn get_heading(self) -> &'static str {
+        match self {
+            Self::Account => "Account",
+            Self::Vendor => "Vendor",
+            Self::Member => "Member",
+            Self::Job => "Job",
+        }
+    }
+
+    pub fn get_noun(self) -> String {
+        self.get_heading().to_lowercase()
     }
 }
 

@@ -2,6 +2,7 @@
 
 use std::collections::BTreeSet;
 
+use ledgerspan_domain::calendar::Month;
 use rust_decimal::Decimal;
 use serde_json::{Map, Value};
 use uuid::Uuid;
@@ -95,8 +96,15 @@ pub fn list_unnamed_ids(value: &Value) -> Vec<Uuid> {
     }
 }
 
-/// `dueDate` is "due date", `customerId` "customer" and `entityNames` "entities".
+/// `dueDate` is "due date", `customerId` "customer" and `entityNames` "entities". A key can also be data: a month, or
+/// text with spaces, such as an account's label.
 pub fn format_key(key: &str, sides: &[&Fields]) -> String {
+    if let Ok(month) = key.parse::<Month>() {
+        return month.format_name();
+    }
+    if key.contains(' ') {
+        return key.to_owned();
+    }
     let has_key = |key: &str| sides.iter().any(|fields| fields.contains_key(key));
     let is_id = sides.iter().any(|fields| fields.get(key).and_then(parse_id).is_some());
     let stem = match key {

@@ -1,6 +1,7 @@
 //! The catalogue of import kinds. To add one, implement `Importer` in a file of its own and add a row below.
 
 mod accounts;
+mod budgets;
 mod fx_rates;
 mod journals;
 
@@ -44,6 +45,7 @@ define_import_kinds! {
     Accounts = "accounts", accounts::AccountImporter;
     Journals = "journals", journals::JournalImporter;
     FxRates = "fx-rates", fx_rates::RateImporter;
+    Budgets = "budgets", budgets::BudgetImporter;
 }
 
 #[derive(Serialize, ToSchema)]

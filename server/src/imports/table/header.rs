@@ -167,7 +167,7 @@ fn rank_name(name: &str, field: &Field) -> Option<usize> {
 }
 
 /// Splits `Debit (EUR)` or `Debit EUR` into the name and the currency.
-fn split_currency(name: &str) -> (&str, Option<Currency>) {
+pub fn split_currency(name: &str) -> (&str, Option<Currency>) {
     let split_name = name.trim_end_matches([')', ']']).rsplit_once([' ', '(', '[', '_']);
     match split_name.map(|(rest, code)| (rest, code.parse())) {
         Some((rest, Ok(currency))) => (rest, Some(currency)),

@@ -18,7 +18,7 @@ use self::{
     workbook::Workbook,
 };
 pub use self::{
-    header::{Column, ColumnRole},
+    header::{Column, ColumnRole, split_currency},
     row::{Row, quote, shorten},
     schema::{Field, MatrixLayout, Schema, ValueType},
 };

@@ -78,7 +78,10 @@ impl<'a> Row<'a> {
 
     /// Refuses an amount that its cell or its column's name marks as another currency.
     pub fn get_amount(self, field: &Field, currency: Currency) -> Result<Option<Decimal>, RowError> {
-        let Some(column) = self.table.find_column(field) else { return Ok(None) };
+        self.table.find_column(field).map_or(Ok(None), |column| self.read_amount(column, currency))
+    }
+
+    pub fn read_amount(self, column: &Column, currency: Currency) -> Result<Option<Decimal>, RowError> {
         let Some(number) = self.parse_cell_number(column)? else { return Ok(None) };
         if column.currency.is_some_and(|column_currency| column_currency != currency)
             || number.currency_mark.is_some_and(|mark| !mark.can_mean(currency))

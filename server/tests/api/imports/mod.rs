@@ -1,4 +1,5 @@
 mod accounts;
+mod budgets;
 mod flow;
 mod fx_rates;
 mod journals;

@@ -4,9 +4,10 @@ use super::fixture::*;
 
 async fn start_with_travel_budget() -> SpendFixture {
     let fixture = SpendFixture::start().await;
-    let sql = "INSERT INTO budget_cells (organization_id, entity_id, account_id, month, amount)
-               SELECT organization_id, entity_id, id, '2026-06-01', 1000 FROM accounts WHERE code = $1";
-    sqlx::query(sql).bind(TRAVEL).execute(&fixture.app.pool).await.unwrap();
+    let account_id = fixture.books.get_account_id(TRAVEL).await;
+    let cell = json!({"accountId": account_id, "month": "2026-06", "amount": "1000"});
+    let body = json!({"entityId": fixture.organization.entity_id, "year": 2026, "cells": [cell]});
+    fixture.admin.patch("/budgets", body).await.expect_status(200);
     fixture
 }
 

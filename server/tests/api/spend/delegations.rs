@@ -9,7 +9,7 @@ async fn delegate_approvals(delegator: &TestClient, delegate: &TestClient, start
 }
 
 /// Routes everything to the approver, who delegates to the returned member from `start_date`.
-async fn add_delegate(fixture: &SpendFixture, start_date: &str) -> TestClient {
+pub async fn add_delegate(fixture: &SpendFixture, start_date: &str) -> TestClient {
     fixture.create_policy(json!({}), json!([build_member_step(&fixture.approver).await])).await;
     let delegate = fixture.add_approver("delegate@example.com", "5000").await;
     delegate_approvals(&fixture.approver, &delegate, start_date).await.expect_status(201);

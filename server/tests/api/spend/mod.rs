@@ -6,5 +6,6 @@ mod flags;
 mod policies;
 mod postings;
 mod reimbursements;
+mod reports;
 mod requests;
 mod simulation;

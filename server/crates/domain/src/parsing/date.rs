@@ -5,7 +5,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::text::{fold_typography, normalize_keyword};
-use crate::calendar::SUPPORTED_YEARS;
+use crate::calendar::{Month, SUPPORTED_YEARS};
 
 /// A two-digit year from this value up is in the 1900s.
 const CENTURY_PIVOT: i32 = 70;
@@ -60,6 +60,19 @@ pub fn parse_date(text: &str, order: DateOrder) -> Option<NaiveDate> {
     let month_number = if is_word(month) { parse_month_name(month)? } else { month.parse().ok()? };
     NaiveDate::from_ymd_opt(parse_year(year)?, month_number, day.parse().ok()?)
         .filter(|date| SUPPORTED_YEARS.contains(&date.year()))
+}
+
+/// Reads a month with its year and no day: `2026-03`, `3/2026`, `Mar 2026` or `Mar-26`.
+pub fn parse_month(text: &str) -> Option<Month> {
+    let text = fold_typography(text);
+    let (year, month) = match split_tokens(&text)[..] {
+        [month, year] if is_word(month) => (year, month),
+        [year, month] if year.len() == 4 => (year, month),
+        [month, year] if year.len() == 4 => (year, month),
+        _ => return None,
+    };
+    let month_number = if is_word(month) { parse_month_name(month)? } else { month.parse().ok()? };
+    format!("{}-{month_number:02}", parse_year(year)?).parse().ok()
 }
 
 /// The month, 1 to 12, that `text` names in full or by at least its first three letters.

@@ -78,21 +78,11 @@ impl<'a> References<'a> {
 
 /// Each unknown account is reported once, at its first row.
 fn resolve_accounts<'a>(table: &Table, accounts: &[Account], lines: &[&'a FileLine]) -> Result<IdsByText<'a>, Refusal> {
-    let mut lookup = RecordLookup::default();
-    for account in accounts {
-        lookup.insert(account.id, Some(&account.code), &account.name);
-    }
+    let lookup = RecordLookup::from_accounts(accounts);
     let (mut ids, mut errors) = (IdsByText::new(), RowErrors::default());
     for (row_number, text) in list_distinct(lines.iter().map(|line| (line.row_number, line.account.as_str()))) {
-        let cause = match lookup.find(text) {
-            Some(Match::One(id)) => {
-                ids.insert(text, id);
-                continue;
-            }
-            Some(Match::Several) => format!("Several accounts are named {}. Use the code instead.", quote(text)),
-            None => format!("There is no account {}. Add or import it first, or correct the code.", quote(text)),
-        };
-        errors.push(table.build_error(row_number, &ACCOUNT, cause));
+        let id = lookup.find_account(text).map_err(|cause| table.build_error(row_number, &ACCOUNT, cause));
+        ids.extend(errors.collect(id).map(|id| (text, id)));
     }
     errors.into_result().map(|()| ids)
 }

@@ -3,6 +3,7 @@
 mod account;
 mod administration;
 mod audit;
+mod budgets;
 mod invoicing;
 mod jobs;
 mod ledger;
@@ -25,6 +26,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     ledger::list_rows,
     parties::list_rows,
     spend::list_rows,
+    budgets::list_rows,
     profitability::list_rows,
     reports::list_rows,
 ];
