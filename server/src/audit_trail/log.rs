@@ -11,7 +11,7 @@ use super::{
     description::{AuditEvent, capitalize, describe_events, humanize_value},
     queries,
     selection::{EventKey, EventSelection},
-    visibility::{list_lifted_restrictions, list_partitions, list_viewable_types},
+    visibility::{list_hidden_record_ids, list_lifted_restrictions, list_partitions, list_viewable_types},
 };
 use crate::{
     audit::{AuditAction, RecordType, split_words},
@@ -85,7 +85,9 @@ pub async fn list_filter_options(tx: &mut ReadTransaction) -> ApiResult<AuditFil
         .collect();
     record_types.sort_by(|left, right| left.label.cmp(&right.label));
     actions.sort_by(|left, right| left.label.cmp(&right.label));
-    let members = queries::list_people(tx.db(), access.organization_id).await?;
+    let hidden_record_ids = list_hidden_record_ids(tx).await?;
+    let mut members = queries::list_people(tx.db(), access.organization_id).await?;
+    members.retain(|member| !hidden_record_ids.contains(&member.user_id));
     Ok(AuditFilterOptions { members, record_types, actions })
 }
 
@@ -130,6 +132,9 @@ pub async fn list_record_history(
         }
         _ => access.require(permission)?,
     }
+    if list_hidden_record_ids(tx).await?.contains(&record_id) {
+        return Err(ApiError::not_found());
+    }
     let refusals = Some(RecordType::Request).filter(|request| access.has_permission(request.get_view_permission()));
     let record_types: Vec<_> = refusals.into_iter().chain([record_type, RecordType::Attachment]).collect();
     let partitions = list_partitions(&access, EntityScope::Consolidated, &record_types)?;
@@ -170,6 +175,7 @@ pub async fn build_selection(
         organization_id: access.organization_id,
         partitions: list_partitions(&access, filter.entity, &record_types)?,
         lifted_restrictions: list_lifted_restrictions(&access),
+        hidden_record_ids: list_hidden_record_ids(tx).await?,
         user_id: filter.user_id,
         action: filter.action,
         start_time: dates.from.map(|date| get_day_start(date, time_zone)),

@@ -112,6 +112,34 @@ pub async fn list_people(db: &mut PgConnection, organization_id: Uuid) -> Result
     .await
 }
 
+/// The members and invitations that never had one of `entity_ids`, and those members' delegations and previews.
+pub async fn list_unshared_record_ids(
+    db: &mut PgConnection,
+    organization_id: Uuid,
+    entity_ids: &[Uuid],
+) -> Result<Vec<Uuid>> {
+    sqlx::query_scalar!(
+        r#"WITH unshared AS (
+               SELECT record_id FROM audit_events
+               WHERE chain_id = $1 AND record_type IN ('member', 'invitation')
+               GROUP BY record_id
+               HAVING bool_or(
+                   after::jsonb -> 'hasAllEntities' = 'true' OR after::jsonb -> 'entityIds' ?| $2::uuid[]::text[]
+               ) IS NOT TRUE
+           )
+           SELECT record_id AS "record_id!" FROM unshared
+           UNION
+           SELECT record_id FROM audit_events
+           WHERE chain_id = $1 AND record_type IN ('delegation', 'access_preview')
+               AND coalesce(after #>> '{delegator,userId}', after #>> '{member,userId}')
+                   IN (SELECT record_id::text FROM unshared)"#,
+        organization_id,
+        entity_ids,
+    )
+    .fetch_all(db)
+    .await
+}
+
 /// The invitations' IDs and addresses.
 pub async fn list_invitees(db: &mut PgConnection, organization_id: Uuid) -> Result<Vec<(Uuid, String)>> {
     let query = sqlx::query!("SELECT id, email FROM invitations WHERE organization_id = $1", organization_id);

@@ -20,6 +20,7 @@ pub struct EventSelection {
     pub organization_id: Uuid,
     pub partitions: Vec<Partition>,
     pub lifted_restrictions: Vec<&'static str>,
+    pub hidden_record_ids: Vec<Uuid>,
     pub user_id: Option<Uuid>,
     pub action: Option<AuditAction>,
     pub start_time: Option<DateTime<Utc>>,
@@ -55,8 +56,8 @@ impl EventSelection {
     /// Tests the newest events, which fill a page if the words are common.
     fn build_window_query(&self) -> Sql {
         let mut sql = Sql::new(
-            "SELECT at, id FROM (SELECT at, id, chain_id, record_type, action, user_id, restriction, search_terms
-             FROM audit_events WHERE organization_id = ",
+            "SELECT at, id FROM (SELECT at, id, chain_id, record_type, record_id, action, user_id, restriction,
+             search_terms FROM audit_events WHERE organization_id = ",
         );
         sql.push_bind(self.organization_id);
         self.push_time_conditions(&mut sql);
@@ -122,6 +123,9 @@ impl EventSelection {
 
     fn push_filter_conditions(&self, sql: &mut Sql) {
         sql.push(" AND (restriction IS NULL OR restriction = ANY(").push_bind(&self.lifted_restrictions).push("))");
+        if !self.hidden_record_ids.is_empty() {
+            sql.push(" AND record_id <> ALL(").push_bind(&self.hidden_record_ids).push(")");
+        }
         if let Some(user_id) = self.user_id {
             sql.push(" AND user_id = ").push_bind(user_id);
         }

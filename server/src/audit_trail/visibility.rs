@@ -3,11 +3,13 @@
 use serde_json::{Map, Value};
 use uuid::Uuid;
 
+use super::queries;
 use crate::{
     access::Access,
     audit::{RESTRICTED_FIELDS, RecordType},
     error::ApiResult,
     http::EntityScope,
+    transaction::ReadTransaction,
 };
 
 /// On the organization's chain, an event of these types can concern any entity.
@@ -42,6 +44,15 @@ pub fn list_partitions(access: &Access, scope: EntityScope, record_types: &[Reco
         .flat_map(|chain_id| record_types.iter().map(move |&record_type| Partition { chain_id, record_type }))
         .filter(is_in_scope)
         .collect())
+}
+
+/// People's records are on the organization's chain, but a member sees only those that have had one of their entities.
+pub async fn list_hidden_record_ids(tx: &mut ReadTransaction) -> ApiResult<Vec<Uuid>> {
+    let access = tx.access();
+    if !access.has_partial_scope() {
+        return Ok(Vec::new());
+    }
+    Ok(queries::list_unshared_record_ids(tx.db(), access.organization_id, &access.list_entity_ids()).await?)
 }
 
 /// The values of `audit_events.restriction` that do not hide an event from the member.

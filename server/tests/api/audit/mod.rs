@@ -1,6 +1,7 @@
 mod export;
 mod history;
 mod log;
+mod people;
 mod since_close;
 mod verification;
 
