@@ -73,6 +73,24 @@ async fn closed_month_accepts_the_first_rate_of_a_new_currency() {
 }
 
 #[tokio::test]
+async fn save_rejects_the_leg_of_a_cross_rate_in_a_closed_month() {
+    let (_app, _, books) = start_books().await;
+    books.save_rate("2026-03-05", "EUR", "USD", "1.1").await;
+    books.save_rate("2026-03-05", "EUR", "GBP", "0.88").await;
+    books.close_month("2026-03").await;
+    try_save_rate(&books, "2026-03-05", "EUR", "GBP").await.expect_error(409, "period_closed");
+}
+
+#[tokio::test]
+async fn save_rejects_an_earlier_first_rate_that_opens_a_cross_rate_in_a_closed_month() {
+    let (_app, _, books) = start_books().await;
+    books.save_rate("2026-02-02", "GBP", "USD", "1.25").await;
+    books.save_rate("2026-03-05", "CHF", "GBP", "0.9").await;
+    books.close_month("2026-03").await;
+    try_save_rate(&books, "2026-02-20", "CHF", "USD").await.expect_error(409, "period_closed");
+}
+
+#[tokio::test]
 async fn delete_rejects_a_rate_of_a_closed_month() {
     let (_app, _, books) = start_books().await;
     let id = get_id(&books.save_rate("2026-03-05", "EUR", "USD", "1.1").await);
