@@ -71,8 +71,8 @@ async fn serve_api(config: Config) -> Result<()> {
     let mailer = Arc::new(SmtpMailer::new(&config)?);
     let state = Arc::new(AppState { config, pool, clock: Arc::new(SystemClock), mailer });
 
-    let mut scheduler = start_scheduler(&state).await?;
+    let scheduler = start_scheduler(&state).await?;
     tracing::info!(address = %listener.local_addr()?, "listening");
     start_server(state, listener, available_parallelism()?.get())?.await?;
-    Ok(scheduler.shutdown().await?)
+    scheduler.stop().await
 }

@@ -7,5 +7,5 @@ mod server;
 mod web_client;
 
 pub use openapi::build_openapi_document;
-pub use scheduler::{run_frequent_tasks, run_hourly_tasks, start_scheduler};
+pub use scheduler::{Scheduler, run_frequent_tasks, run_hourly_tasks, start_scheduler};
 pub use server::start_server;
