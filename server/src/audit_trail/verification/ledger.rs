@@ -11,7 +11,10 @@ pub async fn check_ledger(db: &mut PgConnection, entity_id: Uuid) -> Result<Opti
     if let Some(problem) = check_void_statuses(db, entity_id).await? {
         return Ok(Some(problem));
     }
-    check_lines(db, entity_id).await
+    if let Some(problem) = check_lines(db, entity_id).await? {
+        return Ok(Some(problem));
+    }
+    check_earnings(db, entity_id).await
 }
 
 /// An entry is void if and only if an event voided it.
@@ -57,6 +60,26 @@ async fn check_lines(db: &mut PgConnection, entity_id: Uuid) -> Result<Option<Pr
     let build_problem = |kind, month| Some(Problem { month: Some(month?), ..Problem::new(kind) });
     Ok(build_problem(AuditProblemKind::LinesAdded, months.with_added_lines)
         .or(build_problem(AuditProblemKind::TotalsAltered, months.with_altered_totals)))
+}
+
+/// The Balance Sheet reads earnings from the summary by class, which must agree with the account totals. This also
+/// finds an account whose type was changed into or out of income or expense.
+async fn check_earnings(db: &mut PgConnection, entity_id: Uuid) -> Result<Option<Problem>> {
+    let month = sqlx::query_scalar!(
+        r#"SELECT month AS "month!" FROM (
+               SELECT month, CASE WHEN type = 'income' THEN credit - debit ELSE 0 END AS income,
+                      CASE WHEN type = 'expense' THEN debit - credit ELSE 0 END AS expenses
+               FROM account_period_totals total JOIN accounts account ON account.id = total.account_id
+               WHERE total.entity_id = $1
+               UNION ALL SELECT month, -revenue, -(cost_of_sales + labor + other_costs)
+               FROM dimension_period_totals WHERE entity_id = $1 AND dimension = 'class'
+           ) amounts
+           GROUP BY month HAVING sum(income) <> 0 OR sum(expenses) <> 0 ORDER BY month LIMIT 1"#,
+        entity_id,
+    )
+    .fetch_optional(db)
+    .await?;
+    Ok(month.map(|month| Problem { month: Some(month), ..Problem::new(AuditProblemKind::TotalsAltered) }))
 }
 
 /// Names the first posted entry that has no posting event.

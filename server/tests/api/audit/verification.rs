@@ -260,6 +260,13 @@ async fn edited_account_totals_are_found() {
 }
 
 #[tokio::test]
+async fn edited_earnings_totals_are_found() {
+    let fixture = Fixture::start().await;
+    fixture.tamper("UPDATE dimension_period_totals SET other_costs = other_costs + 1").await;
+    fixture.expect_problem("The account totals of Northgate Inc. for June 2026 differ from its posted lines.").await;
+}
+
+#[tokio::test]
 async fn verification_covers_only_the_members_entities() {
     let fixture = Fixture::start().await;
     let other_entity_id = fixture.organization.create_entity("Northgate GmbH", "EUR").await;
