@@ -54,10 +54,21 @@ fn detect_delimiter(text: &str) -> u8 {
     let sample = &text[..text.floor_char_boundary(SNIFFED_BYTE_COUNT)];
     // Excel reads a first line such as `sep=;`.
     let declared_delimiter = sample.strip_prefix("sep=").and_then(|rest| rest.bytes().next());
+    let table = skip_title_lines(sample).as_bytes();
     declared_delimiter
-        .or_else(|| csv_nose::Sniffer::new().sniff_bytes(sample.as_bytes()).ok().map(|file| file.dialect.delimiter))
+        .or_else(|| csv_nose::Sniffer::new().sniff_bytes(table).ok().map(|file| file.dialect.delimiter))
         .filter(|delimiter| DELIMITERS.contains(delimiter))
         .unwrap_or(b',')
+}
+
+/// A title misleads the sniffer. It has less than half as many delimiter characters as the median line.
+fn skip_title_lines(sample: &str) -> &str {
+    let count_delimiters = |line: &str| line.bytes().filter(|byte| DELIMITERS.contains(byte)).count();
+    let mut counts: Vec<usize> = sample.lines().map(count_delimiters).filter(|count| *count > 0).collect();
+    counts.sort_unstable();
+    let median_count = counts.get(counts.len() / 2).copied().unwrap_or_default();
+    let title_lines = sample.split_inclusive('\n').take_while(|line| 2 * count_delimiters(line) < median_count);
+    &sample[title_lines.map(str::len).sum::<usize>()..]
 }
 
 /// The reader takes a quote only directly after a delimiter, but typed files have `a, "b, c"`.
@@ -99,6 +110,16 @@ mod tests {
         for delimiter in [",", ";", "\t", "|"] {
             let text = "code,name,type\n1000,Petty cash,asset\n".replace(',', delimiter);
             assert_eq!(read_rows(text.as_bytes())[1], ["1000", "Petty cash", "asset"], "{delimiter}");
+        }
+    }
+
+    #[test]
+    fn finds_the_delimiter_below_title_rows() {
+        let table = "Entry;Date;Account;Debit;Credit;Memo\n\
+                     1;25.03.2026;1010;1.234,50;;Rent\n\
+                     1;25.03.2026;4010;;1.234,50;Rent\n";
+        for title in ["Journal export\n", "Acme, Inc.\nJournal\nMarch 1, 2026\n\n"] {
+            assert_eq!(detect_delimiter(&format!("{title}{table}")), b';', "{title}");
         }
     }
 
