@@ -14,6 +14,7 @@ use super::{
 use crate::{
     error::ApiResult,
     http::ClientKind,
+    progress::Progress,
     report::{Column, ColumnType, MAX_ROW_COUNT, Note, NoteKind, Report, ReportScope, Row, RowKind, check_row_count},
     transaction::ReadTransaction,
 };
@@ -27,6 +28,7 @@ pub async fn build_log_report(
     filter: &LogFilter,
     dates: DateBounds,
     time_zone: Tz,
+    progress: &Progress,
 ) -> ApiResult<Report> {
     let mut report = ReportScope::resolve(tx, filter.entity)?.create_report("Audit trail");
     let keys = build_selection(tx, filter, dates, time_zone).await?.select_keys(tx.db(), MAX_ROW_COUNT + 1).await?;
@@ -36,7 +38,8 @@ pub async fn build_log_report(
     report.label_heading = "Event".to_owned();
     let columns = [("time", "Time"), ("entity", "Entity"), ("source", "Source"), ("details", "Details")];
     report.columns = columns.map(|(key, label)| Column::new(key, label, ColumnType::Text)).into();
-    for batch in keys.chunks(LOAD_BATCH_SIZE) {
+    for (index, batch) in keys.chunks(LOAD_BATCH_SIZE).enumerate() {
+        progress.report("Reading events", index * LOAD_BATCH_SIZE, keys.len());
         let events = describe_events(tx, batch, time_zone).await?;
         report.rows.extend(events.iter().flat_map(|event| build_rows(event, time_zone)));
         check_row_count(report.rows.len())?;

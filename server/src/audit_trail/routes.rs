@@ -115,10 +115,11 @@ async fn get_audit_trail_report(
     dates: web::Query<DateFilter>,
     time_zone: web::Query<TimeZoneQuery>,
     format: web::Query<FormatQuery>,
+    progress: Progress,
 ) -> ApiResult<HttpResponse> {
     let mut tx = caller.read(Permission::AuditView).await?;
     let time_zone = time_zone.resolve(&tx)?;
-    let report = export::build_log_report(&mut tx, &filter, dates.resolve()?, time_zone).await?;
+    let report = export::build_log_report(&mut tx, &filter, dates.resolve()?, time_zone, &progress).await?;
     respond_with_report(&caller, tx, report, format.format).await
 }
 

@@ -4,7 +4,7 @@ use std::{
     time::Duration,
 };
 
-use actix_web::{FromRequest, HttpRequest, dev::Payload};
+use actix_web::{FromRequest, HttpMessage, HttpRequest, dev::Payload};
 use serde::Serialize;
 use tokio::sync::watch;
 use utoipa::ToSchema;
@@ -42,6 +42,16 @@ impl Progress {
         }
     }
 
+    /// Every call for one request gets the same reporter, which runs until the request is dropped.
+    pub fn get_or_start(request: &HttpRequest) -> ApiResult<Self> {
+        if let Some(progress) = request.extensions().get::<Self>() {
+            return Ok(progress.clone());
+        }
+        let progress = Self::start(request)?;
+        request.extensions_mut().insert(progress.clone());
+        Ok(progress)
+    }
+
     fn start(request: &HttpRequest) -> ApiResult<Self> {
         let Some(header) = request.headers().get("x-request-id") else { return Ok(Self::default()) };
         // A proxy may add an ID in a format of its own, which no client polls for.
@@ -63,7 +73,7 @@ impl FromRequest for Progress {
     type Future = Ready<ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, _: &mut Payload) -> Self::Future {
-        ready(Self::start(request))
+        ready(Self::get_or_start(request))
     }
 }
 

@@ -15,6 +15,7 @@ use crate::{
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
     http::respond_with_file,
+    progress::Progress,
     transaction::{Caller, ReadTransaction},
 };
 
@@ -79,10 +80,14 @@ pub async fn respond_with_report(
     caller.record_read(tx, build_export_event(&report, extension)).await?;
 
     let file_name = format!("{}.{extension}", build_file_stem(&report));
-    let permit = match report.rows.len() {
-        ..=LARGE_ROW_COUNT => None,
-        _ => Some(LARGE_EXPORT_PERMIT.acquire().await.map_err(ApiError::internal)?),
+    let progress = Progress::get_or_start(&caller.user.request)?;
+    let permit = if report.rows.len() > LARGE_ROW_COUNT {
+        progress.report("Waiting for another export to finish", 0, 0);
+        Some(LARGE_EXPORT_PERMIT.acquire().await.map_err(ApiError::internal)?)
+    } else {
+        None
     };
+    progress.report(&format!("Writing {} lines", group_digits(report.rows.len().into())), 0, 0);
     let bytes = web::block(move || {
         // Held by the thread, which keeps running if the client disconnects.
         let _permit = permit;

@@ -117,3 +117,12 @@ it('keeps the report on screen while offline', async () => {
   await setOnline(false);
   expect(screen.getByText('4010 Product sales')).toBeOnTheScreen();
 });
+
+it('shows the progress of a slow export', async () => {
+  const { server } = await openReport();
+  server.on('GET /progress/:requestId', () => ({ stage: 'Reading events', completedCount: 450, totalCount: 1000 }));
+  server.delay(REPORT_ROUTE);
+  pressButton('Export');
+  fireEvent.press(await screen.findByRole('button', { name: /PDF/ }));
+  expect(await screen.findByText('Reading events… 40%')).toBeOnTheScreen();
+});

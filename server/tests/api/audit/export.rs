@@ -47,3 +47,24 @@ async fn each_export_format_is_itself_an_event() {
     let sentences = list_sentences(&organization.admin, "/audit?action=export").await;
     assert_eq!(sentences, ["owner@example.com exported Audit trail"; 3]);
 }
+
+#[tokio::test]
+async fn export_reports_its_progress() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let request_id = uuid::Uuid::now_v7().to_string();
+    let progress_path = format!("/progress/{request_id}");
+    // Holding the chains' locks blocks the export at its audit event.
+    let mut lock = app.pool.begin().await.unwrap();
+    sqlx::query("SELECT FROM audit_chains FOR UPDATE").execute(&mut *lock).await.unwrap();
+
+    let (admin, user) = (organization.admin.with_header("x-request-id", &request_id), organization.admin.with_root());
+    let read_progress = async {
+        while user.get(&progress_path).await.status != 200 {}
+        let progress = user.get(&progress_path).await.expect_status(200);
+        lock.rollback().await.unwrap();
+        progress
+    };
+    let read_progress = tokio::time::timeout(std::time::Duration::from_secs(30), read_progress);
+    let (_, progress) = tokio::join!(admin.get("/reports/audit-trail?format=csv"), read_progress);
+    assert_eq!(progress.expect("no progress was reported")["stage"], "Reading events");
+}
