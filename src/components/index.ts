@@ -96,6 +96,7 @@ export { ListScreen } from './frames/ListScreen';
 export { QueryBoundary, RefreshErrorBanner, type QueryState } from './frames/QueryBoundary';
 export { RecordSummary } from './frames/RecordSummary';
 
+export { HistoryButton } from './history/HistoryButton';
 export { HistorySheet } from './history/HistorySheet';
 
 export { ChartCard } from './charts/ChartCard';

@@ -15,12 +15,13 @@ interface FormSheetProps<TValues extends FieldValues, TOutput> extends FormProps
   /** Called after a successful submission, and when the user cancels. */
   onClose: () => void;
   width?: number;
+  headerControl?: ReactNode;
   children: ReactNode;
 }
 
 /** A short form in a sheet. It is open while mounted, so that each opening starts from fresh default values. */
 export function FormSheet<TValues extends FieldValues, TOutput>(props: FormSheetProps<TValues, TOutput>) {
-  const { form, title, subtitle, width, onClose, children } = props;
+  const { form, title, subtitle, width, headerControl, onClose, children } = props;
   const { isDirty } = useFormState({ control: form.control });
   const { actions, errorMessage } = useFormSubmission(props, onClose);
   const discardDialog = useDisclosure();
@@ -35,7 +36,12 @@ export function FormSheet<TValues extends FieldValues, TOutput>(props: FormSheet
   );
   return (
     <FormProvider {...form}>
-      <Sheet {...{ title, subtitle, width, footer }} isOpen onClose={requestClose} isCloseGuarded={isDirty}>
+      <Sheet
+        {...{ title, subtitle, width, headerControl, footer }}
+        isOpen
+        onClose={requestClose}
+        isCloseGuarded={isDirty}
+      >
         {children}
         <DiscardDialog {...discardDialog.props} onDiscard={onClose} />
       </Sheet>

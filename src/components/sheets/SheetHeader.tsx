@@ -4,7 +4,7 @@ import { Text } from '../primitives/Text';
 import { tw } from '../tw';
 import type { SheetProps } from './sheetTypes';
 
-export function SheetHeader({ title, subtitle, header, onClose }: SheetProps) {
+export function SheetHeader({ title, subtitle, header, headerControl, onClose }: SheetProps) {
   return (
     <View style={tw`pb-1`}>
       <View style={tw`flex-row items-center pl-4 pr-1`}>
@@ -14,6 +14,7 @@ export function SheetHeader({ title, subtitle, header, onClose }: SheetProps) {
           </Text>
           {subtitle ? <Text variant="secondary">{subtitle}</Text> : null}
         </View>
+        {headerControl}
         <IconButton icon="close" label="Close" color="textSecondary" onPress={onClose} />
       </View>
       {header ? <View style={tw`px-4 pb-1 pt-1`}>{header}</View> : null}

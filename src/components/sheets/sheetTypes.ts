@@ -9,6 +9,8 @@ export interface SheetProps extends SheetVisibility {
   title: string;
   subtitle?: string;
   children: ReactNode;
+  /** Beside the Close button, such as a HistoryButton. */
+  headerControl?: ReactNode;
   /** Pinned under the title, such as a search field. */
   header?: ReactNode;
   /** Pinned at the bottom, usually an ActionRow. */

@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { ORG_ID } from '../../../dev/server/fixtures';
+import { createAuditEvent, registerAuditHandlers } from '../../../dev/server/handlers/audit';
 import {
   createAccessReview,
   createInvitation,
@@ -89,6 +90,20 @@ describe('invitations', () => {
     await renderScreen('Members', { tab: 'invitations' }, withMembers({ invitations }));
     fireEvent.press(await screen.findByText('tom@northgate.example'));
     expect(await screen.findByText(/^Daniel Reyes can no longer give this access/)).toBeOnTheScreen();
+  });
+
+  it("opens an invitation's History from its sheet", async () => {
+    const invitation = createInvitation();
+    const { server } = await renderScreen(
+      'Members',
+      { tab: 'invitations' },
+      withMembers({ invitations: [invitation] }),
+    );
+    const event = createAuditEvent({ recordId: invitation.id, predicate: 'resent invitation', recordName: 'Tom' });
+    registerAuditHandlers(server, { events: [event] });
+    fireEvent.press(await screen.findByText('tom@northgate.example'));
+    fireEvent.press(await screen.findByLabelText('History'));
+    expect(await screen.findByText('Ada Byron resent invitation Tom')).toBeOnTheScreen();
   });
 });
 

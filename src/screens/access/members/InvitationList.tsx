@@ -9,6 +9,7 @@ import {
   Banner,
   FactList,
   getListItems,
+  HistoryButton,
   ListScreen,
   Sheet,
   showErrorToast,
@@ -92,6 +93,7 @@ function InvitationSheet({ invitation, onClose }: { invitation: Invitation; onCl
       isOpen
       title="Invitation"
       subtitle={email}
+      headerControl={<HistoryButton record={{ type: 'invitation', id }} subtitle={email} />}
       onClose={onClose}
       footer={allowedActions.length > 0 && <ActionRow actions={actions} />}
     >

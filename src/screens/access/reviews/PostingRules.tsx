@@ -10,6 +10,7 @@ import {
   FormAmountField,
   FormSheet,
   FormSwitch,
+  HistoryButton,
   ListRow,
   QueryBoundary,
   Section,
@@ -17,7 +18,7 @@ import {
   Text,
   useZodForm,
 } from '../../../components';
-import { useOrganization } from '../../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../../hooks/useOrganization';
 import { formatMoney } from '../../../utils/money';
 
 const schema = z.object({ isOn: z.boolean(), secondPersonThreshold: z.string() }).superRefine((values, context) => {
@@ -29,6 +30,7 @@ const schema = z.object({ isOn: z.boolean(), secondPersonThreshold: z.string() }
 
 function PostingRuleSheet({ rule, onClose }: { rule: PostingRule; onClose: () => void }) {
   const { orgId } = useOrganization();
+  const canViewHistory = useHasPermission('members.view');
   const threshold = rule.secondPersonThreshold ?? '';
   const form = useZodForm(schema, { isOn: threshold !== '', secondPersonThreshold: threshold });
   const { control } = form;
@@ -44,6 +46,11 @@ function PostingRuleSheet({ rule, onClose }: { rule: PostingRule; onClose: () =>
     <FormSheet
       title="Second-person rule"
       subtitle={rule.entityName}
+      headerControl={
+        canViewHistory && (
+          <HistoryButton record={{ type: 'posting_rule', id: rule.entityId }} subtitle={rule.entityName} />
+        )
+      }
       form={form}
       submitActions={[{ label: 'Save', onSubmit: saveRule }]}
       onClose={onClose}

@@ -8,6 +8,7 @@ import {
   FormAmountField,
   FormPickerField,
   FormSheet,
+  HistoryButton,
   showToast,
   useZodForm,
 } from '../../../components';
@@ -32,6 +33,7 @@ function CapSheet({ entity, cap, onClose }: { entity: Entity; cap: CategoryCap |
     <FormSheet
       title={cap ? 'Change cap' : 'New category cap'}
       subtitle={entity.name}
+      headerControl={cap && <HistoryButton record={{ type: 'category_cap', id: cap.id }} subtitle={cap.account.name} />}
       form={form}
       onClose={onClose}
       submitActions={[{ label: 'Save cap', onSubmit: saveCap }]}
