@@ -9,7 +9,7 @@ use utoipa::{
 };
 use utoipa_actix_web::AppExt;
 
-use super::routes::register_routes;
+use super::routes::register_described_routes;
 use crate::error::ErrorBody;
 
 #[derive(OpenApi)]
@@ -25,7 +25,7 @@ struct BaseDocument;
 
 /// The contents of openapi.json.
 pub fn build_openapi_document() -> serde_json::Result<String> {
-    let app = App::new().into_utoipa_app().openapi(BaseDocument::openapi()).configure(register_routes);
+    let app = App::new().into_utoipa_app().openapi(BaseDocument::openapi()).configure(register_described_routes);
     let (_, mut document) = app.split_for_parts();
     document.info.license = None;
     let scheme = SecurityScheme::Http(Http::new(HttpAuthScheme::Bearer));

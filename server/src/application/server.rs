@@ -13,7 +13,6 @@ use rustls::{
     pki_types::{CertificateDer, PrivateKeyDer, pem::PemObject},
 };
 use tracing_actix_web::TracingLogger;
-use utoipa_actix_web::AppExt;
 
 use super::{routes::register_routes, web_client::serve_web_client};
 use crate::{access::add_fingerprint_header, config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState};
@@ -29,9 +28,7 @@ pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: u
             .app_data(change_feed.clone())
             .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found().into()))
             .app_data(QueryConfig::default().error_handler(|error, _| ApiError::invalid(error.to_string()).into()))
-            .into_utoipa_app()
             .configure(register_routes)
-            .into_app()
             .default_service(web::to(serve_web_client))
             .wrap(from_fn(add_fingerprint_header))
             .wrap(Compress::default())
