@@ -1,7 +1,7 @@
 use std::time::Duration;
 
 use sqlx::{
-    PgPool,
+    Connection, PgPool,
     migrate::Migrator,
     postgres::{PgConnectOptions, PgPoolOptions},
 };
@@ -10,13 +10,25 @@ pub static MIGRATOR: Migrator = sqlx::migrate!();
 
 const MAX_CONNECTION_COUNT: u32 = 20;
 const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
+/// The pool tests a connection when it is returned. Testing it again within this time would only add a round trip.
+const RETEST_IDLE_TIME: Duration = Duration::from_secs(1);
 
 pub async fn connect_pool(options: PgConnectOptions) -> sqlx::Result<PgPool> {
-    // JIT compilation costs more than it saves on queries that take milliseconds.
-    let options = options.options([("jit", "off")]).statement_cache_capacity(500);
+    // JIT compilation costs more than it saves on queries that take milliseconds. With the default work_mem of 4 MB,
+    // a pivot's groups spill to disk.
+    let options = options.options([("jit", "off"), ("work_mem", "16MB")]).statement_cache_capacity(500);
     PgPoolOptions::new()
         .max_connections(MAX_CONNECTION_COUNT)
         .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > RETEST_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
         .connect_with(options)
         .await
 }

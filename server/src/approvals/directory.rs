@@ -81,6 +81,13 @@ impl Directory {
         self.people.iter().find(|(_, person)| person.email.eq_ignore_ascii_case(email)).map(|(user_id, _)| *user_id)
     }
 
+    /// The people whose name contains `search`, in any case.
+    pub fn search_user_ids(&self, search: &str) -> Vec<Uuid> {
+        let search = search.trim().to_lowercase();
+        let matches = self.people.iter().filter(|(_, person)| person.name.to_lowercase().contains(&search));
+        matches.map(|(user_id, _)| *user_id).collect()
+    }
+
     pub fn get_reference(&self, user_id: Uuid) -> MemberReference {
         let name = self.people.get(&user_id).map_or("Former member", |person| &person.name);
         MemberReference { user_id, name: name.to_owned() }

@@ -164,7 +164,7 @@ pub(super) async fn load_summaries(tx: &mut ReadTransaction, ids: &[Uuid]) -> Ap
                   e.created_by, (SELECT coalesce(name, email) FROM users WHERE id = e.created_by) AS created_by_name,
                   e.posted_by, (SELECT coalesce(name, email) FROM users WHERE id = e.posted_by) AS posted_by_name,
                   e.created_at, e.posted_at, e.version
-           FROM journal_entries e WHERE e.id = ANY($1) ORDER BY array_position($1, e.id)"#,
+           FROM journal_entries e WHERE e.id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY array_position($1, e.id)"#,
         ids,
     )
     .fetch_all(tx.db())

@@ -119,8 +119,6 @@ pub struct AccountLedger {
     /// Whether lines are replaced by totals by job and month, because they would disclose cost rates.
     pub is_summarized: bool,
     query: LedgerQuery,
-    /// What to add to the sum of all lines up to a position to get the running balance there.
-    balance_offset: Decimal,
 }
 
 pub(super) struct LedgerQuery {
@@ -138,21 +136,22 @@ impl AccountLedger {
         let query = build_query(account_id, filter, is_summarized)?;
 
         let DateRange { from, to } = query.range;
-        let start = ledger_queries::sum_through(tx, &query, LedgerPosition::before_day(from)).await?;
-        let end = ledger_queries::sum_through(tx, &query, LedgerPosition::before_day(to + Days::new(1))).await?;
-        let mut balance_offset = Decimal::ZERO;
-        if account.account_type.is_profit_and_loss() {
-            let year_start = LedgerPosition::before_day(get_fiscal_year_start(from, entity.fiscal_start_month));
-            balance_offset -= ledger_queries::sum_through(tx, &query, year_start).await?.get_balance();
-        }
+        let balance_start = if account.account_type.is_profit_and_loss() {
+            get_fiscal_year_start(from, entity.fiscal_start_month)
+        } else {
+            get_year_start(*SUPPORTED_YEARS.start())
+        };
+        let (start, end) = (LedgerPosition::before_day(from), LedgerPosition::before_day(to + Days::new(1)));
+        let opening_balance = ledger_queries::sum_through(tx, &query, balance_start, start).await?.get_balance();
+        let turnover = ledger_queries::sum_through(tx, &query, from, end).await?;
         let round = |amount| entity.base_currency.round(amount);
         let totals = LedgerTotals {
-            opening_balance: round(start.get_balance() + balance_offset),
-            debit: round(end.debit - start.debit),
-            credit: round(end.credit - start.credit),
-            closing_balance: round(end.get_balance() + balance_offset),
+            opening_balance: round(opening_balance),
+            debit: round(turnover.debit),
+            credit: round(turnover.credit),
+            closing_balance: round(opening_balance + turnover.get_balance()),
         };
-        Ok(Self { account, entity, totals, is_summarized, query, balance_offset })
+        Ok(Self { account, entity, totals, is_summarized, query })
     }
 
     /// Up to `limit` lines that follow `after`. The cost does not grow with the depth of `after`.
@@ -173,8 +172,8 @@ impl AccountLedger {
             rows
         } else {
             if after.is_some() {
-                balance =
-                    ledger_queries::sum_through(tx, &self.query, start).await?.get_balance() + self.balance_offset;
+                balance +=
+                    ledger_queries::sum_through(tx, &self.query, self.query.range.from, start).await?.get_balance();
             }
             ledger_queries::list_lines(tx, &self.query, start, limit).await?
         };
@@ -189,8 +188,11 @@ impl AccountLedger {
     }
 }
 
+fn get_year_start(year: i32) -> NaiveDate {
+    NaiveDate::default().with_year(year).unwrap_or_default()
+}
+
 fn build_query(account_id: Uuid, filter: &LedgerFilter, is_summarized: bool) -> ApiResult<LedgerQuery> {
-    let get_year_start = |year| NaiveDate::default().with_year(year).unwrap_or_default();
     let from = filter.from.map_or(get_year_start(*SUPPORTED_YEARS.start()), NaiveDate::from);
     let to = filter.to.map_or(get_year_start(SUPPORTED_YEARS.end() + 1), NaiveDate::from);
     if from > to {

@@ -77,7 +77,9 @@ async fn load_accounts(
         PostingAccount,
         r#"SELECT id, code, name, system_role AS "system_role: SystemRole", currency AS "currency: Currency",
                   required_dimension AS "required_dimension: Dimension", is_control, active
-           FROM accounts WHERE entity_id = $1 AND (id = ANY($2) OR system_role = ANY($3))"#,
+           FROM accounts
+           WHERE entity_id = $1
+               AND (id = ANY(array(SELECT unnest($2::uuid[]))) OR system_role = ANY(array(SELECT unnest($3::text[]))))"#,
         entity_id,
         &Vec::from_iter(ids),
         Vec::from_iter(roles) as _,
@@ -107,7 +109,7 @@ async fn load_dimension_values(
     let rows = sqlx::query!(
         r#"SELECT dimension AS "dimension!: Dimension", id AS "id!",
                   (SELECT customer_id FROM jobs WHERE jobs.id = value.id) AS customer_id
-           FROM dimension_values value WHERE id = ANY($2) AND entity_id = $1"#,
+           FROM dimension_values value WHERE id = ANY(array(SELECT unnest($2::uuid[]))) AND entity_id = $1"#,
         entity_id,
         &Vec::from_iter(ids),
     )

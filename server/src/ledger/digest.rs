@@ -25,7 +25,7 @@ pub async fn compute_entry_digests(db: &mut PgConnection, entry_ids: &[Uuid]) ->
                     FROM journal_lines line WHERE line.entry_id = entry.id)
                )::text, 'UTF8')), 'hex') AS "digest!"
            FROM journal_entries entry
-           WHERE entry.id = ANY($1) AND entry.status <> 'draft'"#,
+           WHERE entry.id = ANY(array(SELECT unnest($1::uuid[]))) AND entry.status <> 'draft'"#,
         entry_ids,
     )
     .fetch_all(db)

@@ -1,6 +1,6 @@
 //! The queries behind the account ledger.
 
-use chrono::NaiveDate;
+use chrono::{Days, NaiveDate};
 use ledgerspan_domain::{calendar::Month, currency::Currency};
 use rust_decimal::Decimal;
 use sqlx::Result;
@@ -46,24 +46,36 @@ impl LedgerRow {
     }
 }
 
-/// The debits and credits of all matching lines up to and including `position`.
-pub async fn sum_through(tx: &mut ReadTransaction, query: &LedgerQuery, position: LedgerPosition) -> Result<Turnover> {
-    // The summary has no dimensions, so a filtered sum reads every month from the covering index.
-    let is_filtered = query.dimensions != Dimensions::default();
-    let first_line_date = (!is_filtered).then(|| Month::containing(position.date).first_day());
+/// The debits and credits of the matching lines from `first_date` up to and including `position`.
+pub async fn sum_through(
+    tx: &mut ReadTransaction,
+    query: &LedgerQuery,
+    first_date: NaiveDate,
+    position: LedgerPosition,
+) -> Result<Turnover> {
+    // Whole months come from the summary. It has no dimensions, so a filtered sum reads only the covering index.
+    let (summary_start, summary_end) = if query.dimensions == Dimensions::default() {
+        let start = Month::containing(first_date - Days::new(1)).add_months(1).first_day();
+        (start, start.max(Month::containing(position.date).first_day()))
+    } else {
+        (first_date, first_date)
+    };
     sqlx::query_as!(
         Turnover,
         r#"SELECT coalesce(sum(debit), 0) AS "debit!", coalesce(sum(credit), 0) AS "credit!" FROM (
-               SELECT debit, credit FROM account_period_totals WHERE account_id = $1 AND month < $2
+               SELECT debit, credit FROM account_period_totals WHERE account_id = $1 AND month >= $10 AND month < $11
                UNION ALL
-               SELECT greatest(base_amount, 0), greatest(-base_amount, 0) FROM journal_lines
-               WHERE account_id = $1 AND date BETWEEN coalesce($2, '-infinity') AND $3
-                   AND (date, entry_number, line_number) <= ($3, $4, $5)
-                   AND matches_dimension(customer_id, $6) AND matches_dimension(job_id, $7)
-                   AND matches_dimension(product_id, $8) AND matches_dimension(class_id, $9)
+               SELECT debit, credit FROM (VALUES ($2::date, $10 - 1), ($11, $3::date)) part (first_date, last_date), LATERAL (
+                   SELECT sum(greatest(base_amount, 0)) AS debit, sum(greatest(-base_amount, 0)) AS credit
+                   FROM journal_lines
+                   WHERE account_id = $1 AND date BETWEEN part.first_date AND part.last_date
+                       AND (date, entry_number, line_number) <= ($3, $4, $5)
+                       AND matches_dimension(customer_id, $6) AND matches_dimension(job_id, $7)
+                       AND matches_dimension(product_id, $8) AND matches_dimension(class_id, $9)
+               ) lines
            ) amounts"#,
         query.account_id,
-        first_line_date,
+        first_date,
         position.date,
         position.entry_number,
         position.line_number,
@@ -71,6 +83,8 @@ pub async fn sum_through(tx: &mut ReadTransaction, query: &LedgerQuery, position
         query.dimensions.job_id,
         query.dimensions.product_id,
         query.dimensions.class_id,
+        summary_start,
+        summary_end,
     )
     .fetch_one(tx.db())
     .await

@@ -60,11 +60,16 @@ impl References {
         let mut ids: Vec<Uuid> = ids.collect();
         ids.sort();
         ids.dedup();
+        if ids.is_empty() {
+            return Ok(Self(HashMap::new()));
+        }
         let rows = sqlx::query_as!(
             RecordReference,
-            r#"SELECT id AS "id!", code, name AS "name!" FROM accounts WHERE id = ANY($1)
-               UNION ALL SELECT id, code, name FROM dimension_values WHERE id = ANY($1)
-               UNION ALL SELECT id, NULL, name FROM entities WHERE id = ANY($1)"#,
+            r#"SELECT id AS "id!", code, name AS "name!" FROM (
+                   SELECT id, code, name FROM accounts
+                   UNION ALL SELECT id, code, name FROM dimension_values
+                   UNION ALL SELECT id, NULL, name FROM entities
+               ) record WHERE id = ANY(array(SELECT unnest($1::uuid[])))"#,
             &ids,
         )
         .fetch_all(tx.db())

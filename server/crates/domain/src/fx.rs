@@ -115,6 +115,10 @@ impl RateTable {
             source: ratio.source,
             via: None,
         });
+        // No cross rate can be more recent.
+        if direct.is_some_and(|found| !found.is_prior) {
+            return direct;
+        }
         let cross_rates = self.currencies.iter().filter_map(|via| self.find_cross_rate(base, *via, quote, date));
         cross_rates.chain(direct).max_by_key(|found| (found.date, found.via.is_none(), found.source))
     }

@@ -168,7 +168,7 @@ async fn load_labels(tx: &mut ReadTransaction, requests: &[Request]) -> ApiResul
                UNION ALL SELECT id, code, name FROM dimension_values
                UNION ALL SELECT id, number, description FROM spend_requests
                UNION ALL SELECT id, NULL, number FROM reimbursement_batches
-           ) records WHERE id = ANY($1)"#,
+           ) records WHERE id = ANY(array(SELECT unnest($1::uuid[])))"#,
         &ids.into_iter().flatten().collect::<Vec<_>>(),
     )
     .fetch_all(tx.db())

@@ -102,6 +102,9 @@ pub async fn list_requests(
     }
     push_view(&mut query, &access, view);
     push_filter(&mut query, filter);
+    if let Some(search) = &filter.search {
+        push_search(&mut query, search, &directory);
+    }
     push_order(&mut query, filter.sort.unwrap_or_default(), page.decode_cursor()?);
     query.push(" LIMIT ").push_bind(page.get_fetch_limit());
 
@@ -151,13 +154,13 @@ fn push_filter(query: &mut QueryBuilder<Postgres>, filter: &SpendFilter) {
     if filter.is_flagged == Some(true) {
         query.push(r#" AND submission @? '$.flags[*] ? (@.kind != "receipt_matches" && @.kind != "near_budget")'"#);
     }
-    if let Some(pattern) = filter.search.as_deref().map(build_search_pattern) {
-        query.push(" AND (concat_ws(' ', number, description, vendor_name) ILIKE ").push_bind(pattern.clone());
-        query
-            .push(" OR requester_id IN (SELECT id FROM users WHERE coalesce(name, email) ILIKE ")
-            .push_bind(pattern)
-            .push("))");
-    }
+}
+
+/// The text is the expression of the index `spend_requests_by_text`.
+fn push_search(query: &mut QueryBuilder<Postgres>, search: &str, directory: &Directory) {
+    query.push(" AND ((number || ' ' || description || ' ' || coalesce(vendor_name, '')) ILIKE ");
+    query.push_bind(build_search_pattern(search));
+    query.push(" OR requester_id = ANY(").push_bind(directory.search_user_ids(search)).push("))");
 }
 
 fn push_order(query: &mut QueryBuilder<Postgres>, sort: SpendSort, cursor: Option<SortKey>) {

@@ -37,7 +37,8 @@ pub async fn get_summary(tx: &mut ReadTransaction, scope: EntityScope) -> ApiRes
         r#"SELECT count(*) FILTER (WHERE status = 'draft') AS "draft_count!",
                   count(*) FILTER (WHERE status = 'submitted') AS "submitted_count!",
                   count(*) FILTER (WHERE status = 'changes_requested') AS "changes_requested_count!"
-           FROM spend_requests WHERE requester_id = $1 AND entity_id = ANY($2)"#,
+           FROM spend_requests
+           WHERE requester_id = $1 AND entity_id = ANY($2) AND status IN ('draft', 'submitted', 'changes_requested')"#,
         access.user_id,
         &entity_ids,
     )

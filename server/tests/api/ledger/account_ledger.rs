@@ -71,3 +71,13 @@ async fn ledger_rejects_an_account_of_another_organization() {
     let other_books = app.create_organization("other@example.com").await.get_books();
     books.client.get(&format!("/accounts/{}/ledger", other_books.get_account_id(BANK).await)).await.expect_status(404);
 }
+
+#[tokio::test]
+async fn totals_join_whole_months_with_the_days_at_both_ends() {
+    let (_app, _, books) = start_books().await;
+    post_rent_payments(&books).await;
+    books.post_amount("2025-12-30", RENT, BANK, "5").await;
+    let expected =
+        json!({"openingBalance": "-5.00", "debit": "0.00", "credit": "1030.00", "closingBalance": "-1035.00"});
+    assert_eq!(books.get_ledger(BANK, "from=2025-12-31&to=2026-03-19").await["totals"], expected);
+}

@@ -117,3 +117,21 @@ async fn list_pages_by_amount() {
         json!(["10.00"])
     );
 }
+
+#[tokio::test]
+async fn search_matches_part_of_a_description_without_a_vendor() {
+    let fixture = SpendFixture::start().await;
+    fixture.submit_request(json!({"description": "Train tickets"})).await;
+    fixture.submit_request(json!({"description": "Hotel", "vendorName": "Alder Inn"})).await;
+    let page = fixture.admin.get("/spend?search=TICKET").await.expect_status(200);
+    assert_eq!(collect_field(&page["items"], "description"), json!(["Train tickets"]));
+}
+
+#[tokio::test]
+async fn search_matches_part_of_the_requesters_name() {
+    let fixture = SpendFixture::start().await;
+    fixture.submit_as(&fixture.approver, json!({"description": "Another's"})).await;
+    fixture.submit_request(json!({"description": "Own"})).await;
+    let page = fixture.admin.get("/spend?search=APPROVER").await.expect_status(200);
+    assert_eq!(collect_field(&page["items"], "description"), json!(["Another's"]));
+}
