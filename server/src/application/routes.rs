@@ -44,6 +44,7 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::audit_trail::routes::register_routes,
     crate::spend::register_routes,
     crate::invoicing::register_routes,
+    crate::budgets::routes::register_routes,
     crate::approvals::policies::routes::register_routes,
     crate::approvals::delegations::routes::register_routes,
     crate::members::routes::register_routes,
@@ -63,39 +64,6 @@ pub fn register_routes(config: &mut web::ServiceConfig) {
     config.service(web::scope(ORGANIZATION_PATH).configure(|config| register_features(config, ORGANIZATION_ROUTES)));
 }
 
-fn register_organization_routes(config: &mut ServiceConfig) {
-    crate::live::routes::register_routes(config);
-    crate::notifications::routes::register_routes(config);
-    crate::organizations::routes::register_routes(config);
-    crate::accounts::routes::register_routes(config);
-    crate::ledger::routes::register_routes(config);
-    crate::journals::routes::register_routes(config);
-    crate::periods::routes::register_routes(config);
-    crate::fx::routes::register_routes(config);
-    crate::attachments::routes::register_routes(config);
-    crate::parties::routes::register_routes(config);
-    crate::dimensions::routes::register_routes(config);
-    crate::jobs::register_routes(config);
-    crate::timesheets::routes::register_routes(config);
-    crate::banking::routes::register_routes(config);
-    crate::pickers::routes::register_routes(config);
-    crate::statements::routes::register_routes(config);
-    crate::profitability::routes::register_routes(config);
-    crate::overhead_pools::routes::register_routes(config);
-    crate::reclassifications::routes::register_routes(config);
-    crate::command_center::routes::register_routes(config);
-    crate::audit_trail::routes::register_routes(config);
-    crate::spend::register_routes(config);
-    crate::invoicing::register_routes(config);
-    crate::budgets::routes::register_routes(config);
-    crate::approvals::policies::routes::register_routes(config);
-    crate::approvals::delegations::routes::register_routes(config);
-    crate::members::routes::register_routes(config);
-    crate::imports::routes::register_routes(config);
-    crate::invitations::routes::register_routes(config);
-    crate::roles::routes::register_routes(config);
-    crate::duties::routes::register_routes(config);
-    crate::access_reviews::routes::register_routes(config);
 /// The same routes with their OpenAPI descriptions.
 pub fn register_described_routes(config: &mut ServiceConfig) {
     ROOT_ROUTES.iter().for_each(|register| register(config));
