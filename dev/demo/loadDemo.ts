@@ -6,6 +6,7 @@ import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
 import { loadJournals } from './steps/journals';
+import { loadContractors, loadReminders } from './steps/parties';
 import { closePeriods } from './steps/periods';
 import { loadProfitability } from './steps/profitability';
 import { loadRates } from './steps/rates';
@@ -28,6 +29,8 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Profitability: loadProfitability,
   'Projects and job budgets': loadJobBudgets,
   'Cost rates and timesheets': loadTimesheets,
+  Contractors: loadContractors,
+  Reminders: loadReminders,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

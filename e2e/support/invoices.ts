@@ -7,7 +7,7 @@ export async function postInvoice(
   { api }: ApiMember,
   entity: Entity,
   amount: string,
-  pricing?: Pick<DocumentInput, 'currency' | 'fxRate'>,
+  overrides?: Partial<Pick<DocumentInput, 'currency' | 'fxRate' | 'date'>>,
 ): Promise<Document> {
   const [account] = await api.listAll<Account>('/pickers/accounts', { entity: entity.id, search: '4020' });
   const customer = await api.post<Party>('/parties', { entityId: entity.id, kind: 'customer', name: 'Alder Clinics' });

@@ -59,5 +59,11 @@ pub mod overhead_pools;
 pub mod profitability;
 pub mod statements;
 
+// Receivables and payables, read from the subledgers and the reports
+pub mod cash_outlook;
+pub mod collections;
+pub mod form_1099;
+pub mod party_accounts;
+
 // Assembly
 pub mod application;

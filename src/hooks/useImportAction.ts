@@ -8,6 +8,11 @@ const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   journals: 'journals.post',
   'fx-rates': 'currencies.edit',
   budgets: 'budgets.edit',
+  customers: 'parties.create',
+  vendors: 'parties.create',
+  'opening-balances': 'journals.post',
+  'open-invoices': 'invoices.post',
+  'open-bills': 'bills.post',
 };
 
 /** The action that opens the import flow for `kind`, or false for a member who may not import it. */

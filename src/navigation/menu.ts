@@ -62,12 +62,17 @@ export const MENU: MenuEntry[] = [
     { label: 'Invoices', icon: 'file-document-outline', route: 'Invoices', description: 'Invoices and credit notes' },
     { label: 'Payments received', icon: 'cash-plus', route: 'CustomerPayments', description: 'Payments, refunds and write-offs' },
     { label: 'Receivables aging', icon: 'clock-alert-outline', route: 'ReceivablesAging', description: 'Who owes you, and for how long' },
+    { label: 'Customers', icon: 'account-multiple-outline', route: 'Customers', description: 'Balances and statements' },
+    { label: 'Collections', icon: 'bell-ring-outline', route: 'Collections', description: 'Overdue customers and reminders' },
   ] },
 
   { label: 'Purchases', icon: 'cart-outline', tab: 'books', links: [
     { label: 'Bills', icon: 'clipboard-text-outline', route: 'Bills', description: 'Bills and vendor credits' },
     { label: 'Payments made', icon: 'cash-minus', route: 'VendorPayments', description: 'Pay one bill or many at once' },
     { label: 'Payables aging', icon: 'clock-alert-outline', route: 'PayablesAging', description: 'Whom you owe, and for how long' },
+    { label: 'Vendors', icon: 'store-outline', route: 'Vendors', description: 'Vendors and contractors' },
+    { label: 'Obligations', icon: 'calendar-clock-outline', route: 'Obligations', description: 'What is due within 30 days' },
+    { label: '1099 readiness', icon: 'account-hard-hat-outline', route: 'Form1099', description: 'Contractor payments and tax IDs' },
   ] },
 
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
@@ -86,7 +91,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
     { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
     { label: 'Budgets', icon: 'target', route: 'Budgets', description: 'Monthly plans against actuals' },
-    { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in accounts, entries and rates from a file' },
+    { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in balances, entries and contacts from a file' },
   ] },
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [
@@ -95,6 +100,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Profit & Loss', icon: 'chart-line', route: 'ProfitAndLoss' },
     { label: 'Balance Sheet', icon: 'scale-balance', route: 'BalanceSheet' },
     { label: 'Trial Balance', icon: 'table', route: 'TrialBalance' },
+    { label: 'Cash projection', icon: 'chart-timeline-variant', route: 'CashProjection' },
   ] },
 
   { label: 'Admin', icon: 'shield-account-outline', links: [

@@ -2,6 +2,10 @@ import { accessRoutes, type AccessParams } from '../screens/access/routes';
 import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
 import { approvalRoutes, type ApprovalParams } from '../screens/approvals/routes';
 import { notificationRoutes, type NotificationParams } from '../screens/notifications/routes';
+import { cashOutlookRoutes, type CashOutlookParams } from '../screens/cashOutlook/routes';
+import { collectionRoutes, type CollectionParams } from '../screens/collections/routes';
+import { form1099Routes, type Form1099Params } from '../screens/form1099/routes';
+import { partyRoutes, type PartyParams } from '../screens/parties/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
 import { documentRoutes, type DocumentParams } from '../screens/documents/routes';
 import { jobRoutes, type JobParams } from '../screens/jobs/routes';
@@ -28,6 +32,10 @@ export type RouteParams =
   & AccountParams
   & ApprovalParams
   & NotificationParams
+  & CashOutlookParams
+  & CollectionParams
+  & Form1099Params
+  & PartyParams
   & CurrencyParams
   & DocumentParams
   & JobParams
@@ -53,6 +61,10 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...accountRoutes,
   ...approvalRoutes,
   ...notificationRoutes,
+  ...cashOutlookRoutes,
+  ...collectionRoutes,
+  ...form1099Routes,
+  ...partyRoutes,
   ...currencyRoutes,
   ...documentRoutes,
   ...jobRoutes,

@@ -11,6 +11,7 @@ import type {
 import type { ApiClient } from '../../api/ApiClient';
 import { ACCOUNT_CODES } from '../activity/plannedEntry';
 import { CLASSES, PRODUCTS, VENDORS } from '../catalog';
+import { getContactDetails } from '../contactDetails';
 import { type DemoEntity, forEachEntity } from '../context';
 
 const PAYMENT_TERM_DAYS = 30;
@@ -31,6 +32,7 @@ async function createParty(api: ApiClient, entity: DemoEntity, kind: NewParty['k
     code,
     name,
     email: `accounts@${domain}.example`,
+    ...getContactDetails(entity, code),
     paymentTermDays: PAYMENT_TERM_DAYS,
   });
   return party.id;

@@ -60,6 +60,7 @@ define_permissions! {
     PartiesCreate = "parties.create", "add customers and vendors", [Accountant, Staff];
     PartiesEdit = "parties.edit", "edit customers and vendors", [Accountant, Staff];
     TaxIdsView = "tax_ids.view", "see full tax IDs", [Accountant];
+    TaxThresholdsManage = "tax_thresholds.manage", "set the 1099 threshold of a year", [Accountant];
 
     BankingView = "banking.view", "see bank accounts", [Accountant, Staff, Viewer];
     BankingManage = "banking.manage", "add or edit bank accounts", [Accountant];
@@ -90,6 +91,7 @@ define_permissions! {
     InvoicesPost = "invoices.post", "post invoices and credit notes", [Accountant, Staff];
     InvoicesVoid = "invoices.void", "void or write off invoices, and void their payments", [Accountant, Staff];
     InvoicesPay = "invoices.pay", "record customers' payments and refunds", [Accountant, Staff];
+    InvoicesRemind = "invoices.remind", "log and e-mail reminders about overdue invoices", [Accountant, Staff];
     BillsView = "bills.view", "see bills, their payments and their aging", [Accountant, Staff, Viewer];
     BillsCreate = "bills.create", "prepare bills and vendor credits", [Accountant, Staff];
     BillsEdit = "bills.edit", "edit bills and vendor credits", [Accountant, Staff];

@@ -111,6 +111,8 @@ define_record_types! {
     Attachment = "attachment", AuditView;
 
     Party = "contact", PartiesView;
+    Reminder = "payment reminder", InvoicesView;
+    FilingThreshold = "1099 threshold", BillsView;
     BankAccount = "bank account", BankingView;
     Job = "job", JobsView;
     Product = "product", JobsView;

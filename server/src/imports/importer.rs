@@ -1,7 +1,10 @@
 //! What an import kind supplies to the flow.
 
 use chrono::NaiveDate;
-use ledgerspan_domain::{calendar::DateRange, currency::Currency};
+use ledgerspan_domain::{
+    calendar::DateRange,
+    currency::{Currency, group_digits},
+};
 use uuid::Uuid;
 
 use super::{
@@ -66,6 +69,15 @@ pub struct Outcome {
     pub date_range: Option<DateRange>,
     pub totals: Vec<ImportTotal>,
     pub sections: Vec<ImportSection>,
+}
+
+/// For a kind that stores its records one at a time, and so takes fewer rows than a file can have.
+pub fn check_record_count(table: &Table, max_count: usize) -> ApiResult<()> {
+    if table.row_count() <= max_count {
+        return Ok(());
+    }
+    let limit = group_digits(max_count.into());
+    Err(ApiError::too_large(format!("This file has more than {limit} rows. Split it into smaller files.")))
 }
 
 pub fn find_date_range(dates: impl Iterator<Item = NaiveDate> + Clone) -> Option<DateRange> {

@@ -56,6 +56,10 @@ impl RecordLookup {
         }
     }
 
+    pub fn find_by_code(&self, code: &str) -> Option<Match> {
+        self.by_code.get(&normalize_name(code)).copied()
+    }
+
     /// A code wins over a name.
     pub fn find(&self, text: &str) -> Option<Match> {
         self.by_exact_code.get(text).map(|id| Match::One(*id)).or_else(|| {
@@ -67,7 +71,7 @@ impl RecordLookup {
 }
 
 /// A spreadsheet that formats a column of codes as numbers saves `61010` as `61,010`.
-fn ungroup_digits(text: &str) -> Option<String> {
+pub fn ungroup_digits(text: &str) -> Option<String> {
     let digits = text.replace([',', '.', ' '], "");
     let is_grouped = |separator| parse_number(text, separator).is_some_and(|number| number.value.to_string() == digits);
     let is_whole_number = digits.bytes().all(|byte| byte.is_ascii_digit());

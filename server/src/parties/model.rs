@@ -110,10 +110,13 @@ pub struct PartyChanges {
 }
 
 #[derive(Default, Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct PartyFilter {
     #[param(inline)]
     pub kind: Option<PartyKind>,
+    /// False selects every other kind.
+    pub is_customer: Option<bool>,
     /// Part of a name, code or e-mail address.
     #[param(value_type = Option<String>)]
     pub search: Option<Memo>,

@@ -28,6 +28,7 @@ pub async fn list_parties(
         "SELECT id FROM parties
          WHERE entity_id = ANY($1) AND ($2::text IS NULL OR kind = $2) AND ($3::boolean IS NULL OR active = $3)
              AND ($4::text IS NULL OR name ILIKE $4 OR code ILIKE $4 OR email ILIKE $4)
+             AND ($8::boolean IS NULL OR (kind = 'customer') = $8)
              AND ($5::text IS NULL OR (lower(name), id) > (lower($5), $6))
          ORDER BY lower(name), id LIMIT $7",
         entity_ids,
@@ -37,6 +38,7 @@ pub async fn list_parties(
         after_name.as_deref(),
         after_id,
         page.get_fetch_limit(),
+        filter.is_customer,
     )
     .fetch_all(tx.db())
     .await?;

@@ -54,6 +54,14 @@ pub enum DrillDown {
         is_vendor: bool,
         as_of: NaiveDate,
     },
+    #[serde(rename_all = "camelCase")]
+    Payment {
+        payment_id: Uuid,
+    },
+    #[serde(rename_all = "camelCase")]
+    SpendRequest {
+        request_id: Uuid,
+    },
     ProfitAndLoss {
         ranges: BTreeMap<String, DateRange>,
     },

@@ -16,6 +16,7 @@ mod openapi;
 mod organizations;
 mod permissions;
 mod profitability;
+mod receivables;
 mod sign_in;
 mod spend;
 mod statements;

@@ -28,6 +28,31 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
     listRoute: 'Budgets',
     effect: "The file's amounts replace those of the same account and month. All other amounts stay.",
   },
+  customers: {
+    icon: 'account-multiple-outline',
+    listRoute: 'Customers',
+    effect: 'You can edit or archive the customers afterwards.',
+  },
+  vendors: {
+    icon: 'store-outline',
+    listRoute: 'Vendors',
+    effect: 'You can edit or archive the vendors afterwards.',
+  },
+  'opening-balances': {
+    icon: 'scale-balance',
+    listRoute: 'Journals',
+    effect: 'One entry is posted at once, against Opening balance equity. To correct it, void it and import again.',
+  },
+  'open-invoices': {
+    icon: 'file-document-outline',
+    listRoute: 'Invoices',
+    effect: 'The invoices are posted at once, against Opening balance equity. Nothing is sent to customers.',
+  },
+  'open-bills': {
+    icon: 'clipboard-text-outline',
+    listRoute: 'Bills',
+    effect: 'The bills are posted at once, against Opening balance equity, and are ready to pay.',
+  },
   'fx-rates': {
     icon: 'swap-horizontal',
     listRoute: 'Currencies',

@@ -44,6 +44,12 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Budgets', description: 'Budget, actual, committed and remaining', icon: 'target', route: 'Budgets' },
   ] },
 
+  { title: 'Cash and payees', icon: 'wallet-outline', reports: [
+    { label: 'Cash projection', description: 'The next 13 weeks, from open items', icon: 'chart-timeline-variant', route: 'CashProjection' },
+    { label: 'Upcoming obligations', description: 'What is due within 30 days', icon: 'calendar-clock-outline', route: 'Obligations' },
+    { label: '1099 readiness', description: 'Contractor payments and tax IDs', icon: 'account-hard-hat-outline', route: 'Form1099' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },

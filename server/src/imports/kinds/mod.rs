@@ -4,6 +4,9 @@ mod accounts;
 mod budgets;
 mod fx_rates;
 mod journals;
+mod open_documents;
+mod opening_balances;
+mod parties;
 
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -46,6 +49,11 @@ define_import_kinds! {
     Journals = "journals", journals::JournalImporter;
     FxRates = "fx-rates", fx_rates::RateImporter;
     Budgets = "budgets", budgets::BudgetImporter;
+    Customers = "customers", parties::CustomerImporter;
+    Vendors = "vendors", parties::VendorImporter;
+    OpeningBalances = "opening-balances", opening_balances::OpeningBalanceImporter;
+    OpenInvoices = "open-invoices", open_documents::OpenInvoiceImporter;
+    OpenBills = "open-bills", open_documents::OpenBillImporter;
 }
 
 #[derive(Serialize, ToSchema)]

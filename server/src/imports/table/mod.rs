@@ -55,7 +55,7 @@ impl Table {
         }
         let header_row_index = header::find_header_row(&grid, schema, options)?;
         let columns = header::map_columns(&grid, header_row_index, schema, options.mapping.as_deref())?;
-        let (data_row_indexes, ignored_row_indexes) = selection::select_rows(&grid, header_row_index, &columns);
+        let (data_row_indexes, ignored_row_indexes) = selection::select_rows(&grid, header_row_index, &columns, schema);
         if data_row_indexes.len() > MAX_ROW_COUNT {
             return Err(FileError::TooManyRows.into());
         }

@@ -5,7 +5,7 @@ use std::collections::HashMap;
 use ledgerspan_domain::parsing::text::normalize_keyword;
 
 use super::{
-    Column, Refusal, RowError, RowErrors, Table,
+    Column, Refusal, RowError, RowErrors, Schema, Table,
     grid::{Cell, Grid, GridRow},
 };
 
@@ -13,24 +13,36 @@ const TOTAL_WORDS: [&str; 9] =
     ["total", "totals", "subtotal", "sum", "summe", "gesamt", "gesamtsumme", "totaux", "totaal"];
 
 /// Returns the indexes of the data rows and of the ignored rows below the header.
-pub fn select_rows(grid: &Grid, header_row_index: Option<usize>, columns: &[Column]) -> (Vec<usize>, Vec<usize>) {
+pub fn select_rows(
+    grid: &Grid,
+    header_row_index: Option<usize>,
+    columns: &[Column],
+    schema: &Schema,
+) -> (Vec<usize>, Vec<usize>) {
     let header = header_row_index.map(|index| grid.get_row(index));
     let start = header_row_index.map_or(0, |index| index + 1);
     let footer_row_count =
         (start..grid.row_count()).rev().take_while(|index| is_footer_row(grid.get_row(*index), columns)).count();
-    let footer_start = grid.row_count() - footer_row_count;
+    // Where a name alone is a record, a footer must follow an empty row, and a total's label must be nothing else.
+    let is_name_enough = schema.required_sets.iter().any(|fields| fields.len() == 1);
+    let follows_empty_row = |index: usize| index > 0 && grid.get_row(index).number > grid.get_row(index - 1).number + 1;
+    let footer_start = (grid.row_count() - footer_row_count..grid.row_count())
+        .find(|index| !is_name_enough || follows_empty_row(*index))
+        .unwrap_or(grid.row_count());
     (start..grid.row_count()).partition(|index| {
         let row = grid.get_row(*index);
         let is_repeated_header = header.is_some_and(|header| header.list_cells().eq(row.list_cells()));
-        *index < footer_start && !is_repeated_header && !is_total_row(row, columns)
+        *index < footer_start && !is_repeated_header && !is_total_row(row, columns, is_name_enough)
     })
 }
 
 /// A label such as `Grand total`, with nothing but numbers in the other mapped columns. A record whose text merely
 /// starts with "Total" also has a date, a code or a type.
-fn is_total_row(row: GridRow, columns: &[Column]) -> bool {
-    let is_total_label =
-        |cell: Cell| normalize_keyword(cell.text).split(' ').take(2).any(|word| TOTAL_WORDS.contains(&word));
+fn is_total_row(row: GridRow, columns: &[Column], needs_exact_label: bool) -> bool {
+    let is_total_label = |cell: Cell| match normalize_keyword(cell.text) {
+        label if needs_exact_label => TOTAL_WORDS.contains(&label.trim_start_matches("grand ")),
+        label => label.split(' ').take(2).any(|word| TOTAL_WORDS.contains(&word)),
+    };
     let is_numeric = |cell: &Cell| columns[cell.column_index].value_type().is_none_or(|value| value.is_numeric());
     let mut cells = row.list_cells();
     let label = cells.next();

@@ -3,6 +3,8 @@ mod budgets;
 mod flow;
 mod fx_rates;
 mod journals;
+mod opening;
+mod parties;
 
 use reqwest::Method;
 use serde_json::Value;

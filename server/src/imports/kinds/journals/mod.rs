@@ -1,6 +1,6 @@
 //! Imports posted journal entries.
 
-mod fields;
+pub mod fields;
 mod references;
 mod repeats;
 mod rows;
@@ -13,6 +13,7 @@ use self::{
     references::References,
     rows::{FileEntry, parse_entries},
 };
+pub use self::{references::resolve_accounts, rows::parse_amount};
 use crate::{
     access::{Entity, Permission},
     duties::find_second_person_threshold,

@@ -137,7 +137,7 @@ fn parse_line(row: Row, currency: Currency) -> Result<FileLine, RowError> {
     })
 }
 
-fn parse_amount(row: Row, currency: Currency) -> Result<Decimal, RowError> {
+pub fn parse_amount(row: Row, currency: Currency) -> Result<Decimal, RowError> {
     if !row.has_column(&DEBIT) || !row.has_column(&CREDIT) {
         return row.require(&AMOUNT, row.get_amount(&AMOUNT, currency)?);
     }

@@ -9,6 +9,7 @@ mod jobs;
 mod ledger;
 mod parties;
 mod profitability;
+mod receivables;
 mod reports;
 mod spend;
 
@@ -28,6 +29,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     spend::list_rows,
     budgets::list_rows,
     profitability::list_rows,
+    receivables::list_rows,
     reports::list_rows,
 ];
 
