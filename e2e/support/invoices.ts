@@ -12,10 +12,10 @@ export async function postInvoice(
   const [account] = await api.listAll<Account>('/pickers/accounts', { entity: entity.id, search: '4020' });
   const customer = await api.post<Party>('/parties', { entityId: entity.id, kind: 'customer', name: 'Alder Clinics' });
   const draft = await api.post<Document, DocumentInput>('/invoices', {
-    ...pricing,
     entityId: entity.id,
     partyId: customer.id,
     date: getToday(),
+    ...overrides,
     lines: [{ description: 'Installation', qty: '1', unitPrice: amount, accountId: account.id }],
   });
   return api.post<Document>(`/invoices/${draft.id}/post`, {});

@@ -58,10 +58,6 @@ pub enum DrillDown {
     Payment {
         payment_id: Uuid,
     },
-    #[serde(rename_all = "camelCase")]
-    SpendRequest {
-        request_id: Uuid,
-    },
     ProfitAndLoss {
         ranges: BTreeMap<String, DateRange>,
     },

@@ -4,7 +4,7 @@ import type { RouteName } from '../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 
 const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
-  spendRequest: 'SpendRequest',
+  payment: 'Payment',
   ledger: 'AccountLedger',
   journalEntry: 'JournalEntry',
   spendRequest: 'SpendRequest',
@@ -33,8 +33,8 @@ export function useDrillDown({ columns }: Report) {
       const ownRange = drillDown && 'ranges' in drillDown && column ? drillDown.ranges[column.key] : undefined;
       const range = ownRange ?? column?.range;
       switch (drillDown?.type) {
-        case 'spendRequest':
-          return navigation.push('SpendRequest', { id: drillDown.requestId });
+        case 'payment':
+          return navigation.push('Payment', { id: drillDown.paymentId });
         case 'ledger':
           return navigation.push('AccountLedger', {
             accountId: drillDown.accountId,

@@ -53,7 +53,7 @@ function useColumns(currency: string): ColumnList<OverdueCustomer> {
 function SummaryTiles({ collections }: { collections: Collections }) {
   const navigation = useAppNavigation();
   const { currency, overdue, promised, receivables, daysSalesOutstanding, customers } = collections;
-  const openInvoices = (status: string) => () => navigation.push('Invoices', { status });
+  const openAging = () => navigation.push('Aging', { side: 'sales' });
   return (
     <View style={mergeClasses(useIsWide() ? 'px-6 pt-5' : 'p-3')}>
       <CardGrid minItemWidth={150}>
@@ -62,7 +62,7 @@ function SummaryTiles({ collections }: { collections: Collections }) {
           value={formatMoney(overdue, currency)}
           caption={formatCount(customers.length, 'customer')}
           color="purple"
-          onPress={openInvoices('overdue')}
+          onPress={openAging}
         />
         <KpiTile
           label="Promised"
@@ -74,7 +74,7 @@ function SummaryTiles({ collections }: { collections: Collections }) {
           label="Receivables"
           value={formatMoney(receivables, currency)}
           caption="After credits"
-          onPress={openInvoices('open')}
+          onPress={openAging}
         />
         <KpiTile
           label="Days sales outstanding"

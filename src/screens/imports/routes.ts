@@ -8,7 +8,15 @@ export type ImportParams = {
 };
 
 /** The permissions of all import kinds. */
-const permissions = ['accounts.create', 'journals.post', 'currencies.edit', 'budgets.edit', 'parties.create', 'invoices.post', 'bills.post'] as const;
+const permissions = [
+  'accounts.create',
+  'journals.post',
+  'currencies.edit',
+  'budgets.edit',
+  'parties.create',
+  'invoices.post',
+  'bills.post',
+] as const;
 
 export const importRoutes: AreaRoutes<ImportParams> = {
   Imports: { path: 'imports', title: 'Imports', permissions, load: () => import('./ImportsScreen') },

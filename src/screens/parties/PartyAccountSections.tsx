@@ -13,7 +13,7 @@ interface AccountSectionProps {
 
 export function BalanceTiles({ party, balance }: { party: Party; balance: PartyBalance }) {
   const navigation = useAppNavigation();
-  const { listRoute, balanceLabel } = getPartySide(party);
+  const { side, balanceLabel } = getPartySide(party);
   const hasOverdue = !isZero(balance.overdue);
   return (
     <CardGrid minItemWidth={150}>
@@ -26,9 +26,9 @@ export function BalanceTiles({ party, balance }: { party: Party; balance: PartyB
       <KpiTile
         label="Overdue"
         value={formatMoney(balance.overdue, balance.currency)}
-        caption={hasOverdue ? 'Past the due date' : 'Nothing is late'}
+        caption={hasOverdue ? 'See the aging' : 'Nothing is late'}
         color={hasOverdue ? 'purple' : 'green'}
-        onPress={hasOverdue ? () => navigation.push(listRoute, { status: 'overdue', partyId: party.id }) : undefined}
+        onPress={hasOverdue ? () => navigation.push('Aging', { side, partyId: party.id }) : undefined}
       />
     </CardGrid>
   );
@@ -65,8 +65,10 @@ export function OpenDocumentsSection({ party, account: { openDocuments, balance 
 
 export function ActivitySection({ party, account: { activity } }: AccountSectionProps) {
   const navigation = useAppNavigation();
-  const openRecord = ({ documentId }: PartyActivity) =>
-    navigation.push(getPartySide(party).documentRoute, { id: documentId });
+  const openRecord = ({ paymentId, documentId }: PartyActivity) =>
+    paymentId
+      ? navigation.push('Payment', { id: paymentId })
+      : navigation.push(getPartySide(party).documentRoute, { id: documentId });
   const openStatement = () => navigation.push('PartyStatement', { id: party.id });
   return (
     <Section

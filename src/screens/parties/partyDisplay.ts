@@ -8,21 +8,27 @@ export const PARTY_KIND_LABELS: Record<PartyKind, string> = {
 };
 
 const SALES = {
+  side: 'sales',
   viewPermission: 'invoices.view',
+  payPermission: 'invoices.pay',
   listRoute: 'Invoices',
   documentRoute: 'Invoice',
   newDocumentRoute: 'NewInvoice',
   newDocumentLabel: 'New invoice',
+  paymentLabel: 'Receive payment',
   openDocumentsTitle: 'Open invoices',
   balanceLabel: 'Owes you',
 } as const;
 
 const PURCHASES = {
+  side: 'purchases',
   viewPermission: 'bills.view',
+  payPermission: 'bills.pay',
   listRoute: 'Bills',
   documentRoute: 'Bill',
   newDocumentRoute: 'NewBill',
   newDocumentLabel: 'New bill',
+  paymentLabel: 'Pay',
   openDocumentsTitle: 'Open bills',
   balanceLabel: 'You owe',
 } as const;

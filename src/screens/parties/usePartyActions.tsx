@@ -16,12 +16,26 @@ function describeArchiving(account: PartyAccount | undefined): string {
   return `${effect} Their balance of ${formatMoney(account.balance.total, account.balance.currency)} stays open.`;
 }
 
-function useNewDocumentAction(party: Party | undefined): ActionList[number] {
+function useDocumentActions(party: Party | undefined, account: PartyAccount | undefined) {
   const navigation = useAppNavigation();
-  const { newDocumentRoute, newDocumentLabel } = getPartySide(party);
-  const canCreate = useCanOpenRoute()(newDocumentRoute) && party?.active;
-  const onPress = () => navigation.push(newDocumentRoute, { partyId: party?.id, entityId: party?.entityId });
-  return canCreate && { label: newDocumentLabel, icon: 'plus', needsConnection: true, onPress };
+  const canOpenRoute = useCanOpenRoute();
+  const { side, payPermission, paymentLabel, newDocumentRoute, newDocumentLabel } = getPartySide(party);
+  const canPay = useHasPermission(payPermission) && Boolean(account?.balance.openCount);
+  const params = { partyId: party?.id, entityId: party?.entityId };
+  return {
+    createAction: party?.active &&
+      canOpenRoute(newDocumentRoute) && {
+        label: newDocumentLabel,
+        icon: 'plus',
+        needsConnection: true,
+        onPress: () => navigation.push(newDocumentRoute, params),
+      },
+    payAction: canPay && {
+      label: paymentLabel,
+      needsConnection: true,
+      onPress: () => navigation.push('NewPayment', { ...params, side }),
+    },
+  } satisfies Record<string, ActionList[number]>;
 }
 
 /** A party's buttons and menu, and the dialogs to render beside them. */
@@ -29,7 +43,7 @@ export function usePartyActions(party: Party | undefined, account: PartyAccount 
   const { orgId } = useOrganization();
   const navigation = useAppNavigation();
   const [archiveDialog, reminderSheet] = [useDisclosure(), useDisclosure()];
-  const createAction = useNewDocumentAction(party);
+  const { createAction, payAction } = useDocumentActions(party, account);
   const isChaseable = party?.kind === 'customer' && account !== undefined && !isZero(account.balance.overdue);
   const canRemind = useHasPermission('invoices.remind') && isChaseable;
   if (!party) {
@@ -44,12 +58,12 @@ export function usePartyActions(party: Party | undefined, account: PartyAccount 
   }
 
   const remindAction = { label: 'Log reminder', needsConnection: true, onPress: reminderSheet.open };
-  const pinnedActions: ActionList = [
-    createAction && { ...createAction, variant: canRemind ? 'secondary' : 'primary' },
-    canRemind && remindAction,
-  ];
+  const pinnedActions: ActionList = canRemind
+    ? [payAction && { ...payAction, variant: 'secondary' }, remindAction]
+    : [createAction && { ...createAction, variant: payAction ? 'secondary' : 'primary' }, payAction];
   // prettier-ignore
   const menuActions: ActionList = [
+    canRemind && createAction,
     account && { label: 'Statement of account', icon: 'file-chart-outline', onPress: () => navigation.push('PartyStatement', { id }) },
     canEdit && { label: 'Edit details', icon: 'pencil-outline', needsConnection: true, onPress: () => navigation.push('EditParty', { id }) },
     canEdit && active && { label: 'Archive', icon: 'archive-outline', variant: 'danger', needsConnection: true, onPress: archiveDialog.open },

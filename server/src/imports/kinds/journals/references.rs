@@ -46,7 +46,8 @@ impl<'a> References<'a> {
         let mut lines: Vec<&FileLine> = entries.iter().flat_map(|entry| &entry.lines).collect();
         lines.sort_unstable_by_key(|line| line.row_number);
         let accounts = list_accounts(tx, &[entity.id]).await?;
-        let account_ids = resolve_accounts(table, &accounts, &lines)?;
+        let account_cells = lines.iter().map(|line| (line.row_number, line.account.as_str()));
+        let account_ids = resolve_accounts(table, &accounts, account_cells)?;
 
         let (mut dimension_ids, mut sections) = (Vec::new(), Vec::new());
         for (index, (dimension, field)) in DIMENSION_FIELDS.iter().enumerate() {
@@ -77,10 +78,14 @@ impl<'a> References<'a> {
 }
 
 /// Each unknown account is reported once, at its first row.
-fn resolve_accounts<'a>(table: &Table, accounts: &[Account], lines: &[&'a FileLine]) -> Result<IdsByText<'a>, Refusal> {
+pub fn resolve_accounts<'a>(
+    table: &Table,
+    accounts: &[Account],
+    cells: impl Iterator<Item = (u32, &'a str)>,
+) -> Result<IdsByText<'a>, Refusal> {
     let lookup = RecordLookup::from_accounts(accounts);
     let (mut ids, mut errors) = (IdsByText::new(), RowErrors::default());
-    for (row_number, text) in list_distinct(lines.iter().map(|line| (line.row_number, line.account.as_str()))) {
+    for (row_number, text) in list_distinct(cells) {
         let id = lookup.find_account(text).map_err(|cause| table.build_error(row_number, &ACCOUNT, cause));
         ids.extend(errors.collect(id).map(|id| (text, id)));
     }
