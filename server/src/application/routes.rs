@@ -31,6 +31,10 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::fx::routes::register_routes,
     crate::attachments::routes::register_routes,
     crate::parties::routes::register_routes,
+    crate::party_accounts::routes::register_routes,
+    crate::collections::routes::register_routes,
+    crate::cash_outlook::routes::register_routes,
+    crate::form_1099::routes::register_routes,
     crate::dimensions::routes::register_routes,
     crate::jobs::register_routes,
     crate::timesheets::routes::register_routes,
@@ -74,43 +78,6 @@ pub fn register_described_routes(config: &mut ServiceConfig) {
 
 fn register_health_route(config: &mut ServiceConfig) {
     config.service(check_health);
-fn register_organization_routes(config: &mut ServiceConfig) {
-    crate::live::routes::register_routes(config);
-    crate::notifications::routes::register_routes(config);
-    crate::organizations::routes::register_routes(config);
-    crate::accounts::routes::register_routes(config);
-    crate::ledger::routes::register_routes(config);
-    crate::journals::routes::register_routes(config);
-    crate::periods::routes::register_routes(config);
-    crate::fx::routes::register_routes(config);
-    crate::attachments::routes::register_routes(config);
-    crate::parties::routes::register_routes(config);
-    crate::party_accounts::routes::register_routes(config);
-    crate::collections::routes::register_routes(config);
-    crate::cash_outlook::routes::register_routes(config);
-    crate::form_1099::routes::register_routes(config);
-    crate::dimensions::routes::register_routes(config);
-    crate::jobs::register_routes(config);
-    crate::timesheets::routes::register_routes(config);
-    crate::banking::routes::register_routes(config);
-    crate::pickers::routes::register_routes(config);
-    crate::statements::routes::register_routes(config);
-    crate::profitability::routes::register_routes(config);
-    crate::overhead_pools::routes::register_routes(config);
-    crate::reclassifications::routes::register_routes(config);
-    crate::command_center::routes::register_routes(config);
-    crate::audit_trail::routes::register_routes(config);
-    crate::spend::register_routes(config);
-    crate::invoicing::register_routes(config);
-    crate::budgets::routes::register_routes(config);
-    crate::approvals::policies::routes::register_routes(config);
-    crate::approvals::delegations::routes::register_routes(config);
-    crate::members::routes::register_routes(config);
-    crate::imports::routes::register_routes(config);
-    crate::invitations::routes::register_routes(config);
-    crate::roles::routes::register_routes(config);
-    crate::duties::routes::register_routes(config);
-    crate::access_reviews::routes::register_routes(config);
 }
 
 /// Check that the server can reach its database.
