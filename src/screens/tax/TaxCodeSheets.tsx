@@ -7,6 +7,7 @@ import {
   FormSheet,
   FormSwitch,
   FormTextField,
+  HistoryButton,
   showToast,
   Text,
   useZodForm,
@@ -69,7 +70,12 @@ export function EditTaxCodeSheet({ code, onClose }: { code: TaxCode; onClose: ()
   }
 
   return (
-    <FormSheet title="Edit tax code" {...{ form, onClose }} submitActions={[{ label: 'Save', onSubmit: saveChanges }]}>
+    <FormSheet
+      headerControl={<HistoryButton record={{ type: 'tax_code', id: code.id }} subtitle={code.name} />}
+      title="Edit tax code"
+      {...{ form, onClose }}
+      submitActions={[{ label: 'Save', onSubmit: saveChanges }]}
+    >
       <FormTextField control={form.control} name="name" label="Name" />
       <FormSwitch
         control={form.control}
