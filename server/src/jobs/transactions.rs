@@ -110,14 +110,15 @@ async fn fetch_rows(
                SELECT account.*, NOT $3 AND coalesce(account.system_role IN ('job_labor', 'labor_absorbed'), false) AS is_summarized
                FROM job_account_categories account JOIN accounts ON accounts.id = account.account_id
                WHERE accounts.entity_id = $2 AND ($5::text IS NULL OR category = $5)
-           ), page AS (
+           ), page AS MATERIALIZED (
                SELECT * FROM (
                    SELECT id, entry_id, entry_number, line_number, date, account_id, memo,
                        sign(base_amount) * quantity AS quantity, base_amount
                    FROM journal_lines
                    WHERE job_id = $1 AND date <= coalesce($6::date, 'infinity')
                        AND ($6 IS NULL OR (date, entry_number, line_number) < ($6, $7, $8))
-                       AND account_id = ANY(ARRAY(SELECT account_id FROM shown_accounts WHERE NOT is_summarized))
+                       -- IS TRUE keeps this a filter on the job's index scan by date, which stops at the limit.
+                       AND (account_id IN (SELECT account_id FROM shown_accounts WHERE NOT is_summarized)) IS TRUE
                    ORDER BY date DESC, entry_number DESC, line_number DESC LIMIT $9
                ) lines
                UNION ALL
