@@ -8,7 +8,7 @@ export const draftRoutes: AreaRoutes<DraftParams> = {
   UnsentDrafts: {
     path: 'unsent-drafts',
     title: 'Unsent drafts',
-    permissions: ['spend.create'],
+    permissions: ['spend.create', 'time.create', 'time.manage'],
     load: () => import('./UnsentDraftsScreen'),
   },
 };

@@ -1,7 +1,7 @@
 import { useFormContext, useWatch } from 'react-hook-form';
-import { getListMemberOptionsQueryKey, listMemberOptions } from '../../../api/generated/members';
 import { getListSpendRequestsQueryKey, listSpendRequests, useListSpendRequests } from '../../../api/generated/spend';
 import { FormPickerField, FormRow, FormSection, type PickerSource } from '../../../components';
+import { createMemberSource } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
@@ -21,16 +21,6 @@ function createPurchaseSource(orgId: string, entityId: string): PickerSource {
         label: description,
         description: joinFacts([number, vendorName, formatMoney(amount, currency)]),
       }));
-    },
-  };
-}
-
-function createPayeeSource(orgId: string, entityId: string): PickerSource {
-  return {
-    queryKey: getListMemberOptionsQueryKey(orgId, { entity: entityId }),
-    searchOptions: async (search, signal) => {
-      const { items } = await listMemberOptions(orgId, { entity: entityId, search }, undefined, signal);
-      return items.map(({ userId, name }) => ({ value: userId, label: name }));
     },
   };
 }
@@ -68,7 +58,7 @@ export function LinksSection({ entityId }: { entityId: string }) {
             label="Pay to"
             placeholder="You"
             clearLabel="You"
-            source={createPayeeSource(orgId, entityId)}
+            source={createMemberSource(orgId, entityId)}
           />
         )}
       </FormRow>
