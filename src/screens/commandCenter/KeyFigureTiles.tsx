@@ -81,7 +81,7 @@ function useTiles(figures: CommandCenter): Tile[] {
 
 export function KeyFigureTiles({ figures }: { figures: CommandCenter }) {
   const tiles = useTiles(figures).map(tile =>
-    figures.hasEntries ? tile : { ...tile, change: 'No entries yet', basis: undefined },
+    figures.hasEntries ? tile : { ...tile, change: 'No entries yet', basis: undefined, trend: [] },
   );
   const darkTileCount = useIsWide() ? tiles.length : 2;
   const renderDarkTile = ({ change, basis, ...tile }: Tile) => (
