@@ -9,7 +9,8 @@ CREATE INDEX spend_activities_of_exceptions ON spend_activities (entity_id)
 
 -- What each line adds to a spend report. An approved purchase request adds only what is still committed, because the
 -- expenses that consumed the rest are counted themselves. With `group_decimal_count`, each line is converted to the
--- group currency and rounded on its own, so that every grouping has the same total.
+-- group currency and rounded on its own, so that every grouping has the same total. A bill's request is left out:
+-- it stays approved whatever becomes of the bill, and most bills have none.
 CREATE FUNCTION list_spend_report_lines(
     entity_ids uuid[], from_date date, to_date date, group_by text, group_decimal_count integer
 ) RETURNS TABLE (request_id uuid, group_key text, group_label text, stage text, amount numeric)
@@ -42,7 +43,7 @@ LANGUAGE sql STABLE AS $$
                 ELSE line.base_amount END AS amount
     ) counted
     WHERE request.entity_id = ANY(entity_ids) AND request.date BETWEEN from_date AND to_date
-        AND request.status IN ('submitted', 'approved', 'paid') AND counted.amount > 0
+        AND request.type <> 'bill' AND request.status IN ('submitted', 'approved', 'paid') AND counted.amount > 0
 $$;
 
 -- Each approval, with the time since its request was submitted or last signed off.

@@ -36,6 +36,8 @@ pub enum FileError {
     Empty,
     #[error("This file has column names but no rows below them.")]
     NoRows,
+    #[error("This file has no amounts. Fill them in, or choose the column that holds them.")]
+    NoAmounts,
     #[error("This kind of file can't be imported. Save it as CSV or XLSX and choose it again.")]
     UnsupportedFormat,
     #[error("This file can't be read as text. Save it as CSV (UTF-8) or XLSX and choose it again.")]

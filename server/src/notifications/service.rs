@@ -31,7 +31,7 @@ pub struct NewNotification {
     pub entity_id: Option<Uuid>,
     pub title: String,
     pub body: String,
-    /// The URL path of the screen that it opens, starting with a slash.
+    /// The URL path of the screen that it opens, starting with a slash and without a query.
     pub path: String,
 }
 
@@ -64,9 +64,10 @@ pub async fn send_notification(
     recipient_ids: &[Uuid],
     notification: &NewNotification,
 ) -> ApiResult<()> {
-    let link = tx.state().config.build_link(&notification.path);
     let organization_name = tx.access().organization_name.clone();
     let (organization_id, now) = (tx.organization_id(), tx.now());
+    // The recipient may have another organization selected when the link opens.
+    let link = tx.state().config.build_link(&format!("{}?org={organization_id}", notification.path));
     let members = Access::load_all(tx.db(), organization_id, now).await?;
     let member_ids: Vec<Uuid> = members
         .iter()

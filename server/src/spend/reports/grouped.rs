@@ -11,7 +11,7 @@ use crate::{
 };
 
 const NOTES: [&str; 2] = [
-    "Approved is expenses and reimbursements. Pending is every request that waits for approval.",
+    "Approved is expenses and reimbursements. Pending is what waits for approval. Bills are not included.",
     "Committed is what is left of approved purchase requests after the expenses linked to them, so nothing counts twice.",
 ];
 

@@ -61,6 +61,13 @@ async fn repeated_account_and_month_is_refused() {
 }
 
 #[tokio::test]
+async fn file_without_amounts_is_refused() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let response = import(&organization, "budgets", "account,month,amount\n6110,2026-01,\n").await;
+    response.expect_error(422, "import_file_invalid");
+}
+
+#[tokio::test]
 async fn preview_warns_of_a_replaced_amount() {
     let (_app, organization) = TestApp::start_with_organization().await;
     import(&organization, "budgets", RENT_FILE).await.expect_status(200);

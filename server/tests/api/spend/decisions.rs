@@ -146,7 +146,7 @@ async fn submission_mails_the_approver_a_link() {
     fixture.app.run_scheduled_tasks().await;
     let mails = fixture.app.mailer.list_mail("approver@example.com");
     let mail = mails.iter().find(|mail| mail.subject == "Reimbursement SR-0001 waits for your approval").unwrap();
-    assert!(mail.body.contains(&get_path(&request, "")));
+    assert!(mail.body.contains(&get_path(&request, &format!("?org={}", fixture.organization.id))));
 }
 
 #[tokio::test]

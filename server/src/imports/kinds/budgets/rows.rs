@@ -10,7 +10,7 @@ use ledgerspan_domain::{
 use rust_decimal::Decimal;
 
 use crate::imports::{
-    refusal::{Refusal, RowError},
+    refusal::{FileError, Refusal, RowError},
     table::{Column, ColumnRole, Field, MatrixLayout, Row, Schema, Table, ValueType::*, split_currency},
 };
 
@@ -69,7 +69,8 @@ pub fn parse_rows(table: &Table, currency: Currency) -> Result<Vec<FileRow>, Ref
         let account = row.require(&ACCOUNT, row.get_text(&ACCOUNT))?.to_owned();
         Ok(Some(FileRow { number: row.number(), account, amounts }))
     })?;
-    Ok(rows.into_iter().flatten().collect())
+    let rows: Vec<FileRow> = rows.into_iter().flatten().collect();
+    if rows.is_empty() { Err(FileError::NoAmounts.into()) } else { Ok(rows) }
 }
 
 fn is_month_heading(heading: &str) -> bool {
