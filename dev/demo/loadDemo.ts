@@ -5,6 +5,7 @@ import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
+import { loadInvoicing } from './steps/invoicing';
 import { loadJournals } from './steps/journals';
 import { loadContractors, loadReminders } from './steps/parties';
 import { closePeriods } from './steps/periods';
@@ -22,6 +23,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Classes, products and jobs': loadDimensions,
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
+  'Invoices, bills and payments': loadInvoicing,
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
   Budgets: loadBudgets,

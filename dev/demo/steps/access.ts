@@ -15,7 +15,16 @@ import type { DemoContext } from '../context';
 const BILLING_CLERK: NewRole = {
   name: 'Billing clerk',
   description: 'Bills customers and keeps their records, without seeing the financial statements.',
-  permissions: ['parties.view', 'parties.create', 'parties.edit', 'currencies.view'],
+  permissions: [
+    'parties.view',
+    'parties.create',
+    'parties.edit',
+    'currencies.view',
+    'invoices.view',
+    'invoices.create',
+    'invoices.edit',
+    'invoices.post',
+  ],
 };
 
 async function setManager(admin: ApiMember, member: ApiMember, manager: ApiMember): Promise<void> {
