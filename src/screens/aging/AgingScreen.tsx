@@ -44,7 +44,7 @@ export default function AgingScreen({ route }: Pick<RouteProps<keyof AgingParams
   const { title, name, getQueryKey, getReport } = AGING_SIDES[side];
   const documents = DOCUMENT_SIDES[side];
   const navigation = useAppNavigation();
-  const { orgId, entityParam } = useEntityScope();
+  const { orgId, entityParam, name: scopeName } = useEntityScope();
   const { to } = useReportPeriod(routeParams);
   const params = { entity: entityParam, to, partyId: routeParams.partyId };
   const query = useQuery({
@@ -53,6 +53,7 @@ export default function AgingScreen({ route }: Pick<RouteProps<keyof AgingParams
   });
   // The subtitle of one party's aging is "<party> · As of <date>".
   const partyName = params.partyId && query.data?.subtitle.split(' · ').slice(0, -1).join(' · ');
+  const partyScope = params.partyId ? ` for this ${documents.partyKind} in ${scopeName}` : '';
   return (
     <ReportScreen
       title={title}
@@ -68,7 +69,7 @@ export default function AgingScreen({ route }: Pick<RouteProps<keyof AgingParams
       empty={{
         icon: 'check-circle-outline',
         title: 'Nothing is owed',
-        message: `No ${documents.title.toLowerCase()} were open on ${formatDate(to)}.`,
+        message: `No ${documents.title.toLowerCase()} were open${partyScope} on ${formatDate(to)}.`,
         action: {
           label: `View ${documents.title.toLowerCase()}`,
           onPress: () => navigation.push(documents.routes.list),
