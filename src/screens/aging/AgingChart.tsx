@@ -28,8 +28,13 @@ export function AgingChart({ report: { summary, currency } }: { report: Report }
   return (
     <View style={tw`flex-row gap-4`}>
       <View style={tw`w-64 justify-between gap-4`}>
-        <KpiTile label="Total" value={formatSum(buckets)} color="navy" />
-        <KpiTile label="Past due" value={formatSum(overdueBuckets)} color="purple" />
+        <KpiTile label="Total" caption="After unused credits" value={formatSum(buckets)} color="navy" />
+        <KpiTile
+          label="Past due"
+          caption="Due on this date or earlier"
+          value={formatSum(overdueBuckets)}
+          color="purple"
+        />
       </View>
       <View style={tw`flex-1`}>
         <ChartCard title="Days past due" icon="chart-bar">

@@ -44,7 +44,7 @@ it('adds a tax code', async () => {
 it('archives a tax code at the version that was read', async () => {
   const { server } = await renderTaxCodes();
   fireEvent.press(await screen.findByText('Sales tax'));
-  fireEvent.press(await screen.findByText('Archived'));
+  fireEvent(await screen.findByRole('switch', { name: 'Archived' }), 'valueChange', true);
   pressButton('Save');
   await screen.findByText('Sales tax was saved.');
   expect(server.getRequests(UPDATE_ROUTE)[0].body).toEqual({ version: 3, name: 'Sales tax', active: false });
