@@ -21,6 +21,8 @@ use crate::{
     transaction::WriteTransaction,
 };
 
+/// 0.01. With less, whether the cost rounds to zero would disclose a hidden cost rate.
+const MIN_HOURS: Decimal = Decimal::from_parts(1, 0, 0, false, 2);
 const MAX_DAILY_HOURS: u8 = 24;
 const MAX_DAILY_ENTRY_COUNT: i64 = 50;
 const MAX_DAYS_AHEAD: u64 = 31;
@@ -175,8 +177,8 @@ async fn reverse_labor(tx: &mut WriteTransaction, entry: &StoredEntry) -> ApiRes
 }
 
 async fn check_day(tx: &mut WriteTransaction, entity: &Entity, values: &EntryValues) -> ApiResult<()> {
-    if values.hours <= Decimal::ZERO {
-        return Err(ApiError::invalid_field("hours", "Enter hours above zero."));
+    if values.hours < MIN_HOURS {
+        return Err(ApiError::invalid_field("hours", format!("Enter at least {MIN_HOURS} hours.")));
     }
     if values.date > entity.get_today(tx.now()) + Days::new(MAX_DAYS_AHEAD) {
         return Err(ApiError::invalid_field("date", format!("Choose a date at most {MAX_DAYS_AHEAD} days ahead.")));

@@ -127,6 +127,13 @@ async fn zero_hours_are_refused() {
 }
 
 #[tokio::test]
+async fn hours_below_the_minimum_are_refused_even_if_they_have_a_cost() {
+    let fixture = Fixture::create().await;
+    let response = fixture.try_enter_time(&fixture.employee, json!({"hours": "0.0002"})).await;
+    assert_eq!(response.expect_field_error("hours"), "Enter at least 0.01 hours.");
+}
+
+#[tokio::test]
 async fn time_far_ahead_is_refused() {
     let fixture = Fixture::create().await;
     fixture.try_enter_time(&fixture.employee, json!({"date": "2062-06-22"})).await.expect_field_error("date");

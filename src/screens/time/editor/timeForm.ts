@@ -5,6 +5,7 @@ import { createDateSchema, createOptionSchema, findAmountError, type Option } fr
 import { isDecimal } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 
+const MIN_HOURS = '0.01';
 const MAX_DAILY_HOURS = 24;
 
 export interface JobOption extends Option {
@@ -16,7 +17,7 @@ export type RateRuleLookup = (entityId: string | undefined) => TimeRateRule | un
 
 const hoursSchema = z
   .string()
-  .refine(hours => isDecimal(hours) && Big(hours).gt(0), 'Enter hours like 7.5.')
+  .refine(hours => isDecimal(hours) && Big(hours).gte(MIN_HOURS), 'Enter hours like 7.5.')
   .refine(hours => !isDecimal(hours) || Big(hours).lte(MAX_DAILY_HOURS), `A day has at most ${MAX_DAILY_HOURS} hours.`);
 
 const fieldsSchema = z.object({
