@@ -14,10 +14,11 @@ export function getPresentActions<TAction>(actions: ActionList<TAction> = []): T
 
 interface ActionMenuProps extends SheetVisibility {
   title: string;
+  subtitle?: string;
   actions: ActionList<Action & { description?: string }>;
 }
 
-export function ActionMenu({ title, actions, isOpen, onClose }: ActionMenuProps) {
+export function ActionMenu({ title, subtitle, actions, isOpen, onClose }: ActionMenuProps) {
   const { isOnline } = useConnectionStatus();
   const chosenAction = useRef<Action | null>(null);
 
@@ -30,7 +31,7 @@ export function ActionMenu({ title, actions, isOpen, onClose }: ActionMenuProps)
   }, [isOpen]);
 
   return (
-    <Sheet title={title} isOpen={isOpen} onClose={onClose} isPadded={false} width={380}>
+    <Sheet title={title} subtitle={subtitle} isOpen={isOpen} onClose={onClose} isPadded={false} width={380}>
       {getPresentActions(actions).map(action => (
         <OptionRow
           key={action.label}

@@ -23,8 +23,8 @@ import { RankingLayout } from './layouts/RankingLayout';
 import { getLayoutQueryOptions, toExportRequest } from './queries';
 import type { SettingParams } from './routes';
 import { hasFigures } from './rows';
-import { NO_FILTERS, useSettings, type SettingsProps } from './settings';
-import { LAYOUT_TABS } from './vocabulary';
+import { NO_FILTERS, useSettings, type Settings, type SettingsProps } from './settings';
+import { DIMENSIONS, LAYOUT_TABS } from './vocabulary';
 
 const LAYOUTS: Record<ProfitLayout, ComponentType<LayoutProps>> = {
   ranking: RankingLayout,
@@ -33,6 +33,12 @@ const LAYOUTS: Record<ProfitLayout, ComponentType<LayoutProps>> = {
   pivot: PivotLayout,
   curve: CurveLayout,
 };
+
+function getExportNote({ layout, dimension }: Settings): string | undefined {
+  return layout === 'ranking'
+    ? `Includes every ${DIMENSIONS[dimension].noun}. Search and Losing money narrow only the screen.`
+    : undefined;
+}
 
 function useEmptyState({ settings, onChange }: SettingsProps): EmptyStateProps {
   const navigation = useAppNavigation();
@@ -123,7 +129,7 @@ export default function ProfitabilityScreen({ route, navigation }: RouteProps<'P
     <ReportScreen
       title="Profitability"
       query={query}
-      exportRequest={toExportRequest(options.queryKey)}
+      exportRequest={{ ...toExportRequest(options.queryKey), note: getExportNote(settings) }}
       actions={[
         !isWide && { icon: 'tune', label: 'Report options', count: settings.filterCount, onPress: optionsSheet.open },
       ]}

@@ -61,6 +61,13 @@ describe('the ranking', () => {
     expect(screen.getByText('Unassigned')).toBeOnTheScreen();
   });
 
+  it('says that an export has the rows that Losing money hides', async () => {
+    await renderScreen('Profitability', { ...MARCH, lossesOnly: 'true' }, createOptions());
+    await screen.findByText('Unassigned');
+    pressButton('Export');
+    expect(await screen.findByText(/^Includes every customer/)).toBeOnTheScreen();
+  });
+
   it('shows the empty state for books without figures', async () => {
     await renderScreen('Profitability', MARCH, createOptions({ ranking: createRanking({ rows: [] }) }));
     expect(await screen.findByText('No income or costs yet')).toBeOnTheScreen();

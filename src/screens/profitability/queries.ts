@@ -31,7 +31,7 @@ export function getSummaryQueryOptions({ orgId, selection, allocation, dimension
   return getGetProfitabilityTrendQueryOptions(orgId, { ...selection, ...allocation, dimension });
 }
 
-/** A generated query key is the request's path and parameters, so the export is exactly what is on screen. */
+/** A generated query key is the request's path and parameters, so the export is the report that the screen loaded. */
 export function toExportRequest([url, params]: readonly unknown[]): ExportRequest {
   return { url: String(url), params: params as object };
 }
