@@ -8,6 +8,7 @@ import {
   ChartCard,
   DataTable,
   DetailScreen,
+  EmptyState,
   KpiTile,
   LineChart,
   Screen,
@@ -130,6 +131,16 @@ function Projection({ report }: { report: Report }) {
   const weeks = report.rows.filter(row => row.kind === 'detail');
   const shortfallWeek = weeks.find(week => isNegative(week.values.cash));
   const notes = report.notes.filter(note => note.kind === 'information').map(note => note.text);
+  const amounts = [...Object.values(report.totals), ...weeks.map(week => week.values.receipts)];
+  if (amounts.every(isZero)) {
+    return (
+      <EmptyState
+        icon="chart-timeline-variant"
+        title="Nothing to project yet"
+        message="The projection starts from your cash, and adds open invoices and bills as they fall due."
+      />
+    );
+  }
   return (
     <>
       {shortfallWeek && (
