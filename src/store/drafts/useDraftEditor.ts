@@ -3,6 +3,7 @@ import { v4 as createUuid } from 'uuid';
 import { useOrganization, useProfile } from '../../hooks/useOrganization';
 import { useServices } from '../../services/ServicesContext';
 import type { PickedFile } from '../../services/types';
+import { useSessionStore } from '../sessionStore';
 import { lockDraft, submitDraft } from './draftQueue';
 import { loadDraftFiles, readDraft, removeDraft } from './draftStore';
 import type { DraftKindName } from './kinds';
@@ -27,11 +28,14 @@ export function useDraftEditor<Payload>(kind: DraftKindName, queuedId?: string) 
 
   useEffect(() => {
     const unlockDraft = lockDraft(draftId);
+    const { cacheVersion } = useSessionStore.getState();
     return () => {
       unlockDraft();
+      // An expired session or a loss of access unmounts the form without asking the user.
+      const isClosedByUser = useSessionStore.getState().cacheVersion === cacheVersion;
       if (queuedId) {
         void replay();
-      } else if (isRefused.current) {
+      } else if (isRefused.current && isClosedByUser) {
         // The user saw the refusal on the form, and then chose to discard the input.
         void removeDraft(draftId, fileStore);
       }

@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { registerSpendHandlers, type SpendRecords } from '../../../../dev/server/handlers/spend';
 import { Refusal } from '../../../../dev/server/InMemoryServer';
 import { createSpendRequestFixture, EMPLOYEE_PERMISSIONS, MEALS_ACCOUNT } from '../../../../dev/server/spendFixtures';
@@ -6,6 +6,8 @@ import { createPickedFile, type InMemoryServices } from '../../../../dev/service
 import { enterText, pressButton } from '../../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../../dev/testing/renderApp';
 import type { NewSpendRequest } from '../../../api/generated/api.schemas';
+import { loadDrafts, useDraftStore } from '../../../store/drafts/draftStore';
+import { useSessionStore } from '../../../store/sessionStore';
 import { BLANK_RECEIPT_FIELDS } from '../../../utils/receipts/parseReceiptText';
 
 const CREATE = 'POST /orgs/:orgId/spend';
@@ -145,6 +147,16 @@ describe('saving', () => {
     server.refuse(CREATE, new Refusal(422, { code: 'invalid', message: 'Check the form.', fieldErrors }));
     pressButton('Submit');
     expect(await screen.findByText('This category needs a job.')).toBeOnTheScreen();
+  });
+
+  it('keeps a refused draft when a loss of access closes the form', async () => {
+    const { server } = await scanReceipt();
+    server.refuse(CREATE, new Refusal(422, { code: 'invalid', message: 'This category needs a job.' }));
+    pressButton('Submit');
+    await screen.findByText('This category needs a job.');
+    await act(async () => useSessionStore.setState(({ cacheVersion }) => ({ cacheVersion: cacheVersion + 1 })));
+    await act(loadDrafts);
+    expect(useDraftStore.getState().drafts).toHaveLength(1);
   });
 
   it('continues with the same request after a refused submission', async () => {
