@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { EmptyState, ListSkeleton, Screen } from '../components';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LoadFailure } from './LoadFailure';
+import { useOrganizationSwitch } from './organizationLink';
 import { ROUTES } from './routes';
 import { useLoadedScreen, type ScreenLoader } from './screenLoader';
 import type { RouteName } from './types';
@@ -30,6 +31,10 @@ export function RouteScreen(props: RouteScreenProps) {
   const { title, hidesTabBar } = ROUTES[name];
   const canOpenRoute = useCanOpenRoute();
   const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const isSwitching = useOrganizationSwitch(name, props.route.params);
+  if (isSwitching) {
+    return null;
+  }
   return (
     // Screen adds the bottom safe area when this context says that there is no tab bar.
     <BottomTabBarHeightContext.Provider value={hidesTabBar ? undefined : tabBarHeight}>

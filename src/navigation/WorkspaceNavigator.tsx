@@ -5,8 +5,9 @@ import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useOrganization } from '../hooks/useOrganization';
 import { useAutomaticReplay } from '../store/drafts/useDraftReplay';
 import { CONTAINER_OPTIONS } from './containerOptions';
-import { createLinking, getSectionState } from './linking';
+import { createLinking, getSectionState, getStateForPath } from './linking';
 import { MainNavigator } from './MainNavigator';
+import { usePendingPath } from './organizationLink';
 import { ROUTE_NAMES, ROUTES } from './routes';
 import { loadScreen } from './screenLoader';
 import { canOpenRoute, useVisibleMenu } from './visibleMenu';
@@ -33,13 +34,15 @@ function useScreenPreloading(): void {
 export function WorkspaceNavigator({ opensUrl }: { opensUrl: boolean }) {
   const { sections } = useVisibleMenu();
   const linking = useMemo(() => createLinking(sections), [sections]);
+  const pendingPath = usePendingPath();
+  const defaultState = opensUrl ? undefined : getSectionState(sections[0]);
   useScreenPreloading();
   useAutomaticReplay();
   return (
     <NavigationContainer
       {...CONTAINER_OPTIONS}
       linking={linking}
-      initialState={opensUrl ? undefined : getSectionState(sections[0])}
+      initialState={pendingPath ? getStateForPath(pendingPath, sections) : defaultState}
     >
       <StatusBar barStyle="light-content" />
       <MainNavigator />

@@ -20,7 +20,7 @@ export function getSectionState(section: SectionName, routes: { name: string }[]
   return { routes: [{ name: getSectionScreenName(section), state: { index: routes.length - 1, routes } }] };
 }
 
-function getStateForPath(path: string, sections: SectionName[]) {
+export function getStateForPath(path: string, sections: SectionName[]) {
   const [firstSection] = sections;
   if (/^\/?(\?|$)/.test(path) && ROUTES[firstSection].path !== '') {
     return getSectionState(firstSection);

@@ -1,12 +1,14 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
-import { US_ENTITY } from '../../dev/server/fixtures';
+import { createMembership, US_ENTITY } from '../../dev/server/fixtures';
 import { pressButton } from '../../dev/testing/actions';
 import { renderApp, renderScreen } from '../../dev/testing/renderApp';
 import { DesignSystemProvider, Text } from '../components';
+import { useSessionStore } from '../store/sessionStore';
 import { ErrorBoundary } from './ErrorBoundary';
 import { createLinking, getRoutePath } from './linking';
 import type { MenuEntry, TabId } from './menu';
 import { ROUTE_NAMES, ROUTES } from './routes';
+import { loadScreen } from './screenLoader';
 import { getVisibleRoute } from './sections';
 import { buildVisibleMenu } from './visibleMenu';
 
@@ -32,6 +34,14 @@ describe('URLs', () => {
     await renderScreen('EditEntity', { entityId: US_ENTITY.id });
     pressButton('Close');
     expect(await screen.findByRole('heading', { name: 'Entities' })).toBeOnTheScreen();
+  });
+
+  it('opens a link in the organization that it names', async () => {
+    const memberships = [createMembership({ permissions: [] }), createMembership({ orgId: 'org-2' })];
+    await loadScreen(ROUTES.Entities.load);
+    await renderApp({ path: '/entities?org=org-2', profile: { memberships } });
+    expect(await screen.findByRole('heading', { name: 'Entities' })).toBeOnTheScreen();
+    expect(useSessionStore.getState().orgId).toBe('org-2');
   });
 
   it('refuses a screen that the role lacks', async () => {
