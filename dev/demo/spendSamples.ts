@@ -31,7 +31,7 @@ const MILEAGE = '6330';
 const SOFTWARE = '6410';
 const SUPPLIES = '6420';
 
-/** Every entity has these. */
+/** The first entity's everyday requests. */
 // prettier-ignore
 const ROUTINE_SAMPLES: SpendSample[] = [
   { daysAgo: 82, requester: 'employee', type: 'reimbursement', description: 'Hotel for the site survey', vendorName: 'Harborview Inn', accountCode: TRAVEL, amount: '412.60', outcome: 'paid', isForJob: true },
@@ -59,6 +59,22 @@ const FEATURED_SAMPLES: SpendSample[] = [
   { daysAgo: 0, requester: 'employee', type: 'reimbursement', description: 'Parking at the site', vendorName: 'Metro Parking', accountCode: TRAVEL, amount: '24.00', outcome: 'draft' },
 ];
 
-export function listSpendSamples(isFirstEntity: boolean): SpendSample[] {
-  return [...ROUTINE_SAMPLES, ...(isFirstEntity ? FEATURED_SAMPLES : [])];
+/** The requests of the second and third entities. */
+// prettier-ignore
+const SUBSIDIARY_SAMPLES: SpendSample[][] = [
+  [
+    { daysAgo: 71, requester: 'staff', type: 'reimbursement', description: 'Trade fair hotel', vendorName: 'Hotel Am Fleet', accountCode: TRAVEL, amount: '358.00', outcome: 'paid' },
+    { daysAgo: 52, requester: 'employee', type: 'reimbursement', description: 'Drive to the test center', accountCode: MILEAGE, amount: '320', outcome: 'paid', isMileage: true, isForJob: true },
+    { daysAgo: 21, requester: 'staff', type: 'expense', description: 'Packing materials', vendorName: 'Nordpack', accountCode: SUPPLIES, amount: '127.40', outcome: 'approved' },
+    { daysAgo: 3, requester: 'employee', type: 'reimbursement', description: 'Train to Hamburg', vendorName: 'Hanse Bahn', accountCode: TRAVEL, amount: '139.80', outcome: 'submitted', isForJob: true },
+  ],
+  [
+    { daysAgo: 59, requester: 'employee', type: 'reimbursement', description: 'Safety certificate renewal', vendorName: 'Pennine Training', accountCode: TRAINING, amount: '215.00', outcome: 'paid' },
+    { daysAgo: 15, requester: 'staff', type: 'reimbursement', description: 'Lunch with the architect', vendorName: 'The Corn Exchange', accountCode: MEALS, amount: '67.25', outcome: 'approved' },
+    { daysAgo: 1, requester: 'staff', type: 'purchase', description: 'Van racking', vendorName: 'Aire Vehicle Fittings', accountCode: REPAIRS, amount: '890.00', outcome: 'submitted' },
+  ],
+];
+
+export function listSpendSamples(entityIndex: number): SpendSample[] {
+  return entityIndex === 0 ? [...ROUTINE_SAMPLES, ...FEATURED_SAMPLES] : SUBSIDIARY_SAMPLES[entityIndex - 1];
 }

@@ -53,7 +53,7 @@ function planRow(context: DemoContext, samples: SpendSample[], budget: Budget, r
 
 export const loadBudgets = forEachEntity(async (context, entity) => {
   const { api } = context.members.accountant;
-  const samples = listSpendSamples(entity === context.entities[0]);
+  const samples = listSpendSamples(context.entities.indexOf(entity));
   const current = await api.get<Budget>('/budgets', { entity: entity.id });
   const prior = await api.get<Budget>('/budgets', { entity: entity.id, year: current.year - 1 });
   for (const [budget, factor] of [

@@ -124,9 +124,9 @@ async function loadSample(context: DemoContext, entity: DemoEntity, sample: Spen
 }
 
 export const loadSpend = forEachEntity(async (context, entity) => {
-  const samples = listSpendSamples(entity === context.entities[0]);
+  const samples = listSpendSamples(context.entities.indexOf(entity));
   const paidRequestIds: string[] = [];
-  for (const sample of samples.sort((first, second) => second.daysAgo - first.daysAgo)) {
+  for (const sample of [...samples].sort((first, second) => second.daysAgo - first.daysAgo)) {
     const { id } = await loadSample(context, entity, sample);
     if (sample.outcome === 'paid') {
       paidRequestIds.push(id);

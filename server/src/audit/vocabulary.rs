@@ -133,6 +133,8 @@ define_record_types! {
     CustomerPayment = "customer payment", InvoicesView;
     Bill = "bill", BillsView;
     VendorPayment = "vendor payment", BillsView;
+    RecurringInvoice = "recurring invoice", InvoicesView;
+    RecurringBill = "recurring bill", BillsView;
     TaxCode = "tax code", TaxCodesManage;
 
     Import = "import", AuditView;

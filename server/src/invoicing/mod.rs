@@ -4,6 +4,7 @@ pub mod aging;
 pub mod documents;
 mod movements;
 pub mod payments;
+pub mod recurring;
 mod side;
 pub mod tax;
 
@@ -13,6 +14,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 pub fn register_routes(config: &mut ServiceConfig) {
     documents::routes::register_routes(config);
     payments::routes::register_routes(config);
+    recurring::routes::register_routes(config);
     tax::routes::register_routes(config);
     aging::routes::register_routes(config);
 }

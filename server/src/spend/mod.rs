@@ -1,6 +1,7 @@
 //! Purchase requests, expenses and reimbursements, from draft to payment.
 
 mod activity;
+mod bills;
 mod budget;
 mod commitments;
 mod model;
@@ -11,8 +12,11 @@ mod settings;
 mod storage;
 mod workflow;
 
+pub use bills::{
+    BillContent, cancel_bill, covers_bill, find_bill_policy, get_bill_status, is_approved_purchase, submit_bill,
+};
 pub use commitments::consume_commitment;
-pub use model::SpendStatus;
+pub use model::{Line as BillLine, SpendStatus};
 pub use requests::{SpendAction, check_action};
 pub use storage::load_request;
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -126,6 +126,9 @@ async fn get_writable_entry(tx: &mut WriteTransaction, id: Uuid) -> ApiResult<St
     if entry.record.deleted {
         return Err(ApiError::conflict("time_entry_deleted", "This time entry has been deleted."));
     }
+    if queries::is_billed(tx, id).await? {
+        return Err(ApiError::conflict("already_billed", "This time is on an invoice, so it can't be changed."));
+    }
     Ok(entry)
 }
 

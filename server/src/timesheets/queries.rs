@@ -214,3 +214,8 @@ pub async fn mark_deleted(tx: &mut WriteTransaction, id: Uuid) -> sqlx::Result<(
         .await?;
     Ok(())
 }
+
+pub async fn is_billed(tx: &mut ReadTransaction, id: Uuid) -> sqlx::Result<bool> {
+    let query = sqlx::query_scalar!(r#"SELECT EXISTS (SELECT FROM billed_items WHERE item_id = $1) AS "exists!""#, id);
+    query.fetch_one(tx.db()).await
+}

@@ -8,5 +8,6 @@ export {
   formatApprovers,
   SPEND_FLAG_BADGES,
   SPEND_STATUS_BADGES,
+  REQUEST_TYPES,
   SPEND_TYPES,
 } from './spendLabels';

@@ -16,7 +16,11 @@ export const SPEND_TYPES: Record<SpendType, { label: string; name: string; icon:
   expense: { label: 'Expense', name: 'Expense', icon: 'credit-card-outline' },
   reimbursement: { label: 'Reimbursement', name: 'Reimbursement', icon: 'wallet-outline' },
   purchase: { label: 'Purchase', name: 'Purchase request', icon: 'cart-outline' },
+  bill: { label: 'Bill', name: 'Bill', icon: 'file-document-outline' },
 };
+
+/** The types that a member enters in the request editor. A bill is submitted from its own screen. */
+export const REQUEST_TYPES = { expense: 'expense', reimbursement: 'reimbursement', purchase: 'purchase' } as const;
 
 export const ALLOWANCE_KINDS: Record<AllowanceKind, { label: string; icon: IconName }> = {
   mileage: { label: 'Mileage', icon: 'car-outline' },

@@ -10,6 +10,7 @@ pub mod fx;
 pub mod parsing;
 pub mod percentage;
 pub mod profitability;
+pub mod recurrence;
 pub mod report_period;
 pub mod settlement;
 pub mod spend;

@@ -92,13 +92,18 @@ pub async fn build_policy(tx: &mut ReadTransaction, input: &ApprovalPolicyInput)
 
     let directory = Directory::load(tx).await?;
     let conditions = build_conditions(&input.conditions)?;
-    check_references(&conditions, &queries::list_named_records(tx, &[&conditions]).await?, &directory)?;
-    let steps = input.steps.iter().enumerate().map(|(index, step)| build_step(index, step, &directory));
+    check_references(&conditions, &queries::list_named_records(tx, &[&conditions]).await?)?;
+    // A policy that names someone who has left must still be able to be switched off.
+    let active = input.active.unwrap_or(true);
+    if active && !conditions.requester_ids.iter().all(|user_id| directory.find_member(*user_id).is_some()) {
+        return Err(ApiError::invalid_field("conditions.requesterIds", "Choose current members."));
+    }
+    let steps = input.steps.iter().enumerate().map(|(index, step)| build_step(index, step, &directory, active));
     Ok(StoredPolicy {
         id: Uuid::now_v7(),
         position: 0,
         name: input.name.to_string(),
-        active: input.active.unwrap_or(true),
+        active,
         rule: Json(PolicyRule { conditions, steps: steps.collect::<ApiResult<_>>()? }),
         remind_after_days,
         escalate_after_days,
@@ -128,7 +133,7 @@ fn build_conditions(input: &ApprovalConditionsInput) -> ApiResult<PolicyConditio
     })
 }
 
-fn check_references(conditions: &PolicyConditions, records: &[NamedRecord], directory: &Directory) -> ApiResult<()> {
+fn check_references(conditions: &PolicyConditions, records: &[NamedRecord]) -> ApiResult<()> {
     for (kind, ids) in [
         ("entity", &conditions.entity_ids),
         ("account", &conditions.account_ids),
@@ -143,18 +148,20 @@ fn check_references(conditions: &PolicyConditions, records: &[NamedRecord], dire
             ));
         }
     }
-    if !conditions.requester_ids.iter().all(|user_id| directory.find_member(*user_id).is_some()) {
-        return Err(ApiError::invalid_field("conditions.requesterIds", "Choose current members."));
-    }
     Ok(())
 }
 
-fn build_step(index: usize, input: &ApprovalPolicyStepInput, directory: &Directory) -> ApiResult<PolicyStep> {
+fn build_step(
+    index: usize,
+    input: &ApprovalPolicyStepInput,
+    directory: &Directory,
+    is_active: bool,
+) -> ApiResult<PolicyStep> {
     let approvers = match input.kind {
         ApproverKind::RequesterManager => ApproverRule::RequesterManager,
         ApproverKind::JobManager => ApproverRule::JobManager,
         ApproverKind::Role => {
-            let role = input.role_id.clone().filter(|role| directory.is_approving_role(role));
+            let role = input.role_id.clone().filter(|role| !is_active || directory.is_approving_role(role));
             let field = format!("steps.{index}.roleId");
             ApproverRule::Role(role.ok_or_else(|| ApiError::invalid_field(field, "Choose a role that can approve."))?)
         }
@@ -162,7 +169,7 @@ fn build_step(index: usize, input: &ApprovalPolicyStepInput, directory: &Directo
             let mut user_ids = input.member_ids.clone();
             user_ids.sort();
             user_ids.dedup();
-            if user_ids.is_empty() || !user_ids.iter().all(|user_id| directory.can_approve(*user_id)) {
+            if user_ids.is_empty() || (is_active && !user_ids.iter().all(|user_id| directory.can_approve(*user_id))) {
                 return Err(ApiError::invalid_field(
                     format!("steps.{index}.memberIds"),
                     "Choose members who can approve.",

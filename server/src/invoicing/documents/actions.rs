@@ -5,7 +5,7 @@ use serde::Serialize;
 use strum::IntoEnumIterator;
 use utoipa::ToSchema;
 
-use super::{DocumentKind, DocumentStatus, StoredDocument};
+use super::{DocumentKind, DocumentStatus, StoredDocument, approval::BillApproval};
 use crate::{
     access::{Access, Entity, Permission},
     error::{ApiError, ApiResult},
@@ -18,6 +18,8 @@ pub enum DocumentAction {
     Edit,
     Attach,
     Delete,
+    /// Ask for the approval that a bill needs. Only a single bill offers it, in place of `post`.
+    Submit,
     Post,
     Duplicate,
     /// Start a credit note or vendor credit against it.
@@ -30,11 +32,20 @@ pub enum DocumentAction {
     Void,
 }
 
-pub fn list_allowed_actions(document: &StoredDocument, access: &Access) -> Vec<DocumentAction> {
+pub fn list_allowed_actions(
+    document: &StoredDocument,
+    access: &Access,
+    approval: Option<&BillApproval>,
+) -> Vec<DocumentAction> {
     let is_allowed = |action: &DocumentAction| {
         access.has_permission(get_permission(document, *action)) && find_obstacle(document, *action).is_none()
     };
-    DocumentAction::iter().filter(is_allowed).collect()
+    let fits_approval = |action: &DocumentAction| match action {
+        DocumentAction::Submit => approval.is_some_and(BillApproval::can_submit),
+        DocumentAction::Post => approval.is_none_or(BillApproval::is_approved),
+        _ => true,
+    };
+    DocumentAction::iter().filter(is_allowed).filter(fits_approval).collect()
 }
 
 pub fn check_action(document: &StoredDocument, access: &Access, action: DocumentAction) -> ApiResult<()> {
@@ -62,7 +73,7 @@ fn get_permission(document: &StoredDocument, action: DocumentAction) -> Permissi
     let rules = document.side.get_rules();
     match action {
         Edit | Delete => rules.edit,
-        Attach | Duplicate | Credit => rules.create,
+        Attach | Duplicate | Credit | Submit => rules.create,
         Post => rules.post,
         Pay | Apply | Refund => rules.pay,
         WriteOff | Void => rules.void,
@@ -79,7 +90,7 @@ fn find_obstacle(document: &StoredDocument, action: DocumentAction) -> Option<&'
         Duplicate | Attach => None,
         _ if status == DocumentStatus::Void => Some("is void."),
         Edit => None,
-        Delete | Post => (status != Draft).then_some("is already posted."),
+        Delete | Submit | Post => (status != Draft).then_some("is already posted."),
         _ if status == Draft => Some("is not posted yet."),
         Credit | Pay | WriteOff if kind != DocumentKind::Standard => Some("is a credit."),
         Apply | Refund if kind == DocumentKind::Standard => Some("is not a credit."),

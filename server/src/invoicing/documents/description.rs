@@ -8,6 +8,7 @@ use uuid::Uuid;
 use super::{
     DocumentKind, DocumentStatus, Line, StoredDocument,
     actions::{find_amounts_lock, list_allowed_actions},
+    approval::{BillApproval, find_approval},
     types::{Document, DocumentLine, DocumentSettlement, DocumentSummary, DocumentTax},
 };
 use crate::{
@@ -23,7 +24,9 @@ impl References {
     async fn load(tx: &mut ReadTransaction, documents: &[StoredDocument]) -> ApiResult<Self> {
         let mut ids = Vec::new();
         for content in documents.iter().map(|document| &document.content) {
-            ids.extend([Some(content.party_id), content.original_id].into_iter().flatten());
+            ids.extend(
+                [Some(content.party_id), content.original_id, content.purchase_request_id].into_iter().flatten(),
+            );
             for line in &content.lines {
                 ids.extend([Some(line.account_id), line.tax_code_id].into_iter().flatten());
                 ids.extend(line.dimensions.list_values().map(|(_, id)| id));
@@ -38,6 +41,7 @@ impl References {
                    UNION ALL SELECT id, code, name FROM dimension_values
                    UNION ALL SELECT id, NULL, name FROM tax_codes
                    UNION ALL SELECT id, NULL, number FROM documents
+                   UNION ALL SELECT id, number, description FROM spend_requests
                ) records WHERE id = ANY($1)"#,
             &ids,
         );
@@ -58,7 +62,7 @@ pub async fn describe_summaries(
     documents: &[StoredDocument],
 ) -> ApiResult<Vec<DocumentSummary>> {
     let references = References::load(tx, documents).await?;
-    documents.iter().map(|document| build_summary(tx, document, &references)).collect()
+    documents.iter().map(|document| build_summary(tx, document, &references, None)).collect()
 }
 
 pub async fn describe_document(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<Document> {
@@ -73,8 +77,11 @@ pub async fn describe_document(tx: &mut ReadTransaction, document: &StoredDocume
         .into_iter()
         .map(|(name, amount)| DocumentTax { name: name.to_owned(), amount: content.currency.round(amount) })
         .collect();
+    let approval = find_approval(tx, document).await?;
     Ok(Document {
-        summary: build_summary(tx, document, &references)?,
+        summary: build_summary(tx, document, &references, approval.as_ref())?,
+        approval,
+        purchase_request: references.find(content.purchase_request_id),
         notes: content.notes.clone(),
         subtotal: content.currency.round(content.total - taxes.iter().map(|tax| tax.amount).sum::<Decimal>()),
         taxes,
@@ -91,6 +98,7 @@ fn build_summary(
     tx: &ReadTransaction,
     document: &StoredDocument,
     references: &References,
+    approval: Option<&BillApproval>,
 ) -> ApiResult<DocumentSummary> {
     let (access, content) = (tx.access(), &document.content);
     let days_past_due = (access.get_entity(document.entity_id)?.get_today(tx.now()) - content.due_date).num_days();
@@ -116,7 +124,7 @@ fn build_summary(
         base_total: content.base_total,
         base_balance: document.balance.base_amount,
         version: document.version,
-        allowed_actions: list_allowed_actions(document, &access),
+        allowed_actions: list_allowed_actions(document, &access, approval),
     })
 }
 
@@ -135,6 +143,7 @@ fn build_line(line: &Line, references: &References) -> ApiResult<DocumentLine> {
         class: references.find(line.dimensions.class_id),
         net_amount: line.net_amount,
         tax_amount: line.tax_amount,
+        billable_item_ids: line.billable_item_ids.clone(),
     })
 }
 

@@ -17,6 +17,7 @@ use crate::{
     http::{AccountingDate, Memo, Name, Rate},
     invoicing::DocumentSide,
     parties::{Party, get_party},
+    spend::is_approved_purchase,
     transaction::ReadTransaction,
 };
 
@@ -33,6 +34,8 @@ pub struct DocumentInput {
     pub is_credit: bool,
     /// The invoice or bill that a credit corrects. The credit keeps its currency and rate, and is applied to it when posted.
     pub original_id: Option<Uuid>,
+    /// On a bill, the approved purchase request that it spends.
+    pub purchase_request_id: Option<Uuid>,
     /// The vendor's invoice number, or the customer's order number.
     pub reference: Option<Name>,
     pub date: AccountingDate,
@@ -52,6 +55,7 @@ pub async fn build_content(tx: &mut ReadTransaction, side: DocumentSide, input: 
     let entity = tx.get_entity(input.entity_id)?;
     let party = load_party(tx, side, input).await?;
     let original = load_original(tx, input).await?;
+    check_purchase_request(tx, side, input).await?;
     let currency =
         input.currency.or(original.as_ref().map(|original| original.content.currency)).unwrap_or(party.currency);
 
@@ -68,6 +72,7 @@ pub async fn build_content(tx: &mut ReadTransaction, side: DocumentSide, input: 
         party_id: party.id,
         reference: input.reference.as_deref().cloned(),
         original_id: input.original_id,
+        purchase_request_id: input.purchase_request_id,
         date: *input.date,
         due_date: resolve_due_date(input, &party)?,
         currency,
@@ -128,6 +133,17 @@ async fn load_original(tx: &mut ReadTransaction, input: &DocumentInput) -> ApiRe
         ));
     }
     Ok(Some(original))
+}
+
+async fn check_purchase_request(tx: &mut ReadTransaction, side: DocumentSide, input: &DocumentInput) -> ApiResult<()> {
+    let Some(request_id) = input.purchase_request_id else { return Ok(()) };
+    if side == DocumentSide::Purchases
+        && !input.is_credit
+        && is_approved_purchase(tx, input.entity_id, request_id).await?
+    {
+        return Ok(());
+    }
+    Err(ApiError::invalid_field("purchaseRequestId", "Choose an approved purchase request of this entity."))
 }
 
 fn resolve_due_date(input: &DocumentInput, party: &Party) -> ApiResult<NaiveDate> {

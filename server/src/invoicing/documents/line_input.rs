@@ -38,6 +38,9 @@ pub struct DocumentLineInput {
     pub job_id: Option<Uuid>,
     pub product_id: Option<Uuid>,
     pub class_id: Option<Uuid>,
+    /// On an invoice, the billable time and expenses that the line charges.
+    #[serde(default)]
+    pub billable_item_ids: Vec<Uuid>,
 }
 
 pub async fn build_lines(
@@ -68,6 +71,7 @@ pub async fn build_lines(
         },
         net_amount: amount.net,
         tax_amount: amount.tax,
+        billable_item_ids: input.billable_item_ids.clone(),
     });
     let lines: Vec<Line> = lines.collect();
     check_references(tx, entity_id, &lines).await?;

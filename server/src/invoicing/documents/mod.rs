@@ -1,6 +1,8 @@
 //! Invoices, bills, credit notes and vendor credits, from draft to void.
 
 mod actions;
+mod approval;
+mod billable;
 mod description;
 mod input;
 mod line_input;
@@ -17,6 +19,6 @@ pub use description::describe_document;
 pub use input::{DocumentInput, build_content};
 pub use line_input::DocumentLineInput;
 pub use model::{Content, DocumentKind, DocumentStatus, Line, StoredDocument};
-pub use service::{create_document, get_document, insert_draft, post_document};
+pub use service::{copy_document, create_document, get_document, insert_draft, post_document};
 pub use storage::{load_document, load_documents, mark_void, store_document};
 pub use types::{Document, DocumentSummary};

@@ -63,6 +63,8 @@ pub struct Line {
     pub dimensions: Dimensions,
     pub net_amount: Decimal,
     pub tax_amount: Decimal,
+    /// The time entries and expense lines that it charges on.
+    pub billable_item_ids: Vec<Uuid>,
 }
 
 /// What the user entered, with the amounts worked out.
@@ -72,6 +74,7 @@ pub struct Content {
     pub party_id: Uuid,
     pub reference: Option<String>,
     pub original_id: Option<Uuid>,
+    pub purchase_request_id: Option<Uuid>,
     pub date: NaiveDate,
     pub due_date: NaiveDate,
     pub currency: Currency,
@@ -93,10 +96,15 @@ impl Content {
     /// Whether both would post the same amounts. Wording and the due date post nothing.
     pub fn posts_same_entry(&self, other: &Self) -> bool {
         let list_facts = |content: &Self| {
-            let lines = content.lines.iter().map(|line| Line { description: String::new(), ..line.clone() });
+            let lines = content.lines.iter().map(|line| Line {
+                description: String::new(),
+                billable_item_ids: Vec::new(),
+                ..line.clone()
+            });
             (
                 content.party_id,
                 content.original_id,
+                content.purchase_request_id,
                 content.date,
                 content.currency,
                 content.fx_rate,
@@ -118,6 +126,7 @@ pub struct StoredDocument {
     /// Changed only by movements.
     pub balance: CarriedAmount,
     pub entry_id: Option<Uuid>,
+    pub approval_request_id: Option<Uuid>,
     pub created_by: Uuid,
     pub version: i32,
 }
@@ -133,6 +142,7 @@ impl StoredDocument {
             content,
             balance: CarriedAmount { amount: Decimal::ZERO, base_amount: Decimal::ZERO },
             entry_id: None,
+            approval_request_id: None,
             created_by,
             version: 1,
         }

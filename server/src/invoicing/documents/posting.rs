@@ -6,7 +6,7 @@ use ledgerspan_domain::{fx::convert_amount, settlement::CarriedAmount, tax::Taxe
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{DocumentKind, DocumentStatus, StoredDocument, load_documents, store_document};
+use super::{DocumentKind, DocumentStatus, StoredDocument, approval::consume_purchase, load_documents, store_document};
 use crate::{
     database::collect_column,
     error::{ApiError, ApiResult},
@@ -38,6 +38,7 @@ pub async fn issue_document(tx: &mut WriteTransaction, document: &mut StoredDocu
     let change = CarriedAmount { amount: document.content.total, base_amount: document.content.base_total };
     apply_movements(tx, &entry, None, &[Movement { document_id: document.id, change }]).await?;
     insert_tax_movements(tx, document, &entry).await?;
+    consume_purchase(tx, document, document.content.base_total).await?;
     apply_credit_to_original(tx, document).await
 }
 

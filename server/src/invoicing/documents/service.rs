@@ -1,8 +1,12 @@
+use chrono::NaiveDate;
+use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::{
     Content, Document, DocumentAction, DocumentInput, DocumentStatus, StoredDocument,
     actions::find_amounts_lock,
+    approval,
+    billable::release_billed_items,
     build_content, check_action, describe_document,
     input::apply_table_rate,
     posting::issue_document,
@@ -11,6 +15,7 @@ use super::{
 use crate::{
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
+    fx::find_rate,
     invoicing::{DocumentSide, movements::reverse_posting},
     transaction::{ReadTransaction, WriteTransaction},
 };
@@ -46,16 +51,45 @@ pub async fn insert_draft(tx: &mut WriteTransaction, draft: &StoredDocument) -> 
     record_change(tx, draft, AuditAction::Create, None, None).await
 }
 
-/// A new draft dated today, with the same terms and today's rate.
 pub async fn duplicate_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
     let original = load_for_action(tx, side, id, DocumentAction::Duplicate).await?;
+    let (today, user_id) = (tx.get_entity(original.entity_id)?.get_today(tx.now()), tx.user_id());
+    copy_document(tx, &original, today, user_id).await
+}
+
+/// A new draft with the same lines and terms and the table rate of `date`. It links to nothing that the original does.
+pub async fn copy_document(
+    tx: &mut WriteTransaction,
+    original: &StoredDocument,
+    date: NaiveDate,
+    author_id: Uuid,
+) -> ApiResult<Document> {
     let entity = tx.get_entity(original.entity_id)?;
-    let date = entity.get_today(tx.now());
     let due_date = date + (original.content.due_date - original.content.date);
-    let mut content = Content { date, due_date, reference: None, original_id: None, ..original.content };
-    apply_table_rate(tx, &entity, &mut content).await?;
-    let draft = StoredDocument::new_draft(entity.id, side, content, tx.user_id());
-    insert_draft(tx, &draft).await
+    let mut content = Content {
+        date,
+        due_date,
+        reference: None,
+        original_id: None,
+        purchase_request_id: None,
+        ..original.content.clone()
+    };
+    content.lines.iter_mut().for_each(|line| line.billable_item_ids.clear());
+    // With no table rate at all, the draft keeps the original's.
+    if find_rate(tx, content.currency, entity.base_currency, date).await?.is_some() {
+        apply_table_rate(tx, &entity, &mut content).await?;
+    }
+    insert_draft(tx, &StoredDocument::new_draft(entity.id, original.side, content, author_id)).await
+}
+
+pub async fn submit_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    let mut document = load_for_action(tx, side, id, DocumentAction::Submit).await?;
+    let before = describe_document(tx, &document).await?;
+    let request_id = approval::request_approval(tx, &document).await?;
+    approval::discard_approval(tx, &mut document).await?;
+    document.approval_request_id = Some(request_id);
+    store_document(tx, &document).await?;
+    record_change(tx, &document, AuditAction::Submit, Some(&before), None).await
 }
 
 /// Changing an issued document's amounts reverses its entry and posts a new one.
@@ -73,14 +107,20 @@ pub async fn update_document(
     let content = build_edited_content(tx, &document, input).await?;
     let before = describe_document(tx, &document).await?;
 
-    match document.entry_id.filter(|_| !content.posts_same_entry(&document.content)) {
+    let changes_amounts = !content.posts_same_entry(&document.content);
+    if changes_amounts {
+        approval::discard_approval(tx, &mut document).await?;
+    }
+    match document.entry_id.filter(|_| changes_amounts) {
         Some(entry_id) => {
             tx.access().require(side.get_rules().post)?;
             if let Some(reason) = find_amounts_lock(&document, &tx.get_entity(document.entity_id)?) {
                 return Err(ApiError::conflict("amounts_locked", reason));
             }
             reverse_posting(tx, entry_id, None).await?;
+            approval::consume_purchase(tx, &document, Decimal::ZERO).await?;
             document.content = content;
+            approval::check_approved(tx, &document).await?;
             issue_document(tx, &mut document).await?;
         }
         None => {
@@ -99,6 +139,7 @@ pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uu
         let entity = tx.get_entity(document.entity_id)?;
         apply_table_rate(tx, &entity, &mut document.content).await?;
     }
+    approval::check_approved(tx, &document).await?;
     issue_document(tx, &mut document).await?;
     record_change(tx, &document, AuditAction::Post, Some(&before), None).await
 }
@@ -115,12 +156,15 @@ pub async fn void_document(
         document.entry_id.ok_or_else(|| ApiError::internal(format!("posted document has no entry: id={id}")))?;
     reverse_posting(tx, entry_id, reason).await?;
     storage::mark_void(tx, id).await?;
+    release_billed_items(tx, id).await?;
+    approval::consume_purchase(tx, &document, Decimal::ZERO).await?;
     record_change(tx, &document, AuditAction::Void, Some(&before), reason).await
 }
 
 pub async fn delete_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<()> {
-    let document = load_for_action(tx, side, id, DocumentAction::Delete).await?;
+    let mut document = load_for_action(tx, side, id, DocumentAction::Delete).await?;
     let before = describe_document(tx, &document).await?;
+    approval::discard_approval(tx, &mut document).await?;
     storage::delete_draft(tx, id).await?;
     tx.record_event(document.build_event(AuditAction::Delete).with_before(&before));
     Ok(())

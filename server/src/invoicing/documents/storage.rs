@@ -3,9 +3,12 @@
 use ledgerspan_domain::{currency::Currency, settlement::CarriedAmount};
 use uuid::Uuid;
 
-use super::{Content, DocumentKind, DocumentStatus, Line, StoredDocument};
+use super::{
+    Content, DocumentKind, DocumentStatus, Line, StoredDocument,
+    billable::{hold_billed_items, release_billed_items},
+};
 use crate::{
-    database::collect_column,
+    database::{collect_column, violates_constraint},
     error::{ApiError, ApiResult},
     invoicing::DocumentSide,
     ledger::Dimensions,
@@ -27,7 +30,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
         r#"SELECT id, entity_id, side AS "side: DocumentSide", kind AS "kind: DocumentKind", number,
                   status AS "status: DocumentStatus", party_id, reference, original_id, date, due_date,
                   currency AS "currency: Currency", fx_rate, fx_rate_date, notes, total, base_total, balance, base_balance,
-                  entry_id, created_by, version
+                  entry_id, created_by, version, purchase_request_id, approval_request_id
            FROM documents WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY array_position($1, id)"#,
         ids,
         &access.list_entity_ids(),
@@ -48,6 +51,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
                 party_id: row.party_id,
                 reference: row.reference,
                 original_id: row.original_id,
+                purchase_request_id: row.purchase_request_id,
                 date: row.date,
                 due_date: row.due_date,
                 currency: row.currency,
@@ -63,6 +67,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
                 base_amount: base_currency.round(row.base_balance),
             },
             entry_id: row.entry_id,
+            approval_request_id: row.approval_request_id,
             created_by: row.created_by,
             version: row.version,
         })
@@ -72,9 +77,11 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
 
 async fn load_lines(tx: &mut ReadTransaction, document_id: Uuid, currency: Currency) -> ApiResult<Vec<Line>> {
     let rows = sqlx::query!(
-        "SELECT description, quantity, unit_price, discount_percent, account_id, tax_code_id, customer_id, job_id, product_id,
-                class_id, net_amount, tax_amount
-         FROM document_lines WHERE document_id = $1 ORDER BY line_number",
+        r#"SELECT description, quantity, unit_price, discount_percent, account_id, tax_code_id, customer_id, job_id, product_id,
+                class_id, net_amount, tax_amount,
+                array(SELECT item_id FROM billed_items WHERE document_id = $1 AND line_number = line.line_number ORDER BY 1)
+                    AS "billable_item_ids!"
+         FROM document_lines line WHERE document_id = $1 ORDER BY line_number"#,
         document_id,
     )
     .fetch_all(tx.db())
@@ -94,6 +101,7 @@ async fn load_lines(tx: &mut ReadTransaction, document_id: Uuid, currency: Curre
         },
         net_amount: currency.round(row.net_amount),
         tax_amount: currency.round(row.tax_amount),
+        billable_item_ids: row.billable_item_ids,
     });
     Ok(lines.collect())
 }
@@ -104,12 +112,12 @@ pub async fn store_document(tx: &mut WriteTransaction, document: &StoredDocument
     sqlx::query!(
         "INSERT INTO documents (id, organization_id, entity_id, side, kind, created_by, status, version, number, party_id,
                                 reference, original_id, date, due_date, currency, fx_rate, fx_rate_date, notes, total,
-                                base_total, entry_id)
-         VALUES ($1, $2, $3, $4, $5, $6, 'draft', 1, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19)
+                                base_total, entry_id, purchase_request_id, approval_request_id)
+         VALUES ($1, $2, $3, $4, $5, $6, 'draft', 1, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21)
          ON CONFLICT (id) DO UPDATE
          SET version = documents.version + 1, number = $7, party_id = $8, reference = $9, original_id = $10, date = $11,
              due_date = $12, currency = $13, fx_rate = $14, fx_rate_date = $15, notes = $16, total = $17, base_total = $18,
-             entry_id = $19",
+             entry_id = $19, purchase_request_id = $20, approval_request_id = $21",
         document.id,
         tx.organization_id(),
         document.entity_id,
@@ -128,11 +136,12 @@ pub async fn store_document(tx: &mut WriteTransaction, document: &StoredDocument
         content.notes,
         content.total,
         content.base_total,
-        document.entry_id,
-    )
+        document.entry_id, content.purchase_request_id, document.approval_request_id, )
     .execute(tx.db())
     .await?;
-    store_lines(tx, document).await
+    let held_ids = release_billed_items(tx, document.id).await?;
+    store_lines(tx, document).await?;
+    hold_billed_items(tx, document, &held_ids).await
 }
 
 async fn store_lines(tx: &mut WriteTransaction, document: &StoredDocument) -> ApiResult<()> {
@@ -177,6 +186,10 @@ pub async fn delete_draft(tx: &mut WriteTransaction, document_id: Uuid) -> ApiRe
         document_id
     )
     .execute(tx.db())
-    .await?;
+    .await
+    .map_err(|error| match violates_constraint(&error, "recurring_schedules_template_fkey") {
+        true => ApiError::conflict("in_use", "A recurring schedule copies this draft. Delete the schedule first."),
+        false => error.into(),
+    })?;
     Ok(())
 }

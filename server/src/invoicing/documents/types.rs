@@ -7,7 +7,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{DocumentAction, DocumentKind, DocumentStatus};
+use super::{DocumentAction, DocumentKind, DocumentStatus, approval::BillApproval};
 use crate::{
     http::RecordReference,
     invoicing::{DocumentSide, payments::PaymentKind},
@@ -56,6 +56,10 @@ pub struct Document {
     pub taxes: Vec<DocumentTax>,
     /// The invoice or bill that a credit corrects.
     pub original: Option<RecordReference>,
+    /// The purchase request that a bill spends.
+    pub purchase_request: Option<RecordReference>,
+    /// Present when a bill needs approval, or had one.
+    pub approval: Option<BillApproval>,
     /// Another live bill from the same vendor with the same reference.
     pub possible_duplicate: Option<RecordReference>,
     pub settlements: Vec<DocumentSettlement>,
@@ -81,6 +85,7 @@ pub struct DocumentLine {
     pub class: Option<RecordReference>,
     pub net_amount: Decimal,
     pub tax_amount: Decimal,
+    pub billable_item_ids: Vec<Uuid>,
 }
 
 #[derive(Serialize, ToSchema)]

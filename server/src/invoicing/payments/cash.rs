@@ -20,6 +20,7 @@ use crate::{
     invoicing::{DocumentSide, documents::DocumentKind},
     ledger::NewLine,
     parties::get_party,
+    spend::{BillContent, find_bill_policy},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -76,6 +77,9 @@ pub async fn create_payment(tx: &mut WriteTransaction, input: &NewPayment) -> Ap
 
     let value = CarriedAmount { amount: *input.amount, base_amount: gross.base_amount };
     let excess = value.amount - sum_cleared(&allocations).amount;
+    if side == DocumentSide::Purchases && !excess.is_zero() {
+        check_advance_needs_no_approval(tx, input, party_id, excess).await?;
+    }
     let default_method =
         if bank.kind == BankAccountKind::CreditCard { PaymentMethod::Card } else { PaymentMethod::BankTransfer };
     let settlement = Settlement {
@@ -112,6 +116,30 @@ async fn resolve_party(
     let party =
         get_party(tx, party_id.ok_or_else(refusal)?).await.ok().filter(|party| party.entity_id == input.entity_id);
     party.map(|party| (DocumentSide::of_party(party.kind), party.id)).ok_or_else(refusal)
+}
+
+/// Paying with no bill must not be a way around the policies for bills.
+async fn check_advance_needs_no_approval(
+    tx: &mut ReadTransaction,
+    input: &NewPayment,
+    vendor_id: Uuid,
+    amount: Decimal,
+) -> ApiResult<()> {
+    let advance = BillContent {
+        bill_id: Uuid::nil(),
+        entity_id: input.entity_id,
+        author_id: tx.user_id(),
+        vendor: get_party(tx, vendor_id).await?,
+        reference: None,
+        date: *input.date,
+        currency: input.currency,
+        amount,
+        lines: Vec::new(),
+    };
+    let Some(name) = find_bill_policy(tx, advance).await? else { return Ok(()) };
+    let message =
+        format!("The policy “{name}” covers the amount paid in advance. Enter a bill for it and have it approved.");
+    Err(ApiError::conflict("approval_required", message))
 }
 
 fn check_allocations(input: &NewPayment, allocations: &[Allocation]) -> ApiResult<PaymentKind> {

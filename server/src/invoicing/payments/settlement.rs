@@ -118,6 +118,7 @@ fn build_overpayment(settlement: &Settlement, amount: CarriedAmount, number: &st
         party_id: settlement.party_id,
         reference: settlement.reference.clone(),
         original_id: None,
+        purchase_request_id: None,
         date: settlement.date,
         due_date: settlement.date,
         currency: settlement.currency,

@@ -27,6 +27,7 @@ use crate::{
 struct Labels {
     references: HashMap<Uuid, RecordReference>,
     entry_dates: HashMap<Uuid, NaiveDate>,
+    bill_ids: HashMap<Uuid, Uuid>,
 }
 
 pub async fn describe_record(
@@ -147,6 +148,7 @@ fn build_record(request: &Request, labels: &Labels, directory: &Directory) -> Sp
         decided_at: progress.decided_at,
         entry_id: progress.entry_id,
         posting_date: progress.entry_id.and_then(|entry_id| labels.entry_dates.get(&entry_id).copied()),
+        bill_id: labels.bill_ids.get(&request.id).copied(),
         batch: find_reference(progress.batch_id),
         version: request.version,
     }
@@ -177,7 +179,14 @@ async fn load_labels(tx: &mut ReadTransaction, requests: &[Request]) -> ApiResul
     let entry_ids: Vec<Uuid> = requests.iter().filter_map(|request| request.progress.entry_id).collect();
     let entries =
         sqlx::query!("SELECT id, date FROM journal_entries WHERE id = ANY($1)", &entry_ids).fetch_all(tx.db()).await?;
+    let bills = sqlx::query!(
+        r#"SELECT approval_request_id AS "request_id!", id FROM documents WHERE approval_request_id = ANY($1)"#,
+        &requests.iter().map(|request| request.id).collect::<Vec<_>>(),
+    )
+    .fetch_all(tx.db())
+    .await?;
     Ok(Labels {
+        bill_ids: bills.into_iter().map(|bill| (bill.request_id, bill.id)).collect(),
         references: references.into_iter().map(|reference| (reference.id, reference)).collect(),
         entry_dates: entries.into_iter().map(|entry| (entry.id, entry.date)).collect(),
     })

@@ -14,5 +14,5 @@ mod types;
 pub use actions::{SpendAction, check_action};
 pub use description::{describe_record, describe_request};
 pub use input::{NewSpendRequest, check_content};
-pub use service::insert_draft;
+pub use service::{insert_draft, store_draft};
 pub use types::{SpendRecord, SpendRequestDetail};

@@ -96,7 +96,7 @@ pub async fn delete_request(tx: &mut WriteTransaction, request_id: Uuid) -> ApiR
     Ok(())
 }
 
-async fn store_draft(
+pub async fn store_draft(
     tx: &mut WriteTransaction,
     entity_id: Uuid,
     content: Content,

@@ -60,6 +60,8 @@ pub struct SpendRecord {
     pub entry_id: Option<Uuid>,
     /// Later than `date` when that month was already closed.
     pub posting_date: Option<NaiveDate>,
+    /// The bill that a request of that type approves.
+    pub bill_id: Option<Uuid>,
     /// The payment of a reimbursement.
     pub batch: Option<RecordReference>,
     pub version: i32,

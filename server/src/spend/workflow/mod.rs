@@ -12,5 +12,5 @@ mod submission;
 mod transition;
 
 pub use overdue::process_overdue_requests;
-pub use submission::start_approval;
+pub use submission::{freeze_request, start_approval};
 pub use transition::Transition;

@@ -17,7 +17,7 @@ use crate::{
     fx::require_rate,
     spend::{
         activity::{NewActivity, SpendActivityKind},
-        budget::list_budget_effects,
+        budget::{BudgetEffect, list_budget_effects},
         commitments::consume_commitment,
         model::{Progress, Request, SpendStatus, Submission},
         requests::{NewSpendRequest, SpendAction, SpendRequestDetail, check_content, insert_draft},
@@ -52,14 +52,12 @@ pub async fn withdraw_request(tx: &mut WriteTransaction, request_id: Uuid) -> Ap
 pub async fn start_approval(tx: &mut WriteTransaction, transition: &mut Transition<'_>) -> ApiResult<()> {
     let mut policies = policies::list_policies(tx).await?;
     policies.retain(|policy| policy.active);
-    let mut submission = freeze_request(tx, transition).await?;
-
     // Consumed first, or the budget would count this amount as both committed and requested.
     if let Some(purchase_request_id) = transition.request.content.purchase_request_id {
+        let (submission, _) = freeze_request(tx, &transition.request, &transition.directory).await?;
         consume_commitment(tx, purchase_request_id, transition.request.id, submission.get_base_amount()).await?;
     }
-    let budget_effects = list_budget_effects(tx, &transition.request, &submission.line_base_amounts).await?;
-    submission.facts.is_over_budget = budget_effects.iter().any(|effect| effect.remaining < Decimal::ZERO);
+    let (mut submission, budget_effects) = freeze_request(tx, &transition.request, &transition.directory).await?;
     let mut thresholds = transition.directory.list_limits(transition.entity.id);
     thresholds.extend(policies.iter().filter_map(|policy| policy.rule.conditions.amount_over));
     submission.flags = collect_flags(tx, &transition.request, &submission, &budget_effects, &thresholds).await?;
@@ -82,10 +80,13 @@ pub async fn start_approval(tx: &mut WriteTransaction, transition: &mut Transiti
     Ok(())
 }
 
-/// The submission without its policy, its flags and the budget fact.
-async fn freeze_request(tx: &mut ReadTransaction, transition: &Transition<'_>) -> ApiResult<Submission> {
-    let (request, base_currency) = (&transition.request, transition.entity.base_currency);
-    let content = &request.content;
+/// The submission without its policy and flags, and what it would do to budgets.
+pub async fn freeze_request(
+    tx: &mut ReadTransaction,
+    request: &Request,
+    directory: &Directory,
+) -> ApiResult<(Submission, Vec<BudgetEffect>)> {
+    let (content, base_currency) = (&request.content, tx.get_entity(request.entity_id)?.base_currency);
     let group_currency = tx.access().group_currency.unwrap_or(base_currency);
     let base_rate = require_rate(tx, content.currency, base_currency, content.date).await?;
     let group_rate = require_rate(tx, content.currency, group_currency, content.date).await?;
@@ -96,16 +97,19 @@ async fn freeze_request(tx: &mut ReadTransaction, transition: &Transition<'_>) -
     }
     let line_amounts = collect_column(&content.lines, |line| line.amount);
     let group_amount = convert_amount(content.amount, group_rate.rate, group_currency);
-    Ok(Submission {
+    let mut submission = Submission {
         submitted_at: tx.now(),
         fx_rate: round_rate(base_rate.rate),
         prior_rate_date: [base_rate, group_rate].iter().filter(|rate| rate.is_prior).map(|rate| rate.date).min(),
         line_base_amounts: split_amount(base_amount, &line_amounts, base_currency).unwrap_or_default(),
-        facts: collect_facts(tx, request, group_amount, &transition.directory).await?,
-        excluded_user_ids: list_excluded_user_ids(tx, request, &transition.directory).await?,
+        facts: collect_facts(tx, request, group_amount, directory).await?,
+        excluded_user_ids: list_excluded_user_ids(tx, request, directory).await?,
         policy: None,
         flags: Vec::new(),
-    })
+    };
+    let budget_effects = list_budget_effects(tx, request, &submission.line_base_amounts).await?;
+    submission.facts.is_over_budget = budget_effects.iter().any(|effect| effect.remaining < Decimal::ZERO);
+    Ok((submission, budget_effects))
 }
 
 async fn collect_facts(

@@ -1,7 +1,10 @@
 mod aging;
+mod bill_approval;
+mod billable;
 mod credits;
 mod documents;
 pub mod fixture;
 mod payments;
+mod recurring;
 mod simulation;
 mod tax;

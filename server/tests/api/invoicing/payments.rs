@@ -126,3 +126,16 @@ async fn payment_run_records_nothing_when_one_payment_fails() {
     fixture.books.client.post("/payment-runs", json!({"payments": [payment, payment]})).await.expect_status(409);
     assert_eq!(fixture.books.get_balance(BANK).await, "0.00");
 }
+
+#[tokio::test]
+async fn paying_a_vendor_that_one_added_is_a_used_conflict() {
+    let fixture = InvoicingFixture::start().await;
+    fixture
+        .pay_document(&fixture.post_document("bills", "70", json!({})).await, "70", json!({}))
+        .await
+        .expect_status(201);
+    let report = fixture.books.client.get("/duty-conflicts").await.expect_status(200);
+    let conflict =
+        report["conflicts"].as_array().unwrap().iter().find(|conflict| conflict["key"] == "edit_and_pay_vendor");
+    assert_eq!(conflict.unwrap()["people"][0]["useCount"], 1);
+}

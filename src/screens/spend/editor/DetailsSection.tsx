@@ -13,7 +13,7 @@ import {
   Text,
   tw,
 } from '../../../components';
-import { SPEND_TYPES } from '../../../components/spend';
+import { REQUEST_TYPES, SPEND_TYPES } from '../../../components/spend';
 import { CURRENCY_OPTIONS } from '../../../constants/currencies';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useSpendOptions } from '../spendOptions';
@@ -24,12 +24,12 @@ import { listPaymentAccounts, type RequestValues } from './requestForm';
 import type { ReceiptScanOptions } from './useReceiptScan';
 import { VendorField } from './VendorField';
 
-const TYPE_TABS = (['expense', 'reimbursement', 'purchase'] as const).map(value => ({
+const TYPE_TABS = Object.values(REQUEST_TYPES).map(value => ({
   value,
   label: SPEND_TYPES[value].label,
 }));
 
-const TYPE_HINTS: Record<SpendType, string> = {
+const TYPE_HINTS: Partial<Record<SpendType, string>> = {
   expense: 'The company paid, by card or from its bank.',
   reimbursement: 'You paid yourself, and the company pays you back.',
   purchase: "Ask for approval before you buy. It isn't paid yet.",

@@ -1,7 +1,8 @@
-import { AllowanceKind, SpendType, type Entity } from '../../../api/generated/api.schemas';
+import { AllowanceKind, type Entity, type SpendType } from '../../../api/generated/api.schemas';
 import { useGetSpendRequest } from '../../../api/generated/spend';
 import { QueryBoundary, Screen, ScrollBody } from '../../../components';
 import { EntityGate } from '../../../components/records';
+import { REQUEST_TYPES } from '../../../components/spend';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
@@ -56,7 +57,7 @@ function PurchaseSpendEditor({ purchaseId, type }: { purchaseId: string; type: S
 export default function NewSpendRequestScreen({ route: { params = {} } }: RouteProps<'NewSpendRequest'>) {
   const lastType = useLastReceiptType();
   const allowanceKind = parseEnumValue(AllowanceKind, params.type);
-  const type = allowanceKind ? 'reimbursement' : parseEnumValue(SpendType, params.type) ?? lastType;
+  const type = allowanceKind ? 'reimbursement' : parseEnumValue(REQUEST_TYPES, params.type) ?? lastType;
   if (!type) {
     return null;
   }

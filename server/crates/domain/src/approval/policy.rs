@@ -15,6 +15,8 @@ pub enum SpendType {
     Expense,
     /// Paid by a member, whom the company then owes.
     Reimbursement,
+    /// A vendor's bill, approved before it is posted.
+    Bill,
 }
 
 impl SpendType {
@@ -23,6 +25,7 @@ impl SpendType {
             Self::Purchase => "Purchase request",
             Self::Expense => "Expense",
             Self::Reimbursement => "Reimbursement",
+            Self::Bill => "Bill",
         }
     }
 }
@@ -43,7 +46,8 @@ pub struct RequestFacts {
     pub is_over_budget: bool,
 }
 
-/// An empty list places no restriction. A list of accounts, jobs or classes matches when any line has one of them.
+/// An empty list places no restriction, except that a policy covers bills only by naming their type.
+/// A list of accounts, jobs or classes matches when any line has one of them.
 #[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
 pub struct PolicyConditions {
     pub entity_ids: Vec<Uuid>,
@@ -66,7 +70,8 @@ impl PolicyConditions {
             accepted.is_empty() || values.iter().any(|value| accepted.contains(value))
         }
         accepts(&self.entity_ids, &[facts.entity_id])
-            && accepts(&self.types, &[facts.spend_type])
+            && (self.types.contains(&facts.spend_type)
+                || (self.types.is_empty() && facts.spend_type != SpendType::Bill))
             && self.amount_over.is_none_or(|amount| facts.group_amount > amount)
             && self.amount_up_to.is_none_or(|amount| facts.group_amount <= amount)
             && accepts(&self.account_ids, &facts.account_ids)

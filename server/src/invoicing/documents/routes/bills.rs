@@ -29,6 +29,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .service(update_bill)
         .service(delete_bill)
         .service(duplicate_bill)
+        .service(submit_bill)
         .service(post_bill)
         .service(void_bill);
 }
@@ -112,6 +113,15 @@ async fn duplicate_bill(caller: Caller, path: web::Path<RecordPath>) -> ApiResul
         })
         .await
         .map(Reply::into_created)
+}
+
+/// Ask for the approval that a draft bill needs before it can be posted.
+#[utoipa::path(tag = "bills", params(RecordPath), responses((status = 200, body = Document)))]
+#[post("/bills/{id}/submit")]
+async fn submit_bill(caller: Caller, path: web::Path<RecordPath>) -> ApiResult<Reply> {
+    caller
+        .write(BillsCreate, lock_document(path.id), async |tx| service::submit_document(tx, Purchases, path.id).await)
+        .await
 }
 
 /// Number a draft and post it to the ledger.

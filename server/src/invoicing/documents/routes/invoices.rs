@@ -1,5 +1,8 @@
 use actix_web::{Responder, delete, get, patch, post, web};
+use serde::Deserialize;
+use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
+use uuid::Uuid;
 
 use super::{PreviewQuery, lock_document};
 use crate::{
@@ -8,17 +11,27 @@ use crate::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason, define_page},
     invoicing::{
         DocumentSide::Sales,
         documents::{
             Document, DocumentInput,
+            billable::{BillableItem, list_unbilled_items},
             listing::{self, DocumentFilter, DocumentPage},
             service,
         },
     },
     transaction::{Caller, Lock, Reply},
 };
+
+define_page!(BillableItemPage, BillableItem);
+
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+struct CustomerQuery {
+    customer_id: Uuid,
+}
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config
@@ -29,6 +42,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .service(update_invoice)
         .service(delete_invoice)
         .service(duplicate_invoice)
+        .service(list_billable_items)
         .service(post_invoice)
         .service(void_invoice);
 }
@@ -130,4 +144,12 @@ async fn void_invoice(caller: Caller, path: web::Path<RecordPath>, body: Json<Vo
             service::void_document(tx, Sales, path.id, body.get_text()).await
         })
         .await
+}
+
+/// List the oldest 1,000 of a customer's time entries and expenses that no invoice holds, in one page.
+#[utoipa::path(tag = "invoices", params(OrganizationPath, CustomerQuery), responses((status = 200, body = BillableItemPage)))]
+#[get("/billable-items")]
+async fn list_billable_items(caller: Caller, query: web::Query<CustomerQuery>) -> ApiResult<impl Responder> {
+    let items = list_unbilled_items(&mut caller.read(InvoicesCreate).await?, query.customer_id).await?;
+    Ok(web::Json(BillableItemPage { items, next_cursor: None }))
 }

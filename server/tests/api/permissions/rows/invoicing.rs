@@ -47,6 +47,13 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("apply_credit", CLERKS).with_body(json!({"creditId": "{create_payment.overpayment.docId}", "date": "2026-06-30", "allocations": allocations()})),
         Row::new("write_off_document", CLERKS).spanning_entities().with_body(json!({"docId": "{post_invoice.id}", "date": "2026-06-30"})),
 
+        Row::new("submit_bill", CLERKS).after_with("create_approval_policy", json!({"conditions": {"types": ["bill"]}})).after("create_bill"),
+        Row::new("list_billable_items", CLERKS).with_query(json!({"customerId": "{create_party.id}"})),
+        Row::new("list_schedules", READERS).after("create_schedule"),
+        Row::new("create_schedule", CLERKS).spanning_entities().with_body(json!({"templateId": "{create_invoice.id}", "startDate": "2026-07-31"})),
+        Row::new("update_schedule", CLERKS).after("create_schedule"),
+        Row::new("delete_schedule", CLERKS).after("create_schedule"),
+
         Row::new("list_tax_codes", READERS).after("create_tax_code"),
         Row::new("create_tax_code", &[Accountant]).with_body(json!({"percent": "20"})),
         Row::new("update_tax_code", &[Accountant]).after("create_tax_code"),

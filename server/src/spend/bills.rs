@@ -1,0 +1,149 @@
+//! A bill is approved through a request of the type `bill`, which the bill owns and which posts nothing itself.
+
+use chrono::NaiveDate;
+use ledgerspan_domain::{
+    approval::{SpendType, find_policy},
+    currency::Currency,
+};
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use super::{
+    activity::{NewActivity, SpendActivityKind},
+    model::{Content, Line, Progress, Request, SpendStatus},
+    requests::store_draft,
+    storage::load_requests,
+    workflow::{Transition, freeze_request, start_approval},
+};
+use crate::{
+    approvals::{Directory, policies},
+    audit::AuditAction,
+    error::{ApiError, ApiResult},
+    parties::Party,
+    transaction::{ReadTransaction, WriteTransaction},
+};
+
+pub struct BillContent {
+    pub bill_id: Uuid,
+    pub entity_id: Uuid,
+    /// Who entered the bill. Like the member who submits it, they cannot approve it.
+    pub author_id: Uuid,
+    pub vendor: Party,
+    pub reference: Option<String>,
+    pub date: NaiveDate,
+    pub currency: Currency,
+    pub amount: Decimal,
+    pub lines: Vec<Line>,
+}
+
+impl From<BillContent> for Content {
+    fn from(bill: BillContent) -> Self {
+        let reference = bill.reference.map(|reference| format!(" {reference}")).unwrap_or_default();
+        Self {
+            spend_type: SpendType::Bill,
+            payee_id: bill.author_id,
+            date: bill.date,
+            description: format!("Bill{reference} from {}", bill.vendor.name),
+            currency: bill.currency,
+            amount: bill.amount,
+            vendor_id: Some(bill.vendor.id),
+            vendor_name: Some(bill.vendor.name),
+            payment_account_id: None,
+            purchase_request_id: None,
+            ocr_data: None,
+            lines: bill.lines,
+        }
+    }
+}
+
+/// The name of the policy that covers the bill, if one does.
+pub async fn find_bill_policy(tx: &mut ReadTransaction, bill: BillContent) -> ApiResult<Option<String>> {
+    let mut policies = policies::list_policies(tx).await?;
+    policies.retain(|policy| policy.active && policy.rule.conditions.types.contains(&SpendType::Bill));
+    if policies.is_empty() {
+        return Ok(None);
+    }
+    let request = Request {
+        id: bill.bill_id,
+        entity_id: bill.entity_id,
+        number: String::new(),
+        requester_id: bill.author_id,
+        created_at: tx.now(),
+        version: 1,
+        status: SpendStatus::Draft,
+        content: bill.into(),
+        submission: None,
+        progress: Progress::default(),
+    };
+    let directory = Directory::load(tx).await?;
+    let (submission, _) = freeze_request(tx, &request, &directory).await?;
+    Ok(find_policy(&policies, &submission.facts).map(|policy| policy.name.clone()))
+}
+
+/// Returns the request's ID. The bill's files are copied, because approvers need not have access to bills.
+pub async fn submit_bill(tx: &mut WriteTransaction, bill: BillContent) -> ApiResult<Uuid> {
+    let (bill_id, entity_id) = (bill.bill_id, bill.entity_id);
+    let directory = Directory::load(tx).await?;
+    let request = store_draft(tx, entity_id, bill.into(), &directory).await?;
+    sqlx::query!(
+        "INSERT INTO attachments (id, organization_id, entity_id, record_type, record_id, file_name, content_type, byte_count,
+                                  sha256, content, uploaded_by, uploaded_at)
+         SELECT gen_random_uuid(), organization_id, entity_id, 'spend_request', $2, file_name, content_type, byte_count, sha256,
+                content, uploaded_by, uploaded_at
+         FROM attachments WHERE record_id = $1",
+        bill_id,
+        request.id,
+    )
+    .execute(tx.db())
+    .await?;
+    let mut transition = Transition::begin_unchecked(tx, request).await?;
+    start_approval(tx, &mut transition).await?;
+    transition.store(tx, AuditAction::Submit).await?;
+    Ok(transition.request.id)
+}
+
+pub async fn get_bill_status(tx: &mut ReadTransaction, request_id: Uuid) -> ApiResult<SpendStatus> {
+    Ok(load_any_request(tx, request_id).await?.status)
+}
+
+/// Ends the request because its bill was changed or deleted. A rejection stays on record as it is.
+pub async fn cancel_bill(tx: &mut WriteTransaction, request_id: Uuid) -> ApiResult<()> {
+    let request = load_any_request(tx, request_id).await?;
+    if request.status == SpendStatus::Rejected {
+        return Ok(());
+    }
+    let mut transition = Transition::begin_unchecked(tx, request).await?;
+    transition.request.status = SpendStatus::Cancelled;
+    transition.activity =
+        Some(NewActivity::new(SpendActivityKind::Cancelled, Some("The bill was changed or deleted.")));
+    transition.store(tx, AuditAction::Cancel).await
+}
+
+/// Whether what is left of an approved purchase request covers a bill from `vendor_id` of `base_amount`.
+pub async fn covers_bill(
+    tx: &mut ReadTransaction,
+    request_id: Uuid,
+    vendor_id: Uuid,
+    base_amount: Decimal,
+) -> ApiResult<bool> {
+    let purchase = load_any_request(tx, request_id).await?;
+    let committed =
+        sqlx::query_scalar!("SELECT sum(committed_amount) FROM spend_lines WHERE request_id = $1", request_id)
+            .fetch_one(tx.db())
+            .await?;
+    Ok(purchase.content.vendor_id.is_none_or(|id| id == vendor_id) && base_amount <= committed.unwrap_or_default())
+}
+
+/// Whether `request_id` is a purchase request of the entity that was approved and that the member may see.
+pub async fn is_approved_purchase(tx: &mut ReadTransaction, entity_id: Uuid, request_id: Uuid) -> ApiResult<bool> {
+    Ok(load_requests(tx, &[request_id]).await?.iter().any(|request| {
+        request.is_visible_to(&tx.access())
+            && request.entity_id == entity_id
+            && request.content.spend_type == SpendType::Purchase
+            && matches!(request.status, SpendStatus::Approved | SpendStatus::Closed)
+    }))
+}
+
+async fn load_any_request(tx: &mut ReadTransaction, request_id: Uuid) -> ApiResult<Request> {
+    load_requests(tx, &[request_id]).await?.pop().ok_or_else(ApiError::not_found)
+}

@@ -1,0 +1,109 @@
+use serde_json::{Value, json};
+
+use super::fixture::*;
+use crate::{
+    spend::fixture::{decide_request, submit_draft},
+    support::{TestClient, books::RENT},
+};
+
+async fn add_approver(fixture: &InvoicingFixture) -> TestClient {
+    let invitation =
+        json!({"email": "approver@example.com", "role": "approver", "hasAllEntities": true, "approvalLimit": "5000"});
+    fixture.app.add_member_with(&fixture.organization, invitation).await
+}
+
+async fn create_policy(fixture: &InvoicingFixture, types: Value) {
+    let conditions = json!({"types": types, "amountOver": "1000"});
+    let policy =
+        json!({"name": "Large bills", "conditions": conditions, "steps": [{"kind": "role", "roleId": "approver"}]});
+    fixture.books.client.post("/approval-policies", policy).await.expect_status(201);
+}
+
+/// Returns a draft bill of 2,000 that a policy covers and the approver has approved.
+async fn create_approved_bill(fixture: &InvoicingFixture) -> Value {
+    let approver = add_approver(fixture).await;
+    create_policy(fixture, json!(["bill"])).await;
+    let bill =
+        fixture.act_on(&fixture.create_draft("bills", "2000", json!({})).await, "/submit").await.expect_status(200);
+    let request =
+        approver.get(&format!("/spend/{}", bill["approval"]["requestId"].as_str().unwrap())).await.expect_status(200);
+    decide_request(&approver, &request, "approve").await.expect_status(200);
+    bill
+}
+
+async fn create_approved_purchase(fixture: &InvoicingFixture) -> Value {
+    let body =
+        json!({"type": "purchase", "date": "2026-03-01", "amount": "500", "currency": "USD", "description": "Lift"});
+    let draft = fixture.books.try_create("/spend", body).await.expect_status(201);
+    let request = submit_draft(&fixture.books.client, &draft).await;
+    decide_request(&add_approver(fixture).await, &request, "approve").await.expect_status(200)
+}
+
+#[tokio::test]
+async fn covered_bill_cannot_post_without_approval() {
+    let fixture = InvoicingFixture::start().await;
+    create_policy(&fixture, json!(["bill"])).await;
+    fixture
+        .act_on(&fixture.create_draft("bills", "2000", json!({})).await, "/post")
+        .await
+        .expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn policy_that_names_no_type_leaves_bills_alone() {
+    let fixture = InvoicingFixture::start().await;
+    create_policy(&fixture, json!([])).await;
+    assert_eq!(fixture.post_document("bills", "2000", json!({})).await["status"], "open");
+}
+
+#[tokio::test]
+async fn approved_bill_posts_its_cost_once() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.act_on(&create_approved_bill(&fixture).await, "/post").await.expect_status(200);
+    assert_eq!(fixture.books.get_balance(RENT).await, "2000.00");
+}
+
+#[tokio::test]
+async fn changed_amount_discards_the_approval() {
+    let fixture = InvoicingFixture::start().await;
+    let bill = create_approved_bill(&fixture).await;
+    let changes = fixture.build_document("bills", "2500", json!({"version": bill["version"]})).await;
+    fixture.books.client.patch(&get_path(&bill, ""), changes).await.expect_status(200);
+    fixture.act_on(&bill, "/post").await.expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn posted_bill_cannot_be_raised_past_a_policy() {
+    let fixture = InvoicingFixture::start().await;
+    create_policy(&fixture, json!(["bill"])).await;
+    let bill = fixture.post_document("bills", "10", json!({})).await;
+    let changes = fixture.build_document("bills", "2500", json!({"version": bill["version"]})).await;
+    fixture.books.client.patch(&get_path(&bill, ""), changes).await.expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn advance_payment_cannot_bypass_a_bill_policy() {
+    let fixture = InvoicingFixture::start().await;
+    create_policy(&fixture, json!(["bill"])).await;
+    let bill = fixture.post_document("bills", "10", json!({})).await;
+    fixture.pay_document(&bill, "10", json!({"amount": "3000"})).await.expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn bill_within_its_purchase_request_consumes_it() {
+    let fixture = InvoicingFixture::start().await;
+    let purchase = create_approved_purchase(&fixture).await;
+    fixture.post_document("bills", "420", json!({"purchaseRequestId": purchase["id"]})).await;
+    let path = crate::spend::fixture::get_path(&purchase, "");
+    assert_eq!(fixture.books.client.get(&path).await.expect_status(200)["committedAmount"], "80.00");
+}
+
+#[tokio::test]
+async fn bill_above_its_purchase_request_needs_approval() {
+    let fixture = InvoicingFixture::start().await;
+    let fields = json!({"purchaseRequestId": create_approved_purchase(&fixture).await["id"]});
+    fixture
+        .act_on(&fixture.create_draft("bills", "500.01", fields).await, "/post")
+        .await
+        .expect_error(409, "approval_required");
+}
