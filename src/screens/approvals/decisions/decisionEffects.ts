@@ -32,6 +32,9 @@ function describeFinalApproval(request: SpendRequest, entity: Entity | undefined
   if (type === 'purchase') {
     return `${amount} is committed from the budget. Nothing is posted until it is spent.`;
   }
+  if (type === 'bill') {
+    return `${amount} may be posted as a bill and paid.`;
+  }
   const posting =
     entity && isDateClosed(date, entity)
       ? `${amount} is posted on ${formatDate(getFirstOpenDate(date, entity))}, as ${formatMonth(date)} is closed`

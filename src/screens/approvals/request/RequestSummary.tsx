@@ -27,7 +27,7 @@ function useFacts(request: SpendRequestDetail): Facts {
   const navigation = useAppNavigation();
   const canOpenRoute = useCanOpenRoute();
   const baseCurrency = useEntityScope(request.entityId).currency;
-  const createLink = (route: 'SpendRequest' | 'JournalEntry' | 'ReimbursementBatch', id: string) =>
+  const createLink = (route: 'SpendRequest' | 'JournalEntry' | 'ReimbursementBatch' | 'Bill', id: string) =>
     canOpenRoute(route) ? () => navigation.push(route, { id }) : undefined;
   const conversion = baseAmount && fxRate && `${formatMoney(baseAmount, baseCurrency)} at ${formatRate(fxRate)}`;
   return [
@@ -50,6 +50,9 @@ function useFacts(request: SpendRequestDetail): Facts {
           value: `Posted ${formatDate(request.postingDate)}`,
           onPress: createLink('JournalEntry', entryId),
         }
+      : null,
+    request.billId && canOpenRoute('Bill')
+      ? { label: 'Bill', value: 'Open the bill', onPress: createLink('Bill', request.billId) }
       : null,
     batch && { label: 'Payment', value: batch.name, onPress: createLink('ReimbursementBatch', batch.id) },
   ];
