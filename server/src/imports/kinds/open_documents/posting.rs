@@ -169,6 +169,7 @@ impl DocumentPoster {
 
     fn build_input(&self, file: &FileDocument, party_id: Uuid) -> Result<DocumentInput, String> {
         let line = DocumentLineInput {
+            billable_item_ids: Vec::new(),
             description: "Opening balance".parse()?,
             qty: "1".parse()?,
             unit_price: file.amount.abs().to_string().parse()?,
@@ -181,6 +182,7 @@ impl DocumentPoster {
             class_id: None,
         };
         Ok(DocumentInput {
+            purchase_request_id: None,
             entity_id: self.entity_id,
             party_id,
             is_credit: file.amount < Decimal::ZERO,
