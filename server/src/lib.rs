@@ -40,6 +40,7 @@ pub mod banking;
 pub mod budgets;
 pub mod imports;
 pub mod invitations;
+pub mod invoice_delivery;
 pub mod invoicing;
 pub mod jobs;
 pub mod members;

@@ -48,6 +48,7 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::audit_trail::routes::register_routes,
     crate::spend::register_routes,
     crate::invoicing::register_routes,
+    crate::invoice_delivery::routes::register_routes,
     crate::budgets::routes::register_routes,
     crate::approvals::policies::routes::register_routes,
     crate::approvals::delegations::routes::register_routes,

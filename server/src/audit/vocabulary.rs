@@ -68,6 +68,7 @@ define_actions! {
     Accept = "accepted";
     Decline = "declined";
     Cancel = "canceled";
+    Send = "e-mailed";
     Resend = "resent";
     Expire = "expired";
     Leave = "left";
@@ -97,6 +98,7 @@ define_actions! {
 define_record_types! {
     Organization = "organization", AuditView;
     Entity = "entity", AuditView;
+    InvoiceDetails = "invoice details", OrganizationManage;
     Member = "member", MembersView;
     Invitation = "invitation", MembersView;
     Role = "role", MembersView;

@@ -43,6 +43,7 @@ pub async fn send_code(state: &AppState, client: &Client, email: &str) -> ApiRes
             "Your sign-in code is {code}.\n\nIt works once, for {} minutes. If you didn't ask for it, ignore this e-mail.\n",
             CODE_LIFETIME.num_minutes()
         ),
+        ..Mail::default()
     };
     state.mailer.send(&mail).await.map_err(|error| {
         tracing::error!(%error, "sign-in code send failed");

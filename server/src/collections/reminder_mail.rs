@@ -42,5 +42,6 @@ pub fn build_reminder_mail(
         recipient: recipient.to_owned(),
         subject: format!("Payment reminder from {}", scope.name),
         body: paragraphs.join("\n\n"),
+        ..Mail::default()
     }
 }

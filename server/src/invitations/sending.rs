@@ -198,6 +198,7 @@ async fn send_invitation(tx: &mut WriteTransaction, invitation_id: Uuid) -> ApiR
             INVITATION_LIFETIME.num_days(),
             tx.state().config.build_link("/"),
         ),
+        ..Mail::default()
     };
     tx.queue_mail(&mail).await?;
     Ok(invitation)

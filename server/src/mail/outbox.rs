@@ -4,7 +4,7 @@ use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
-use super::Mail;
+use super::{Mail, MailAttachment};
 use crate::state::AppState;
 
 /// With the hourly retry, a message is tried for about four days.
@@ -16,14 +16,21 @@ pub async fn queue_mail(
     mail: &Mail,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
+    let attachment = mail.attachment.as_ref();
     sqlx::query!(
-        "INSERT INTO mail_outbox (id, organization_id, recipient, subject, body, due_at) VALUES ($1, $2, $3, $4, $5, $6)",
+        "INSERT INTO mail_outbox
+             (id, organization_id, recipient, subject, body, due_at, reply_to, attachment_name, attachment_type, attachment_content)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)",
         Uuid::now_v7(),
         organization_id,
         mail.recipient,
         mail.subject,
         mail.body,
         now,
+        mail.reply_to,
+        attachment.map(|file| &file.file_name),
+        attachment.map(|file| &file.content_type),
+        attachment.map(|file| &file.content),
     )
     .execute(db)
     .await?;
@@ -38,7 +45,7 @@ pub async fn send_due_mail(state: &AppState) -> anyhow::Result<()> {
             "UPDATE mail_outbox
              SET attempt_count = attempt_count + 1, due_at = $1::timestamptz + least(2 ^ attempt_count, 60) * $2::interval
              WHERE id = (SELECT id FROM mail_outbox WHERE due_at <= $1 ORDER BY due_at, id LIMIT 1 FOR UPDATE SKIP LOCKED)
-             RETURNING id, recipient, subject, body, attempt_count",
+             RETURNING id, recipient, subject, body, attempt_count, reply_to, attachment_name, attachment_type, attachment_content",
             state.clock.now(),
             TimeDelta::minutes(1) as _,
         )
@@ -46,7 +53,14 @@ pub async fn send_due_mail(state: &AppState) -> anyhow::Result<()> {
         .await?;
         let Some(row) = claimed else { return Ok(()) };
 
-        let mail = Mail { recipient: row.recipient, subject: row.subject, body: row.body };
+        let attachment = match (row.attachment_name, row.attachment_type, row.attachment_content) {
+            (Some(file_name), Some(content_type), Some(content)) => {
+                Some(MailAttachment { file_name, content_type, content })
+            }
+            _ => None,
+        };
+        let mail =
+            Mail { recipient: row.recipient, subject: row.subject, body: row.body, reply_to: row.reply_to, attachment };
         if let Err(error) = state.mailer.send(&mail).await {
             tracing::warn!(mail_id = %row.id, attempt_count = row.attempt_count, %error, "mail send failed");
             if row.attempt_count < MAX_ATTEMPT_COUNT {

@@ -4,7 +4,7 @@ use anyhow::{Context, Result};
 use futures_util::future::BoxFuture;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
-    message::{Mailbox, header::ContentType},
+    message::{Attachment, Mailbox, MultiPart, SinglePart, header::ContentType},
 };
 
 use super::{Mail, Mailer};
@@ -29,14 +29,25 @@ impl SmtpMailer {
 impl Mailer for SmtpMailer {
     fn send<'a>(&'a self, mail: &'a Mail) -> BoxFuture<'a, Result<()>> {
         Box::pin(async move {
-            let message = Message::builder()
-                .from(self.sender.clone())
-                .to(Mailbox::new(None, mail.recipient.parse()?))
-                .subject(mail.subject.replace(char::is_control, " "))
-                .header(ContentType::TEXT_PLAIN)
-                .body(mail.body.clone())?;
+            let message = build_message(self.sender.clone(), mail)?;
             tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await.context("SMTP send timed out")??;
             Ok(())
         })
     }
+}
+
+fn build_message(sender: Mailbox, mail: &Mail) -> Result<Message> {
+    let mut builder = Message::builder()
+        .from(sender)
+        .to(Mailbox::new(None, mail.recipient.parse()?))
+        .subject(mail.subject.replace(char::is_control, " "));
+    if let Some(reply_to) = &mail.reply_to {
+        builder = builder.reply_to(Mailbox::new(None, reply_to.parse()?));
+    }
+    let Some(attachment) = &mail.attachment else {
+        return Ok(builder.header(ContentType::TEXT_PLAIN).body(mail.body.clone())?);
+    };
+    let file = Attachment::new(attachment.file_name.clone())
+        .body(attachment.content.clone(), ContentType::parse(&attachment.content_type)?);
+    Ok(builder.multipart(MultiPart::mixed().singlepart(SinglePart::plain(mail.body.clone())).singlepart(file))?)
 }

@@ -79,7 +79,13 @@ pub async fn send_notification(
         queries::insert_notification(tx, recipient.user_id, notification).await?;
         if recipient.accepts_mail {
             let body = format!("{}\n\nOpen it in Ledgerspan ({organization_name}):\n{link}\n", notification.body);
-            tx.queue_mail(&Mail { recipient: recipient.email, subject: notification.title.clone(), body }).await?;
+            tx.queue_mail(&Mail {
+                recipient: recipient.email,
+                subject: notification.title.clone(),
+                body,
+                ..Mail::default()
+            })
+            .await?;
         }
     }
     Ok(())

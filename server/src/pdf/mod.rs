@@ -3,10 +3,12 @@
 //! Lengths are in points, and `y` grows downward from the top of the page.
 
 mod fonts;
+mod image;
 mod page;
 mod text;
 
 pub use fonts::FontWeight;
+pub use image::Image;
 pub use page::{Color, Page, PageSize, write_document};
 pub use text::TextStyle;
 

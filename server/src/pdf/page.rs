@@ -6,10 +6,10 @@ use anyhow::anyhow;
 use chrono::{DateTime, Utc};
 use printpdf::{
     OffsetDateTime, Op, PaintMode, PdfDocument, PdfFont, PdfFontHandle, PdfPage, PdfSaveOptions, Pt, Rect, Rgb,
-    TextItem, TextMatrix,
+    TextItem, TextMatrix, XObject, XObjectId, XObjectTransform,
 };
 
-use super::{TextStyle, fonts::Font};
+use super::{Image, TextStyle, fonts::Font};
 
 /// Red, green and blue.
 #[derive(Clone, Copy, Debug, PartialEq)]
@@ -31,6 +31,7 @@ pub struct PageSize {
 impl PageSize {
     pub const A4_PORTRAIT: Self = Self { width: 595.28, height: 841.89 };
     pub const A4_LANDSCAPE: Self = Self { width: 841.89, height: 595.28 };
+    pub const LETTER_PORTRAIT: Self = Self { width: 612.0, height: 792.0 };
 }
 
 /// Shapes are painted below all text. printpdf holds every operation of a document in memory, so the text forms one
@@ -45,6 +46,7 @@ pub struct Page {
     /// The right edge and the baseline of the last text.
     text_end: (f32, f32),
     used_characters: BTreeSet<(Font, char)>,
+    images: Vec<(XObjectId, XObject)>,
 }
 
 impl Page {
@@ -58,6 +60,7 @@ impl Page {
             text_font: None,
             text_end: (0.0, 0.0),
             used_characters: BTreeSet::new(),
+            images: Vec::new(),
         }
     }
 
@@ -67,6 +70,23 @@ impl Page {
         }
         let bounds = Rect::from_xywh(Pt(left), Pt(self.size.height - top - height), Pt(width), Pt(height));
         self.shape_operations.push(Op::DrawRectangle { rectangle: Rect { mode: Some(PaintMode::Fill), ..bounds } });
+    }
+
+    /// Draws `image` as large as fits in `max_size`, a width and a height, and returns the height that it takes.
+    pub fn draw_image(&mut self, image: &Image, left: f32, top: f32, max_size: (f32, f32)) -> f32 {
+        let scale = (max_size.0 / image.width as f32).min(max_size.1 / image.height as f32);
+        let (width, height) = (image.width as f32 * scale, image.height as f32 * scale);
+        let transform = XObjectTransform {
+            translate_x: Some(Pt(left)),
+            translate_y: Some(Pt(self.size.height - top - height)),
+            scale_x: Some(width),
+            scale_y: Some(height),
+            ..XObjectTransform::default()
+        };
+        let id = XObjectId::new();
+        self.shape_operations.push(Op::UseXobject { id: id.clone(), transform });
+        self.images.push((id, image.to_object()));
+        height
     }
 
     /// Draws one line of text, whose line box starts at `top`.
@@ -139,7 +159,7 @@ impl Page {
     }
 }
 
-pub fn write_document(title: &str, created_at: DateTime<Utc>, pages: Vec<Page>) -> anyhow::Result<Vec<u8>> {
+pub fn write_document(title: &str, created_at: DateTime<Utc>, mut pages: Vec<Page>) -> anyhow::Result<Vec<u8>> {
     let mut document = PdfDocument::new(title);
     let timestamp = OffsetDateTime::from_unix_timestamp(created_at.timestamp())
         .map_err(|error| anyhow!("invalid PDF timestamp created_at={created_at}: {error}"))?;
@@ -155,6 +175,7 @@ pub fn write_document(title: &str, created_at: DateTime<Utc>, pages: Vec<Page>) 
         document.resources.fonts.map.insert(font.get_resource_id(), PdfFont::new(font.build_subset(&characters)?));
     }
 
+    document.resources.xobjects.map.extend(pages.iter_mut().flat_map(|page| page.images.drain(..)));
     document.pages = pages.into_iter().map(Page::into_pdf_page).collect();
     Ok(document.save(&PdfSaveOptions::default(), &mut Vec::new()))
 }

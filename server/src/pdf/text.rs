@@ -41,6 +41,12 @@ impl TextStyle {
         lines
     }
 
+    /// Like `wrap_text`, but keeps the line breaks of `text`.
+    pub fn wrap_lines(self, text: &str, max_width: f32) -> Vec<&str> {
+        let wrap_line = |line| if str::trim(line).is_empty() { vec![""] } else { self.wrap_text(line, max_width) };
+        text.trim().lines().flat_map(wrap_line).collect()
+    }
+
     /// Shortens `text` to one line of `max_width`, with an ellipsis where it was cut.
     pub fn truncate_text(self, text: &str, max_width: f32) -> String {
         if self.measure_text(text) <= max_width {

@@ -4,6 +4,7 @@ mod account;
 mod administration;
 mod audit;
 mod budgets;
+mod invoice_delivery;
 mod invoicing;
 mod jobs;
 mod ledger;
@@ -22,6 +23,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     account::list_rows,
     administration::list_rows,
     audit::list_rows,
+    invoice_delivery::list_rows,
     invoicing::list_rows,
     jobs::list_rows,
     ledger::list_rows,
