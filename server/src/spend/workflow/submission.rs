@@ -1,7 +1,7 @@
 //! Submitting freezes a request's rates, facts, policy and flags, and plans its route.
 
 use ledgerspan_domain::{
-    approval::{RequestFacts, Route, find_policy},
+    approval::{RequestFacts, Route, SpendType, find_policy},
     fx::{convert_amount, round_rate},
     split::split_amount,
 };
@@ -136,12 +136,15 @@ async fn collect_facts(
     )
     .fetch_all(tx.db())
     .await?;
+    // A bill is routed as its author's, so that having a colleague submit it cannot avoid a policy.
+    let is_bill = request.content.spend_type == SpendType::Bill;
+    let requester_id = if is_bill { request.content.payee_id } else { request.requester_id };
     Ok(RequestFacts {
         entity_id: request.entity_id,
         spend_type: request.content.spend_type,
         group_amount,
-        requester_id: request.requester_id,
-        requester_manager_id: directory.find_member(request.requester_id).and_then(|member| member.manager_id),
+        requester_id,
+        requester_manager_id: directory.find_member(requester_id).and_then(|member| member.manager_id),
         vendor_id: request.content.vendor_id,
         account_ids,
         job_ids,

@@ -107,3 +107,26 @@ async fn bill_above_its_purchase_request_needs_approval() {
         .await
         .expect_error(409, "approval_required");
 }
+
+#[tokio::test]
+async fn bill_keeps_the_policy_of_its_author_whoever_submits_it() {
+    let fixture = InvoicingFixture::start().await;
+    let conditions = json!({"types": ["bill"], "requesterIds": [fixture.books.client.get_user_id().await]});
+    let policy =
+        json!({"name": "Owner bills", "conditions": conditions, "steps": [{"kind": "role", "roleId": "approver"}]});
+    fixture.books.client.post("/approval-policies", policy).await.expect_status(201);
+    let draft = fixture.create_draft("bills", "2000", json!({})).await;
+    let accountant = fixture.app.add_member(&fixture.organization, "accountant").await;
+    let bill = accountant.post(&get_path(&draft, "/submit"), json!({})).await.expect_status(200);
+    let path = format!("/spend/{}", bill["approval"]["requestId"].as_str().unwrap());
+    let request = fixture.books.client.get(&path).await.expect_status(200);
+    assert_eq!(request["approval"]["policyName"], "Owner bills");
+}
+
+#[tokio::test]
+async fn approved_bill_is_not_in_the_spend_report() {
+    let fixture = InvoicingFixture::start().await;
+    create_approved_bill(&fixture).await;
+    let path = "/reports/spend?groupBy=account&from=2026-01-01&to=2026-12-31";
+    assert_eq!(fixture.books.client.get(path).await.expect_status(200)["rows"], json!([]));
+}
