@@ -70,7 +70,7 @@ define_permissions! {
     JobsView = "jobs.view", "see jobs, projects and classes", [Accountant, Staff, Viewer];
     JobsCreate = "jobs.create", "add jobs, projects and classes", [Accountant, Staff];
     JobsEdit = "jobs.edit", "edit jobs and their budgets, projects and classes", [Accountant, Staff];
-    TimeCreate = "time.create", "enter their own time", [Accountant, Staff, Employee, Approver];
+    TimeCreate = "time.create", "keep a personal timesheet", [Accountant, Staff, Employee, Approver];
     TimeView = "time.view", "see everyone's time", [Accountant];
     TimeManage = "time.manage", "enter or change anyone's time", [Accountant];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];

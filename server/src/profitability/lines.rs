@@ -179,7 +179,7 @@ fn push_single_lines(
 fn push_labor_totals(sql: &mut QueryBuilder<Postgres>, lines: &LineSet) {
     sql.push("SELECT md5(concat(account_id, job_id, month))::uuid, entity_id, least(");
     sql.push_bind(lines.range.to).push(
-        ", (month + interval '1 month -1 day')::date), NULL, 0, 'time', NULL, account_id, 'Labor for the month', NULL,
+        ", (month + interval '1 month -1 day')::date), NULL, 0, 'time', NULL, account_id, 'Total labor', NULL,
              job_id, NULL, NULL, sum(cost_of_sales + labor + other_costs), 'labor', NULL, NULL
          FROM profit_lines",
     );
