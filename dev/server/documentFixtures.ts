@@ -24,6 +24,7 @@ export const SERVICE_LINE: DocumentLine = {
   job: { id: 'job-1', name: 'Lakeside' },
   netAmount: '1000.00',
   taxAmount: '0.00',
+  billableItemIds: ['time-1'],
 };
 
 export const DRAFT_INVOICE: Document = {

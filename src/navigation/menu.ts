@@ -64,6 +64,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Receivables aging', icon: 'clock-alert-outline', route: 'ReceivablesAging', description: 'Who owes you, and for how long' },
     { label: 'Customers', icon: 'account-multiple-outline', route: 'Customers', description: 'Balances and statements' },
     { label: 'Collections', icon: 'bell-ring-outline', route: 'Collections', description: 'Overdue customers and reminders' },
+    { label: 'Recurring invoices', icon: 'repeat', route: 'RecurringInvoices', description: 'Drafts made on schedule' },
   ] },
 
   { label: 'Purchases', icon: 'cart-outline', tab: 'books', links: [
@@ -73,6 +74,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Vendors', icon: 'store-outline', route: 'Vendors', description: 'Vendors and contractors' },
     { label: 'Obligations', icon: 'calendar-clock-outline', route: 'Obligations', description: 'What is due within 30 days' },
     { label: '1099 readiness', icon: 'account-hard-hat-outline', route: 'Form1099', description: 'Contractor payments and tax IDs' },
+    { label: 'Recurring bills', icon: 'repeat', route: 'RecurringBills', description: 'Drafts made on schedule' },
   ] },
 
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [

@@ -39,6 +39,7 @@ export function registerDocumentHandlers(server: InMemoryServer, records: Docume
   registerSideHandlers(server, 'invoices', DRAFT_INVOICE, records);
   registerSideHandlers(server, 'bills', DRAFT_BILL, records);
   registerAttachmentHandlers(server);
+  server.on('GET /orgs/:orgId/billable-items', request => getPage([], request));
   server.on('GET /orgs/:orgId/tax-codes', request => getPage([], request));
   server.on('GET /orgs/:orgId/pickers/:kind', request => getPage(options[request.params.kind] ?? [], request));
   server.on('GET /orgs/:orgId/parties/:id', ({ params }) =>

@@ -15,7 +15,13 @@ const SALES = {
   recordType: 'invoice',
   icon: 'file-document-outline',
   emptyMessage: "Bill a customer and follow the invoice until it's paid.",
-  routes: { list: 'Invoices', create: 'NewInvoice', detail: 'Invoice', edit: 'EditInvoice' },
+  routes: {
+    list: 'Invoices',
+    create: 'NewInvoice',
+    detail: 'Invoice',
+    edit: 'EditInvoice',
+    recurring: 'RecurringInvoices',
+  },
   permissions: { create: 'invoices.create', post: 'invoices.post' },
   api: {
     getListKey: invoices.getListInvoicesQueryKey,
@@ -43,7 +49,7 @@ const PURCHASES = {
   recordType: 'bill',
   icon: 'clipboard-text-outline',
   emptyMessage: "Enter or scan a vendor's bill, and see what is due when.",
-  routes: { list: 'Bills', create: 'NewBill', detail: 'Bill', edit: 'EditBill' },
+  routes: { list: 'Bills', create: 'NewBill', detail: 'Bill', edit: 'EditBill', recurring: 'RecurringBills' },
   permissions: { create: 'bills.create', post: 'bills.post' },
   api: {
     getListKey: bills.getListBillsQueryKey,

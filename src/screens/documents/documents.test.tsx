@@ -2,6 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DRAFT_BILL, DRAFT_INVOICE, EURO_CUSTOMER, OPEN_INVOICE } from '../../../dev/server/documentFixtures';
 import { registerDocumentHandlers, type DocumentRecords } from '../../../dev/server/handlers/documents';
 import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
+import { createPickedFile } from '../../../dev/services/inMemoryServices';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
 import type { Document } from '../../api/generated/api.schemas';
@@ -131,6 +132,24 @@ describe('the document editor', () => {
       originalId: OPEN_INVOICE.id,
       lines: [{ qty: '8', unitPrice: '125.00', jobId: 'job-1' }],
     });
+  });
+
+  it('keeps the time that a line bills', async () => {
+    const { server } = await renderEditor(DRAFT_INVOICE);
+    pressButton('Save draft');
+    expect(await waitForBody(server, UPDATE_ROUTE)).toMatchObject({ lines: [{ billableItemIds: ['time-1'] }] });
+  });
+
+  it('offers Submit for a bill that needs approval', async () => {
+    await renderEditor(DRAFT_BILL, { ...DRAFT_BILL, approval: { reason: 'The policy “Bills” covers it.' } });
+    expect(await screen.findByRole('button', { name: 'Submit' })).toBeOnTheScreen();
+  });
+
+  it("takes a bill's total from its picture", async () => {
+    const { services } = await renderScreen('NewBill', undefined, createOptions({}));
+    services.filesToPick.push(createPickedFile('Bill.jpg', 'image/jpeg'));
+    fireEvent.press(await screen.findByRole('button', { name: 'Choose picture' }));
+    expect(await screen.findByText('$300.00')).toBeOnTheScreen();
   });
 
   it('creates no second draft after a refused posting', async () => {

@@ -15,6 +15,8 @@ export type NewDocumentParams = {
   partyId?: string;
   /** Starts a credit with the lines of this invoice or bill. */
   originalId?: string;
+  /** Starts a bill with the lines of this approved request. */
+  purchaseRequestId?: string;
   isCredit?: string;
 };
 
@@ -27,12 +29,15 @@ export type DocumentParams = {
   NewBill: NewDocumentParams | undefined;
   Bill: { id: string };
   EditBill: { id: string };
+  RecurringInvoices: undefined;
+  RecurringBills: undefined;
 };
 
 const loadList = () => import('./list/DocumentsScreen');
 const loadNew = () => import('./editor/NewDocumentScreen');
 const loadDetail = () => import('./detail/DocumentScreen');
 const loadEdit = () => import('./editor/EditDocumentScreen');
+const loadSchedules = () => import('./recurring/SchedulesScreen');
 
 const INVOICE_RECORD = { parent: 'Invoices', hidesTabBar: true } as const;
 const BILL_RECORD = { parent: 'Bills', hidesTabBar: true } as const;
@@ -47,4 +52,6 @@ export const documentRoutes: AreaRoutes<DocumentParams> = {
   NewBill: { ...BILL_RECORD, path: 'purchases/bills/new', title: 'New bill', permissions: ['bills.create'], load: loadNew },
   Bill: { ...BILL_RECORD, path: 'purchases/bills/:id', title: 'Bill', permissions: ['bills.view'], load: loadDetail },
   EditBill: { ...BILL_RECORD, path: 'purchases/bills/:id/edit', title: 'Edit bill', permissions: ['bills.edit'], load: loadEdit },
+  RecurringInvoices: { path: 'sales/recurring', title: 'Recurring invoices', permissions: ['invoices.view'], load: loadSchedules },
+  RecurringBills: { path: 'purchases/recurring', title: 'Recurring bills', permissions: ['bills.view'], load: loadSchedules },
 };

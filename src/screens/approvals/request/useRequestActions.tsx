@@ -54,6 +54,12 @@ function useLinkActions(request: SpendRequestDetail | undefined): ActionList {
     canInvite && { label: 'Invite an approver', onPress: () => navigation.push('InviteMember') },
     allowedActions.includes('pay') && { label: 'Pay', onPress: () => navigation.push('Reimbursements') },
     isSpendable &&
+      canOpenRoute('NewBill') && {
+        label: 'Enter the bill',
+        variant: 'secondary',
+        onPress: () => navigation.push('NewBill', { purchaseRequestId: id }),
+      },
+    isSpendable &&
       canOpenRoute('NewSpendRequest') && {
         label: 'Add an expense',
         onPress: () => navigation.push('NewSpendRequest', { type: 'expense', purchaseRequestId: id, entityId }),

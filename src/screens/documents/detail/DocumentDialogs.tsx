@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Document } from '../../../api/generated/api.schemas';
+import { submitBill } from '../../../api/generated/bills';
 import { ConfirmDialog, FormSheet, FormTextField, showSuccess, showToast, Text, useZodForm } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useOrganization } from '../../../hooks/useOrganization';
@@ -34,6 +35,26 @@ export function PostDocumentDialog({ document, onClose }: DialogProps) {
       message={`It gets its number, and ${total} goes into the books on ${formatDate(document.date)}.${application}`}
       confirmLabel={`Post ${name}`}
       onConfirm={postDraft}
+      onClose={onClose}
+    />
+  );
+}
+
+export function SubmitBillDialog({ document, onClose }: DialogProps) {
+  const { orgId } = useOrganization();
+
+  async function submitDraft() {
+    await submitBill(orgId, document.id);
+    showSuccess('Submitted for approval');
+  }
+
+  return (
+    <ConfirmDialog
+      isOpen
+      title="Submit this bill for approval?"
+      message="Its approvers get it with its attachments. It can be posted once they approve."
+      confirmLabel="Submit bill"
+      onConfirm={submitDraft}
       onClose={onClose}
     />
   );

@@ -7,13 +7,14 @@ import { formatMoney, formatRate } from '../../../utils/money';
 import { getStatusBadge, isPosted } from '../documentDisplay';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { DuplicateBanner } from '../DuplicateBanner';
+import { ApprovalBanner } from './ApprovalBanner';
 
 export function DocumentOverview({ document }: { document: Document }) {
   const navigation = useAppNavigation();
-  const canOpenEntry = useCanOpenRoute()('JournalEntry');
+  const canOpenRoute = useCanOpenRoute();
   const { currency: baseCurrency } = useEntityScope(document.entityId);
   const { referenceLabel, routes } = DOCUMENT_SIDES[document.side];
-  const { currency, original, entryId, fxRateDate, possibleDuplicate } = document;
+  const { currency, original, entryId, fxRateDate, possibleDuplicate, purchaseRequest, approval } = document;
   const isStandard = document.kind === 'standard';
   return (
     <RecordSummary
@@ -33,11 +34,18 @@ export function DocumentOverview({ document }: { document: Document }) {
           value: original.name,
           onPress: () => navigation.push(routes.detail, { id: original.id }),
         },
+        purchaseRequest && {
+          label: 'Purchase request',
+          value: purchaseRequest.name,
+          onPress: canOpenRoute('SpendRequest')
+            ? () => navigation.push('SpendRequest', { id: purchaseRequest.id })
+            : undefined,
+        },
         currency !== baseCurrency && {
           label: `In ${baseCurrency}`,
           value: `${formatMoney(document.baseTotal, baseCurrency)} at ${formatRate(document.fxRate)}`,
         },
-        entryId && canOpenEntry
+        entryId && canOpenRoute('JournalEntry')
           ? {
               label: 'Journal entry',
               value: 'Open entry',
@@ -52,6 +60,7 @@ export function DocumentOverview({ document }: { document: Document }) {
       {fxRateDate && fxRateDate < document.date ? (
         <Banner isInset tone="warning" message={`Prior rate, from ${formatDate(fxRateDate)}, as this date had none.`} />
       ) : null}
+      {approval && document.status !== 'void' && <ApprovalBanner approval={approval} />}
       {possibleDuplicate && <DuplicateBanner isInset duplicate={possibleDuplicate} />}
     </RecordSummary>
   );

@@ -6,9 +6,10 @@ import { useOrganization } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSettlementActions } from '../../payments/adjustments/useSettlementActions';
 import { DOCUMENT_SIDES } from '../documentSides';
-import { DeleteDocumentDialog, PostDocumentDialog, VoidDocumentSheet } from './DocumentDialogs';
+import { NewScheduleSheet } from '../recurring/ScheduleSheets';
+import { DeleteDocumentDialog, PostDocumentDialog, SubmitBillDialog, VoidDocumentSheet } from './DocumentDialogs';
 
-type DocumentDialog = 'post' | 'void' | 'delete';
+type DocumentDialog = 'submit' | 'post' | 'repeat' | 'void' | 'delete';
 
 function useDuplication() {
   const { orgId } = useOrganization();
@@ -38,6 +39,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const openDialog = (name: DocumentDialog) => ({ needsConnection: true, onPress: () => setDialog(name) });
   const pinnedActions: ActionList = [
     allows('edit') && { label: 'Edit', variant: 'secondary', onPress: () => navigation.push(routes.edit, { id }) },
+    allows('submit') && { label: 'Submit for approval', ...openDialog('submit') },
     allows('post') && { label: 'Post', ...openDialog('post') },
     ...settlement.pinnedActions,
   ];
@@ -56,6 +58,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
       isBusy: duplication.isPending,
       onPress: () => duplication.mutate(document),
     },
+    allows('duplicate') && document.kind === 'standard' && { label: 'Repeat', icon: 'repeat', ...openDialog('repeat') },
     allows('void') && { label: 'Void', icon: 'cancel', variant: 'danger', ...openDialog('void') },
     allows('delete') && {
       label: 'Delete draft',
@@ -67,6 +70,8 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const dialogProps = { document, onClose: () => setDialog(undefined) };
   const dialogs = (
     <>
+      {dialog === 'submit' && <SubmitBillDialog {...dialogProps} />}
+      {dialog === 'repeat' && <NewScheduleSheet {...dialogProps} />}
       {dialog === 'post' && <PostDocumentDialog {...dialogProps} />}
       {dialog === 'void' && <VoidDocumentSheet {...dialogProps} />}
       {dialog === 'delete' && <DeleteDocumentDialog {...dialogProps} onDeleted={onDeleted} />}

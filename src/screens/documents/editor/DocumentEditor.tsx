@@ -1,8 +1,10 @@
+import { useState } from 'react';
 import type { Document } from '../../../api/generated/api.schemas';
 import { Banner, FormScreen, FormSection, FormTextField, useZodForm } from '../../../components';
 import { FormAttachments } from '../../../components/records';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { DOCUMENT_SIDES } from '../documentSides';
+import { BillableItemsBanner } from './BillableItemsBanner';
 import { documentSchema, type DocumentValues } from './documentForm';
 import { DocumentLinesEditor } from './DocumentLinesEditor';
 import type { EditorSubject } from './editorSubject';
@@ -15,15 +17,24 @@ interface EditorBannerProps {
   savedDocument: Document | undefined;
 }
 
-function EditorBanner({ subject: { document, original, lockedReason }, savedDocument }: EditorBannerProps) {
+function EditorBanner({
+  subject: { document, original, purchaseRequest, lockedReason },
+  savedDocument,
+}: EditorBannerProps) {
   if (lockedReason) {
     return <Banner tone="warning" icon="lock-outline" message={`The amounts are locked. ${lockedReason}`} />;
   }
   if (document?.number) {
     return <Banner message="It is posted. Changing an amount reverses its entry and posts a new one." />;
   }
+  if (document?.approval?.requestId) {
+    return <Banner message="It was submitted for approval. After a change to an amount, it must be submitted again." />;
+  }
   if (savedDocument && !document) {
     return <Banner icon="content-save-outline" message="Saved as a draft." />;
+  }
+  if (purchaseRequest) {
+    return <Banner icon="cart-outline" message={`Spends the approved purchase request ${purchaseRequest.name}.`} />;
   }
   return (
     original && (
@@ -40,13 +51,16 @@ interface DocumentEditorProps {
 }
 
 export function DocumentEditor({ title, subject, initialValues, onSaved }: DocumentEditorProps) {
-  const { side, entity, document } = subject;
+  const { side, entity, isCredit, document, original, lockedReason } = subject;
   const { recordType, permissions } = DOCUMENT_SIDES[side];
   const isDraft = !document?.number;
-  const canPost = useHasPermission(permissions.post) && isDraft;
-  const canAttach = useHasPermission(permissions.create);
+  const [needsApproval, setNeedsApproval] = useState(false);
+  const isUnsubmitted = isDraft && !document?.approval?.requestId;
+  const canCreate = useHasPermission(permissions.create);
+  const canPost = useHasPermission(permissions.post) && isUnsubmitted && !needsApproval;
+  const canSubmit = canCreate && isUnsubmitted && needsApproval;
   const form = useZodForm(documentSchema, initialValues);
-  const { savedDocument, saveDocument, postDocument } = useSaveDocument(subject, form.setValue);
+  const { savedDocument, saveDocument, postDocument, submitDocument } = useSaveDocument(subject, form.setValue);
   return (
     <FormScreen
       title={title}
@@ -54,18 +68,20 @@ export function DocumentEditor({ title, subject, initialValues, onSaved }: Docum
       isFullWidth
       form={form}
       header={<EditorBanner subject={subject} savedDocument={savedDocument} />}
-      footer={<EditorTotals subject={subject} documentId={savedDocument?.id} />}
+      footer={<EditorTotals subject={subject} documentId={savedDocument?.id} onApprovalNeedChange={setNeedsApproval} />}
       submitActions={[
         {
           label: isDraft ? 'Save draft' : 'Save changes',
-          variant: canPost ? 'secondary' : 'primary',
+          variant: canPost || canSubmit ? 'secondary' : 'primary',
           onSubmit: async values => onSaved(await saveDocument(values)),
         },
+        canSubmit && { label: 'Submit', onSubmit: async values => onSaved(await submitDocument(values)) },
         canPost && { label: 'Post', onSubmit: async values => onSaved(await postDocument(values)) },
       ]}
     >
       <FormSection>
-        <HeaderFields subject={subject} />
+        <HeaderFields subject={subject} offersScan={side === 'purchases' && !savedDocument && !original} />
+        {side === 'sales' && canCreate && !isCredit && !lockedReason && <BillableItemsBanner entity={entity} />}
       </FormSection>
       <DocumentLinesEditor subject={subject} />
       <FormSection>
@@ -78,7 +94,7 @@ export function DocumentEditor({ title, subject, initialValues, onSaved }: Docum
           multiline
         />
       </FormSection>
-      {canAttach && (
+      {canCreate && (
         <FormAttachments control={form.control} name="files" recordType={recordType} recordId={savedDocument?.id} />
       )}
     </FormScreen>

@@ -13,13 +13,14 @@ function SavedDocumentEditor({ document, entity }: { document: Document; entity:
   const navigation = useAppNavigation();
   const canPost = useHasPermission(DOCUMENT_SIDES[document.side].permissions.post);
   const subject = useMemo((): EditorSubject => {
-    const { side, kind, original, number, amountsLockedReason } = document;
+    const { side, kind, original, purchaseRequest, number, amountsLockedReason } = document;
     const roleReason = number && !canPost ? "Changing them posts a new entry, which your role can't do." : undefined;
     return {
       side,
       entity,
       document,
       original,
+      purchaseRequest,
       isCredit: kind === 'credit',
       lockedReason: amountsLockedReason ?? roleReason,
     };

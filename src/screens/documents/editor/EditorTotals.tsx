@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
+import { useEffect } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { getErrorMessage, isApiError } from '../../../api/ApiError';
 import { NOT_PERSISTED } from '../../../api/queryClient';
@@ -18,6 +19,7 @@ interface EditorTotalsProps {
   subject: EditorSubject;
   /** The saved document, which is no duplicate of itself. */
   documentId: string | undefined;
+  onApprovalNeedChange: (needsApproval: boolean) => void;
 }
 
 /** The server's figures for `values`. Both results are absent while the values are incomplete or changing. */
@@ -50,6 +52,10 @@ export function EditorTotals(props: EditorTotalsProps) {
   const { currency, lines, ocrData } = values;
   const { baseCurrency } = props.subject.entity;
   const { preview, error } = usePreview(props, values);
+  const { onApprovalNeedChange } = props;
+  useEffect(() => preview && onApprovalNeedChange(Boolean(preview.approval)), [preview, onApprovalNeedChange]);
+  const { document } = props.subject;
+  const isUnsubmitted = !document?.number && !document?.approval?.requestId;
   if (!preview) {
     const sum = sumAmounts(lines.map(line => calculateLineAmount(line, currency)));
     return (
@@ -66,6 +72,7 @@ export function EditorTotals(props: EditorTotalsProps) {
   const tax = sumAmounts(preview.taxes.map(({ amount }) => amount));
   return (
     <>
+      {preview.approval && isUnsubmitted && <Banner message={`This bill needs approval. ${preview.approval.reason}`} />}
       {preview.possibleDuplicate && <DuplicateBanner duplicate={preview.possibleDuplicate} />}
       {ocrData?.total && !Big(ocrData.total).eq(preview.total) ? (
         <Banner tone="warning" message={`The picture's total reads ${formatMoney(ocrData.total, currency)}.`} />

@@ -6,6 +6,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { formatMonth, isIsoDate } from '../../../utils/dates';
 import { isDateClosed } from '../../../utils/periods';
 import { DOCUMENT_SIDES } from '../documentSides';
+import { BillPicturePanel } from './BillPicturePanel';
 import type { DocumentValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
 import { useFieldUpdates } from './useFieldUpdates';
@@ -18,7 +19,7 @@ function listTermOptions(currentDays: string): Option[] {
     .map(days => ({ value: String(days), label: days === 0 ? 'On receipt' : `Net ${days}` }));
 }
 
-function useFields({ side, entity, isCredit, original, document, lockedReason }: EditorSubject) {
+function useFields({ side, entity, isCredit, original, purchaseRequest, document, lockedReason }: EditorSubject) {
   const { control } = useFormContext<DocumentValues>();
   const [party, termDays, reading] = useWatch({ control, name: ['party', 'termDays', 'ocrData'] });
   const { updateDueDate, updateTerms, applyPartyDefaults, clearRate } = useFieldUpdates();
@@ -32,8 +33,8 @@ function useFields({ side, entity, isCredit, original, document, lockedReason }:
         name="party"
         hint={!party && reading?.vendor ? `The picture reads “${reading.vendor}”.` : undefined}
         isDisabled={isFixed}
-        // A saved document keeps its currency, because its prices are in it.
-        onValueChange={document ? undefined : applyPartyDefaults}
+        // Prices that came with the form are in its currency, which must then stay.
+        onValueChange={document || purchaseRequest ? undefined : applyPartyDefaults}
       />
     ),
     reference: <FormTextField control={control} name="reference" label={referenceLabel} autoCorrect={false} />,
@@ -65,42 +66,49 @@ function useFields({ side, entity, isCredit, original, document, lockedReason }:
   };
 }
 
-export function HeaderFields({ subject }: { subject: EditorSubject }) {
+export function HeaderFields({ subject, offersScan }: { subject: EditorSubject; offersScan: boolean }) {
   const { entity, original, lockedReason } = subject;
   const { baseCurrency } = entity;
   const { control } = useFormContext<DocumentValues>();
-  const [date, currency] = useWatch({ control, name: ['date', 'currency'] });
+  const [date, currency, receipt] = useWatch({ control, name: ['date', 'currency', 'receipt'] });
   const fields = useFields(subject);
   const rate = currency !== baseCurrency && !original && !lockedReason && (
     <FormExchangeRateField name="fxRate" {...{ control, currency, baseCurrency, date }} />
   );
+  const isWide = useIsWide();
+  // The fields that a picture fills in, which go beside it.
+  const readFields = isWide ? (
+    <>
+      <FormRow>
+        {fields.party}
+        <FormRow>
+          {fields.reference}
+          {fields.currency}
+        </FormRow>
+      </FormRow>
+      <FormRow>
+        <FormRow>
+          {fields.date}
+          {fields.terms}
+          {fields.dueDate}
+        </FormRow>
+        <>{rate}</>
+      </FormRow>
+    </>
+  ) : (
+    <>
+      {fields.party}
+      <FormRow stacksOnPhone={receipt !== null}>
+        {fields.date}
+        {fields.reference}
+      </FormRow>
+    </>
+  );
   return (
     <>
-      {useIsWide() ? (
+      {offersScan ? <BillPicturePanel entity={entity}>{readFields}</BillPicturePanel> : readFields}
+      {!isWide && (
         <>
-          <FormRow>
-            {fields.party}
-            <FormRow>
-              {fields.reference}
-              {fields.currency}
-            </FormRow>
-          </FormRow>
-          <FormRow>
-            <FormRow>
-              {fields.date}
-              {fields.terms}
-              {fields.dueDate}
-            </FormRow>
-            <>{rate}</>
-          </FormRow>
-        </>
-      ) : (
-        <>
-          {fields.party}
-          <FormRow>
-            {fields.date}
-            {fields.reference}
-          </FormRow>
           {fields.terms && (
             <FormRow>
               {fields.terms}

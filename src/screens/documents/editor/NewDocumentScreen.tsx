@@ -1,14 +1,15 @@
 import { useMemo } from 'react';
-import type { Document, DocumentSide, Entity, Party } from '../../../api/generated/api.schemas';
+import type { Document, DocumentSide, Entity, Party, SpendRequestDetail } from '../../../api/generated/api.schemas';
 import { useGetParty } from '../../../api/generated/parties';
+import { useGetSpendRequest } from '../../../api/generated/spend';
 import { EntityGate } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
-import { useOrganization } from '../../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { DOCUMENT_SIDES, getRouteSide, useDocument } from '../documentSides';
 import { DocumentEditor } from './DocumentEditor';
-import { createBlankValues, getCreditValues } from './documentForm';
+import { createBlankValues, getCreditValues, getPurchaseValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
 import { SourceGate } from './SourceGate';
 
@@ -18,8 +19,22 @@ interface NewDocumentProps {
   isCredit: boolean;
 }
 
-function NewDocumentEditor(props: NewDocumentProps & { entity: Entity; party?: Party; original?: Document }) {
-  const { title, side, isCredit, entity, party, original } = props;
+interface NewDocumentEditorProps extends NewDocumentProps {
+  entity: Entity;
+  party?: Party;
+  original?: Document;
+  request?: SpendRequestDetail;
+}
+
+function getInitialValues({ entity, party, original, request }: NewDocumentEditorProps, today: string) {
+  if (original) {
+    return getCreditValues(original, today);
+  }
+  return request ? getPurchaseValues(request, today, party) : createBlankValues(today, entity.baseCurrency, party);
+}
+
+function NewDocumentEditor(props: NewDocumentEditorProps) {
+  const { title, side, isCredit, entity, original, request } = props;
   const navigation = useAppNavigation();
   const { today } = useEntityScope(entity.id);
   const subject = useMemo(
@@ -28,14 +43,15 @@ function NewDocumentEditor(props: NewDocumentProps & { entity: Entity; party?: P
       entity,
       isCredit,
       original: original && { id: original.id, name: original.number ?? 'a draft' },
+      purchaseRequest: request && { id: request.id, name: request.number },
     }),
-    [side, entity, isCredit, original],
+    [side, entity, isCredit, original, request],
   );
   return (
     <DocumentEditor
       title={title}
       subject={subject}
-      initialValues={original ? getCreditValues(original, today) : createBlankValues(today, entity.baseCurrency, party)}
+      initialValues={getInitialValues(props, today)}
       onSaved={({ id }) => navigation.replace(DOCUMENT_SIDES[side].routes.detail, { id })}
     />
   );
@@ -49,7 +65,7 @@ function NewCredit({ originalId, ...props }: NewDocumentProps & { originalId: st
   );
 }
 
-function NewPartyDocument({ partyId, ...props }: NewDocumentProps & { partyId: string }) {
+function NewPartyDocument({ partyId, ...props }: NewDocumentProps & { partyId: string; request?: SpendRequestDetail }) {
   const query = useGetParty(useOrganization().orgId, partyId);
   return (
     <SourceGate title={props.title} query={query}>
@@ -58,14 +74,33 @@ function NewPartyDocument({ partyId, ...props }: NewDocumentProps & { partyId: s
   );
 }
 
+function NewPurchaseBill({ requestId, ...props }: NewDocumentProps & { requestId: string }) {
+  const query = useGetSpendRequest(useOrganization().orgId, requestId);
+  const canViewParties = useHasPermission('parties.view');
+  return (
+    <SourceGate title={props.title} query={query}>
+      {(request, entity) =>
+        request.vendorId && canViewParties ? (
+          <NewPartyDocument {...props} partyId={request.vendorId} request={request} />
+        ) : (
+          <NewDocumentEditor {...props} entity={entity} request={request} />
+        )
+      }
+    </SourceGate>
+  );
+}
+
 export default function NewDocumentScreen({ route }: Pick<RouteProps<'NewInvoice' | 'NewBill'>, 'route'>) {
   const side = getRouteSide(route.name);
   const { documentName, creditName } = DOCUMENT_SIDES[side];
-  const { entityId, partyId, originalId } = route.params ?? {};
+  const { entityId, partyId, originalId, purchaseRequestId } = route.params ?? {};
   const isCredit = originalId !== undefined || route.params?.isCredit === 'true';
   const props = { side, isCredit, title: `New ${(isCredit ? creditName : documentName).toLowerCase()}` };
   if (originalId) {
     return <NewCredit {...props} originalId={originalId} />;
+  }
+  if (purchaseRequestId) {
+    return <NewPurchaseBill {...props} requestId={purchaseRequestId} />;
   }
   if (partyId) {
     return <NewPartyDocument {...props} partyId={partyId} />;

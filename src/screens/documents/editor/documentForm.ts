@@ -2,7 +2,13 @@ import Big from 'big.js';
 import { addDays, differenceInCalendarDays } from 'date-fns';
 import { z } from 'zod';
 import { mapFieldErrors } from '../../../api/ApiError';
-import type { Document, DocumentInput, DocumentLine, Party } from '../../../api/generated/api.schemas';
+import type {
+  Document,
+  DocumentInput,
+  DocumentLine,
+  Party,
+  SpendRequestDetail,
+} from '../../../api/generated/api.schemas';
 import { createDateSchema, createOptionalOptionSchema, createOptionSchema, findAmountError } from '../../../components';
 import {
   exchangeRateSchema,
@@ -32,6 +38,7 @@ const lineFieldsSchema = z.object({
   job: createOptionalOptionSchema(),
   product: createOptionalOptionSchema(),
   class: createOptionalOptionSchema(),
+  billableItemIds: z.array(z.string()),
 });
 
 export type LineValues = z.infer<typeof lineFieldsSchema>;
@@ -105,6 +112,7 @@ export function createLine(previous?: LineValues): LineValues {
     job: null,
     product: null,
     class: null,
+    billableItemIds: [],
   };
 }
 
@@ -138,6 +146,7 @@ function getLineValues(line: DocumentLine, currency: string): LineValues {
     job: toOptionalRecordOption(line.job),
     product: toOptionalRecordOption(line.product),
     class: toOptionalRecordOption(line.class),
+    billableItemIds: line.billableItemIds,
   };
 }
 
@@ -162,12 +171,26 @@ export function getCreditValues(original: Document, today: string): DocumentValu
   return {
     ...createBlankValues(today > original.date ? today : original.date, original.currency),
     party: toRecordOption(original.party),
-    lines: original.lines.map(line => getLineValues(line, original.currency)),
+    lines: original.lines.map(line => ({ ...getLineValues(line, original.currency), billableItemIds: [] })),
   };
 }
 
+/** A bill for the whole of an approved purchase request. */
+export function getPurchaseValues(request: SpendRequestDetail, today: string, vendor?: Party): DocumentValues {
+  const lines = request.lines.map(line => ({
+    ...createLine(),
+    description: line.description ?? request.description,
+    account: toAccountOption(line.account),
+    unitPrice: line.amount,
+    customer: toOptionalRecordOption(line.customer),
+    job: toOptionalRecordOption(line.job),
+    class: toOptionalRecordOption(line.class),
+  }));
+  return { ...createBlankValues(today, request.currency, vendor), currency: request.currency, lines };
+}
+
 /** What the editor fixes when it opens. */
-export type DocumentIdentity = Pick<DocumentInput, 'entityId' | 'isCredit' | 'originalId'>;
+export type DocumentIdentity = Pick<DocumentInput, 'entityId' | 'isCredit' | 'originalId' | 'purchaseRequestId'>;
 
 export function toDocumentInput(values: ValidDocumentValues, identity: DocumentIdentity): DocumentInput {
   return {
@@ -192,6 +215,7 @@ export function toDocumentInput(values: ValidDocumentValues, identity: DocumentI
             jobId: line.job?.value,
             productId: line.product?.value,
             classId: line.class?.value,
+            billableItemIds: line.billableItemIds,
           }
         : [],
     ),

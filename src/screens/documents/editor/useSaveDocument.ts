@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { UseFormSetValue } from 'react-hook-form';
 import type { Document } from '../../../api/generated/api.schemas';
+import { submitBill } from '../../../api/generated/bills';
 import { showSuccess, showToast } from '../../../components';
 import { uploadAttachments } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
@@ -45,5 +46,16 @@ export function useSaveDocument(subject: EditorSubject, setValue: UseFormSetValu
     return posted;
   }
 
-  return { savedDocument, saveDocument, postDocument };
+  async function submitDocument(values: ValidDocumentValues): Promise<Document> {
+    const { document, isAttached } = await storeValues(values);
+    // Approvers get the files that the bill has when it is submitted.
+    if (!isAttached) {
+      return document;
+    }
+    const submitted = await submitBill(orgId, document.id);
+    showSuccess('Submitted for approval');
+    return submitted;
+  }
+
+  return { savedDocument, saveDocument, postDocument, submitDocument };
 }

@@ -13,15 +13,16 @@ import {
   Text,
   tw,
 } from '../../../components';
+import { ReceiptPanel } from '../../../components/receipts/ReceiptPanel';
+import type { ReceiptScanOptions } from '../../../components/receipts/useReceiptScan';
 import { REQUEST_TYPES, SPEND_TYPES } from '../../../components/spend';
 import { CURRENCY_OPTIONS } from '../../../constants/currencies';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useSpendOptions } from '../spendOptions';
 import { SuggestedCategoryField } from './CategoryField';
 import { LineValueField } from './LineValueField';
-import { ReceiptPanel } from './ReceiptPanel';
 import { listPaymentAccounts, type RequestValues } from './requestForm';
-import type { ReceiptScanOptions } from './useReceiptScan';
+import { useApplyReading } from './useApplyReading';
 import { VendorField } from './VendorField';
 
 const TYPE_TABS = Object.values(REQUEST_TYPES).map(value => ({
@@ -76,16 +77,22 @@ function PaymentAccountField({ entityId }: { entityId: string }) {
   );
 }
 
-interface DetailsSectionProps extends ReceiptScanOptions {
+export interface RequestScanOptions extends Omit<ReceiptScanOptions, 'onRead'> {
+  /** The date that a new form starts with. A reading replaces it, unlike a date that the user entered. */
+  defaultDate?: string;
+}
+
+interface DetailsSectionProps extends RequestScanOptions {
   isSplit: boolean;
   asksForReceipt: boolean;
 }
 
 /** The top of an expense, a reimbursement or a purchase request. */
-export function DetailsSection({ isSplit, asksForReceipt, ...scanOptions }: DetailsSectionProps) {
+export function DetailsSection({ isSplit, asksForReceipt, defaultDate, ...scanOptions }: DetailsSectionProps) {
   const { control } = useFormContext<RequestValues>();
   const [type, receipt] = useWatch({ control, name: ['type', 'receipt'] });
   const isWide = useIsWide();
+  const applyReading = useApplyReading(defaultDate);
   const entityId = scanOptions.entity.id;
   const isPurchase = type === 'purchase';
   const currencyProps = { control, name: 'currency', label: 'Currency', options: CURRENCY_OPTIONS } as const;
@@ -100,7 +107,7 @@ export function DetailsSection({ isSplit, asksForReceipt, ...scanOptions }: Deta
   return (
     <FormSection>
       <TypeField />
-      <ReceiptPanel {...scanOptions} showsPrompt={asksForReceipt && !isPurchase}>
+      <ReceiptPanel {...scanOptions} onRead={applyReading} showsPrompt={asksForReceipt && !isPurchase}>
         <VendorField entityId={entityId} />
         <FormRow stacksOnPhone={receipt !== null}>
           <FormDateField control={control} name="date" label="Date" />

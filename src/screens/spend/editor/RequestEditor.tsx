@@ -10,12 +10,11 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { SpendDraftPayload } from '../spendDraftKind';
 import { AllowanceSection } from './AllowanceSection';
-import { DetailsSection } from './DetailsSection';
+import { DetailsSection, type RequestScanOptions } from './DetailsSection';
 import { LinksSection } from './LinksSection';
 import { requestSchema, type RequestValues } from './requestForm';
 import { AllocationSection, RequestLinesEditor } from './RequestLines';
 import { RoutePreviewSection, SubmissionBar } from './RoutePreview';
-import type { ReceiptScanOptions } from './useReceiptScan';
 import { useSaveRequest, type SaveOptions } from './useSaveRequest';
 
 const RESTART_WARNING =
@@ -52,7 +51,7 @@ function ReadOnlyAttachments({ recordId }: { recordId: string }) {
   );
 }
 
-interface RequestEditorProps extends Omit<SaveOptions, 'entityId'>, ReceiptScanOptions {
+interface RequestEditorProps extends Omit<SaveOptions, 'entityId'>, RequestScanOptions {
   entity: Entity;
   initialValues: RequestValues;
   /** Defaults to "New …" for the form's type. */

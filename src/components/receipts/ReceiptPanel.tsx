@@ -1,18 +1,17 @@
 import type { PropsWithChildren } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { Image, View } from 'react-native';
-import { ActionRow, Avatar, Banner, Button, Icon, mergeClasses, Sheet, Text, Touchable, tw } from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useIsWide } from '../../../hooks/useIsWide';
-import { useServices } from '../../../services/ServicesContext';
-import type { PickedFile } from '../../../services/types';
-import type { ReceiptFields } from '../../../utils/receipts/parseReceiptText';
-import type { RequestValues } from './requestForm';
-import { useReceiptScan, type ReceiptScan, type ReceiptScanOptions } from './useReceiptScan';
+import { ActionRow, Avatar, Banner, Button, Icon, mergeClasses, Sheet, Text, Touchable, tw } from '..';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsWide } from '../../hooks/useIsWide';
+import { useServices } from '../../services/ServicesContext';
+import type { PickedFile } from '../../services/types';
+import type { ReceiptFields } from '../../utils/receipts/parseReceiptText';
+import { useReceiptScan, type ReceiptScan, type ReceiptScanOptions, type ReceiptValues } from './useReceiptScan';
 
 const PREVIEW_WIDTH = 720;
 
-function ReceiptPrompt({ scan }: { scan: ReceiptScan }) {
+function ReceiptPrompt({ scan, noun }: { scan: ReceiptScan; noun: string }) {
   const isWide = useIsWide();
   const buttonProps = { variant: 'secondary', size: 'small', style: !isWide && tw`grow` } as const;
   return (
@@ -25,7 +24,7 @@ function ReceiptPrompt({ scan }: { scan: ReceiptScan }) {
       <View style={mergeClasses('flex-row items-center gap-3', isWide && 'flex-1')}>
         <Avatar icon="text-recognition" />
         <View style={tw`flex-1`}>
-          <Text weight="medium">Add the receipt</Text>
+          <Text weight="medium">{`Add the ${noun}`}</Text>
           <Text variant="secondary">We fill in the vendor, date and total.</Text>
         </View>
       </View>
@@ -37,14 +36,15 @@ function ReceiptPrompt({ scan }: { scan: ReceiptScan }) {
   );
 }
 
-function ReceiptPicture({ receipt, scan }: { receipt: PickedFile; scan: ReceiptScan }) {
+function ReceiptPicture({ receipt, scan, noun }: { receipt: PickedFile; scan: ReceiptScan; noun: string }) {
   const isWide = useIsWide();
   const preview = useDisclosure();
-  const imageProps = { source: { uri: receipt.uri }, alt: 'Receipt', resizeMode: 'contain' } as const;
+  const title = noun.replace(/^./, letter => letter.toUpperCase());
+  const imageProps = { source: { uri: receipt.uri }, alt: title, resizeMode: 'contain' } as const;
   return (
     <View style={isWide ? tw`w-56` : tw`w-28`}>
       <Touchable
-        aria-label="Enlarge the receipt"
+        aria-label={`Enlarge the ${noun}`}
         highlight="opacity"
         onPress={preview.open}
         style={tw`min-h-40 flex-1 overflow-hidden rounded-card border border-border bg-neutralSurface`}
@@ -56,13 +56,13 @@ function ReceiptPicture({ receipt, scan }: { receipt: PickedFile; scan: ReceiptS
       </Touchable>
       <Button
         label="Remove"
-        accessibilityLabel="Remove the receipt"
+        accessibilityLabel={`Remove the ${noun}`}
         variant="text"
         size="small"
         onPress={scan.removeReceipt}
       />
       <Sheet
-        title="Receipt"
+        title={title}
         width={PREVIEW_WIDTH}
         footer={<ActionRow actions={[{ label: 'Done', onPress: preview.close }]} />}
         {...preview.props}
@@ -73,20 +73,28 @@ function ReceiptPicture({ receipt, scan }: { receipt: PickedFile; scan: ReceiptS
   );
 }
 
-function ReadingBanner({ reading, isReading }: { reading: ReceiptFields | null; isReading: boolean }) {
+function ReadingBanner({
+  reading,
+  isReading,
+  noun,
+}: {
+  reading: ReceiptFields | null;
+  isReading: boolean;
+  noun: string;
+}) {
   if (isReading) {
-    return <Banner isInset icon="text-recognition" message="Reading the receipt…" />;
+    return <Banner isInset icon="text-recognition" message={`Reading the ${noun}…`} />;
   }
   if (!reading) {
     return null;
   }
   const unreadFields = (['vendor', 'date', 'total'] as const).filter(field => !reading[field]);
   if (unreadFields.length === 0) {
-    return <Banner isInset tone="success" message="Read from the receipt. Check it against the picture." />;
+    return <Banner isInset tone="success" message={`Read from the ${noun}. Check it against the picture.`} />;
   }
   const message =
     unreadFields.length === 3
-      ? "We couldn't read this receipt. Enter the details yourself."
+      ? `We couldn't read this ${noun}. Enter the details yourself.`
       : `We couldn't read the ${unreadFields.join(' or ')}. Fill it in, and check the rest.`;
   return <Banner isInset tone="warning" message={message} />;
 }
@@ -94,12 +102,19 @@ function ReadingBanner({ reading, isReading }: { reading: ReceiptFields | null; 
 interface ReceiptPanelProps extends ReceiptScanOptions {
   /** Whether to ask for a receipt while there is none. */
   showsPrompt: boolean;
+  /** What the picture shows, in lower case. Defaults to "receipt". */
+  noun?: string;
 }
 
 /** Puts the fields that a receipt fills in beside its picture. */
-export function ReceiptPanel({ showsPrompt, children, ...scanOptions }: PropsWithChildren<ReceiptPanelProps>) {
+export function ReceiptPanel({
+  showsPrompt,
+  noun = 'receipt',
+  children,
+  ...scanOptions
+}: PropsWithChildren<ReceiptPanelProps>) {
   const { CaptureView } = useServices().receiptCamera;
-  const { control } = useFormContext<RequestValues>();
+  const { control } = useFormContext<ReceiptValues>();
   const [receipt, reading] = useWatch({ control, name: ['receipt', 'ocrData'] });
   const scan = useReceiptScan(scanOptions);
   const gap = useIsWide() ? 'gap-4' : 'gap-3';
@@ -108,10 +123,10 @@ export function ReceiptPanel({ showsPrompt, children, ...scanOptions }: PropsWit
       {!receipt && scan.cameraNotice && (
         <Banner isInset tone="warning" icon="camera-outline" message={scan.cameraNotice} />
       )}
-      {receipt && <ReadingBanner reading={reading} isReading={scan.isReading} />}
-      {!receipt && showsPrompt && <ReceiptPrompt scan={scan} />}
+      {receipt && <ReadingBanner noun={noun} reading={reading} isReading={scan.isReading} />}
+      {!receipt && showsPrompt && <ReceiptPrompt noun={noun} scan={scan} />}
       <View style={mergeClasses('flex-row', gap)}>
-        {receipt && <ReceiptPicture receipt={receipt} scan={scan} />}
+        {receipt && <ReceiptPicture noun={noun} receipt={receipt} scan={scan} />}
         <View style={mergeClasses('min-w-0 flex-1', gap)}>{children}</View>
       </View>
       {scan.isCameraOpen && <CaptureView onFinish={scan.finishCapture} />}

@@ -1,46 +1,40 @@
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
-import type { Entity } from '../../../api/generated/api.schemas';
-import { showErrorToast, showToast } from '../../../components';
-import { MAX_ATTACHMENT_BYTE_COUNT } from '../../../components/records/attachmentFiles';
-import { useServices } from '../../../services/ServicesContext';
-import type { CaptureResult, PickedFile } from '../../../services/types';
-import type { ReceiptFields } from '../../../utils/receipts/parseReceiptText';
-import type { RequestValues } from './requestForm';
+import type { Entity } from '../../api/generated/api.schemas';
+import { showErrorToast, showToast } from '..';
+import { MAX_ATTACHMENT_BYTE_COUNT } from '../records/attachmentFiles';
+import { useServices } from '../../services/ServicesContext';
+import type { CaptureResult, PickedFile } from '../../services/types';
+import type { ReceiptFields } from '../../utils/receipts/parseReceiptText';
 
 const CAMERA_NOTICES: Partial<Record<CaptureResult['status'], string>> = {
-  denied: "The camera wasn't allowed. Choose a picture of the receipt instead.",
-  blocked: 'The camera is turned off for Ledgerspan in your settings. Choose a picture of the receipt instead.',
-  unavailable: 'No camera is available. Choose a picture of the receipt instead.',
+  denied: "The camera wasn't allowed. Choose a picture instead.",
+  blocked: 'The camera is turned off for Ledgerspan in your settings. Choose a picture instead.',
+  unavailable: 'No camera is available. Choose a picture instead.',
 };
+
+/** The fields that the surrounding form must have. */
+export interface ReceiptValues {
+  receipt: PickedFile | null;
+  ocrData: ReceiptFields | null;
+}
 
 export interface ReceiptScanOptions {
   entity: Entity;
-  /** The date that a new form starts with. A reading replaces it, unlike a date that the user entered. */
-  defaultDate?: string;
+  /** Fills in the form. `previous` is the reading of a picture that was replaced. */
+  onRead: (reading: ReceiptFields, previous: ReceiptFields | null) => void;
   /** Opens the camera at once, and is called if the user closes it without a picture. */
   onCancelFirstCapture?: () => void;
 }
 
-/** Reads a receipt, and fills in the fields that the user has not typed. */
-function useReceiptReading({ entity, defaultDate }: ReceiptScanOptions) {
+function useReceiptReading({ entity, onRead }: ReceiptScanOptions) {
   const { receiptReader } = useServices();
-  const { getValues, setValue, formState } = useFormContext<RequestValues>();
+  const { getValues, setValue } = useFormContext<ReceiptValues>();
   const [readingUri, setReadingUri] = useState<string>();
   const lastReading = useRef<ReceiptFields>(null);
-  const shouldValidate = formState.isSubmitted;
 
   function applyReading(reading: ReceiptFields) {
-    const suggestValue = (name: 'vendorName' | 'date' | 'lines.0.amount', field: keyof ReceiptFields, initial = '') => {
-      if (['', initial, lastReading.current?.[field]].includes(getValues(name))) {
-        setValue(name, reading[field] ?? '', { shouldDirty: true, shouldValidate });
-      }
-    };
-    suggestValue('vendorName', 'vendor');
-    suggestValue('date', 'date', defaultDate);
-    if (getValues('lines').length === 1) {
-      suggestValue('lines.0.amount', 'total');
-    }
+    onRead(reading, lastReading.current);
     lastReading.current = reading;
     setValue('ocrData', reading);
   }
