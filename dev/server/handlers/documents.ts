@@ -1,4 +1,10 @@
-import type { Document, DocumentPage, PickerPage } from '../../../src/api/generated/api.schemas';
+import type {
+  Document,
+  DocumentPage,
+  InvoiceMailings,
+  NewInvoiceMailing,
+  PickerPage,
+} from '../../../src/api/generated/api.schemas';
 import { sumAmounts } from '../../../src/utils/money';
 import { DRAFT_BILL, DRAFT_INVOICE, EURO_CUSTOMER, OPEN_INVOICE } from '../documentFixtures';
 import { findRecord, type InMemoryServer } from '../InMemoryServer';
@@ -32,12 +38,26 @@ function registerSideHandlers(server: InMemoryServer, collection: string, draft:
   server.on(`POST ${path}/:id/void`, () => storeDocument({ ...documents[0], status: 'void', allowedActions: [] }));
 }
 
+function registerMailingHandlers(server: InMemoryServer): void {
+  const mailings: InvoiceMailings = { customerEmail: 'payables@alder.example', items: [] };
+  server.on('GET /orgs/:orgId/invoices/:id/mailings', () => mailings);
+  server.on<NewInvoiceMailing>('POST /orgs/:orgId/invoices/:id/mailings', ({ body }) => {
+    mailings.items.unshift({
+      id: `mailing-${mailings.items.length}`,
+      recipient: body.recipient,
+      sentAt: new Date().toISOString(),
+    });
+    return mailings.items[0];
+  });
+}
+
 /** Serves invoices and bills, with one customer and one vendor. A saved document becomes a fixture. */
 export function registerDocumentHandlers(server: InMemoryServer, records: DocumentRecords = {}): void {
   const vendor = { ...EURO_CUSTOMER, ...DRAFT_BILL.party, kind: 'vendor', currency: 'USD' };
   const options: Record<string, PickerPage['items']> = { customers: [EURO_CUSTOMER], vendors: [vendor] };
   registerSideHandlers(server, 'invoices', DRAFT_INVOICE, records);
   registerSideHandlers(server, 'bills', DRAFT_BILL, records);
+  registerMailingHandlers(server);
   registerAttachmentHandlers(server);
   server.on('GET /orgs/:orgId/billable-items', request => getPage([], request));
   server.on('GET /orgs/:orgId/tax-codes', request => getPage([], request));

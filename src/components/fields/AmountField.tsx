@@ -15,7 +15,7 @@ const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-pun
 export interface AmountFieldProps extends ValueFieldProps {
   /** Sets the decimals, and is shown inside the field. */
   currency?: string;
-  /** For a quantity, rate or number of hours: the most decimals it takes. It is then shown without trailing zeros. */
+  /** For a quantity, rate or number of hours: the most decimals it takes. Without `currency`, it has no trailing zeros. */
   maxDecimals?: number;
   allowsNegative?: boolean;
 }
@@ -28,10 +28,11 @@ export function AmountField({ currency, maxDecimals, allowsNegative, ...props }:
     if (!isDecimal(value)) {
       return value;
     }
+    const decimals = Math.max(currencyDecimals, countDecimals(value));
     // Grouping is left out where "1,234" would be ambiguous when edited.
     return maxDecimals === undefined
-      ? formatNumber(value, { decimals: Math.max(currencyDecimals, countDecimals(value)) })
-      : Big(value).toFixed();
+      ? formatNumber(value, { decimals })
+      : Big(value).toFixed(currency ? decimals : undefined);
   };
   return (
     <ParsedTextField

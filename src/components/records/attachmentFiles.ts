@@ -64,13 +64,16 @@ function readDataUrl(blob: Blob): Promise<string> {
 }
 
 /** A stored picture as a data URL, because a browser's `Image` cannot send the access token. */
-export function useAttachmentImage(attachment: Pick<Attachment, 'id'>) {
-  const url = getAttachmentUrl(useOrganization().orgId, attachment.id);
+export function useStoredImage(url: string, staleTime: number | 'static') {
   return useQuery({
     ...NOT_PERSISTED,
     queryKey: [url],
     queryFn: async ({ signal }) => readDataUrl((await downloadFile({ url, signal })).content),
-    staleTime: 'static',
+    staleTime,
     gcTime: 60_000,
   });
+}
+
+export function useAttachmentImage(attachment: Pick<Attachment, 'id'>) {
+  return useStoredImage(getAttachmentUrl(useOrganization().orgId, attachment.id), 'static');
 }

@@ -1,4 +1,4 @@
-export { pendingFilesSchema, uploadAttachments, useAttachmentImage } from './attachmentFiles';
+export { pendingFilesSchema, uploadAttachments, useAttachmentImage, useStoredImage } from './attachmentFiles';
 export { AttachmentsSection, FormAttachments } from './AttachmentsSection';
 export { EditGate } from './EditGate';
 export { EntityGate } from './EntityGate';

@@ -11,6 +11,7 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
   journal_entry: id => ({ name: 'JournalEntry', params: { id } }),
   overhead_pool: () => ({ name: 'OverheadPools', params: undefined }),
   invoice: id => ({ name: 'Invoice', params: { id } }),
+  invoice_details: entityId => ({ name: 'InvoiceDetails', params: { entityId } }),
   bill: id => ({ name: 'Bill', params: { id } }),
   job: id => ({ name: 'Job', params: { id } }),
   project: id => ({ name: 'Project', params: { id } }),

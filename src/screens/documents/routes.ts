@@ -31,6 +31,7 @@ export type DocumentParams = {
   EditBill: { id: string };
   RecurringInvoices: undefined;
   RecurringBills: undefined;
+  InvoiceDetails: { entityId?: string } | undefined;
 };
 
 const loadList = () => import('./list/DocumentsScreen');
@@ -48,6 +49,7 @@ export const documentRoutes: AreaRoutes<DocumentParams> = {
   NewInvoice: { ...INVOICE_RECORD, path: 'sales/invoices/new', title: 'New invoice', permissions: ['invoices.create'], load: loadNew },
   Invoice: { ...INVOICE_RECORD, path: 'sales/invoices/:id', title: 'Invoice', permissions: ['invoices.view'], load: loadDetail },
   EditInvoice: { ...INVOICE_RECORD, path: 'sales/invoices/:id/edit', title: 'Edit invoice', permissions: ['invoices.edit'], load: loadEdit },
+  InvoiceDetails: { ...INVOICE_RECORD, path: 'sales/invoice-details', title: 'Invoice details', permissions: ['organization.manage'], load: () => import('./delivery/InvoiceDetailsScreen') },
   Bills: { path: 'purchases/bills', title: 'Bills', permissions: ['bills.view'], load: loadList },
   NewBill: { ...BILL_RECORD, path: 'purchases/bills/new', title: 'New bill', permissions: ['bills.create'], load: loadNew },
   Bill: { ...BILL_RECORD, path: 'purchases/bills/:id', title: 'Bill', permissions: ['bills.view'], load: loadDetail },

@@ -2,6 +2,8 @@ import type { DocumentSide } from '../../../api/generated/api.schemas';
 import { Card, DetailScreen, Section, Text } from '../../../components';
 import { AttachmentsSection } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
+import { MailingsSection } from '../delivery/MailingsSection';
+import { useDelivery } from '../delivery/useDelivery';
 import { getKindName } from '../documentDisplay';
 import { DOCUMENT_SIDES, useDocument } from '../documentSides';
 import { DocumentLines } from './DocumentLines';
@@ -21,6 +23,7 @@ export function DocumentDetail({ side, id, onDeleted }: DocumentDetailProps) {
   const query = useDocument(side, id);
   const { name: entityName } = useEntityScope(query.data?.entityId);
   const { pinnedActions, menuActions, dialogs } = useDocumentActions(query.data, onDeleted);
+  const delivery = useDelivery(query.data);
   return (
     <>
       <DetailScreen
@@ -28,8 +31,8 @@ export function DocumentDetail({ side, id, onDeleted }: DocumentDetailProps) {
         subtitle={entityName}
         query={query}
         history={query.data && { type: recordType, id }}
-        menuActions={menuActions}
-        getPinnedActions={() => pinnedActions}
+        menuActions={[delivery.menuAction, ...menuActions]}
+        getPinnedActions={() => [delivery.pinnedAction, ...pinnedActions]}
       >
         {document => (
           <>
@@ -43,6 +46,7 @@ export function DocumentDetail({ side, id, onDeleted }: DocumentDetailProps) {
                 </Card>
               </Section>
             ) : null}
+            {delivery.mailings.length > 0 && <MailingsSection mailings={delivery.mailings} />}
             <AttachmentsSection
               recordType={recordType}
               recordId={document.id}
@@ -52,6 +56,7 @@ export function DocumentDetail({ side, id, onDeleted }: DocumentDetailProps) {
         )}
       </DetailScreen>
       {dialogs}
+      {delivery.sheet}
     </>
   );
 }

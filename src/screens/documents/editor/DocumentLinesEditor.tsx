@@ -16,16 +16,12 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { calculateLineAmount, describePricing } from '../linePricing';
 import { createLine, PRICING_DECIMAL_COUNT, type DocumentValues, type LineValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
-import { LineAccountField, LineAmount, LineTaxField, useTaxCodes } from './LineFields';
+import { LineAccountField, LineAmount, LinePriceField, LineTaxField, useTaxCodes } from './LineFields';
 
 /** An invoice's lines take the invoice's customer. */
 const DIMENSIONS = { sales: ['job', 'product', 'class'], purchases: ['job', 'product', 'class', 'customer'] } as const;
 
-const NUMBER_COLUMNS = [
-  { key: 'qty', title: 'Quantity', width: 76 },
-  { key: 'unitPrice', title: 'Price', width: 104 },
-  { key: 'discountPercent', title: 'Discount %', width: 88 },
-] as const;
+const NUMBER_LAYOUT = { align: 'right', isHalfWidth: true } as const;
 
 function createColumns(
   control: Control<DocumentValues>,
@@ -34,10 +30,13 @@ function createColumns(
   isWide: boolean,
 ): (LineColumn | false)[] {
   const fieldProps = { control, isDisabled: Boolean(subject.lockedReason) };
-  const createNumberColumn = (layout: (typeof NUMBER_COLUMNS)[number]): LineColumn => ({
+  const createNumberColumn = (layout: {
+    key: 'qty' | 'discountPercent';
+    title: string;
+    width: number;
+  }): LineColumn => ({
     ...layout,
-    align: 'right',
-    isHalfWidth: true,
+    ...NUMBER_LAYOUT,
     render: index => (
       <FormAmountField
         {...fieldProps}
@@ -69,7 +68,15 @@ function createColumns(
       render: index => <FormTextField control={control} name={`lines.${index}.description`} label="Description" />,
     },
     { key: 'account', title: 'Account', flex: 1.5, render: index => <LineAccountField {...{ index, subject }} /> },
-    ...NUMBER_COLUMNS.map(createNumberColumn),
+    createNumberColumn({ key: 'qty', title: 'Quantity', width: 76 }),
+    {
+      ...NUMBER_LAYOUT,
+      key: 'unitPrice',
+      title: 'Price',
+      width: 104,
+      render: index => <LinePriceField {...{ index, subject }} />,
+    },
+    createNumberColumn({ key: 'discountPercent', title: 'Discount %', width: 88 }),
     { key: 'tax', title: 'Tax', isHalfWidth: true, render: index => <LineTaxField {...{ index, subject }} /> },
     ...dimensions.map(createDimensionColumn),
     isWide && {

@@ -1,12 +1,20 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useListTaxCodes } from '../../../api/generated/tax';
-import { Amount, FormPickerField, FormSelectField, Text, tw, type PickerSource } from '../../../components';
+import {
+  Amount,
+  FormAmountField,
+  FormPickerField,
+  FormSelectField,
+  Text,
+  tw,
+  type PickerSource,
+} from '../../../components';
 import { useRecordSource, type RecordOption } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatNumber } from '../../../utils/money';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { calculateLineAmount } from '../linePricing';
-import type { DocumentValues } from './documentForm';
+import { PRICING_DECIMAL_COUNT, type DocumentValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
 
 interface LineFieldProps {
@@ -35,6 +43,20 @@ export function LineAccountField({ index, subject }: LineFieldProps) {
       {...{ control, source }}
       name={`lines.${index}.account`}
       label="Account"
+      isDisabled={Boolean(subject.lockedReason)}
+    />
+  );
+}
+
+export function LinePriceField({ index, subject }: LineFieldProps) {
+  const { control } = useFormContext<DocumentValues>();
+  const currency = useWatch({ control, name: 'currency' });
+  return (
+    <FormAmountField
+      {...{ control, currency }}
+      name={`lines.${index}.unitPrice`}
+      label="Price"
+      maxDecimals={PRICING_DECIMAL_COUNT}
       isDisabled={Boolean(subject.lockedReason)}
     />
   );

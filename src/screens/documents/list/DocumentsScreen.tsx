@@ -7,7 +7,7 @@ import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { DocumentDetail } from '../detail/DocumentDetail';
 import { DOCUMENT_SIDES, getRouteSide } from '../documentSides';
 import type { DocumentListParams, NewDocumentParams } from '../routes';
@@ -57,6 +57,7 @@ export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 
   const navigation = useAppNavigation();
   const { orgId, entityParam } = useEntityScope();
   const search = useSearch();
+  const canEditDetails = useCanOpenRoute()('InvoiceDetails') && side === 'sales';
   const filterSheet = useDisclosure();
   const [sort, setSort] = useState<ListInvoicesSort>('newest');
   const filters = parseFilters(route.params ?? {});
@@ -73,10 +74,17 @@ export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 
     <ListScreen
       title={title}
       actions={[
-        { label: 'Filter', icon: 'filter-variant', onPress: filterSheet.open },
         newAction && { ...newAction, icon: 'plus', isPrimary: true },
+        { label: 'Filter', icon: 'filter-variant', onPress: filterSheet.open },
       ]}
-      menuActions={[creditAction && { ...creditAction, icon: 'arrow-u-left-top' }]}
+      menuActions={[
+        creditAction && { ...creditAction, icon: 'arrow-u-left-top' },
+        canEditDetails && {
+          label: 'Logo and invoice details',
+          icon: 'card-account-details-outline',
+          onPress: () => navigation.navigate('InvoiceDetails'),
+        },
+      ]}
       header={<DocumentFilterBar {...filterProps} />}
       footer={<DocumentTotalBar totals={query.data?.pages[0].totals ?? []} status={filters.status} />}
       query={query}
