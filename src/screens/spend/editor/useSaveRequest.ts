@@ -67,7 +67,7 @@ export function useSaveRequest(
       files: receipt ? [receipt, ...files] : files,
       onFilesChange: replaceFiles,
     });
-    if (body.type !== 'purchase' && !values.lines[0].allowanceKind) {
+    if ((body.type === 'expense' || body.type === 'reimbursement') && !values.lines[0].allowanceKind) {
       storeReceiptType(userId, body.type);
     }
     confirmSave(intent, saved !== null);
