@@ -126,7 +126,10 @@ pub async fn sum_lines(
 
     if grouping.column.is_some() {
         // PostgreSQL expects nearly a group per line, and with its default memory would sort the lines on disk.
-        sqlx::query("SET LOCAL work_mem = '32MB'").execute(&mut *db).await?;
+        // It also underrates the numeric sums, and so would leave its parallel workers unused.
+        let settings =
+            "SET LOCAL work_mem = '32MB'; SET LOCAL parallel_tuple_cost = 0; SET LOCAL parallel_setup_cost = 100";
+        sqlx::raw_sql(settings).execute(&mut *db).await?;
     }
     // The best plan depends on the dates and filters, so no generic plan is kept.
     let query = sql.build().persistent(false).try_map(|row| read_sum(&row, grouping));

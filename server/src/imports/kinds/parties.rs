@@ -72,7 +72,7 @@ impl Importer for CustomerImporter {
             matrix_layout: None,
         },
         template: "name,code,email,phone,address,currency,terms,tax_id\r\n\
-                   Alder Clinics,C-100,accounts@alder.example,503 555 0142,\"12 Elm St, Portland, OR 97205\",USD,30,\r\n",
+                   Brightwell Foods,C-100,accounts@brightwell.example,503 555 0142,\"12 Elm St, Portland, OR 97205\",USD,30,\r\n",
     };
     type Record = FileParty;
 
