@@ -54,7 +54,7 @@ function DetailsForm({ entity, details, hasLogo }: DetailsFormProps) {
       submitActions={[{ label: 'Save', onSubmit: saveDetails }]}
     >
       <LogoSection entityId={entity.id} hasLogo={hasLogo} />
-      <FormSection title="Sender" icon="office-building-outline" description={`Printed under ${entity.name}.`}>
+      <FormSection title="Sender" icon="office-building-outline" description="Printed under the legal name.">
         <FormTextField control={control} name="address" label="Address" multiline />
         <FormRow stacksOnPhone>
           <FormTextField control={control} name="taxNumber" label="Tax number" autoCapitalize="characters" />
