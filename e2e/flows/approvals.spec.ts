@@ -1,5 +1,7 @@
 import type { Page } from '@playwright/test';
-import { expect, expectAccessible, test } from '../support';
+import { createOrganization } from '../../dev/api/organizations';
+import type { Entity, NewEntity } from '../../src/api/generated/api.schemas';
+import { expect, expectAccessible, test, TEST_URLS } from '../support';
 import { submitClaim } from '../support/spendRequests';
 
 function getButton(page: Page, name: string) {
@@ -54,4 +56,18 @@ test('a policy routes a request through two approvers, who see it arrive', async
   await expect(page.getByText('Policy: Large claims, version 1')).toBeVisible();
   await approveOpenRequest(page);
   await expect(page.getByRole('button', { name: /^Posted/ })).toBeVisible();
+});
+
+test("an e-mail's link opens a request of the member's other organization", async ({ page, organization, signIn }) => {
+  const owner = await createOrganization(TEST_URLS, 'Zenith Group', organization.admin);
+  const entity = await owner.api.post<Entity, NewEntity>('/entities', {
+    name: 'Zenith Inc.',
+    baseCurrency: 'USD',
+    fiscalStartMonth: 1,
+    country: 'US',
+  });
+  const { id } = await submitClaim(owner, entity, '120');
+  await signIn(organization.admin, `/spend/${id}?org=${owner.organizationId}`);
+  await expect(page.getByText('Requested by')).toBeVisible();
+  await expect(page).toHaveURL(`/spend/${id}`);
 });
