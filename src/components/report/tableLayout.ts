@@ -58,7 +58,7 @@ function measureContent(report: Report, column: ReportColumn): number {
   const longestValue = values.reduce((longest, value) => (value.length > longest.length ? value : longest), '0');
   const text = formatCell(longestValue, column, report.currency);
   const separatorCount = text.replace(/[^.,]/g, '').length;
-  const headingWidth = Math.min(column.label.length * HEADING_CHARACTER_WIDTH, MAX_HEADING_WIDTH);
+  const headingWidth = Math.min((column.label.length + 0.5) * HEADING_CHARACTER_WIDTH, MAX_HEADING_WIDTH);
   return Math.max((text.length - separatorCount / 2 + 0.5) * DIGIT_WIDTH, headingWidth);
 }
 
