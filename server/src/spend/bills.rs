@@ -98,6 +98,15 @@ pub async fn submit_bill(tx: &mut WriteTransaction, bill: BillContent) -> ApiRes
     .await?;
     let mut transition = Transition::begin_unchecked(tx, request).await?;
     start_approval(tx, &mut transition).await?;
+    let editor_ids = sqlx::query_scalar!(
+        r#"SELECT DISTINCT user_id AS "user_id!" FROM audit_events WHERE record_id = $1 AND action = 'update' AND user_id IS NOT NULL"#,
+        bill_id,
+    )
+    .fetch_all(tx.db())
+    .await?;
+    if let Some(submission) = &mut transition.request.submission {
+        submission.excluded_user_ids.extend(editor_ids);
+    }
     transition.store(tx, AuditAction::Submit).await?;
     Ok(transition.request.id)
 }

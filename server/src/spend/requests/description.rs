@@ -19,7 +19,7 @@ use crate::{
     spend::{
         activity::list_activities,
         budget::list_budget_effects,
-        model::{Request, SpendStatus, Submission},
+        model::{Request, SpendFlagKind, SpendStatus, Submission},
     },
     transaction::ReadTransaction,
 };
@@ -64,10 +64,8 @@ pub async fn describe_request(
     directory: &Directory,
 ) -> ApiResult<SpendRequestDetail> {
     let access = tx.access();
-    let may_see_budgets =
-        access.has_permission(Permission::SpendApprove) || access.has_permission(Permission::BudgetsView);
     let budgets = match &request.submission {
-        Some(submission) if may_see_budgets && request.status == SpendStatus::Submitted => {
+        Some(submission) if can_see_budgets(&access) && request.status == SpendStatus::Submitted => {
             list_budget_effects(tx, request, &submission.line_base_amounts).await?
         }
         _ => Vec::new(),
@@ -95,13 +93,20 @@ fn build_request(
         let mut candidates = roster.list_candidates(route, &subject).into_iter();
         candidate = candidates.find(|candidate| is_pending && candidate.user_id == access.user_id);
     }
+    let mut flags = request.submission.as_ref().map(|submission| submission.flags.clone()).unwrap_or_default();
+    // The share of the budget would let a requester work out its amount.
+    flags.retain(|flag| flag.kind != SpendFlagKind::NearBudget || can_see_budgets(access));
     Ok(SpendRequest {
         record,
-        flags: request.submission.as_ref().map(|submission| submission.flags.clone()).unwrap_or_default(),
+        flags,
         approval,
         is_above_own_limit: candidate.is_some_and(|candidate| !candidate.has_authority),
         allowed_actions: list_allowed_actions(request, access, candidate.is_some()),
     })
+}
+
+fn can_see_budgets(access: &Access) -> bool {
+    access.has_permission(Permission::SpendApprove) || access.has_permission(Permission::BudgetsView)
 }
 
 fn build_record(request: &Request, labels: &Labels, directory: &Directory) -> SpendRecord {

@@ -124,7 +124,7 @@ async fn list_exceeded_caps(
     Ok(messages.map(|message| build_flag(SpendFlagKind::CapExceeded, message)).collect())
 }
 
-/// The message gives no amounts, because the requester reads it too.
+/// The over-budget message gives no amounts, because the requester reads it too.
 fn check_budget(effect: &BudgetEffect) -> Option<SpendFlag> {
     if effect.remaining < Decimal::ZERO {
         return Some(build_flag(SpendFlagKind::OverBudget, format!("Over the {} budget", effect.account.name)));

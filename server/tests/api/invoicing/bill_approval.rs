@@ -130,3 +130,17 @@ async fn approved_bill_is_not_in_the_spend_report() {
     let path = "/reports/spend?groupBy=account&from=2026-01-01&to=2026-12-31";
     assert_eq!(fixture.books.client.get(path).await.expect_status(200)["rows"], json!([]));
 }
+
+#[tokio::test]
+async fn member_who_edited_a_bill_cannot_approve_it() {
+    let fixture = InvoicingFixture::start().await;
+    create_policy(&fixture, json!(["bill"])).await;
+    let (admin, staff) = (&fixture.books.client, fixture.app.add_member(&fixture.organization, "staff").await);
+    let bill = staff.post("/bills", fixture.build_document("bills", "10", json!({})).await).await.expect_status(201);
+    let changes = fixture.build_document("bills", "2000", json!({"version": bill["version"]})).await;
+    admin.patch(&get_path(&bill, ""), changes).await.expect_status(200);
+    let bill = staff.post(&get_path(&bill, "/submit"), json!({})).await.expect_status(200);
+    let request =
+        admin.get(&format!("/spend/{}", bill["approval"]["requestId"].as_str().unwrap())).await.expect_status(200);
+    decide_request(admin, &request, "approve").await.expect_status(403);
+}

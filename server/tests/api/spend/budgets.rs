@@ -82,3 +82,11 @@ async fn closing_a_purchase_request_releases_its_commitment() {
     let request = get_as_approver(&fixture, &fixture.submit_request(json!({})).await).await;
     assert_eq!(request["budgets"][0]["committed"], "0.00");
 }
+
+#[tokio::test]
+async fn share_of_the_budget_is_shown_only_to_the_approver() {
+    let fixture = start_with_travel_budget().await;
+    let request = fixture.submit_request(json!({"type": "purchase", "amount": "950"})).await;
+    assert_eq!(request["flags"], json!([]));
+    assert_eq!(get_as_approver(&fixture, &request).await["flags"][0]["message"], "Takes budget to 95%");
+}
