@@ -60,8 +60,7 @@ pub async fn load_periods(
 
     let mut periods = Vec::new();
     for range in ranges {
-        let lines =
-            LineSet { entity_ids: scope.list_entity_ids(), range: *range, conditions: selection.list_conditions() };
+        let lines = LineSet::new(&tx.access(), scope.list_entity_ids(), *range, selection.list_conditions());
         let mut rates = Vec::new();
         if !foreign_entities.is_empty() {
             let entity_ids = foreign_entities.iter().map(|entity| entity.id).collect();

@@ -3,6 +3,7 @@
 //! It reads whole months from `dimension_period_totals` when at most one dimension of the lines matters, and
 //! everything else from the covering indexes of the journal lines.
 
+use chrono::Days;
 use ledgerspan_domain::{
     account::Dimension,
     calendar::{DateRange, Month},
@@ -13,7 +14,11 @@ use sqlx::{PgConnection, Postgres, QueryBuilder, Row, postgres::PgRow};
 use uuid::Uuid;
 
 use super::{dimension::Field, rates::MonthlyRate};
-use crate::{database::collect_column, statements::Timeline};
+use crate::{
+    access::{Access, Permission},
+    database::collect_column,
+    statements::Timeline,
+};
 
 /// Enough that the error over all rows stays far below a minor unit.
 const TRANSLATED_DECIMAL_COUNT: u32 = 10;
@@ -43,9 +48,15 @@ pub struct LineSet {
     pub entity_ids: Vec<Uuid>,
     pub range: DateRange,
     pub conditions: Vec<Condition>,
+    /// Counts time postings on the first of their month, because one day's labor can be one person's cost.
+    pub hides_labor_dates: bool,
 }
 
 impl LineSet {
+    pub fn new(access: &Access, entity_ids: Vec<Uuid>, range: DateRange, conditions: Vec<Condition>) -> Self {
+        Self { entity_ids, range, conditions, hides_labor_dates: !access.has_permission(Permission::CostRatesView) }
+    }
+
     pub fn with_conditions(&self, conditions: impl IntoIterator<Item = Condition>) -> Self {
         let mut lines = self.clone();
         lines.conditions.extend(conditions);
@@ -59,10 +70,25 @@ impl LineSet {
             [entity_id] => sql.push(" WHERE entity_id = ").push_bind(entity_id),
             _ => sql.push(" WHERE entity_id = ANY(").push_bind(self.entity_ids.clone()).push(")"),
         };
-        sql.push(" AND date BETWEEN ").push_bind(self.range.from).push(" AND ").push_bind(self.range.to);
+        self.push_dates(sql);
         for condition in &self.conditions {
             condition.push_sql(sql, condition.field.get_column_name());
         }
+    }
+
+    fn push_dates(&self, sql: &mut QueryBuilder<Postgres>) {
+        let DateRange { from, to } = self.range;
+        let labor_from = Month::containing(from - Days::new(1)).add_months(1).first_day();
+        let labor_to = Month::containing(to).last_day();
+        if !self.hides_labor_dates || (labor_from, labor_to) == (from, to) {
+            sql.push(" AND date BETWEEN ").push_bind(from).push(" AND ").push_bind(to);
+            return;
+        }
+        sql.push(" AND date BETWEEN ").push_bind(from).push(" AND ").push_bind(labor_to);
+        sql.push(" AND CASE WHEN account_id IN (SELECT id FROM accounts WHERE entity_id = ANY(");
+        sql.push_bind(self.entity_ids.clone()).push(") AND system_role IN ('job_labor', 'labor_absorbed'))");
+        sql.push(" AND (SELECT source FROM journal_entries posting WHERE posting.id = entry_id) = 'time'");
+        sql.push(" THEN date >= ").push_bind(labor_from).push(" ELSE date <= ").push_bind(to).push(" END");
     }
 }
 

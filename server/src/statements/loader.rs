@@ -14,7 +14,7 @@ use super::{
     queries::{self, AccountGroups, GroupSum},
     timeline::{Timeline, get_span},
 };
-use crate::{error::ApiResult, fx, report::ReportScope, transaction::ReadTransaction};
+use crate::{access::Permission, error::ApiResult, fx, report::ReportScope, transaction::ReadTransaction};
 
 /// Earlier than any entry and any comparison with a prior period.
 const START_OF_BOOKS: NaiveDate = NaiveDate::from_ymd_opt(1000, 1, 1).expect("a valid date");
@@ -126,6 +126,10 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
     let timeline = Timeline::new(&selection.ranges);
     let mut sums = queries::sum_whole_months(tx.db(), &whole_months, &timeline).await?;
     sums.extend(queries::sum_partial_months(tx.db(), &partial_months, &timeline).await?);
+    // One day's labor can be one person's cost.
+    if !tx.access().has_permission(Permission::CostRatesView) {
+        sums.extend(queries::sum_labor_shifts(tx.db(), &partial_months, &timeline).await?);
+    }
     sums.extend(queries::sum_by_day(tx.db(), &days, timeline.span.to).await?);
     if selection.merges_earnings {
         let entity_ids = scope.list_entity_ids();

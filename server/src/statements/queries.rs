@@ -102,6 +102,39 @@ pub async fn sum_partial_months(
     .await
 }
 
+/// What to add to `sum_partial_months` so that time postings count on the first of their month. A posting's two lines
+/// move together, so no subtotal changes.
+pub async fn sum_labor_shifts(
+    db: &mut PgConnection,
+    groups: &AccountGroups,
+    timeline: &Timeline,
+) -> sqlx::Result<Vec<GroupSum>> {
+    let (starts, ends): (Vec<_>, Vec<_>) = timeline.partial_ranges.iter().map(|part| (part.from, part.to)).unzip();
+    sqlx::query_as!(
+        GroupSum,
+        r#"
+        SELECT group_index AS "group_index!", start_date AS "date!",
+            sum(base_amount * ((start_date = month)::integer - (line.date BETWEEN start_date AND end_date)::integer)) AS "amount!"
+        FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
+        JOIN accounts ON accounts.id = selected.account_id AND system_role IN ('job_labor', 'labor_absorbed')
+        CROSS JOIN (
+            SELECT *, start_date - extract(day FROM start_date)::integer + 1 AS month
+            FROM unnest($3::date[], $4::date[]) AS part (start_date, end_date)
+        ) part
+        JOIN journal_lines line
+            ON line.account_id = accounts.id AND line.date >= month AND line.date < (month + interval '1 month')::date
+        JOIN journal_entries entry ON entry.id = line.entry_id AND entry.source = 'time'
+        GROUP BY group_index, start_date
+        "#,
+        &groups.account_ids,
+        &groups.group_indexes,
+        &starts,
+        &ends,
+    )
+    .fetch_all(db)
+    .await
+}
+
 /// An entity's income and expenses in one month, both as debits less credits.
 pub struct MonthlyEarnings {
     pub entity_id: Uuid,

@@ -1,7 +1,10 @@
 use serde_json::{Value, json};
 
 use super::{Fixture, get_entry_path};
-use crate::support::{books::collect_field, get_id};
+use crate::support::{
+    TestClient,
+    {books::collect_field, get_id},
+};
 
 const NO_RATE: [&Value; 2] = [&Value::Null, &Value::Null];
 
@@ -109,4 +112,47 @@ async fn viewer_does_not_see_hours_by_person() {
     fixture.enter_time(json!({})).await;
     let performance = viewer.get(&format!("/jobs/{}/performance", fixture.job_id)).await.expect_status(200);
     assert_eq!(performance["memberHours"], json!([]));
+}
+
+/// The value under `column` of the row whose label ends with `label`, or null without such a row.
+async fn get_report_value(client: &TestClient, query: &str, label: &str, column: &str) -> Value {
+    let report = client.get(&format!("/reports/{query}")).await.expect_status(200);
+    let row = report["rows"].as_array().unwrap().iter().find(|row| row["label"].as_str().unwrap().ends_with(label));
+    row.map_or(Value::Null, |row| row["values"][column].clone())
+}
+
+/// Enters 8 hours on 2 June and 1 hour on 22 June, and returns a Viewer.
+async fn enter_two_days(fixture: &Fixture) -> TestClient {
+    fixture.enter_time(json!({"date": "2026-06-02"})).await;
+    fixture.enter_time(json!({"hours": "1"})).await;
+    fixture.app.add_member(&fixture.organization, "viewer").await
+}
+
+#[tokio::test]
+async fn viewers_profitability_counts_labor_on_the_first_of_its_month() {
+    let fixture = Fixture::create().await;
+    let viewer = enter_two_days(&fixture).await;
+    let mut margins = Vec::new();
+    for dates in ["from=2026-06-01&to=2026-06-05", "from=2026-06-22&to=2026-06-22"] {
+        margins.push(
+            get_report_value(&viewer, &format!("profitability?dimension=job&{dates}"), "Lakeside", "margin").await,
+        );
+    }
+    assert_eq!(margins, [json!("-360.00"), Value::Null]);
+}
+
+#[tokio::test]
+async fn viewers_statement_counts_labor_on_the_first_of_its_month() {
+    let fixture = Fixture::create().await;
+    let viewer = enter_two_days(&fixture).await;
+    let query = "profit-and-loss?from=2026-06-01&to=2026-06-05";
+    assert_eq!(get_report_value(&viewer, query, "Job labor", "amount").await, "360.00");
+}
+
+#[tokio::test]
+async fn admins_statement_counts_labor_on_its_own_day() {
+    let fixture = Fixture::create().await;
+    enter_two_days(&fixture).await;
+    let query = "profit-and-loss?from=2026-06-01&to=2026-06-05";
+    assert_eq!(get_report_value(&fixture.books.client, query, "Job labor", "amount").await, "320.00");
 }
