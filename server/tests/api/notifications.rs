@@ -38,7 +38,8 @@ async fn notification_mail_links_to_its_screen() {
     let (app, organization) = TestApp::start_with_organization().await;
     notify_member(&app, &organization, &organization.admin, &organization.entity_id).await;
     let mail = app.mailer.list_mail("owner@example.com").pop().unwrap();
-    assert!(mail.body.ends_with("http://127.0.0.1:8080/spend/1\n"), "body={}", mail.body);
+    let expected_link = format!("http://127.0.0.1:8080/spend/1?org={}\n", organization.id);
+    assert!(mail.body.ends_with(&expected_link), "body={}", mail.body);
 }
 
 #[tokio::test]
