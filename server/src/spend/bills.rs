@@ -30,6 +30,7 @@ pub struct BillContent {
     pub author_id: Uuid,
     pub vendor: Party,
     pub reference: Option<String>,
+    pub purchase_request_id: Option<Uuid>,
     pub date: NaiveDate,
     pub currency: Currency,
     pub amount: Decimal,
@@ -49,7 +50,7 @@ impl From<BillContent> for Content {
             vendor_id: Some(bill.vendor.id),
             vendor_name: Some(bill.vendor.name),
             payment_account_id: None,
-            purchase_request_id: None,
+            purchase_request_id: bill.purchase_request_id,
             ocr_data: None,
             lines: bill.lines,
         }

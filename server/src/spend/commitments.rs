@@ -53,9 +53,14 @@ pub(super) async fn synchronize_commitments(
     Ok(())
 }
 
-/// A linked expense consumes from its submission on, because it then counts as pending itself.
+/// A linked expense consumes from its submission on, because it then counts as pending itself. A bill's request
+/// consumes only while it is pending, because the bill consumes when it is posted.
 fn get_consumption(request: &Request) -> Option<(Uuid, Decimal)> {
-    let is_live = matches!(request.status, SpendStatus::Submitted | SpendStatus::Approved | SpendStatus::Paid);
+    let is_live = match request.status {
+        SpendStatus::Submitted => true,
+        SpendStatus::Approved | SpendStatus::Paid => request.content.spend_type != SpendType::Bill,
+        _ => false,
+    };
     let submission = request.submission.as_ref().filter(|_| is_live)?;
     Some((request.content.purchase_request_id?, submission.get_base_amount()))
 }

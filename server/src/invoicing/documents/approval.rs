@@ -128,6 +128,7 @@ async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument)
         author_id: document.created_by,
         vendor: get_party(tx, content.party_id).await?,
         reference: content.reference.clone(),
+        purchase_request_id: content.purchase_request_id,
         date: content.date,
         currency: content.currency,
         amount: content.total,

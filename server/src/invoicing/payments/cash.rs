@@ -131,6 +131,7 @@ async fn check_advance_needs_no_approval(
         author_id: tx.user_id(),
         vendor: get_party(tx, vendor_id).await?,
         reference: None,
+        purchase_request_id: None,
         date: *input.date,
         currency: input.currency,
         amount,

@@ -94,8 +94,34 @@ async fn bill_within_its_purchase_request_consumes_it() {
     let fixture = InvoicingFixture::start().await;
     let purchase = create_approved_purchase(&fixture).await;
     fixture.post_document("bills", "420", json!({"purchaseRequestId": purchase["id"]})).await;
-    let path = crate::spend::fixture::get_path(&purchase, "");
-    assert_eq!(fixture.books.client.get(&path).await.expect_status(200)["committedAmount"], "80.00");
+    assert_eq!(get_committed_amount(&fixture, &purchase).await, "80.00");
+}
+
+/// Returns an approved purchase request of 500, and a bill of 600 against it that waits for approval.
+async fn submit_bill_above_purchase(fixture: &InvoicingFixture) -> (Value, Value) {
+    let purchase = create_approved_purchase(fixture).await;
+    let draft = fixture.create_draft("bills", "600", json!({"purchaseRequestId": purchase["id"]})).await;
+    (purchase, fixture.act_on(&draft, "/submit").await.expect_status(200))
+}
+
+async fn get_committed_amount(fixture: &InvoicingFixture, purchase: &Value) -> Value {
+    let path = crate::spend::fixture::get_path(purchase, "");
+    fixture.books.client.get(&path).await.expect_status(200)["committedAmount"].clone()
+}
+
+#[tokio::test]
+async fn pending_bill_is_not_also_committed() {
+    let fixture = InvoicingFixture::start().await;
+    let (purchase, _) = submit_bill_above_purchase(&fixture).await;
+    assert_eq!(get_committed_amount(&fixture, &purchase).await, "0.00");
+}
+
+#[tokio::test]
+async fn deleting_a_pending_bill_restores_the_commitment() {
+    let fixture = InvoicingFixture::start().await;
+    let (purchase, bill) = submit_bill_above_purchase(&fixture).await;
+    fixture.books.client.delete(&get_path(&bill, "")).await.expect_status(204);
+    assert_eq!(get_committed_amount(&fixture, &purchase).await, "500.00");
 }
 
 #[tokio::test]
