@@ -12,6 +12,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 const LOCK_NOT_AVAILABLE: &str = "55P03";
+const CHARACTER_NOT_IN_REPERTOIRE: &str = "22021";
 const NUMERIC_VALUE_OUT_OF_RANGE: &str = "22003";
 
 pub type ApiResult<T> = Result<T, ApiError>;
@@ -72,6 +73,11 @@ impl ApiError {
     pub fn invalid_field(field: impl Into<String>, message: impl Into<String>) -> Self {
         let message = message.into();
         Self::invalid(message.clone()).with_field_error(field, message)
+    }
+
+    /// PostgreSQL cannot store or compare NUL in text.
+    pub fn null_character() -> Self {
+        Self::invalid("The text contains a null character. Remove it and try again.")
     }
 
     pub fn too_many_requests(cause: &str, wait_time: TimeDelta) -> Self {
@@ -145,6 +151,7 @@ impl From<sqlx::Error> for ApiError {
             Some(LOCK_NOT_AVAILABLE) => {
                 Self::conflict("entity_locked", "These books are busy with a longer task. Try again in a moment.")
             }
+            Some(CHARACTER_NOT_IN_REPERTOIRE) => Self::null_character(),
             Some(NUMERIC_VALUE_OUT_OF_RANGE) => Self::invalid("An amount is too large to record."),
             _ => Self::internal(error),
         }

@@ -56,6 +56,10 @@ function summarizeRequests(requests: SpendRequestDetail[]): SpendSummary {
 
 export function registerSpendSummaryHandler(server: InMemoryServer, requests: SpendRequestDetail[] = []): void {
   server.on('GET /orgs/:orgId/spend/summary', () => summarizeRequests(requests));
+  server.on('GET /orgs/:orgId/spend/decision-counts', () => ({
+    approvedCount: requests.filter(VIEW_FILTERS.approved).length,
+    rejectedCount: requests.filter(request => request.status === 'rejected').length,
+  }));
 }
 
 function registerBatchHandlers(server: InMemoryServer, batches: ReimbursementBatch[]): void {

@@ -77,10 +77,6 @@ impl Directory {
         self.members.iter().find(|member| member.user_id == user_id)
     }
 
-    pub fn find_user_id(&self, email: &str) -> Option<Uuid> {
-        self.people.iter().find(|(_, person)| person.email.eq_ignore_ascii_case(email)).map(|(user_id, _)| *user_id)
-    }
-
     /// The people whose name contains `search`, in any case.
     pub fn search_user_ids(&self, search: &str) -> Vec<Uuid> {
         let search = search.trim().to_lowercase();

@@ -87,12 +87,11 @@ fn parse_json(bytes: &[u8]) -> ApiResult<Value> {
     let value = serde_json::from_slice(bytes)
         .map_err(|error| ApiError::invalid(format!("The request is not valid JSON: {error}.")))?;
     if contains_nul(&value) {
-        return Err(ApiError::invalid("The text contains a null character. Remove it and try again."));
+        return Err(ApiError::null_character());
     }
     Ok(value)
 }
 
-/// PostgreSQL cannot store NUL in text.
 fn contains_nul(value: &Value) -> bool {
     match value {
         Value::String(text) => text.contains('\0'),

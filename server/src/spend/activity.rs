@@ -66,8 +66,12 @@ pub async fn insert_activity(
 ) -> ApiResult<()> {
     let is_automatic = matches!(activity.kind, SpendActivityKind::Reminded | SpendActivityKind::Escalated);
     sqlx::query!(
-        "INSERT INTO spend_activities (id, organization_id, entity_id, request_id, kind, user_id, on_behalf_of, comment, at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
+        "INSERT INTO spend_activities (id, organization_id, entity_id, request_id, kind, user_id, on_behalf_of, comment, at,
+                                       wait_time)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, (
+             SELECT $9 - at FROM spend_activities
+             WHERE $5 IN ('signed_off', 'approved') AND request_id = $4 AND kind IN ('submitted', 'restarted', 'signed_off')
+             ORDER BY id DESC LIMIT 1))",
         Uuid::now_v7(),
         tx.organization_id(),
         request.entity_id,

@@ -132,6 +132,12 @@ impl Submission {
         self.line_base_amounts.iter().sum()
     }
 
+    /// The vendor's e-mail address can change, or its owner can join, after the submission.
+    pub fn with_excluded_user(mut self, user_id: Option<Uuid>) -> Self {
+        self.excluded_user_ids.extend(user_id.filter(|user_id| !self.excluded_user_ids.contains(user_id)));
+        self
+    }
+
     pub fn to_subject(&self) -> Subject {
         Subject { group_amount: self.facts.group_amount, excluded_user_ids: self.excluded_user_ids.clone() }
     }

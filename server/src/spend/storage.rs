@@ -30,8 +30,9 @@ pub async fn load_requests(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> Ap
                   type AS "spend_type: SpendType", payee_id, date, description, currency AS "currency: Currency", amount,
                   vendor_id, vendor_name, payment_account_id, purchase_request_id, ocr_data AS "ocr_data: Json<ReceiptReading>",
                   submission AS "submission: Json<Submission>", route AS "route: Json<Route>", remind_at, escalate_at,
-                  approver_id, comment, decided_at, entry_id, batch_id
-           FROM spend_requests WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY array_position($1, id)"#,
+                  approver_id, comment, decided_at, entry_id, batch_id,
+                  (SELECT user_id FROM vendor_users WHERE vendor_id = request.vendor_id) AS vendor_user_id
+           FROM spend_requests request WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY array_position($1, id)"#,
         request_ids,
         &tx.access().list_entity_ids(),
     )
@@ -60,7 +61,7 @@ pub async fn load_requests(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> Ap
             ocr_data: row.ocr_data.map(|json| json.0),
             lines: lines_by_request.remove(&row.id).unwrap_or_default(),
         },
-        submission: row.submission.map(|json| json.0),
+        submission: row.submission.map(|json| json.0.with_excluded_user(row.vendor_user_id)),
         progress: Progress {
             route: row.route.map(|json| json.0),
             remind_at: row.remind_at,

@@ -1,4 +1,5 @@
 import type { SpendFlag, SpendRequest, SpendType } from '../../api/generated/api.schemas';
+import { useProfile } from '../../hooks/useOrganization';
 import { Badge } from '../primitives/Badge';
 import { SPEND_FLAG_BADGES, SPEND_STATUS_BADGES, SPEND_TYPES } from './spendLabels';
 
@@ -6,9 +7,11 @@ export function SpendTypeBadge({ type }: { type: SpendType }) {
   return <Badge label={SPEND_TYPES[type].label} />;
 }
 
-export function SpendStatusBadge({ request }: { request: Pick<SpendRequest, 'status' | 'allowedActions'> }) {
+export function SpendStatusBadge({ request }: { request: Pick<SpendRequest, 'status' | 'approval'> }) {
+  const { id } = useProfile();
+  const isWaitingForMember = request.approval?.waitingFor.some(member => member.userId === id);
   const badge = SPEND_STATUS_BADGES[request.status];
-  return <Badge {...badge} label={request.allowedActions.includes('approve') ? 'Waiting for you' : badge.label} />;
+  return <Badge {...badge} label={isWaitingForMember ? 'Waiting for you' : badge.label} />;
 }
 
 /** Render inside a BadgeRow. */

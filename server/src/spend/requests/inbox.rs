@@ -32,8 +32,9 @@ pub async fn list_inbox(
     let user_id = tx.user_id();
     let rows = sqlx::query!(
         r#"SELECT id, entity_id, group_amount, route AS "route!: Json<Route>",
+                  (SELECT user_id FROM vendor_users WHERE vendor_id = request.vendor_id) AS vendor_user_id,
                   submission -> 'excluded_user_ids' AS "excluded_user_ids!: Json<Vec<Uuid>>"
-           FROM spend_requests WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2"#,
+           FROM spend_requests request WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2"#,
         &rosters.keys().copied().collect::<Vec<_>>(),
         user_id,
     )
@@ -41,7 +42,8 @@ pub async fn list_inbox(
     .await?;
 
     let items = rows.into_iter().filter_map(|row| {
-        let subject = Subject { group_amount: row.group_amount, excluded_user_ids: row.excluded_user_ids.0 };
+        let mut subject = Subject { group_amount: row.group_amount, excluded_user_ids: row.excluded_user_ids.0 };
+        subject.excluded_user_ids.extend(row.vendor_user_id);
         let candidates = rosters[&row.entity_id].list_candidates(&row.route, &subject);
         let own = candidates.iter().find(|candidate| candidate.user_id == user_id)?;
         // An approver could sign off on any amount, but the inbox holds only what waits for them or they can settle.

@@ -6,7 +6,7 @@ use super::{
     NewSpendRequest, SpendRequestDetail,
     listing::{self, SpendFilter, SpendRequestPage},
     service::{self, SpendRequestChanges},
-    summary::{self, SpendSummary},
+    summary::{self, DecisionCounts, SpendSummary},
 };
 use crate::{
     access::{
@@ -24,6 +24,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
     config
         .service(list_spend_requests)
         .service(get_spend_summary)
+        .service(count_spend_decisions)
         .service(get_spend_request)
         .service(create_spend_request)
         .service(update_spend_request)
@@ -56,6 +57,13 @@ async fn list_spend_requests(
 #[get("/spend/summary")]
 async fn get_spend_summary(caller: Caller, scope: web::Query<EntityQuery>) -> ApiResult<impl Responder> {
     summary::get_summary(&mut caller.read(READ).await?, scope.entity).await.map(web::Json)
+}
+
+/// Count the approved and the rejected requests.
+#[utoipa::path(tag = "spend", params(OrganizationPath, EntityQuery), responses((status = 200, body = DecisionCounts)))]
+#[get("/spend/decision-counts")]
+async fn count_spend_decisions(caller: Caller, scope: web::Query<EntityQuery>) -> ApiResult<impl Responder> {
+    summary::count_decisions(&mut caller.read(SpendApprove).await?, scope.entity).await.map(web::Json)
 }
 
 /// Get a request with its approval path, budget effect and activity.

@@ -6,7 +6,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::inbox::list_inbox;
-use crate::{approvals::Directory, error::ApiResult, http::EntityScope, transaction::ReadTransaction};
+use crate::{
+    access::Permission, approvals::Directory, error::ApiResult, http::EntityScope, transaction::ReadTransaction,
+};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -31,8 +33,11 @@ pub struct OwedAmount {
 pub async fn get_summary(tx: &mut ReadTransaction, scope: EntityScope) -> ApiResult<SpendSummary> {
     let access = tx.access();
     let entity_ids = access.resolve_entity_ids(scope)?;
-    let directory = Directory::load(tx).await?;
-    let inbox = list_inbox(tx, &access.resolve_entities(scope)?, &directory).await?;
+    let mut inbox = Vec::new();
+    if access.has_permission(Permission::SpendApprove) {
+        let directory = Directory::load(tx).await?;
+        inbox = list_inbox(tx, &access.resolve_entities(scope)?, &directory).await?;
+    }
     let own = sqlx::query!(
         r#"SELECT count(*) FILTER (WHERE status = 'draft') AS "draft_count!",
                   count(*) FILTER (WHERE status = 'submitted') AS "submitted_count!",
@@ -68,4 +73,24 @@ pub async fn get_summary(tx: &mut ReadTransaction, scope: EntityScope) -> ApiRes
             .map(|owed| OwedAmount { amount: owed.currency.round(owed.amount), ..owed })
             .collect(),
     })
+}
+
+/// The decided requests in the member's entities.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DecisionCounts {
+    /// Approved, whether or not they were paid or closed since.
+    pub approved_count: i64,
+    pub rejected_count: i64,
+}
+
+pub async fn count_decisions(tx: &mut ReadTransaction, scope: EntityScope) -> ApiResult<DecisionCounts> {
+    let counts = sqlx::query_as!(
+        DecisionCounts,
+        r#"SELECT count(*) FILTER (WHERE status <> 'rejected') AS "approved_count!",
+                  count(*) FILTER (WHERE status = 'rejected') AS "rejected_count!"
+           FROM spend_requests WHERE entity_id = ANY($1) AND status IN ('approved', 'paid', 'closed', 'rejected')"#,
+        &tx.access().resolve_entity_ids(scope)?,
+    );
+    Ok(counts.fetch_one(tx.db()).await?)
 }

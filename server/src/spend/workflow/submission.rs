@@ -103,7 +103,7 @@ pub async fn freeze_request(
         prior_rate_date: [base_rate, group_rate].iter().filter(|rate| rate.is_prior).map(|rate| rate.date).min(),
         line_base_amounts: split_amount(base_amount, &line_amounts, base_currency).unwrap_or_default(),
         facts: collect_facts(tx, request, group_amount, directory).await?,
-        excluded_user_ids: list_excluded_user_ids(tx, request, directory).await?,
+        excluded_user_ids: list_excluded_user_ids(tx, request).await?,
         policy: None,
         flags: Vec::new(),
     };
@@ -155,16 +155,13 @@ async fn collect_facts(
 }
 
 /// A member is also paid by a request whose vendor has their e-mail address.
-async fn list_excluded_user_ids(
-    tx: &mut ReadTransaction,
-    request: &Request,
-    directory: &Directory,
-) -> ApiResult<Vec<Uuid>> {
-    let vendor_email = sqlx::query_scalar!("SELECT email FROM parties WHERE id = $1", request.content.vendor_id)
-        .fetch_optional(tx.db())
-        .await?;
+async fn list_excluded_user_ids(tx: &mut ReadTransaction, request: &Request) -> ApiResult<Vec<Uuid>> {
+    let vendor_user_id =
+        sqlx::query_scalar!("SELECT user_id FROM vendor_users WHERE vendor_id = $1", request.content.vendor_id)
+            .fetch_optional(tx.db())
+            .await?;
     let mut user_ids = vec![request.requester_id, request.content.payee_id];
-    user_ids.extend(vendor_email.flatten().and_then(|email| directory.find_user_id(&email)));
+    user_ids.extend(vendor_user_id.flatten());
     user_ids.dedup();
     Ok(user_ids)
 }

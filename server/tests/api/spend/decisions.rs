@@ -59,6 +59,26 @@ async fn member_who_is_the_vendor_cannot_approve() {
 }
 
 #[tokio::test]
+async fn member_who_becomes_the_vendor_after_submission_cannot_approve() {
+    let fixture = SpendFixture::start().await;
+    let vendor_id = fixture.books.create("/parties", json!({"kind": "contractor", "name": "Side business"})).await;
+    let request = fixture.submit_request(json!({"vendorId": vendor_id})).await;
+    let changes = json!({"version": 1, "email": "approver@example.com"});
+    fixture.admin.patch(&format!("/parties/{vendor_id}"), changes).await.expect_status(200);
+    decide_request(&fixture.approver, &request, "approve").await.expect_status(403);
+}
+
+#[tokio::test]
+async fn decided_requests_are_counted_by_outcome() {
+    let fixture = SpendFixture::start().await;
+    for verdict in ["approve", "approve", "reject"] {
+        decide_request(&fixture.approver, &fixture.submit_request(json!({})).await, verdict).await.expect_status(200);
+    }
+    let counts = fixture.approver.get("/spend/decision-counts").await.expect_status(200);
+    assert_eq!(counts, json!({"approvedCount": 2, "rejectedCount": 1}));
+}
+
+#[tokio::test]
 async fn sole_admins_request_names_the_remedy() {
     let (_app, organization) = TestApp::start_with_organization().await;
     let body =

@@ -16,7 +16,7 @@ import { useInbox } from './useInbox';
 import { useInboxColumns } from './useInboxColumns';
 
 export default function ApprovalsScreen({ route, navigation }: RouteProps<'Approvals'>) {
-  const { tab, filters, query, summary, scopeName, isNarrowed, listProps } = useInbox(route.params);
+  const { tab, filters, query, summary, decisionCounts, scopeName, isNarrowed, listProps } = useInbox(route.params);
   const { createDecisionAction, listDecisionActions, decisionSheets } = useDecisions();
   const filterSheet = useDisclosure();
   const selection = useSelection();
@@ -29,7 +29,7 @@ export default function ApprovalsScreen({ route, navigation }: RouteProps<'Appro
   const tabs = INBOX_TABS.map(({ value, label, getCount }) => ({
     value,
     label,
-    count: summary && getCount?.(summary),
+    count: getCount({ ...summary, ...decisionCounts }),
   }));
   const ownRequestsAction = isInbox &&
     Boolean(summary?.ownSubmittedCount) && {

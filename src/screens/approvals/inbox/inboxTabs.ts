@@ -1,4 +1,4 @@
-import type { ListSpendRequestsParams, SpendSummary } from '../../../api/generated/api.schemas';
+import type { DecisionCounts, ListSpendRequestsParams, SpendSummary } from '../../../api/generated/api.schemas';
 import type { EmptyStateProps, Sort } from '../../../components';
 
 export interface InboxTab {
@@ -6,7 +6,7 @@ export interface InboxTab {
   label: string;
   params: ListSpendRequestsParams;
   defaultSort: Sort;
-  getCount?: (summary: SpendSummary) => number;
+  getCount: (counts: Partial<SpendSummary & DecisionCounts>) => number | undefined;
   empty: EmptyStateProps;
 }
 
@@ -17,7 +17,7 @@ export const TO_APPROVE_TAB: InboxTab = {
   label: 'To approve',
   params: { view: 'inbox' },
   defaultSort: { key: 'date', direction: 'asc' },
-  getCount: summary => summary.inboxCount,
+  getCount: counts => counts.inboxCount,
   empty: {
     icon: 'check-all',
     tone: 'success',
@@ -31,7 +31,7 @@ export const OWN_TAB: InboxTab = {
   label: 'Yours',
   params: { view: 'mine', status: 'submitted' },
   defaultSort: NEWEST_FIRST,
-  getCount: summary => summary.ownSubmittedCount,
+  getCount: counts => counts.ownSubmittedCount,
   empty: {
     icon: 'timer-sand',
     title: 'None of your requests is waiting',
@@ -47,6 +47,7 @@ export const INBOX_TABS: InboxTab[] = [
     label: 'Approved',
     params: { view: 'approved' },
     defaultSort: NEWEST_FIRST,
+    getCount: counts => counts.approvedCount,
     empty: {
       icon: 'check-decagram-outline',
       title: 'Nothing approved yet',
@@ -58,6 +59,7 @@ export const INBOX_TABS: InboxTab[] = [
     label: 'Rejected',
     params: { status: 'rejected' },
     defaultSort: NEWEST_FIRST,
+    getCount: counts => counts.rejectedCount,
     empty: { icon: 'close-circle-outline', title: 'Nothing rejected', message: 'Rejected requests are kept here.' },
   },
 ];

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { getListSpendRequestsQueryKey, listSpendRequests } from '../../../api/generated/spend';
+import { getListSpendRequestsQueryKey, listSpendRequests, useCountSpendDecisions } from '../../../api/generated/spend';
 import { useListQuery, type Sort } from '../../../components';
-import { useOrganization } from '../../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import { CONSOLIDATED } from '../../../store/sessionStore';
 import type { ApprovalParams } from '../routes';
@@ -30,12 +30,15 @@ export function useInbox(routeParams: ApprovalParams['Approvals'] = {}) {
     queryKey: getListSpendRequestsQueryKey(orgId, params),
     fetchPage: (cursor, signal) => listSpendRequests(orgId, { ...params, cursor }, undefined, signal),
   });
+  const enabled = useHasPermission('spend.approve');
+  const decisionCounts = useCountSpendDecisions(orgId, { entity: params.entity }, { query: { enabled } }).data;
   const shownEntity = entities.length === 1 ? entities[0] : entities.find(({ id }) => id === entityId);
   return {
     tab,
     filters,
     query,
     summary: useInboxSummary(entityId),
+    decisionCounts,
     scopeName: shownEntity?.name ?? 'All entities',
     isNarrowed: Boolean(search.term) || countFilters({ ...filters, entityId: undefined }) > 0,
     listProps: { search, sort, onSortChange: setSort },

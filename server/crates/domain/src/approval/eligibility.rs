@@ -109,8 +109,9 @@ impl Roster {
 
     /// A delegation is not passed on: a delegate's own delegate gains nothing from it.
     fn list_delegates<'a>(&self, available: &[&'a Approver], delegator_id: Uuid) -> impl Iterator<Item = &'a Approver> {
-        available.iter().copied().filter(move |approver| {
-            self.delegations.contains(&Delegation { delegator_id, delegate_id: approver.user_id })
+        let delegations = self.delegations.iter().filter(move |delegation| delegation.delegator_id == delegator_id);
+        delegations.filter_map(|delegation| {
+            available.iter().copied().find(|approver| approver.user_id == delegation.delegate_id)
         })
     }
 }

@@ -13,6 +13,7 @@ pub fn list_rows() -> Vec<Row> {
     vec![
         Row::new("list_spend_requests", ALL_ROLES).after("submit_spend_request"),
         Row::new("get_spend_summary", ALL_ROLES),
+        Row::new("count_spend_decisions", &[Approver]),
         Row::new("create_spend_request", SUBMITTERS).seeded_by(Employee).with_body(request()),
         Row::new("preview_spend_request", SUBMITTERS).with_body(request()).without_event(),
         Row::new("get_spend_request", ALL_ROLES).after("submit_spend_request"),
