@@ -19,6 +19,6 @@ pub use description::describe_document;
 pub use input::{DocumentInput, build_content};
 pub use line_input::DocumentLineInput;
 pub use model::{Content, DocumentKind, DocumentStatus, Line, StoredDocument};
-pub use service::{copy_document, create_document, get_document, insert_draft, post_document};
+pub use service::{copy_document, create_document, get_document, insert_draft, post_document, post_imported_document};
 pub use storage::{load_document, load_documents, mark_void, store_document};
 pub use types::{Document, DocumentSummary};

@@ -13,6 +13,7 @@ use super::{
     storage::{self, load_document, store_document},
 };
 use crate::{
+    access::Permission,
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
     fx::find_rate,
@@ -132,6 +133,28 @@ pub async fn update_document(
 }
 
 pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    post_draft(tx, side, id, true).await
+}
+
+/// Posts a document that a previous system had approved. Only a member who could switch the policies off may skip them,
+/// or an import would be a way around them.
+pub async fn post_imported_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
+    let follows_policies = !tx.access().has_permission(Permission::PoliciesManage);
+    post_draft(tx, side, id, follows_policies).await.map_err(|error| match error.body.code {
+        "approval_required" => ApiError::conflict(
+            "approval_required",
+            "An approval policy covers this bill. Ask someone who manages approval policies to import the file.",
+        ),
+        _ => error,
+    })
+}
+
+async fn post_draft(
+    tx: &mut WriteTransaction,
+    side: DocumentSide,
+    id: Uuid,
+    follows_policies: bool,
+) -> ApiResult<Document> {
     let mut document = load_for_action(tx, side, id, DocumentAction::Post).await?;
     let before = describe_document(tx, &document).await?;
     // A better table rate may have arrived since the draft was saved.
@@ -139,7 +162,9 @@ pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uu
         let entity = tx.get_entity(document.entity_id)?;
         apply_table_rate(tx, &entity, &mut document.content).await?;
     }
-    approval::check_approved(tx, &document).await?;
+    if follows_policies {
+        approval::check_approved(tx, &document).await?;
+    }
     issue_document(tx, &mut document).await?;
     record_change(tx, &document, AuditAction::Post, Some(&before), None).await
 }

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::{import, list_items};
+use super::{import, list_items, send_file};
 use crate::support::{
     TestApp, TestOrganization,
     books::{RECEIVABLE, SALES},
@@ -90,4 +90,32 @@ async fn an_invoice_in_a_closed_month_is_refused_at_its_date() {
     let error = import(&organization, "open-invoices", INVOICES).await.expect_error(422, "import_rows_invalid");
 
     assert_eq!(error["details"]["rowErrors"][0]["column"], "date");
+}
+
+async fn create_bill_policy(organization: &TestOrganization) {
+    let steps = json!([{"kind": "role", "roleId": "admin"}]);
+    let policy = json!({"name": "All bills", "conditions": {"types": ["bill"]}, "steps": steps});
+    organization.admin.post("/approval-policies", policy).await.expect_status(201);
+}
+
+#[tokio::test]
+async fn open_bill_that_an_admin_imports_needs_no_approval() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    create_bill_policy(&organization).await;
+
+    import(&organization, "open-bills", BILLS).await.expect_status(200);
+
+    assert_eq!(list_items(&organization, "bills").await[0]["status"], "open");
+}
+
+#[tokio::test]
+async fn staff_cannot_avoid_a_bill_policy_by_importing() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    create_bill_policy(&organization).await;
+    let staff = app.add_member(&organization, "staff").await;
+
+    let path = format!("/imports/open-bills?entity={}", organization.entity_id);
+    let error = send_file(&staff, &path, BILLS).await.expect_error(422, "import_rows_invalid");
+
+    assert!(error["details"]["rowErrors"][0]["cause"].as_str().unwrap().contains("approval policy"));
 }

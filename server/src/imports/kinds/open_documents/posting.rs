@@ -20,7 +20,9 @@ use crate::{
     },
     invoicing::{
         DocumentSide,
-        documents::{DocumentInput, DocumentLineInput, StoredDocument, build_content, insert_draft, post_document},
+        documents::{
+            DocumentInput, DocumentLineInput, StoredDocument, build_content, insert_draft, post_imported_document,
+        },
     },
     parties::{NewParty, PartyKind, create_party},
     transaction::WriteTransaction,
@@ -121,7 +123,7 @@ impl DocumentPoster {
             ..StoredDocument::new_draft(self.entity_id, self.side, content, tx.user_id())
         };
         insert_draft(tx, &draft).await?;
-        let posted = post_document(tx, self.side, draft.id).await?.summary;
+        let posted = post_imported_document(tx, self.side, draft.id).await?.summary;
         Ok(Some(posted.base_total * posted.kind.get_sign()))
     }
 
