@@ -5,6 +5,7 @@ pub mod documents;
 mod movements;
 pub mod payments;
 pub mod recurring;
+mod search;
 mod side;
 pub mod tax;
 

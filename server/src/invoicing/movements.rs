@@ -29,6 +29,7 @@ pub async fn apply_movements(
          ), changed AS (
              UPDATE documents
              SET balance = balance + amount, base_balance = base_balance + base_amount, version = version + 1,
+                 last_movement_date = greatest(last_movement_date, $3),
                  status = CASE balance + amount WHEN 0 THEN 'paid' WHEN total THEN 'open' ELSE 'partial' END
              FROM movement WHERE documents.id = document_id
              RETURNING organization_id, entity_id, movement.*

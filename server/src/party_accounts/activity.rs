@@ -1,8 +1,6 @@
 //! The changes to a party's balance, one for each journal entry.
 
-use std::collections::BTreeSet;
-
-use chrono::NaiveDate;
+use chrono::{Days, NaiveDate};
 use ledgerspan_domain::currency::Currency;
 use rust_decimal::Decimal;
 use serde::Serialize;
@@ -15,6 +13,9 @@ use crate::{
     parties::Party,
     transaction::ReadTransaction,
 };
+
+const RECENT_ACTIVITY_COUNT: usize = 10;
+const RECENT_PERIOD: Days = Days::new(60);
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -31,27 +32,40 @@ pub struct PartyActivity {
     pub amount: Decimal,
 }
 
-/// Oldest first. Leaves out what nets to nothing within a day: an applied credit, and a posting with its reversal.
-pub async fn load_activity(tx: &mut ReadTransaction, party: &Party, to: NaiveDate) -> ApiResult<Vec<PartyActivity>> {
+/// Newest first. Leaves out what nets to nothing within a day: an applied credit, and a posting with its reversal.
+pub async fn load_activity(
+    tx: &mut ReadTransaction,
+    party: &Party,
+    from: Option<NaiveDate>,
+    to: NaiveDate,
+) -> ApiResult<Vec<PartyActivity>> {
+    // OFFSET 0 keeps each LATERAL an index lookup; as a join, the planner scans the whole table for a large party.
     let rows = sqlx::query!(
-        r#"SELECT entry.id AS entry_id, entry.date, entry.reversed_entry_id IS NOT NULL AS "is_reversal!",
-                  document.id AS document_id, document.number AS "number!", document.kind AS "kind: DocumentKind",
-                  document.currency AS "currency: Currency", change.amount AS "amount!", payment.id AS "payment_id?",
+        r#"SELECT entry.id AS "entry_id!", entry.date AS "date!", entry.reversed_entry_id IS NOT NULL AS "is_reversal!",
+                  document_id AS "document_id!", change.number AS "number!", change.kind AS "kind!: DocumentKind",
+                  currency AS "currency!: Currency", amount AS "amount!", payment_id AS "payment_id?",
                   payment.number AS "payment_number?", payment.kind AS "payment_kind?: PaymentKind"
            FROM (
-               SELECT movement.entry_id, payment_id, (array_agg(document_id))[1] AS document_id,
+               SELECT movement.date, movement.entry_id, payment_id, (array_agg(id))[1] AS document_id, min(number) AS number,
+                      min(kind) AS kind, min(currency) AS currency,
                       sum(CASE kind WHEN 'standard' THEN amount ELSE -amount END) AS amount
-               FROM documents JOIN document_movements movement ON document_id = documents.id
-               WHERE party_id = $1 AND movement.date <= $2 GROUP BY 1, 2
+               FROM documents document, LATERAL (
+                   SELECT date, entry_id, payment_id, amount FROM document_movements
+                   WHERE document_id = document.id AND date BETWEEN coalesce($2, '-infinity'::date) AND $3 OFFSET 0
+               ) movement
+               WHERE party_id = $1 AND last_movement_date >= coalesce($2, '-infinity'::date)
+               GROUP BY 1, 2, 3
            ) change
-           JOIN journal_entries entry ON entry.id = change.entry_id
-           JOIN documents document ON document.id = change.document_id
-           LEFT JOIN payments payment ON payment.id = change.payment_id
-           WHERE change.amount <> 0
+           CROSS JOIN LATERAL (
+               SELECT id, date, number, reversed_entry_id FROM journal_entries WHERE id = change.entry_id OFFSET 0
+           ) entry
+           LEFT JOIN LATERAL (SELECT number, kind FROM payments WHERE id = payment_id OFFSET 0) payment ON true
+           WHERE amount <> 0
                AND NOT EXISTS (SELECT FROM journal_entries WHERE reversed_entry_id = entry.id AND date = entry.date)
-               AND NOT EXISTS (SELECT FROM journal_entries WHERE id = entry.reversed_entry_id AND date = entry.date)
-           ORDER BY entry.date, entry.number"#,
+               AND NOT EXISTS (SELECT FROM journal_entries WHERE id = entry.reversed_entry_id AND date = entry.date OFFSET 0)
+           ORDER BY change.date DESC, entry.number DESC"#,
         party.id,
+        from,
         to,
     )
     .fetch_all(tx.db())
@@ -75,11 +89,30 @@ pub async fn load_activity(tx: &mut ReadTransaction, party: &Party, to: NaiveDat
     Ok(activity.collect())
 }
 
-/// The currencies in `activity`, with the party's default first. Without activity, the default alone.
-pub fn list_currencies(activity: &[PartyActivity], party: &Party) -> Vec<Currency> {
-    let mut currencies = Vec::from_iter(BTreeSet::from_iter(activity.iter().map(|change| change.currency)));
+/// The last 10 changes, newest first. A busy party has them within `RECENT_PERIOD`, so its history is not read.
+pub async fn load_recent_activity(
+    tx: &mut ReadTransaction,
+    party: &Party,
+    today: NaiveDate,
+) -> ApiResult<Vec<PartyActivity>> {
+    let mut activity = load_activity(tx, party, Some(today - RECENT_PERIOD), today).await?;
+    if activity.len() < RECENT_ACTIVITY_COUNT {
+        activity = load_activity(tx, party, None, today).await?;
+    }
+    activity.truncate(RECENT_ACTIVITY_COUNT);
+    Ok(activity)
+}
+
+/// The currencies of the party's posted documents, with its default first. Without any, the default alone.
+pub async fn list_currencies(tx: &mut ReadTransaction, party: &Party) -> ApiResult<Vec<Currency>> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT DISTINCT currency AS "currency: Currency" FROM documents
+           WHERE party_id = $1 AND last_movement_date IS NOT NULL ORDER BY 1"#,
+        party.id,
+    );
+    let mut currencies = query.fetch_all(tx.db()).await?;
     currencies.sort_by_key(|currency| *currency != party.currency);
-    if currencies.is_empty() { vec![party.currency] } else { currencies }
+    Ok(if currencies.is_empty() { vec![party.currency] } else { currencies })
 }
 
 fn get_payment_name(kind: PaymentKind) -> &'static str {

@@ -9,7 +9,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::activity::{PartyActivity, list_currencies, load_activity};
+use super::activity::{PartyActivity, list_currencies, load_recent_activity};
 use crate::{
     error::ApiResult,
     http::EntityScope,
@@ -24,7 +24,6 @@ use crate::{
 };
 
 const MAX_OPEN_DOCUMENT_COUNT: usize = 50;
-const RECENT_ACTIVITY_COUNT: usize = 10;
 
 #[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -115,7 +114,6 @@ pub async fn add_balances(tx: &mut ReadTransaction, parties: Vec<Party>) -> ApiR
 pub async fn get_account(tx: &mut ReadTransaction, party: &Party) -> ApiResult<PartyAccount> {
     let side = DocumentSide::of_party(party.kind);
     let (scope, items) = load_party_items(tx, party).await?;
-    let activity = load_activity(tx, party, scope.today).await?;
     let describe_item = |item: &OpenItem| PartyOpenDocument {
         id: item.document_id,
         label: format!("{} {}", item.kind.get_name(side), item.number),
@@ -129,8 +127,8 @@ pub async fn get_account(tx: &mut ReadTransaction, party: &Party) -> ApiResult<P
     Ok(PartyAccount {
         balance: sum_balance(&items, &scope),
         open_documents: items.iter().take(MAX_OPEN_DOCUMENT_COUNT).map(describe_item).collect(),
-        currencies: list_currencies(&activity, party),
-        activity: activity.into_iter().rev().take(RECENT_ACTIVITY_COUNT).collect(),
+        currencies: list_currencies(tx, party).await?,
+        activity: load_recent_activity(tx, party, scope.today).await?,
     })
 }
 

@@ -9,7 +9,7 @@ use rust_decimal::Decimal;
 use super::activity::{PartyActivity, list_currencies, load_activity};
 use crate::{
     error::ApiResult,
-    invoicing::DocumentSide,
+    invoicing::{DocumentSide, aging::load_open_items},
     parties::Party,
     report::{Column, ColumnType, DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind, check_row_count},
     transaction::ReadTransaction,
@@ -22,12 +22,18 @@ pub async fn build_statement(
     range: DateRange,
     currency: Option<Currency>,
 ) -> ApiResult<Report> {
-    let activity = load_activity(tx, party, range.to).await?;
-    let currencies = list_currencies(&activity, party);
+    let activity = load_activity(tx, party, Some(range.from), range.to).await?;
+    let currencies = list_currencies(tx, party).await?;
     let currency = currency.or(currencies.first().copied()).unwrap_or(party.currency);
-    let (earlier, changes): (Vec<&PartyActivity>, Vec<_>) =
-        activity.iter().filter(|change| change.currency == currency).partition(|change| change.date < range.from);
+    let changes: Vec<&PartyActivity> = activity.iter().rev().filter(|change| change.currency == currency).collect();
     check_row_count(changes.len())?;
+
+    let side = DocumentSide::of_party(party.kind);
+    let open_items = load_open_items(tx, scope, side, range.to).await?.items;
+    let sum_closing_balance = |currency: Currency| -> Decimal {
+        let items = open_items.iter().filter(|item| (item.party_id, item.currency) == (party.id, currency));
+        items.map(|item| item.amount).sum()
+    };
 
     let mut report = scope.create_report("Statement of account");
     report.currency = currency;
@@ -38,13 +44,13 @@ pub async fn build_statement(
         Column::new("amount", "Amount", ColumnType::Amount),
         Column::new("balance", "Balance", ColumnType::Amount),
     ];
-    let opening_balance: Decimal = earlier.iter().map(|change| change.amount).sum();
+    let opening_balance = sum_closing_balance(currency) - changes.iter().map(|change| change.amount).sum::<Decimal>();
     let mut balance = opening_balance;
     if !changes.is_empty() || !balance.is_zero() {
         report.rows.push(Row::new(RowKind::Subtotal, "opening", "Opening balance").with_value("balance", balance));
         for change in &changes {
             balance += change.amount;
-            report.rows.push(build_row(change, DocumentSide::of_party(party.kind)).with_value("balance", balance));
+            report.rows.push(build_row(change, side).with_value("balance", balance));
         }
         report.rows.push(Row::new(RowKind::Total, "closing", "Closing balance").with_value("balance", balance));
     }
@@ -54,8 +60,9 @@ pub async fn build_statement(
     report.add_total("openingBalance", "Opening balance", opening_balance);
     report.add_total("charges", "Charges", charges);
     report.add_total("credits", "Payments and credits", opening_balance + charges - balance);
-    let other_currencies = currencies.into_iter().filter(|other| *other != currency);
-    report.notes.extend(other_currencies.filter_map(|other| describe_other_balance(&activity, other)));
+    for other in currencies.into_iter().filter(|other| *other != currency) {
+        report.notes.extend(describe_other_balance(sum_closing_balance(other), other));
+    }
     Ok(report)
 }
 
@@ -70,9 +77,7 @@ fn build_row(change: &PartyActivity, side: DocumentSide) -> Row {
         .with_drill_down(drill_down)
 }
 
-fn describe_other_balance(activity: &[PartyActivity], currency: Currency) -> Option<Note> {
-    let balance: Decimal =
-        activity.iter().filter(|change| change.currency == currency).map(|change| change.amount).sum();
+fn describe_other_balance(balance: Decimal, currency: Currency) -> Option<Note> {
     let text = format!("A further balance of {} has its own statement.", currency.format_amount(balance));
     (!balance.is_zero()).then_some(Note { kind: NoteKind::Information, text })
 }

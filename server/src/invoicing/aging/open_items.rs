@@ -42,23 +42,19 @@ pub async fn load_open_items(
     side: DocumentSide,
     as_of: NaiveDate,
 ) -> ApiResult<OpenItems> {
-    // Working back from today's balances reads only open documents and later movements, not all of history.
+    // A document was open on `as_of` only if it is open now or has moved since, so all others are never read.
     let query = sqlx::query_as!(
         OpenItem,
         r#"SELECT document.id AS document_id, document.entity_id, number AS "number!", document.kind AS "kind: DocumentKind",
                   party_id, party.name AS party_name, date, due_date, document.currency AS "currency: Currency",
-                  open.amount AS "amount!", open.base_amount AS "report_amount!"
-           FROM (
-               SELECT id, sum(amount) AS amount, sum(base_amount) AS base_amount
-               FROM (
-                   SELECT id, balance AS amount, base_balance AS base_amount FROM documents
-                   WHERE entity_id = ANY($1) AND side = $2 AND balance > 0
-                   UNION ALL
-                   SELECT document_id, -amount, -base_amount FROM document_movements WHERE entity_id = ANY($1) AND date > $3
-               ) changes GROUP BY id HAVING sum(amount) <> 0 OR sum(base_amount) <> 0
-           ) open
-           JOIN documents document ON document.id = open.id JOIN parties party ON party.id = party_id
-           WHERE side = $2"#,
+                  balance - later.amount AS "amount!", base_balance - later.base_amount AS "report_amount!"
+           FROM documents document JOIN parties party ON party.id = party_id, LATERAL (
+               SELECT coalesce(sum(amount), 0) AS amount, coalesce(sum(base_amount), 0) AS base_amount
+               FROM document_movements movement
+               WHERE last_movement_date > $3 AND document_id = document.id AND movement.date > $3
+           ) later
+           WHERE document.entity_id = ANY($1) AND side = $2 AND (balance > 0 OR last_movement_date > $3 AND date <= $3)
+               AND (balance <> later.amount OR base_balance <> later.base_amount)"#,
         &scope.list_entity_ids(),
         side as _,
         as_of,

@@ -8,10 +8,10 @@ use uuid::Uuid;
 
 use super::{DocumentSummary, description::describe_summaries, load_documents};
 use crate::{
-    database::{build_search_pattern, collect_column},
+    database::collect_column,
     error::ApiResult,
     http::{AccountingDate, EntityScope, PageQuery, split_page},
-    invoicing::DocumentSide,
+    invoicing::{DocumentSide, search::Search},
     transaction::ReadTransaction,
 };
 
@@ -92,8 +92,9 @@ pub async fn list_documents(
     filter: &DocumentFilter,
     page: &PageQuery,
 ) -> ApiResult<DocumentPage> {
+    let search = Search::resolve(tx, filter.search.as_deref()).await?;
     let mut query = QueryBuilder::new("SELECT id, date, due_date, base_total");
-    push_source(&mut query, tx, side, scope, filter)?;
+    push_source(&mut query, tx, side, scope, filter, search.as_ref())?;
     push_order(&mut query, filter.sort.unwrap_or_default(), page.decode_cursor()?);
     query.push(" LIMIT ").push_bind(page.get_fetch_limit());
     // The best plan depends on the values, so the statement is planned anew each time.
@@ -101,7 +102,8 @@ pub async fn list_documents(
     let (keys, next_cursor) = split_page(keys, page, SortKey::clone)?;
 
     let documents = load_documents(tx, &collect_column(&keys, |key| key.id)).await?;
-    let totals = if page.cursor.is_none() { sum_documents(tx, side, scope, filter).await? } else { Vec::new() };
+    let totals =
+        if page.cursor.is_none() { sum_documents(tx, side, scope, filter, search.as_ref()).await? } else { Vec::new() };
     Ok(DocumentPage { items: describe_summaries(tx, &documents).await?, next_cursor, totals })
 }
 
@@ -110,16 +112,17 @@ async fn sum_documents(
     side: DocumentSide,
     scope: EntityScope,
     filter: &DocumentFilter,
+    search: Option<&Search>,
 ) -> ApiResult<Vec<DocumentTotals>> {
     let mut query = QueryBuilder::new(
-        "SELECT base_currency AS currency, sum(count)::bigint AS count, sum(total) AS total, sum(balance) AS balance
+        "SELECT base_currency AS currency, sum(count)::bigint AS count,
+                sum(CASE WHEN status = 'void' THEN 0 WHEN kind = 'standard' THEN total ELSE -total END) AS total,
+                sum(CASE WHEN kind = 'standard' THEN balance ELSE -balance END) AS balance
          FROM entities JOIN (
-             SELECT entity_id, count(*),
-                    sum(CASE WHEN status = 'void' THEN 0 WHEN kind = 'standard' THEN base_total ELSE -base_total END) AS total,
-                    sum(CASE WHEN kind = 'standard' THEN base_balance ELSE -base_balance END) AS balance",
+             SELECT entity_id, status, kind, count(*), sum(base_total) AS total, sum(base_balance) AS balance",
     );
-    push_source(&mut query, tx, side, scope, filter)?;
-    query.push(" GROUP BY entity_id) sums ON entity_id = id GROUP BY 1 ORDER BY 1");
+    push_source(&mut query, tx, side, scope, filter, search)?;
+    query.push(" GROUP BY entity_id, status, kind) sums ON entity_id = id GROUP BY 1 ORDER BY 1");
     let mut totals: Vec<DocumentTotals> = query.build_query_as().persistent(false).fetch_all(tx.db()).await?;
     for sums in &mut totals {
         (sums.total, sums.balance) = (sums.currency.round(sums.total), sums.currency.round(sums.balance));
@@ -133,6 +136,7 @@ fn push_source(
     side: DocumentSide,
     scope: EntityScope,
     filter: &DocumentFilter,
+    search: Option<&Search>,
 ) -> ApiResult<()> {
     let entities = tx.access().resolve_entities(scope)?;
     let entity_ids = collect_column(&entities, |entity| entity.id);
@@ -171,10 +175,10 @@ fn push_source(
             query.push(format!(" AND date {operator} ")).push_bind(*date);
         }
     }
-    if let Some(pattern) = filter.search.as_deref().map(build_search_pattern) {
-        query.push(" AND (concat_ws(' ', number, reference) ILIKE ").push_bind(pattern.clone());
-        query.push(" OR party_id IN (SELECT id FROM parties WHERE organization_id = ").push_bind(tx.organization_id());
-        query.push(" AND name ILIKE ").push_bind(pattern).push("))");
+    if let Some(Search { pattern, party_ids }) = search {
+        query.push(" AND (number ILIKE ").push_bind(pattern.clone());
+        query.push(" OR reference ILIKE ").push_bind(pattern.clone());
+        query.push(" OR party_id = ANY(").push_bind(party_ids.clone()).push("))");
     }
     Ok(())
 }

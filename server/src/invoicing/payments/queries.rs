@@ -9,10 +9,9 @@ use super::{
     types::{Payment, PaymentAction, PaymentAllocation, PaymentBankDetails, PaymentKind, PaymentMethod, PaymentStatus},
 };
 use crate::{
-    database::build_search_pattern,
     error::ApiResult,
     http::RecordReference,
-    invoicing::{DocumentSide, documents::DocumentKind},
+    invoicing::{DocumentSide, documents::DocumentKind, search::Search},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -69,13 +68,13 @@ pub async fn list_payment_ids(
     cursor: Option<(NaiveDate, Uuid)>,
     limit: i64,
 ) -> ApiResult<Vec<Uuid>> {
+    let search = Search::resolve(tx, filter.search.as_deref()).await?;
     let query = sqlx::query_scalar!(
         "SELECT id FROM payments
          WHERE organization_id = $1 AND side = $2 AND entity_id = ANY($3) AND (date, id) < (coalesce($4, 'infinity'::date), $5)
            AND ($6::uuid IS NULL OR party_id = $6) AND ($7::text IS NULL OR kind = $7)
-           AND ($8::text IS NULL OR concat_ws(' ', number, reference) ILIKE $8
-                OR party_id IN (SELECT id FROM parties WHERE entity_id = ANY($3) AND name ILIKE $8))
-         ORDER BY date DESC, id DESC LIMIT $9",
+           AND ($8::text IS NULL OR number ILIKE $8 OR reference ILIKE $8 OR party_id = ANY($9))
+         ORDER BY date DESC, id DESC LIMIT $10",
         tx.organization_id(),
         filter.side as _,
         entity_ids,
@@ -83,10 +82,12 @@ pub async fn list_payment_ids(
         cursor.map_or(Uuid::max(), |(_, id)| id),
         filter.party_id,
         filter.kind as _,
-        filter.search.as_deref().map(build_search_pattern),
+        search.as_ref().map(|search| search.pattern.as_str()),
+        search.as_ref().map(|search| search.party_ids.as_slice()),
         limit,
     );
-    Ok(query.fetch_all(tx.db()).await?)
+    // The best plan depends on which filters are set, so the statement is planned anew each time.
+    Ok(query.persistent(false).fetch_all(tx.db()).await?)
 }
 
 /// Returns those of `ids` that are in the member's entities, in the order given.

@@ -59,3 +59,11 @@ async fn consolidated_aging_rounds_each_entitys_total_once() {
         "4.42"
     );
 }
+
+#[tokio::test]
+async fn invoice_moved_to_an_earlier_date_ages_from_that_date() {
+    let fixture = InvoicingFixture::start().await;
+    let invoice = fixture.post_invoice("500", json!({})).await;
+    fixture.edit_invoice(&invoice, "700", json!({"date": "2026-02-01"})).await.expect_status(200);
+    assert_eq!(fixture.get_report("ar-aging", "to=2026-02-15").await["totals"]["total"], "700.00");
+}
