@@ -1,8 +1,11 @@
 //! A bill is approved through a request of the type `bill`, which the bill owns and which posts nothing itself.
 
+use std::collections::HashMap;
+
 use chrono::NaiveDate;
 use ledgerspan_domain::{
     approval::{SpendType, find_policy},
+    calendar::Month,
     currency::Currency,
 };
 use rust_decimal::Decimal;
@@ -10,6 +13,7 @@ use uuid::Uuid;
 
 use super::{
     activity::{NewActivity, SpendActivityKind},
+    commitments::compute_released_amounts,
     model::{Content, Line, Progress, Request, SpendStatus},
     requests::store_draft,
     storage::load_requests,
@@ -77,7 +81,16 @@ pub async fn find_bill_policy(tx: &mut ReadTransaction, bill: BillContent) -> Ap
         progress: Progress::default(),
     };
     let directory = Directory::load(tx).await?;
-    let (submission, _) = freeze_request(tx, &request, &directory).await?;
+    let (mut submission, budget_effects) = freeze_request(tx, &request, &directory).await?;
+    // The bill has consumed nothing yet, so its share of the purchase would count as both committed and requested.
+    if let Some(purchase_request_id) = request.content.purchase_request_id {
+        let purchase = load_any_request(tx, purchase_request_id).await?;
+        let month = Month::containing(request.content.date);
+        let released_amounts = compute_released_amounts(tx, &purchase, submission.get_base_amount(), month).await?;
+        submission.facts.is_over_budget = budget_effects.iter().any(|effect| {
+            effect.remaining + released_amounts.get(&effect.account.id).copied().unwrap_or_default() < Decimal::ZERO
+        });
+    }
     Ok(find_policy(&policies, &submission.facts).map(|policy| policy.name.clone()))
 }
 
@@ -116,6 +129,17 @@ pub async fn get_bill_status(tx: &mut ReadTransaction, request_id: Uuid) -> ApiR
     Ok(load_any_request(tx, request_id).await?.status)
 }
 
+pub async fn list_bill_statuses(
+    tx: &mut ReadTransaction,
+    request_ids: &[Uuid],
+) -> ApiResult<HashMap<Uuid, SpendStatus>> {
+    let query = sqlx::query!(
+        r#"SELECT id, status AS "status: SpendStatus" FROM spend_requests WHERE id = ANY($1)"#,
+        request_ids
+    );
+    Ok(query.fetch_all(tx.db()).await?.into_iter().map(|row| (row.id, row.status)).collect())
+}
+
 /// Ends the request because its bill was changed or deleted. A rejection stays on record as it is.
 pub async fn cancel_bill(tx: &mut WriteTransaction, request_id: Uuid) -> ApiResult<()> {
     let request = load_any_request(tx, request_id).await?;
@@ -129,19 +153,24 @@ pub async fn cancel_bill(tx: &mut WriteTransaction, request_id: Uuid) -> ApiResu
     transition.store(tx, AuditAction::Cancel).await
 }
 
-/// Whether what is left of an approved purchase request covers a bill from `vendor_id` of `base_amount`.
-pub async fn covers_bill(
+/// How a bill from `vendor_id` of `base_amount` goes beyond an approved purchase request, if it does.
+pub async fn describe_purchase_excess(
     tx: &mut ReadTransaction,
     request_id: Uuid,
     vendor_id: Uuid,
     base_amount: Decimal,
-) -> ApiResult<bool> {
+) -> ApiResult<Option<String>> {
     let purchase = load_any_request(tx, request_id).await?;
+    if purchase.content.vendor_id.is_some_and(|id| id != vendor_id) {
+        return Ok(Some(format!("{} was approved for another vendor.", purchase.number)));
+    }
     let committed =
         sqlx::query_scalar!("SELECT sum(committed_amount) FROM spend_lines WHERE request_id = $1", request_id)
             .fetch_one(tx.db())
             .await?;
-    Ok(purchase.content.vendor_id.is_none_or(|id| id == vendor_id) && base_amount <= committed.unwrap_or_default())
+    let excess = base_amount - committed.unwrap_or_default();
+    let excess_text = tx.get_entity(purchase.entity_id)?.base_currency.format_amount(excess);
+    Ok((excess > Decimal::ZERO).then(|| format!("It is {excess_text} above what is left of {}.", purchase.number)))
 }
 
 /// Whether `request_id` is a purchase request of the entity that was approved and that the member may see.

@@ -1,6 +1,8 @@
 //! An approved purchase request commits budget until expenses or other records consume it, or it is closed.
 
-use ledgerspan_domain::{approval::SpendType, split::split_amount};
+use std::collections::HashMap;
+
+use ledgerspan_domain::{approval::SpendType, calendar::Month, split::split_amount};
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
@@ -10,7 +12,7 @@ use super::{
 };
 use crate::{
     error::{ApiError, ApiResult},
-    transaction::WriteTransaction,
+    transaction::{ReadTransaction, WriteTransaction},
 };
 
 /// Sets how much of a purchase request the record `record_id` uses up, in the base currency. Zero releases it.
@@ -65,18 +67,8 @@ fn get_consumption(request: &Request) -> Option<(Uuid, Decimal)> {
     Some((request.content.purchase_request_id?, submission.get_base_amount()))
 }
 
-/// Spreads what is left of the purchase over its lines, in proportion to their amounts.
 async fn refresh_commitment(tx: &mut WriteTransaction, purchase: &Request) -> ApiResult<()> {
-    let mut committed_amounts = Vec::new();
-    if let Some(submission) = purchase.submission.as_ref().filter(|_| purchase.status == SpendStatus::Approved) {
-        let consumed =
-            sqlx::query_scalar!("SELECT sum(amount) FROM commitment_consumptions WHERE request_id = $1", purchase.id)
-                .fetch_one(tx.db())
-                .await?;
-        let remaining = (submission.get_base_amount() - consumed.unwrap_or_default()).max(Decimal::ZERO);
-        let currency = tx.get_entity(purchase.entity_id)?.base_currency;
-        committed_amounts = split_amount(remaining, &submission.line_base_amounts, currency).unwrap_or_default();
-    }
+    let committed_amounts = compute_committed_amounts(tx, purchase, Decimal::ZERO).await?;
     sqlx::query!(
         "UPDATE spend_lines SET committed_amount = coalesce(($2::numeric[])[line_number], 0) WHERE request_id = $1",
         purchase.id,
@@ -85,4 +77,41 @@ async fn refresh_commitment(tx: &mut WriteTransaction, purchase: &Request) -> Ap
     .execute(tx.db())
     .await?;
     Ok(())
+}
+
+/// By account, how much the commitments of `month` would fall if `base_amount` more of the purchase were consumed.
+pub(super) async fn compute_released_amounts(
+    tx: &mut ReadTransaction,
+    purchase: &Request,
+    base_amount: Decimal,
+    month: Month,
+) -> ApiResult<HashMap<Uuid, Decimal>> {
+    let mut released_amounts = HashMap::new();
+    if Month::containing(purchase.content.date) == month {
+        let amounts_before = compute_committed_amounts(tx, purchase, Decimal::ZERO).await?;
+        let amounts_after = compute_committed_amounts(tx, purchase, base_amount).await?;
+        for ((line, before), after) in purchase.content.lines.iter().zip(amounts_before).zip(amounts_after) {
+            *released_amounts.entry(line.account_id).or_default() += before - after;
+        }
+    }
+    Ok(released_amounts)
+}
+
+/// Spreads what is left of the purchase after `further_amount` over its lines, in proportion to their amounts.
+/// Empty unless the purchase is approved.
+async fn compute_committed_amounts(
+    tx: &mut ReadTransaction,
+    purchase: &Request,
+    further_amount: Decimal,
+) -> ApiResult<Vec<Decimal>> {
+    let Some(submission) = purchase.submission.as_ref().filter(|_| purchase.status == SpendStatus::Approved) else {
+        return Ok(Vec::new());
+    };
+    let consumed =
+        sqlx::query_scalar!("SELECT sum(amount) FROM commitment_consumptions WHERE request_id = $1", purchase.id)
+            .fetch_one(tx.db())
+            .await?;
+    let remaining = (submission.get_base_amount() - consumed.unwrap_or_default() - further_amount).max(Decimal::ZERO);
+    let currency = tx.get_entity(purchase.entity_id)?.base_currency;
+    Ok(split_amount(remaining, &submission.line_base_amounts, currency).unwrap_or_default())
 }

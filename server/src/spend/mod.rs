@@ -13,7 +13,8 @@ mod storage;
 mod workflow;
 
 pub use bills::{
-    BillContent, cancel_bill, covers_bill, find_bill_policy, get_bill_status, is_approved_purchase, submit_bill,
+    BillContent, cancel_bill, describe_purchase_excess, find_bill_policy, get_bill_status, is_approved_purchase,
+    list_bill_statuses, submit_bill,
 };
 pub use commitments::consume_commitment;
 pub use model::{Line as BillLine, SpendStatus};

@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import type { Document, DocumentSummary } from '../../api/generated/api.schemas';
+import type { Document, DocumentSummary, SpendStatus } from '../../api/generated/api.schemas';
 import type { BadgeProps, FactRowProps } from '../../components';
 import { formatMoney } from '../../utils/money';
 import { formatCount } from '../../utils/text';
@@ -10,13 +10,20 @@ export function getKindName({ side, kind }: Pick<DocumentSummary, 'side' | 'kind
   return { standard: documentName, credit: creditName, overpayment: 'Overpayment' }[kind];
 }
 
-export function getStatusBadge({ status, kind, daysOverdue }: DocumentSummary): BadgeProps {
+const APPROVAL_BADGES: Partial<Record<SpendStatus, BadgeProps>> = {
+  submitted: { label: 'In approval', tone: 'info' },
+  approved: { label: 'Ready to post', tone: 'success' },
+  changes_requested: { label: 'Needs changes', tone: 'warning' },
+  rejected: { label: 'Rejected', tone: 'danger' },
+};
+
+export function getStatusBadge({ status, kind, daysOverdue, approvalStatus }: DocumentSummary): BadgeProps {
   if (daysOverdue) {
     return { label: `${formatCount(daysOverdue, 'day')} overdue`, tone: 'danger' };
   }
   const isCredit = kind !== 'standard';
   const badges: Record<typeof status, BadgeProps> = {
-    draft: { label: 'Draft', tone: 'warning' },
+    draft: (approvalStatus && APPROVAL_BADGES[approvalStatus]) ?? { label: 'Draft', tone: 'warning' },
     open: { label: isCredit ? 'Unused' : 'Open', tone: 'info' },
     partial: { label: isCredit ? 'Partly used' : 'Partly paid', tone: 'info' },
     paid: { label: isCredit ? 'Used' : 'Paid', tone: 'success' },

@@ -103,9 +103,10 @@ async fn find_approval_reason(tx: &mut ReadTransaction, document: &StoredDocumen
         return Ok(None);
     }
     if let Some(request_id) = content.purchase_request_id
-        && !spend::covers_bill(tx, request_id, content.party_id, content.base_total).await?
+        && let Some(excess) =
+            spend::describe_purchase_excess(tx, request_id, content.party_id, content.base_total).await?
     {
-        return Ok(Some("It is above what is left of its purchase request, or from another vendor.".to_owned()));
+        return Ok(Some(excess));
     }
     let bill = build_bill_content(tx, document).await?;
     Ok(spend::find_bill_policy(tx, bill).await?.map(|name| format!("The policy “{name}” covers it.")))

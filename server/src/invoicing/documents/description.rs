@@ -15,6 +15,7 @@ use crate::{
     error::{ApiError, ApiResult},
     http::RecordReference,
     invoicing::{DocumentSide, payments::PaymentKind},
+    spend::list_bill_statuses,
     transaction::ReadTransaction,
 };
 
@@ -62,7 +63,13 @@ pub async fn describe_summaries(
     documents: &[StoredDocument],
 ) -> ApiResult<Vec<DocumentSummary>> {
     let references = References::load(tx, documents).await?;
-    documents.iter().map(|document| build_summary(tx, document, &references, None)).collect()
+    let request_ids: Vec<Uuid> = documents.iter().filter_map(|document| document.approval_request_id).collect();
+    let statuses = list_bill_statuses(tx, &request_ids).await?;
+    let describe_summary = |document: &StoredDocument| -> ApiResult<DocumentSummary> {
+        let approval_status = document.approval_request_id.and_then(|id| statuses.get(&id).copied());
+        Ok(DocumentSummary { approval_status, ..build_summary(tx, document, &references, None)? })
+    };
+    documents.iter().map(describe_summary).collect()
 }
 
 pub async fn describe_document(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<Document> {
@@ -110,6 +117,7 @@ fn build_summary(
         kind: content.kind,
         number: document.number.clone(),
         status: document.status,
+        approval_status: approval.and_then(|approval| approval.status),
         party_id: content.party_id,
         party: references.get(content.party_id)?,
         reference: content.reference.clone(),

@@ -11,6 +11,7 @@ use super::{DocumentAction, DocumentKind, DocumentStatus, approval::BillApproval
 use crate::{
     http::RecordReference,
     invoicing::{DocumentSide, payments::PaymentKind},
+    spend::SpendStatus,
 };
 
 /// Amounts are never negative: `kind` says whether the document is a credit.
@@ -24,6 +25,8 @@ pub struct DocumentSummary {
     /// Given at posting.
     pub number: Option<String>,
     pub status: DocumentStatus,
+    /// Set on a bill that was submitted for approval.
+    pub approval_status: Option<SpendStatus>,
     pub party_id: Uuid,
     pub party: RecordReference,
     /// The vendor's invoice number, or the customer's order number.

@@ -32,9 +32,12 @@ async fn create_approved_bill(fixture: &InvoicingFixture) -> Value {
 }
 
 async fn create_approved_purchase(fixture: &InvoicingFixture) -> Value {
-    let body =
-        json!({"type": "purchase", "date": "2026-03-01", "amount": "500", "currency": "USD", "description": "Lift"});
-    let draft = fixture.books.try_create("/spend", body).await.expect_status(201);
+    approve_purchase(fixture, json!({"amount": "500"})).await
+}
+
+async fn approve_purchase(fixture: &InvoicingFixture, fields: Value) -> Value {
+    let body = json!({"type": "purchase", "date": "2026-03-01", "currency": "USD", "description": "Lift"});
+    let draft = fixture.books.try_create("/spend", merge_fields(body, fields)).await.expect_status(201);
     let request = submit_draft(&fixture.books.client, &draft).await;
     decide_request(&add_approver(fixture).await, &request, "approve").await.expect_status(200)
 }
@@ -169,4 +172,50 @@ async fn member_who_edited_a_bill_cannot_approve_it() {
     let request =
         admin.get(&format!("/spend/{}", bill["approval"]["requestId"].as_str().unwrap())).await.expect_status(200);
     decide_request(admin, &request, "approve").await.expect_status(403);
+}
+
+/// Rent has a March budget of 1,000, of which a purchase request commits 900, and a policy covers bills over budget.
+/// Returns the purchase request.
+async fn commit_rent_budget(fixture: &InvoicingFixture) -> Value {
+    let account_id = fixture.books.get_account_id(RENT).await;
+    let cells = json!([{"accountId": account_id, "month": "2026-03", "amount": "1000"}]);
+    let budget = json!({"entityId": fixture.books.entity_id, "year": 2026, "cells": cells});
+    fixture.books.client.patch("/budgets", budget).await.expect_status(200);
+    let conditions = json!({"types": ["bill"], "isOverBudget": true});
+    let policy =
+        json!({"name": "Over budget", "conditions": conditions, "steps": [{"kind": "role", "roleId": "approver"}]});
+    fixture.books.client.post("/approval-policies", policy).await.expect_status(201);
+    approve_purchase(fixture, json!({"lines": [{"accountId": account_id, "amount": "900"}]})).await
+}
+
+#[tokio::test]
+async fn linked_bill_is_not_counted_twice_against_the_budget() {
+    let fixture = InvoicingFixture::start().await;
+    let purchase = commit_rent_budget(&fixture).await;
+    let bill = fixture.create_draft("bills", "900", json!({"purchaseRequestId": purchase["id"]})).await;
+    assert_eq!(bill["approval"], json!(null));
+}
+
+#[tokio::test]
+async fn unlinked_bill_counts_on_top_of_the_commitment() {
+    let fixture = InvoicingFixture::start().await;
+    commit_rent_budget(&fixture).await;
+    let bill = fixture.create_draft("bills", "100.01", json!({})).await;
+    assert_eq!(bill["approval"]["reason"], "The policy “Over budget” covers it.");
+}
+
+#[tokio::test]
+async fn approval_reason_names_the_amount_above_the_purchase_request() {
+    let fixture = InvoicingFixture::start().await;
+    let fields = json!({"purchaseRequestId": create_approved_purchase(&fixture).await["id"]});
+    let bill = fixture.create_draft("bills", "600", fields).await;
+    assert_eq!(bill["approval"]["reason"], "It is USD 100.00 above what is left of SR-0001.");
+}
+
+#[tokio::test]
+async fn list_shows_that_a_bill_waits_for_approval() {
+    let fixture = InvoicingFixture::start().await;
+    submit_bill_above_purchase(&fixture).await;
+    let page = fixture.books.client.get("/bills").await.expect_status(200);
+    assert_eq!(page["items"][0]["approvalStatus"], "submitted");
 }
