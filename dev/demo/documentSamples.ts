@@ -14,6 +14,8 @@ export interface DocumentSample {
   isJobWork?: boolean;
   /** Absent for a posted document with nothing settled. */
   outcome?: 'draft' | 'void' | 'paid' | 'partlyPaid' | 'credited';
+  /** Starts a schedule that copies the document every month. */
+  isRecurring?: boolean;
   /** The subsidiaries get only the samples with this flag. */
   isInEveryEntity?: boolean;
   foreign?: { currency: string; bookedRate: string; paidRate: string };
@@ -66,7 +68,7 @@ export const INVOICE_SAMPLES: InvoiceSample[] = [
   { ...REPAIR, ageDays: 36, customerIndex: 0, description: 'Annual controls audit', amount: 7_400, outcome: 'partlyPaid', isInEveryEntity: true },
   { ...INSTALLATION, ageDays: 27, customerIndex: 0, description: 'Change order: outdoor lighting', amount: 12_800, isJobWork: true, isInEveryEntity: true },
   { ...EQUIPMENT, ageDays: 20, customerIndex: 2, description: 'Spare luminaires', amount: 5_830 },
-  { ...REPAIR, ageDays: 15, customerIndex: 5, description: 'Gateway firmware upgrade', amount: 2_650, outcome: 'paid' },
+  { ...REPAIR, ageDays: 15, customerIndex: 5, description: 'Gateway monitoring and updates', amount: 2_650, isRecurring: true, outcome: 'paid' },
   { ...INSTALLATION, ageDays: 5, customerIndex: 1, description: 'Ballroom scene programming', amount: 6_150, isInEveryEntity: true },
   { ...REPAIR, ageDays: 1, customerIndex: 0, description: 'Parking garage survey', amount: 3_200, outcome: 'draft' },
 ];
@@ -83,6 +85,6 @@ export const BILL_SAMPLES: BillSample[] = [
   { ageDays: 39, vendorCode: 'V-MER', reference: 'MI-8094', description: 'Dimmer modules', amount: 6_480, account: 'costOfGoodsSold', classCode: 'EQP', outcome: 'credited', isInEveryEntity: true },
   { ...JOB_COST, ageDays: 25, vendorCode: 'V-LUM', reference: 'LF-56311', description: 'Poles and bollards', amount: 8_920, account: 'jobMaterials', isInEveryEntity: true },
   { ageDays: 17, vendorCode: 'V-BEA', reference: 'BM-0342', description: 'Trade show booth', amount: 4_200, account: 'marketing' },
-  { ageDays: 6, vendorCode: 'V-HAR', reference: 'HF-21907', description: 'Express deliveries', amount: 2_760, account: 'freight', classCode: 'EQP', isInEveryEntity: true },
+  { ageDays: 6, vendorCode: 'V-HAR', reference: 'HF-21907', description: 'Express deliveries', amount: 2_760, isRecurring: true, account: 'freight', classCode: 'EQP', isInEveryEntity: true },
   { ageDays: 2, vendorCode: 'V-CIR', reference: 'CS-99214', description: 'Additional design licenses', amount: 1_980, account: 'software', outcome: 'draft' },
 ];

@@ -1,10 +1,11 @@
 import Big from 'big.js';
-import { subDays } from 'date-fns';
+import { addMonths, subDays } from 'date-fns';
 import type {
   Document,
   DocumentInput,
   DocumentLineInput,
   NewPayment,
+  NewRecurringSchedule,
   NewTaxCode,
   TaxCode,
   VoidReason,
@@ -84,6 +85,14 @@ async function loadDocument(books: EntityBooks, path: string, sample: DocumentSa
     return;
   }
   const document = await postDraft(draft);
+  if (sample.isRecurring) {
+    const startDate = formatApiDate(addMonths(subDays(books.today, sample.ageDays), 1));
+    await api.post<unknown, NewRecurringSchedule>('/recurring-schedules', {
+      templateId: document.id,
+      frequency: 'monthly',
+      startDate,
+    });
+  }
   switch (sample.outcome) {
     case 'paid':
       return payDocument(books, sample, document, 1);

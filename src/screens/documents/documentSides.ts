@@ -13,6 +13,7 @@ const SALES = {
   referenceLabel: 'Order number',
   accountType: 'income',
   recordType: 'invoice',
+  importKind: 'open-invoices',
   icon: 'file-document-outline',
   emptyMessage: "Bill a customer and follow the invoice until it's paid.",
   routes: {
@@ -47,6 +48,7 @@ const PURCHASES = {
   referenceLabel: "Vendor's number",
   accountType: 'expense',
   recordType: 'bill',
+  importKind: 'open-bills',
   icon: 'clipboard-text-outline',
   emptyMessage: "Enter or scan a vendor's bill, and see what is due when.",
   routes: { list: 'Bills', create: 'NewBill', detail: 'Bill', edit: 'EditBill', recurring: 'RecurringBills' },

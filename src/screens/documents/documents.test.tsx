@@ -54,6 +54,20 @@ describe('the invoice list', () => {
     expect(await screen.findByRole('button', { name: 'Create first invoice' })).toBeOnTheScreen();
   });
 
+  it('offers the import of open invoices', async () => {
+    await renderScreen('Invoices', undefined, createOptions({}));
+    expect(await screen.findByRole('button', { name: 'Import open invoices' })).toBeOnTheScreen();
+  });
+
+  it('marks a bill that waits for approval', async () => {
+    await renderScreen(
+      'Bills',
+      undefined,
+      createOptions({ documents: [{ ...DRAFT_BILL, approvalStatus: 'submitted' }] }),
+    );
+    expect(await screen.findByText('In approval')).toBeOnTheScreen();
+  });
+
   it('shows a credit note as negative', async () => {
     await renderScreen('Invoices', undefined, createOptions({ documents: [{ ...DRAFT_INVOICE, kind: 'credit' }] }));
     expect(await screen.findByText('−1,000.00')).toBeOnTheScreen();

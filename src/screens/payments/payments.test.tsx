@@ -60,6 +60,12 @@ describe('recording a payment', () => {
     });
   });
 
+  it('says so when more invoices are open than it lists', async () => {
+    const invoices = Array.from({ length: 1001 }, (_, index) => ({ ...OPEN_INVOICE, id: `invoice-${index}` }));
+    await renderScreen('NewPayment', { side: 'sales', partyId: EURO_CUSTOMER.id }, createOptions(invoices));
+    expect(await screen.findByText(/^Only the oldest 1,000 documents are listed/)).toBeOnTheScreen();
+  });
+
   it('settles the invoice that it was opened from before older ones', async () => {
     const { server } = await renderEditor({ docId: LATER_INVOICE.id }, [OPEN_INVOICE, LATER_INVOICE]);
     pressButton('Record payment');

@@ -6,17 +6,23 @@ import { DOCUMENT_SIDES } from '../documents/documentSides';
 
 const PAGE_SIZE = 200;
 /** The most documents that one payment covers. */
-export const MAX_DOCUMENT_COUNT = 1000;
+const MAX_DOCUMENT_COUNT = 1000;
 
 type OpenDocumentFilter = Pick<ListInvoicesParams, 'entity' | 'partyId' | 'isCredit' | 'currency' | 'sort'>;
 
-/** The documents with a balance, oldest first unless `filter.sort` is set, up to `MAX_DOCUMENT_COUNT`. */
+export interface OpenDocuments {
+  documents: DocumentSummary[];
+  /** Whether further documents are open, beyond the first `MAX_DOCUMENT_COUNT`. */
+  isTruncated: boolean;
+}
+
+/** The documents with a balance, oldest first unless `filter.sort` is set. */
 export function useOpenDocuments(side: DocumentSide, filter: OpenDocumentFilter, isEnabled = true) {
   const { orgId } = useOrganization();
   const { api } = DOCUMENT_SIDES[side];
   const params: ListInvoicesParams = { sort: 'oldest', ...filter, status: 'open', limit: PAGE_SIZE };
 
-  async function fetchDocuments(signal: AbortSignal) {
+  async function fetchDocuments(signal: AbortSignal): Promise<OpenDocuments> {
     const documents: DocumentSummary[] = [];
     let cursor: string | undefined;
     do {
@@ -24,7 +30,7 @@ export function useOpenDocuments(side: DocumentSide, filter: OpenDocumentFilter,
       documents.push(...page.items);
       cursor = page.nextCursor ?? undefined;
     } while (cursor && documents.length < MAX_DOCUMENT_COUNT);
-    return documents;
+    return { documents, isTruncated: cursor !== undefined };
   }
 
   return useQuery({

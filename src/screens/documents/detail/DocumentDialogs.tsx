@@ -86,6 +86,7 @@ export function VoidDocumentSheet({ document, onClose }: DialogProps) {
   const { orgId, entity } = useEntityScope(document.entityId);
   const form = useZodForm(voidSchema, { reason: '' });
   const total = formatMoney(document.total, document.currency);
+  const voidedAmount = document.kind === 'standard' ? total : `the credit of ${total}`;
   const timing = isDateClosed(document.date, entity)
     ? `in an open month, as ${formatMonth(document.date)} is closed`
     : `on ${formatDate(document.date)}`;
@@ -105,7 +106,7 @@ export function VoidDocumentSheet({ document, onClose }: DialogProps) {
       ]}
     >
       <Text color="textSecondary">
-        {`This takes ${total} off the account of ${document.party.name}, with a reversal ${timing}. `}
+        {`This takes ${voidedAmount} off the account of ${document.party.name}, with a reversal ${timing}. `}
         The number stays used, and it can't be undone.
       </Text>
       <FormTextField control={form.control} name="reason" label="Reason" isOptional multiline />

@@ -22,6 +22,9 @@ import { formatCount, joinFacts } from '../../../utils/text';
 import { createBillableLines } from './billableLines';
 import { isBlankLine, type DocumentValues, type LineValues } from './documentForm';
 
+/** The most items that the server lists, oldest first. */
+const MAX_LISTED_COUNT = 1000;
+
 function createSchema(items: readonly BillableItem[]) {
   return z
     .object({
@@ -114,6 +117,8 @@ export function BillableItemsBanner({ entity }: { entity: Entity }) {
   const query = useListBillableItems(useOrganization().orgId, params, { query: { enabled: party !== null } });
   const heldIds = new Set(lines.flatMap(line => line.billableItemIds));
   const items = query.data?.items.filter(item => !heldIds.has(item.id)) ?? [];
+  const remainderText =
+    query.data?.items.length === MAX_LISTED_COUNT ? ' Newer items appear once these are billed.' : '';
   const shouldValidate = formState.isSubmitted;
   const addLines = (added: LineValues[]) =>
     setValue('lines', [...lines.filter(line => !isBlankLine(line)), ...added], { shouldDirty: true, shouldValidate });
@@ -123,7 +128,7 @@ export function BillableItemsBanner({ entity }: { entity: Entity }) {
         <Banner
           isInset
           icon="clock-outline"
-          message={`Not yet billed: ${summarizeItems(items)}.`}
+          message={`Not yet billed: ${summarizeItems(items)}.${remainderText}`}
           action={{ label: 'Add', onPress: sheet.open }}
         />
       )}

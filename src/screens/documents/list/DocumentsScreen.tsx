@@ -4,6 +4,7 @@ import { ListScreen, useListQuery, type Sort } from '../../../components';
 import { useChooseEntity } from '../../../hooks/useChooseEntity';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useEntityScope } from '../../../hooks/useEntityScope';
+import { useImportAction } from '../../../hooks/useImportAction';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
@@ -53,7 +54,7 @@ function useCreateActions(side: DocumentSide, partyId: string | undefined) {
 
 export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 'Bills'>, 'route'>) {
   const side = getRouteSide(route.name);
-  const { title, partyKind, icon, emptyMessage, routes, api } = DOCUMENT_SIDES[side];
+  const { title, partyKind, icon, emptyMessage, importKind, routes, api } = DOCUMENT_SIDES[side];
   const navigation = useAppNavigation();
   const { orgId, entityParam } = useEntityScope();
   const search = useSearch();
@@ -67,6 +68,7 @@ export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 
     fetchPage: (cursor, signal) => api.listDocuments(orgId, { ...params, cursor }, undefined, signal),
   });
   const { newAction, firstAction, creditAction } = useCreateActions(side, filters.partyId);
+  const importAction = useImportAction(importKind, `Import open ${title.toLowerCase()}`);
   const setParams = (changes: DocumentListParams) => navigation.setParams(changes);
   const filterProps = { side, filters: route.params ?? {}, onChange: setParams };
   const hasFilters = Object.values(filters).some(value => value !== undefined);
@@ -79,6 +81,7 @@ export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 
       ]}
       menuActions={[
         creditAction && { ...creditAction, icon: 'arrow-u-left-top' },
+        importAction,
         canEditDetails && {
           label: 'Logo and invoice details',
           icon: 'card-account-details-outline',
@@ -101,7 +104,13 @@ export default function DocumentsScreen({ route }: Pick<RouteProps<'Invoices' | 
         onChange: open => setParams({ open }),
         render: id => <DocumentDetail side={side} id={id} onDeleted={() => setParams({ open: undefined })} />,
       }}
-      empty={{ icon, title: `No ${title.toLowerCase()} yet`, message: emptyMessage, action: firstAction }}
+      empty={{
+        icon,
+        title: `No ${title.toLowerCase()} yet`,
+        message: emptyMessage,
+        action: firstAction,
+        secondaryAction: importAction,
+      }}
     >
       <DocumentFilterSheet {...filterProps} {...filterSheet.props} />
     </ListScreen>

@@ -11,6 +11,7 @@ import {
   FormSelectField,
   FormSheet,
   FormSwitch,
+  HistoryButton,
   showToast,
   Text,
   useZodForm,
@@ -65,6 +66,7 @@ export function EditScheduleSheet({ schedule, onClose }: { schedule: RecurringSc
   const { orgId } = useOrganization();
   const form = useZodForm(changesSchema, { active: schedule.active, endDate: schedule.endDate ?? '' });
   const deleteDialog = useDisclosure();
+  const recordType = schedule.side === 'sales' ? 'recurring_invoice' : 'recurring_bill';
 
   async function saveChanges({ active, endDate }: z.output<typeof changesSchema>) {
     await updateSchedule(orgId, schedule.id, { active, endDate: endDate || null, version: schedule.version });
@@ -81,6 +83,7 @@ export function EditScheduleSheet({ schedule, onClose }: { schedule: RecurringSc
     <FormSheet
       title={schedule.partyName}
       subtitle={`${FREQUENCY_LABELS[schedule.frequency]} from ${formatDate(schedule.startDate)}`}
+      headerControl={<HistoryButton record={{ type: recordType, id: schedule.id }} subtitle={schedule.partyName} />}
       form={form}
       onClose={onClose}
       submitActions={[{ label: 'Save', onSubmit: saveChanges }]}

@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { z } from 'zod';
-import type { Document, DocumentSummary } from '../../../api/generated/api.schemas';
+import type { Document } from '../../../api/generated/api.schemas';
 import { applyCredit } from '../../../api/generated/payments';
 import {
   FormAmountField,
@@ -15,7 +15,9 @@ import {
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
+import { formatCount } from '../../../utils/text';
 import { DOCUMENT_SIDES } from '../../documents/documentSides';
+import type { OpenDocuments } from '../useOpenDocuments';
 import { adjustmentSchema } from './adjustmentForm';
 
 const applicationSchema = adjustmentSchema.extend({ counterpartId: z.string() });
@@ -23,19 +25,20 @@ const applicationSchema = adjustmentSchema.extend({ counterpartId: z.string() })
 interface ApplyCreditSheetProps {
   document: Document;
   /** Not empty: the open credits for an invoice or bill, or the open invoices or bills for a credit. */
-  counterparts: DocumentSummary[];
+  counterparts: OpenDocuments;
   onClose: () => void;
 }
 
 export function ApplyCreditSheet({ document, counterparts, onClose }: ApplyCreditSheetProps) {
   const { id, number, side, balance, currency } = document;
+  const { documents, isTruncated } = counterparts;
   const { orgId, today } = useEntityScope(document.entityId);
   const isCredit = document.kind !== 'standard';
   const getMaxAmount = (counterpartId: string) =>
-    counterparts.find(other => other.id === counterpartId && Big(other.balance).lt(balance))?.balance ?? balance;
-  const firstId = counterparts[0].id;
+    documents.find(other => other.id === counterpartId && Big(other.balance).lt(balance))?.balance ?? balance;
+  const firstId = documents[0].id;
   const form = useZodForm(applicationSchema, { counterpartId: firstId, amount: getMaxAmount(firstId), date: today });
-  const options = counterparts.map(other => ({
+  const options = documents.map(other => ({
     value: other.id,
     label: `${other.number}, ${formatMoney(other.balance, currency)} open`,
     description: formatDate(other.date),
@@ -59,6 +62,14 @@ export function ApplyCreditSheet({ document, counterparts, onClose }: ApplyCredi
         control={form.control}
         name="counterpartId"
         label={isCredit ? DOCUMENT_SIDES[side].documentName : 'Credit'}
+        hint={
+          isTruncated
+            ? `Only the oldest ${formatCount(
+                documents.length,
+                'document',
+              )} are listed. To use a newer one, start from that document.`
+            : undefined
+        }
         options={options}
         onValueChange={counterpartId => form.setValue('amount', getMaxAmount(counterpartId))}
       />

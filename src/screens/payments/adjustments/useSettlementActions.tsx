@@ -1,9 +1,9 @@
 import { useState } from 'react';
-import type { Document, DocumentAction, DocumentSummary } from '../../../api/generated/api.schemas';
+import type { Document, DocumentAction } from '../../../api/generated/api.schemas';
 import type { ActionList } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useOpenDocuments } from '../useOpenDocuments';
+import { useOpenDocuments, type OpenDocuments } from '../useOpenDocuments';
 import { ApplyCreditSheet } from './ApplyCreditSheet';
 import { WriteOffSheet } from './WriteOffSheet';
 
@@ -11,16 +11,17 @@ import { WriteOffSheet } from './WriteOffSheet';
 export function useSettlementActions(document: Document | undefined) {
   const navigation = useAppNavigation();
   const writeOffSheet = useDisclosure();
-  const [sheetCounterparts, setSheetCounterparts] = useState<DocumentSummary[]>();
+  const [sheetCounterparts, setSheetCounterparts] = useState<OpenDocuments>();
   const { id, side = 'sales', entityId, partyId, currency, kind } = { ...document };
   const allows = (action: DocumentAction) => document?.allowedActions.includes(action) ?? false;
   const canApply = allows('pay') || allows('apply');
   const counterpartFilter = { entity: entityId, partyId, currency, isCredit: kind === 'standard' };
-  const { data: counterparts = [] } = useOpenDocuments(side, counterpartFilter, canApply);
+  const { data: counterparts } = useOpenDocuments(side, counterpartFilter, canApply);
 
   const openPayment = { needsConnection: true, onPress: () => navigation.push('NewPayment', { side, docId: id }) };
   const applyAction = canApply &&
-    counterparts.length > 0 && {
+    counterparts !== undefined &&
+    counterparts.documents.length > 0 && {
       label: 'Apply credit',
       needsConnection: true,
       onPress: () => setSheetCounterparts(counterparts),

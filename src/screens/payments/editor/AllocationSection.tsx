@@ -1,7 +1,6 @@
 import { useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import type { DocumentSummary } from '../../../api/generated/api.schemas';
 import {
   Banner,
   Button,
@@ -13,9 +12,11 @@ import {
   type QueryState,
 } from '../../../components';
 import { formatMoney, isZero } from '../../../utils/money';
+import { formatCount } from '../../../utils/text';
 import { DOCUMENT_SIDES } from '../../documents/documentSides';
 import { listAllocationRows, sumAllocations } from '../allocation';
 import { AllocationRowField } from '../AllocationRowField';
+import type { OpenDocuments } from '../useOpenDocuments';
 import type { PaymentPlan, PaymentSubject, PaymentValues } from './paymentForm';
 
 const COLLAPSED_ROW_COUNT = 10;
@@ -23,7 +24,7 @@ const COLLAPSED_ROW_COUNT = 10;
 interface AllocationSectionProps {
   subject: PaymentSubject;
   plan: PaymentPlan;
-  query: QueryState<DocumentSummary[]>;
+  query: QueryState<OpenDocuments>;
 }
 
 export function AllocationSection({ subject, plan, query }: AllocationSectionProps) {
@@ -54,8 +55,18 @@ export function AllocationSection({ subject, plan, query }: AllocationSectionPro
   return (
     <FormSection title={`Open ${pluralName}`} icon="format-list-checks">
       <QueryBoundary isCompact query={query} skeleton={<ListSkeleton rowCount={2} />}>
-        {() => (
+        {({ documents, isTruncated }) => (
           <>
+            {isTruncated && (
+              <Banner
+                isInset
+                tone="warning"
+                message={`Only the oldest ${formatCount(
+                  documents.length,
+                  'document',
+                )} are listed. To settle a newer one, start from that document.`}
+              />
+            )}
             {rows.length === 0 ? (
               <Text color="textSecondary">{`${party?.label} has no open ${pluralName} in ${currency}.`}</Text>
             ) : (

@@ -120,7 +120,7 @@ export function PaymentEditor({ subject, party }: { subject: PaymentSubject; par
   const values = form.getValues();
   const partyId = values.party?.value;
   const query = useOpenDocuments(side, { entity: entity.id, partyId, isCredit: isRefund }, partyId !== undefined);
-  const plan = planPayment(subject, values, query.data ?? []);
+  const plan = planPayment(subject, values, query.data?.documents ?? []);
   const planError = partyId && !query.data ? 'The open documents have not loaded yet.' : findPlanError(subject, plan);
   const validValues = planError ? undefined : paymentSchema.safeParse({ ...values, reference: '' }).data;
   const title = isRefund ? 'Record refund' : 'Record payment';

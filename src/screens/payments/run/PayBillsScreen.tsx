@@ -4,6 +4,7 @@ import { z } from 'zod';
 import type { DocumentSummary, Entity } from '../../../api/generated/api.schemas';
 import { createPaymentRun } from '../../../api/generated/payments';
 import {
+  Banner,
   Chip,
   FormScreen,
   FormSection,
@@ -97,7 +98,7 @@ function PaymentRunEditor({ entity }: { entity: Entity }) {
   const query = useOpenDocuments('purchases', { entity: entity.id, isCredit: false, sort: 'due_first' });
   const form = useZodForm(runSchema, { ...createBankValues(today), amounts: {} });
   const amounts = useWatch({ control: form.control, name: 'amounts' });
-  const rows = listAllocationRows(query.data ?? [], amounts);
+  const rows = listAllocationRows(query.data?.documents ?? [], amounts);
   const payments = planRunPayments(rows);
   const paymentCountText = formatCount(payments.length, 'payment');
 
@@ -119,15 +120,25 @@ function PaymentRunEditor({ entity }: { entity: Entity }) {
       <QueryBoundary
         query={query}
         skeleton={<ListSkeleton />}
-        isEmpty={bills => bills.length === 0}
+        isEmpty={({ documents }) => documents.length === 0}
         empty={{
           icon: 'check-circle-outline',
           title: 'No bills to pay',
           message: 'Posted bills appear here until they are paid.',
         }}
       >
-        {() => (
+        {({ documents, isTruncated }) => (
           <>
+            {isTruncated && (
+              <Banner
+                isInset
+                tone="warning"
+                message={`Only the ${formatCount(
+                  documents.length,
+                  'bill',
+                )} due first are listed. The rest appear as these are paid, or can be paid from the bill itself.`}
+              />
+            )}
             <FormSection title="Pay from" icon="bank-outline">
               <BankFields entityId={entity.id} />
             </FormSection>
