@@ -47,6 +47,7 @@ pub mod members;
 pub mod organizations;
 pub mod periods;
 pub mod pickers;
+pub mod preferences;
 pub mod profile;
 pub mod reclassifications;
 pub mod roles;
@@ -55,7 +56,7 @@ pub mod timesheets;
 
 // Reports
 pub mod audit_trail;
-pub mod command_center;
+pub mod insights;
 pub mod overhead_pools;
 pub mod profitability;
 pub mod statements;
@@ -65,6 +66,11 @@ pub mod cash_outlook;
 pub mod collections;
 pub mod form_1099;
 pub mod party_accounts;
+
+// The home screen and the search, which read every area
+pub mod command_center;
+pub mod kpis;
+pub mod search;
 
 // Assembly
 pub mod application;

@@ -143,6 +143,8 @@ define_record_types! {
     Report = "report", AuditView;
     OverheadPool = "overhead pool", ReportsView;
     SavedView = "saved view", ReportsView;
+    InsightExplanation = "explanation", ReportsView;
+    InsightSettings = "insight settings", ReportsView;
     AuditTrail = "audit trail", AuditView;
     // The subject of a refused write.
     Request = "refused request", AuditView;

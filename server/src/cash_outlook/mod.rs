@@ -4,3 +4,5 @@ mod flows;
 mod obligations;
 mod projection;
 pub mod routes;
+
+pub use obligations::list_payments_due_soon;

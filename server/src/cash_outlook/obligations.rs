@@ -12,9 +12,13 @@ use crate::{
 };
 
 const HORIZON_DAYS: u64 = 30;
+const DUE_SOON_DAYS: i64 = 7;
 /// The key and label of each section, and the most days from today at which its items are due.
-const SECTIONS: [(&str, &str, i64); 3] =
-    [("overdue", "Overdue", -1), ("days0To7", "Within 7 days", 7), ("days8To30", "In 8–30 days", HORIZON_DAYS as i64)];
+const SECTIONS: [(&str, &str, i64); 3] = [
+    ("overdue", "Overdue", -1),
+    ("days0To7", "Within 7 days", DUE_SOON_DAYS),
+    ("days8To30", "In 8–30 days", HORIZON_DAYS as i64),
+];
 
 pub async fn build_obligations(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Report> {
     let last_date = scope.today + Days::new(HORIZON_DAYS);
@@ -51,6 +55,13 @@ pub async fn build_obligations(tx: &mut ReadTransaction, scope: &ReportScope) ->
     }
     add_information(&mut report, "Approved reimbursements are due today.");
     Ok(report)
+}
+
+/// The amounts of the report's "Within 7 days" section.
+pub async fn list_payments_due_soon(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Decimal>> {
+    let flows = load_outflows(tx, scope, &mut scope.create_report("")).await?;
+    let is_due_soon = |flow: &&Flow| (0..=DUE_SOON_DAYS).contains(&(flow.date - scope.today).num_days());
+    Ok(flows.iter().filter(is_due_soon).map(|flow| flow.amount).collect())
 }
 
 fn sum_amounts(flows: &[Flow]) -> Decimal {

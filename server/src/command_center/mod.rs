@@ -1,4 +1,6 @@
-//! The key figures of the home screen.
+//! The home screen: its key figures, what needs attention, and a new organization's setup checklist.
 
+mod attention;
 pub mod routes;
 mod service;
+mod setup;

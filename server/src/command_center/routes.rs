@@ -1,9 +1,12 @@
 use actix_web::{Responder, get, web};
 use utoipa_actix_web::service_config::ServiceConfig;
 
-use super::service::{self, CommandCenter};
+use super::{
+    attention::{self, Attention},
+    service::{self, CommandCenter},
+};
 use crate::{
-    access::Permission,
+    access::{Permission, Requirement},
     error::ApiResult,
     http::{EntityQuery, OrganizationPath},
     report::ReportScope,
@@ -11,7 +14,7 @@ use crate::{
 };
 
 pub fn register_routes(config: &mut ServiceConfig) {
-    config.service(get_command_center);
+    config.service(get_command_center).service(get_attention);
 }
 
 /// Get today's key figures with their comparisons, and twelve months of trends.
@@ -21,4 +24,13 @@ async fn get_command_center(caller: Caller, query: web::Query<EntityQuery>) -> A
     let mut tx = caller.read(Permission::ReportsView).await?;
     let scope = ReportScope::resolve(&tx, query.entity)?;
     service::get_command_center(&mut tx, &scope).await.map(web::Json)
+}
+
+/// Count the overdue and due items that the member may see.
+#[utoipa::path(tag = "command-center", params(OrganizationPath, EntityQuery), responses((status = 200, body = Attention)))]
+#[get("/attention")]
+async fn get_attention(caller: Caller, query: web::Query<EntityQuery>) -> ApiResult<impl Responder> {
+    let mut tx = caller.read(Requirement::Membership).await?;
+    let scope = ReportScope::resolve(&tx, query.entity)?;
+    attention::get_attention(&mut tx, &scope).await.map(web::Json)
 }

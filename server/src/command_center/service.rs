@@ -11,6 +11,7 @@ use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
 
+use super::setup::{SetupProgress, get_setup_progress};
 use crate::{
     error::ApiResult,
     report::{Note, NoteKind, ReportScope},
@@ -27,6 +28,7 @@ pub struct CommandCenter {
     pub currency: Currency,
     /// False until the first entry is posted.
     pub has_entries: bool,
+    pub setup: SetupProgress,
     /// From the first of the current month to today.
     pub range: DateRange,
     /// The same days of the month before, which net income and gross margin are compared with.
@@ -114,6 +116,7 @@ pub async fn get_command_center(tx: &mut ReadTransaction, scope: &ReportScope) -
     Ok(CommandCenter {
         currency: scope.currency,
         has_entries: has_posted_lines(tx.db(), &scope.list_entity_ids()).await?,
+        setup: get_setup_progress(tx, scope).await?,
         range,
         prior_range,
         prior_date,

@@ -7,6 +7,7 @@ mod audit;
 mod budgets;
 mod health;
 mod imports;
+mod insights;
 mod invoice_delivery;
 mod invoicing;
 mod jobs;

@@ -7,6 +7,8 @@ pub mod balancing;
 pub mod calendar;
 pub mod currency;
 pub mod fx;
+pub mod insight;
+pub mod kpi;
 pub mod parsing;
 pub mod percentage;
 pub mod profitability;

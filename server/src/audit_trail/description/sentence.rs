@@ -31,6 +31,7 @@ pub fn build_predicate(
         (Action::Preview, Type::AccessPreview, _) => "previewed the app as".to_owned(),
         (_, Type::AccessPreview, _) => "ended the preview as".to_owned(),
         (_, Type::AccessReview | Type::PostingRule | Type::CostRate, _) => format!("{verb} the {noun} of"),
+        (_, Type::InsightExplanation | Type::InsightSettings, _) => format!("{verb} the {noun} of"),
         (_, Type::Import | Type::Period | Type::Report, _) | (Action::Reveal, _, _) => verb.to_owned(),
 
         (_, _, Some(name)) if name.to_lowercase().starts_with(&format!("{noun} ")) => verb.to_owned(),

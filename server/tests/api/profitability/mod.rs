@@ -5,7 +5,7 @@ mod assignment;
 mod bridge;
 mod drill_down;
 mod properties;
-mod random_books;
+pub mod random_books;
 mod ranking;
 mod saved_views;
 

@@ -4,6 +4,7 @@ mod account;
 mod administration;
 mod audit;
 mod budgets;
+mod insights;
 mod invoice_delivery;
 mod invoicing;
 mod jobs;
@@ -33,6 +34,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     profitability::list_rows,
     receivables::list_rows,
     reports::list_rows,
+    insights::list_rows,
 ];
 
 pub static ROWS: LazyLock<Vec<Row>> = LazyLock::new(|| AREAS.iter().flat_map(|list_rows| list_rows()).collect());
