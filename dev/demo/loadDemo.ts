@@ -6,6 +6,7 @@ import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
 import { loadInvoicing } from './steps/invoicing';
+import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
 import { loadContractors, loadReminders } from './steps/parties';
 import { closePeriods } from './steps/periods';
@@ -25,6 +26,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Journals: loadJournals,
   'Invoices, bills and payments': loadInvoicing,
   Contractors: loadContractors,
+  'Insights and KPIs': loadInsights,
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
   Budgets: loadBudgets,

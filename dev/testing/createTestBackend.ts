@@ -2,6 +2,7 @@ import type { Membership, Profile } from '../../src/api/generated/api.schemas';
 import { httpClient } from '../../src/api/httpClient';
 import { createMembership, createProfile } from '../server/fixtures';
 import { registerAuthHandlers } from '../server/handlers/auth';
+import { registerHomeHandlers } from '../server/handlers/insights';
 import { registerNotificationHandlers } from '../server/handlers/notifications';
 import { registerOrganizationHandlers } from '../server/handlers/organizations';
 import { registerCommandCenterHandler } from '../server/handlers/reports';
@@ -24,6 +25,7 @@ export function createTestBackend(options: TestBackendOptions = {}) {
   const auth = registerAuthHandlers(server);
   registerOrganizationHandlers(server, profile);
   registerCommandCenterHandler(server);
+  registerHomeHandlers(server);
   registerNotificationHandlers(server);
   registerSpendSummaryHandler(server);
   httpClient.defaults.adapter = server.adapter;

@@ -103,3 +103,4 @@ export { ChartCard } from './charts/ChartCard';
 export { Legend } from './charts/ChartFrame';
 export { BarChart, LineChart, WaterfallChart, type ChartSeries, type WaterfallStep } from './charts/charts';
 export { KpiTile, StatTile } from './charts/Tiles';
+export { TrendBars } from './charts/TrendBars';

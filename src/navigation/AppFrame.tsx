@@ -9,8 +9,10 @@ import { useIsWide } from '../hooks/useIsWide';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { PreviewBanner } from '../screens/access/PreviewBanner';
 import { NotificationBell } from '../screens/notifications/NotificationBell';
+import { SearchButton } from '../screens/search/SearchButton';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
 import { Sidebar } from './Sidebar';
+import { useGlobalSearch } from './useGlobalSearch';
 import { useSectionControls, type TabNavigatorProps } from './useSectionControls';
 
 const MAX_DRAWER_WIDTH = 330;
@@ -33,7 +35,7 @@ function useDrawerState() {
   return { state, ...actions };
 }
 
-/** The sidebar and the entity switcher around the signed-in screens. */
+/** The sidebar, the entity switcher and the search around the signed-in screens. */
 export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabNavigatorProps>) {
   const controls = useSectionControls(navigatorProps);
   const isWide = useIsWide();
@@ -41,16 +43,23 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
   const drawer = useDrawerState();
   const [isSwitcherOpen, setIsSwitcherOpen] = useState(false);
   const { name, currency } = useEntityScope();
+  const { openSearch, searchSheet } = useGlobalSearch(controls);
   useLiveUpdates();
   const chrome = useMemo(
     () => ({
       openDrawer: drawer.open,
       banner: <PreviewBanner />,
-      trailing: <NotificationBell />,
+      trailing: (
+        <>
+          <SearchButton onPress={openSearch} />
+          <NotificationBell />
+        </>
+      ),
+      openSearch,
       entityLabel: `${name} · ${currency}`,
       openEntitySwitcher: () => setIsSwitcherOpen(true),
     }),
-    [drawer.open, name, currency],
+    [drawer.open, name, currency, openSearch],
   );
 
   // A closed drawer is empty, so that keyboard focus and screen readers cannot enter it.
@@ -77,6 +86,7 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
         <EntityPromptProvider>{children}</EntityPromptProvider>
       </Drawer>
       <EntitySwitcherSheet isOpen={isSwitcherOpen} onClose={() => setIsSwitcherOpen(false)} />
+      {searchSheet}
     </AppChromeContext.Provider>
   );
 }

@@ -98,6 +98,7 @@ export const MENU: MenuEntry[] = [
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [
     { label: 'All reports', icon: 'chart-box-outline', route: 'ReportsHome' },
+    { label: 'Insights', icon: 'lightbulb-on-outline', route: 'Insights' },
     { label: 'Profitability', icon: 'chart-waterfall', route: 'Profitability' },
     { label: 'Profit & Loss', icon: 'chart-line', route: 'ProfitAndLoss' },
     { label: 'Balance Sheet', icon: 'scale-balance', route: 'BalanceSheet' },

@@ -14,6 +14,7 @@ import { journalRoutes, type JournalParams } from '../screens/journals/routes';
 import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
 import { profitabilityRoutes, type ProfitabilityParams } from '../screens/profitability/routes';
+import { insightRoutes, type InsightParams } from '../screens/insights/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
@@ -44,6 +45,7 @@ export type RouteParams =
   & PeriodParams
   & ImportParams
   & ReportParams
+  & InsightParams
   & ProfitabilityParams
   & AuditParams
   & DraftParams
@@ -73,6 +75,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...periodRoutes,
   ...importRoutes,
   ...reportRoutes,
+  ...insightRoutes,
   ...profitabilityRoutes,
   ...auditRoutes,
   ...draftRoutes,

@@ -46,6 +46,7 @@ export function createCommandCenter(overrides: Partial<CommandCenter> = {}): Com
   return {
     currency: 'USD',
     hasEntries: false,
+    setup: { hasBankAccount: false, hasJournal: false, hasInvoice: false, hasBill: false, hasTeam: false },
     range,
     priorRange: { from: '2026-02-01', to: '2026-02-10' },
     priorDate: '2026-02-28',

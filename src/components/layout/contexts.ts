@@ -6,6 +6,7 @@ export interface AppChrome {
   /** The app bar's default subtitle on a phone, such as "Consolidated · USD". */
   entityLabel?: string;
   openEntitySwitcher?: () => void;
+  openSearch?: () => void;
   /** Shown at the right of the app bar on a wide screen. */
   trailing?: ReactNode;
   /** Shown under every app bar. */

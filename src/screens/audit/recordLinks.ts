@@ -9,6 +9,7 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
   account: accountId => ({ name: 'AccountLedger', params: { accountId } }),
   fx_rate: () => ({ name: 'Currencies', params: undefined }),
   journal_entry: id => ({ name: 'JournalEntry', params: { id } }),
+  insight_settings: () => ({ name: 'Insights', params: undefined }),
   overhead_pool: () => ({ name: 'OverheadPools', params: undefined }),
   invoice: id => ({ name: 'Invoice', params: { id } }),
   invoice_details: entityId => ({ name: 'InvoiceDetails', params: { entityId } }),

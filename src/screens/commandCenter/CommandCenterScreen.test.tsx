@@ -1,9 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import type { Kpi } from '../../api/generated/api.schemas';
+import { registerAttentionHandler, registerKpiHandlers } from '../../../dev/server/handlers/insights';
 import {
   createCommandCenter,
   registerCommandCenterHandler,
   registerReportHandlers,
 } from '../../../dev/server/handlers/reports';
+import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
 
 const TRADING_FIGURES = createCommandCenter({
@@ -12,12 +15,18 @@ const TRADING_FIGURES = createCommandCenter({
   netIncome: { value: '96420.00', change: '-1870.00', changePercent: '-1.9', trend: ['96420.00'] },
 });
 
+const KPIS: Kpi[] = [
+  { kind: 'current_ratio', value: '1.80', target: '2', trend: [], inputs: [] },
+  { kind: 'days_sales_outstanding', value: '28', target: '30', trend: [], inputs: [] },
+];
+
 async function openCommandCenter(figures = createCommandCenter(), options: RenderOptions = {}) {
   const app = await renderScreen('CommandCenter', undefined, {
     ...options,
-    setUp: server => {
+    setUp: (server, backend) => {
       registerCommandCenterHandler(server, figures);
       registerReportHandlers(server);
+      options.setUp?.(server, backend);
     },
   });
   await screen.findByText('Net income MTD');
@@ -53,12 +62,58 @@ it('offers first steps for empty books', async () => {
   expect(screen.getByText('Get your books started')).toBeOnTheScreen();
 });
 
-it('offers no first steps once an entry is posted', async () => {
+it('hides the first steps on request once an entry is posted', async () => {
   await openCommandCenter(TRADING_FIGURES);
-  expect(screen.queryByText('Get your books started')).not.toBeOnTheScreen();
+  fireEvent.press(await screen.findByText('Hide'));
+  await waitFor(() => expect(screen.queryByText('Get your books started')).not.toBeOnTheScreen());
 });
 
 it('tells a viewer that the books are empty', async () => {
   await openCommandCenter(createCommandCenter(), { membership: { permissions: ['reports.view'] } });
   expect(screen.getByText('The books are empty')).toBeOnTheScreen();
+});
+
+it('lists only the open items that have a count', async () => {
+  const totals = { overdueInvoices: { count: 2, amount: '580.00' }, overdueBills: { count: 0, amount: '0.00' } };
+  await openCommandCenter(TRADING_FIGURES, { setUp: server => registerAttentionHandler(server, totals) });
+  await screen.findByText('2 overdue invoices');
+  expect(screen.queryByText(/overdue bill/)).not.toBeOnTheScreen();
+});
+
+describe('KPIs', () => {
+  async function openKpis() {
+    const { server } = await openCommandCenter(TRADING_FIGURES, {
+      setUp: backend => registerKpiHandlers(backend, KPIS),
+    });
+    await screen.findByText('Current ratio');
+    return () => server.getRequests('PATCH /orgs/:orgId/kpis')[0]?.body;
+  }
+
+  it('judges a target by the direction of its KPI', async () => {
+    await openKpis();
+    expect(screen.getAllByText(/^(Meets|Misses)/).map(text => text.props.children)).toEqual([
+      'Misses 2.00',
+      'Meets 30 days',
+    ]);
+  });
+
+  it('keeps the targets when the order changes', async () => {
+    const getSavedBody = await openKpis();
+    pressButton('Customize');
+    pressButton('Move Current ratio down');
+    pressButton('Save');
+    const items = [
+      { kind: 'days_sales_outstanding', target: '30' },
+      { kind: 'current_ratio', target: '2' },
+    ];
+    await waitFor(() => expect(getSavedBody()).toEqual({ items }));
+  });
+
+  it('removes a target that is cleared', async () => {
+    const getSavedBody = await openKpis();
+    fireEvent.press(screen.getByText('Current ratio'));
+    enterText('Target: at least', '');
+    pressButton('Save target');
+    await waitFor(() => expect(getSavedBody()).toMatchObject({ items: [{ target: null }, { target: '30' }] }));
+  });
 });

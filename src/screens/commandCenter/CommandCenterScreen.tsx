@@ -1,5 +1,4 @@
 import { useQueryClient } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import type { CommandCenter } from '../../api/generated/api.schemas';
 import { useGetCommandCenter } from '../../api/generated/reports';
@@ -7,34 +6,18 @@ import { invalidateAllQueries } from '../../api/queryClient';
 import { CardGrid, DetailScreen, Screen, Skeleton, SkeletonGroup, tw } from '../../components';
 import { isMissingRateError, MissingRateState, ReportWarnings } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { WaitingSection } from '../approvals/inbox/WaitingSection';
+import { useIsWide } from '../../hooks/useIsWide';
 import { useNotificationsAction } from '../notifications/NotificationBell';
-import { FINANCIAL_STATEMENTS } from '../reports/reportCatalog';
-import { ReportGroupSection } from '../reports/ReportGroupSection';
-import { FirstSteps } from './FirstSteps';
+import { useSearchAction } from '../search/SearchButton';
+import { AttentionSection } from './AttentionSection';
+import { ChangesSection } from './ChangesSection';
 import { KeyFigureTiles } from './KeyFigureTiles';
+import { KpiSection } from './kpis/KpiSection';
+import { ReportLinksSection } from './ReportLinksSection';
+import { SetupChecklist } from './SetupChecklist';
 import { TrendCharts } from './TrendCharts';
 
 const TITLE = 'Command center';
-
-/** Today's rate is often not stored yet, so this note stands below the figures instead of above them. */
-function RateWarnings({ figures }: { figures: CommandCenter }) {
-  return <ReportWarnings notes={figures.notes.filter(note => note.kind === 'priorRate')} isInset />;
-}
-
-function StatementLinks() {
-  return <ReportGroupSection group={FINANCIAL_STATEMENTS} />;
-}
-
-/** In order. A section may run its own query, and renders nothing when it has nothing for this member. */
-const SECTIONS: Record<string, ComponentType<{ figures: CommandCenter }>> = {
-  KeyFigureTiles,
-  WaitingSection,
-  FirstSteps,
-  TrendCharts,
-  StatementLinks,
-  RateWarnings,
-};
 
 function CommandCenterSkeleton() {
   const renderBlocks = (count: number, height: number) =>
@@ -50,11 +33,54 @@ function CommandCenterSkeleton() {
   );
 }
 
+function ActivitySections() {
+  if (!useIsWide()) {
+    return (
+      <>
+        <ChangesSection />
+        <AttentionSection />
+      </>
+    );
+  }
+  return (
+    <View style={tw`flex-row gap-4`}>
+      <View style={tw`flex-3`}>
+        <ChangesSection />
+      </View>
+      <View style={tw`flex-2 gap-4`}>
+        <AttentionSection />
+      </View>
+    </View>
+  );
+}
+
+/** A section that needs more than `figures` runs its own query, so that none delays the tiles. */
+function Sections({ figures }: { figures: CommandCenter }) {
+  return (
+    <>
+      <KeyFigureTiles figures={figures} />
+      <SetupChecklist figures={figures} />
+      {figures.hasEntries ? (
+        <>
+          <ActivitySections />
+          <KpiSection />
+          <TrendCharts figures={figures} />
+        </>
+      ) : (
+        <AttentionSection isHiddenWhenClear />
+      )}
+      <ReportLinksSection />
+      {/* Today's rate is often not stored yet, so this note stands below the figures instead of above them. */}
+      <ReportWarnings notes={figures.notes.filter(note => note.kind === 'priorRate')} isInset />
+    </>
+  );
+}
+
 export default function CommandCenterScreen() {
   const { orgId, entityParam } = useEntityScope();
   const queryClient = useQueryClient();
   const query = useGetCommandCenter(orgId, { entity: entityParam });
-  const actions = [useNotificationsAction()];
+  const actions = [useSearchAction(), useNotificationsAction()];
   if (isMissingRateError(query.error)) {
     return (
       <Screen title={TITLE} actions={actions}>
@@ -71,7 +97,7 @@ export default function CommandCenterScreen() {
       skeleton={<CommandCenterSkeleton />}
       isFullWidth
     >
-      {figures => Object.entries(SECTIONS).map(([name, Section]) => <Section key={name} figures={figures} />)}
+      {figures => <Sections figures={figures} />}
     </DetailScreen>
   );
 }

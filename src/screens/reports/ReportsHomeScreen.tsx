@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { EmptyState, Screen, ScrollBody, SearchField, tw } from '../../components';
-import { useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { matchesSearch } from '../../utils/text';
-import { REPORT_CATALOG } from './reportCatalog';
 import { ReportGroupSection } from './ReportGroupSection';
+import { useReportGroups } from './useReportGroups';
 
 export default function ReportsHomeScreen() {
   const [searchText, setSearchText] = useState('');
-  const canOpenRoute = useCanOpenRoute();
-  const groups = REPORT_CATALOG.map(group => ({
-    ...group,
-    reports: group.reports.filter(
-      ({ label, description, route }) =>
-        canOpenRoute(route) && matchesSearch(`${group.title} ${label} ${description}`, searchText),
-    ),
-  })).filter(group => group.reports.length > 0);
+  const { groups, favorites } = useReportGroups();
+  // A search lists each report once.
+  const shownGroups = (searchText.trim() ? groups : [favorites, ...groups])
+    .map(group => ({
+      ...group,
+      cards: group.cards.filter(card => matchesSearch(`${group.title} ${card.label} ${card.description}`, searchText)),
+    }))
+    .filter(group => group.cards.length > 0);
 
   return (
     <Screen title="Reports">
@@ -25,10 +24,12 @@ export default function ReportsHomeScreen() {
           onChangeText={setSearchText}
           style={tw`max-w-120`}
         />
-        {groups.map(group => (
+        {shownGroups.map(group => (
           <ReportGroupSection key={group.title} group={group} />
         ))}
-        {groups.length === 0 && <EmptyState icon="magnify" title="No report matches" message="Try another word." />}
+        {shownGroups.length === 0 && (
+          <EmptyState icon="magnify" title="No report matches" message="Try another word." />
+        )}
       </ScrollBody>
     </Screen>
   );

@@ -24,8 +24,10 @@ import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useDrafts } from '../../../store/drafts/useDrafts';
 import { formatMoney, formatNumber } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
+import { AttentionSection } from '../../commandCenter/AttentionSection';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
 import { useNotificationsAction } from '../../notifications/NotificationBell';
+import { useSearchAction } from '../../search/SearchButton';
 import { WeekHoursSection } from '../../time/timesheet/WeekHoursSection';
 import { useRequestColumns } from '../list/useRequestColumns';
 import { SpendOptionsPrefetch } from '../spendOptions';
@@ -90,6 +92,10 @@ function SummaryTiles() {
   );
 }
 
+function OpenItems() {
+  return <AttentionSection isHiddenWhenClear />;
+}
+
 function UnsentDrafts() {
   return <UnsentDraftsSection drafts={useDrafts()} />;
 }
@@ -134,6 +140,7 @@ function RecentRequests() {
 /** In order. A section runs its own query, and renders nothing when it has nothing for this member. */
 const SECTIONS: Record<string, ComponentType> = {
   SummaryTiles,
+  OpenItems,
   UnsentDrafts,
   StartTiles,
   WeekHoursSection,
@@ -147,7 +154,7 @@ export default function EmployeeHomeScreen() {
   return (
     <Screen
       title="Home"
-      actions={[useNotificationsAction()]}
+      actions={[useSearchAction(), useNotificationsAction()]}
       dataUpdatedAt={summaryQuery.dataUpdatedAt}
       header={<RefreshErrorBanner query={summaryQuery} />}
     >

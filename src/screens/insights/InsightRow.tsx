@@ -1,0 +1,62 @@
+import { View } from 'react-native';
+import type { Insight } from '../../api/generated/api.schemas';
+import { Icon, mergeClasses, Text, Touchable, TrendBars, tw } from '../../components';
+import { formatWholeChange, getEffectBadge, getEffectColor } from './insightDisplay';
+
+/** The computed sentence, and the latest of the members' explanations. */
+export function InsightCommentary({ insight }: { insight: Insight }) {
+  const explanation = insight.explanations.at(-1);
+  return (
+    <View style={tw`gap-1`}>
+      <Text variant="secondary">{insight.sentence}</Text>
+      {explanation && (
+        <View style={tw`flex-row gap-1.5`}>
+          <View style={tw`pt-0.5`}>
+            <Icon name="comment-outline" size={15} />
+          </View>
+          <Text variant="secondary" color="primary" numberOfLines={2} style={tw`flex-1`}>
+            {explanation.createdBy.name}: {explanation.note}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function InsightTrend({ insight }: { insight: Insight }) {
+  return <TrendBars values={insight.trend.map(point => point.amount)} color={getEffectColor(insight)} />;
+}
+
+interface InsightRowProps {
+  insight: Insight;
+  currency: string;
+  onPress: (() => void) | undefined;
+  isOpen?: boolean;
+}
+
+export function InsightRow({ insight, currency, onPress, isOpen }: InsightRowProps) {
+  const color = getEffectColor(insight);
+  return (
+    <Touchable
+      onPress={onPress}
+      style={mergeClasses(
+        'grow flex-row gap-3 border-b border-border bg-surface px-4 py-3',
+        isOpen && 'bg-primaryTint',
+      )}
+    >
+      <View style={tw`flex-1 gap-0.5`}>
+        <Text variant="subtitle">{insight.headline}</Text>
+        <InsightCommentary insight={insight} />
+      </View>
+      <View style={tw`items-end`}>
+        <Text variant="subtitle" color={color}>
+          {formatWholeChange(insight.change, currency)}
+        </Text>
+        <Text variant="caption" style={tw`pb-1`}>
+          {getEffectBadge(insight).label}
+        </Text>
+        <InsightTrend insight={insight} />
+      </View>
+    </Touchable>
+  );
+}

@@ -1,0 +1,51 @@
+import type { IconName } from '../../components';
+import { usePreferences } from '../../hooks/usePreferences';
+import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
+import { REPORT_CATALOG } from './reportCatalog';
+
+export interface ReportCard {
+  key: string;
+  label: string;
+  description: string;
+  icon: IconName;
+  onPress: () => void;
+  isFavorite: boolean;
+  /** Absent until the member's favorites have loaded. */
+  onToggleFavorite: (() => void) | undefined;
+}
+
+export interface ReportCardGroup {
+  title: string;
+  icon: IconName;
+  cards: ReportCard[];
+}
+
+/** The reports that the member can open, by group, and their favorites among them. */
+export function useReportGroups(): { groups: ReportCardGroup[]; favorites: ReportCardGroup } {
+  const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const { preferences, changePreferences } = usePreferences();
+  const favoriteKeys = preferences?.favoriteReports ?? [];
+
+  const groups = REPORT_CATALOG.map(({ title, icon, reports }) => {
+    const cards = reports
+      .filter(report => canOpenRoute(report.route))
+      .map(({ route, ...report }): ReportCard => {
+        const isFavorite = favoriteKeys.includes(route);
+        const favoriteReports = isFavorite ? favoriteKeys.filter(key => key !== route) : [...favoriteKeys, route];
+        return {
+          ...report,
+          key: route,
+          onPress: () => navigateToSection(navigation, route),
+          isFavorite,
+          onToggleFavorite: preferences && (() => changePreferences({ favoriteReports })),
+        };
+      });
+    return { title, icon, cards };
+  });
+  const favoriteCards = groups.flatMap(group => group.cards).filter(card => card.isFavorite);
+  return {
+    groups: groups.filter(group => group.cards.length > 0),
+    favorites: { title: 'Favorites', icon: 'star-outline', cards: favoriteCards },
+  };
+}
