@@ -13,9 +13,3 @@ CREATE INDEX document_movements_by_document ON document_movements (document_id, 
 
 -- A list's totals read only this index.
 CREATE INDEX documents_totals ON documents (organization_id, side, entity_id, status, kind) INCLUDE (base_total, base_balance);
-
--- Without these, a search for a rare number reads every row of its list.
-CREATE INDEX documents_by_text ON documents USING gin (number gin_trgm_ops, reference gin_trgm_ops)
-    WITH (gin_pending_list_limit = 512);
-CREATE INDEX payments_by_text ON payments USING gin (number gin_trgm_ops, reference gin_trgm_ops)
-    WITH (gin_pending_list_limit = 512);
