@@ -9,7 +9,7 @@ import { loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
 import { loadContractors, loadReminders } from './steps/parties';
-import { closePeriods } from './steps/periods';
+import { closePeriods, loadCloseWork } from './steps/periods';
 import { loadProfitability } from './steps/profitability';
 import { loadRates } from './steps/rates';
 import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
@@ -35,6 +35,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Projects and job budgets': loadJobBudgets,
   'Cost rates and timesheets': loadTimesheets,
   Reminders: loadReminders,
+  'Close tasks and recurring journals': loadCloseWork,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

@@ -65,6 +65,7 @@ export const DRAFT_ENTRY: JournalEntry = {
   total: '100.00',
   accountNames: ['Freight', 'Accrued expenses'],
   attachmentCount: 0,
+  autoReverse: false,
   lineCount: 2,
   lines: [createJournalLine('debit', '100.00'), createJournalLine('credit', '100.00')],
   createdAt: '2026-03-15T14:00:00Z',
@@ -77,7 +78,7 @@ export const POSTED_ENTRY: JournalEntry = {
   label: 'JE-0042',
   number: 42,
   status: 'posted',
-  allowedActions: ['void', 'duplicate', 'attach'],
+  allowedActions: ['void', 'duplicate', 'repeat', 'attach'],
 };
 
 export const OPEN_PERIOD: Period = {
@@ -86,6 +87,7 @@ export const OPEN_PERIOD: Period = {
   status: 'open',
   entryCount: 12,
   draftCount: 0,
+  confirmedNotReady: false,
   failedChecks: [],
   allowedActions: ['close'],
 };

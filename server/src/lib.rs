@@ -38,6 +38,7 @@ pub mod approvals;
 pub mod attachments;
 pub mod banking;
 pub mod budgets;
+pub mod close_tasks;
 pub mod imports;
 pub mod invitations;
 pub mod invoice_delivery;
@@ -45,11 +46,11 @@ pub mod invoicing;
 pub mod jobs;
 pub mod members;
 pub mod organizations;
-pub mod periods;
 pub mod pickers;
 pub mod preferences;
 pub mod profile;
 pub mod reclassifications;
+pub mod recurring_journals;
 pub mod roles;
 pub mod spend;
 pub mod timesheets;
@@ -60,6 +61,9 @@ pub mod insights;
 pub mod overhead_pools;
 pub mod profitability;
 pub mod statements;
+
+// The close, which checks the subledgers and prints the reports
+pub mod periods;
 
 // Receivables and payables, read from the subledgers and the reports
 pub mod cash_outlook;

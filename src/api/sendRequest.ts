@@ -16,7 +16,7 @@ export interface RequestOptions extends AxiosRequestConfig {
 }
 
 const PUBLIC_PATH_PATTERN = /^\/auth\//;
-const LONG_RUNNING_PATH_PATTERN = /\/imports\/|\/audit\/verify$/;
+const LONG_RUNNING_PATH_PATTERN = /\/imports\/|\/audit\/verify$|\/ledger\/(verify|rebuild-summaries)$/;
 /** POST routes that change no record. They can back a query, because they do not invalidate the cache. */
 const READ_ONLY_POST_PATTERN = /[/-]preview$/;
 

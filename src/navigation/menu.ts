@@ -89,6 +89,7 @@ export const MENU: MenuEntry[] = [
   { label: 'Books', icon: 'book-open-outline', tab: 'books', links: [
     { label: 'Chart of accounts', icon: 'file-tree-outline', route: 'Accounts', description: 'Balances and ledgers' },
     { label: 'Journals', icon: 'notebook-outline', route: 'Journals', description: 'Drafts and posted entries' },
+    { label: 'Recurring journals', icon: 'repeat', route: 'RecurringJournals', description: 'Drafts and accruals made on schedule' },
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
     { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
@@ -105,6 +106,8 @@ export const MENU: MenuEntry[] = [
     { label: 'Trial Balance', icon: 'table', route: 'TrialBalance' },
     { label: 'Cash projection', icon: 'chart-timeline-variant', route: 'CashProjection' },
   ] },
+
+  { label: 'Close center', icon: 'calendar-check-outline', route: 'CloseCenter', tab: 'books', description: 'Checks, tasks and the close package' },
 
   { label: 'Admin', icon: 'shield-account-outline', links: [
     { label: 'Entities', icon: 'domain', route: 'Entities' },

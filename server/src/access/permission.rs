@@ -51,8 +51,9 @@ define_permissions! {
 
     AuditView = "audit.view", "see and verify the audit trail", [Accountant];
 
-    PeriodsView = "periods.view", "see accounting periods", [Accountant];
+    PeriodsView = "periods.view", "see periods and the close center", [Accountant];
     PeriodsClose = "periods.close", "close or reopen periods", [];
+    CloseTasksManage = "close_tasks.manage", "add, edit and sign off close tasks", [Accountant];
 
     CurrenciesView = "currencies.view", "see exchange rates", [Accountant, Staff, Viewer];
     CurrenciesEdit = "currencies.edit", "enter or import exchange rates", [Accountant];

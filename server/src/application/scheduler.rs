@@ -10,7 +10,10 @@ use tokio::{
 };
 use tokio_cron_scheduler::{Job, JobScheduler};
 
-use crate::{auth, invitations, invoicing, mail::outbox, notifications, progress, spend, state::AppState, transaction};
+use crate::{
+    auth, invitations, invoicing, mail::outbox, notifications, periods, progress, recurring_journals, spend,
+    state::AppState, transaction,
+};
 
 const EVERY_TWO_SECONDS: &str = "*/2 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -65,8 +68,10 @@ pub async fn run_hourly_tasks(state: Arc<AppState>) -> Result<()> {
     transaction::delete_expired_keys(&state.pool, now).await?;
     invitations::expire_invitations(&state).await?;
     invoicing::recurring::create_due_drafts(&state).await?;
+    recurring_journals::create_due_drafts(&state).await?;
     spend::process_overdue_requests(&state).await?;
     progress::delete_abandoned_progress(&state.pool, now).await?;
+    periods::verify_due_entities(&state).await?;
     Ok(())
 }
 

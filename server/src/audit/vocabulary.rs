@@ -90,6 +90,7 @@ define_actions! {
     Export = "exported";
     Reveal = "viewed the tax ID of";
     Verify = "verified";
+    Rebuild = "rebuilt the summaries of";
     // A write that the member's access or the state of the books forbade.
     Refuse = "was not allowed to";
 }
@@ -108,7 +109,10 @@ define_record_types! {
 
     Account = "account", AccountsView;
     JournalEntry = "journal entry", JournalsView;
+    RecurringJournal = "recurring journal", JournalsView;
     Period = "period", PeriodsView;
+    CloseTask = "close task", PeriodsView;
+    Ledger = "ledger", PeriodsView;
     FxRate = "exchange rate", CurrenciesView;
     Attachment = "attachment", AuditView;
 

@@ -9,22 +9,29 @@ use crate::{
     transaction::WriteTransaction,
 };
 
-/// Inserts the draft `id`, or replaces its content.
+/// A manual entry before it is posted.
+pub struct Draft {
+    pub entity_id: Uuid,
+    pub id: Uuid,
+    pub entry: NewEntry,
+    pub auto_reverse: bool,
+}
+
+/// Inserts `draft`, or replaces its content.
 pub async fn save_draft(
     tx: &mut WriteTransaction,
-    entity_id: Uuid,
-    id: Uuid,
-    entry: &NewEntry,
+    Draft { entity_id, id, entry, auto_reverse }: &Draft,
+    created_by: Uuid,
     lines: &[PostedLine],
 ) -> Result<()> {
     sqlx::query!("DELETE FROM journal_draft_lines WHERE entry_id = $1", id).execute(tx.db()).await?;
     sqlx::query!(
         "WITH entry AS (
              INSERT INTO journal_entries (organization_id, entity_id, id, created_by, created_at, date, memo, total,
-                 line_count, status, source)
-             VALUES ($1, $2, $3, $4, $5, $6, nullif($7, ''), $8, cardinality($9::uuid[]), 'draft', 'manual')
+                 line_count, status, source, auto_reverse)
+             VALUES ($1, $2, $3, $4, $5, $6, nullif($7, ''), $8, cardinality($9::uuid[]), 'draft', 'manual', $23)
              ON CONFLICT (id) DO UPDATE SET date = excluded.date, memo = excluded.memo, total = excluded.total,
-                 line_count = excluded.line_count, version = journal_entries.version + 1
+                 line_count = excluded.line_count, auto_reverse = $23, version = journal_entries.version + 1
          )
          INSERT INTO journal_draft_lines (organization_id, entity_id, entry_id, id, account_id, currency, amount, fx_rate,
              fx_rate_date, base_amount, memo, customer_id, job_id, product_id, class_id, quantity,
@@ -35,7 +42,7 @@ pub async fn save_draft(
         tx.organization_id(),
         entity_id,
         id,
-        tx.user_id(),
+        created_by,
         tx.now(),
         entry.date,
         entry.memo,
@@ -54,6 +61,7 @@ pub async fn save_draft(
         collect_column(lines, |line| line.dimensions.class_id) as _,
         collect_column(lines, |line| line.quantity) as _,
         collect_column(lines, |line| line.counterparty_entity_id) as _,
+        auto_reverse,
     )
     .execute(tx.db())
     .await?;

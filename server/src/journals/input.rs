@@ -39,17 +39,21 @@ pub struct NewJournalEntry {
     pub date: AccountingDate,
     pub memo: Option<Memo>,
     pub lines: Vec<JournalLineInput>,
+    /// Makes it an accrual: posting it also posts its reversal on the first day of the next month.
+    pub auto_reverse: Option<bool>,
     /// Posts the entry instead of saving a draft.
     pub post: Option<bool>,
 }
 
 /// An absent field keeps its value. `lines` replaces all lines.
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct JournalEntryChanges {
     pub version: i32,
     pub date: Option<AccountingDate>,
     pub memo: Option<Memo>,
     pub lines: Option<Vec<JournalLineInput>>,
+    pub auto_reverse: Option<bool>,
     /// Posts the entry after the change; if posting is refused, the draft stays as it was.
     pub post: Option<bool>,
 }
@@ -68,7 +72,10 @@ pub struct VoidRequest {
 }
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct DuplicateRequest {
+    /// Turns debits into credits and credits into debits. Such a copy of an accrual, on the same date, offsets it.
+    pub swap_sides: Option<bool>,
     /// Defaults to today.
     pub date: Option<AccountingDate>,
 }

@@ -9,4 +9,4 @@ mod service;
 
 pub use input::NewJournalEntry;
 pub use model::{JournalEntry, JournalEntrySummary, get_journal_entry, get_summary};
-pub use service::create_journal_entry;
+pub use service::{copy_to_draft, create_journal_entry};

@@ -23,6 +23,7 @@ pub enum JournalAction {
     Post,
     Void,
     Duplicate,
+    Repeat,
     Attach,
 }
 
@@ -54,6 +55,8 @@ pub struct JournalEntrySummary {
     pub reversed_entry: Option<RecordReference>,
     /// The entry that reverses this one.
     pub reversal: Option<RecordReference>,
+    /// Whether it is an accrual, whose posting also posts its reversal on the first day of the next month.
+    pub auto_reverse: bool,
     pub created_by: Option<MemberReference>,
     pub created_at: DateTime<Utc>,
     pub posted_by: Option<MemberReference>,
@@ -79,6 +82,11 @@ impl JournalEntrySummary {
         }
     }
 
+    /// Whether a recurring journal can copy the entry. A posted one cannot change under its schedule.
+    pub fn is_repeatable(&self) -> bool {
+        self.source.is_manual() && self.status == EntryStatus::Posted && self.reversed_entry.is_none()
+    }
+
     fn list_allowed_actions(&self, access: &Access) -> Vec<JournalAction> {
         let is_draft = self.status == EntryStatus::Draft;
         let is_voidable =
@@ -89,6 +97,7 @@ impl JournalEntrySummary {
             (JournalAction::Post, Permission::JournalsPost, is_draft),
             (JournalAction::Void, Permission::JournalsVoid, is_voidable),
             (JournalAction::Duplicate, Permission::JournalsCreate, self.source.is_manual()),
+            (JournalAction::Repeat, Permission::JournalsCreate, self.is_repeatable()),
             (JournalAction::Attach, Permission::JournalsCreate, true),
         ];
         let allowed =
@@ -133,6 +142,7 @@ struct SummaryRow {
     reversed_entry_number: Option<i64>,
     reversal_id: Option<Uuid>,
     reversal_number: Option<i64>,
+    auto_reverse: bool,
     created_by: Option<Uuid>,
     created_by_name: Option<String>,
     created_at: DateTime<Utc>,
@@ -163,7 +173,7 @@ pub(super) async fn load_summaries(tx: &mut ReadTransaction, ids: &[Uuid]) -> Ap
                   (SELECT number FROM journal_entries WHERE reversed_entry_id = e.id) AS reversal_number,
                   e.created_by, (SELECT coalesce(name, email) FROM users WHERE id = e.created_by) AS created_by_name,
                   e.posted_by, (SELECT coalesce(name, email) FROM users WHERE id = e.posted_by) AS posted_by_name,
-                  e.created_at, e.posted_at, e.version
+                  e.auto_reverse, e.created_at, e.posted_at, e.version
            FROM journal_entries e WHERE e.id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY array_position($1, e.id)"#,
         ids,
     )
@@ -195,6 +205,7 @@ fn build_summary(row: SummaryRow, access: &Access) -> Option<JournalEntrySummary
         attachment_count: row.attachment_count,
         reversed_entry: row.reversed_entry_id.zip(row.reversed_entry_number).map(to_entry),
         reversal: row.reversal_id.zip(row.reversal_number).map(to_entry),
+        auto_reverse: row.auto_reverse,
         created_by: row.created_by.zip(row.created_by_name).map(to_member),
         created_at: row.created_at,
         posted_by: row.posted_by.zip(row.posted_by_name).map(to_member),

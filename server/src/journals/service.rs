@@ -1,5 +1,9 @@
 use chrono::NaiveDate;
-use ledgerspan_domain::{balancing::is_within_tolerance, calendar::format_date, currency::Currency};
+use ledgerspan_domain::{
+    balancing::is_within_tolerance,
+    calendar::{Month, format_date},
+    currency::Currency,
+};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use serde_json::json;
@@ -7,7 +11,9 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    JournalEntry, JournalEntrySummary, drafts, get_journal_entry, get_summary,
+    JournalEntry, JournalEntrySummary,
+    drafts::{self, Draft},
+    get_journal_entry, get_summary,
     input::{DuplicateRequest, JournalEntryChanges, NewJournalEntry, VoidRequest, parse_lines},
 };
 use crate::{
@@ -49,15 +55,20 @@ pub async fn preview_journal_entry(tx: &mut ReadTransaction, input: &NewJournalE
 }
 
 pub async fn create_journal_entry(tx: &mut WriteTransaction, input: &NewJournalEntry) -> ApiResult<JournalEntry> {
-    let entry = input.to_entry()?;
+    let (id, entry, auto_reverse) = (Uuid::now_v7(), input.to_entry()?, input.auto_reverse == Some(true));
+    let draft = Draft { entity_id: input.entity_id, id, entry, auto_reverse };
     if input.post != Some(true) {
-        return create_draft(tx, input.entity_id, &entry).await;
+        return create_draft(tx, &draft, tx.user_id()).await;
+    }
+    if auto_reverse {
+        // Only a draft can take the flag, since a posted entry never changes.
+        save_draft(tx, &draft, tx.user_id()).await?;
     }
     // Preparing is a duty of its own, so it is recorded although the posting event holds the content.
-    let id = Uuid::now_v7();
+    let entry = &draft.entry;
     let event = NewEvent::new(AuditAction::Create, RecordType::JournalEntry, id, format_draft_label(entry.date));
     tx.record_event(event.with_entity(input.entity_id).with_after(&json!({"date": entry.date, "memo": entry.memo})));
-    post_manual_entry(tx, input.entity_id, id, &entry, true).await
+    post_manual_entry(tx, &draft, true).await
 }
 
 pub async fn update_draft(
@@ -68,20 +79,18 @@ pub async fn update_draft(
     let before = get_journal_entry(tx, id).await?;
     check_draft(&before.summary)?;
     check_version(before.summary.version, changes.version)?;
-    let mut entry = copy_entry(tx, &before.summary).await?;
+    let mut draft = copy_entry(tx, &before.summary).await?;
+    draft.auto_reverse = changes.auto_reverse.unwrap_or(draft.auto_reverse);
+    let entry = &mut draft.entry;
     entry.date = changes.date.map_or(entry.date, NaiveDate::from);
-    entry.memo = changes.memo.as_deref().cloned().or(entry.memo);
+    entry.memo = changes.memo.as_deref().cloned().or(entry.memo.take());
     if let Some(lines) = &changes.lines {
         entry.lines = parse_lines(lines)?;
     }
 
-    let draft = save_draft(tx, before.summary.entity_id, id, &entry).await?;
-    tx.record_event(build_event(AuditAction::Update, &draft).with_before(&before).with_after(&draft));
-    if changes.post == Some(true) {
-        post_manual_entry(tx, draft.summary.entity_id, id, &entry, true).await
-    } else {
-        Ok(draft)
-    }
+    let after = save_draft(tx, &draft, tx.user_id()).await?;
+    tx.record_event(build_event(AuditAction::Update, &after).with_before(&before).with_after(&after));
+    if changes.post == Some(true) { post_manual_entry(tx, &draft, true).await } else { Ok(after) }
 }
 
 pub async fn delete_draft(tx: &mut WriteTransaction, id: Uuid) -> ApiResult<()> {
@@ -96,8 +105,8 @@ pub async fn post_draft(tx: &mut WriteTransaction, id: Uuid, version: Option<i32
     let draft = get_summary(tx, id).await?;
     check_draft(&draft)?;
     check_version(draft.version, version.unwrap_or(draft.version))?;
-    let entry = copy_entry(tx, &draft).await?;
-    post_manual_entry(tx, draft.entity_id, id, &entry, false).await
+    let draft = copy_entry(tx, &draft).await?;
+    post_manual_entry(tx, &draft, false).await
 }
 
 pub async fn void_journal_entry(tx: &mut WriteTransaction, id: Uuid, request: &VoidRequest) -> ApiResult<JournalEntry> {
@@ -122,38 +131,53 @@ pub async fn duplicate_journal_entry(
         return Err(ApiError::conflict("entry_has_document", "Only a manual or imported entry can be duplicated."));
     }
     let today = tx.get_entity(original.entity_id)?.get_today(tx.now());
-    let entry = NewEntry { date: request.date.map_or(today, NaiveDate::from), ..copy_entry(tx, &original).await? };
-    create_draft(tx, original.entity_id, &entry).await
+    let date = request.date.map_or(today, NaiveDate::from);
+    if request.swap_sides != Some(true) {
+        return copy_to_draft(tx, &original, date, tx.user_id()).await;
+    }
+    let mut draft = Draft { id: Uuid::now_v7(), ..copy_entry(tx, &original).await? };
+    (draft.entry.date, draft.entry.memo) = (date, Some(format!("Offsets {}", original.label)));
+    draft.entry.lines.iter_mut().for_each(|line| line.amount = -line.amount);
+    create_draft(tx, &draft, tx.user_id()).await
+}
+
+pub async fn copy_to_draft(
+    tx: &mut WriteTransaction,
+    original: &JournalEntrySummary,
+    date: NaiveDate,
+    created_by: Uuid,
+) -> ApiResult<JournalEntry> {
+    let mut draft = Draft { id: Uuid::now_v7(), ..copy_entry(tx, original).await? };
+    draft.entry.date = date;
+    create_draft(tx, &draft, created_by).await
 }
 
 /// Every route that posts a manual entry ends here. With `is_edited`, this same request wrote the entry's content.
-async fn post_manual_entry(
-    tx: &mut WriteTransaction,
-    entity_id: Uuid,
-    id: Uuid,
-    entry: &NewEntry,
-    is_edited: bool,
-) -> ApiResult<JournalEntry> {
+async fn post_manual_entry(tx: &mut WriteTransaction, draft: &Draft, is_edited: bool) -> ApiResult<JournalEntry> {
+    let Draft { entity_id, id, ref entry, auto_reverse } = *draft;
     tx.access().require(Permission::JournalsPost)?;
     let posted = ledger::post_draft(tx, entity_id, id, entry).await?;
     check_second_person(tx, entity_id, (!is_edited).then_some(id), posted.get_total()).await?;
+    if auto_reverse {
+        ledger::post_scheduled_reversal(tx, id, Month::containing(entry.date).add_months(1).first_day()).await?;
+    }
     get_journal_entry(tx, id).await
 }
 
-async fn create_draft(tx: &mut WriteTransaction, entity_id: Uuid, entry: &NewEntry) -> ApiResult<JournalEntry> {
-    let draft = save_draft(tx, entity_id, Uuid::now_v7(), entry).await?;
+async fn create_draft(tx: &mut WriteTransaction, draft: &Draft, created_by: Uuid) -> ApiResult<JournalEntry> {
+    let draft = save_draft(tx, draft, created_by).await?;
     tx.record_event(build_event(AuditAction::Create, &draft).with_after(&draft));
     Ok(draft)
 }
 
-async fn save_draft(tx: &mut WriteTransaction, entity_id: Uuid, id: Uuid, entry: &NewEntry) -> ApiResult<JournalEntry> {
-    let converted = ledger::convert_entry(tx, entity_id, entry).await?;
-    drafts::save_draft(tx, entity_id, id, entry, &converted.lines).await?;
-    get_journal_entry(tx, id).await
+async fn save_draft(tx: &mut WriteTransaction, draft: &Draft, created_by: Uuid) -> ApiResult<JournalEntry> {
+    let converted = ledger::convert_entry(tx, draft.entity_id, &draft.entry).await?;
+    drafts::save_draft(tx, draft, created_by, &converted.lines).await?;
+    get_journal_entry(tx, draft.id).await
 }
 
 /// The stored entry as input. An entered rate is kept; a table rate is looked up again.
-async fn copy_entry(tx: &mut ReadTransaction, summary: &JournalEntrySummary) -> ApiResult<NewEntry> {
+async fn copy_entry(tx: &mut ReadTransaction, summary: &JournalEntrySummary) -> ApiResult<Draft> {
     let lines = ledger::load_lines(tx, summary.id).await?.into_iter().map(|line| NewLine {
         currency: Some(line.currency),
         fx_rate: line.fx_rate_date.is_none().then_some(line.fx_rate),
@@ -163,10 +187,11 @@ async fn copy_entry(tx: &mut ReadTransaction, summary: &JournalEntrySummary) -> 
         counterparty_entity_id: line.counterparty_entity_id,
         ..NewLine::debit(line.account_id, line.amount)
     });
-    Ok(NewEntry {
+    let entry = NewEntry {
         memo: summary.memo.clone(),
         ..NewEntry::new(EntrySource::Manual, None, summary.date, lines.collect())
-    })
+    };
+    Ok(Draft { entity_id: summary.entity_id, id: summary.id, entry, auto_reverse: summary.auto_reverse })
 }
 
 fn check_draft(entry: &JournalEntrySummary) -> ApiResult<()> {

@@ -37,7 +37,7 @@ impl PageSize {
 /// Shapes are painted below all text. printpdf holds every operation of a document in memory, so the text forms one
 /// section, a font or color is set only when it changes, and texts on one baseline share an operation.
 pub struct Page {
-    size: PageSize,
+    pub size: PageSize,
     shape_operations: Vec<Op>,
     shape_color: Option<Color>,
     text_operations: Vec<Op>,

@@ -1,6 +1,6 @@
 use std::cmp::Reverse;
 
-use chrono::{DateTime, Utc};
+use chrono::{DateTime, NaiveDate, Utc};
 use ledgerspan_domain::calendar::{DateRange, Month};
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -23,6 +23,12 @@ pub enum PeriodStatus {
     Closed,
 }
 
+impl PeriodStatus {
+    pub fn of(entity: &Entity, month: Month) -> Self {
+        if is_date_closed(entity, month.last_day()) { Self::Closed } else { Self::Open }
+    }
+}
+
 #[derive(Clone, Copy, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum PeriodAction {
@@ -43,7 +49,9 @@ pub struct Period {
     pub closed_at: Option<DateTime<Utc>>,
     pub closed_by: Option<MemberReference>,
     pub close_reason: Option<String>,
-    /// The messages of the checks that were failing when the close was confirmed.
+    /// Whether the Admin confirmed the close although a required check was failing.
+    pub confirmed_not_ready: bool,
+    /// The messages of the checks that were failing at the close.
     pub failed_checks: Vec<String>,
     pub reopened_at: Option<DateTime<Utc>>,
     pub reopened_by: Option<MemberReference>,
@@ -58,10 +66,9 @@ pub async fn list_periods(tx: &mut ReadTransaction, scope: EntityScope, page: &P
     let after: Option<(Reverse<Month>, Uuid)> = page.decode_cursor()?;
     let entities = tx.access().resolve_entities(scope)?;
     let mut keys = Vec::new();
-    for entity in &entities {
+    for (entity, first_date) in entities.iter().zip(queries::list_first_dates(tx, &entities).await?) {
         let today = entity.get_today(tx.now());
-        let last_month = Month::containing(today).add_months(-1).first_day();
-        let from = queries::find_first_date(tx, entity.id).await?.map_or(last_month, |date| date.min(last_month));
+        let from = get_first_month(first_date, today).first_day();
         let to = entity.closed_through.map_or(today, |date| date.max(today));
         keys.extend(DateRange { from, to }.list_months().map(|month| (entity, month)));
     }
@@ -70,6 +77,12 @@ pub async fn list_periods(tx: &mut ReadTransaction, scope: EntityScope, page: &P
     keys.sort_by_key(get_key);
     let (keys, next_cursor) = split_page(keys, page, get_key)?;
     Ok(PeriodPage { items: load_periods(tx, &keys).await?, next_cursor })
+}
+
+/// The month of an entity's `first_date`, or last month if that is earlier.
+pub fn get_first_month(first_date: Option<NaiveDate>, today: NaiveDate) -> Month {
+    let last_month = Month::containing(today).add_months(-1);
+    first_date.map_or(last_month, |date| Month::containing(date).min(last_month))
 }
 
 pub async fn get_period(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<Period> {
@@ -85,10 +98,10 @@ async fn load_periods(tx: &mut ReadTransaction, keys: &[(&Entity, Month)]) -> Ap
 }
 
 fn build_period(entity: &Entity, month: Month, row: PeriodRow, can_close: bool) -> Period {
-    let (status, action) = if is_date_closed(entity, month.last_day()) {
-        (PeriodStatus::Closed, (entity.closed_through == Some(month.last_day())).then_some(PeriodAction::Reopen))
-    } else {
-        (PeriodStatus::Open, Some(PeriodAction::Close))
+    let status = PeriodStatus::of(entity, month);
+    let action = match status {
+        PeriodStatus::Open => Some(PeriodAction::Close),
+        PeriodStatus::Closed => (entity.closed_through == Some(month.last_day())).then_some(PeriodAction::Reopen),
     };
     let to_member = |(user_id, name)| MemberReference { user_id, name };
     Period {
@@ -100,6 +113,7 @@ fn build_period(entity: &Entity, month: Month, row: PeriodRow, can_close: bool) 
         closed_at: row.closed_at,
         closed_by: row.closed_by.zip(row.closed_by_name).map(to_member),
         close_reason: row.close_reason,
+        confirmed_not_ready: row.confirmed_not_ready,
         failed_checks: row.failed_check_messages,
         reopened_at: row.reopened_at,
         reopened_by: row.reopened_by.zip(row.reopened_by_name).map(to_member),

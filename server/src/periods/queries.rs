@@ -1,11 +1,16 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use ledgerspan_domain::calendar::Month;
-use serde_json::Value;
-use sqlx::Result;
+use sqlx::{Result, types::Json};
 use uuid::Uuid;
 
+use super::{
+    checks::{CloseCheck, EntityMonth},
+    readiness::Checklist,
+};
 use crate::{
     access::Entity,
+    database::collect_column,
+    ledger::is_date_closed,
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -16,6 +21,7 @@ pub struct PeriodRow {
     pub closed_by: Option<Uuid>,
     pub closed_by_name: Option<String>,
     pub close_reason: Option<String>,
+    pub confirmed_not_ready: bool,
     pub failed_check_messages: Vec<String>,
     pub reopened_at: Option<DateTime<Utc>>,
     pub reopened_by: Option<Uuid>,
@@ -36,6 +42,7 @@ pub async fn list_period_rows(
                   (SELECT count(*) FROM journal_entries WHERE entity_id = key.entity_id AND status = 'draft'
                        AND date >= key.month AND date < next_month) AS "draft_count!",
                   closed_at AS "closed_at?", closed_by, close_reason, reopened_at, reopened_by, reopen_reason,
+                  confirmed_not_ready IS TRUE AS "confirmed_not_ready!",
                   (SELECT coalesce(name, email) FROM users WHERE id = closed_by) AS closed_by_name,
                   (SELECT coalesce(name, email) FROM users WHERE id = reopened_by) AS reopened_by_name,
                   array(SELECT jsonb_array_elements(failed_checks) ->> 'message') AS "failed_check_messages!"
@@ -50,25 +57,33 @@ pub async fn list_period_rows(
     .await
 }
 
-/// The date of the entity's first entry or first closed month.
-pub async fn find_first_date(tx: &mut ReadTransaction, entity_id: Uuid) -> Result<Option<NaiveDate>> {
+/// For each of `entities`, in order, the date of its first entry or first closed month.
+pub async fn list_first_dates(tx: &mut ReadTransaction, entities: &[Entity]) -> Result<Vec<Option<NaiveDate>>> {
     sqlx::query_scalar!(
-        "SELECT least((SELECT min(date) FROM journal_entries WHERE entity_id = $1),
-                      (SELECT min(month) FROM periods WHERE entity_id = $1))",
-        entity_id,
+        "SELECT least((SELECT min(date) FROM journal_entries WHERE entity_id = key.id),
+                      (SELECT min(month) FROM periods WHERE entity_id = key.id))
+         FROM unnest($1::uuid[]) WITH ORDINALITY key (id, position) ORDER BY position",
+        &collect_column(entities, |entity| entity.id),
     )
-    .fetch_one(tx.db())
+    .fetch_all(tx.db())
     .await
 }
 
-pub async fn count_drafts(tx: &mut ReadTransaction, entity_id: Uuid, through: NaiveDate) -> Result<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM journal_entries WHERE entity_id = $1 AND status = 'draft' AND date <= $2"#,
-        entity_id,
-        through,
-    )
-    .fetch_one(tx.db())
-    .await
+/// For each of `keys`, in order, the checks that its close stored. An open month has none.
+pub async fn list_stored_checks(
+    tx: &mut ReadTransaction,
+    keys: &[EntityMonth<'_>],
+) -> Result<Vec<Option<Vec<CloseCheck>>>> {
+    let rows = sqlx::query_scalar!(
+        r#"SELECT (SELECT checks FROM periods WHERE entity_id = key.entity_id AND month = key.month AND is_closed)
+                      AS "checks: Json<Vec<CloseCheck>>"
+           FROM unnest($1::uuid[], $2::date[], $3::boolean[]) WITH ORDINALITY key (entity_id, month, is_closed, position)
+           ORDER BY position"#,
+        &collect_column(keys, |(entity, _)| entity.id),
+        &collect_column(keys, |(_, month)| month.first_day()),
+        &collect_column(keys, |(entity, month)| is_date_closed(entity, month.last_day())),
+    );
+    Ok(rows.fetch_all(tx.db()).await?.into_iter().map(|checks| checks.map(|json| json.0)).collect())
 }
 
 pub async fn list_open_months_with_entries(
@@ -94,24 +109,30 @@ pub async fn set_closed_through(tx: &mut WriteTransaction, entity_id: Uuid, mont
     Ok(())
 }
 
+/// `checklist` is that of the last of `months`, which alone stores it in full.
 pub async fn record_close(
     tx: &mut WriteTransaction,
     entity_id: Uuid,
     months: &[NaiveDate],
     reason: Option<&str>,
-    failed_checks: &Value,
+    checklist: &Checklist,
 ) -> Result<()> {
     sqlx::query!(
-        "INSERT INTO periods (organization_id, entity_id, month, first_closed_at, closed_at, closed_by, close_reason, failed_checks)
-         SELECT $1, $2, unnest($3::date[]), $4, $4, $5, $6, $7
-         ON CONFLICT (entity_id, month) DO UPDATE SET closed_at = $4, closed_by = $5, close_reason = $6, failed_checks = $7",
+        "INSERT INTO periods (organization_id, entity_id, month, first_closed_at, closed_at, closed_by, close_reason,
+             failed_checks, confirmed_not_ready, checks)
+         SELECT $1, $2, month, $4, $4, $5, $6, $7, $8, CASE WHEN month >= ALL($3) THEN $9::jsonb END
+         FROM unnest($3::date[]) month
+         ON CONFLICT (entity_id, month) DO UPDATE SET closed_at = $4, closed_by = $5, close_reason = $6,
+             failed_checks = $7, confirmed_not_ready = $8, checks = excluded.checks",
         tx.organization_id(),
         entity_id,
         months,
         tx.now(),
         tx.user_id(),
         reason,
-        failed_checks,
+        Json(checklist.list_failed_checks().collect::<Vec<_>>()) as _,
+        !checklist.is_ready(),
+        Json(&checklist.checks) as _,
     )
     .execute(tx.db())
     .await?;
@@ -139,14 +160,4 @@ pub async fn record_reopen(tx: &mut WriteTransaction, entity_id: Uuid, month: Mo
     .execute(tx.db())
     .await?;
     Ok(())
-}
-
-pub async fn count_pending_requests(tx: &mut ReadTransaction, entity_id: Uuid, last_day: NaiveDate) -> Result<i64> {
-    sqlx::query_scalar!(
-        r#"SELECT count(*) AS "count!" FROM spend_requests WHERE entity_id = $1 AND status = 'submitted' AND date <= $2"#,
-        entity_id,
-        last_day,
-    )
-    .fetch_one(tx.db())
-    .await
 }

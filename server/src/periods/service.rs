@@ -6,9 +6,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
+    checks::run_closing_checks,
     listing::{Period, get_period},
     queries,
-    readiness::{PeriodReadiness, assess_readiness},
+    readiness::{Checklist, PeriodReadiness},
 };
 use crate::{
     audit::{AuditAction, NewEvent, RecordType},
@@ -46,16 +47,18 @@ pub async fn close_period(tx: &mut WriteTransaction, month: Month, request: &Clo
     if month > Month::containing(entity.get_today(tx.now())).add_months(MAX_FUTURE_MONTH_COUNT) {
         return Err(ApiError::invalid(format!("{} is more than a year away. Check the year.", month.format_name())));
     }
-    let readiness = assess_readiness(tx, &entity, month).await?;
-    if request.confirm_not_ready != Some(true) && !(readiness.is_ready && readiness.earlier_open_months.is_empty()) {
-        return Err(build_not_ready_error(&readiness));
+    let checklist = Checklist { checks: run_closing_checks(tx, &entity, month).await?, is_as_closed: false };
+    let earlier_open_months = queries::list_open_months_with_entries(tx, &entity, month).await?;
+    if request.confirm_not_ready != Some(true) && !(checklist.is_ready() && earlier_open_months.is_empty()) {
+        return Err(build_not_ready_error(&checklist.into_readiness(&tx.access(), month, earlier_open_months)));
     }
 
-    let first_date = queries::find_first_date(tx, entity.id).await?.unwrap_or(month.first_day()).min(month.first_day());
+    let first_date = queries::list_first_dates(tx, std::slice::from_ref(&entity)).await?.pop().flatten();
+    let first_date = first_date.unwrap_or(month.first_day()).min(month.first_day());
     let range = DateRange { from: get_first_open_date(&entity, first_date), to: month.last_day() };
     let months: Vec<NaiveDate> = range.list_months().map(Month::first_day).collect();
     let reason = request.reason.as_ref().map(|reason| reason.as_str()).filter(|reason| !reason.is_empty());
-    queries::record_close(tx, entity.id, &months, reason, &json!(readiness.list_failed_checks())).await?;
+    queries::record_close(tx, entity.id, &months, reason, &checklist).await?;
     move_closed_through(tx, entity.id, AuditAction::Close, month, reason).await
 }
 
@@ -90,12 +93,15 @@ async fn move_closed_through(
     let entity = tx.get_entity(entity_id)?;
     let period = get_period(tx, &entity, month).await?;
 
-    let failed_checks =
-        (action == AuditAction::Close && !period.failed_checks.is_empty()).then_some(&period.failed_checks);
+    let mut after = json!({"month": month, "closedThrough": entity.closed_through});
+    if action == AuditAction::Close && !period.failed_checks.is_empty() {
+        after["failedChecks"] = json!(period.failed_checks);
+        after["confirmedNotReady"] = json!(period.confirmed_not_ready);
+    }
     let event = NewEvent::new(action, RecordType::Period, entity_id, month.format_name())
         .with_entity(entity_id)
         .with_before(&json!({"month": month, "closedThrough": before}))
-        .with_after(&json!({"month": month, "closedThrough": entity.closed_through, "failedChecks": failed_checks}))
+        .with_after(&after)
         .with_reason(reason);
     tx.record_event(event);
     Ok(period)
@@ -106,7 +112,7 @@ fn build_not_ready_error(readiness: &PeriodReadiness) -> ApiError {
     let mut sentences = Vec::new();
     if !readiness.is_ready {
         sentences.push(format!("{name} isn't ready to close."));
-        let failed_checks = readiness.list_failed_checks().into_iter().filter(|check| check.is_required);
+        let failed_checks = readiness.checks.iter().filter(|check| check.is_required && check.is_failed());
         sentences.extend(failed_checks.map(|check| check.message.clone()));
     }
     if let Some(first) = readiness.earlier_open_months.first() {

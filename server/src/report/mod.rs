@@ -13,6 +13,8 @@ mod xlsx_export;
 
 pub use drill_down::DrillDown;
 pub use model::{Cell, Column, ColumnType, Note, NoteKind, Report, Row, RowKind};
-pub use pdf_export::draw_report;
-pub use response::{FormatQuery, MAX_ROW_COUNT, ReportFormat, check_row_count, respond_with_report};
+pub use pdf_export::{draw_footers, draw_report, draw_report_body};
+pub use response::{
+    FormatQuery, MAX_ROW_COUNT, ReportFormat, build_export_event, build_file_stem, check_row_count, respond_with_report,
+};
 pub use scope::{DateRangeQuery, ReportScope};

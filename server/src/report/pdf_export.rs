@@ -18,8 +18,15 @@ pub fn write_pdf(report: &Report, created_at: DateTime<Utc>) -> anyhow::Result<V
     write_document(&format!("{}, {}", report.title, report.scope), created_at, draw_report(report, created_at))
 }
 
-/// The report's pages, for a document of their own or as part of a larger one.
+/// The report's pages, numbered from 1.
 pub fn draw_report(report: &Report, created_at: DateTime<Utc>) -> Vec<Page> {
+    let mut pages = draw_report_body(report);
+    draw_footers(&mut pages, created_at);
+    pages
+}
+
+/// The report's pages without their footers, as part of a larger document.
+pub fn draw_report_body(report: &Report) -> Vec<Page> {
     let layout = plan_layout(report);
     let size = layout.page_size;
     let mut writer = ReportWriter { report, size, full_pages: Vec::new(), page: Page::new(size), top: MARGIN };
@@ -35,15 +42,15 @@ pub fn draw_report(report: &Report, created_at: DateTime<Utc>) -> Vec<Page> {
 
     let mut pages = writer.full_pages;
     pages.push(writer.page);
-    draw_footers(&mut pages, size, created_at);
     pages
 }
 
-fn draw_footers(pages: &mut [Page], size: PageSize, created_at: DateTime<Utc>) {
+pub fn draw_footers(pages: &mut [Page], created_at: DateTime<Utc>) {
     let page_count = pages.len();
     let origin_text = format!("Prepared with Ledgerspan on {} UTC", created_at.format("%-d %b %Y at %H:%M"));
-    let top = size.height - MARGIN;
     for (page, page_number) in pages.iter_mut().zip(1..) {
+        let size = page.size;
+        let top = size.height - MARGIN;
         page.draw_text(&origin_text, MARGIN, top, SMALL_STYLE);
         let number_text = format!("Page {page_number} of {page_count}");
         page.draw_right_aligned_text(&number_text, size.width - MARGIN, top, SMALL_STYLE);

@@ -97,7 +97,7 @@ pub async fn respond_with_report(
     Ok(respond_with_file(&file_name, content_type, bytes))
 }
 
-fn build_export_event(report: &Report, extension: &str) -> NewEvent {
+pub fn build_export_event(report: &Report, extension: &str) -> NewEvent {
     let details =
         json!({"format": extension.to_uppercase(), "selection": report.subtitle, "rowCount": report.rows.len()});
     let event =
@@ -109,7 +109,7 @@ fn build_export_event(report: &Report, extension: &str) -> NewEvent {
 }
 
 /// Only letters, digits and hyphens, as in `Profit-Loss_Northgate-Inc_1-Jan-31-Mar-2026`.
-fn build_file_stem(report: &Report) -> String {
+pub fn build_file_stem(report: &Report) -> String {
     let join_words = |text: &String| {
         let words = text.split(|character: char| !character.is_alphanumeric()).filter(|word| !word.is_empty());
         words.collect::<Vec<_>>().join("-")

@@ -20,7 +20,9 @@ mod writer;
 
 pub use books::Books;
 pub use chart::{Line, Section};
+pub use columns::PeriodSelection;
 pub use loader::{Selection, load_books, load_lines};
 pub use notes::list_translation_notes;
 pub use queries::has_posted_lines;
+pub use service::{get_balance_sheet, get_profit_and_loss, get_trial_balance};
 pub use timeline::Timeline;

@@ -5,6 +5,7 @@ mod support;
 mod access;
 mod audit;
 mod budgets;
+mod close;
 mod health;
 mod imports;
 mod insights;

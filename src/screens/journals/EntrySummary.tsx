@@ -4,7 +4,7 @@ import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNaviga
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { formatActorAndTime } from '../../utils/text';
-import { ENTRY_STATUS_BADGES, getEntryTitle } from './entryDisplay';
+import { ENTRY_STATUS_BADGES, formatReversalDate, getEntryTitle } from './entryDisplay';
 import { ENTRY_SOURCES } from './entrySources';
 
 export function EntrySummary({ entry }: { entry: JournalEntry }) {
@@ -28,6 +28,7 @@ export function EntrySummary({ entry }: { entry: JournalEntry }) {
         { label: 'Source', value: sourceLabel, onPress: openSource },
         { label: 'Reference', value: entry.reference },
         { label: 'Customer or vendor', value: entry.party?.name },
+        { label: 'Accrual', value: entry.autoReverse && `Reverses on ${formatReversalDate(entry.date)}` },
         createEntryLink('Reversed by', entry.reversal),
         createEntryLink('Reversal of', entry.reversedEntry),
         { label: 'Prepared', value: formatActorAndTime(entry.createdBy, entry.createdAt) },

@@ -10,6 +10,7 @@ import {
   FormScreen,
   FormSection,
   FormSelectField,
+  FormSwitch,
   FormTextField,
   showSuccess,
   showToast,
@@ -23,6 +24,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { formatMonth, isIsoDate } from '../../utils/dates';
 import { isDateClosed } from '../../utils/periods';
+import { formatReversalDate } from './entryDisplay';
 import {
   createBlankValues,
   getDraftValues,
@@ -84,6 +86,24 @@ function EntryFields({ entity }: { entity: Entity }) {
   );
 }
 
+function AccrualSwitch() {
+  const { control } = useFormContext<JournalValues>();
+  const date = useWatch({ control, name: 'date' });
+  const reversalDate = isIsoDate(date) ? formatReversalDate(date) : 'the first of the next month';
+  return (
+    <FormSection>
+      <View style={tw`max-w-140`}>
+        <FormSwitch
+          control={control}
+          name="autoReverse"
+          label="Accrual that reverses itself"
+          description={`Posting also posts its reversal, dated ${reversalDate}.`}
+        />
+      </View>
+    </FormSection>
+  );
+}
+
 interface JournalEditorProps {
   entity: Entity;
   /** The draft to edit. Without it, the form makes a new entry. */
@@ -99,7 +119,8 @@ export function JournalEditor({ entity, draft, onSaved }: JournalEditorProps) {
   const [isPostable, setIsPostable] = useState(false);
 
   async function saveEntry(values: JournalValues, post: boolean) {
-    const content = { date: values.date, memo: values.memo.trim(), lines: toLineInputs(values), post };
+    const { date, autoReverse } = values;
+    const content = { date, autoReverse, memo: values.memo.trim(), lines: toLineInputs(values), post };
     const request = draft
       ? updateJournalEntry(orgId, draft.id, { ...content, version: draft.version })
       : createJournalEntry(orgId, { ...content, memo: content.memo || undefined, entityId: entity.id });
@@ -132,6 +153,7 @@ export function JournalEditor({ entity, draft, onSaved }: JournalEditorProps) {
     >
       <EntryFields entity={entity} />
       <JournalLinesEditor entity={entity} />
+      <AccrualSwitch />
       {canAttach && (
         <FormAttachments control={form.control} name="files" recordType="journal_entry" recordId={draft?.id} />
       )}

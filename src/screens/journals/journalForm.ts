@@ -67,6 +67,7 @@ export const journalSchema = z.object({
   currency: z.string(),
   fxRate: exchangeRateSchema,
   memo: memoSchema,
+  autoReverse: z.boolean(),
   lines: z.array(lineSchema).refine(lines => !lines.every(isBlankLine), 'Fill in at least one line.'),
   files: pendingFilesSchema,
 });
@@ -91,7 +92,15 @@ export function createBlankLine(): LineValues {
 }
 
 export function createBlankValues(date: string, currency: string): JournalValues {
-  return { date, currency, fxRate: '', memo: '', lines: [createBlankLine(), createBlankLine()], files: [] };
+  return {
+    date,
+    currency,
+    fxRate: '',
+    memo: '',
+    autoReverse: false,
+    lines: [createBlankLine(), createBlankLine()],
+    files: [],
+  };
 }
 
 /** The rate that the user typed, or an empty string for a table rate. */
@@ -100,7 +109,13 @@ function getEnteredRate(line: JournalLine, baseCurrency: string): string {
 }
 
 /** The form's values for a draft. Lines that share a currency and a rate give them to the entry. */
-export function getDraftValues({ date, memo, lines, currency: baseCurrency }: JournalEntry): JournalValues {
+export function getDraftValues({
+  date,
+  memo,
+  autoReverse,
+  lines,
+  currency: baseCurrency,
+}: JournalEntry): JournalValues {
   const rates = lines.map(line => getEnteredRate(line, baseCurrency));
   const isUniform = lines.every((line, index) => line.currency === lines[0].currency && rates[index] === rates[0]);
   const currency = isUniform ? lines[0].currency : baseCurrency;
@@ -119,7 +134,7 @@ export function getDraftValues({ date, memo, lines, currency: baseCurrency }: Jo
     counterpartyEntityId: line.counterpartyEntityId ?? '',
   });
   const fxRate = isUniform ? rates[0] : '';
-  return { date, currency, fxRate, memo: memo ?? '', lines: lines.map(toLineValues), files: [] };
+  return { date, currency, fxRate, memo: memo ?? '', autoReverse, lines: lines.map(toLineValues), files: [] };
 }
 
 export function toLineInputs(values: JournalValues): JournalLineInput[] {

@@ -2,6 +2,7 @@ import type { AreaRoutes } from '../../navigation/types';
 
 export type JournalParams = {
   Journals: { status?: string; source?: string; from?: string; to?: string; open?: string } | undefined;
+  RecurringJournals: undefined;
   NewJournalEntry: { entityId?: string } | undefined;
   JournalEntry: { id: string };
   EditJournalEntry: { id: string };
@@ -13,6 +14,12 @@ export const journalRoutes: AreaRoutes<JournalParams> = {
     title: 'Journals',
     permissions: ['journals.view'],
     load: () => import('./JournalsScreen'),
+  },
+  RecurringJournals: {
+    path: 'books/recurring-journals',
+    title: 'Recurring journals',
+    permissions: ['journals.view'],
+    load: () => import('./RecurringJournalsScreen'),
   },
   NewJournalEntry: {
     path: 'books/journals/new',

@@ -2,15 +2,19 @@ import { useState } from 'react';
 import type { JournalAction, JournalEntry } from '../../api/generated/api.schemas';
 import { deleteJournalEntry, postJournalEntry, useDuplicateJournalEntry } from '../../api/generated/journals';
 import { ConfirmDialog, showErrorToast, showSuccess, showToast, type ActionList } from '../../components';
+import { useEntityScope } from '../../hooks/useEntityScope';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
+import { isDateClosed } from '../../utils/periods';
 import { assessBalance } from './entryBalance';
+import { formatReversalDate } from './entryDisplay';
 import { sumBaseAmounts } from './EntryLines';
+import { RepeatEntrySheet } from './RepeatEntrySheet';
 import { VoidEntrySheet } from './VoidEntrySheet';
 
-type EntryDialog = 'post' | 'void' | 'delete';
+type EntryDialog = 'post' | 'void' | 'delete' | 'repeat';
 
 interface EntryDialogsProps {
   entry: JournalEntry;
@@ -23,6 +27,9 @@ function EntryDialogs({ entry, dialog, onClose, onDeleted }: EntryDialogsProps) 
   const { orgId } = useOrganization();
   const total = formatMoney(entry.total, entry.currency);
   const roundingMessage = assessBalance(sumBaseAmounts(entry), entry.currency).message ?? '';
+  const effect = entry.autoReverse
+    ? `It reverses on ${formatReversalDate(entry.date)}.`
+    : 'A posted entry can be voided, but not edited.';
 
   async function postDraft() {
     const { label } = await postJournalEntry(orgId, entry.id, { version: entry.version });
@@ -40,9 +47,7 @@ function EntryDialogs({ entry, dialog, onClose, onDeleted }: EntryDialogsProps) 
       <ConfirmDialog
         isOpen={dialog === 'post'}
         title="Post this entry?"
-        message={`${total} goes into the books on ${formatDate(
-          entry.date,
-        )}. A posted entry can be voided, but not edited. ${roundingMessage}`}
+        message={`${total} goes into the books on ${formatDate(entry.date)}. ${effect} ${roundingMessage}`}
         confirmLabel="Post entry"
         onConfirm={postDraft}
         onClose={onClose}
@@ -56,6 +61,7 @@ function EntryDialogs({ entry, dialog, onClose, onDeleted }: EntryDialogsProps) 
         onConfirm={deleteDraft}
         onClose={onClose}
       />
+      {dialog === 'repeat' && <RepeatEntrySheet entry={entry} onClose={onClose} />}
       {dialog === 'void' && <VoidEntrySheet entry={entry} onClose={onClose} />}
     </>
   );
@@ -63,13 +69,15 @@ function EntryDialogs({ entry, dialog, onClose, onDeleted }: EntryDialogsProps) 
 
 /** The actions that the server allows on `entry`, and the dialogs to render beside them. */
 export function useEntryActions(entry: JournalEntry | undefined, onDeleted: () => void) {
-  const { orgId } = useOrganization();
+  const { orgId, entity } = useEntityScope(entry?.entityId);
   const navigation = useAppNavigation();
   const [dialog, setDialog] = useState<EntryDialog>();
   const duplication = useDuplicateJournalEntry({
     mutation: {
-      onSuccess: copy => {
-        showToast('A copy was saved as a draft, dated today.');
+      onSuccess: (copy, { data }) => {
+        showToast(
+          data.swapSides ? 'Post this draft to offset the accrual.' : 'A copy was saved as a draft, dated today.',
+        );
         navigation.push('JournalEntry', { id: copy.id });
       },
       onError: error => showErrorToast(error),
@@ -90,7 +98,17 @@ export function useEntryActions(entry: JournalEntry | undefined, onDeleted: () =
     isBusy: duplication.isPending,
     onPress: () => duplication.mutate({ orgId, id, data: {} }),
   };
+  const isOpenAccrual =
+    entry.autoReverse && status === 'posted' && entity !== null && !isDateClosed(entry.date, entity);
   const pinnedActions: ActionList = [
+    isOpenAccrual &&
+      allows('duplicate') && {
+        label: 'Offset accrual',
+        variant: 'dangerOutline',
+        needsConnection: true,
+        isBusy: duplication.isPending,
+        onPress: () => duplication.mutate({ orgId, id, data: { date: entry.date, swapSides: true } }),
+      },
     allows('void') && { label: 'Void', variant: 'dangerOutline', ...openDialog('void') },
     status !== 'draft' && duplicateAction,
     allows('edit') && {
@@ -102,6 +120,7 @@ export function useEntryActions(entry: JournalEntry | undefined, onDeleted: () =
   ];
   const menuActions: ActionList = [
     status === 'draft' && duplicateAction,
+    allows('repeat') && { label: 'Repeat', icon: 'repeat', ...openDialog('repeat') },
     allows('delete') && {
       label: 'Delete draft',
       icon: 'trash-can-outline',

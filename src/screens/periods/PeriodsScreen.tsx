@@ -1,12 +1,11 @@
-import { useState } from 'react';
 import type { Period } from '../../api/generated/api.schemas';
 import { getListPeriodsQueryKey, listPeriods } from '../../api/generated/periods';
 import { Avatar, Badge, Banner, ListScreen, useListQuery, type ColumnList } from '../../components';
 import { useEntityColumn } from '../../components/records';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import type { RouteProps } from '../../navigation/types';
 import { formatDate, formatMonth } from '../../utils/dates';
 import { formatActorAndTime, formatCount } from '../../utils/text';
-import { PeriodStatusSheet } from './PeriodStatusSheet';
 
 const STATUS_STYLES = {
   open: { label: 'Open', tone: 'success', icon: 'lock-open-variant-outline' },
@@ -42,9 +41,8 @@ function useColumns(): ColumnList<Period> {
   ];
 }
 
-export default function PeriodsScreen() {
+export default function PeriodsScreen({ navigation }: RouteProps<'Periods'>) {
   const { orgId, entityParam, entity } = useEntityScope();
-  const [openPeriod, setOpenPeriod] = useState<Period>();
   const params = { entity: entityParam };
   const query = useListQuery({
     queryKey: getListPeriodsQueryKey(orgId, params),
@@ -63,10 +61,8 @@ export default function PeriodsScreen() {
       query={query}
       columns={useColumns()}
       getKey={period => `${period.entityId}:${period.month}`}
-      onPressItem={setOpenPeriod}
+      onPressItem={({ entityId, month }) => navigation.navigate('CloseChecklist', { entityId, month })}
       empty={{ icon: 'calendar-lock-outline', title: 'No months yet', message: 'Months appear with your first entry.' }}
-    >
-      {openPeriod && <PeriodStatusSheet period={openPeriod} onClose={() => setOpenPeriod(undefined)} />}
-    </ListScreen>
+    />
   );
 }

@@ -1,50 +1,84 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { OPEN_PERIOD } from '../../../dev/server/booksFixtures';
+import { DRAFT_ENTRY, OPEN_PERIOD } from '../../../dev/server/booksFixtures';
+import { CLOSE_BOARD, OPEN_TASK, READY_MONTH, UNREADY_MONTH } from '../../../dev/server/closeFixtures';
+import { US_ENTITY } from '../../../dev/server/fixtures';
+import { registerBooksHandlers } from '../../../dev/server/handlers/books';
+import type { InMemoryServer } from '../../../dev/server/InMemoryServer';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 import type { Period, PeriodReadiness } from '../../api/generated/api.schemas';
 
 const CLOSE_ROUTE = 'POST /orgs/:orgId/periods/:month/close';
 const REOPEN_ROUTE = 'POST /orgs/:orgId/periods/:month/reopen';
+const SIGN_OFF_ROUTE = 'POST /orgs/:orgId/close-tasks/:id/sign-off';
 
-const READY: PeriodReadiness = { month: '2026-03', isReady: true, checks: [], earlierOpenMonths: [] };
-const NOT_READY: PeriodReadiness = {
-  ...READY,
-  isReady: false,
-  checks: [
-    { key: 'drafts', label: 'Drafts', message: '2 drafts.', status: 'failed', failureCount: 2, isRequired: true },
-  ],
-};
 const CLOSED_PERIOD: Period = { ...OPEN_PERIOD, status: 'closed', allowedActions: ['reopen'] };
 
-async function openMonth(period: Period, readiness = READY) {
-  const app = await renderScreen('Periods', undefined, {
-    setUp: server => {
-      server.on('GET /orgs/:orgId/periods', () => ({ items: [period], nextCursor: null }));
-      server.on('GET /orgs/:orgId/periods/:month/readiness', () => readiness);
-      server.on(CLOSE_ROUTE, () => CLOSED_PERIOD);
-      server.on(REOPEN_ROUTE, () => OPEN_PERIOD);
-    },
-  });
-  fireEvent.press(await screen.findByText('March 2026'));
+function registerHandlers(server: InMemoryServer, period: Period, readiness: PeriodReadiness) {
+  registerBooksHandlers(server, { entries: [DRAFT_ENTRY] });
+  server.on('GET /orgs/:orgId/close-board', () => CLOSE_BOARD);
+  server.on('GET /orgs/:orgId/periods/:month', () => period);
+  server.on('GET /orgs/:orgId/periods/:month/readiness', () => readiness);
+  server.on('GET /orgs/:orgId/close-tasks', () => ({ items: [OPEN_TASK], owners: [OPEN_TASK.owner] }));
+  server.on(CLOSE_ROUTE, () => CLOSED_PERIOD);
+  server.on(REOPEN_ROUTE, () => OPEN_PERIOD);
+  server.on(SIGN_OFF_ROUTE, () => OPEN_TASK);
+}
+
+async function openChecklist(period: Period, readiness = READY_MONTH) {
+  const app = await renderScreen(
+    'CloseChecklist',
+    { entityId: US_ENTITY.id, month: '2026-03' },
+    { setUp: server => registerHandlers(server, period, readiness) },
+  );
+  await screen.findByText(OPEN_TASK.title);
   return app;
 }
 
 async function openCloseDialog(readiness: PeriodReadiness) {
-  const app = await openMonth(OPEN_PERIOD, readiness);
-  await screen.findByText(/ready to close/i);
+  const app = await openChecklist(OPEN_PERIOD, readiness);
   pressButton('Close period');
   return app;
 }
 
+describe('the board', () => {
+  it("opens a cell's checklist", async () => {
+    await renderScreen(
+      'CloseCenter',
+      { month: '2026-03' },
+      { setUp: server => registerHandlers(server, OPEN_PERIOD, UNREADY_MONTH) },
+    );
+    fireEvent.press(await screen.findByRole('button', { name: `${US_ENTITY.name}, March 2026: 75%, Not ready` }));
+    expect(await screen.findByText('Not ready to close')).toBeOnTheScreen();
+  });
+});
+
+describe('the checklist', () => {
+  it('opens a record that fails a check', async () => {
+    await openChecklist(OPEN_PERIOD, UNREADY_MONTH);
+    fireEvent.press(screen.getByText('Unbilled freight'));
+    expect(await screen.findByRole('button', { name: 'Post' })).toBeOnTheScreen();
+  });
+
+  it('signs off a task for its month', async () => {
+    const { server } = await openChecklist(OPEN_PERIOD);
+    fireEvent.press(screen.getByText(OPEN_TASK.title));
+    pressButton('Sign off');
+    fireEvent.changeText(screen.getByLabelText(/Comment/), 'Agreed');
+    pressButton('Confirm sign-off');
+    await screen.findByText('The task was signed off.');
+    expect(server.getRequests(SIGN_OFF_ROUTE)[0].body).toEqual({ month: '2026-03', version: 2, comment: 'Agreed' });
+  });
+});
+
 describe('closing a month', () => {
   it('is disabled until an unready month is acknowledged', async () => {
-    await openCloseDialog(NOT_READY);
+    await openCloseDialog(UNREADY_MONTH);
     expect(screen.getByRole('button', { name: 'Close month' })).toBeDisabled();
   });
 
   it('sends the confirmation for an acknowledged month', async () => {
-    const { server } = await openCloseDialog(NOT_READY);
+    const { server } = await openCloseDialog(UNREADY_MONTH);
     fireEvent.press(screen.getByRole('checkbox'));
     pressButton('Close month');
     await screen.findByText('March 2026 closed');
@@ -52,21 +86,21 @@ describe('closing a month', () => {
   });
 
   it('sends no confirmation for a ready month', async () => {
-    const { server } = await openCloseDialog(READY);
+    const { server } = await openCloseDialog(READY_MONTH);
     pressButton('Close month');
     await screen.findByText('March 2026 closed');
     expect(server.getRequests(CLOSE_ROUTE)[0].body).toMatchObject({ confirmNotReady: false });
   });
 
   it('names the earlier months that close with it', async () => {
-    await openCloseDialog({ ...READY, earlierOpenMonths: ['2026-01', '2026-02'] });
+    await openCloseDialog({ ...READY_MONTH, earlierOpenMonths: ['2026-01', '2026-02'] });
     expect(screen.getByText('This also closes every open month from January 2026.')).toBeOnTheScreen();
   });
 });
 
 describe('reopening a month', () => {
   it('sends the reason', async () => {
-    const { server } = await openMonth(CLOSED_PERIOD);
+    const { server } = await openChecklist(CLOSED_PERIOD);
     pressButton('Reopen');
     enterText('Reason', 'Late freight bill');
     pressButton('Reopen month');
@@ -75,7 +109,7 @@ describe('reopening a month', () => {
   });
 
   it('says why an earlier month cannot be reopened', async () => {
-    await openMonth({ ...CLOSED_PERIOD, allowedActions: [] });
+    await openChecklist({ ...CLOSED_PERIOD, allowedActions: [] });
     expect(screen.getByText('Reopen the later months first.')).toBeOnTheScreen();
   });
 });

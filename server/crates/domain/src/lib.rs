@@ -5,6 +5,7 @@ pub mod aging;
 pub mod approval;
 pub mod balancing;
 pub mod calendar;
+pub mod close;
 pub mod currency;
 pub mod fx;
 pub mod insight;

@@ -4,6 +4,8 @@ use chrono::{Days, Months, NaiveDate};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
+use crate::calendar::Month;
+
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
@@ -26,11 +28,26 @@ impl Frequency {
         };
         (0..).map(get_occurrence).find(|date| *date >= earliest).unwrap_or(start)
     }
+
+    /// Like `find_occurrence`, but a schedule in months that starts on a month's last day stays on month ends.
+    pub fn find_month_end_occurrence(self, start: NaiveDate, earliest: NaiveDate) -> NaiveDate {
+        if self == Self::Weekly || start != Month::containing(start).last_day() {
+            return self.find_occurrence(start, earliest);
+        }
+        let [start, earliest] = [start, earliest].map(|date| Month::containing(date).first_day());
+        Month::containing(self.find_occurrence(start, earliest)).last_day()
+    }
 }
 
 #[cfg(test)]
 mod tests {
     use super::*;
+
+    #[test]
+    fn month_end_schedule_moves_from_30_april_to_31_may() {
+        let [start, earliest] = ["2026-04-30", "2026-05-01"].map(|date| date.parse().unwrap());
+        assert_eq!(Frequency::Monthly.find_month_end_occurrence(start, earliest).to_string(), "2026-05-31");
+    }
 
     #[test]
     fn monthly_schedule_returns_to_the_31st_after_february() {

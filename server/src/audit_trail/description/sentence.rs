@@ -26,6 +26,7 @@ pub fn build_predicate(
         (Action::Expire, Type::Member, _) => "ended access for".to_owned(),
         (Action::Create, Type::Invitation, _) => "invited".to_owned(),
         (_, Type::Invitation, _) => format!("{verb} the invitation for"),
+        (_, Type::Ledger, _) => format!("{verb} the {noun} of"),
         (Action::Create, Type::Attachment, _) => "attached".to_owned(),
         (Action::Transfer, Type::Organization, _) => "transferred ownership of".to_owned(),
         (Action::Preview, Type::AccessPreview, _) => "previewed the app as".to_owned(),

@@ -1,8 +1,11 @@
 //! Checks one chain from its first event to its head.
 
+use std::ops::RangeInclusive;
+
 use futures_util::{StreamExt, TryStreamExt, stream};
 use sqlx::{PgConnection, PgPool, Result};
 use tokio::sync::Semaphore;
+use uuid::Uuid;
 
 use super::{
     ledger,
@@ -38,18 +41,32 @@ pub async fn verify_chain(pool: &PgPool, chain: &ChainState, report_progress: im
     Ok(ledger_problem)
 }
 
+/// Checks only the events after the chain's checkpoint, with the entries that they posted, and stores nothing.
+pub async fn find_recent_problem(db: &mut PgConnection, chain_id: Uuid) -> Result<Option<Problem>> {
+    let chain = queries::load_chain_states(db, &[chain_id]).await?.pop().ok_or(sqlx::Error::RowNotFound)?;
+    for sequences in list_segments(chain.checkpoint_sequence.unwrap_or(0) + 1, chain.event_count) {
+        if let SegmentOutcome::Broken(problem) = verify_segment(db, chain_id, sequences).await? {
+            return Ok(Some(problem));
+        }
+    }
+    check_ends(db, &chain).await
+}
+
+fn list_segments(first_sequence: i64, last_sequence: i64) -> impl Iterator<Item = RangeInclusive<i64>> {
+    let starts = (first_sequence..=last_sequence).step_by(SEGMENT_EVENT_COUNT as usize);
+    starts.map(move |start| start..=last_sequence.min(start + SEGMENT_EVENT_COUNT - 1))
+}
+
 async fn run_with_connection<T>(pool: &PgPool, query: impl AsyncFnOnce(&mut PgConnection) -> Result<T>) -> Result<T> {
     let _permit = CONNECTION_PERMITS.acquire().await.map_err(|_| sqlx::Error::PoolClosed)?;
     query(&mut *pool.acquire().await?).await
 }
 
 async fn verify_events(pool: &PgPool, chain: &ChainState, report_progress: impl Fn(i64)) -> Result<SegmentOutcome> {
-    let first_sequences = (1..=chain.event_count).step_by(SEGMENT_EVENT_COUNT as usize);
-    let mut outcomes = stream::iter(first_sequences)
-        .map(|first_sequence| async move {
-            let last_sequence = chain.event_count.min(first_sequence + SEGMENT_EVENT_COUNT - 1);
-            let verify =
-                async |db: &mut PgConnection| verify_segment(db, chain.chain_id, first_sequence..=last_sequence).await;
+    let mut outcomes = stream::iter(list_segments(1, chain.event_count))
+        .map(|sequences| async move {
+            let last_sequence = *sequences.end();
+            let verify = async |db: &mut PgConnection| verify_segment(db, chain.chain_id, sequences).await;
             run_with_connection(pool, verify).await.map(|outcome| (last_sequence, outcome))
         })
         .buffered(MAX_CONNECTION_COUNT);

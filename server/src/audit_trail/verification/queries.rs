@@ -50,7 +50,7 @@ pub async fn list_expected_chain_ids(db: &mut PgConnection, organization_id: Uui
 }
 
 /// A chain whose head is missing has no events by this account.
-pub async fn load_chain_states(pool: &PgPool, chain_ids: &[Uuid]) -> Result<Vec<ChainState>> {
+pub async fn load_chain_states(db: &mut PgConnection, chain_ids: &[Uuid]) -> Result<Vec<ChainState>> {
     sqlx::query_as!(
         ChainState,
         r#"SELECT chain.id AS "chain_id!", coalesce(head.event_count, 0) AS "event_count!",
@@ -72,7 +72,7 @@ pub async fn load_chain_states(pool: &PgPool, chain_ids: &[Uuid]) -> Result<Vec<
            ORDER BY chain.index"#,
         chain_ids,
     )
-    .fetch_all(pool)
+    .fetch_all(db)
     .await
 }
 

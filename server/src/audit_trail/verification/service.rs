@@ -143,14 +143,14 @@ fn format_problem_fields(problem: &Problem) -> String {
 }
 
 /// Verifies each chain and stores its result.
-async fn verify_chains(
+pub async fn verify_chains(
     pool: &PgPool,
     organization_id: Uuid,
     chain_ids: &[Uuid],
     now: DateTime<Utc>,
     progress: &Progress,
 ) -> sqlx::Result<Vec<(queries::ChainState, Option<Problem>)>> {
-    let chains = queries::load_chain_states(pool, chain_ids).await?;
+    let chains = queries::load_chain_states(&mut *pool.acquire().await?, chain_ids).await?;
     let total_count = chains.iter().fold(0, |count: i64, chain| count.saturating_add(chain.event_count));
     let mut completed_count: i64 = 0;
     let mut results = Vec::new();

@@ -9,7 +9,6 @@ mod database_guards;
 mod drafts;
 mod journal_list;
 mod parties;
-mod periods;
 mod pickers;
 mod posting;
 mod rates;
@@ -17,7 +16,7 @@ mod voiding;
 
 use crate::support::{TestApp, TestOrganization, books::TestBooks};
 
-async fn start_books() -> (TestApp, TestOrganization, TestBooks) {
+pub async fn start_books() -> (TestApp, TestOrganization, TestBooks) {
     let (app, organization) = TestApp::start_with_organization().await;
     let books = organization.get_books();
     (app, organization, books)

@@ -6,7 +6,7 @@ import { useOrganization } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { useSettlementActions } from '../../payments/adjustments/useSettlementActions';
 import { DOCUMENT_SIDES } from '../documentSides';
-import { NewScheduleSheet } from '../recurring/ScheduleSheets';
+import { RepeatDocumentSheet } from '../recurring/RepeatDocumentSheet';
 import { DeleteDocumentDialog, PostDocumentDialog, SubmitBillDialog, VoidDocumentSheet } from './DocumentDialogs';
 
 type DocumentDialog = 'submit' | 'post' | 'repeat' | 'void' | 'delete';
@@ -71,7 +71,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const dialogs = (
     <>
       {dialog === 'submit' && <SubmitBillDialog {...dialogProps} />}
-      {dialog === 'repeat' && <NewScheduleSheet {...dialogProps} />}
+      {dialog === 'repeat' && <RepeatDocumentSheet {...dialogProps} />}
       {dialog === 'post' && <PostDocumentDialog {...dialogProps} />}
       {dialog === 'void' && <VoidDocumentSheet {...dialogProps} />}
       {dialog === 'delete' && <DeleteDocumentDialog {...dialogProps} onDeleted={onDeleted} />}

@@ -1,39 +1,22 @@
 import { useState } from 'react';
 import type { RecurringSchedule } from '../../../api/generated/api.schemas';
-import { useListSchedules } from '../../../api/generated/recurring';
-import { Amount, Badge, ListScreen, type BadgeProps, type ColumnList } from '../../../components';
+import { deleteSchedule, updateSchedule, useListSchedules } from '../../../api/generated/recurring';
+import { Amount, Badge, ListScreen, type ColumnList } from '../../../components';
 import { useEntityColumn } from '../../../components/records';
+import { EditScheduleSheet, formatNextDate, FREQUENCY_LABELS, getScheduleBadge } from '../../../components/schedules';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { formatDate } from '../../../utils/dates';
 import { matchesSearch } from '../../../utils/text';
 import { DOCUMENT_SIDES, getRouteSide } from '../documentSides';
-import { FREQUENCY_LABELS } from './frequencies';
-import { EditScheduleSheet } from './ScheduleSheets';
-
-function hasEnded({ endDate, nextDate }: RecurringSchedule): boolean {
-  return endDate ? nextDate > endDate : false;
-}
-
-function getScheduleBadge(schedule: RecurringSchedule): BadgeProps {
-  if (hasEnded(schedule)) {
-    return { label: 'Ended', tone: 'neutral' };
-  }
-  return schedule.active ? { label: 'Active', tone: 'success' } : { label: 'Paused', tone: 'warning' };
-}
 
 function useColumns(partyLabel: string): ColumnList<RecurringSchedule> {
   return [
     { key: 'party', title: partyLabel, slot: 'title', render: ({ partyName }) => partyName },
     { key: 'frequency', title: 'Repeats', render: ({ frequency }) => FREQUENCY_LABELS[frequency] },
-    {
-      key: 'nextDate',
-      title: 'Next draft',
-      render: schedule => schedule.active && !hasEnded(schedule) && formatDate(schedule.nextDate),
-    },
+    { key: 'nextDate', title: 'Next draft', render: formatNextDate },
     { key: 'template', title: 'Copy of', slot: 'hidden', render: ({ templateNumber }) => templateNumber ?? 'A draft' },
     useEntityColumn(),
     { key: 'status', title: 'Status', slot: 'badge', render: schedule => <Badge {...getScheduleBadge(schedule)} /> },
@@ -81,7 +64,16 @@ export default function SchedulesScreen({ route }: Pick<RouteProps<'RecurringInv
         action: { label: `Open ${plural}`, onPress: () => navigation.navigate(routes.list) },
       }}
     >
-      {editedSchedule && <EditScheduleSheet schedule={editedSchedule} onClose={() => setEditedSchedule(undefined)} />}
+      {editedSchedule && (
+        <EditScheduleSheet
+          title={editedSchedule.partyName}
+          schedule={editedSchedule}
+          history={{ type: side === 'sales' ? 'recurring_invoice' : 'recurring_bill', id: editedSchedule.id }}
+          onSave={changes => updateSchedule(orgId, editedSchedule.id, changes)}
+          onDelete={() => deleteSchedule(orgId, editedSchedule.id)}
+          onClose={() => setEditedSchedule(undefined)}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -4,6 +4,7 @@ mod account;
 mod administration;
 mod audit;
 mod budgets;
+mod close;
 mod insights;
 mod invoice_delivery;
 mod invoicing;
@@ -28,6 +29,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     invoicing::list_rows,
     jobs::list_rows,
     ledger::list_rows,
+    close::list_rows,
     parties::list_rows,
     spend::list_rows,
     budgets::list_rows,

@@ -1,7 +1,7 @@
-import { addMonths } from 'date-fns';
 import { z } from 'zod';
-import { Frequency, type Document, type RecurringSchedule } from '../../../api/generated/api.schemas';
-import { createSchedule, deleteSchedule, updateSchedule } from '../../../api/generated/recurring';
+import { Frequency } from '../../api/generated/api.schemas';
+import { useDisclosure } from '../../hooks/useDisclosure';
+import { formatDate } from '../../utils/dates';
 import {
   Button,
   ConfirmDialog,
@@ -15,13 +15,9 @@ import {
   showToast,
   Text,
   useZodForm,
-} from '../../../components';
-import { useDisclosure } from '../../../hooks/useDisclosure';
-import { useEntityScope } from '../../../hooks/useEntityScope';
-import { useOrganization } from '../../../hooks/useOrganization';
-import { formatDate, toDate, toIsoDate } from '../../../utils/dates';
-import { getKindName } from '../documentDisplay';
-import { FREQUENCY_LABELS } from './frequencies';
+} from '..';
+import type { RecordKey } from '../history/HistorySheet';
+import { FREQUENCY_LABELS, type Schedule } from './scheduleDisplay';
 
 const FREQUENCY_OPTIONS = Object.values(Frequency).map(value => ({ value, label: FREQUENCY_LABELS[value] }));
 
@@ -33,21 +29,24 @@ const newScheduleSchema = z.object({
 });
 const changesSchema = z.object({ active: z.boolean(), endDate: endDateSchema });
 
-export function NewScheduleSheet({ document, onClose }: { document: Document; onClose: () => void }) {
-  const { orgId, today } = useEntityScope(document.entityId);
-  const nextMonth = toIsoDate(addMonths(toDate(document.date), 1));
-  const startDate = nextMonth < today ? today : nextMonth;
-  const form = useZodForm(newScheduleSchema, { frequency: 'monthly', startDate, endDate: '' });
-  const name = getKindName(document).toLowerCase();
+interface NewScheduleSheetProps {
+  title: string;
+  defaultStartDate: string;
+  onCreate: (schedule: { frequency: Frequency; startDate: string; endDate?: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function NewScheduleSheet({ title, defaultStartDate, onCreate, onClose }: NewScheduleSheetProps) {
+  const form = useZodForm(newScheduleSchema, { frequency: 'monthly', startDate: defaultStartDate, endDate: '' });
 
   async function saveSchedule(values: z.output<typeof newScheduleSchema>) {
-    await createSchedule(orgId, { ...values, endDate: values.endDate || undefined, templateId: document.id });
-    showToast(`The first draft is made on ${formatDate(values.startDate)}.`);
+    await onCreate({ ...values, endDate: values.endDate || undefined });
+    showToast(`The first draft is dated ${formatDate(values.startDate)}.`);
   }
 
   return (
     <FormSheet
-      title={`Repeat this ${name}`}
+      title={title}
       form={form}
       onClose={onClose}
       submitActions={[{ label: 'Start repeating', onSubmit: saveSchedule }]}
@@ -62,28 +61,35 @@ export function NewScheduleSheet({ document, onClose }: { document: Document; on
   );
 }
 
-export function EditScheduleSheet({ schedule, onClose }: { schedule: RecurringSchedule; onClose: () => void }) {
-  const { orgId } = useOrganization();
+interface EditScheduleSheetProps {
+  title: string;
+  schedule: Schedule;
+  history: RecordKey;
+  onSave: (changes: { active: boolean; endDate: string | null; version: number }) => Promise<unknown>;
+  onDelete: () => Promise<unknown>;
+  onClose: () => void;
+}
+
+export function EditScheduleSheet({ title, schedule, history, onSave, onDelete, onClose }: EditScheduleSheetProps) {
   const form = useZodForm(changesSchema, { active: schedule.active, endDate: schedule.endDate ?? '' });
   const deleteDialog = useDisclosure();
-  const recordType = schedule.side === 'sales' ? 'recurring_invoice' : 'recurring_bill';
 
   async function saveChanges({ active, endDate }: z.output<typeof changesSchema>) {
-    await updateSchedule(orgId, schedule.id, { active, endDate: endDate || null, version: schedule.version });
+    await onSave({ active, endDate: endDate || null, version: schedule.version });
     showToast('The schedule was saved.');
   }
 
   async function removeSchedule() {
-    await deleteSchedule(orgId, schedule.id);
+    await onDelete();
     showToast('The schedule was deleted.');
     onClose();
   }
 
   return (
     <FormSheet
-      title={schedule.partyName}
+      title={title}
       subtitle={`${FREQUENCY_LABELS[schedule.frequency]} from ${formatDate(schedule.startDate)}`}
-      headerControl={<HistoryButton record={{ type: recordType, id: schedule.id }} subtitle={schedule.partyName} />}
+      headerControl={<HistoryButton record={history} subtitle={title} />}
       form={form}
       onClose={onClose}
       submitActions={[{ label: 'Save', onSubmit: saveChanges }]}

@@ -1,6 +1,6 @@
 use serde_json::json;
 
-use super::start_books;
+use super::{get_check, start_books};
 use crate::support::{TestResponse, books::*, get_id};
 
 async fn close_unconfirmed(books: &TestBooks, month: &str) -> TestResponse {
@@ -120,4 +120,46 @@ async fn posting_that_waited_for_a_close_is_rejected() {
     let (response, ()) =
         tokio::join!(books.try_post_journal("2026-03-05", build_lines(RENT, BANK, "5")), commit_once_posting_waits);
     response.expect_error(409, "period_closed");
+}
+
+#[tokio::test]
+async fn no_posting_lands_in_a_month_after_its_close() {
+    let (_app, _, books) = start_books().await;
+    let mut entry = books.build_journal("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    entry["post"] = json!(true);
+    books.client.post("/journals", entry.clone()).await.expect_status(201);
+    let post_until_refused = async || {
+        while books.client.post("/journals", entry.clone()).await.body["code"] != "period_closed" {}
+    };
+
+    let (period, ..) =
+        tokio::join!(books.close_month("2026-03"), post_until_refused(), post_until_refused(), post_until_refused());
+
+    let path = format!("/periods/2026-03?entity={}", books.entity_id);
+    assert_eq!(books.client.get(&path).await.expect_status(200)["entryCount"], period["entryCount"]);
+}
+
+#[tokio::test]
+async fn confirmed_close_is_marked_as_not_ready() {
+    let (_app, _, books) = start_books().await;
+    books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    assert_eq!(books.close_month("2026-03").await["confirmedNotReady"], true);
+}
+
+#[tokio::test]
+async fn closed_month_keeps_the_checks_of_its_close() {
+    let (_app, _, books) = start_books().await;
+    let draft_id = get_id(&books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await);
+    books.close_month("2026-03").await;
+    books.client.delete(&format!("/journals/{draft_id}")).await.expect_status(204);
+    assert_eq!(get_check(&books, "2026-03", "drafts").await["records"][0]["id"], draft_id);
+}
+
+#[tokio::test]
+async fn reopened_month_is_checked_afresh() {
+    let (_app, _, books) = start_books().await;
+    books.close_month("2026-03").await;
+    reopen_month(&books, "2026-03", "Late bill").await.expect_status(200);
+    books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    assert_eq!(get_check(&books, "2026-03", "drafts").await["status"], "failed");
 }

@@ -1,19 +1,20 @@
 import { useState } from 'react';
-import type { Period, PeriodReadiness } from '../../api/generated/api.schemas';
-import { closePeriod, reopenPeriod } from '../../api/generated/periods';
-import { Banner, Checkbox, ConfirmDialog, showSuccess, showToast } from '../../components';
-import { useEntityScope } from '../../hooks/useEntityScope';
-import { formatDate, formatMonth } from '../../utils/dates';
-import { getMonthRange } from '../../utils/periods';
+import type { Period, PeriodReadiness } from '../../../api/generated/api.schemas';
+import { closePeriod, reopenPeriod } from '../../../api/generated/periods';
+import { Banner, Checkbox, ConfirmDialog, showSuccess, showToast } from '../../../components';
+import { useEntityScope } from '../../../hooks/useEntityScope';
+import { formatDate, formatMonth } from '../../../utils/dates';
+import { getMonthRange } from '../../../utils/periods';
+import { formatCount } from '../../../utils/text';
+import { formatPassedCount } from '../closeDisplay';
 
 interface PeriodDialogProps {
   period: Period;
   onClose: () => void;
-  onDone: () => void;
 }
 
-export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: PeriodReadiness }) {
-  const { period, readiness, onClose, onDone } = props;
+export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: PeriodReadiness; openTaskCount: number }) {
+  const { period, readiness, openTaskCount, onClose } = props;
   const { entityId, month } = period;
   const { orgId, name: entityName, today } = useEntityScope(entityId);
   const [isAcknowledged, setIsAcknowledged] = useState(false);
@@ -26,7 +27,6 @@ export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: Period
     const confirmNotReady = isAcknowledged || firstOpenMonth !== undefined;
     await closePeriod(orgId, month, { entityId, reason: reason || undefined, confirmNotReady });
     showSuccess(`${monthName} closed`);
-    onDone();
   }
 
   return (
@@ -42,6 +42,9 @@ export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: Period
       onConfirm={closeMonth}
       onClose={onClose}
     >
+      {readiness.isReady && (
+        <Banner isInset tone="success" message={`The month is ready: ${formatPassedCount(readiness.health)}.`} />
+      )}
       {lastDay >= today && <Banner isInset tone="warning" message={`${monthName} hasn't ended yet.`} />}
       {firstOpenMonth && (
         <Banner
@@ -50,23 +53,34 @@ export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: Period
           message={`This also closes every open month from ${formatMonth(firstOpenMonth)}.`}
         />
       )}
+      {openTaskCount > 0 && (
+        <Banner
+          isInset
+          tone="warning"
+          message={`${formatCount(openTaskCount, 'task is', 'tasks are')} not signed off.`}
+        />
+      )}
       {failedChecks.map(check => (
         <Banner key={check.key} isInset tone="danger" message={check.message} />
       ))}
       {!readiness.isReady && (
-        <Checkbox label="Close it although it isn't ready" value={isAcknowledged} onChange={setIsAcknowledged} />
+        <Checkbox
+          label="Close it although it isn't ready"
+          description="Your confirmation is stored with the failed checks."
+          value={isAcknowledged}
+          onChange={setIsAcknowledged}
+        />
       )}
     </ConfirmDialog>
   );
 }
 
-export function ReopenPeriodDialog({ period: { entityId, month }, onClose, onDone }: PeriodDialogProps) {
+export function ReopenPeriodDialog({ period: { entityId, month }, onClose }: PeriodDialogProps) {
   const { orgId } = useEntityScope(entityId);
 
   async function reopenMonth(reason: string) {
     await reopenPeriod(orgId, month, { entityId, reason });
     showToast(`${formatMonth(month)} is open again.`);
-    onDone();
   }
 
   return (

@@ -1,0 +1,109 @@
+//! Compares each control account with the records that make it up.
+
+use ledgerspan_domain::{account::SystemRole, calendar::Month};
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use super::{
+    Span,
+    balances::Balances,
+    model::{CloseCheck, CloseCheckKey, format_subject},
+    running_totals::RunningTotals,
+};
+use crate::{access::Entity, transaction::ReadTransaction};
+
+/// What each subledger says that its control account should hold, as debits less credits.
+pub struct Subledgers(RunningTotals<(Uuid, SystemRole)>);
+
+/// A subledger's present balance, or its change in a month after the span's first.
+struct SubledgerRow {
+    entity_id: Uuid,
+    role: SystemRole,
+    /// Absent for the present balance.
+    month: Option<Month>,
+    net_debit: Decimal,
+}
+
+impl Subledgers {
+    /// Working back from the present balances reads only open records and later changes, not all of history.
+    pub async fn load(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Self> {
+        let mut rows = list_document_rows(tx, span).await?;
+        rows.extend(list_reimbursement_rows(tx, span).await?);
+        let mut changes = Vec::new();
+        for SubledgerRow { entity_id, role, month, net_debit } in rows {
+            let key = (entity_id, role);
+            match month {
+                None => changes.push((key, span.first_month, net_debit)),
+                Some(month) => changes.extend([(key, span.first_month, -net_debit), (key, month, net_debit)]),
+            }
+        }
+        Ok(Self(changes.into_iter().collect()))
+    }
+
+    pub fn check_control_accounts(&self, balances: &Balances, entity: &Entity, month: Month) -> CloseCheck {
+        let currency = entity.base_currency;
+        let records = balances.list_balances(entity, month).filter_map(|(account, ledger_balance)| {
+            let role = account.system_role.filter(|role| role.is_control())?;
+            let subledger_balance = self.0.get_total(&(entity.id, role), month);
+            let format_balance =
+                |net_debit| currency.format_amount(account.subtype.get_type().to_normal_balance(net_debit));
+            (ledger_balance != subledger_balance).then(|| {
+                let detail = format!(
+                    "Ledger {}, subledger {}",
+                    format_balance(ledger_balance),
+                    format_balance(subledger_balance)
+                );
+                account.to_record(detail).with_amount((ledger_balance - subledger_balance).abs(), currency)
+            })
+        });
+        CloseCheck::from_records(CloseCheckKey::ControlAccounts, records.collect(), |count| match count {
+            0 => "Every control account equals its subledger.".to_owned(),
+            1 => "1 control account differs from its subledger.".to_owned(),
+            _ => format!("{} from their subledgers.", format_subject(count, "", "control accounts differ")),
+        })
+    }
+}
+
+async fn list_document_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
+    sqlx::query_as!(
+        SubledgerRow,
+        r#"SELECT entity_id AS "entity_id!", month AS "month: Month",
+                  CASE side WHEN 'sales' THEN 'accounts_receivable' ELSE 'accounts_payable' END AS "role!: SystemRole",
+                  sum(CASE WHEN (side = 'sales') = (kind = 'standard') THEN amount ELSE -amount END) AS "net_debit!"
+           FROM (
+               SELECT entity_id, side, kind, NULL::date AS month, base_balance AS amount FROM documents
+               WHERE entity_id = ANY($1) AND balance > 0
+               UNION ALL
+               SELECT movement.entity_id, side, kind, movement.date - extract(day FROM movement.date)::integer + 1, base_amount
+               FROM document_movements movement JOIN documents document ON document.id = document_id
+               WHERE movement.entity_id = ANY($1) AND movement.date > $2
+           ) change GROUP BY entity_id, month, side"#,
+        &span.entity_ids,
+        span.first_month.last_day(),
+    )
+    .fetch_all(tx.db())
+    .await
+}
+
+/// An entry supplies only the date and the direction of a change. Its amount comes from the request or the payment.
+async fn list_reimbursement_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
+    sqlx::query_as!(
+        SubledgerRow,
+        r#"SELECT entity_id AS "entity_id!", month AS "month: Month", 'employee_payable' AS "role!: SystemRole",
+                  sum(net_debit) AS "net_debit!"
+           FROM (
+               SELECT entity_id, NULL::date AS month, -base_amount AS net_debit FROM spend_requests
+               WHERE entity_id = ANY($1) AND status = 'approved' AND type = 'reimbursement'
+               UNION ALL
+               SELECT entity_id, date - extract(day FROM date)::integer + 1,
+                   CASE WHEN reversed_entry_id IS NULL THEN 1 ELSE -1 END * coalesce(
+                       (SELECT -base_amount FROM spend_requests WHERE id = source_id AND type = 'reimbursement'),
+                       (SELECT total FROM reimbursement_batches WHERE id = source_id), 0)
+               FROM journal_entries WHERE entity_id = ANY($1) AND date > $2 AND source IN ('expense', 'reimbursement')
+           ) change GROUP BY entity_id, month"#,
+        &span.entity_ids,
+        span.first_month.last_day(),
+    )
+    .fetch_all(tx.db())
+    .await
+}

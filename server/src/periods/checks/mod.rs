@@ -1,0 +1,83 @@
+//! The close checks. Each kind loads its facts once for all entities and months, and then judges a month from memory,
+//! so the number of queries does not grow with the board.
+
+mod backlog;
+mod balances;
+mod control_accounts;
+mod integrity;
+mod model;
+mod running_totals;
+
+use ledgerspan_domain::calendar::Month;
+use uuid::Uuid;
+
+pub use self::model::{CloseCheck, CloseCheckKey};
+use self::{backlog::Backlog, balances::Balances, control_accounts::Subledgers, integrity::Integrity};
+use crate::{access::Entity, error::ApiResult, transaction::ReadTransaction};
+
+pub type EntityMonth<'a> = (&'a Entity, Month);
+
+/// The entities and the months for which facts are loaded.
+struct Span {
+    entity_ids: Vec<Uuid>,
+    first_month: Month,
+    last_month: Month,
+}
+
+impl Span {
+    fn cover(keys: &[EntityMonth]) -> Option<Self> {
+        let months = || keys.iter().map(|(_, month)| *month);
+        let mut entity_ids: Vec<Uuid> = keys.iter().map(|(entity, _)| entity.id).collect();
+        entity_ids.sort();
+        entity_ids.dedup();
+        Some(Self { entity_ids, first_month: months().min()?, last_month: months().max()? })
+    }
+}
+
+struct Facts {
+    drafts: Backlog,
+    approvals: Backlog,
+    balances: Balances,
+    subledgers: Subledgers,
+    integrity: Integrity,
+}
+
+impl Facts {
+    async fn load(tx: &mut ReadTransaction, span: &Span) -> ApiResult<Self> {
+        Ok(Self {
+            drafts: Backlog::load_drafts(tx, span).await?,
+            approvals: Backlog::load_approvals(tx, span).await?,
+            balances: Balances::load(tx, span).await?,
+            subledgers: Subledgers::load(tx, span).await?,
+            integrity: Integrity::load(tx, span).await?,
+        })
+    }
+
+    /// In the order in which a team works through them.
+    fn list_checks(&self, (entity, month): EntityMonth) -> Vec<CloseCheck> {
+        vec![
+            self.drafts.check_drafts(entity, month),
+            self.approvals.check_approvals(entity, month),
+            self.subledgers.check_control_accounts(&self.balances, entity, month),
+            self.balances.check_suspense(entity, month),
+            self.balances.check_signs(entity, month),
+            self.integrity.check_summaries(entity, month),
+            self.integrity.check_audit_chain(entity),
+        ]
+    }
+}
+
+/// The checks of each of `keys`, in order. The two integrity checks give the latest stored verification.
+pub async fn run_checks(tx: &mut ReadTransaction, keys: &[EntityMonth<'_>]) -> ApiResult<Vec<Vec<CloseCheck>>> {
+    let Some(span) = Span::cover(keys) else { return Ok(Vec::new()) };
+    let facts = Facts::load(tx, &span).await?;
+    Ok(keys.iter().map(|key| facts.list_checks(*key)).collect())
+}
+
+/// Like `run_checks`, but first verifies the months being closed and the audit events since the last verification.
+pub async fn run_closing_checks(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<Vec<CloseCheck>> {
+    let span = Span { entity_ids: vec![entity.id], first_month: month, last_month: month };
+    let mut facts = Facts::load(tx, &span).await?;
+    facts.integrity.verify_recent_changes(tx, entity, month).await?;
+    Ok(facts.list_checks((entity, month)))
+}

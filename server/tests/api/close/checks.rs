@@ -1,0 +1,105 @@
+use serde_json::json;
+
+use super::{ACCRUED_EXPENSES, get_check, get_readiness, start_books};
+use crate::{
+    invoicing::fixture::InvoicingFixture,
+    spend::fixture::SpendFixture,
+    support::{books::*, get_id},
+};
+
+const SUSPENSE: &str = "1490";
+
+#[tokio::test]
+async fn drafts_check_lists_journals_and_documents_oldest_first() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    fixture.create_draft("bills", "40", json!({"date": "2026-02-01"})).await;
+    fixture.create_draft("invoices", "40", json!({"date": "2026-04-01"})).await;
+    let check = get_check(&fixture.books, "2026-03", "drafts").await;
+    assert_eq!(collect_field(&check["records"], "kind"), json!(["bill", "journal_entry"]));
+}
+
+#[tokio::test]
+async fn pending_request_makes_its_month_not_ready() {
+    let fixture = SpendFixture::start().await;
+    fixture.submit_request(json!({"date": "2026-06-15"})).await;
+    let readiness = [get_readiness(&fixture.books, "2026-05").await, get_readiness(&fixture.books, "2026-06").await];
+    assert_eq!(collect_field(&json!(readiness), "isReady"), json!([true, false]));
+}
+
+#[tokio::test]
+async fn records_are_hidden_from_a_member_who_may_not_open_them() {
+    let (app, organization, books) = start_books().await;
+    books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    let role = organization.admin.post("/roles", json!({"name": "Observer", "permissions": ["periods.view"]})).await;
+    let invitation =
+        json!({"email": "observer@example.com", "role": role.expect_status(201)["id"], "entityIds": [books.entity_id]});
+    let observer = books.with_client(app.add_member_with(&organization, invitation).await);
+    let check = get_check(&observer, "2026-03", "drafts").await;
+    assert_eq!((&check["failureCount"], &check["records"]), (&json!(1), &json!([])));
+}
+
+#[tokio::test]
+async fn control_accounts_agree_in_every_month_of_the_documents() {
+    let fixture = InvoicingFixture::start().await;
+    let invoice = fixture.post_invoice("1000", json!({})).await;
+    fixture.pay_document(&invoice, "1000", json!({"amount": "1050"})).await.expect_status(201);
+    fixture.post_document("bills", "70", json!({"date": "2026-05-02"})).await;
+    for month in ["2026-02", "2026-03", "2026-04", "2026-05"] {
+        assert_eq!(get_check(&fixture.books, month, "control_accounts").await["status"], "passed", "month={month}");
+    }
+}
+
+#[tokio::test]
+async fn control_accounts_agree_before_and_after_a_reimbursement_is_paid() {
+    let fixture = SpendFixture::start().await;
+    let request = fixture.create_approved_request(json!({"date": "2026-05-15"})).await;
+    fixture.create_approved_request(json!({"date": "2026-06-02", "amount": "45"})).await;
+    let bank_account_id = fixture.books.create("/bank-accounts", json!({"name": "Payments", "currency": "USD"})).await;
+    let batch = json!({"date": "2026-06-30", "bankAccountId": bank_account_id, "requestIds": [get_id(&request)]});
+    fixture.books.create("/reimbursement-batches", batch).await;
+    for month in ["2026-04", "2026-05", "2026-06"] {
+        assert_eq!(get_check(&fixture.books, month, "control_accounts").await["status"], "passed", "month={month}");
+    }
+}
+
+#[tokio::test]
+async fn control_account_that_differs_shows_both_balances() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.post_invoice("1000", json!({})).await;
+    sqlx::query("UPDATE documents SET base_balance = 900").execute(&fixture.app.pool).await.unwrap();
+    let check = get_check(&fixture.books, "2026-03", "control_accounts").await;
+    assert_eq!(check["records"][0]["detail"], "Ledger USD 1,000.00, subledger USD 900.00");
+}
+
+#[tokio::test]
+async fn suspense_fails_only_the_months_that_end_with_a_balance() {
+    let (_app, _, books) = start_books().await;
+    books.post_amount("2026-03-05", SUSPENSE, ACCRUED_EXPENSES, "80").await;
+    books.post_amount("2026-04-05", RENT, SUSPENSE, "80").await;
+    let checks = [get_check(&books, "2026-03", "suspense").await, get_check(&books, "2026-04", "suspense").await];
+    assert_eq!(collect_field(&json!(checks), "status"), json!(["failed", "passed"]));
+}
+
+#[tokio::test]
+async fn overdrawn_bank_account_has_an_unusual_sign() {
+    let (_app, _, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "5").await;
+    let check = get_check(&books, "2026-03", "unusual_signs").await;
+    assert_eq!(collect_field(&check["records"], "title"), json!(["1010 Operating account"]));
+}
+
+#[tokio::test]
+async fn failed_optional_check_leaves_the_month_ready() {
+    let (_app, _, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "5").await;
+    assert_eq!(get_readiness(&books, "2026-03").await["isReady"], true);
+}
+
+#[tokio::test]
+async fn score_counts_only_the_checks_that_apply() {
+    let (_app, _, books) = start_books().await;
+    books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
+    let expected = json!({"percent": 80, "passedCount": 4, "failedCount": 1});
+    assert_eq!(get_readiness(&books, "2026-03").await["health"], expected);
+}

@@ -1,8 +1,0 @@
-import type { Frequency } from '../../../api/generated/api.schemas';
-
-export const FREQUENCY_LABELS: Record<Frequency, string> = {
-  weekly: 'Every week',
-  monthly: 'Every month',
-  quarterly: 'Every quarter',
-  yearly: 'Every year',
-};

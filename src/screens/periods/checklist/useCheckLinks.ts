@@ -1,0 +1,65 @@
+import { StackActions } from '@react-navigation/native';
+import type { CloseCheck, CloseCheckRecord, Period } from '../../../api/generated/api.schemas';
+import type { Action } from '../../../components';
+import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
+import type { DateRange } from '../../../utils/dates';
+import { getMonthRange } from '../../../utils/periods';
+import type { RecordLink } from '../../audit/recordLinks';
+
+type Scope = DateRange & Pick<Period, 'entityId' | 'month'>;
+
+function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: Scope): RecordLink | undefined {
+  switch (kind) {
+    case 'journal_entry':
+      return { name: 'JournalEntry', params: { id } };
+    case 'recurring_journal':
+      return { name: 'RecurringJournals', params: undefined };
+    case 'invoice':
+      return { name: 'Invoice', params: { id } };
+    case 'bill':
+      return { name: 'Bill', params: { id } };
+    case 'spend_request':
+      return { name: 'SpendRequest', params: { id } };
+    case 'account':
+      return { name: 'AccountLedger', params: { accountId: id, entityId, from, to } };
+    case 'audit_chain':
+      return { name: 'AuditTrail', params: undefined };
+    case 'summary':
+      return undefined;
+  }
+}
+
+function findFixLink({ key }: CloseCheck, { entityId, to }: Scope): (RecordLink & { label: string }) | undefined {
+  switch (key) {
+    case 'approvals':
+      return {
+        label: 'Open pending requests',
+        name: 'Spend',
+        params: { view: 'all', status: 'submitted', entityId, to },
+      };
+    case 'suspense':
+      return { label: 'New journal entry', name: 'NewJournalEntry', params: { entityId } };
+    default:
+      return undefined;
+  }
+}
+
+/** Where a failed check and its records lead. A screen that the member cannot open gives undefined. */
+export function useCheckLinks({ entityId, month }: Period) {
+  const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
+  const scope = { entityId, month, ...getMonthRange(month) };
+  const createHandler = (link: RecordLink | undefined) =>
+    link && canOpenRoute(link.name) ? () => navigation.dispatch(StackActions.push(link.name, link.params)) : undefined;
+
+  function findFixAction(check: CloseCheck): Action | undefined {
+    const link = findFixLink(check, scope);
+    const onPress = createHandler(link);
+    return link && onPress && { label: link.label, onPress };
+  }
+
+  return {
+    findFixAction,
+    findRecordHandler: (record: CloseCheckRecord) => createHandler(findRecordLink(record, scope)),
+  };
+}
