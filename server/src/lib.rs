@@ -40,6 +40,7 @@ pub mod banking;
 pub mod budgets;
 pub mod close_tasks;
 pub mod imports;
+pub mod intercompany;
 pub mod invitations;
 pub mod invoice_delivery;
 pub mod invoicing;
@@ -51,12 +52,14 @@ pub mod preferences;
 pub mod profile;
 pub mod reclassifications;
 pub mod recurring_journals;
+pub mod revaluation;
 pub mod roles;
 pub mod spend;
 pub mod timesheets;
 
 // Reports
 pub mod audit_trail;
+pub mod consolidation;
 pub mod insights;
 pub mod overhead_pools;
 pub mod profitability;

@@ -15,7 +15,7 @@ use super::{
 };
 use crate::{
     error::{ApiError, ApiResult},
-    http::EntityScope,
+    http::{EntityScope, RecordReference},
 };
 
 /// A legal entity with its own books.
@@ -32,10 +32,16 @@ pub struct Entity {
     pub time_zone: String,
     /// The last day of the latest closed month.
     pub closed_through: Option<NaiveDate>,
+    /// An archived entity takes no postings, and stays in every report.
+    pub archived_on: Option<NaiveDate>,
     pub version: i32,
 }
 
 impl Entity {
+    pub fn to_reference(&self) -> RecordReference {
+        RecordReference { id: self.id, code: None, name: self.name.clone() }
+    }
+
     pub fn get_today(&self, now: DateTime<Utc>) -> NaiveDate {
         now.with_timezone(&self.parse_time_zone()).date_naive()
     }

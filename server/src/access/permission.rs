@@ -57,6 +57,13 @@ define_permissions! {
 
     CurrenciesView = "currencies.view", "see exchange rates", [Accountant, Staff, Viewer];
     CurrenciesEdit = "currencies.edit", "enter or import exchange rates", [Accountant];
+    RevaluationsView = "revaluations.view", "see the revaluation of foreign currency balances", [Accountant, Viewer];
+    RevaluationsPost = "revaluations.post", "revalue foreign currency balances", [Accountant];
+
+    IntercompanyView = "intercompany.view", "see intercompany transactions and balances", [Accountant, Viewer];
+    IntercompanyPost = "intercompany.post", "post or match intercompany transactions", [Accountant];
+    IntercompanyVoid = "intercompany.void", "void intercompany transactions", [Accountant];
+    ConsolidationManage = "consolidation.manage", "map accounts to group codes and post consolidation adjustments", [Accountant];
 
     PartiesView = "parties.view", "see customers and vendors", [Accountant, Staff, Viewer];
     PartiesCreate = "parties.create", "add customers and vendors", [Accountant, Staff];

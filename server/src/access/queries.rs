@@ -84,7 +84,7 @@ pub async fn list_entities(db: &mut PgConnection, organization_id: Uuid) -> Resu
     sqlx::query_as!(
         Entity,
         r#"SELECT id, name, base_currency AS "base_currency: Currency", fiscal_start_month, country, time_zone,
-                  closed_through, version
+                  closed_through, archived_on, version
            FROM entities WHERE organization_id = $1 ORDER BY id"#,
         organization_id,
     )

@@ -114,6 +114,9 @@ define_record_types! {
     CloseTask = "close task", PeriodsView;
     Ledger = "ledger", PeriodsView;
     FxRate = "exchange rate", CurrenciesView;
+    Revaluation = "revaluation", RevaluationsView;
+    IntercompanyTransaction = "intercompany transaction", IntercompanyView;
+    ConsolidationAdjustment = "consolidation adjustment", ReportsView;
     Attachment = "attachment", AuditView;
 
     Party = "contact", PartiesView;

@@ -13,7 +13,13 @@ use crate::{
 };
 
 /// On the organization's chain, an event of these types can concern any entity.
-const CROSS_ENTITY_TYPES: [RecordType; 3] = [RecordType::Report, RecordType::AuditTrail, RecordType::Request];
+const CROSS_ENTITY_TYPES: [RecordType; 5] = [
+    RecordType::Report,
+    RecordType::AuditTrail,
+    RecordType::Request,
+    RecordType::IntercompanyTransaction,
+    RecordType::ConsolidationAdjustment,
+];
 
 /// The events of one record type on one chain: the unit in which access is granted and events are indexed.
 #[derive(Clone, Copy)]

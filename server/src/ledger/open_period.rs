@@ -18,6 +18,10 @@ pub fn get_first_open_date(entity: &Entity, date: NaiveDate) -> NaiveDate {
 }
 
 pub fn check_period_open(entity: &Entity, date: NaiveDate) -> ApiResult<()> {
+    if entity.archived_on.is_some() {
+        let message = format!("{} is archived. Restore it before posting to its books.", entity.name);
+        return Err(ApiError::conflict("entity_archived", message));
+    }
     if !is_date_closed(entity, date) {
         return Ok(());
     }

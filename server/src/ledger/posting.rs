@@ -151,6 +151,7 @@ pub(super) async fn write_entries(
 
     let entry_ids: Vec<Uuid> = entries.iter().map(|entry| entry.id).collect();
     totals::add_to_totals(tx.db(), &entry_ids).await?;
+    totals::add_to_intercompany_totals(tx.db(), entries).await?;
     let digests = compute_entry_digests(tx.db(), &entry_ids).await?;
     for entry in entries {
         record_posting(tx, entity, entry, &digests[&entry.id]).await?;

@@ -3,6 +3,8 @@
 use sqlx::PgConnection;
 use uuid::Uuid;
 
+use super::PostedEntry;
+
 pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH account_totals AS (
@@ -23,6 +25,26 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
              other_costs = total.other_costs + excluded.other_costs, quantity = total.quantity + excluded.quantity,
              priced_revenue = total.priced_revenue + excluded.priced_revenue",
         entry_ids,
+    )
+    .execute(db)
+    .await?;
+    Ok(())
+}
+
+/// Most entries name no counterparty, and cost no query here.
+pub(super) async fn add_to_intercompany_totals(db: &mut PgConnection, entries: &[PostedEntry]) -> sqlx::Result<()> {
+    let has_counterparty = |entry: &&PostedEntry| entry.lines.iter().any(|line| line.counterparty_entity_id.is_some());
+    let entry_ids: Vec<Uuid> = entries.iter().filter(has_counterparty).map(|entry| entry.id).collect();
+    if entry_ids.is_empty() {
+        return Ok(());
+    }
+    sqlx::query!(
+        "INSERT INTO intercompany_period_totals AS total
+         SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, currency, sum(amount), sum(base_amount)
+         FROM intercompany_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5, 6
+         ON CONFLICT (entity_id, month, account_id, counterparty_entity_id, currency)
+         DO UPDATE SET amount = total.amount + excluded.amount, base_amount = total.base_amount + excluded.base_amount",
+        &entry_ids,
     )
     .execute(db)
     .await?;

@@ -72,14 +72,32 @@ pub async fn insert_entity(tx: &mut WriteTransaction, entity: &Entity) -> Result
 
 pub async fn update_entity(tx: &mut WriteTransaction, entity: &Entity) -> Result<()> {
     sqlx::query!(
-        "UPDATE entities SET name = $2, country = $3, time_zone = $4, version = $5 WHERE id = $1",
+        "UPDATE entities SET name = $2, country = $3, time_zone = $4, version = $5, base_currency = $6,
+             fiscal_start_month = $7, archived_on = $8
+         WHERE id = $1",
         entity.id,
         entity.name,
         entity.country,
         entity.time_zone,
         entity.version,
+        entity.base_currency.code(),
+        entity.fiscal_start_month,
+        entity.archived_on,
     )
     .execute(tx.db())
     .await?;
     Ok(())
+}
+
+/// Whether anything that can hold an amount was ever stored for the entity. Every write leaves an audit event.
+pub async fn has_records(tx: &mut ReadTransaction, entity_id: Uuid) -> Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (
+               SELECT FROM audit_events
+               WHERE chain_id = $1 AND record_type NOT IN ('entity', 'account', 'import', 'report', 'request', 'audit_trail')
+           ) AS "exists!""#,
+        entity_id,
+    )
+    .fetch_one(tx.db())
+    .await
 }

@@ -58,6 +58,15 @@ pub enum DrillDown {
     Payment {
         payment_id: Uuid,
     },
+    /// One entity's several accounts on a consolidated line; the parameters of the `entity-breakdown` report.
+    #[serde(rename_all = "camelCase")]
+    MappedAccounts {
+        entity_id: Uuid,
+        line: String,
+    },
+    /// The unmatched intercompany pairs at the end of the column's dates.
+    IntercompanyMatching,
+    ConsolidationAdjustments,
     ProfitAndLoss {
         ranges: BTreeMap<String, DateRange>,
     },

@@ -31,6 +31,14 @@ pub fn build_balance_sheet(books: &Books, periods: &[Period]) -> Result<Report, 
     let mut translator = books.create_translator();
     let positions: Vec<_> =
         years.iter().map(|year| books.sum_position(&mut translator, *year)).collect::<Result<_, _>>()?;
+    let mut report = write_balance_sheet(books, periods, &positions);
+    report.notes.extend(list_translation_notes(books.scope, &translator));
+    Ok(report)
+}
+
+/// `positions` has the fiscal year to the end of each of `periods`.
+pub fn write_balance_sheet(books: &Books, periods: &[Period], positions: &[GroupPosition]) -> Report {
+    let years = list_fiscal_years(periods, books.scope.fiscal_start_month);
     let mut writer = StatementWriter::new("Balance Sheet", books, periods, |index, line| {
         positions.iter().map(|position| line.account_type.to_normal_balance(position.balances[index])).collect()
     });
@@ -38,7 +46,7 @@ pub fn build_balance_sheet(books: &Books, periods: &[Period]) -> Result<Report, 
     let assets = write_sections(&mut writer, "Assets", &ASSET_SECTIONS);
     writer.promote_last_subtotal();
     let liabilities = write_sections(&mut writer, "Liabilities", &LIABILITY_SECTIONS);
-    let equity = writer.write_group("Equity", 0, |writer| write_equity(writer, books, &years, &positions));
+    let equity = writer.write_group("Equity", 0, |writer| write_equity(writer, books, &years, positions));
     writer.write_total("Total liabilities and equity", &(&liabilities + &equity));
 
     let mut report = writer.finish();
@@ -49,8 +57,7 @@ pub fn build_balance_sheet(books: &Books, periods: &[Period]) -> Result<Report, 
     if books.scope.is_consolidated {
         report.add_total("translationReserve", "Translation reserve, within equity", positions[main_index].reserve);
     }
-    report.notes.extend(list_translation_notes(books.scope, &translator));
-    Ok(report)
+    report
 }
 
 fn write_sections(writer: &mut StatementWriter, label: &str, sections: &[Section]) -> Amounts {

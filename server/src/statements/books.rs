@@ -3,12 +3,16 @@
 use chrono::{Days, NaiveDate};
 use ledgerspan_domain::{
     calendar::DateRange,
+    currency::Currency,
     fx::RateTable,
     translation::{MissingRate, Movement, Translator},
 };
 use rust_decimal::Decimal;
 
-use super::chart::{Line, LineAccount, Section};
+use super::{
+    chart::{Line, LineAccount, Section},
+    eliminations::IntercompanySum,
+};
 use crate::report::{DrillDown, ReportScope};
 
 /// One entity is consolidated like several: its amounts translate at a rate of 1.
@@ -17,10 +21,14 @@ pub struct Books<'a> {
     pub lines: Vec<Line>,
     /// For each of `scope.entities`, its movements keyed by line index.
     pub movements: Vec<Vec<Movement<usize>>>,
+    /// The lines between two entities of the scope.
+    pub(super) intercompany_sums: Vec<IntercompanySum>,
+    /// The consolidation's own entries, in the scope's currency.
+    pub adjustments: Vec<Movement<usize>>,
     pub rate_table: RateTable,
 }
 
-/// The sum of the entities' translated positions.
+/// A translated trial balance: of one entity, of the eliminations, of the adjustments, or of their sum.
 pub struct GroupPosition {
     /// Debits less credits, by line index.
     pub balances: Vec<Decimal>,
@@ -38,33 +46,86 @@ impl Books<'_> {
 
     /// Debits less credits of each income and expense line within `range`, by line index.
     pub fn sum_income(&self, translator: &mut Translator, range: DateRange) -> Result<Vec<Decimal>, MissingRate> {
-        let mut amounts = vec![Decimal::ZERO; self.lines.len()];
-        for (entity, movements) in self.scope.entities.iter().zip(&self.movements) {
-            add_amounts(&mut amounts, translator.translate_income(entity.base_currency, movements, range)?);
+        Ok(self.add_parts(&self.list_income_parts(translator, range)?))
+    }
+
+    /// What `sum_income` adds up: each entity, then the eliminations, then the adjustments.
+    pub fn list_income_parts(
+        &self,
+        translator: &mut Translator,
+        range: DateRange,
+    ) -> Result<Vec<Vec<Decimal>>, MissingRate> {
+        let mut parts = Vec::new();
+        for (currency, movements) in self.list_movement_sets() {
+            parts.push(self.to_line_amounts(translator.translate_income(currency, movements, range)?));
         }
-        Ok(amounts)
+        parts.insert(self.movements.len(), self.eliminate_income(translator, range)?);
+        Ok(parts)
     }
 
     /// Debits less credits of each asset and liability line at `date`, by line index.
     pub fn sum_net_assets(&self, translator: &mut Translator, date: NaiveDate) -> Result<Vec<Decimal>, MissingRate> {
-        let mut amounts = vec![Decimal::ZERO; self.lines.len()];
-        for (entity, movements) in self.scope.entities.iter().zip(&self.movements) {
-            add_amounts(&mut amounts, translator.translate_net_assets(entity.base_currency, movements, date)?);
+        let mut amounts = self.eliminate_balances(translator, date)?;
+        for (currency, movements) in self.list_movement_sets() {
+            add_amounts(&mut amounts, translator.translate_net_assets(currency, movements, date)?);
         }
         Ok(amounts)
     }
 
     pub fn sum_position(&self, translator: &mut Translator, range: DateRange) -> Result<GroupPosition, MissingRate> {
-        let mut balances = vec![Decimal::ZERO; self.lines.len()];
-        let (mut prior_earnings, mut reserve) = (Decimal::ZERO, Decimal::ZERO);
-        for (entity, movements) in self.scope.entities.iter().zip(&self.movements) {
-            let position = translator.translate_position(entity.base_currency, movements, range)?;
-            add_amounts(&mut balances, position.balances);
-            prior_earnings -= position.prior_earnings;
-            reserve += position.reserve.get_total();
+        Ok(self.add_positions(&self.list_position_parts(translator, range)?))
+    }
+
+    /// What `sum_position` adds up: each entity, then the eliminations, then the adjustments.
+    pub fn list_position_parts(
+        &self,
+        translator: &mut Translator,
+        range: DateRange,
+    ) -> Result<Vec<GroupPosition>, MissingRate> {
+        let build_position = |balances: Vec<Decimal>, prior_earnings, reserve| GroupPosition {
+            earnings: self.sum_net_income(&balances),
+            balances,
+            prior_earnings,
+            reserve,
+        };
+        let mut parts = Vec::new();
+        for (currency, movements) in self.list_movement_sets() {
+            let position = translator.translate_position(currency, movements, range)?;
+            let balances = self.to_line_amounts(position.balances);
+            parts.push(build_position(balances, -position.prior_earnings, position.reserve.get_total()));
         }
-        let earnings = self.sum_net_income(&balances);
-        Ok(GroupPosition { balances, prior_earnings, earnings, reserve })
+        let eliminations = [self.eliminate_balances(translator, range.to)?, self.eliminate_income(translator, range)?];
+        // Eliminated income and expenses sum to zero, so of earlier earnings only the remeasurement changes.
+        let prior_earnings = -self.remeasure_balances(translator, range.from - Days::new(1))?;
+        parts
+            .insert(self.movements.len(), build_position(self.add_parts(&eliminations), prior_earnings, Decimal::ZERO));
+        Ok(parts)
+    }
+
+    pub(super) fn add_positions(&self, parts: &[GroupPosition]) -> GroupPosition {
+        let sum = |get_amount: fn(&GroupPosition) -> Decimal| parts.iter().map(get_amount).sum();
+        GroupPosition {
+            balances: self.add_parts(parts.iter().map(|part| &part.balances)),
+            prior_earnings: sum(|part| part.prior_earnings),
+            earnings: sum(|part| part.earnings),
+            reserve: sum(|part| part.reserve),
+        }
+    }
+
+    pub(super) fn add_parts<'a>(&self, parts: impl IntoIterator<Item = &'a Vec<Decimal>>) -> Vec<Decimal> {
+        self.to_line_amounts(parts.into_iter().flat_map(|part| part.iter().copied().enumerate()))
+    }
+
+    pub(super) fn to_line_amounts(&self, amounts: impl IntoIterator<Item = (usize, Decimal)>) -> Vec<Decimal> {
+        let mut totals = vec![Decimal::ZERO; self.lines.len()];
+        add_amounts(&mut totals, amounts);
+        totals
+    }
+
+    /// Each entity's movements with their currency, and then the adjustments.
+    fn list_movement_sets(&self) -> impl Iterator<Item = (Currency, &Vec<Movement<usize>>)> {
+        let currencies = self.scope.entities.iter().map(|entity| entity.base_currency);
+        currencies.zip(&self.movements).chain([(self.scope.currency, &self.adjustments)])
     }
 
     /// Income less expenses of `amounts`, which are by line index.
@@ -82,7 +143,16 @@ impl Books<'_> {
     /// From the first movement to the day before `date`.
     pub fn get_range_before(&self, date: NaiveDate) -> DateRange {
         let to = date - Days::new(1);
-        DateRange { from: self.movements.iter().flatten().map(|movement| movement.date).fold(to, NaiveDate::min), to }
+        DateRange {
+            from: self
+                .movements
+                .iter()
+                .flatten()
+                .chain(&self.adjustments)
+                .map(|movement| movement.date)
+                .fold(to, NaiveDate::min),
+            to,
+        }
     }
 
     pub fn get_ledger_drill_down(&self, account: LineAccount) -> DrillDown {
@@ -90,7 +160,7 @@ impl Books<'_> {
     }
 }
 
-fn add_amounts(totals: &mut [Decimal], amounts: impl IntoIterator<Item = (usize, Decimal)>) {
+pub(super) fn add_amounts(totals: &mut [Decimal], amounts: impl IntoIterator<Item = (usize, Decimal)>) {
     for (line_index, amount) in amounts {
         totals[line_index] += amount;
     }

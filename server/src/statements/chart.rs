@@ -1,4 +1,6 @@
 //! The lines of a statement: the accounts of the entities in scope, merged by code within each section.
+//!
+//! A consolidation uses an account's group code where it has one, and ends with its calculated lines.
 
 use std::collections::HashMap;
 
@@ -9,6 +11,8 @@ pub struct Account {
     pub id: Uuid,
     pub entity_id: Uuid,
     pub code: String,
+    /// Whether `code` is a group code that replaces the account's own.
+    pub is_mapped: bool,
     pub name: String,
     pub subtype: AccountSubtype,
     pub parent_id: Option<Uuid>,
@@ -84,7 +88,42 @@ pub struct Line {
     /// The index of the parent line, if the parent is in the same section.
     pub parent_index: Option<usize>,
     pub child_indexes: Vec<usize>,
+    /// Empty for a calculated line.
     pub accounts: Vec<LineAccount>,
+    pub calculation: Option<CalculatedLine>,
+}
+
+/// A line that no account holds: what remains when intercompany amounts are eliminated.
+#[derive(Clone, Copy, Debug, PartialEq)]
+pub enum CalculatedLine {
+    UnmatchedReceivables,
+    UnmatchedPayables,
+    UnmatchedActivity,
+    ExchangeDifference,
+}
+
+impl CalculatedLine {
+    pub const ALL: [Self; 4] =
+        [Self::UnmatchedReceivables, Self::UnmatchedPayables, Self::UnmatchedActivity, Self::ExchangeDifference];
+
+    pub fn to_line(self) -> Line {
+        let (subtype, name) = match self {
+            Self::UnmatchedReceivables => (AccountSubtype::OtherCurrentAsset, "Unmatched intercompany receivables"),
+            Self::UnmatchedPayables => (AccountSubtype::OtherCurrentLiability, "Unmatched intercompany payables"),
+            Self::UnmatchedActivity => (AccountSubtype::OtherIncome, "Unmatched intercompany income and expenses"),
+            Self::ExchangeDifference => (AccountSubtype::OtherIncome, "Intercompany exchange differences"),
+        };
+        Line {
+            section: Section::from_subtype(subtype),
+            account_type: subtype.get_type(),
+            code: String::new(),
+            name: name.to_owned(),
+            parent_index: None,
+            child_indexes: Vec::new(),
+            accounts: Vec::new(),
+            calculation: Some(self),
+        }
+    }
 }
 
 #[derive(Clone, Copy)]
@@ -95,16 +134,22 @@ pub struct LineAccount {
 
 impl Line {
     pub fn get_key(&self) -> String {
-        format!("{}:{}", to_row_key(self.section.get_label()), self.code)
+        match self.calculation {
+            Some(_) => to_row_key(&self.name),
+            None => format!("{}:{}", to_row_key(self.section.get_label()), self.code),
+        }
     }
 
     pub fn get_label(&self) -> String {
-        format!("{} {}", self.code, self.name)
+        match self.calculation {
+            Some(_) => self.name.clone(),
+            None => format!("{} {}", self.code, self.name),
+        }
     }
 }
 
-/// Merges `accounts` into lines, ordered by section and code. The first of `entity_ids` that has a line's account
-/// gives the line its name and parent.
+/// Merges `accounts` into lines, ordered by section and code. The first of `entity_ids` that has a line's code
+/// as its own gives the line its name and parent.
 pub fn merge_accounts(accounts: Vec<Account>, entity_ids: &[Uuid]) -> Vec<Line> {
     let mut accounts: Vec<(Section, usize, Account)> = (accounts.into_iter())
         .filter_map(|account| {
@@ -112,11 +157,12 @@ pub fn merge_accounts(accounts: Vec<Account>, entity_ids: &[Uuid]) -> Vec<Line> 
             Some((Section::from_subtype(account.subtype), entity_index, account))
         })
         .collect();
-    accounts.sort_by(|a, b| (a.0, &a.2.code, a.1).cmp(&(b.0, &b.2.code, b.1)));
+    accounts.sort_by(|a, b| (a.0, &a.2.code, a.2.is_mapped, a.1).cmp(&(b.0, &b.2.code, b.2.is_mapped, b.1)));
     let groups: Vec<_> = accounts.chunk_by(|a, b| a.0 == b.0 && a.2.code == b.2.code).collect();
 
     let line_indexes: HashMap<Uuid, usize> = (groups.iter().enumerate())
-        .flat_map(|(line_index, group)| group.iter().map(move |(_, _, account)| (account.id, line_index)))
+        .flat_map(|(line_index, group)| group.iter().map(move |(_, _, account)| (account, line_index)))
+        .filter_map(|(account, line_index)| (!account.is_mapped).then_some((account.id, line_index)))
         .collect();
     let build_line = |group: &&[(Section, usize, Account)]| {
         let (section, _, first) = &group[0];
@@ -132,6 +178,7 @@ pub fn merge_accounts(accounts: Vec<Account>, entity_ids: &[Uuid]) -> Vec<Line> 
             accounts: (group.iter())
                 .map(|(_, entity_index, account)| LineAccount { entity_index: *entity_index, account_id: account.id })
                 .collect(),
+            calculation: None,
         }
     };
     let mut lines: Vec<Line> = groups.iter().map(build_line).collect();
@@ -141,4 +188,11 @@ pub fn merge_accounts(accounts: Vec<Account>, entity_ids: &[Uuid]) -> Vec<Line> 
         }
     }
     lines
+}
+
+/// The index of each account's line, by account ID.
+pub fn index_accounts(lines: &[Line]) -> HashMap<Uuid, usize> {
+    (lines.iter().enumerate())
+        .flat_map(|(line_index, line)| line.accounts.iter().map(move |account| (account.account_id, line_index)))
+        .collect()
 }

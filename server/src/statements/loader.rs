@@ -1,5 +1,7 @@
 //! Reads the books at the coarsest detail that a statement's dates and rates allow.
 
+use std::collections::BTreeSet;
+
 use chrono::{Days, NaiveDate};
 use ledgerspan_domain::{
     account::AccountType,
@@ -9,8 +11,10 @@ use ledgerspan_domain::{
 };
 
 use super::{
+    adjustments::load_adjustments,
     books::Books,
-    chart::{Line, LineAccount, merge_accounts},
+    chart::{CalculatedLine, Line, LineAccount, merge_accounts},
+    eliminations::{IntercompanySum, load_intercompany_sums},
     queries::{self, AccountGroups, GroupSum},
     timeline::{Timeline, get_span},
 };
@@ -28,7 +32,8 @@ pub struct Selection {
 }
 
 impl Selection {
-    fn new(lines: &[Line], ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
+    /// The movement of the selected lines within each of `ranges`.
+    pub fn new(lines: &[Line], ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
         let line_indexes = (0..lines.len()).filter(|index| is_selected(&lines[*index])).collect();
         Self { ranges, line_indexes, merges_earnings: false }
     }
@@ -36,6 +41,11 @@ impl Selection {
     /// Income and expenses within each of `ranges`.
     pub fn for_income(lines: &[Line], ranges: Vec<DateRange>) -> Self {
         Self::new(lines, ranges, |line| line.account_type.is_profit_and_loss())
+    }
+
+    /// Total income and total expenses within each of `ranges`.
+    pub fn for_earnings(lines: &[Line], ranges: Vec<DateRange>) -> Self {
+        Self { merges_earnings: true, ..Self::for_income(lines, ranges) }
     }
 
     /// The selected lines from the first entry on, so that they can be summed up to either end of each of `ranges`.
@@ -55,15 +65,24 @@ impl Selection {
         let earlier_range = DateRange { from: START_OF_BOOKS, to: span.from - Days::new(1) };
         [
             Self::for_income(lines, [&ranges[..], &[span]].concat()),
-            Self { merges_earnings: true, ..Self::for_income(lines, vec![earlier_range]) },
+            Self::for_earnings(lines, vec![earlier_range]),
             Self::for_balances(lines, ranges, |line| !line.account_type.is_profit_and_loss()),
         ]
+    }
+
+    fn covers(&self, line_index: usize, date: NaiveDate) -> bool {
+        self.line_indexes.binary_search(&line_index).is_ok() && self.ranges.iter().any(|range| range.contains(date))
     }
 }
 
 pub async fn load_lines(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Line>> {
     let entity_ids = scope.list_entity_ids();
-    Ok(merge_accounts(queries::list_accounts(tx.db(), &entity_ids).await?, &entity_ids))
+    let accounts = queries::list_accounts(tx.db(), &entity_ids, scope.is_consolidated).await?;
+    let mut lines = merge_accounts(accounts, &entity_ids);
+    if entity_ids.len() > 1 {
+        lines.extend(CalculatedLine::ALL.map(CalculatedLine::to_line));
+    }
+    Ok(lines)
 }
 
 /// `selections` must not cover the same line on the same day.
@@ -73,23 +92,52 @@ pub async fn load_books<'a>(
     lines: Vec<Line>,
     selections: &[Selection],
 ) -> ApiResult<Books<'a>> {
-    let movements = vec![Vec::new(); scope.entities.len()];
-    let mut books = Books { scope, lines, movements, rate_table: RateTable::default() };
+    let ranges: Vec<DateRange> = selections.iter().flat_map(|selection| selection.ranges.clone()).collect();
+    // Remeasuring the intercompany balances, which is part of income, needs all of their history.
+    let timeline = Timeline::new(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..get_span(&ranges) }]].concat());
+    let mut books = Books {
+        scope,
+        movements: vec![Vec::new(); scope.entities.len()],
+        intercompany_sums: load_intercompany_sums(tx, scope, &lines, &timeline).await?,
+        adjustments: load_adjustments(tx, scope, &lines).await?,
+        lines,
+        rate_table: RateTable::default(),
+    };
     for selection in selections {
         load_movements(tx, &mut books, selection).await?;
     }
+    let is_selected =
+        |movement: &Movement<usize>| selections.iter().any(|item| item.covers(movement.key, movement.date));
+    books.adjustments.retain(is_selected);
+    // The sums that were read include the intercompany lines, which now move into movements of their own.
+    for IntercompanySum { entity_index, movement, .. } in
+        books.intercompany_sums.iter().filter(|sum| is_selected(&sum.movement))
+    {
+        let deduction = Movement { amount: -movement.amount, is_intercompany: false, ..*movement };
+        books.movements[*entity_index].extend([deduction, *movement]);
+    }
+    books.rate_table = load_rates(tx, &books, &ranges).await?;
+    Ok(books)
+}
 
+async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateRange]) -> ApiResult<RateTable> {
+    let scope = books.scope;
     let foreign_entities =
         || scope.entities.iter().zip(&books.movements).filter(|(entity, _)| entity.base_currency != scope.currency);
-    let first_date = foreign_entities().flat_map(|(_, movements)| movements).map(|movement| movement.date).min();
-    let last_date = selections.iter().flat_map(|selection| &selection.ranges).map(|range| range.to).max();
-    if let (Some(from), Some(to)) = (first_date, last_date) {
-        let range = DateRange { from: Month::containing(from).first_day(), to: Month::containing(to).last_day() };
-        let currencies: Vec<_> =
-            foreign_entities().map(|(entity, _)| entity.base_currency).chain([scope.currency]).collect();
-        books.rate_table = fx::load_rate_table(tx, &currencies, range).await?;
-    }
-    Ok(books)
+    let movement_dates = foreign_entities().flat_map(|(_, movements)| movements).map(|movement| movement.date);
+    let opening_dates =
+        (ranges.iter().filter(|range| range.from > START_OF_BOOKS && !books.intercompany_sums.is_empty()))
+            .map(|range| range.from - Days::new(1));
+    let Some(first_date) = movement_dates.chain(opening_dates).min() else { return Ok(RateTable::default()) };
+    let range = DateRange {
+        from: Month::containing(first_date).first_day(),
+        to: Month::containing(get_span(ranges).to).last_day(),
+    };
+    let currencies: BTreeSet<_> = (foreign_entities().map(|(entity, _)| entity.base_currency))
+        .chain(books.intercompany_sums.iter().map(|sum| sum.currency))
+        .chain([scope.currency])
+        .collect();
+    fx::load_rate_table(tx, &Vec::from_iter(currencies), range).await
 }
 
 async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selection: &Selection) -> ApiResult<()> {
@@ -147,7 +195,13 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
 
     for GroupSum { group_index, date, amount } in sums {
         let (entity_index, key) = (group_index as usize / lines.len(), group_index as usize % lines.len());
-        books.movements[entity_index].push(Movement { key, account_type: lines[key].account_type, date, amount });
+        books.movements[entity_index].push(Movement {
+            key,
+            account_type: lines[key].account_type,
+            date,
+            amount,
+            is_intercompany: false,
+        });
     }
     Ok(())
 }

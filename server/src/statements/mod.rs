@@ -1,13 +1,17 @@
 //! Trial Balance, Profit & Loss and Balance Sheet, for one entity or consolidated.
 //!
 //! `loader` reads sums into `Books`, which translates and adds them; each statement then lays out its rows.
+//! `eliminations` and `adjustments` are what a consolidation adds to the entities' own figures.
 
 mod account_ledger;
+mod adjustments;
 mod balance_sheet;
 mod books;
 mod chart;
 mod columns;
+mod eliminations;
 mod entity_breakdown;
+mod exchange_gains;
 mod loader;
 mod notes;
 mod profit_and_loss;
@@ -16,10 +20,11 @@ pub mod routes;
 mod service;
 mod timeline;
 mod trial_balance;
+mod worksheet;
 mod writer;
 
 pub use books::Books;
-pub use chart::{Line, Section};
+pub use chart::{CalculatedLine, Line, Section};
 pub use columns::PeriodSelection;
 pub use loader::{Selection, load_books, load_lines};
 pub use notes::list_translation_notes;

@@ -26,7 +26,7 @@ pub fn list_translation_notes(scope: &ReportScope, translator: &Translator) -> V
         notes.push(Note { kind: NoteKind::Information, text });
     }
     if scope.entities.len() > 1 {
-        let text = "Balances and transactions between the entities are included, not eliminated.".to_owned();
+        let text = "Balances, income and expenses between the entities are eliminated.".to_owned();
         notes.push(Note { kind: NoteKind::Information, text });
     }
     notes

@@ -1,6 +1,7 @@
 //! Income and expenses over a range of dates.
 
 use ledgerspan_domain::{percentage::calculate_margin_percent, translation::MissingRate};
+use rust_decimal::Decimal;
 
 use super::{
     books::Books,
@@ -15,6 +16,13 @@ pub fn build_profit_and_loss(books: &Books, periods: &[Period]) -> Result<Report
     let mut translator = books.create_translator();
     let figures: Vec<_> =
         periods.iter().map(|period| books.sum_income(&mut translator, period.range)).collect::<Result<_, _>>()?;
+    let mut report = write_profit_and_loss(books, periods, &figures);
+    report.notes.extend(list_translation_notes(books.scope, &translator));
+    Ok(report)
+}
+
+/// `figures` has the debits less credits by line index of each of `periods`.
+pub fn write_profit_and_loss(books: &Books, periods: &[Period], figures: &[Vec<Decimal>]) -> Report {
     let mut writer = StatementWriter::new("Profit & Loss", books, periods, |index, line| {
         figures.iter().map(|amounts| line.account_type.to_normal_balance(amounts[index])).collect()
     });
@@ -41,6 +49,5 @@ pub fn build_profit_and_loss(books: &Books, periods: &[Period]) -> Result<Report
             .notes
             .push(Note { kind: NoteKind::Information, text: format!("Gross margin is {percent}% of revenue.") });
     }
-    report.notes.extend(list_translation_notes(books.scope, &translator));
-    Ok(report)
+    report
 }

@@ -7,11 +7,18 @@ use uuid::Uuid;
 
 use super::{chart::Account, timeline::Timeline};
 
-pub async fn list_accounts(db: &mut PgConnection, entity_ids: &[Uuid]) -> sqlx::Result<Vec<Account>> {
+pub async fn list_accounts(
+    db: &mut PgConnection,
+    entity_ids: &[Uuid],
+    uses_group_codes: bool,
+) -> sqlx::Result<Vec<Account>> {
     sqlx::query_as!(
         Account,
-        r#"SELECT id, entity_id, code, name, subtype AS "subtype: _", parent_id FROM accounts WHERE entity_id = ANY($1)"#,
-        entity_ids
+        r#"SELECT id, entity_id, CASE WHEN $2 THEN coalesce(group_code, code) ELSE code END AS "code!",
+                  $2 AND coalesce(group_code, code) <> code AS "is_mapped!", name, subtype AS "subtype: _", parent_id
+           FROM accounts WHERE entity_id = ANY($1)"#,
+        entity_ids,
+        uses_group_codes,
     )
     .fetch_all(db)
     .await

@@ -5,7 +5,12 @@ use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
-use super::{account_ledger, columns::PeriodSelection, service};
+use super::{
+    account_ledger,
+    columns::PeriodSelection,
+    exchange_gains, service,
+    worksheet::{self, WorksheetView},
+};
 use crate::{
     access::Permission,
     error::{ApiError, ApiResult},
@@ -23,6 +28,8 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .service(get_profit_and_loss)
         .service(get_balance_sheet)
         .service(get_entity_breakdown)
+        .service(get_consolidation_worksheet)
+        .service(get_exchange_gains)
         .service(get_account_ledger_report);
 }
 
@@ -101,10 +108,13 @@ async fn get_balance_sheet(caller: Caller, query: StatementQuery) -> ApiResult<H
 }
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 struct LineQuery {
     /// The `line` of a consolidated row's drill-down.
     line: String,
+    /// Lists this entity's accounts on the line instead.
+    accounts_of: Option<Uuid>,
 }
 
 /// Get each entity's share of one line of a consolidated statement.
@@ -122,7 +132,61 @@ async fn get_entity_breakdown(
 ) -> ApiResult<HttpResponse> {
     let mut tx = caller.read(Permission::ReportsView).await?;
     let scope = ReportScope::resolve(&tx, EntityScope::Consolidated)?;
-    let report = service::get_entity_breakdown(&mut tx, &scope, &query.line, dates.resolve(&scope)?).await?;
+    let range = dates.resolve(&scope)?;
+    let report = match query.accounts_of {
+        Some(entity_id) => service::get_account_breakdown(&mut tx, &scope, (&query.line, entity_id), range).await?,
+        None => service::get_entity_breakdown(&mut tx, &scope, &query.line, range).await?,
+    };
+    respond_with_report(&caller, tx, report, output.format).await
+}
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Query)]
+struct WorksheetQuery {
+    #[serde(default)]
+    #[param(inline, required = false)]
+    view: WorksheetView,
+}
+
+/// Get the consolidation worksheet: a column for each entity, the eliminations, the adjustments and their total.
+///
+/// The views `rates` and `reserve` list the rates that it used and prove the translation reserve.
+#[utoipa::path(
+    tag = "reports",
+    params(OrganizationPath, WorksheetQuery, DateRangeQuery, FormatQuery),
+    responses((status = 200, body = Report))
+)]
+#[get("/reports/consolidation-worksheet")]
+async fn get_consolidation_worksheet(
+    caller: Caller,
+    query: Query<WorksheetQuery>,
+    dates: Query<DateRangeQuery>,
+    output: Query<FormatQuery>,
+) -> ApiResult<HttpResponse> {
+    let mut tx = caller.read(Permission::ReportsView).await?;
+    let scope = ReportScope::resolve(&tx, EntityScope::Consolidated)?;
+    let report = worksheet::get_worksheet(&mut tx, &scope, query.view, dates.resolve(&scope)?).await?;
+    respond_with_report(&caller, tx, report, output.format).await
+}
+
+/// Get the realized and unrealized exchange gains and losses, entry by entry.
+///
+/// `totals` has `net`, `realized` and `unrealized`, and for several entities `intercompany`. A loss is negative.
+#[utoipa::path(
+    tag = "reports",
+    params(OrganizationPath, EntityQuery, DateRangeQuery, FormatQuery),
+    responses((status = 200, body = Report))
+)]
+#[get("/reports/exchange-gains")]
+async fn get_exchange_gains(
+    caller: Caller,
+    entity: Query<EntityQuery>,
+    dates: Query<DateRangeQuery>,
+    output: Query<FormatQuery>,
+) -> ApiResult<HttpResponse> {
+    let mut tx = caller.read(Permission::ReportsView).await?;
+    let scope = ReportScope::resolve(&tx, entity.entity)?;
+    let report = exchange_gains::get_exchange_gains(&mut tx, &scope, dates.resolve(&scope)?).await?;
     respond_with_report(&caller, tx, report, output.format).await
 }
 

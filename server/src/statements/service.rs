@@ -4,11 +4,13 @@ use ledgerspan_domain::{
     calendar::{DateRange, format_date},
     translation::MissingRate,
 };
+use uuid::Uuid;
 
 use super::{
     balance_sheet::{build_balance_sheet, list_fiscal_years},
+    chart::Line,
     columns::{Period, PeriodSelection},
-    entity_breakdown::{RESERVE_LINE, build_line_breakdown, build_reserve_breakdown},
+    entity_breakdown::{RESERVE_LINE, build_account_breakdown, build_line_breakdown, build_reserve_breakdown},
     loader::{Selection, load_books, load_lines},
     profit_and_loss::build_profit_and_loss,
     trial_balance::build_trial_balance,
@@ -16,6 +18,7 @@ use super::{
 use crate::{
     error::{ApiError, ApiResult},
     fx::build_missing_rate_error,
+    http::EntityScope,
     report::{Report, ReportScope},
     transaction::ReadTransaction,
 };
@@ -85,4 +88,24 @@ pub async fn get_entity_breakdown(
         Selection::for_balances(&lines, vec![range], |line| line.get_key() == line_key)
     };
     Ok(build_line_breakdown(&load_books(tx, scope, lines, &[selection]).await?, line_index, range)?)
+}
+
+/// The accounts of one entity that make up the consolidated line `line_key`.
+pub async fn get_account_breakdown(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    (line_key, entity_id): (&str, Uuid),
+    range: DateRange,
+) -> ApiResult<Report> {
+    let group_line = load_lines(tx, scope).await?.into_iter().find(|line| line.get_key() == line_key);
+    let group_line = group_line.ok_or_else(ApiError::not_found)?;
+    let entity_scope = ReportScope::resolve(tx, EntityScope::Entity(entity_id))?;
+    let lines = load_lines(tx, &entity_scope).await?;
+    let is_mapped =
+        |line: &Line| group_line.accounts.iter().any(|account| account.account_id == line.accounts[0].account_id);
+    let selection = match group_line.account_type.is_profit_and_loss() {
+        true => Selection::new(&lines, vec![range], is_mapped),
+        false => Selection::for_balances(&lines, vec![range], is_mapped),
+    };
+    Ok(build_account_breakdown(&load_books(tx, &entity_scope, lines, &[selection]).await?, &group_line, range))
 }

@@ -7,7 +7,7 @@ use rust_decimal::Decimal;
 
 use super::{
     books::Books,
-    chart::{Line, Section, to_row_key},
+    chart::{CalculatedLine, Line, Section, to_row_key},
     columns::{MAIN_KEY, PRIOR_KEY, Period},
 };
 use crate::report::{Column, ColumnType, DrillDown, Report, Row, RowKind};
@@ -191,10 +191,14 @@ impl<'a> StatementWriter<'a> {
     }
 
     fn get_drill_down(&self, line: &Line) -> DrillDown {
-        if self.books.scope.is_consolidated {
-            DrillDown::EntityBreakdown { line: line.get_key(), ranges: BTreeMap::new() }
-        } else {
-            self.books.get_ledger_drill_down(line.accounts[0])
+        match line.calculation {
+            Some(CalculatedLine::UnmatchedReceivables | CalculatedLine::UnmatchedPayables) => {
+                DrillDown::IntercompanyMatching
+            }
+            _ if self.books.scope.is_consolidated => {
+                DrillDown::EntityBreakdown { line: line.get_key(), ranges: BTreeMap::new() }
+            }
+            _ => self.books.get_ledger_drill_down(line.accounts[0]),
         }
     }
 

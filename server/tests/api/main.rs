@@ -6,6 +6,7 @@ mod access;
 mod audit;
 mod budgets;
 mod close;
+mod group;
 mod health;
 mod imports;
 mod insights;

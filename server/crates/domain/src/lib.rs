@@ -9,6 +9,7 @@ pub mod close;
 pub mod currency;
 pub mod fx;
 pub mod insight;
+pub mod intercompany;
 pub mod kpi;
 pub mod parsing;
 pub mod percentage;

@@ -1,7 +1,7 @@
 //! Translation of one entity's books into the group currency.
 //!
-//! Amounts are debits less credits unless stated. Consolidation sums the results of every entity; an elimination
-//! is a further set of movements to translate and add.
+//! Amounts are debits less credits unless stated. Consolidation sums the results of every entity, and takes out the
+//! translation of their intercompany movements.
 
 use std::collections::{BTreeMap, BTreeSet, HashMap, HashSet};
 
@@ -24,6 +24,8 @@ pub struct Movement<K> {
     pub account_type: AccountType,
     pub date: NaiveDate,
     pub amount: Decimal,
+    /// Intercompany movements are rounded apart from the others, so that eliminating them leaves no residue.
+    pub is_intercompany: bool,
 }
 
 /// The time that a rate is needed for.
@@ -98,6 +100,11 @@ impl<'a> Translator<'a> {
         Self { rate_table, target, cached_rates: HashMap::new(), prior_rates: BTreeSet::new() }
     }
 
+    /// Every rate that was needed so far, by currency and time.
+    pub fn list_used_rates(&self) -> BTreeMap<(Currency, RateTime), Decimal> {
+        self.cached_rates.iter().map(|(key, rate)| (*key, *rate)).collect()
+    }
+
     pub fn get_prior_rates(&self) -> &BTreeSet<PriorRate> {
         &self.prior_rates
     }
@@ -115,14 +122,14 @@ impl<'a> Translator<'a> {
         let selected = movements.iter().filter(|movement| {
             movement.account_type.is_profit_and_loss() && range.contains(movement.date) && !movement.amount.is_zero()
         });
-        let mut groups: BTreeMap<(Month, AccountType), BTreeMap<K, Decimal>> = BTreeMap::new();
+        let mut groups: BTreeMap<(Month, AccountType, bool), BTreeMap<K, Decimal>> = BTreeMap::new();
         for movement in selected {
-            let group = groups.entry((Month::containing(movement.date), movement.account_type)).or_default();
-            *group.entry(movement.key).or_default() += movement.amount;
+            let group_key = (Month::containing(movement.date), movement.account_type, movement.is_intercompany);
+            *groups.entry(group_key).or_default().entry(movement.key).or_default() += movement.amount;
         }
 
         let mut translated: BTreeMap<K, Decimal> = BTreeMap::new();
-        for ((month, _), group) in groups {
+        for ((month, ..), group) in groups {
             let rate = self.find_rate(currency, RateTime::MonthlyAverage(month))?;
             let amounts: Vec<Decimal> = group.values().copied().collect();
             for (key, amount) in group.into_keys().zip(convert_parts(&amounts, rate, self.target)) {
@@ -139,14 +146,14 @@ impl<'a> Translator<'a> {
         movements: &[Movement<K>],
         date: NaiveDate,
     ) -> Result<BTreeMap<K, Decimal>, MissingRate> {
-        let mut balances: BTreeMap<K, Decimal> = BTreeMap::new();
+        let mut parts: BTreeMap<(K, bool), Decimal> = BTreeMap::new();
         for movement in movements.iter().filter(|movement| is_net_asset(movement.account_type) && movement.date <= date)
         {
-            *balances.entry(movement.key).or_default() += movement.amount;
+            *parts.entry((movement.key, movement.is_intercompany)).or_default() += movement.amount;
         }
-        for balance in balances.values_mut() {
-            let exact = self.multiply_by_rate(*balance, currency, RateTime::Day(date))?;
-            *balance = self.target.round(exact);
+        let mut balances: BTreeMap<K, Decimal> = BTreeMap::new();
+        for ((key, _), part) in parts {
+            *balances.entry(key).or_default() += self.translate_amount(part, currency, RateTime::Day(date))?;
         }
         Ok(balances)
     }
@@ -198,10 +205,20 @@ impl<'a> Translator<'a> {
         let selected =
             movements.iter().filter(|movement| movement.account_type == AccountType::Equity && movement.date <= date);
         for movement in selected {
-            let exact = self.multiply_by_rate(movement.amount, currency, RateTime::Day(movement.date))?;
-            *balances.entry(movement.key).or_default() += self.target.round(exact);
+            *balances.entry(movement.key).or_default() +=
+                self.translate_amount(movement.amount, currency, RateTime::Day(movement.date))?;
         }
         Ok(balances)
+    }
+
+    pub fn translate_amount(
+        &mut self,
+        amount: Decimal,
+        currency: Currency,
+        time: RateTime,
+    ) -> Result<Decimal, MissingRate> {
+        let exact = self.multiply_by_rate(amount, currency, time)?;
+        Ok(self.target.round(exact))
     }
 
     fn multiply_by_rate(

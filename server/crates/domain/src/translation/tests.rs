@@ -27,7 +27,7 @@ fn build_euro_rates(rates: &[(&str, Decimal)]) -> RateTable {
 }
 
 fn build_movement(key: &'static str, account_type: AccountType, date: &str, amount: Decimal) -> Movement<&'static str> {
-    Movement { key, account_type, date: parse_date(date), amount }
+    Movement { key, account_type, date: parse_date(date), amount, is_intercompany: false }
 }
 
 fn translate_income(rates: &RateTable, movements: &[Movement<&'static str>]) -> BTreeMap<&'static str, Decimal> {
@@ -203,6 +203,7 @@ fn generate_books() -> impl Strategy<Value = (Currency, Vec<Movement<usize>>)> {
         let build_lines = |(day_index, debit_key, credit_key, unit_count): (u64, usize, usize, i64)| {
             [(debit_key, unit_count), (credit_key, -unit_count)].map(|(key, unit_count)| Movement {
                 key,
+                is_intercompany: key % 3 == 0,
                 account_type: ACCOUNT_TYPES[key % 5],
                 date: get_date(day_index),
                 amount: Decimal::new(unit_count, currency.decimal_count()),

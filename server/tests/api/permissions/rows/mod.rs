@@ -5,6 +5,7 @@ mod administration;
 mod audit;
 mod budgets;
 mod close;
+mod group;
 mod insights;
 mod invoice_delivery;
 mod invoicing;
@@ -37,6 +38,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     receivables::list_rows,
     reports::list_rows,
     insights::list_rows,
+    group::list_rows,
 ];
 
 pub static ROWS: LazyLock<Vec<Row>> = LazyLock::new(|| AREAS.iter().flat_map(|list_rows| list_rows()).collect());
