@@ -5,6 +5,7 @@ import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
+import { loadIntercompany, loadRevaluations } from './steps/group';
 import { loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
@@ -27,6 +28,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Invoices, bills and payments': loadInvoicing,
   Contractors: loadContractors,
   'Insights and KPIs': loadInsights,
+  Intercompany: loadIntercompany,
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
   Budgets: loadBudgets,
@@ -36,6 +38,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Cost rates and timesheets': loadTimesheets,
   Reminders: loadReminders,
   'Close tasks and recurring journals': loadCloseWork,
+  Revaluations: loadRevaluations,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

@@ -92,9 +92,19 @@ export const MENU: MenuEntry[] = [
     { label: 'Recurring journals', icon: 'repeat', route: 'RecurringJournals', description: 'Drafts and accruals made on schedule' },
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
+    { label: 'Revaluation', icon: 'sync', route: 'Revaluation', description: 'Foreign balances at the closing rate' },
     { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
     { label: 'Budgets', icon: 'target', route: 'Budgets', description: 'Monthly plans against actuals' },
     { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in balances, entries and contacts from a file' },
+  ] },
+
+  { label: 'Group', icon: 'sitemap-outline', tab: 'books', links: [
+    { label: 'Intercompany', icon: 'compare-horizontal', route: 'Intercompany', description: 'Loans, recharges, sales and shared costs' },
+    { label: 'Who owes whom', icon: 'table-pivot', route: 'IntercompanyBalances', description: 'Balances between the entities' },
+    { label: 'Matching', icon: 'link-variant', route: 'IntercompanyMatching', description: 'Lines that have no other side' },
+    { label: 'Worksheet', icon: 'table-large', route: 'ConsolidationWorksheet', description: 'From each entity to the consolidation' },
+    { label: 'Adjustments', icon: 'tune', route: 'ConsolidationAdjustments', description: 'Entries for the consolidation only' },
+    { label: 'Account mapping', icon: 'file-tree-outline', route: 'AccountMapping', description: 'Which accounts consolidate together' },
   ] },
 
   { label: 'Reports', icon: 'chart-box-outline', tab: 'reports', links: [

@@ -7,6 +7,9 @@ import { collectionRoutes, type CollectionParams } from '../screens/collections/
 import { form1099Routes, type Form1099Params } from '../screens/form1099/routes';
 import { partyRoutes, type PartyParams } from '../screens/parties/routes';
 import { currencyRoutes, type CurrencyParams } from '../screens/currencies/routes';
+import { revaluationRoutes, type RevaluationParams } from '../screens/revaluation/routes';
+import { intercompanyRoutes, type IntercompanyParams } from '../screens/intercompany/routes';
+import { consolidationRoutes, type ConsolidationParams } from '../screens/consolidation/routes';
 import { documentRoutes, type DocumentParams } from '../screens/documents/routes';
 import { jobRoutes, type JobParams } from '../screens/jobs/routes';
 import { timeRoutes, type TimeParams } from '../screens/time/routes';
@@ -38,6 +41,9 @@ export type RouteParams =
   & Form1099Params
   & PartyParams
   & CurrencyParams
+  & RevaluationParams
+  & IntercompanyParams
+  & ConsolidationParams
   & DocumentParams
   & JobParams
   & TimeParams
@@ -68,6 +74,9 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...form1099Routes,
   ...partyRoutes,
   ...currencyRoutes,
+  ...revaluationRoutes,
+  ...intercompanyRoutes,
+  ...consolidationRoutes,
   ...documentRoutes,
   ...jobRoutes,
   ...timeRoutes,

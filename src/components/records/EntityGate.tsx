@@ -1,5 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import type { Entity } from '../../api/generated/api.schemas';
+import { useActiveEntities } from '../../hooks/useActiveEntities';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useOrganization } from '../../hooks/useOrganization';
 import { Screen } from '../layout/Screen';
@@ -19,6 +20,7 @@ interface EntityGateProps {
 /** Fixes the entity of a "New …" screen, and asks for one when the screen is opened under Consolidated. */
 export function EntityGate({ title, entityId, children }: EntityGateProps) {
   const { entities, organizationName } = useOrganization();
+  const activeEntities = useActiveEntities();
   const [chosenId, setChosenId] = useState(useEntityScope(entityId).entity?.id);
   const entity = entities.length === 1 ? entities[0] : entities.find(({ id }) => id === chosenId);
   if (entity) {
@@ -29,7 +31,7 @@ export function EntityGate({ title, entityId, children }: EntityGateProps) {
       <ScrollBody isNarrow>
         <Section title="Choose the entity" icon="domain">
           <Card isPadded={false}>
-            {entities.map(({ id, name, baseCurrency }) => (
+            {activeEntities.map(({ id, name, baseCurrency }) => (
               <ListRow
                 key={id}
                 leading={<Avatar icon="office-building-outline" />}

@@ -11,6 +11,9 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   spendGroup: 'SpendGroup',
   approverTimes: 'ApproverTimes',
   entityBreakdown: 'EntityBreakdown',
+  mappedAccounts: 'EntityBreakdown',
+  intercompanyMatching: 'IntercompanyMatching',
+  consolidationAdjustments: 'ConsolidationAdjustments',
   profitAndLoss: 'ProfitAndLoss',
   partyAging: 'Aging',
 };
@@ -57,6 +60,12 @@ export function useDrillDown({ columns }: Report) {
           return navigation.push('SpendGroup', { groupBy: drillDown.groupBy, group: drillDown.group, ...range });
         case 'approverTimes':
           return navigation.push('ApproverTimes', { approverId: drillDown.approverId, ...range });
+        case 'mappedAccounts':
+          return navigation.push('EntityBreakdown', { line: drillDown.line, accountsOf: drillDown.entityId, ...range });
+        case 'intercompanyMatching':
+          return navigation.push('IntercompanyMatching', { to: range?.to });
+        case 'consolidationAdjustments':
+          return navigation.push('ConsolidationAdjustments');
         case 'entityBreakdown':
           return navigation.push('EntityBreakdown', { line: drillDown.line, ...range });
         case 'profitAndLoss':

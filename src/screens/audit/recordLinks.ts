@@ -8,6 +8,9 @@ export type RecordLink = { [Name in RouteName]: { name: Name; params: RouteParam
 const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) => RecordLink>> = {
   account: accountId => ({ name: 'AccountLedger', params: { accountId } }),
   fx_rate: () => ({ name: 'Currencies', params: undefined }),
+  revaluation: (_, { entityId }) => ({ name: 'Revaluation', params: { entityId: entityId ?? undefined } }),
+  intercompany_transaction: id => ({ name: 'IntercompanyTransaction', params: { id } }),
+  consolidation_adjustment: id => ({ name: 'ConsolidationAdjustment', params: { id } }),
   journal_entry: id => ({ name: 'JournalEntry', params: { id } }),
   insight_settings: () => ({ name: 'Insights', params: undefined }),
   overhead_pool: () => ({ name: 'OverheadPools', params: undefined }),

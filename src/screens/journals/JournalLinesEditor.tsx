@@ -6,13 +6,16 @@ import {
   BadgeRow,
   Chip,
   FormAmountField,
+  FormSelectField,
   FormTextField,
   LineEditor,
   Text,
   type LineColumn,
 } from '../../components';
 import { FormRecordPicker, RECORD_KINDS } from '../../components/records';
+import { toEntityOption } from '../../hooks/useActiveEntities';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useOrganization } from '../../hooks/useOrganization';
 import { formatNumber, isDecimal } from '../../utils/money';
 import { createBlankLine, hasAmount, QUANTITY_DECIMAL_COUNT, type JournalValues, type LineValues } from './journalForm';
 import { LineAmountField, LineCurrencyField, LineRateField } from './JournalLineFields';
@@ -95,6 +98,16 @@ function createCurrencyColumns(baseCurrency: string): LineColumn[] {
   ];
 }
 
+function createCounterpartyColumn(control: Control<JournalValues>, counterparties: readonly Entity[]): LineColumn {
+  const options = [{ value: '', label: 'None' }, ...counterparties.map(toEntityOption)];
+  return {
+    key: 'counterpartyEntityId',
+    title: 'Other entity',
+    flex: 1,
+    render: index => <FormSelectField control={control} name={`lines.${index}.counterpartyEntityId`} label="Other entity" options={options} />,
+  };
+}
+
 function describeLine(line: LineValues, entryCurrency: string, baseCurrency: string) {
   const side = hasAmount(line.credit) ? 'credit' : 'debit';
   const currency = line.currency || entryCurrency;
@@ -132,9 +145,15 @@ export function JournalLinesEditor({ entity }: { entity: Entity }) {
   const entryCurrency = useWatch({ control, name: 'currency' });
   const product = useOptionalColumns(['product', 'quantity']);
   const currency = useOptionalColumns(['currency', 'fxRate']);
+  const counterparty = useOptionalColumns(['counterpartyEntityId']);
+  const { entities } = useOrganization();
+  const counterparties = useMemo(() => entities.filter(({ id }) => id !== entity.id), [entities, entity.id]);
   const columns = useMemo(
-    () => createColumns(control, entity, product.isShown, currency.isShown),
-    [control, entity, product.isShown, currency.isShown],
+    () => [
+      ...createColumns(control, entity, product.isShown, currency.isShown),
+      counterparty.isShown && counterparties.length > 0 && createCounterpartyColumn(control, counterparties),
+    ],
+    [control, entity, product.isShown, currency.isShown, counterparty.isShown, counterparties],
   );
   return (
     <LineEditor
@@ -147,6 +166,7 @@ export function JournalLinesEditor({ entity }: { entity: Entity }) {
         <BadgeRow>
           {!product.isShown && <Chip icon="plus" label="Product and quantity" onPress={product.show} />}
           {!currency.isShown && <Chip icon="plus" label="Currency per line" onPress={currency.show} />}
+          {!counterparty.isShown && counterparties.length > 0 && <Chip icon="plus" label="Other entity" onPress={counterparty.show} />}
         </BadgeRow>
       }
     />

@@ -26,5 +26,5 @@ export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
   inventory: { label: 'Inventory' },
   depreciation: { label: 'Depreciation' },
   fx: { label: 'Revaluation' },
-  intercompany: { label: 'Intercompany' },
+  intercompany: { label: 'Intercompany', route: 'IntercompanyTransaction' },
 };

@@ -28,7 +28,7 @@ const lineFieldsSchema = z.object({
   /** Empty for a line in the entry's currency. */
   currency: z.string(),
   fxRate: exchangeRateSchema,
-  /** Not editable here. A draft that has one keeps it. */
+  /** The other entity of an intercompany line, or empty. */
   counterpartyEntityId: z.string(),
 });
 

@@ -8,13 +8,14 @@ import { formatDateRange } from '../../utils/dates';
 export default function EntityBreakdownScreen({ route }: RouteProps<'EntityBreakdown'>) {
   const { orgId } = useOrganization();
   const period = useReportPeriod(route.params);
-  const params = { line: route.params.line, ...period };
+  const { line, accountsOf } = route.params;
+  const params = { line, accountsOf, ...period };
   const query = useGetEntityBreakdown(orgId, params);
   const dates = query.data?.subtitle ?? formatDateRange(period);
   return (
     <ReportScreen
       title={query.data?.title ?? 'Consolidated figure'}
-      subtitle="By entity"
+      subtitle={(accountsOf && query.data?.scope) || 'By entity'}
       query={query}
       exportRequest={{ url: `/orgs/${orgId}/reports/entity-breakdown`, params }}
       controls={<ContextItem icon="calendar-blank-outline" title="Period" label={dates} />}

@@ -51,6 +51,12 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: '1099 readiness', description: 'Contractor payments and tax IDs', icon: 'account-hard-hat-outline', route: 'Form1099' },
   ] },
 
+  { title: 'Group and currencies', icon: 'sitemap-outline', reports: [
+    { label: 'Consolidation worksheet', description: 'Entities, eliminations and adjustments', icon: 'table-large', route: 'ConsolidationWorksheet' },
+    { label: 'Who owes whom', description: 'Balances between the entities', icon: 'table-pivot', route: 'IntercompanyBalances' },
+    { label: 'Exchange gains and losses', description: 'Realized and unrealized, entry by entry', icon: 'swap-horizontal', route: 'ExchangeGains' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },

@@ -8,7 +8,7 @@ export type ReportParams = {
   ProfitAndLoss: StatementParams | undefined;
   BalanceSheet: StatementParams | undefined;
   TrialBalance: StatementParams | undefined;
-  EntityBreakdown: { line: string; from?: string; to?: string };
+  EntityBreakdown: { line: string; accountsOf?: string; from?: string; to?: string };
 };
 
 const reportRoute = { permissions: ['reports.view'], parent: 'ReportsHome' } as const;

@@ -4,18 +4,19 @@ import { updateEntity } from '../../api/generated/organizations';
 import { EmptyState, FormScreen, FormSection, Screen, showToast, useZodForm } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
+import { ArchiveSection, ChartSection } from './EntityActions';
 import { EntityFields } from './EntityFields';
-import { entitySchema, getEntityValues, type EntityValues } from './entityForm';
+import { entitySchema, getEntityValues, toNewEntity, type EntityValues } from './entityForm';
 
 function EntityEditor({ entity, onSaved }: { entity: Entity; onSaved: () => void }) {
   const { orgId } = useOrganization();
   const form = useZodForm(entitySchema, getEntityValues(entity));
   // The version that the form's values came from, so that another Admin's later change is not overwritten.
-  const [version] = useState(entity.version);
+  const [version, setVersion] = useState(entity.version);
 
-  async function saveEntity({ name, country, timeZone }: EntityValues) {
-    await updateEntity(orgId, entity.id, { name, country, timeZone, version });
-    showToast(`${name} was saved.`);
+  async function saveEntity(values: EntityValues) {
+    await updateEntity(orgId, entity.id, { ...toNewEntity(values), version });
+    showToast(`${values.name} was saved.`);
     onSaved();
   }
 
@@ -30,6 +31,8 @@ function EntityEditor({ entity, onSaved }: { entity: Entity; onSaved: () => void
       <FormSection title="Legal entity" icon="office-building-outline">
         <EntityFields form={form} isExisting />
       </FormSection>
+      <ChartSection entity={entity} />
+      <ArchiveSection entity={entity} version={version} onChanged={changed => setVersion(changed.version)} />
     </FormScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { Entity } from '../../api/generated/api.schemas';
 import { useListEntities } from '../../api/generated/organizations';
-import { Avatar, getListItems, ListScreen, TotalBar, type Column } from '../../components';
+import { Avatar, Badge, getListItems, ListScreen, TotalBar, type Column } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
@@ -40,6 +40,7 @@ const COLUMNS: Column<Entity>[] = [
     slot: 'hidden',
     render: ({ closedThrough }) => (closedThrough ? formatMonth(closedThrough) : 'Not closed yet'),
   },
+  { key: 'status', title: 'Status', slot: 'badge', width: 90, render: ({ archivedOn }) => archivedOn ? <Badge label="Archived" tone="neutral" /> : <Badge label="Active" tone="success" /> },
 ];
 
 export default function EntitiesScreen({ navigation }: RouteProps<'Entities'>) {
@@ -57,7 +58,7 @@ export default function EntitiesScreen({ navigation }: RouteProps<'Entities'>) {
     <ListScreen
       title="Entities"
       subtitle={organizationName}
-      actions={[addAction && { ...addAction, isPrimary: true }]}
+      actions={[!hasPartialScope && { label: 'Group settings', icon: 'cog-outline', onPress: () => navigation.navigate('GroupSettings') }, addAction && { ...addAction, isPrimary: true }]}
       query={query}
       items={entities.filter(({ name, baseCurrency }) => matchesSearch(`${name} ${baseCurrency}`, search.text))}
       search={search}

@@ -12,7 +12,7 @@ import {
 
 interface EntityFieldsProps {
   form: UseFormReturn<EntityValues, unknown, EntityValues>;
-  /** An existing entity keeps its currency and fiscal year. */
+  /** An existing entity's currency and time zone do not follow its country. */
   isExisting?: boolean;
 }
 
@@ -54,7 +54,6 @@ export function EntityFields({ form, isExisting = false }: EntityFieldsProps) {
           name="baseCurrency"
           label="Base currency"
           options={CURRENCY_OPTIONS}
-          isDisabled={isExisting}
           onValueChange={() => chosenFields.current.add('baseCurrency')}
         />
         <FormSelectField
@@ -62,13 +61,10 @@ export function EntityFields({ form, isExisting = false }: EntityFieldsProps) {
           name="fiscalStartMonth"
           label="Fiscal year starts"
           options={FISCAL_START_OPTIONS}
-          isDisabled={isExisting}
         />
       </FormRow>
       <Text variant="secondary">
-        {isExisting
-          ? "The base currency and fiscal year can't be changed, because the books are kept in them."
-          : "The base currency and fiscal year can't be changed later."}
+        The base currency is fixed once the entity has its first record.
       </Text>
     </>
   );

@@ -1,6 +1,7 @@
 import { useState, type PropsWithChildren } from 'react';
 import type { Entity } from '../../api/generated/api.schemas';
 import { OptionRow, Sheet } from '../../components';
+import { useActiveEntities } from '../../hooks/useActiveEntities';
 import { EntityPromptContext, type EntityCallback } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useOrganization } from '../../hooks/useOrganization';
@@ -8,8 +9,8 @@ import { selectEntity } from '../../store/sessionActions';
 import { CONSOLIDATED } from '../../store/sessionStore';
 import { describeFiscalYear } from './fiscalYear';
 
-function getEntityOption({ name, baseCurrency, fiscalStartMonth }: Entity) {
-  const description = `${baseCurrency} | ${describeFiscalYear(fiscalStartMonth)}`;
+function getEntityOption({ name, baseCurrency, fiscalStartMonth, archivedOn }: Entity) {
+  const description = `${baseCurrency} | ${archivedOn ? 'Archived' : describeFiscalYear(fiscalStartMonth)}`;
   return { label: name, description, icon: 'office-building-outline' } as const;
 }
 
@@ -50,7 +51,7 @@ export function EntitySwitcherSheet({ isOpen, onClose }: { isOpen: boolean; onCl
 
 /** Hosts the sheet that `useChooseEntity` opens. */
 export function EntityPromptProvider({ children }: PropsWithChildren) {
-  const { entities } = useOrganization();
+  const entities = useActiveEntities();
   const [prompt, setPrompt] = useState<{ onChoose: EntityCallback }>();
   const [openPrompt] = useState(() => (onChoose: EntityCallback) => setPrompt({ onChoose }));
   const closePrompt = () => setPrompt(undefined);
