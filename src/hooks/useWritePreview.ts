@@ -29,6 +29,8 @@ export function useWritePreview<TInput, TPreview>(
     staleTime: 'static',
     gcTime: 0,
   });
-  const refusal = error ? (isApiError(error) && Object.values(error.fieldErrors)[0]) || getErrorMessage(error) : undefined;
+  const refusal = error
+    ? (isApiError(error) && Object.values(error.fieldErrors)[0]) || getErrorMessage(error)
+    : undefined;
   return bodyText === settledText ? { preview: data, refusal } : {};
 }

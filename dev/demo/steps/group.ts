@@ -37,7 +37,10 @@ function planMonth([parent, german, british]: DemoEntity[], month: DemoMonth): N
   ];
 }
 
-function planSingleTransactions([parent, german, british]: DemoEntity[], months: DemoMonth[]): NewIntercompanyTransaction[] {
+function planSingleTransactions(
+  [parent, german, british]: DemoEntity[],
+  months: DemoMonth[],
+): NewIntercompanyTransaction[] {
   // prettier-ignore
   return [
     { kind: 'loan', date: getDateInMonth(months[0], 3), currency: 'USD', amount: '60000', memo: 'Working capital loan', from: createSide(parent, BANK), to: [createSide(british, BANK)] },
@@ -53,7 +56,10 @@ export async function loadIntercompany({ members, entities, today }: DemoContext
   const [parent, german, british] = entities;
   const months = listDemoMonths(today).slice(-ACTIVE_MONTH_COUNT - 1, -1);
   const lastMonth = months[months.length - 1];
-  const transactions = [...months.flatMap(month => planMonth(entities, month)), ...planSingleTransactions(entities, months)];
+  const transactions = [
+    ...months.flatMap(month => planMonth(entities, month)),
+    ...planSingleTransactions(entities, months),
+  ];
   for (const transaction of transactions.sort((first, second) => first.date.localeCompare(second.date))) {
     await api.post<unknown, NewIntercompanyTransaction>('/intercompany/transactions', transaction);
   }

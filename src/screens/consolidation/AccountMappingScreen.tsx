@@ -19,12 +19,27 @@ const FILTERS = [
 
 function createColumns(hasSeveralEntities: boolean): ColumnList<MappedAccount> {
   const renderBadge = ({ isMapped, groupLine }: MappedAccount) =>
-    isMapped ? <Badge label="Mapped" /> : hasSeveralEntities && groupLine.entityCount === 1 && <Badge label="Only here" tone="warning" />;
+    isMapped ? (
+      <Badge label="Mapped" />
+    ) : (
+      hasSeveralEntities && groupLine.entityCount === 1 && <Badge label="Only here" tone="warning" />
+    );
   return [
     { key: 'account', title: 'Account', slot: 'title', render: ({ account }) => formatAccountName(account) },
     { key: 'section', title: 'Section', flex: 1.5, render: ({ groupLine }) => groupLine.section },
-    { key: 'line', title: 'Consolidates as', slot: 'hidden', flex: 2, render: ({ groupLine }) => formatAccountName(groupLine) },
-    { key: 'target', title: '', isPhoneOnly: true, render: ({ isMapped, groupLine }) => isMapped && `As ${formatAccountName(groupLine)}` },
+    {
+      key: 'line',
+      title: 'Consolidates as',
+      slot: 'hidden',
+      flex: 2,
+      render: ({ groupLine }) => formatAccountName(groupLine),
+    },
+    {
+      key: 'target',
+      title: '',
+      isPhoneOnly: true,
+      render: ({ isMapped, groupLine }) => isMapped && `As ${formatAccountName(groupLine)}`,
+    },
     { key: 'status', title: 'Status', slot: 'badge', width: 100, render: renderBadge },
   ];
 }
@@ -54,14 +69,20 @@ export default function AccountMappingScreen({ route, navigation }: RouteProps<'
             />
           </ContextStrip>
           <SegmentedTabs
-            tabs={FILTERS.map(({ value, label, matches }) => ({ value, label, count: accounts.filter(matches).length }))}
+            tabs={FILTERS.map(({ value, label, matches }) => ({
+              value,
+              label,
+              count: accounts.filter(matches).length,
+            }))}
             value={filter.value}
             onChange={value => navigation.setParams({ filter: value })}
           />
         </>
       }
       query={{ ...query, data: query.data && { items: accounts } }}
-      items={accounts.filter(item => filter.matches(item) && matchesSearch(formatAccountName(item.account), search.text))}
+      items={accounts.filter(
+        item => filter.matches(item) && matchesSearch(formatAccountName(item.account), search.text),
+      )}
       columns={createColumns(entities.length > 1)}
       getKey={({ account }) => account.id}
       search={search}
@@ -70,7 +91,13 @@ export default function AccountMappingScreen({ route, navigation }: RouteProps<'
       onPressItem={canManage ? setOpenItem : undefined}
       empty={{ icon: 'file-tree-outline', title: 'This entity has no accounts' }}
     >
-      {openItem && <MappingSheet mapped={openItem} groupLines={query.data?.groupLines ?? []} onClose={() => setOpenItem(undefined)} />}
+      {openItem && (
+        <MappingSheet
+          mapped={openItem}
+          groupLines={query.data?.groupLines ?? []}
+          onClose={() => setOpenItem(undefined)}
+        />
+      )}
     </ListScreen>
   );
 }

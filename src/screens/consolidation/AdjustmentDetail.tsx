@@ -19,7 +19,11 @@ import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { ENTRY_STATUS_BADGES } from '../journals/entryDisplay';
 
-function AdjustmentBody({ adjustment: { total, currency, memo, status, date, lines } }: { adjustment: ConsolidationAdjustment }) {
+function AdjustmentBody({
+  adjustment: { total, currency, memo, status, date, lines },
+}: {
+  adjustment: ConsolidationAdjustment;
+}) {
   const columns: ColumnList<ConsolidationAdjustmentLine> = [
     { key: 'account', title: 'Account', slot: 'title', render: ({ account }) => formatAccountName(account) },
     { key: 'entity', title: 'Entity', flex: 2, render: ({ accountEntity }) => accountEntity.name },
@@ -28,7 +32,9 @@ function AdjustmentBody({ adjustment: { total, currency, memo, status, date, lin
       title: 'Amount',
       slot: 'amount',
       width: 140,
-      render: ({ debit, credit }) => <Amount value={Big(debit).minus(credit).toFixed()} currency={currency} side="balance" />,
+      render: ({ debit, credit }) => (
+        <Amount value={Big(debit).minus(credit).toFixed()} currency={currency} side="balance" />
+      ),
     },
   ];
   return (
@@ -68,7 +74,9 @@ export function AdjustmentDetail({ id }: { id: string }) {
         subtitle={organizationName}
         query={query}
         history={query.data && { type: 'consolidation_adjustment', id }}
-        menuActions={[canVoid && { label: 'Void', icon: 'cancel', variant: 'danger', needsConnection: true, onPress: dialog.open }]}
+        menuActions={[
+          canVoid && { label: 'Void', icon: 'cancel', variant: 'danger', needsConnection: true, onPress: dialog.open },
+        ]}
       >
         {adjustment => <AdjustmentBody adjustment={adjustment} />}
       </DetailScreen>

@@ -1,5 +1,8 @@
 import type { ConsolidationAdjustment } from '../../api/generated/api.schemas';
-import { getListConsolidationAdjustmentsQueryKey, listConsolidationAdjustments } from '../../api/generated/consolidation';
+import {
+  getListConsolidationAdjustmentsQueryKey,
+  listConsolidationAdjustments,
+} from '../../api/generated/consolidation';
 import { Amount, Badge, ListScreen, useListQuery, type Column } from '../../components';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
@@ -11,8 +14,19 @@ const COLUMNS: Column<ConsolidationAdjustment>[] = [
   { key: 'number', title: 'Number', width: 92, render: ({ number }) => number },
   { key: 'memo', title: 'Description', slot: 'title', render: ({ memo }) => memo },
   { key: 'date', title: 'Date', width: 92, render: ({ date }) => formatDate(date) },
-  { key: 'status', title: 'Status', slot: 'badge', width: 80, render: ({ status }) => <Badge {...ENTRY_STATUS_BADGES[status]} /> },
-  { key: 'total', title: 'Amount', slot: 'amount', render: ({ total, currency }) => <Amount value={total} currency={currency} showsSymbol /> },
+  {
+    key: 'status',
+    title: 'Status',
+    slot: 'badge',
+    width: 80,
+    render: ({ status }) => <Badge {...ENTRY_STATUS_BADGES[status]} />,
+  },
+  {
+    key: 'total',
+    title: 'Amount',
+    slot: 'amount',
+    render: ({ total, currency }) => <Amount value={total} currency={currency} showsSymbol />,
+  },
 ];
 
 export default function AdjustmentsScreen({ route, navigation }: RouteProps<'ConsolidationAdjustments'>) {
@@ -44,7 +58,8 @@ export default function AdjustmentsScreen({ route, navigation }: RouteProps<'Con
       empty={{
         icon: 'tune',
         title: 'No adjustments yet',
-        message: 'An adjustment changes only the consolidated statements, for example to eliminate an investment against capital, or profit in unsold stock.',
+        message:
+          'An adjustment changes only the consolidated statements, for example to eliminate an investment against capital, or profit in unsold stock.',
         action: createAction && { ...createAction, label: 'Create first adjustment' },
       }}
     />

@@ -1,7 +1,19 @@
 import { z } from 'zod';
 import type { GroupSettings } from '../../api/generated/api.schemas';
 import { updateGroupSettings, useGetGroupSettings } from '../../api/generated/organizations';
-import { FormRow, FormScreen, FormSection, FormSelectField, QueryBoundary, Screen, ScrollBody, showToast, Text, TextLink, useZodForm } from '../../components';
+import {
+  FormRow,
+  FormScreen,
+  FormSection,
+  FormSelectField,
+  QueryBoundary,
+  Screen,
+  ScrollBody,
+  showToast,
+  Text,
+  TextLink,
+  useZodForm,
+} from '../../components';
 import { CURRENCY_OPTIONS } from '../../constants/currencies';
 import { useFreshRecord } from '../../hooks/useFreshRecord';
 import { useOrganization } from '../../hooks/useOrganization';
@@ -15,11 +27,18 @@ const settingsSchema = z.object({ currency: z.string().min(1, 'Choose a currency
 function SettingsEditor({ settings }: { settings: GroupSettings }) {
   const navigation = useAppNavigation();
   const { orgId, organizationName } = useOrganization();
-  const form = useZodForm(settingsSchema, { currency: settings.currency ?? '', fiscalStartMonth: String(settings.fiscalStartMonth) });
+  const form = useZodForm(settingsSchema, {
+    currency: settings.currency ?? '',
+    fiscalStartMonth: String(settings.fiscalStartMonth),
+  });
   const { control } = form;
 
   async function saveSettings({ currency, fiscalStartMonth }: z.output<typeof settingsSchema>) {
-    await updateGroupSettings(orgId, { version: settings.version, currency, fiscalStartMonth: Number(fiscalStartMonth) });
+    await updateGroupSettings(orgId, {
+      version: settings.version,
+      currency,
+      fiscalStartMonth: Number(fiscalStartMonth),
+    });
     showToast('The group settings were saved.');
     navigation.goBack();
   }
@@ -45,7 +64,12 @@ function SettingsEditor({ settings }: { settings: GroupSettings }) {
             options={CURRENCY_OPTIONS}
             isDisabled={Boolean(settings.currencyLockReason)}
           />
-          <FormSelectField control={control} name="fiscalStartMonth" label="Fiscal year starts" options={FISCAL_START_OPTIONS} />
+          <FormSelectField
+            control={control}
+            name="fiscalStartMonth"
+            label="Fiscal year starts"
+            options={FISCAL_START_OPTIONS}
+          />
         </FormRow>
         {settings.currencyLockReason ? <Text variant="secondary">{settings.currencyLockReason}</Text> : null}
       </FormSection>
@@ -54,7 +78,11 @@ function SettingsEditor({ settings }: { settings: GroupSettings }) {
         icon="file-tree-outline"
         description="Accounts with the same code are one line in consolidated reports. Map an account to put it on another line."
       >
-        <TextLink label="Open the account mapping" icon="arrow-right" onPress={() => navigation.push('AccountMapping')} />
+        <TextLink
+          label="Open the account mapping"
+          icon="arrow-right"
+          onPress={() => navigation.push('AccountMapping')}
+        />
       </FormSection>
     </FormScreen>
   );

@@ -2,7 +2,15 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import type { GroupLine, MappedAccount } from '../../api/generated/api.schemas';
 import { mapAccountToGroup } from '../../api/generated/consolidation';
-import { FormSelectField, FormSheet, FormTextField, HistoryButton, showToast, Text, useZodForm } from '../../components';
+import {
+  FormSelectField,
+  FormSheet,
+  FormTextField,
+  HistoryButton,
+  showToast,
+  Text,
+  useZodForm,
+} from '../../components';
 import { formatAccountName } from '../../components/records';
 import { useOrganization } from '../../hooks/useOrganization';
 import { formatCount } from '../../utils/text';
@@ -12,7 +20,10 @@ const NEW_CODE = '';
 
 const mappingSchema = z
   .object({ line: z.string(), groupCode: z.string().trim().max(40, 'Use at most 40 characters.') })
-  .refine(({ line, groupCode }) => line !== NEW_CODE || groupCode !== '', { path: ['groupCode'], message: 'Enter a code.' });
+  .refine(({ line, groupCode }) => line !== NEW_CODE || groupCode !== '', {
+    path: ['groupCode'],
+    message: 'Enter a code.',
+  });
 
 interface MappingSheetProps {
   mapped: MappedAccount;
@@ -52,7 +63,9 @@ export function MappingSheet({ mapped: { account, groupLine }, groupLines, onClo
     >
       <FormSelectField control={control} name="line" label="Consolidates as" options={options} />
       {isNewCode && <FormTextField control={control} name="groupCode" label="Group code" />}
-      <Text variant="secondary">This applies to consolidated reports of every date. The entity's own reports don't change.</Text>
+      <Text variant="secondary">
+        This applies to consolidated reports of every date. The entity's own reports don't change.
+      </Text>
     </FormSheet>
   );
 }

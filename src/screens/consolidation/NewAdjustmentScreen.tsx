@@ -38,8 +38,16 @@ import { createNameSchema } from '../workspace/nameSchema';
 const sideSchema = createAmountSchema({ isOptional: true, sign: 'nonNegative' });
 
 const lineSchema = z
-  .object({ entityId: z.string(), account: createOptionSchema('Choose an account.'), debit: sideSchema, credit: sideSchema })
-  .refine(line => hasAmount(line.debit) !== hasAmount(line.credit), { path: ['debit'], message: 'Enter a debit or a credit.' });
+  .object({
+    entityId: z.string(),
+    account: createOptionSchema('Choose an account.'),
+    debit: sideSchema,
+    credit: sideSchema,
+  })
+  .refine(line => hasAmount(line.debit) !== hasAmount(line.credit), {
+    path: ['debit'],
+    message: 'Enter a debit or a credit.',
+  });
 
 const adjustmentSchema = z.object({
   date: createDateSchema(),
@@ -69,14 +77,20 @@ function AccountField({ index }: { index: number }) {
   return <FormRecordPicker control={control} name={`lines.${index}.account`} kind="account" entityId={entityId} />;
 }
 
-function createColumns(control: Control<AdjustmentValues, unknown, AdjustmentOutput>, entities: readonly Entity[], currency: string): LineColumn[] {
+function createColumns(
+  control: Control<AdjustmentValues, unknown, AdjustmentOutput>,
+  entities: readonly Entity[],
+  currency: string,
+): LineColumn[] {
   const createAmountColumn = (side: 'debit' | 'credit', title: string): LineColumn => ({
     key: side,
     title,
     width: 150,
     align: 'right',
     isHalfWidth: true,
-    render: index => <FormAmountField control={control} name={`lines.${index}.${side}`} label={title} currency={currency} />,
+    render: index => (
+      <FormAmountField control={control} name={`lines.${index}.${side}`} label={title} currency={currency} />
+    ),
   });
   return [
     { key: 'entityId', title: 'Entity', flex: 1, render: index => <EntityField index={index} entities={entities} /> },
@@ -115,7 +129,11 @@ export default function NewAdjustmentScreen({ navigation }: RouteProps<'NewConso
   }
 
   async function postAdjustment({ date, memo, lines }: AdjustmentOutput) {
-    const lineInputs = lines.map(line => ({ accountId: line.account.value, debit: line.debit || undefined, credit: line.credit || undefined }));
+    const lineInputs = lines.map(line => ({
+      accountId: line.account.value,
+      debit: line.debit || undefined,
+      credit: line.credit || undefined,
+    }));
     const { id, number } = await postConsolidationAdjustment(orgId, { date, memo, lines: lineInputs });
     showSuccess(`Adjustment ${number} posted`);
     navigation.replace('ConsolidationAdjustment', { id });

@@ -8,7 +8,10 @@ import type { RouteProps } from '../../navigation/types';
 import { CONSOLIDATED } from '../../store/sessionStore';
 
 const NO_FIGURES = { title: 'Nothing to consolidate yet', message: 'No entity has posted entries for these dates.' };
-const NO_RATES = { title: 'Nothing is translated', message: 'No figure up to this date is in another currency than the group’s.' };
+const NO_RATES = {
+  title: 'Nothing is translated',
+  message: 'No figure up to this date is in another currency than the group’s.',
+};
 
 const VIEWS = [
   { value: 'profit_and_loss', label: 'Profit & Loss', shortLabel: 'Profit', empty: NO_FIGURES },
@@ -30,10 +33,20 @@ export default function WorksheetScreen({ route, navigation }: RouteProps<'Conso
       subtitle={`${organizationName}, in ${currency}`}
       query={useGetConsolidationWorksheet(orgId, params)}
       exportRequest={{ url: `/orgs/${orgId}/reports/consolidation-worksheet`, params }}
-      actions={[!hasPartialScope && { label: 'Adjustments', icon: 'tune', onPress: () => navigation.push('ConsolidationAdjustments') }]}
+      actions={[
+        !hasPartialScope && {
+          label: 'Adjustments',
+          icon: 'tune',
+          onPress: () => navigation.push('ConsolidationAdjustments'),
+        },
+      ]}
       controls={
         view.value === 'profit_and_loss' ? (
-          <ContextPeriod value={period} onChange={range => navigation.setParams(range)} fiscalStartMonth={fiscalStartMonth} />
+          <ContextPeriod
+            value={period}
+            onChange={range => navigation.setParams(range)}
+            fiscalStartMonth={fiscalStartMonth}
+          />
         ) : (
           <ContextDate value={period.to} onChange={to => navigation.setParams({ from: undefined, to })} />
         )

@@ -22,7 +22,13 @@ export function BalanceMatrix({ report }: { report: Report }) {
             </View>
             {columns.map(({ key, label }) => (
               <View key={key} role="columnheader" style={tw`${CELL_STYLE}`}>
-                <Text variant="secondary" weight="medium" color="primary" align="right" style={!isWide && tw`max-w-24 self-end`}>
+                <Text
+                  variant="secondary"
+                  weight="medium"
+                  color="primary"
+                  align="right"
+                  style={!isWide && tw`max-w-24 self-end`}
+                >
                   {label}
                 </Text>
               </View>
@@ -31,14 +37,22 @@ export function BalanceMatrix({ report }: { report: Report }) {
           {report.rows.map(({ key, label, kind, values }) => {
             const textProps = kind === 'total' ? ({ color: 'onPrimary', weight: 'bold' } as const) : {};
             return (
-              <View key={key} role="row" style={mergeClasses('flex-row border-t border-border', kind === 'total' && 'bg-primary')}>
+              <View
+                key={key}
+                role="row"
+                style={mergeClasses('flex-row border-t border-border', kind === 'total' && 'bg-primary')}
+              >
                 <View role="rowheader" style={labelStyle}>
                   <Text weight="medium" {...textProps}>
                     {label}
                   </Text>
                 </View>
                 {columns.map(column => (
-                  <View key={column.key} role="cell" style={mergeClasses(CELL_STYLE, column.key === key && 'bg-neutralSurface')}>
+                  <View
+                    key={column.key}
+                    role="cell"
+                    style={mergeClasses(CELL_STYLE, column.key === key && 'bg-neutralSurface')}
+                  >
                     <Amount value={values[column.key]} currency={report.currency} align="right" {...textProps} />
                   </View>
                 ))}

@@ -71,7 +71,9 @@ function PositionTable({ date, positions }: IntercompanyPositions) {
         getKey={({ debtor, creditor, currency }) => `${debtor.id}:${creditor.id}:${currency}`}
         onPressItem={canPost ? openPosition : undefined}
       />
-      {canPost && <Text variant="secondary">Choose a matched balance to settle it, or an unmatched one to see why.</Text>}
+      {canPost && (
+        <Text variant="secondary">Choose a matched balance to settle it, or an unmatched one to see why.</Text>
+      )}
     </>
   );
 }

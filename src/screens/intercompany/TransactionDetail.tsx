@@ -21,7 +21,10 @@ function listPartyFacts({ kind, fromEntity, shares, amount, currency }: Intercom
   const allShares = [{ counterparty: fromEntity, amount: keptAmount }, ...shares];
   return [
     fromFact,
-    ...allShares.map(share => ({ label: `Share of ${share.counterparty.name}`, value: formatMoney(share.amount, currency) })),
+    ...allShares.map(share => ({
+      label: `Share of ${share.counterparty.name}`,
+      value: formatMoney(share.amount, currency),
+    })),
   ];
 }
 

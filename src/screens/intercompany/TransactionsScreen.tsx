@@ -1,5 +1,8 @@
 import { IntercompanyKind, type IntercompanyTransactionSummary } from '../../api/generated/api.schemas';
-import { getListIntercompanyTransactionsQueryKey, listIntercompanyTransactions } from '../../api/generated/intercompany';
+import {
+  getListIntercompanyTransactionsQueryKey,
+  listIntercompanyTransactions,
+} from '../../api/generated/intercompany';
 import { Amount, Badge, ContextSelect, ContextStrip, ListScreen, useListQuery, type Column } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useSearch } from '../../hooks/useSearch';
@@ -26,7 +29,12 @@ function renderBadge({ status, kind }: IntercompanyTransactionSummary) {
 
 const COLUMNS: Column<IntercompanyTransactionSummary>[] = [
   { key: 'number', title: 'Number', slot: 'hidden', width: 80, render: ({ number }) => number },
-  { key: 'memo', title: 'Description', slot: 'title', render: ({ memo, kind }) => memo ?? INTERCOMPANY_KINDS[kind].label },
+  {
+    key: 'memo',
+    title: 'Description',
+    slot: 'title',
+    render: ({ memo, kind }) => memo ?? INTERCOMPANY_KINDS[kind].label,
+  },
   { key: 'date', title: 'Date', width: 92, render: ({ date }) => formatDate(date) },
   { key: 'entities', title: 'Entities', flex: 2, render: formatEntities },
   { key: 'kind', title: 'Type', slot: 'badge', width: 104, render: renderBadge },

@@ -20,7 +20,14 @@ function createUnassignedPair(entity: Entity, amount: string): UnmatchedIntercom
     amount,
     isMatchedLater: false,
   };
-  return { entity, isCounterpartyHidden: false, currency: entity.baseCurrency, difference: amount, lines: [line], lineCount: 1 };
+  return {
+    entity,
+    isCounterpartyHidden: false,
+    currency: entity.baseCurrency,
+    difference: amount,
+    lines: [line],
+    lineCount: 1,
+  };
 }
 
 function renderMatching(canCorrect: boolean) {
@@ -28,7 +35,10 @@ function renderMatching(canCorrect: boolean) {
   return renderScreen('IntercompanyMatching', undefined, {
     membership: TWO_ENTITIES,
     setUp: server => {
-      server.on('GET /orgs/:orgId/intercompany/matching', (): IntercompanyMatching => ({ date: '2026-03-31', pairs, canCorrect }));
+      server.on(
+        'GET /orgs/:orgId/intercompany/matching',
+        (): IntercompanyMatching => ({ date: '2026-03-31', pairs, canCorrect }),
+      );
       server.on(`${CORRECTION_ROUTE}/preview`, () => ({ entries: [] }));
       server.on(CORRECTION_ROUTE, () => ({ entries: [] }));
     },

@@ -70,9 +70,11 @@ export const INTERCOMPANY_KINDS: Record<IntercompanyKind, KindDefinition> = {
   },
 };
 
-export const KIND_OPTIONS: Option[] = Object.entries(INTERCOMPANY_KINDS).map(([value, { label, description, icon }]) => ({
-  value,
-  label,
-  description,
-  icon,
-}));
+export const KIND_OPTIONS: Option[] = Object.entries(INTERCOMPANY_KINDS).map(
+  ([value, { label, description, icon }]) => ({
+    value,
+    label,
+    description,
+    icon,
+  }),
+);

@@ -2,7 +2,13 @@ import type { AreaRoutes } from '../../navigation/types';
 
 export type IntercompanyListParams = { kind?: string; open?: string };
 
-export type NewIntercompanyParams = { kind?: string; fromId?: string; toId?: string; currency?: string; amount?: string };
+export type NewIntercompanyParams = {
+  kind?: string;
+  fromId?: string;
+  toId?: string;
+  currency?: string;
+  amount?: string;
+};
 
 export type IntercompanyParams = {
   Intercompany: IntercompanyListParams | undefined;

@@ -104,7 +104,14 @@ function createCounterpartyColumn(control: Control<JournalValues>, counterpartie
     key: 'counterpartyEntityId',
     title: 'Other entity',
     flex: 1,
-    render: index => <FormSelectField control={control} name={`lines.${index}.counterpartyEntityId`} label="Other entity" options={options} />,
+    render: index => (
+      <FormSelectField
+        control={control}
+        name={`lines.${index}.counterpartyEntityId`}
+        label="Other entity"
+        options={options}
+      />
+    ),
   };
 }
 
@@ -166,7 +173,9 @@ export function JournalLinesEditor({ entity }: { entity: Entity }) {
         <BadgeRow>
           {!product.isShown && <Chip icon="plus" label="Product and quantity" onPress={product.show} />}
           {!currency.isShown && <Chip icon="plus" label="Currency per line" onPress={currency.show} />}
-          {!counterparty.isShown && counterparties.length > 0 && <Chip icon="plus" label="Other entity" onPress={counterparty.show} />}
+          {!counterparty.isShown && counterparties.length > 0 && (
+            <Chip icon="plus" label="Other entity" onPress={counterparty.show} />
+          )}
         </BadgeRow>
       }
     />

@@ -5,13 +5,13 @@ import type { RouteName } from '../../navigation/types';
 /** A route that opens a record by its ID. */
 type RecordRouteName = { [Name in RouteName]: RouteParams[Name] extends { id: string } ? Name : never }[RouteName];
 
-interface EntrySourceDefinition {
+interface EntrySourceDefinition<TRoute> {
   label: string;
   /** Opens the record whose ID is the entry's `sourceId`. */
-  route?: RecordRouteName;
+  route?: TRoute;
 }
 
-export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
+const DEFINITIONS = {
   manual: { label: 'Manual' },
   import: { label: 'Import' },
   opening: { label: 'Opening balance' },
@@ -27,4 +27,9 @@ export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition> = {
   depreciation: { label: 'Depreciation' },
   fx: { label: 'Revaluation' },
   intercompany: { label: 'Intercompany', route: 'IntercompanyTransaction' },
-};
+} as const satisfies Record<EntrySource, EntrySourceDefinition<RecordRouteName>>;
+
+/** Only the routes in use: TypeScript cannot match a union of more than 25 names to their parameters. */
+type SourceRouteName = Extract<(typeof DEFINITIONS)[EntrySource], { route: string }>['route'];
+
+export const ENTRY_SOURCES: Record<EntrySource, EntrySourceDefinition<SourceRouteName>> = DEFINITIONS;

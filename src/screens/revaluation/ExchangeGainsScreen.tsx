@@ -16,12 +16,22 @@ export default function ExchangeGainsScreen({ route, navigation }: RouteProps<'E
       title="Exchange gains and losses"
       query={useGetExchangeGains(orgId, params)}
       exportRequest={{ url: `/orgs/${orgId}/reports/exchange-gains`, params }}
-      controls={<ContextPeriod value={period} onChange={range => navigation.setParams(range)} fiscalStartMonth={fiscalStartMonth} />}
+      controls={
+        <ContextPeriod
+          value={period}
+          onChange={range => navigation.setParams(range)}
+          fiscalStartMonth={fiscalStartMonth}
+        />
+      }
       empty={{
         icon: 'swap-horizontal',
         title: 'No exchange gains or losses',
         message: `None was realized by a payment or posted by a revaluation in ${formatDateRange(period)}.`,
-        action: canOpenRevaluation && { label: 'Open revaluation', variant: 'secondary', onPress: () => navigation.push('Revaluation') },
+        action: canOpenRevaluation && {
+          label: 'Open revaluation',
+          variant: 'secondary',
+          onPress: () => navigation.push('Revaluation'),
+        },
       }}
     />
   );

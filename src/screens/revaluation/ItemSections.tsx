@@ -5,19 +5,47 @@ import { formatAmount, formatMoney, sumAmounts } from '../../utils/money';
 import { getMonthRange } from '../../utils/periods';
 
 const SECTIONS: { kind: ExposureKind; title: string; icon: IconName; nameTitle: string; detailTitle?: string }[] = [
-  { kind: 'invoice', title: 'Open invoices', icon: 'file-document-outline', nameTitle: 'Invoice', detailTitle: 'Customer' },
+  {
+    kind: 'invoice',
+    title: 'Open invoices',
+    icon: 'file-document-outline',
+    nameTitle: 'Invoice',
+    detailTitle: 'Customer',
+  },
   { kind: 'bill', title: 'Open bills', icon: 'clipboard-text-outline', nameTitle: 'Bill', detailTitle: 'Vendor' },
   { kind: 'bank', title: 'Bank accounts', icon: 'bank-outline', nameTitle: 'Account' },
-  { kind: 'intercompany', title: 'Intercompany balances', icon: 'compare-horizontal', nameTitle: 'Entity', detailTitle: 'Account' },
+  {
+    kind: 'intercompany',
+    title: 'Intercompany balances',
+    icon: 'compare-horizontal',
+    nameTitle: 'Entity',
+    detailTitle: 'Account',
+  },
 ];
 
-function createColumns({ nameTitle, detailTitle }: (typeof SECTIONS)[number], currency: string): ColumnList<RevaluationItem> {
+function createColumns(
+  { nameTitle, detailTitle }: (typeof SECTIONS)[number],
+  currency: string,
+): ColumnList<RevaluationItem> {
   const createBaseColumn = (key: 'bookedAmount' | 'revaluedAmount', title: string) =>
-    ({ key, title, slot: 'hidden', align: 'right', width: 112, render: (item: RevaluationItem) => formatAmount(item[key], currency) } as const);
+    ({
+      key,
+      title,
+      slot: 'hidden',
+      align: 'right',
+      width: 112,
+      render: (item: RevaluationItem) => formatAmount(item[key], currency),
+    } as const);
   return [
     { key: 'name', title: nameTitle, slot: 'title', flex: 1, render: ({ name }) => name },
     detailTitle !== undefined && { key: 'detail', title: detailTitle, flex: 1.3, render: ({ detail }) => detail },
-    { key: 'amount', title: 'Open', align: 'right', width: 120, render: item => formatMoney(item.amount, item.currency) },
+    {
+      key: 'amount',
+      title: 'Open',
+      align: 'right',
+      width: 120,
+      render: item => formatMoney(item.amount, item.currency),
+    },
     createBaseColumn('bookedAmount', 'Booked'),
     createBaseColumn('revaluedAmount', 'At closing rate'),
     {

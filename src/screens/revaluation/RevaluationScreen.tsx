@@ -53,7 +53,9 @@ function PostBar({ revaluation }: { revaluation: Revaluation }) {
       <ConfirmDialog
         {...dialog.props}
         title={`Revalue ${formatMonth(date)}?`}
-        message={`An unrealized ${describeGain(adjustment, currency)} is posted on ${formatDate(date)}, and reversed on ${formatDate(reversalDate)}.`}
+        message={`An unrealized ${describeGain(adjustment, currency)} is posted on ${formatDate(
+          date,
+        )}, and reversed on ${formatDate(reversalDate)}.`}
         confirmLabel="Post"
         onConfirm={submitRevaluation}
       />
@@ -80,7 +82,13 @@ export default function RevaluationScreen({ route, navigation }: RouteProps<'Rev
       subtitle={organizationName}
       dataUpdatedAt={query.dataUpdatedAt}
       history={lastRun && { type: 'revaluation', id: lastRun.id }}
-      actions={[canOpenReport && { label: 'Gains and losses', icon: 'file-chart-outline', onPress: () => navigation.push('ExchangeGains') }]}
+      actions={[
+        canOpenReport && {
+          label: 'Gains and losses',
+          icon: 'file-chart-outline',
+          onPress: () => navigation.push('ExchangeGains'),
+        },
+      ]}
       header={
         <ContextStrip>
           <ContextSelect

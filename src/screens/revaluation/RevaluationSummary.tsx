@@ -11,7 +11,10 @@ export function describeGain(gain: string, currency: string): string {
 }
 
 function describeRate({ base, quote, rate, date, isPrior }: RateQuote) {
-  return { label: `${base} to ${quote}`, value: `${formatRate(rate)}${isPrior ? ` (prior rate, ${formatShortDate(date)})` : ''}` };
+  return {
+    label: `${base} to ${quote}`,
+    value: `${formatRate(rate)}${isPrior ? ` (prior rate, ${formatShortDate(date)})` : ''}`,
+  };
 }
 
 export function RevaluationSummary({ revaluation }: { revaluation: Revaluation }) {
@@ -29,7 +32,10 @@ export function RevaluationSummary({ revaluation }: { revaluation: Revaluation }
         <Banner
           isInset
           tone="warning"
-          message={`Entries or rates changed since the last run. Another posts only the difference, a ${describeGain(adjustment, currency)}.`}
+          message={`Entries or rates changed since the last run. Another posts only the difference, a ${describeGain(
+            adjustment,
+            currency,
+          )}.`}
         />
       )}
     </RecordSummary>

@@ -40,7 +40,14 @@ const COLUMNS: Column<Entity>[] = [
     slot: 'hidden',
     render: ({ closedThrough }) => (closedThrough ? formatMonth(closedThrough) : 'Not closed yet'),
   },
-  { key: 'status', title: 'Status', slot: 'badge', width: 90, render: ({ archivedOn }) => archivedOn ? <Badge label="Archived" tone="neutral" /> : <Badge label="Active" tone="success" /> },
+  {
+    key: 'status',
+    title: 'Status',
+    slot: 'badge',
+    width: 90,
+    render: ({ archivedOn }) =>
+      archivedOn ? <Badge label="Archived" tone="neutral" /> : <Badge label="Active" tone="success" />,
+  },
 ];
 
 export default function EntitiesScreen({ navigation }: RouteProps<'Entities'>) {
@@ -58,7 +65,14 @@ export default function EntitiesScreen({ navigation }: RouteProps<'Entities'>) {
     <ListScreen
       title="Entities"
       subtitle={organizationName}
-      actions={[!hasPartialScope && { label: 'Group settings', icon: 'cog-outline', onPress: () => navigation.navigate('GroupSettings') }, addAction && { ...addAction, isPrimary: true }]}
+      actions={[
+        !hasPartialScope && {
+          label: 'Group settings',
+          icon: 'cog-outline',
+          onPress: () => navigation.navigate('GroupSettings'),
+        },
+        addAction && { ...addAction, isPrimary: true },
+      ]}
       query={query}
       items={entities.filter(({ name, baseCurrency }) => matchesSearch(`${name} ${baseCurrency}`, search.text))}
       search={search}

@@ -1,7 +1,16 @@
 import { z } from 'zod';
 import type { Entity } from '../../api/generated/api.schemas';
 import { copyChartOfAccounts, updateEntity } from '../../api/generated/organizations';
-import { ActionRow, ConfirmDialog, FormSection, FormSelectField, FormSheet, showToast, Text, useZodForm } from '../../components';
+import {
+  ActionRow,
+  ConfirmDialog,
+  FormSection,
+  FormSelectField,
+  FormSheet,
+  showToast,
+  Text,
+  useZodForm,
+} from '../../components';
 import { toEntityOption } from '../../hooks/useActiveEntities';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
@@ -27,9 +36,22 @@ function CopyChartSheet({ entity, sources, onClose }: CopyChartSheetProps) {
   }
 
   return (
-    <FormSheet title="Copy a chart of accounts" subtitle={entity.name} form={form} onClose={onClose} submitActions={[{ label: 'Add accounts', onSubmit: copyChart }]}>
-      <FormSelectField control={form.control} name="chartEntityId" label="Copy from" options={sources.map(toEntityOption)} />
-      <Text variant="secondary">Only accounts with a new code are added, without balances. Existing ones stay as they are.</Text>
+    <FormSheet
+      title="Copy a chart of accounts"
+      subtitle={entity.name}
+      form={form}
+      onClose={onClose}
+      submitActions={[{ label: 'Add accounts', onSubmit: copyChart }]}
+    >
+      <FormSelectField
+        control={form.control}
+        name="chartEntityId"
+        label="Copy from"
+        options={sources.map(toEntityOption)}
+      />
+      <Text variant="secondary">
+        Only accounts with a new code are added, without balances. Existing ones stay as they are.
+      </Text>
     </FormSheet>
   );
 }
@@ -44,10 +66,18 @@ export function ChartSection({ entity }: { entity: Entity }) {
     return null;
   }
   return (
-    <FormSection title="Accounts" icon="file-tree-outline" description="Accounts that share a code with other entities consolidate as one line.">
+    <FormSection
+      title="Accounts"
+      icon="file-tree-outline"
+      description="Accounts that share a code with other entities consolidate as one line."
+    >
       <ActionRow
         actions={[
-          canOpenMapping && { label: 'Account mapping', variant: 'secondary', onPress: () => navigation.push('AccountMapping', { entityId: entity.id }) },
+          canOpenMapping && {
+            label: 'Account mapping',
+            variant: 'secondary',
+            onPress: () => navigation.push('AccountMapping', { entityId: entity.id }),
+          },
           canCopy && { label: 'Copy a chart', variant: 'secondary', needsConnection: true, onPress: sheet.open },
         ]}
       />
@@ -78,11 +108,15 @@ export function ArchiveSection({ entity: { id, name, archivedOn }, version, onCh
       icon="archive-outline"
       description="An archived entity takes no new postings. Its books stay readable, and stay in consolidated reports."
     >
-      <ActionRow actions={[{ label: `${verb} entity`, variant: 'secondary', needsConnection: true, onPress: dialog.open }]} />
+      <ActionRow
+        actions={[{ label: `${verb} entity`, variant: 'secondary', needsConnection: true, onPress: dialog.open }]}
+      />
       <ConfirmDialog
         {...dialog.props}
         title={`${verb} ${name}?`}
-        message={archivedOn ? 'Its books take postings again.' : 'Nothing can be posted to its books until you restore it.'}
+        message={
+          archivedOn ? 'Its books take postings again.' : 'Nothing can be posted to its books until you restore it.'
+        }
         confirmLabel={verb}
         onConfirm={toggleArchived}
       />

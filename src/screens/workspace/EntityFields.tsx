@@ -63,9 +63,7 @@ export function EntityFields({ form, isExisting = false }: EntityFieldsProps) {
           options={FISCAL_START_OPTIONS}
         />
       </FormRow>
-      <Text variant="secondary">
-        The base currency is fixed once the entity has its first record.
-      </Text>
+      <Text variant="secondary">The base currency is fixed once the entity has its first record.</Text>
     </>
   );
 }

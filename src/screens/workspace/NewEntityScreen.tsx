@@ -15,10 +15,16 @@ export default function NewEntityScreen({ navigation }: RouteProps<'NewEntity'>)
   const { entityParam } = useEntityScope();
   const form = useZodForm(entitySchema, getNewEntityValues('', groupFiscalStartMonth));
   const [chart, setChart] = useState(STANDARD_CHART.value);
-  const chartOptions = [STANDARD_CHART, ...entities.map(({ id, name }) => ({ value: id, label: `A copy from ${name}` }))];
+  const chartOptions = [
+    STANDARD_CHART,
+    ...entities.map(({ id, name }) => ({ value: id, label: `A copy from ${name}` })),
+  ];
 
   async function addEntity(values: EntityValues) {
-    const entity = await createEntity(orgId, { ...toNewEntity(values), chartEntityId: chart === STANDARD_CHART.value ? undefined : chart });
+    const entity = await createEntity(orgId, {
+      ...toNewEntity(values),
+      chartEntityId: chart === STANDARD_CHART.value ? undefined : chart,
+    });
     // The default selection changes to Consolidated with a second entity, so the current one is made explicit.
     selectEntity(orgId, entityParam);
     showToast(`${entity.name} was added.`);
@@ -32,11 +38,7 @@ export default function NewEntityScreen({ navigation }: RouteProps<'NewEntity'>)
       form={form}
       submitActions={[{ label: 'Create entity', onSubmit: addEntity }]}
     >
-      <FormSection
-        title="Legal entity"
-        icon="office-building-outline"
-        description="It gets its own books."
-      >
+      <FormSection title="Legal entity" icon="office-building-outline" description="It gets its own books.">
         <EntityFields form={form} />
       </FormSection>
       <FormSection title="Accounts" icon="file-tree-outline">

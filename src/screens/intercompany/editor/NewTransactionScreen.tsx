@@ -28,7 +28,13 @@ import { EntityEntries } from '../EntityEntries';
 import { INTERCOMPANY_KINDS, KIND_OPTIONS } from '../kinds';
 import { useCreateAction } from '../useCreateAction';
 import { SideSection } from './SideSection';
-import { createSide, createValues, toNewTransaction, transactionSchema, type TransactionValues } from './transactionForm';
+import {
+  createSide,
+  createValues,
+  toNewTransaction,
+  transactionSchema,
+  type TransactionValues,
+} from './transactionForm';
 
 const TITLE = 'New transaction';
 
@@ -44,12 +50,29 @@ function TermsSection({ onKindChange }: { onKindChange: () => void }) {
   return (
     <FormSection>
       <FormRow>
-        <FormSelectField control={control} name="kind" label="Type" options={KIND_OPTIONS} onValueChange={onKindChange} />
+        <FormSelectField
+          control={control}
+          name="kind"
+          label="Type"
+          options={KIND_OPTIONS}
+          onValueChange={onKindChange}
+        />
         <FormDateField control={control} name="date" label="Date" />
       </FormRow>
       <FormRow>
-        <FormAmountField control={control} name="amount" label={kind === 'shared_cost' ? 'Whole cost' : 'Amount'} currency={currency} />
-        <FormSelectField control={control} name="currency" label="Currency" options={CURRENCY_OPTIONS} onValueChange={clearRates} />
+        <FormAmountField
+          control={control}
+          name="amount"
+          label={kind === 'shared_cost' ? 'Whole cost' : 'Amount'}
+          currency={currency}
+        />
+        <FormSelectField
+          control={control}
+          name="currency"
+          label="Currency"
+          options={CURRENCY_OPTIONS}
+          onValueChange={clearRates}
+        />
       </FormRow>
       <FormTextField isOptional control={control} name="memo" label="Description" />
     </FormSection>
@@ -72,11 +95,20 @@ function TransactionFields({ entities }: { entities: readonly Entity[] }) {
       <TermsSection onKindChange={restartSides} />
       <SideSection name="from" />
       {fields.map((field, index) => (
-        <SideSection key={field.id} name={`to.${index}`} onRemove={fields.length > 1 ? () => remove(index) : undefined} />
+        <SideSection
+          key={field.id}
+          name={`to.${index}`}
+          onRemove={fields.length > 1 ? () => remove(index) : undefined}
+        />
       ))}
       {kind === 'shared_cost' && nextEntity && (
         <FormSection>
-          <Button label="Add entity" icon="plus" variant="secondary" onPress={() => append(createSide(nextEntity.id))} />
+          <Button
+            label="Add entity"
+            icon="plus"
+            variant="secondary"
+            onPress={() => append(createSide(nextEntity.id))}
+          />
         </FormSection>
       )}
     </>

@@ -29,8 +29,12 @@ function WeightField({ name }: { name: SideName }) {
 /** One entity's part: who it is, the account that it uses, and its rate. */
 export function SideSection({ name, onRemove }: { name: SideName; onRemove?: () => void }) {
   const { control, setValue } = useFormContext<TransactionValues>();
-  const [kind, date, currency, entityId] = useWatch({ control, name: ['kind', 'date', 'currency', `${name}.entityId`] });
-  const { role, accountLabel, accountFilter, defaultAccount } = INTERCOMPANY_KINDS[kind][name === 'from' ? 'from' : 'to'];
+  const [kind, date, currency, entityId] = useWatch({
+    control,
+    name: ['kind', 'date', 'currency', `${name}.entityId`],
+  });
+  const { role, accountLabel, accountFilter, defaultAccount } =
+    INTERCOMPANY_KINDS[kind][name === 'from' ? 'from' : 'to'];
   const { currency: baseCurrency } = useEntityScope(entityId);
 
   function clearEntityFields() {

@@ -34,10 +34,14 @@ export const transactionSchema = z
     [from, ...to].forEach((side, index) => {
       const isFrom = index === 0;
       const addIssue = (field: keyof SideValues, message: string | false | undefined) =>
-        message && context.addIssue({ code: 'custom', path: [...(isFrom ? ['from'] : ['to', index - 1]), field], message });
+        message &&
+        context.addIssue({ code: 'custom', path: [...(isFrom ? ['from'] : ['to', index - 1]), field], message });
       const { defaultAccount } = INTERCOMPANY_KINDS[kind][isFrom ? 'from' : 'to'];
       addIssue('account', !side.account && !defaultAccount && 'Choose an account.');
-      addIssue('weight', kind === 'shared_cost' && findAmountError(side.weight, { sign: isFrom ? 'nonNegative' : 'positive' }));
+      addIssue(
+        'weight',
+        kind === 'shared_cost' && findAmountError(side.weight, { sign: isFrom ? 'nonNegative' : 'positive' }),
+      );
     });
   });
 
@@ -49,7 +53,11 @@ export function createSide(entityId: string): SideValues {
 }
 
 /** `entities` are at least two, and the first is the default for `from`. */
-export function createValues(params: NewIntercompanyParams, entities: readonly Entity[], date: string): TransactionValues {
+export function createValues(
+  params: NewIntercompanyParams,
+  entities: readonly Entity[],
+  date: string,
+): TransactionValues {
   const from = entities.find(({ id }) => id === params.fromId) ?? entities[0];
   const others = entities.filter(entity => entity !== from);
   const to = others.find(({ id }) => id === params.toId) ?? others[0];

@@ -40,23 +40,29 @@ function formatLineAmount({ pair, line }: PairedLine): string {
 
 function useOtherSides(subject: PairedLine, pairs: readonly UnmatchedIntercompanyPair[]): OtherSide[] {
   const counterpartyId = getCounterpartyId(subject);
-  const entities = useActiveEntities().filter(({ id }) => (counterpartyId ? id === counterpartyId : id !== subject.line.entity.id));
+  const entities = useActiveEntities().filter(({ id }) =>
+    counterpartyId ? id === counterpartyId : id !== subject.line.entity.id,
+  );
   return [
-    ...listCandidates(subject, pairs).map(({ pair, line }): OtherSide => ({
-      value: line.id,
-      label: `Pair with ${line.entryLabel} of ${line.entity.name}`,
-      description: joinFacts([formatLineAmount({ pair, line }), formatDate(line.date), line.description]),
-      icon: 'link-variant',
-      counterpartyEntityId: line.entity.id,
-      otherLineId: line.id,
-    })),
-    ...entities.map(({ id, name }): OtherSide => ({
-      value: id,
-      label: `Post it in ${name}`,
-      description: 'That entity has not recorded it',
-      icon: 'plus',
-      counterpartyEntityId: id,
-    })),
+    ...listCandidates(subject, pairs).map(
+      ({ pair, line }): OtherSide => ({
+        value: line.id,
+        label: `Pair with ${line.entryLabel} of ${line.entity.name}`,
+        description: joinFacts([formatLineAmount({ pair, line }), formatDate(line.date), line.description]),
+        icon: 'link-variant',
+        counterpartyEntityId: line.entity.id,
+        otherLineId: line.id,
+      }),
+    ),
+    ...entities.map(
+      ({ id, name }): OtherSide => ({
+        value: id,
+        label: `Post it in ${name}`,
+        description: 'That entity has not recorded it',
+        icon: 'plus',
+        counterpartyEntityId: id,
+      }),
+    ),
   ];
 }
 

@@ -51,7 +51,11 @@ export default function MatchingScreen({ route, navigation }: RouteProps<'Interc
         )}
       </QueryBoundary>
       {subject && (
-        <CorrectionSheet subject={subject} pairs={(groupQuery.data ?? query.data)?.pairs ?? []} onClose={() => setSubject(undefined)} />
+        <CorrectionSheet
+          subject={subject}
+          pairs={(groupQuery.data ?? query.data)?.pairs ?? []}
+          onClose={() => setSubject(undefined)}
+        />
       )}
     </Screen>
   );

@@ -41,7 +41,11 @@ function LineRow({ line, currency, onMatch }: LineRowProps) {
         <View style={tw`flex-1 items-start gap-0.5`}>
           <Text variant="secondary">{joinFacts([line.entity.name, formatDate(line.date), line.accountName])}</Text>
           {canOpenEntry && (
-            <TextLink variant="secondary" label={line.entryLabel} onPress={() => navigation.push('JournalEntry', { id: line.entryId })} />
+            <TextLink
+              variant="secondary"
+              label={line.entryLabel}
+              onPress={() => navigation.push('JournalEntry', { id: line.entryId })}
+            />
           )}
         </View>
         {line.isMatchedLater && <Badge label="Matched later" tone="success" />}
@@ -83,7 +87,11 @@ export function PairCard({ pair, onMatch }: PairCardProps) {
       {pair.lines.map(line => (
         <View key={line.id}>
           <Divider />
-          <LineRow line={line} currency={pair.currency} onMatch={onMatch && !pair.isCounterpartyHidden ? () => onMatch(line) : undefined} />
+          <LineRow
+            line={line}
+            currency={pair.currency}
+            onMatch={onMatch && !pair.isCounterpartyHidden ? () => onMatch(line) : undefined}
+          />
         </View>
       ))}
       {pair.lineCount > pair.lines.length && (

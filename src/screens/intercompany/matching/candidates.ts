@@ -14,7 +14,8 @@ export function getCounterpartyId({ pair, line }: PairedLine): string | undefine
 
 /** The lines that could be the other side of `subject`: an exact amount first, and then the nearest date. */
 export function listCandidates(subject: PairedLine, pairs: readonly UnmatchedIntercompanyPair[]): PairedLine[] {
-  const canName = (side: PairedLine, other: PairedLine) => [undefined, other.line.entity.id].includes(getCounterpartyId(side));
+  const canName = (side: PairedLine, other: PairedLine) =>
+    [undefined, other.line.entity.id].includes(getCounterpartyId(side));
   const isCandidate = (other: PairedLine) =>
     other.line.entity.id !== subject.line.entity.id &&
     !other.line.isMatchedLater &&
@@ -27,5 +28,7 @@ export function listCandidates(subject: PairedLine, pairs: readonly UnmatchedInt
   return pairs
     .flatMap(pair => pair.lines.map(line => ({ pair, line })))
     .filter(isCandidate)
-    .sort((first, second) => Number(isExact(second)) - Number(isExact(first)) || getDistance(first) - getDistance(second));
+    .sort(
+      (first, second) => Number(isExact(second)) - Number(isExact(first)) || getDistance(first) - getDistance(second),
+    );
 }
