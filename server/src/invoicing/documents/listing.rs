@@ -176,8 +176,8 @@ fn push_source(
         }
     }
     if let Some(Search { pattern, party_ids }) = search {
-        query.push(" AND (number ILIKE ").push_bind(pattern.clone());
-        query.push(" OR reference ILIKE ").push_bind(pattern.clone());
+        // The expression of the index `documents_by_text`.
+        query.push(" AND ((coalesce(number, '') || ' ' || coalesce(reference, '')) ILIKE ").push_bind(pattern.clone());
         query.push(" OR party_id = ANY(").push_bind(party_ids.clone()).push("))");
     }
     Ok(())

@@ -73,7 +73,7 @@ pub async fn list_payment_ids(
         "SELECT id FROM payments
          WHERE organization_id = $1 AND side = $2 AND entity_id = ANY($3) AND (date, id) < (coalesce($4, 'infinity'::date), $5)
            AND ($6::uuid IS NULL OR party_id = $6) AND ($7::text IS NULL OR kind = $7)
-           AND ($8::text IS NULL OR number ILIKE $8 OR reference ILIKE $8 OR party_id = ANY($9))
+           AND ($8::text IS NULL OR (number || ' ' || coalesce(reference, '')) ILIKE $8 OR party_id = ANY($9))
          ORDER BY date DESC, id DESC LIMIT $10",
         tx.organization_id(),
         filter.side as _,
