@@ -57,6 +57,9 @@ pub mod roles;
 pub mod spend;
 pub mod timesheets;
 
+// Matching bank lines with the subledgers
+pub mod bank_matching;
+
 // Reports
 pub mod audit_trail;
 pub mod consolidation;

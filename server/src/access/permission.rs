@@ -73,6 +73,9 @@ define_permissions! {
 
     BankingView = "banking.view", "see bank accounts", [Accountant, Staff, Viewer];
     BankingManage = "banking.manage", "add or edit bank accounts", [Accountant];
+    ReconciliationsView = "reconciliations.view", "see bank balances, statements and reconciliations", [Accountant, Viewer];
+    ReconciliationsEdit = "reconciliations.edit", "import bank statements, match their lines and reconcile", [Accountant];
+    ReconciliationsUndo = "reconciliations.undo", "undo a finished reconciliation", [];
 
     CostRatesView = "cost_rates.view", "see cost rates and each person's labor cost", [Accountant];
     CostRatesEdit = "cost_rates.edit", "set cost rates", [Accountant];

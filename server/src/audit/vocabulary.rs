@@ -86,6 +86,14 @@ define_actions! {
     Escalate = "escalated";
     Pay = "paid";
 
+    Match = "matched";
+    AcceptMatches = "accepted the suggested matches of";
+    Unmatch = "unmatched";
+    Exclude = "excluded";
+    Restore = "restored";
+    Finish = "finished";
+    Undo = "undid";
+
     Import = "imported";
     Export = "exported";
     Reveal = "viewed the tax ID of";
@@ -123,6 +131,10 @@ define_record_types! {
     Reminder = "payment reminder", InvoicesView;
     FilingThreshold = "1099 threshold", BillsView;
     BankAccount = "bank account", BankingView;
+    BankStatement = "bank statement", ReconciliationsView;
+    BankLine = "bank line", ReconciliationsView;
+    BankRule = "bank rule", ReconciliationsView;
+    Reconciliation = "reconciliation", ReconciliationsView;
     Job = "job", JobsView;
     Product = "product", JobsView;
     Class = "class", JobsView;

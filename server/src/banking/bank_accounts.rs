@@ -11,7 +11,7 @@ use crate::{
     accounts::{self, Account, AccountChanges, NewAccount},
     audit::{AuditAction, NewEvent, RecordType},
     database::violates_constraint,
-    error::{ApiError, ApiResult},
+    error::{ApiError, ApiResult, check_version},
     http::{Name, RecordReference},
     transaction::{ReadTransaction, WriteTransaction},
 };
@@ -59,6 +59,12 @@ pub struct NewBankAccount {
     pub kind: Option<BankAccountKind>,
 }
 
+#[derive(Deserialize, ToSchema)]
+pub struct BankAccountChanges {
+    pub version: i32,
+    pub name: Name,
+}
+
 /// Answers 404 for a bank account outside the member's entities.
 pub async fn get_bank_account(tx: &mut ReadTransaction, id: Uuid) -> ApiResult<BankAccount> {
     let entity_ids = tx.access().list_entity_ids();
@@ -91,6 +97,20 @@ pub async fn create_bank_account(tx: &mut WriteTransaction, input: &NewBankAccou
     let event = NewEvent::new(AuditAction::Create, RecordType::BankAccount, id, &bank_account.name);
     tx.record_event(event.with_entity(entity.id).with_after(&bank_account));
     Ok(bank_account)
+}
+
+pub async fn update_bank_account(
+    tx: &mut WriteTransaction,
+    id: Uuid,
+    changes: &BankAccountChanges,
+) -> ApiResult<BankAccount> {
+    let before = get_bank_account(tx, id).await?;
+    check_version(before.version, changes.version)?;
+    queries::rename_bank_account(tx, id, &changes.name).await?;
+    let after = get_bank_account(tx, id).await?;
+    let event = NewEvent::new(AuditAction::Update, RecordType::BankAccount, id, &after.name);
+    tx.record_event(event.with_entity(after.entity_id).with_before(&before).with_after(&after));
+    Ok(after)
 }
 
 /// An account with the catch-all subtype of its type becomes a cash or credit card account.

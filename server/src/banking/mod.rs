@@ -1,9 +1,22 @@
-//! Bank and credit card accounts.
+//! Bank and credit card accounts, their statements and their reconciliation. `bank_matching` builds on it.
 
 mod bank_accounts;
 mod bank_lines;
+pub mod ledger_lines;
+pub mod matches;
+mod overview;
 mod queries;
-pub mod routes;
+mod reconciliations;
+mod routes;
+pub mod statements;
 
 pub use bank_accounts::{BankAccount, BankAccountKind, get_bank_account};
 pub use bank_lines::build_bank_lines;
+pub use overview::{ReconciliationState, count_unmatched_lines, list_reconciliation_states};
+pub use reconciliations::{build_reconciliation_report, find_reconciled_date};
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    routes::register_routes(config);
+    reconciliations::routes::register_routes(config);
+}

@@ -70,3 +70,10 @@ pub async fn insert_bank_account(
     .await?;
     Ok(())
 }
+
+pub async fn rename_bank_account(tx: &mut WriteTransaction, id: Uuid, name: &str) -> Result<()> {
+    sqlx::query!("UPDATE bank_accounts SET name = $2, version = version + 1 WHERE id = $1", id, name)
+        .execute(tx.db())
+        .await?;
+    Ok(())
+}

@@ -6,15 +6,13 @@ use serde_json::json;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{importer::Outcome, kinds::ImportKind, table::shorten};
+use super::{importer::Outcome, kinds::ImportKind};
 use crate::{
     audit::{AuditAction, NewEvent, RecordType},
     error::ApiResult,
     http::{EntityScope, MemberReference, PageQuery, define_page, split_page},
     transaction::{ReadTransaction, WriteTransaction},
 };
-
-const MAX_FILE_NAME_LENGTH: usize = 200;
 
 define_page!(PastImportPage, PastImport);
 
@@ -38,14 +36,13 @@ pub struct PastImport {
 pub struct NewImport<'a> {
     pub kind: ImportKind,
     pub entity_id: Option<Uuid>,
-    pub file_name: Option<&'a str>,
+    pub file_name: Option<String>,
     pub outcome: &'a Outcome,
 }
 
 pub async fn record_import(tx: &mut WriteTransaction, import: NewImport<'_>) -> ApiResult<()> {
     let NewImport { kind, entity_id, file_name, outcome } = import;
     let id = Uuid::now_v7();
-    let file_name = file_name.map(|name| shorten(name, MAX_FILE_NAME_LENGTH));
     sqlx::query!(
         "INSERT INTO imports (id, organization_id, entity_id, kind, file_name, imported_count, skipped_count,
             first_date, last_date, created_by, created_at)

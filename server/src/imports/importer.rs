@@ -9,19 +9,43 @@ use uuid::Uuid;
 
 use super::{
     preview::{ImportSection, ImportTotal},
+    query::ImportQuery,
     refusal::Refusal,
-    table::{Schema, Table},
+    table::{ReadOptions, Schema, Table},
 };
 use crate::{
     access::{Entity, Permission},
     error::{ApiError, ApiResult},
     progress::Progress,
-    transaction::WriteTransaction,
+    transaction::{ReadTransaction, WriteTransaction},
 };
 
 pub trait Importer {
     const DEFINITION: &'static Definition;
     type Record: Send + 'static;
+
+    /// By default the records go into the entity, in its base currency.
+    async fn resolve_target(
+        tx: &mut ReadTransaction,
+        entity_id: Option<Uuid>,
+        _: &ImportQuery,
+    ) -> ApiResult<ImportTarget> {
+        let currency = match entity_id {
+            Some(entity_id) => tx.get_entity(entity_id)?.base_currency,
+            None => tx.access().group_currency.unwrap_or(Currency::USD),
+        };
+        Ok(ImportTarget { currency, saved_settings: None })
+    }
+
+    /// By default the file is CSV or XLSX, and its rows go to `parse_records`.
+    fn read_file(bytes: &[u8], options: &ReadOptions, currency: Currency) -> ApiResult<(Table, Vec<Self::Record>)> {
+        let mut table =
+            Table::read(bytes, &Self::DEFINITION.schema, options).map_err(|refusal| refusal.into_api_error(None))?;
+        match table.prepare(options).and_then(|()| Self::parse_records(&table, currency)) {
+            Ok(records) => Ok((table, records)),
+            Err(refusal) => Err(refusal.into_api_error(Some(&table))),
+        }
+    }
 
     /// Checks everything that needs no database. It runs off the request thread and before any lock is taken.
     fn parse_records(table: &Table, currency: Currency) -> Result<Vec<Self::Record>, Refusal>;
@@ -47,7 +71,15 @@ pub struct Definition {
     pub template: &'static str,
 }
 
+pub struct ImportTarget {
+    /// The currency of the file's amounts.
+    pub currency: Currency,
+    /// What the kind remembered of its last file, in its own form.
+    pub saved_settings: Option<serde_json::Value>,
+}
+
 pub struct ImportContext<'a> {
+    pub query: &'a ImportQuery,
     pub table: &'a Table,
     pub entity_id: Option<Uuid>,
     pub progress: &'a Progress,

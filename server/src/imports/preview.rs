@@ -33,6 +33,9 @@ pub struct ImportLayout {
     pub leading_rows: Vec<ImportRowText>,
     pub row_count: usize,
     pub columns: Vec<ImportColumn>,
+    /// True for a format such as OFX, whose columns need no mapping.
+    pub has_fixed_columns: bool,
+    pub flips_signs: bool,
 }
 
 #[derive(Debug, Serialize, ToSchema)]
@@ -153,6 +156,8 @@ pub fn build_layout(table: &Table) -> ImportLayout {
         leading_rows: table.list_leading_rows(LEADING_ROW_COUNT).map(describe_row).collect(),
         row_count: table.row_count(),
         columns: table.columns().iter().map(describe_column).collect(),
+        has_fixed_columns: table.has_fixed_columns,
+        flips_signs: table.flips_signs,
     }
 }
 

@@ -3,12 +3,15 @@
 use ledgerspan_domain::parsing::{date::DateOrder, number::DecimalSeparator};
 use serde::Deserialize;
 use utoipa::IntoParams;
+use uuid::Uuid;
 
-use super::table::ReadOptions;
+use super::table::{ReadOptions, shorten};
 use crate::{
     error::{ApiError, ApiResult},
     http::EntityScope,
 };
+
+const MAX_FILE_NAME_LENGTH: usize = 200;
 
 #[derive(Deserialize, IntoParams)]
 #[serde(rename_all = "camelCase")]
@@ -18,13 +21,15 @@ pub struct ImportQuery {
     #[serde(default)]
     #[param(value_type = Option<String>)]
     pub entity: EntityScope,
+    /// The account that a `bank-statement` is imported into.
+    pub bank_account: Option<Uuid>,
     /// Takes the same path, rolls back and adds `preview` to the response.
     #[serde(default)]
     #[param(required = false)]
     pub dry_run: bool,
     /// Shown in the history and the audit trail.
-    pub file_name: Option<String>,
-    /// The workbook's sheet, when several have data.
+    file_name: Option<String>,
+    /// The workbook's sheet, when several have data; or the account number, when an OFX or camt.053 file has several.
     sheet: Option<String>,
     /// The row number of the column names, or 0 when the file has none.
     header_row: Option<u32>,
@@ -34,9 +39,15 @@ pub struct ImportQuery {
     date_order: Option<DateOrder>,
     #[param(inline)]
     decimal_separator: Option<DecimalSeparator>,
+    /// For a `bank-statement` that shows money out as positive.
+    flip_signs: Option<bool>,
 }
 
 impl ImportQuery {
+    pub fn get_file_name(&self) -> Option<String> {
+        self.file_name.as_deref().map(|name| shorten(name, MAX_FILE_NAME_LENGTH))
+    }
+
     pub fn to_read_options(&self) -> ApiResult<ReadOptions> {
         Ok(ReadOptions {
             sheet: self.sheet.clone(),
@@ -44,6 +55,8 @@ impl ImportQuery {
             mapping: self.mapping.as_deref().map(parse_mapping).transpose()?,
             date_order: self.date_order,
             decimal_separator: self.decimal_separator,
+            flips_signs: self.flip_signs,
+            saved_settings: None,
         })
     }
 }

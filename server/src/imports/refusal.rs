@@ -3,6 +3,7 @@
 use std::fmt;
 
 use actix_web::http::StatusCode;
+use ledgerspan_domain::bank_statement::StatementError;
 use serde::Serialize;
 use utoipa::ToSchema;
 
@@ -38,6 +39,10 @@ pub enum FileError {
     NoRows,
     #[error("This file has no amounts. Fill them in, or choose the column that holds them.")]
     NoAmounts,
+    #[error("This statement has no booked transactions.")]
+    NoTransactions,
+    #[error(transparent)]
+    Statement(StatementError),
     #[error("This kind of file can't be imported. Save it as CSV or XLSX and choose it again.")]
     UnsupportedFormat,
     #[error("This file can't be read as text. Save it as CSV (UTF-8) or XLSX and choose it again.")]

@@ -81,7 +81,7 @@ async fn get_import_template(caller: Caller, path: web::Path<ImportPath>) -> Api
         .body(definition.template))
 }
 
-/// Import a CSV or XLSX file, all or nothing. With an `X-Request-Id` header, `/progress/{requestId}` reports progress.
+/// Import a file, all or nothing. With an `X-Request-Id` header, `/progress/{requestId}` reports progress.
 #[utoipa::path(
     tag = "imports",
     params(ImportPath, ImportQuery),

@@ -12,7 +12,7 @@ use uuid::Uuid;
 
 use super::{
     history::{self, NewImport},
-    importer::{Definition, ImportContext, Importer, Outcome},
+    importer::{Definition, ImportContext, ImportTarget, Importer, Outcome},
     kinds::ImportKind,
     preview::{ImportPreview, build_preview},
     query::ImportQuery,
@@ -61,20 +61,20 @@ pub async fn run_import<I: Importer>(request: ImportRequest) -> ApiResult<Import
     let permission = I::DEFINITION.permission;
     let entity_id = get_entity_id(I::DEFINITION, query.entity)?;
     let lock = entity_id.map_or(Lock::Organization, Lock::Entity);
-    let access = caller.read(Requirement::Membership).await?.access();
-    if let Err(error) = access.require(permission) {
+    let mut tx = caller.read(Requirement::Membership).await?;
+    if let Err(error) = tx.access().require(permission) {
+        drop(tx);
         // The write path audits the refusal.
         return caller.write(permission, lock, async |_| Err::<(), _>(error)).await.map(Either::Left);
     }
-    let currency = match entity_id {
-        Some(entity_id) => access.get_entity(entity_id)?.base_currency,
-        None => access.group_currency.unwrap_or(Currency::USD),
-    };
+    let ImportTarget { currency, saved_settings } = I::resolve_target(&mut tx, entity_id, &query).await?;
+    drop(tx);
 
     progress.report("Reading the file", 0, 0);
-    let (table, records) = read_records::<I>(bytes, query.to_read_options()?, currency).await?;
+    let (table, records) =
+        read_records::<I>(bytes, ReadOptions { saved_settings, ..query.to_read_options()? }, currency).await?;
 
-    let context = ImportContext { table: &table, entity_id, progress: &progress };
+    let context = ImportContext { query: &query, table: &table, entity_id, progress: &progress };
     let store_records = async |tx: &mut WriteTransaction| {
         I::store_records(tx, &context, records).await.map_err(|refusal| refusal.into_api_error(Some(&table)))
     };
@@ -86,7 +86,7 @@ pub async fn run_import<I: Importer>(request: ImportRequest) -> ApiResult<Import
     }
     let reply = caller.write(permission, lock, async |tx| {
         let outcome = store_records(tx).await?;
-        let file_name = query.file_name.as_deref();
+        let file_name = query.get_file_name();
         history::record_import(tx, NewImport { kind, entity_id, file_name, outcome: &outcome }).await?;
         Ok(ImportResult::new(&outcome))
     });
@@ -107,15 +107,11 @@ async fn read_records<I: Importer>(
     currency: Currency,
 ) -> ApiResult<(Table, Vec<I::Record>)> {
     let permit = READ_PERMITS.acquire().await.map_err(ApiError::internal)?;
-    let (schema, parse_records) = (&I::DEFINITION.schema, I::parse_records as fn(&Table, Currency) -> _);
+    let read_file = I::read_file as fn(&[u8], &ReadOptions, Currency) -> _;
     web::block(move || {
         // The thread keeps the permit, since it runs on after a client disconnects.
         let _permit = permit;
-        let mut table = Table::read(&bytes, schema, &options).map_err(|refusal| refusal.into_api_error(None))?;
-        match table.prepare(&options).and_then(|()| parse_records(&table, currency)) {
-            Ok(records) => Ok((table, records)),
-            Err(refusal) => Err(refusal.into_api_error(Some(&table))),
-        }
+        read_file(&bytes, &options, currency)
     })
     .await?
 }

@@ -58,6 +58,7 @@ pub async fn reverse_entry(
         .await?;
     // A void entry no longer depends on others, such as those whose lines it reclassified.
     remove_void_restrictions(tx, entry_id).await?;
+    release_bank_clearings(tx, entry_id).await?;
     let event = NewEvent::new(AuditAction::Void, RecordType::JournalEntry, entry_id, label)
         .with_entity(entity.id)
         .with_before(&json!({"status": "posted"}))
@@ -102,6 +103,18 @@ pub async fn add_void_restriction(
 
 pub async fn remove_void_restrictions(tx: &mut WriteTransaction, record_id: Uuid) -> ApiResult<()> {
     sqlx::query!("DELETE FROM journal_void_restrictions WHERE record_id = $1", record_id).execute(tx.db()).await?;
+    Ok(())
+}
+
+/// A void entry explains no bank line. A finished reconciliation's restriction has refused the void before this.
+async fn release_bank_clearings(tx: &mut WriteTransaction, entry_id: Uuid) -> ApiResult<()> {
+    sqlx::query!(
+        "WITH clearing AS (DELETE FROM bank_clearings WHERE entry_id = $1 RETURNING match_id)
+         DELETE FROM bank_matches WHERE id IN (SELECT match_id FROM clearing)",
+        entry_id,
+    )
+    .execute(tx.db())
+    .await?;
     Ok(())
 }
 

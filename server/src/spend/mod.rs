@@ -18,6 +18,7 @@ pub use bills::{
 };
 pub use commitments::consume_commitment;
 pub use model::{Line as BillLine, SpendStatus};
+pub use reimbursements::{NewReimbursementBatch, pay_batch};
 pub use requests::{SpendAction, check_action};
 pub use storage::load_request;
 use utoipa_actix_web::service_config::ServiceConfig;

@@ -4,6 +4,7 @@ mod support;
 
 mod access;
 mod audit;
+mod banking;
 mod budgets;
 mod close;
 mod group;

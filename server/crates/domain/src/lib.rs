@@ -4,6 +4,8 @@ pub mod account;
 pub mod aging;
 pub mod approval;
 pub mod balancing;
+pub mod bank_matching;
+pub mod bank_statement;
 pub mod calendar;
 pub mod close;
 pub mod currency;

@@ -1,6 +1,7 @@
 //! The catalogue of import kinds. To add one, implement `Importer` in a file of its own and add a row below.
 
 mod accounts;
+mod bank_statement;
 mod budgets;
 mod fx_rates;
 mod journals;
@@ -47,6 +48,7 @@ macro_rules! define_import_kinds {
 define_import_kinds! {
     Accounts = "accounts", accounts::AccountImporter;
     Journals = "journals", journals::JournalImporter;
+    BankStatement = "bank-statement", bank_statement::StatementImporter;
     FxRates = "fx-rates", fx_rates::RateImporter;
     Budgets = "budgets", budgets::BudgetImporter;
     Customers = "customers", parties::CustomerImporter;

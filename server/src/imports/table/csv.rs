@@ -9,6 +9,7 @@ use super::{
 
 const DELIMITERS: &[u8] = b",;\t|";
 const SNIFFED_BYTE_COUNT: usize = 32_768;
+const SEMICOLON_CHECK_LINE_COUNT: usize = 20;
 
 pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     let text = decode_text(bytes)?;
@@ -43,7 +44,7 @@ pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     Ok(grid)
 }
 
-fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
+pub fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
     detector.feed(bytes, true);
     let (text, _, had_errors) = detector.guess(None, Utf8Detection::Allow).decode(bytes);
@@ -54,11 +55,19 @@ fn detect_delimiter(text: &str) -> u8 {
     let sample = &text[..text.floor_char_boundary(SNIFFED_BYTE_COUNT)];
     // Excel reads a first line such as `sep=;`.
     let declared_delimiter = sample.strip_prefix("sep=").and_then(|rest| rest.bytes().next());
-    let table = skip_title_lines(sample).as_bytes();
+    let table = skip_title_lines(sample);
     declared_delimiter
-        .or_else(|| csv_nose::Sniffer::new().sniff_bytes(table).ok().map(|file| file.dialect.delimiter))
+        .or_else(|| has_semicolon_columns(table).then_some(b';'))
+        .or_else(|| csv_nose::Sniffer::new().sniff_bytes(table.as_bytes()).ok().map(|file| file.dialect.delimiter))
         .filter(|delimiter| DELIMITERS.contains(delimiter))
         .unwrap_or(b',')
+}
+
+/// Without a header, one decimal comma in every row looks like a delimiter to the sniffer. Every line of such a table
+/// has semicolons between at least three fields, and its first field has no other delimiter.
+fn has_semicolon_columns(table: &str) -> bool {
+    let is_row = |line: &str| matches!(line.splitn(3, ';').collect::<Vec<_>>()[..], [first, _, _] if !first.contains([',', '\t', '|']));
+    table.lines().filter(|line| !line.is_empty()).take(SEMICOLON_CHECK_LINE_COUNT).all(is_row)
 }
 
 /// A title misleads the sniffer. It has less than half as many delimiter characters as the median line.

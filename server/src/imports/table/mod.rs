@@ -13,14 +13,15 @@ mod workbook;
 
 use ledgerspan_domain::parsing::{date::DateOrder, number::DecimalSeparator};
 
-use self::{
-    grid::{Grid, HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT},
-    workbook::Workbook,
-};
 pub use self::{
+    csv::decode_text,
     header::{Column, ColumnRole, split_currency},
     row::{Row, quote, shorten},
     schema::{Field, MatrixLayout, Schema, ValueType},
+};
+use self::{
+    grid::{Cell, CellType, Grid, HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT},
+    workbook::Workbook,
 };
 use super::refusal::{FileError, ImportQuestion, ImportQuestionOption, Refusal, RowError, RowErrors};
 
@@ -34,6 +35,9 @@ pub struct ReadOptions {
     pub mapping: Option<Vec<(String, usize)>>,
     pub date_order: Option<DateOrder>,
     pub decimal_separator: Option<DecimalSeparator>,
+    pub flips_signs: Option<bool>,
+    /// The choices for an earlier file, for a kind that remembers them.
+    pub saved_settings: Option<serde_json::Value>,
 }
 
 pub struct Table {
@@ -44,12 +48,37 @@ pub struct Table {
     data_row_indexes: Vec<usize>,
     /// Total rows, repeated headers and footers.
     ignored_row_indexes: Vec<usize>,
+    pub has_fixed_columns: bool,
+    /// Set and applied by the kinds that offer it.
+    pub flips_signs: bool,
 }
 
 impl Table {
     /// Finds the header, maps the columns and selects the data rows. Call `prepare` before reading values.
     pub fn read(bytes: &[u8], schema: &'static Schema, options: &ReadOptions) -> Result<Self, Refusal> {
-        let grid = read_grid(bytes, schema, options)?;
+        Self::from_grid(read_grid(bytes, schema, options)?, schema, options)
+    }
+
+    /// A prepared table with one column for each of `fields`, from ISO dates and numbers with a decimal point.
+    pub fn from_rows(
+        schema: &'static Schema,
+        fields: &[Field],
+        rows: impl Iterator<Item = Vec<String>>,
+    ) -> Result<Self, Refusal> {
+        let mut grid = Grid::default();
+        let header = fields.iter().map(|field| field.label.to_owned()).collect();
+        // The header is row 0, so that a row has the number of its record.
+        for (row, row_number) in std::iter::once(header).chain(rows).zip(0..) {
+            for (column_index, text) in row.iter().enumerate() {
+                grid.push_cell(row_number, Cell { column_index, text, cell_type: CellType::Number })?;
+            }
+        }
+        let mapping = fields.iter().zip(0..).map(|(field, index)| (field.key.to_owned(), index)).collect();
+        let options = ReadOptions { mapping: Some(mapping), ..ReadOptions::default() };
+        Ok(Self { has_fixed_columns: true, ..Self::from_grid(grid, schema, &options)? })
+    }
+
+    fn from_grid(grid: Grid, schema: &'static Schema, options: &ReadOptions) -> Result<Self, Refusal> {
         if grid.row_count() == 0 {
             return Err(FileError::Empty.into());
         }
@@ -59,7 +88,20 @@ impl Table {
         if data_row_indexes.len() > MAX_ROW_COUNT {
             return Err(FileError::TooManyRows.into());
         }
-        Ok(Self { schema, grid, header_row_index, columns, data_row_indexes, ignored_row_indexes })
+        Ok(Self {
+            schema,
+            grid,
+            header_row_index,
+            columns,
+            data_row_indexes,
+            ignored_row_indexes,
+            has_fixed_columns: false,
+            flips_signs: false,
+        })
+    }
+
+    pub fn assign_column(&mut self, index: usize, field: &'static Field) {
+        self.columns[index].role = ColumnRole::Field(field);
     }
 
     /// Checks that the table is complete, and decides how each column spells its dates or numbers.

@@ -10,5 +10,6 @@ mod settlement;
 mod types;
 
 pub use adjustments::apply_credit_to_original;
+pub use allocation::AllocationInput;
 pub use cash::{NewPayment, create_payment};
 pub use types::{Payment, PaymentKind, PaymentMethod};

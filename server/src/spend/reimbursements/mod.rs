@@ -5,3 +5,6 @@ mod queries;
 pub mod routes;
 mod service;
 mod types;
+
+pub use service::pay_batch;
+pub use types::NewReimbursementBatch;

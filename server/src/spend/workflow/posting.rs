@@ -6,7 +6,7 @@ use uuid::Uuid;
 
 use crate::{
     access::Entity,
-    banking::build_bank_lines,
+    banking::{build_bank_lines, matches::match_linked_line},
     error::ApiResult,
     ledger::{Dimensions, EntrySource, NewEntry, NewLine, get_first_open_date, post_entry},
     spend::model::Request,
@@ -52,7 +52,9 @@ async fn post_debits(
         party_id: request.content.vendor_id,
         ..NewEntry::new(EntrySource::Expense, Some(request.id), date, lines).with_memo(&request.content.description)
     };
-    Ok(post_entry(tx, entity.id, &entry).await?.id)
+    let posted = post_entry(tx, entity.id, &entry).await?;
+    match_linked_line(tx, request.id, &posted).await?;
+    Ok(posted.id)
 }
 
 /// A reimbursement is owed in the base currency. An expense leaves its payment account in that account's currency.

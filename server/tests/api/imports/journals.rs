@@ -127,3 +127,16 @@ async fn entry_that_needs_a_second_person_is_refused() {
     organization.admin.patch(&format!("/posting-rules/{}", organization.entity_id), rule).await.expect_status(200);
     import(&organization, "journals", RENT_ENTRY).await.expect_error(409, "second_person_required");
 }
+
+#[tokio::test]
+async fn entry_number_with_a_thousands_mark_repeats_the_plain_number() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let grouped_first = ["\"9,001\",2026-03-02,6110,5,", "\"9,001\",2026-03-02,1010,,5"];
+    let plain_first = ["9002,2026-03-02,6110,7,", "9002,2026-03-02,1010,,7"];
+    import_rows(&organization, &[grouped_first, plain_first].concat()).await.expect_status(200);
+
+    let plain_second = ["9001,2026-03-02,6110,5,", "9001,2026-03-02,1010,,5"];
+    let grouped_second = ["\"9,002\",2026-03-02,6110,7,", "\"9,002\",2026-03-02,1010,,7"];
+    let result = import_rows(&organization, &[plain_second, grouped_second].concat()).await.expect_status(200);
+    assert_eq!(result, json!({"importedCount": 0, "skippedCount": 2}));
+}

@@ -24,7 +24,7 @@ use crate::support::TestApp;
 
 #[test]
 fn every_operation_has_one_row() {
-    let count_rows = |operation: &Operation| ROWS.iter().filter(|row| row.operation_id == operation.id).count();
+    let count_rows = |operation: &Operation| ROWS.iter().filter(|row| row.name == operation.id).count();
     let operation_ids: Vec<_> =
         list_operations().filter(|operation| count_rows(operation) != 1).map(|operation| operation.id).collect();
     assert!(operation_ids.is_empty(), "expected one row in tests/api/permissions/rows for each of {operation_ids:#?}");

@@ -119,7 +119,7 @@ impl<'a> Scenario<'a> {
         let request = self.build_request(row, body_changes).await?;
         let response = request.send(&self.scope.users[&actor.unwrap_or(row.seeding_actor)].client).await;
         ensure!(response.status < 300, "prerequisite={operation_id} status={} body={}", response.status, response.body);
-        self.responses.insert(row.operation_id, response.body.clone());
+        self.responses.insert(row.name, response.body.clone());
         Ok(response.body)
     }
 }

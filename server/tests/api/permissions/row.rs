@@ -35,6 +35,8 @@ pub const ADMIN_ONLY: &[Actor] = &[];
 
 pub struct Row {
     pub operation_id: &'static str,
+    /// What prerequisites and placeholders call the row. It defaults to `operation_id`.
+    pub name: &'static str,
     pub allowed_actors: Vec<Actor>,
     pub prerequisites: Vec<(&'static str, Value)>,
     pub seeding_actor: Actor,
@@ -53,6 +55,7 @@ impl Row {
     pub fn new(operation_id: &'static str, roles: &[Actor]) -> Self {
         Self {
             operation_id,
+            name: operation_id,
             allowed_actors: [&[Admin], roles].concat(),
             prerequisites: Vec::new(),
             seeding_actor: Owner,
@@ -83,6 +86,11 @@ impl Row {
         let path = format!("{}/tests/api/{test_module}", env!("CARGO_MANIFEST_DIR"));
         assert!(std::path::Path::new(&path).exists(), "operation={operation_id} names a missing file: {path}");
         Self { is_tested_elsewhere: true, ..Self::new(operation_id, &[]) }
+    }
+
+    /// Makes this a further row of its operation, such as another import kind.
+    pub fn with_name(self, name: &'static str) -> Self {
+        Self { name, ..self }
     }
 
     /// The member of the other entity may call it too, though its response must still hide this entity.

@@ -121,7 +121,7 @@ fn parse_magnitude(text: &str, separator: DecimalSeparator) -> Option<Decimal> {
 }
 
 /// Accepts groups of three digits, and the Indian `12,34,567`.
-fn remove_thousands_marks(integer: &str) -> Option<String> {
+pub fn remove_thousands_marks(integer: &str) -> Option<String> {
     let mark = integer.chars().find(|character| !character.is_ascii_digit()).filter(|mark| ",. '".contains(*mark))?;
     let groups: Vec<&str> = integer.split(mark).collect();
     let [first_group, middle_groups @ .., last_group] = groups.as_slice() else { return None };

@@ -3,6 +3,7 @@
 mod account;
 mod administration;
 mod audit;
+mod banking;
 mod budgets;
 mod close;
 mod group;
@@ -26,6 +27,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     account::list_rows,
     administration::list_rows,
     audit::list_rows,
+    banking::list_rows,
     invoice_delivery::list_rows,
     invoicing::list_rows,
     jobs::list_rows,
@@ -44,6 +46,6 @@ const AREAS: &[fn() -> Vec<Row>] = &[
 pub static ROWS: LazyLock<Vec<Row>> = LazyLock::new(|| AREAS.iter().flat_map(|list_rows| list_rows()).collect());
 
 pub fn get_row(operation_id: &str) -> &'static Row {
-    let row = ROWS.iter().find(|row| row.operation_id == operation_id);
+    let row = ROWS.iter().find(|row| row.name == operation_id);
     row.unwrap_or_else(|| panic!("operation={operation_id} has no row"))
 }

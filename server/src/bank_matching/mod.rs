@@ -1,0 +1,20 @@
+//! Explaining each bank line with the books: suggestions, matches, the postings that a line can make, and rules.
+
+mod acceptance;
+mod actions;
+mod candidates;
+mod lines;
+mod postings;
+mod routes;
+mod rule_routes;
+mod rules;
+mod settlements;
+mod storage;
+mod suggestions;
+
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    routes::register_routes(config);
+    rule_routes::register_routes(config);
+}

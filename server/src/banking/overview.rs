@@ -1,0 +1,140 @@
+//! Where each bank account stands: its balances, its unmatched lines and how far it is reconciled.
+
+use std::collections::HashMap;
+
+use chrono::NaiveDate;
+use rust_decimal::Decimal;
+use serde::Serialize;
+use utoipa::ToSchema;
+use uuid::Uuid;
+
+use super::{BankAccount, statements::compute_statement_balances};
+use crate::{access::Permission, database::collect_column, error::ApiResult, transaction::ReadTransaction};
+
+#[derive(Clone, Copy, Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub enum BankAccountAction {
+    Edit,
+    Import,
+    Reconcile,
+}
+
+/// Amounts are in the account's currency, and negative for money owed.
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct BankAccountOverview {
+    #[serde(flatten)]
+    pub account: BankAccount,
+    pub ledger_balance: Decimal,
+    /// The latest balance that a statement or reconciliation stated, with the lines since. Absent when none did.
+    pub statement_balance: Option<Decimal>,
+    pub statement_date: Option<NaiveDate>,
+    pub has_lines: bool,
+    pub unmatched_count: i64,
+    pub reconciled_through: Option<NaiveDate>,
+    pub open_reconciliation_id: Option<Uuid>,
+    pub allowed_actions: Vec<BankAccountAction>,
+}
+
+/// One bank account as of a date.
+pub struct ReconciliationState {
+    pub bank_account_id: Uuid,
+    pub name: String,
+    /// Whether it has a journal line or a bank line up to the date. Without one there is nothing to reconcile.
+    pub has_activity: bool,
+    /// The date of its latest finished reconciliation.
+    pub reconciled_through: Option<NaiveDate>,
+    /// The first finished reconciliation that covers the date, for `build_reconciliation_report`.
+    pub reconciliation_id: Option<Uuid>,
+}
+
+impl ReconciliationState {
+    pub fn is_reconciled(&self) -> bool {
+        self.reconciliation_id.is_some() || !self.has_activity
+    }
+}
+
+pub async fn describe_accounts(
+    tx: &mut ReadTransaction,
+    accounts: Vec<BankAccount>,
+) -> ApiResult<Vec<BankAccountOverview>> {
+    let ids = collect_column(&accounts, |account| account.id);
+    let rows = sqlx::query!(
+        r#"SELECT
+               CASE WHEN account.currency IS NULL
+                   THEN (SELECT sum(debit - credit) FROM account_period_totals WHERE account_id = account.id)
+                   ELSE (SELECT sum(amount) FROM journal_lines WHERE account_id = account.id)
+               END AS ledger_balance,
+               EXISTS (SELECT FROM bank_lines WHERE bank_account_id = bank.id) AS "has_lines!",
+               (SELECT count(*) FROM bank_lines
+                WHERE bank_account_id = bank.id AND match_id IS NULL AND NOT is_excluded) AS "unmatched_count!",
+               (SELECT max(period_end) FROM reconciliations
+                WHERE bank_account_id = bank.id AND status = 'done') AS reconciled_through,
+               (SELECT id FROM reconciliations WHERE bank_account_id = bank.id AND status = 'open') AS open_id
+           FROM unnest($1::uuid[]) WITH ORDINALITY requested (id, position)
+           JOIN bank_accounts bank USING (id) JOIN accounts account ON account.id = bank.ledger_account_id
+           ORDER BY position"#,
+        &ids,
+    )
+    .fetch_all(tx.db())
+    .await?;
+    let balances = compute_statement_balances(tx, &ids, None).await?;
+    let actions = [
+        (BankAccountAction::Edit, Permission::BankingManage),
+        (BankAccountAction::Import, Permission::ReconciliationsEdit),
+        (BankAccountAction::Reconcile, Permission::ReconciliationsEdit),
+    ];
+    let access = tx.access();
+    let allowed_actions: Vec<BankAccountAction> =
+        actions.into_iter().filter(|(_, needed)| access.has_permission(*needed)).map(|(action, _)| action).collect();
+
+    let overviews = accounts.into_iter().zip(rows).map(|(account, row)| BankAccountOverview {
+        ledger_balance: account.currency.round(row.ledger_balance.unwrap_or_default()),
+        statement_balance: balances.get(&account.id).map(|balance| account.currency.round(balance.amount)),
+        statement_date: balances.get(&account.id).map(|balance| balance.date),
+        has_lines: row.has_lines,
+        unmatched_count: row.unmatched_count,
+        reconciled_through: row.reconciled_through,
+        open_reconciliation_id: row.open_id,
+        allowed_actions: allowed_actions.clone(),
+        account,
+    });
+    Ok(overviews.collect())
+}
+
+/// The entity's bank accounts, oldest first, with whether each is reconciled through `date`.
+pub async fn list_reconciliation_states(
+    tx: &mut ReadTransaction,
+    entity_id: Uuid,
+    date: NaiveDate,
+) -> ApiResult<Vec<ReconciliationState>> {
+    let entity = tx.get_entity(entity_id)?;
+    let states = sqlx::query_as!(
+        ReconciliationState,
+        r#"SELECT id AS bank_account_id, name,
+               EXISTS (SELECT FROM journal_lines WHERE account_id = bank.ledger_account_id AND date <= $2)
+                   OR EXISTS (SELECT FROM bank_lines WHERE bank_account_id = bank.id AND date <= $2 AND NOT is_excluded)
+                   AS "has_activity!",
+               (SELECT max(period_end) FROM reconciliations
+                WHERE bank_account_id = bank.id AND status = 'done') AS reconciled_through,
+               (SELECT id FROM reconciliations WHERE bank_account_id = bank.id AND status = 'done' AND period_end >= $2
+                ORDER BY period_end LIMIT 1) AS reconciliation_id
+           FROM bank_accounts bank WHERE entity_id = $1 ORDER BY id"#,
+        entity.id,
+        date,
+    );
+    Ok(states.fetch_all(tx.db()).await?)
+}
+
+/// The number of unmatched bank lines by entity ID. An entity with none is left out.
+pub async fn count_unmatched_lines(tx: &mut ReadTransaction, entity_ids: &[Uuid]) -> ApiResult<HashMap<Uuid, i64>> {
+    let rows = sqlx::query!(
+        r#"SELECT bank.entity_id, count(*) AS "line_count!"
+           FROM bank_accounts bank JOIN bank_lines line ON line.bank_account_id = bank.id
+           WHERE bank.entity_id = ANY($1) AND match_id IS NULL AND NOT is_excluded GROUP BY 1"#,
+        entity_ids,
+    )
+    .fetch_all(tx.db())
+    .await?;
+    Ok(rows.into_iter().map(|row| (row.entity_id, row.line_count)).collect())
+}

@@ -1,0 +1,10 @@
+//! Agreeing a bank account's books with a statement balance.
+
+mod clearing;
+mod model;
+mod report;
+pub mod routes;
+mod service;
+
+pub use report::build_reconciliation_report;
+pub use service::find_reconciled_date;

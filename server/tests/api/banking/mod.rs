@@ -1,0 +1,5 @@
+mod fixture;
+mod matching;
+mod postings;
+mod reconciliations;
+mod statements;
