@@ -58,8 +58,8 @@ const SAVED_VIEW: ProfitView = {
 
 const VIEWS: Record<string, ProfitabilityReport> = {
   pivot: createView({
-    columns: [{ key: 'panel', label: 'LED panel', type: 'amount', range: MARCH }],
-    rows: [createRow('alder', 'Alder Clinics', { panel: '5000.00' })],
+    columns: [{ key: 'panel', label: 'LED panel', type: 'amount', range: MARCH }, { key: 'others', label: 'Others', type: 'amount', range: MARCH }],
+    rows: [createRow('alder', 'Alder Clinics', { panel: '5000.00', others: '40.00' })],
   }),
   bridge: createView({
     headline: 'Net income rose by USD 600.00 against Mar 2025, mainly because of volume (USD 600.00).',

@@ -1,4 +1,5 @@
-//! A job's budget against its actuals. Costs are never split more finely than by month, which keeps cost rates hidden.
+//! A job's budget against its actuals. Labor cost divided by hours can be one person's cost rate, so hours need the
+//! cost rate permission.
 
 use chrono::NaiveDate;
 use ledgerspan_domain::{
@@ -51,10 +52,11 @@ pub struct JobPerformance {
     cost: JobBudgetLine,
     /// The margin that the budgets plan. Absent unless both revenue and cost have one.
     planned: Option<JobActuals>,
-    /// The quantity of the job's lines on the Job labor account, from timesheets and journals.
-    hours: Decimal,
-    billable_hours: Decimal,
-    /// From timesheets. Empty unless the member may see everyone's time.
+    /// The quantity of the job's lines on the Job labor account, from timesheets and journals. Absent, like
+    /// `billableHours`, without `cost_rates.view`.
+    hours: Option<Decimal>,
+    billable_hours: Option<Decimal>,
+    /// From timesheets. Empty unless the member may see both cost rates and everyone's time.
     member_hours: Vec<JobMemberHours>,
     /// Every month from the first posting to the last.
     months: Vec<JobMonth>,
@@ -93,7 +95,8 @@ pub async fn get_performance(tx: &mut ReadTransaction, job: &JobDetails) -> ApiR
         JobBudgetLine { budget, actual, committed, remaining }
     };
     let billable_hours = timesheets.iter().map(|totals| totals.billable_hours).sum::<Decimal>().normalize();
-    let shows_members = tx.access().has_permission(Permission::TimeView);
+    let shows_hours = tx.access().has_permission(Permission::CostRatesView);
+    let shows_members = shows_hours && tx.access().has_permission(Permission::TimeView);
     let member_hours = timesheets.into_iter().filter(|_| shows_members).map(|totals| JobMemberHours {
         member: MemberReference { user_id: totals.user_id, name: totals.name },
         hours: totals.hours.normalize(),
@@ -109,8 +112,8 @@ pub async fn get_performance(tx: &mut ReadTransaction, job: &JobDetails) -> ApiR
             .budget_revenue
             .zip(job.budget_cost)
             .map(|(revenue, cost)| JobActuals::new(job.currency, revenue, cost)),
-        hours: sum_posted_hours(tx, job).await?.normalize(),
-        billable_hours,
+        hours: shows_hours.then_some(sum_posted_hours(tx, job).await?.normalize()),
+        billable_hours: shows_hours.then_some(billable_hours),
         member_hours: member_hours.collect(),
         months: accumulate_months(&months, job.currency),
     })

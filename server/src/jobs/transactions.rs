@@ -39,7 +39,7 @@ pub struct JobTransaction {
     memo: Option<String>,
     /// Whose time it is, for a member who may see everyone's time.
     member_name: Option<String>,
-    /// On labor lines. Negative on a reversal.
+    /// On labor lines, and negative on a reversal. Absent on a monthly total, where it could disclose a cost rate.
     hours: Option<Decimal>,
     /// In the base currency. Both revenue and cost are positive.
     amount: Decimal,
@@ -124,7 +124,7 @@ async fn fetch_rows(
                UNION ALL
                SELECT md5(concat(month_end, account_id))::uuid, NULL, 0,
                    (row_number() OVER (PARTITION BY month_end ORDER BY account_id))::integer, month_end, account_id,
-                   NULL, sum(sign(base_amount) * quantity), sum(base_amount)
+                   NULL, NULL, sum(base_amount)
                FROM journal_lines,
                    LATERAL (SELECT (date_trunc('month', date::timestamp) + interval '1 month -1 day')::date AS month_end) month
                WHERE NOT $3 AND job_id = $1

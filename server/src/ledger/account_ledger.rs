@@ -134,6 +134,9 @@ impl AccountLedger {
         let is_summarized = matches!(account.system_role, Some(SystemRole::JobLabor | SystemRole::LaborAbsorbed))
             && !tx.access().has_permission(Permission::CostRatesView);
         let query = build_query(account_id, filter, is_summarized)?;
+        if query.dimensions != Dimensions::default() {
+            ledger_queries::force_custom_plans(tx).await?;
+        }
 
         let DateRange { from, to } = query.range;
         let balance_start = if account.account_type.is_profit_and_loss() {

@@ -2,7 +2,7 @@
 
 use ledgerspan_domain::{
     calendar::{DateRange, Month},
-    profitability::{Figures, allocation::Driver},
+    profitability::Figures,
 };
 
 use super::{
@@ -41,10 +41,17 @@ impl Breakdown {
         ranges: &[DateRange],
         is_monthly: bool,
     ) -> ApiResult<Self> {
-        let Selection { dimension, pools, .. } = selection;
-        let has_quantities = pools.iter().any(|pool| pool.driver == Driver::Quantity);
-        let grouping = Grouping { is_monthly, has_quantities, ..Grouping::by_row(dimension.get_field()) };
-        let (loaded_periods, notes) = load_periods(tx, selection, ranges).await?;
+        let (periods, notes) = load_periods(tx, &selection.scope, &selection.list_conditions(), ranges).await?;
+        Ok(Self { notes, ..Self::load_periods(tx, selection, periods, is_monthly).await? })
+    }
+
+    pub async fn load_periods(
+        tx: &mut ReadTransaction,
+        selection: &Selection,
+        loaded_periods: Vec<Period>,
+        is_monthly: bool,
+    ) -> ApiResult<Self> {
+        let grouping = Grouping { is_monthly, ..selection.get_row_grouping() };
         let mut periods = Vec::new();
         for period in loaded_periods {
             let sums = period.load_sums(tx, grouping).await?;
@@ -52,12 +59,11 @@ impl Breakdown {
         }
 
         let line_value_ids = periods.iter().flat_map(|period| &period.sums).filter_map(|sum| sum.row_id);
-        let share_ids = pools.iter().flat_map(|pool| &pool.shares).map(|share| share.value.id);
-        let values = Values::load(tx, *dimension, line_value_ids.chain(share_ids)).await?;
+        let values = Values::load(tx, selection.dimension, line_value_ids.chain(selection.list_share_ids())).await?;
         for PeriodBreakdown { period, sums, allocations } in &mut periods {
             *allocations = allocate_overhead(tx, selection, period, &values, sums).await?;
         }
-        Ok(Self { values, periods, notes })
+        Ok(Self { values, periods, notes: Vec::new() })
     }
 
     pub fn list_contributions(&self, period_index: usize) -> impl Iterator<Item = Contribution> {

@@ -8,6 +8,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 const UNASSIGNED_KEY: &str = "unassigned";
+const OTHERS_PREFIX: &str = "others:";
+const MAX_EXCLUDED_ROW_COUNT: usize = 100;
 
 #[derive(Clone, Copy, Debug, Default, PartialEq, Serialize, Deserialize, ToSchema, strum::Display)]
 #[serde(rename_all = "snake_case")]
@@ -104,3 +106,42 @@ impl From<RowKey> for String {
         key.to_string()
     }
 }
+
+/// Names the rows that pass a filter.
+#[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
+#[serde(try_from = "String", into = "String")]
+pub enum FilterKey {
+    Row(RowKey),
+    /// Every row but Unassigned and those of these records.
+    Others(Vec<Uuid>),
+}
+
+impl TryFrom<String> for FilterKey {
+    type Error = &'static str;
+
+    fn try_from(text: String) -> Result<Self, Self::Error> {
+        let Some(list) = text.strip_prefix(OTHERS_PREFIX) else { return text.try_into().map(Self::Row) };
+        let ids: Option<Vec<Uuid>> = list.split(',').map(|id| id.parse().ok()).collect();
+        let ids = ids.filter(|ids| ids.len() <= MAX_EXCLUDED_ROW_COUNT);
+        ids.map(Self::Others).ok_or("others: must be followed by 1 to 100 IDs, separated by commas")
+    }
+}
+
+impl From<FilterKey> for String {
+    fn from(key: FilterKey) -> Self {
+        match key {
+            FilterKey::Row(key) => key.into(),
+            FilterKey::Others(ids) => {
+                OTHERS_PREFIX.to_owned() + &Vec::from_iter(ids.iter().map(Uuid::to_string)).join(",")
+            }
+        }
+    }
+}
+
+impl utoipa::PartialSchema for FilterKey {
+    fn schema() -> utoipa::openapi::RefOr<utoipa::openapi::Schema> {
+        String::schema()
+    }
+}
+
+impl ToSchema for FilterKey {}

@@ -10,9 +10,9 @@ use uuid::Uuid;
 
 use super::{
     dimension::{Field, RowKey},
+    line_set::{Condition, LineSet},
     response::ProfitabilityReport,
     selection::Selection,
-    sums::{Condition, LineSet},
 };
 use crate::{
     access::Permission,

@@ -4,16 +4,21 @@ use std::collections::BTreeMap;
 
 use ledgerspan_domain::{
     calendar::Month,
-    profitability::allocation::{Driver, Share, allocate_pool},
+    currency::Currency,
+    profitability::{
+        Figures,
+        allocation::{Driver, Share, allocate_pool},
+    },
 };
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::{
     dimension::{Field, ProfitDimension},
+    line_set::Condition,
     rates::{Period, is_same_group},
     selection::Selection,
-    sums::{Condition, Grouping, LaborHours, Sum, sum_labor_hours},
+    sums::{Grouping, Sum, sum_labor_hours},
     values::{UNASSIGNED_INDEX, Values, build_unassigned_condition},
 };
 use crate::{error::ApiResult, overhead_pools::OverheadPool, transaction::ReadTransaction};
@@ -25,6 +30,8 @@ pub struct Allocation {
     pub month: Option<Month>,
     /// The cost on the pool's accounts that has no value of the dimension.
     pub amount: Decimal,
+    /// The part of `amount` that is cost of sales.
+    pub cost_of_sales: Decimal,
     /// Keyed by row index. Empty when the driver totals zero.
     pub shares: Vec<Share<usize>>,
 }
@@ -48,54 +55,112 @@ pub async fn allocate_overhead(
         return Ok(Vec::new());
     }
     let is_monthly = sums[0].month.is_some();
-    let account_ids = pools.iter().flat_map(|pool| &pool.accounts).map(|account| account.id).collect();
-    let conditions = [Condition::new(Field::Account, account_ids), build_unassigned_condition(tx, *dimension).await?];
+    let conditions = [build_pool_condition(pools), build_unassigned_condition(tx, *dimension).await?];
     let pool_period = period.select_part(period.lines.with_conditions(conditions));
-    let costs = pool_period.load_sums(tx, Grouping { is_monthly, ..Grouping::by_row(Field::Account) }).await?;
-    let mut hours = Vec::new();
-    if pools.iter().any(|pool| pool.driver == Driver::LaborHours) {
-        hours = sum_labor_hours(tx.db(), &period.lines, dimension.get_field(), is_monthly).await?;
-    }
+    let costs = pool_period.load_sums(tx, Grouping { is_monthly, ..Grouping::by_account() }).await?;
+    let hours = load_driver_hours(tx, pools, period, Grouping { is_monthly, ..selection.get_row_grouping() }).await?;
 
     let mut allocations = Vec::new();
     for group in sums.chunk_by(is_same_group) {
-        let group_costs: Vec<&Sum> = costs.iter().filter(|cost| is_same_group(cost, &group[0])).collect();
-        for (pool_index, pool) in pools.iter().enumerate().filter(|(_, pool)| pool.entity_id == group[0].entity_id) {
-            let pool_costs =
-                group_costs.iter().filter(|cost| pool.accounts.iter().any(|account| Some(account.id) == cost.row_id));
-            let amount: Decimal = pool_costs.map(|cost| cost.figures.get_direct_costs()).sum();
+        let Sum { entity_id, month, .. } = group[0];
+        let basis = DriverBasis {
+            sums: group.iter().collect(),
+            pooled_costs: costs.iter().filter(|cost| is_same_group(cost, &group[0])).collect(),
+            hours: hours.iter().filter(|labor| is_same_group(labor, &group[0])).collect(),
+            get_value_id: |sum| sum.row_id,
+        };
+        for (pool_index, pool) in pools.iter().enumerate().filter(|(_, pool)| pool.entity_id == entity_id) {
+            let pool_costs = basis.pooled_costs.iter().filter(|cost| is_pool_cost(pool, cost));
+            let figures: Figures = pool_costs.map(|cost| cost.figures).sum();
+            let amount = figures.get_direct_costs();
             if !amount.is_zero() {
-                let driver_values = match pool.driver {
-                    Driver::Revenue => group.iter().map(|sum| (sum.row_id, sum.figures.revenue)).collect(),
-                    Driver::Quantity => group.iter().map(|sum| (sum.row_id, sum.quantity)).collect(),
-                    Driver::DirectCost => list_direct_costs(group, &group_costs, values),
-                    Driver::LaborHours => list_hours(&hours, &group[0]),
-                    Driver::Fixed => list_fixed_shares(pool, *dimension),
-                };
-                let shares = allocate_pool(amount, sum_by_row(driver_values, values), period.currency);
-                allocations.push(Allocation { pool_index, month: group[0].month, amount, shares });
+                let shares = basis.spread_pool(pool, amount, *dimension, values, period.currency);
+                allocations.push(Allocation {
+                    pool_index,
+                    month,
+                    amount,
+                    cost_of_sales: figures.cost_of_sales,
+                    shares,
+                });
             }
         }
     }
     Ok(allocations)
 }
 
+pub fn build_pool_condition(pools: &[OverheadPool]) -> Condition {
+    Condition::new(Field::Account, pools.iter().flat_map(|pool| &pool.accounts).map(|account| account.id).collect())
+}
+
+/// `cost` is a sum by account.
+pub fn is_pool_cost(pool: &OverheadPool, cost: &Sum) -> bool {
+    pool.accounts.iter().any(|account| Some(account.id) == cost.account_id)
+}
+
+/// Empty unless one of `pools` is spread by labor hours.
+pub async fn load_driver_hours(
+    tx: &mut ReadTransaction,
+    pools: &[OverheadPool],
+    period: &Period,
+    grouping: Grouping,
+) -> ApiResult<Vec<Sum>> {
+    if pools.iter().all(|pool| pool.driver != Driver::LaborHours) {
+        return Ok(Vec::new());
+    }
+    Ok(sum_labor_hours(tx.db(), &period.lines, grouping).await?)
+}
+
 /// A driver's values by the ID that journal lines carry.
 type DriverValues = Vec<(Option<Uuid>, Decimal)>;
 
-/// Of the unassigned costs, only cost of sales outside the pools is direct. The rest is the overhead itself.
-fn list_direct_costs(group: &[Sum], pooled_costs: &[&Sum], values: &Values) -> DriverValues {
-    let direct_costs = group.iter().map(|sum| match values.find_record(sum.row_id) {
-        Some(_) => (sum.row_id, sum.figures.get_direct_costs()),
-        None => (None, sum.figures.cost_of_sales),
-    });
-    direct_costs.chain(pooled_costs.iter().map(|cost| (None, -cost.figures.cost_of_sales))).collect()
+/// The sums of one entity that weigh the values of a dimension.
+pub struct DriverBasis<'a> {
+    pub sums: Vec<&'a Sum>,
+    /// The costs of all pools that have no value of the dimension.
+    pub pooled_costs: Vec<&'a Sum>,
+    pub hours: Vec<&'a Sum>,
+    /// The sum's value of the dimension.
+    get_value_id: fn(&Sum) -> Option<Uuid>,
 }
 
-/// The hours in the entity and month of `sum`.
-fn list_hours(hours: &[LaborHours], sum: &Sum) -> DriverValues {
-    let selected = hours.iter().filter(|labor| (labor.entity_id, labor.month) == (sum.entity_id, sum.month));
-    selected.map(|labor| (labor.row_id, labor.hours)).collect()
+impl DriverBasis<'_> {
+    pub fn new(get_value_id: fn(&Sum) -> Option<Uuid>) -> Self {
+        Self { sums: Vec::new(), pooled_costs: Vec::new(), hours: Vec::new(), get_value_id }
+    }
+
+    /// The shares are keyed by the row indexes of `values`, which are of `dimension`.
+    pub fn spread_pool(
+        &self,
+        pool: &OverheadPool,
+        amount: Decimal,
+        dimension: ProfitDimension,
+        values: &Values,
+        currency: Currency,
+    ) -> Vec<Share<usize>> {
+        let list_values = |sums: &[&Sum], get_value: fn(&Sum) -> Decimal| {
+            sums.iter().map(|sum| ((self.get_value_id)(sum), get_value(sum))).collect()
+        };
+        let driver_values = match pool.driver {
+            Driver::Revenue => list_values(&self.sums, |sum| sum.figures.revenue),
+            Driver::Quantity => list_values(&self.sums, |sum| sum.quantity),
+            Driver::LaborHours => list_values(&self.hours, |sum| sum.quantity),
+            Driver::DirectCost => self.list_direct_costs(values),
+            Driver::Fixed => list_fixed_shares(pool, dimension),
+        };
+        allocate_pool(amount, sum_by_row(driver_values, values), currency)
+    }
+
+    /// Of the unassigned costs, only cost of sales outside the pools is direct. The rest is the overhead itself.
+    fn list_direct_costs(&self, values: &Values) -> DriverValues {
+        let direct_costs = self.sums.iter().map(|sum| {
+            let value_id = (self.get_value_id)(sum);
+            match values.find_record(value_id) {
+                Some(_) => (value_id, sum.figures.get_direct_costs()),
+                None => (None, sum.figures.cost_of_sales),
+            }
+        });
+        direct_costs.chain(self.pooled_costs.iter().map(|cost| (None, -cost.figures.cost_of_sales))).collect()
+    }
 }
 
 fn list_fixed_shares(pool: &OverheadPool, dimension: ProfitDimension) -> DriverValues {

@@ -11,10 +11,16 @@ use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::{
-    selection::Selection,
-    sums::{Grouping, LineSet, Sum, sum_lines},
+    line_set::{Condition, LineSet},
+    sums::{Grouping, Sum, sum_lines},
 };
-use crate::{error::ApiResult, fx, report::Note, statements::list_translation_notes, transaction::ReadTransaction};
+use crate::{
+    error::ApiResult,
+    fx,
+    report::{Note, ReportScope},
+    statements::{Timeline, list_translation_notes},
+    transaction::ReadTransaction,
+};
 
 /// An average rate has 28 digits, which would slow every multiplication in SQL. The adjustments absorb the cut.
 pub const SQL_RATE_DECIMAL_COUNT: u32 = 12;
@@ -42,25 +48,23 @@ pub struct Period {
 /// One period for each of `ranges`, and the notes on their translation.
 pub async fn load_periods(
     tx: &mut ReadTransaction,
-    selection: &Selection,
+    scope: &ReportScope,
+    conditions: &[Condition],
     ranges: &[DateRange],
 ) -> ApiResult<(Vec<Period>, Vec<Note>)> {
-    let scope = &selection.scope;
     let foreign_entities: Vec<_> =
         scope.entities.iter().filter(|entity| entity.base_currency != scope.currency).collect();
     let currencies: Vec<_> =
         foreign_entities.iter().map(|entity| entity.base_currency).chain([scope.currency]).collect();
-    let first_date = ranges.iter().map(|range| range.from).fold(selection.range.from, Ord::min);
-    let rate_range = DateRange {
-        from: Month::containing(first_date).first_day(),
-        to: Month::containing(selection.range.to).last_day(),
-    };
+    let span = Timeline::new(ranges).span;
+    let rate_range =
+        DateRange { from: Month::containing(span.from).first_day(), to: Month::containing(span.to).last_day() };
     let rate_table = fx::load_rate_table(tx, &currencies, rate_range).await?;
     let mut translator = Translator::new(&rate_table, scope.currency);
 
     let mut periods = Vec::new();
     for range in ranges {
-        let lines = LineSet::new(&tx.access(), scope.list_entity_ids(), *range, selection.list_conditions());
+        let lines = LineSet::new(&tx.access(), scope.list_entity_ids(), *range, conditions.to_vec());
         let mut rates = Vec::new();
         if !foreign_entities.is_empty() {
             let entity_ids = foreign_entities.iter().map(|entity| entity.id).collect();

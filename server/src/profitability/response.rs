@@ -1,14 +1,13 @@
 //! A profitability view: the common report structure, with what only the screen needs beside it.
 
 use actix_web::HttpResponse;
-use ledgerspan_domain::profitability::allocation::Driver;
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
-use uuid::Uuid;
 
 use super::{
-    dimension::{ProfitDimension, RowKey},
+    dimension::{FilterKey, ProfitDimension},
+    explanation::AllocationExplanation,
     selection::Selection,
     values::Filter,
 };
@@ -44,25 +43,14 @@ pub struct ProfitReconciliation {
 #[derive(Serialize, ToSchema)]
 pub struct ProfitFilterLabel {
     pub dimension: ProfitDimension,
-    pub key: RowKey,
+    pub key: FilterKey,
     pub label: String,
 }
 
-#[derive(Serialize, ToSchema)]
-#[serde(rename_all = "camelCase")]
-pub struct AllocationExplanation {
-    /// The key of the report's row that shows this amount.
-    pub row_key: String,
-    pub pool_id: Uuid,
-    pub pool_name: String,
-    pub pool_amount: Decimal,
-    pub driver: Driver,
-    pub driver_value: Decimal,
-    pub driver_total: Decimal,
-    pub percent: Decimal,
-    /// Negative on the Unassigned row, which gives the cost up.
-    pub amount: Decimal,
-    pub text: String,
+impl ProfitFilterLabel {
+    pub fn new(filter: &Filter) -> Self {
+        Self { dimension: filter.dimension, key: filter.key.clone(), label: filter.label.clone() }
+    }
 }
 
 impl ProfitabilityReport {
@@ -71,16 +59,12 @@ impl ProfitabilityReport {
         report.subtitle = selection.format_subtitle();
         report.label_heading = selection.dimension.to_string();
         report.notes.extend(notes);
-        let describe = |Filter { dimension, key, label, .. }: &Filter| ProfitFilterLabel {
-            dimension: *dimension,
-            key: *key,
-            label: label.clone(),
-        };
-        let filters = selection.filters.iter().map(describe).collect();
+        let filters = selection.filters.iter().map(ProfitFilterLabel::new).collect();
         let mut view = Self { report, headline: None, reconciliation: None, filters, allocations: Vec::new() };
-        if !selection.pools.is_empty()
-            && selection.filters.iter().any(|filter| filter.dimension != ProfitDimension::Entity)
-        {
+        let applies_to_pools = |filter: &Filter| {
+            filter.dimension != ProfitDimension::Entity && Some(filter.dimension) != selection.column_dimension
+        };
+        if !selection.pools.is_empty() && selection.filters.iter().any(applies_to_pools) {
             view.add_note("Filters apply to overhead too: only overhead that passes them is allocated.");
         }
         view
@@ -99,7 +83,7 @@ impl ProfitabilityReport {
     ) -> ApiResult<()> {
         let Selection { scope, range, .. } = selection;
         let lines = statements::load_lines(tx, scope).await?;
-        let income_lines = statements::Selection::for_income(&lines, vec![*range]);
+        let income_lines = statements::Selection::for_net_income(&lines, vec![*range]);
         let books = statements::load_books(tx, scope, lines, &[income_lines]).await?;
         let net_income = books.sum_net_income(&books.sum_income(&mut books.create_translator(), *range)?);
         let difference = scope.currency.round(margin - net_income);

@@ -13,7 +13,7 @@ use super::{
     response::ProfitabilityReport,
     saved_views::{self, NewProfitView, ProfitView},
     selection::{AllocationQuery, DimensionQuery, ProfitFilters, Selection, SelectionQuery},
-    views::{self, matrix::ProfitMeasure},
+    views::{self, matrix::ProfitMeasure, ranking::ListingQuery},
 };
 use crate::{
     access::Permission,
@@ -66,30 +66,34 @@ struct PivotQuery {
 }
 
 #[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 struct RowQuery {
     /// The key of a row of `dimension`. Without it, all rows together.
     #[param(value_type = Option<String>)]
     row: Option<RowKey>,
+    /// The filter on this dimension is a column of the pivot, so the overhead is that of the pivot's cell.
+    pivot_across: Option<ProfitDimension>,
 }
 
 async fn respond_with_view(
     caller: Caller,
     (query, output): (SelectionQuery, Query<FormatQuery>),
-    allocation: Option<&AllocationQuery>,
+    allocation: &AllocationQuery,
     get_view: impl AsyncFnOnce(&mut ReadTransaction, &Selection) -> ApiResult<ProfitabilityReport>,
 ) -> ApiResult<HttpResponse> {
     let mut tx = caller.read(Permission::ReportsView).await?;
-    let selection = Selection::resolve(&mut tx, &query, allocation).await?;
+    let selection = Selection::resolve(&mut tx, &query, Some(allocation)).await?;
     get_view(&mut tx, &selection).await?.respond(&caller, tx, output.format).await
 }
 
 /// Rank the values of a dimension by margin.
 ///
 /// `totals` has `revenue`, `costs` and `margin`, and so does every row. The last two rows are `unassigned` and `total`.
+/// The rows that `search` or `lossesOnly` leave out are added up in `unlisted`.
 #[utoipa::path(
     tag = "profitability",
-    params(OrganizationPath, EntityQuery, DateRangeQuery, DimensionQuery, ProfitFilters, AllocationQuery, CompareQuery, FormatQuery),
+    params(OrganizationPath, EntityQuery, DateRangeQuery, DimensionQuery, ProfitFilters, AllocationQuery, CompareQuery, ListingQuery, FormatQuery),
     responses((status = 200, body = ProfitabilityReport))
 )]
 #[get("/reports/profitability")]
@@ -98,9 +102,10 @@ async fn get_profitability(
     query: (SelectionQuery, Query<FormatQuery>),
     allocation: Query<AllocationQuery>,
     columns: Query<CompareQuery>,
+    listing: Query<ListingQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, Some(&allocation), async |tx, selection| {
-        views::ranking::get_ranking(tx, selection, columns.compare).await
+    respond_with_view(caller, query, &allocation, async |tx, selection| {
+        views::ranking::get_ranking(tx, selection, columns.compare, &listing).await
     })
     .await
 }
@@ -118,7 +123,7 @@ async fn get_profitability_trend(
     allocation: Query<AllocationQuery>,
     trend: Query<TrendQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, Some(&allocation), async |tx, selection| {
+    respond_with_view(caller, query, &allocation, async |tx, selection| {
         views::matrix::get_trend(tx, selection, trend.measure).await
     })
     .await
@@ -127,16 +132,17 @@ async fn get_profitability_trend(
 /// Get one measure for each pair of values of two dimensions.
 #[utoipa::path(
     tag = "profitability",
-    params(OrganizationPath, EntityQuery, DateRangeQuery, DimensionQuery, ProfitFilters, PivotQuery, FormatQuery),
+    params(OrganizationPath, EntityQuery, DateRangeQuery, DimensionQuery, ProfitFilters, AllocationQuery, PivotQuery, FormatQuery),
     responses((status = 200, body = ProfitabilityReport))
 )]
 #[get("/reports/profitability/pivot")]
 async fn get_profitability_pivot(
     caller: Caller,
     query: (SelectionQuery, Query<FormatQuery>),
+    allocation: Query<AllocationQuery>,
     pivot: Query<PivotQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, None, async |tx, selection| {
+    respond_with_view(caller, query, &allocation, async |tx, selection| {
         views::matrix::get_pivot(tx, selection, pivot.across, pivot.measure.unwrap_or_default()).await
     })
     .await
@@ -154,22 +160,25 @@ async fn get_profitability_curve(
     query: (SelectionQuery, Query<FormatQuery>),
     allocation: Query<AllocationQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, Some(&allocation), views::curve::get_curve).await
+    respond_with_view(caller, query, &allocation, views::curve::get_curve).await
 }
 
 /// Explain the change in margin by cause. `compare` defaults to the prior year.
+///
+/// With `allocate`, the overhead that goes to the rows of `dimension` is a step of its own.
 #[utoipa::path(
     tag = "profitability",
-    params(OrganizationPath, EntityQuery, DateRangeQuery, ProfitFilters, CompareQuery, FormatQuery),
+    params(OrganizationPath, EntityQuery, DateRangeQuery, DimensionQuery, ProfitFilters, AllocationQuery, CompareQuery, FormatQuery),
     responses((status = 200, body = ProfitabilityReport))
 )]
 #[get("/reports/profitability/bridge")]
 async fn get_profitability_bridge(
     caller: Caller,
     query: (SelectionQuery, Query<FormatQuery>),
+    allocation: Query<AllocationQuery>,
     columns: Query<CompareQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, None, async |tx, selection| {
+    respond_with_view(caller, query, &allocation, async |tx, selection| {
         views::bridge::get_bridge(tx, selection, columns.compare.unwrap_or(Comparison::PriorYear)).await
     })
     .await
@@ -184,16 +193,17 @@ async fn get_profitability_bridge(
 #[get("/reports/profitability/statement")]
 async fn get_profitability_statement(
     caller: Caller,
-    query: (SelectionQuery, Query<FormatQuery>),
+    (query, output): (SelectionQuery, Query<FormatQuery>),
     allocation: Query<AllocationQuery>,
-    row: Query<RowQuery>,
+    cell: Query<RowQuery>,
     columns: Query<CompareQuery>,
 ) -> ApiResult<HttpResponse> {
-    respond_with_view(caller, query, Some(&allocation), async |tx, selection| {
-        let row = selection.resolve_row(tx, row.row).await?;
-        views::statement::get_statement(tx, selection, row.as_ref(), columns.compare).await
-    })
-    .await
+    let mut tx = caller.read(Permission::ReportsView).await?;
+    let selection = Selection::resolve(&mut tx, &query, Some(&allocation)).await?;
+    let selection = Selection { column_dimension: cell.pivot_across, ..selection };
+    let row = selection.resolve_row(&mut tx, cell.row).await?;
+    let view = views::statement::get_statement(&mut tx, &selection, row.as_ref(), columns.compare).await?;
+    view.respond(&caller, tx, output.format).await
 }
 
 /// Get all the journal lines behind a figure as a report. Also needs `journals.view`.

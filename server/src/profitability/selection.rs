@@ -1,14 +1,15 @@
 //! What a request asks for: entities, dates, a dimension and filters.
 
 use actix_web::web::Query;
-use ledgerspan_domain::{calendar::DateRange, report_period::format_range};
+use ledgerspan_domain::{calendar::DateRange, profitability::allocation::Driver, report_period::format_range};
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use uuid::Uuid;
 
 use super::{
-    dimension::{ProfitDimension, RowKey},
-    sums::Condition,
+    dimension::{FilterKey, ProfitDimension, RowKey},
+    line_set::Condition,
+    sums::Grouping,
     values::Filter,
 };
 use crate::{
@@ -20,39 +21,40 @@ use crate::{
 };
 
 /// Each filter is a row's key: `unassigned`, or a record's ID, which stands for every record with its code.
+/// `others:` followed by IDs with commas selects every row but those and Unassigned.
 #[derive(Debug, Default, Serialize, Deserialize, IntoParams, ToSchema)]
 #[serde(rename_all = "camelCase")]
 #[into_params(parameter_in = Query)]
 pub struct ProfitFilters {
     #[param(value_type = Option<String>)]
-    customer: Option<RowKey>,
+    customer: Option<FilterKey>,
     #[param(value_type = Option<String>)]
-    job: Option<RowKey>,
+    job: Option<FilterKey>,
     #[param(value_type = Option<String>)]
-    project: Option<RowKey>,
+    project: Option<FilterKey>,
     #[param(value_type = Option<String>)]
-    product: Option<RowKey>,
+    product: Option<FilterKey>,
     #[param(value_type = Option<String>)]
-    class: Option<RowKey>,
+    class: Option<FilterKey>,
     /// Keeps one entity of a consolidation, still in the group currency.
     #[param(value_type = Option<String>)]
-    only_entity: Option<RowKey>,
+    only_entity: Option<FilterKey>,
 }
 
 impl ProfitFilters {
     pub async fn resolve(&self, tx: &mut ReadTransaction) -> ApiResult<Vec<Filter>> {
         let keys = [
-            (ProfitDimension::Customer, self.customer),
-            (ProfitDimension::Job, self.job),
-            (ProfitDimension::Project, self.project),
-            (ProfitDimension::Product, self.product),
-            (ProfitDimension::Class, self.class),
-            (ProfitDimension::Entity, self.only_entity),
+            (ProfitDimension::Customer, &self.customer),
+            (ProfitDimension::Job, &self.job),
+            (ProfitDimension::Project, &self.project),
+            (ProfitDimension::Product, &self.product),
+            (ProfitDimension::Class, &self.class),
+            (ProfitDimension::Entity, &self.only_entity),
         ];
         let mut filters = Vec::new();
         for (dimension, key) in keys {
             if let Some(key) = key {
-                filters.push(Filter::resolve(tx, dimension, key).await?);
+                filters.push(Filter::resolve(tx, dimension, key.clone()).await?);
             }
         }
         Ok(filters)
@@ -104,6 +106,8 @@ pub struct Selection {
     pub filters: Vec<Filter>,
     /// The pools to allocate; empty when allocation is off.
     pub pools: Vec<OverheadPool>,
+    /// The dimension whose filter is a column of the pivot. That filter does not apply to the pools.
+    pub column_dimension: Option<ProfitDimension>,
 }
 
 impl Selection {
@@ -118,17 +122,28 @@ impl Selection {
             None => Vec::new(),
         };
         let (range, filters) = (dates.resolve(&scope)?, filters.resolve(tx).await?);
-        Ok(Self { scope, range, dimension: dimension.dimension, filters, pools })
+        Ok(Self { scope, range, dimension: dimension.dimension, filters, pools, column_dimension: None })
     }
 
     /// The filter for one row of the selected dimension.
     pub async fn resolve_row(&self, tx: &mut ReadTransaction, key: Option<RowKey>) -> ApiResult<Option<Filter>> {
         let Some(key) = key else { return Ok(None) };
-        Ok(Some(Filter::resolve(tx, self.dimension, key).await?))
+        Ok(Some(Filter::resolve(tx, self.dimension, FilterKey::Row(key)).await?))
     }
 
     pub fn list_conditions(&self) -> Vec<Condition> {
         self.filters.iter().map(|filter| filter.condition.clone()).collect()
+    }
+
+    /// Groups by the selected dimension, with what the pools' drivers need.
+    pub fn get_row_grouping(&self) -> Grouping {
+        let has_quantities = self.pools.iter().any(|pool| pool.driver == Driver::Quantity);
+        Grouping { has_quantities, ..Grouping::by_row(self.dimension.get_field()) }
+    }
+
+    /// The records that have a fixed share of a pool, and so a row even without lines.
+    pub fn list_share_ids(&self) -> impl Iterator<Item = Uuid> {
+        self.pools.iter().flat_map(|pool| &pool.shares).map(|share| share.value.id)
     }
 
     /// The name of the sum of all rows.

@@ -1,14 +1,14 @@
 //! The rows of a dimension: its records, merged across entities by code.
 
-use std::collections::{HashMap, HashSet};
+use std::collections::{BTreeSet, HashMap, HashSet};
 
 use ledgerspan_domain::profitability::merge_by_code;
 use sqlx::{AssertSqlSafe, FromRow};
 use uuid::Uuid;
 
 use super::{
-    dimension::{ProfitDimension, RowKey},
-    sums::Condition,
+    dimension::{FilterKey, ProfitDimension, RowKey},
+    line_set::Condition,
 };
 use crate::{
     error::{ApiError, ApiResult},
@@ -17,6 +17,8 @@ use crate::{
 
 pub const UNASSIGNED_INDEX: usize = 0;
 const UNASSIGNED_LABEL: &str = "Unassigned";
+const OTHERS_LABEL: &str = "Others";
+const OUT_OF_SCOPE_LABEL: &str = "outside your entities";
 
 #[derive(FromRow)]
 struct Record {
@@ -108,42 +110,92 @@ impl Values {
         self.records.get(&line_value_id?).copied()
     }
 
-    /// `None` if the filter's row has no lines.
-    pub fn find_row_index(&self, filter: &Filter) -> Option<usize> {
-        if filter.key.0.is_none() {
-            return Some(UNASSIGNED_INDEX);
+    /// The rows that pass `filter`. A row without lines has no index.
+    pub fn list_row_indexes(&self, filter: &Filter) -> BTreeSet<usize> {
+        if filter.is_unassigned() {
+            return BTreeSet::from([UNASSIGNED_INDEX]);
         }
-        filter.condition.ids.iter().find_map(|id| Some(self.records.get(id)?.0))
+        filter.condition.ids.iter().filter_map(|id| Some(self.records.get(id)?.0)).collect()
     }
 }
 
-/// Selects the lines of one row.
+/// Selects the lines of one row, or of all the others.
 #[derive(Clone)]
 pub struct Filter {
     pub dimension: ProfitDimension,
-    pub key: RowKey,
+    pub key: FilterKey,
     pub label: String,
     pub condition: Condition,
 }
 
 impl Filter {
     /// Answers 404 for a record outside the member's entities.
-    pub async fn resolve(tx: &mut ReadTransaction, dimension: ProfitDimension, key: RowKey) -> ApiResult<Self> {
-        let Some(id) = key.0 else {
-            let condition = build_unassigned_condition(tx, dimension).await?;
-            return Ok(Self { dimension, key, label: UNASSIGNED_LABEL.to_owned(), condition });
+    pub async fn resolve(tx: &mut ReadTransaction, dimension: ProfitDimension, key: FilterKey) -> ApiResult<Self> {
+        let (label, condition) = match &key {
+            FilterKey::Row(RowKey(None)) => {
+                (UNASSIGNED_LABEL.to_owned(), build_unassigned_condition(tx, dimension).await?)
+            }
+            FilterKey::Row(RowKey(Some(id))) => {
+                let entity_ids = tx.access().list_entity_ids();
+                resolve_record(tx, dimension, *id, &entity_ids).await?
+            }
+            FilterKey::Others(ids) => (OTHERS_LABEL.to_owned(), build_others_condition(tx, dimension, ids).await?),
         };
-        let sql = format!(
-            "WITH record AS NOT MATERIALIZED (SELECT * FROM ({}) source WHERE entity_id = ANY($2))
-             SELECT * FROM record WHERE id = $1 OR code = (SELECT nullif(min(code), '') FROM record WHERE id = $1)",
-            get_record_source(dimension)
-        );
-        let query = sqlx::query_as(AssertSqlSafe(sql)).bind(id).bind(tx.access().list_entity_ids());
-        let records: Vec<Record> = query.fetch_all(tx.db()).await?;
-        let label = records.iter().find(|record| record.id == id).ok_or_else(ApiError::not_found)?.name.clone();
-        let ids = records.iter().filter_map(|record| record.line_value_id).collect();
-        Ok(Self { dimension, key, label, condition: Condition::new(dimension.get_field(), ids) })
+        Ok(Self { dimension, key, label, condition })
     }
+
+    /// For a filter that another member chose. A record outside this member's entities stands for their records with its
+    /// code, if there are any, and is not named.
+    pub async fn resolve_shared(tx: &mut ReadTransaction, dimension: ProfitDimension, id: Uuid) -> ApiResult<Self> {
+        let query = sqlx::query_scalar!("SELECT id FROM entities WHERE organization_id = $1", tx.organization_id());
+        let entity_ids = query.fetch_all(tx.db()).await?;
+        let (label, condition) = resolve_record(tx, dimension, id, &entity_ids).await?;
+        Ok(Self { dimension, key: FilterKey::Row(RowKey(Some(id))), label, condition })
+    }
+
+    pub fn is_unassigned(&self) -> bool {
+        self.key == FilterKey::Row(RowKey(None))
+    }
+}
+
+async fn build_others_condition(
+    tx: &mut ReadTransaction,
+    dimension: ProfitDimension,
+    excluded_ids: &[Uuid],
+) -> ApiResult<Condition> {
+    let sql = format!(
+        "WITH record AS (SELECT * FROM ({}) source WHERE entity_id = ANY($2))
+         SELECT line_value_id FROM record
+         WHERE line_value_id IS NOT NULL AND id <> ALL($1)
+             AND coalesce(code, '') NOT IN (SELECT code FROM record WHERE id = ANY($1) AND code <> '')",
+        get_record_source(dimension)
+    );
+    let query = sqlx::query_scalar(AssertSqlSafe(sql)).bind(excluded_ids).bind(tx.access().list_entity_ids());
+    Ok(Condition::new(dimension.get_field(), query.fetch_all(tx.db()).await?))
+}
+
+/// The record's name, and the condition for every record of `entity_ids` with its code.
+async fn resolve_record(
+    tx: &mut ReadTransaction,
+    dimension: ProfitDimension,
+    id: Uuid,
+    entity_ids: &[Uuid],
+) -> ApiResult<(String, Condition)> {
+    let sql = format!(
+        "WITH record AS NOT MATERIALIZED (SELECT * FROM ({}) source WHERE entity_id = ANY($2))
+         SELECT * FROM record WHERE id = $1 OR code = (SELECT nullif(min(code), '') FROM record WHERE id = $1)",
+        get_record_source(dimension)
+    );
+    let query = sqlx::query_as(AssertSqlSafe(sql)).bind(id).bind(entity_ids);
+    let mut records: Vec<Record> = query.fetch_all(tx.db()).await?;
+    if records.is_empty() {
+        return Err(ApiError::not_found());
+    }
+    records.retain(|record| tx.access().get_entity(record.entity_id).is_ok());
+    let naming_record = records.iter().min_by_key(|record| (record.id != id, record.id));
+    let label = naming_record.map_or(OUT_OF_SCOPE_LABEL, |record| &record.name).to_owned();
+    let ids = records.iter().filter_map(|record| record.line_value_id).collect();
+    Ok((label, Condition::new(dimension.get_field(), ids)))
 }
 
 /// For projects, the lines of a job that has no project are unassigned too.

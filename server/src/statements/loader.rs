@@ -29,13 +29,15 @@ pub struct Selection {
     line_indexes: Vec<usize>,
     /// Puts all income on the first income line and all expenses on the first expense line, which reads far less.
     merges_earnings: bool,
+    /// Reads merged earnings from the summary by account in place of the smaller one by class.
+    reads_accounts: bool,
 }
 
 impl Selection {
     /// The movement of the selected lines within each of `ranges`.
     pub fn new(lines: &[Line], ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
         let line_indexes = (0..lines.len()).filter(|index| is_selected(&lines[*index])).collect();
-        Self { ranges, line_indexes, merges_earnings: false }
+        Self { ranges, line_indexes, merges_earnings: false, reads_accounts: false }
     }
 
     /// Income and expenses within each of `ranges`.
@@ -52,6 +54,11 @@ impl Selection {
     pub fn for_balances(lines: &[Line], mut ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
         ranges.push(DateRange { from: START_OF_BOOKS, ..get_span(&ranges) });
         Self::new(lines, ranges, is_selected)
+    }
+
+    /// Total income and total expenses, from the accounts' own summary, so that the dimensions' can be checked against it.
+    pub fn for_net_income(lines: &[Line], ranges: Vec<DateRange>) -> Self {
+        Self { merges_earnings: true, reads_accounts: true, ..Self::for_income(lines, ranges) }
     }
 
     /// Every balance, with earnings only as totals.
@@ -165,7 +172,7 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
                 continue;
             }
             partial_months.add_account(account_id, group_index, is_monthly);
-            if merged_index.is_none() {
+            if merged_index.is_none() || selection.reads_accounts {
                 whole_months.add_account(account_id, group_index, is_monthly);
             }
         }
@@ -179,7 +186,7 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
         sums.extend(queries::sum_labor_shifts(tx.db(), &partial_months, &timeline).await?);
     }
     sums.extend(queries::sum_by_day(tx.db(), &days, timeline.span.to).await?);
-    if selection.merges_earnings {
+    if selection.merges_earnings && !selection.reads_accounts {
         let entity_ids = scope.list_entity_ids();
         for earnings in queries::sum_earnings_by_whole_month(tx.db(), &entity_ids, &timeline).await? {
             let entity_index = entity_ids.iter().position(|id| *id == earnings.entity_id).unwrap_or_default();

@@ -49,6 +49,7 @@ pub async fn create_entry(tx: &mut WriteTransaction, input: &NewTimeEntry) -> Ap
         entity_id,
         user_id,
         job_id: input.job_id,
+        class_id: input.class_id,
         date: *input.date,
         hours: *input.hours,
         billable: input.billable.unwrap_or(true),
@@ -87,6 +88,7 @@ pub async fn update_entry(tx: &mut WriteTransaction, id: Uuid, changes: &TimeEnt
     };
     let values = EntryValues {
         job_id: changes.job_id.unwrap_or(previous.job_id),
+        class_id: changes.class_id.unwrap_or(previous.class_id),
         date: changes.date.map_or(previous.date, Into::into),
         hours: changes.hours.map_or(previous.hours, Into::into),
         billable: changes.billable.unwrap_or(previous.billable),
@@ -99,7 +101,8 @@ pub async fn update_entry(tx: &mut WriteTransaction, id: Uuid, changes: &TimeEnt
         check_job_active(&job)?;
     }
 
-    let get_posted_fields = |values: &EntryValues| (values.job_id, values.date, values.hours, values.rate.amount);
+    let get_posted_fields =
+        |values: &EntryValues| (values.job_id, values.class_id, values.date, values.hours, values.rate.amount);
     let mut journal_entry_id = before.journal_entry_id;
     if get_posted_fields(&values) != get_posted_fields(&previous) {
         reverse_labor(tx, &before).await?;
@@ -153,11 +156,16 @@ async fn post_labor(tx: &mut WriteTransaction, values: &EntryValues, job: &JobRo
     let entity = tx.get_locked_entity(values.entity_id)?;
     check_rate(values.rate.amount)?;
     check_day(tx, &entity, values).await?;
+    if let Some(class_id) = values.class_id
+        && !queries::has_class(tx, entity.id, class_id).await?
+    {
+        return Err(ApiError::invalid_field("classId", "Choose a class of the job's entity."));
+    }
     let cost = entity.base_currency.round(values.hours * values.rate.amount);
     if cost.is_zero() {
         return Err(ApiError::invalid_field("hours", "This is too little time to have a cost."));
     }
-    let dimensions = Dimensions { job_id: Some(values.job_id), ..Dimensions::default() };
+    let dimensions = Dimensions { job_id: Some(values.job_id), class_id: values.class_id, ..Dimensions::default() };
     let lines = vec![
         NewLine {
             quantity: Some(values.hours),
@@ -212,6 +220,7 @@ fn take_snapshot(entry: &StoredEntry) -> serde_json::Value {
     json!({
         "member": record.member,
         "job": record.job,
+        "class": record.class,
         "date": record.date,
         "hours": record.hours,
         "billable": record.billable,

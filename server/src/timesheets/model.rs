@@ -25,6 +25,7 @@ pub struct TimeEntry {
     pub member: MemberReference,
     pub job_id: Uuid,
     pub job: RecordReference,
+    pub class: Option<RecordReference>,
     pub date: NaiveDate,
     pub hours: Decimal,
     pub billable: bool,
@@ -57,7 +58,8 @@ impl StoredEntry {
     pub fn to_values(&self) -> EntryValues {
         let TimeEntry { id, entity_id, user_id, job_id, date, hours, billable, .. } = self.record;
         let note = self.record.note.clone();
-        EntryValues { id, entity_id, user_id, job_id, date, hours, billable, note, rate: self.rate }
+        let class_id = self.record.class.as_ref().map(|class| class.id);
+        EntryValues { id, entity_id, user_id, job_id, class_id, date, hours, billable, note, rate: self.rate }
     }
 }
 
@@ -74,6 +76,7 @@ pub struct EntryValues {
     pub entity_id: Uuid,
     pub user_id: Uuid,
     pub job_id: Uuid,
+    pub class_id: Option<Uuid>,
     pub date: NaiveDate,
     pub hours: Decimal,
     pub billable: bool,
@@ -87,6 +90,8 @@ pub struct NewTimeEntry {
     /// Defaults to the job's entity, and must be that one.
     pub entity_id: Option<Uuid>,
     pub job_id: Uuid,
+    /// A class of the job's entity.
+    pub class_id: Option<Uuid>,
     /// Defaults to the caller. Someone else's time needs `time.manage`.
     pub user_id: Option<Uuid>,
     pub date: AccountingDate,
@@ -98,13 +103,15 @@ pub struct NewTimeEntry {
     pub note: Option<Memo>,
 }
 
-/// An absent field keeps its value, and `null` clears the note.
+/// An absent field keeps its value, and `null` clears the class or the note.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct TimeEntryChanges {
     pub version: i32,
     /// A job of the same entity.
     pub job_id: Option<Uuid>,
+    #[serde(default, deserialize_with = "deserialize_present")]
+    pub class_id: Option<Option<Uuid>>,
     pub date: Option<AccountingDate>,
     pub hours: Option<Quantity>,
     pub cost_rate: Option<Quantity>,

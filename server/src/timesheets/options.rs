@@ -43,6 +43,14 @@ pub struct TimeJobOption {
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
+pub struct TimeClassOption {
+    id: Uuid,
+    entity_id: Uuid,
+    name: String,
+}
+
+#[derive(Serialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct TimeRateRule {
     entity_id: Uuid,
     currency: Currency,
@@ -59,6 +67,8 @@ pub struct TimeOptions {
     /// Up to 500 active jobs, those that the person worked on most recently first.
     jobs: Vec<TimeJobOption>,
     has_more_jobs: bool,
+    /// The active classes, by name.
+    classes: Vec<TimeClassOption>,
     rate_rules: Vec<TimeRateRule>,
 }
 
@@ -91,7 +101,14 @@ pub async fn get_options(
     .await?;
     let has_more_jobs = jobs.len() > MAX_JOB_COUNT;
     jobs.truncate(MAX_JOB_COUNT);
-    Ok(TimeOptions { jobs, has_more_jobs, rate_rules: list_rate_rules(tx, &entity_ids, user_id).await? })
+    let classes = sqlx::query_as!(
+        TimeClassOption,
+        "SELECT id, entity_id, name FROM classes WHERE entity_id = ANY($1) AND active ORDER BY lower(name), id",
+        &entity_ids,
+    )
+    .fetch_all(tx.db())
+    .await?;
+    Ok(TimeOptions { jobs, has_more_jobs, classes, rate_rules: list_rate_rules(tx, &entity_ids, user_id).await? })
 }
 
 async fn list_rate_rules(tx: &mut ReadTransaction, entity_ids: &[Uuid], user_id: Uuid) -> ApiResult<Vec<TimeRateRule>> {

@@ -82,7 +82,8 @@ async fn load_entries(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult<Vec<S
     let rows = sqlx::query!(
         r#"SELECT entry.id, entry.entity_id, entry.user_id, coalesce(users.name, users.email) AS "member_name!",
                   entry.job_id, job.code AS job_code, job.name AS job_name, job.status = 'active' AS "is_job_active!",
-                  entry.date, entry.hours, entry.billable, entry.note, entry.cost_rate, entry.is_rate_self_entered,
+                  entry.class_id, class.code AS class_code, class.name AS "class_name?", entry.date, entry.hours,
+                  entry.billable, entry.note, entry.cost_rate, entry.is_rate_self_entered,
                   entry.deleted, entry.version, entry.journal_entry_id, posting.number AS "posting_number!",
                   posting.date AS posting_date, posting.total, entity.base_currency AS "currency: Currency",
                   EXISTS (SELECT FROM cost_rates WHERE entity_id = entry.entity_id AND user_id = entry.user_id)
@@ -91,6 +92,7 @@ async fn load_entries(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult<Vec<S
            JOIN entities entity ON entity.id = entry.entity_id
            JOIN users ON users.id = entry.user_id
            JOIN jobs job ON job.id = entry.job_id
+           LEFT JOIN classes class ON class.id = entry.class_id
            JOIN journal_entries posting ON posting.id = entry.journal_entry_id
            WHERE entry.id = ANY($1) AND entry.entity_id = ANY($2) AND ($3 OR entry.user_id = $4)
            ORDER BY entry.date, entry.id"#,
@@ -109,6 +111,11 @@ async fn load_entries(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult<Vec<S
             member: MemberReference { user_id: row.user_id, name: row.member_name },
             job_id: row.job_id,
             job: RecordReference { id: row.job_id, code: row.job_code, name: row.job_name },
+            class: row.class_id.zip(row.class_name).map(|(id, name)| RecordReference {
+                id,
+                code: row.class_code,
+                name,
+            }),
             date: row.date,
             hours: row.hours.normalize(),
             billable: row.billable,
@@ -151,6 +158,15 @@ pub async fn find_job(tx: &mut ReadTransaction, job_id: Uuid) -> sqlx::Result<Op
     .await
 }
 
+pub async fn has_class(tx: &mut ReadTransaction, entity_id: Uuid, class_id: Uuid) -> sqlx::Result<bool> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT FROM classes WHERE id = $1 AND entity_id = $2) AS "exists!""#,
+        class_id,
+        entity_id,
+    );
+    query.fetch_one(tx.db()).await
+}
+
 /// Orders one person's writes across entities, which the entity locks do not. It is taken after those locks.
 pub async fn lock_timesheet(tx: &mut WriteTransaction, user_id: Uuid) -> sqlx::Result<()> {
     let key = format!("timesheet:{}:{user_id}", tx.organization_id());
@@ -186,10 +202,10 @@ pub async fn sum_day(
 pub async fn save_entry(tx: &mut WriteTransaction, values: &EntryValues, journal_entry_id: Uuid) -> sqlx::Result<()> {
     sqlx::query!(
         "INSERT INTO time_entries (id, organization_id, entity_id, user_id, job_id, date, hours, cost_rate,
-             is_rate_self_entered, billable, note, journal_entry_id)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+             is_rate_self_entered, billable, note, journal_entry_id, class_id)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
          ON CONFLICT (id) DO UPDATE SET job_id = $5, date = $6, hours = $7, cost_rate = $8, is_rate_self_entered = $9,
-             billable = $10, note = $11, journal_entry_id = $12, version = time_entries.version + 1",
+             billable = $10, note = $11, journal_entry_id = $12, class_id = $13, version = time_entries.version + 1",
         values.id,
         tx.organization_id(),
         values.entity_id,
@@ -202,6 +218,7 @@ pub async fn save_entry(tx: &mut WriteTransaction, values: &EntryValues, journal
         values.billable,
         values.note.as_deref().filter(|note| !note.is_empty()),
         journal_entry_id,
+        values.class_id,
     )
     .execute(tx.db())
     .await?;

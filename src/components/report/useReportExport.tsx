@@ -20,8 +20,6 @@ const FORMATS = [
 export interface ExportRequest {
   url: string;
   params?: object;
-  /** Says how the file differs from the screen. */
-  note?: string;
 }
 
 /** Counts in tenths, because a screen reader announces every new message. */
@@ -45,7 +43,7 @@ function useProgressToast(requestId: string | undefined) {
 }
 
 /** The Export action, which is false for a member who may not export, and the sheet to render beside it. */
-export function useReportExport({ url, params, note }: ExportRequest) {
+export function useReportExport({ url, params }: ExportRequest) {
   const canExport = useHasPermission('reports.export');
   const sheet = useDisclosure();
   const download = useFileDownload();
@@ -68,6 +66,6 @@ export function useReportExport({ url, params, note }: ExportRequest) {
   }));
   return {
     exportAction,
-    exportSheet: <ActionMenu title="Export" subtitle={note} actions={formatActions} {...sheet.props} />,
+    exportSheet: <ActionMenu title="Export" actions={formatActions} {...sheet.props} />,
   };
 }

@@ -1,11 +1,12 @@
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { ScrollView } from 'react-native';
-import type {
-  AllocationExplanation,
-  ProfitabilityReport,
-  ReportColumn,
-  ReportRow,
+import {
+  ProfitDimension,
+  type AllocationExplanation,
+  type ProfitabilityReport,
+  type ReportColumn,
+  type ReportRow,
 } from '../../api/generated/api.schemas';
 import { getGetProfitabilityStatementQueryOptions } from '../../api/generated/profitability';
 import { Banner, Chip, Text, tw } from '../../components';
@@ -17,6 +18,7 @@ import { useHasPermission } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { formatDateRange } from '../../utils/dates';
+import { parseEnumValue } from '../../utils/routeParams';
 import { AllocationExplanationSheet } from './AllocationExplanationSheet';
 import { AllocationSheet } from './controls/AllocationSheet';
 import { AllocationItem, ComparisonSelect, PeriodSelect } from './controls/contextItems';
@@ -96,6 +98,7 @@ export default function ProfitStatementScreen({ route, navigation }: RouteProps<
     dimension,
     compare,
     row: params.row,
+    pivotAcross: parseEnumValue(ProfitDimension, params.pivotAcross),
   });
   const query = useQuery({ ...options, select: isWide ? undefined : omitChangeColumn });
   const allocationSheet = useDisclosure();

@@ -6,6 +6,7 @@ import { Banner, Button, ContextItem, SegmentedTabs, tw, type EmptyStateProps } 
 import { ReportScreen } from '../../components/report';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { formatDateRange } from '../../utils/dates';
@@ -23,8 +24,8 @@ import { RankingLayout } from './layouts/RankingLayout';
 import { getLayoutQueryOptions, toExportRequest } from './queries';
 import type { SettingParams } from './routes';
 import { hasFigures } from './rows';
-import { NO_FILTERS, useSettings, type Settings, type SettingsProps } from './settings';
-import { DIMENSIONS, LAYOUT_TABS } from './vocabulary';
+import { NO_FILTERS, useSettings, type SettingsProps } from './settings';
+import { LAYOUT_TABS } from './vocabulary';
 
 const LAYOUTS: Record<ProfitLayout, ComponentType<LayoutProps>> = {
   ranking: RankingLayout,
@@ -33,12 +34,6 @@ const LAYOUTS: Record<ProfitLayout, ComponentType<LayoutProps>> = {
   pivot: PivotLayout,
   curve: CurveLayout,
 };
-
-function getExportNote({ layout, dimension }: Settings): string | undefined {
-  return layout === 'ranking'
-    ? `Includes every ${DIMENSIONS[dimension].noun}. Search and Losing money narrow only the screen.`
-    : undefined;
-}
 
 function useEmptyState({ settings, onChange }: SettingsProps): EmptyStateProps {
   const navigation = useAppNavigation();
@@ -80,7 +75,7 @@ function Controls({ onOpenAllocation, onOpenViews, ...props }: ControlsProps) {
         {(layout === 'ranking' || layout === 'change') && (
           <ComparisonSelect {...props} isRequired={layout === 'change'} />
         )}
-        {layout !== 'pivot' && <AllocationItem settings={props.settings} onPress={onOpenAllocation} />}
+        <AllocationItem settings={props.settings} onPress={onOpenAllocation} />
       </>
     );
   }
@@ -108,7 +103,7 @@ function Warnings({ report, settings }: { report: ProfitabilityReport | undefine
     )}. Rely on Profit & Loss, and tell your administrator.`;
     return <Banner tone="danger" message={message} />;
   }
-  const filtersOverhead = settings.showsAllocation && report?.filters.some(filter => filter.dimension !== 'entity');
+  const filtersOverhead = settings.isAllocated && report?.filters.some(filter => filter.dimension !== 'entity');
   return filtersOverhead && <Banner message="Only overhead that passes these filters is allocated." />;
 }
 
@@ -119,6 +114,9 @@ export default function ProfitabilityScreen({ route, navigation }: RouteProps<'P
   const options = getLayoutQueryOptions(settings.layout, settings);
   const query = useQuery(options);
   const [optionsSheet, allocationSheet, viewsSheet] = [useDisclosure(), useDisclosure(), useDisclosure()];
+  const search = useSearch();
+  // The screen narrows the rows that it has. An export asks the server for the same ones.
+  const listing = { search: search.text.trim() || undefined, lossesOnly: settings.showsLossesOnly || undefined };
   const labels = query.data?.filters;
   const Layout = LAYOUTS[settings.layout];
   const tabs = (
@@ -129,7 +127,7 @@ export default function ProfitabilityScreen({ route, navigation }: RouteProps<'P
     <ReportScreen
       title="Profitability"
       query={query}
-      exportRequest={{ ...toExportRequest(options.queryKey), note: getExportNote(settings) }}
+      exportRequest={toExportRequest(options.queryKey, settings.layout === 'ranking' ? listing : undefined)}
       actions={[
         !isWide && { icon: 'tune', label: 'Report options', count: settings.filterCount, onPress: optionsSheet.open },
       ]}
@@ -158,7 +156,7 @@ export default function ProfitabilityScreen({ route, navigation }: RouteProps<'P
       empty={useEmptyState(props)}
       isEmpty={report => !hasFigures(report)}
       renderBody={report => (
-        <Layout {...props} report={report} onRefresh={query.refetch} onOpenAllocation={allocationSheet.open} />
+        <Layout {...props} {...{ report, search }} onRefresh={query.refetch} onOpenAllocation={allocationSheet.open} />
       )}
     >
       <OptionsSheet {...props} labels={labels} {...optionsSheet.props} />

@@ -18,9 +18,9 @@ export function getLayoutQueryOptions(layout: ProfitLayout, settings: Settings) 
     case 'trend':
       return getGetProfitabilityTrendQueryOptions(orgId, { ...selection, ...allocation, dimension, measure });
     case 'change':
-      return getGetProfitabilityBridgeQueryOptions(orgId, { ...selection, compare: compare ?? 'prior_year' });
+      return getGetProfitabilityBridgeQueryOptions(orgId, { ...selection, ...(settings.isAllocated && { ...allocation, dimension }), compare: compare ?? 'prior_year' });
     case 'pivot':
-      return getGetProfitabilityPivotQueryOptions(orgId, { ...selection, dimension, across, measure });
+      return getGetProfitabilityPivotQueryOptions(orgId, { ...selection, ...allocation, dimension, across, measure });
     case 'curve':
       return getGetProfitabilityCurveQueryOptions(orgId, { ...selection, ...allocation, dimension });
   }
@@ -32,6 +32,6 @@ export function getSummaryQueryOptions({ orgId, selection, allocation, dimension
 }
 
 /** A generated query key is the request's path and parameters, so the export is the report that the screen loaded. */
-export function toExportRequest([url, params]: readonly unknown[]): ExportRequest {
-  return { url: String(url), params: params as object };
+export function toExportRequest([url, params]: readonly unknown[], extraParams?: object): ExportRequest {
+  return { url: String(url), params: { ...(params as object), ...extraParams } };
 }

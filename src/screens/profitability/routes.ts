@@ -16,7 +16,11 @@ type SettingName =
   | 'lossesOnly';
 
 export type SettingParams = Partial<Record<SettingName | FilterName, string>>;
-export type StatementParams = SettingParams & { row?: string };
+export type StatementParams = SettingParams & {
+  row?: string;
+  /** The dimension whose filter is a column of the pivot. */
+  pivotAcross?: string;
+};
 
 export type ProfitabilityParams = {
   Profitability: SettingParams | undefined;

@@ -42,8 +42,6 @@ export function useSettings(params: SettingParams = {}) {
     filters,
     isAllocated,
     layout,
-    /** A pivot keeps the choice for the other layouts, but never allocates. */
-    showsAllocation: isAllocated && layout !== 'pivot',
     across: across && across !== dimension ? across : DIMENSIONS[dimension].detail,
     measure: parseEnumValue(ProfitMeasure, params.measure) ?? 'margin',
     compare: parseComparison(params.compare),

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
-import type { SettingParams } from './routes';
+import type { StatementParams } from './routes';
 import type { Settings } from './settings';
 import { TOTAL_KEY } from './vocabulary';
 
@@ -8,7 +8,7 @@ import { TOTAL_KEY } from './vocabulary';
 export function useOpenStatement({ params }: Settings) {
   const navigation = useAppNavigation();
   return useCallback(
-    (rowKey: string, changes?: SettingParams) =>
+    (rowKey: string, changes?: StatementParams) =>
       navigation.push('ProfitStatement', {
         ...params,
         layout: undefined,

@@ -5,7 +5,9 @@ import type { FilterName } from './routes';
 /** Keys that the server gives to rows and columns. */
 export const UNASSIGNED_KEY = 'unassigned';
 export const TOTAL_KEY = 'total';
+export const OTHERS_KEY = 'others';
 export const ACCOUNT_KEY_PREFIX = 'account:';
+export const OVERHEAD_KEY_PREFIX = 'overhead:';
 
 interface DimensionWords {
   label: string;

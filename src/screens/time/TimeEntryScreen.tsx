@@ -39,6 +39,7 @@ function EntrySummary({ entry }: { entry: TimeEntry }) {
             value: job.name,
             onPress: canOpenRoute('Job') ? () => navigation.navigate('Job', { id: job.id }) : undefined,
           },
+          { label: 'Class', value: entry.class?.name },
           { label: 'Person', value: entry.member.name },
           { label: 'Date', value: formatDate(date) },
           { label: 'Note', value: entry.note },

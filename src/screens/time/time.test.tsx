@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { US_ENTITY } from '../../../dev/server/fixtures';
 import { registerTimeHandlers } from '../../../dev/server/handlers/jobs';
 import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
@@ -93,6 +93,15 @@ describe('the time form', () => {
     enterText('Rate per hour', '60');
     pressButton('Save');
     expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ costRate: '60' });
+  });
+
+  it('sends the chosen class', async () => {
+    const { server } = await renderForm();
+    enterText('Hours', '2');
+    pressButton(/^Class/);
+    fireEvent.press(await screen.findByRole('radio', { name: 'Repairs' }));
+    pressButton('Save');
+    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ classId: 'repairs' });
   });
 
   it('refuses more than 24 hours on the device', async () => {

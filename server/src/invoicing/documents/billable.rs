@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::StoredDocument;
 use crate::{
+    access::Permission,
     database::collect_column,
     error::{ApiError, ApiResult},
     http::RecordReference,
@@ -17,6 +18,7 @@ use crate::{
 };
 
 const MAX_LISTED_COUNT: i64 = 1_000;
+const ANONYMOUS_WORKER: &str = "Labor";
 
 /// Has either `hours` or `amount`. Time carries no cost, so that invoicing reveals no cost rate.
 #[derive(Serialize, ToSchema)]
@@ -24,6 +26,7 @@ const MAX_LISTED_COUNT: i64 = 1_000;
 pub struct BillableItem {
     pub id: Uuid,
     pub date: NaiveDate,
+    /// Time names its person only to a member with `cost_rates.view`.
     pub member_name: String,
     pub description: String,
     pub job: Option<RecordReference>,
@@ -48,10 +51,12 @@ pub async fn list_unbilled_items(tx: &mut ReadTransaction, customer_id: Uuid) ->
     )
     .fetch_all(tx.db())
     .await?;
+    // A person's hours beside the job's labor cost can give their cost rate.
+    let shows_workers = tx.access().has_permission(Permission::CostRatesView);
     let items = rows.into_iter().map(|row| BillableItem {
         id: row.id,
         date: row.date,
-        member_name: row.member_name,
+        member_name: if shows_workers || row.hours.is_none() { row.member_name } else { ANONYMOUS_WORKER.to_owned() },
         description: row.description,
         job: row.job_id.zip(row.job_name).map(|(id, name)| RecordReference { id, code: row.job_code, name }),
         hours: row.hours.map(|hours| hours.normalize()),

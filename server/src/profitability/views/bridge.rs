@@ -13,11 +13,13 @@ use super::{create_value_row, list_ranges};
 use crate::{
     error::ApiResult,
     profitability::{
+        breakdown::{Breakdown, PeriodBreakdown},
         dimension::{Field, ProfitDimension},
+        line_set::Condition,
         rates::{Period, SQL_RATE_DECIMAL_COUNT, load_periods},
         response::ProfitabilityReport,
         selection::Selection,
-        sums::{Condition, Grouping, Sum},
+        sums::{Grouping, Sum},
         values::{UNASSIGNED_INDEX, Values},
     },
     report::{Column, ColumnType, Row, RowKind},
@@ -41,16 +43,22 @@ pub async fn get_bridge(
     comparison: Comparison,
 ) -> ApiResult<ProfitabilityReport> {
     let ranges = list_ranges(selection.range, Some(comparison));
-    let (periods, notes) = load_periods(tx, selection, &ranges).await?;
-    let current = load_period_sums(tx, &periods[0], &periods).await?;
-    let prior = load_period_sums(tx, &periods[1], &periods).await?;
+    let (periods, notes) = load_periods(tx, &selection.scope, &selection.list_conditions(), &ranges).await?;
+    let constant_periods: Vec<Period> = periods.iter().map(|period| apply_constant_rates(period, &periods)).collect();
+    let current = load_period_sums(tx, &periods[0], &constant_periods[0]).await?;
+    let prior = load_period_sums(tx, &periods[1], &constant_periods[1]).await?;
     let product_ids = current.by_product.iter().chain(&prior.by_product).filter_map(|sum| sum.row_id);
     let products = Values::load(tx, ProfitDimension::Product, product_ids).await?;
-    let steps = build_bridge(
-        &merge_products(&prior, &products),
-        &merge_products(&current, &products),
-        selection.scope.currency,
-    );
+    let mut bridge_periods = [&current, &prior].map(|sums| merge_products(sums, &products));
+    let mut allocated = None;
+    if !selection.pools.is_empty() {
+        let breakdown = Breakdown::load_periods(tx, selection, constant_periods, false).await?;
+        for (bridge_period, source) in bridge_periods.iter_mut().zip(&breakdown.periods) {
+            separate_overhead(bridge_period, source, breakdown.values.rows.len());
+        }
+        allocated = Some(breakdown.values);
+    }
+    let steps = build_bridge(&bridge_periods[1], &bridge_periods[0], selection.scope.currency);
 
     let [label, prior_label] = [ranges[0], ranges[1]].map(format_short_range);
     let change = current.reported_margin - prior.reported_margin;
@@ -60,7 +68,10 @@ pub async fn get_bridge(
     report.label_heading = "Cause".to_owned();
     report.columns = vec![Column::new(AMOUNT_KEY, "Amount", ColumnType::Amount)];
     report.rows.push(Row::new(RowKind::Total, "prior", prior_label).with_value(AMOUNT_KEY, prior.reported_margin));
-    report.rows.extend(steps.iter().flat_map(|step| list_step_rows(step, &products)));
+    report.rows.extend(steps.iter().flat_map(|step| match &allocated {
+        Some(values) if step.cause == Cause::Overhead => list_step_rows(step, values, selection.dimension, "overhead:"),
+        _ => list_step_rows(step, &products, ProfitDimension::Product, ""),
+    }));
     report.rows.push(Row::new(RowKind::Total, "current", label).with_value(AMOUNT_KEY, current.reported_margin));
     report.add_total("change", "Change", change);
     report.add_total("margin", selection.get_total_label(), current.reported_margin);
@@ -68,11 +79,15 @@ pub async fn get_bridge(
     Ok(view)
 }
 
-async fn load_period_sums(tx: &mut ReadTransaction, period: &Period, periods: &[Period]) -> ApiResult<PeriodSums> {
+fn apply_constant_rates(period: &Period, periods: &[Period]) -> Period {
     let mut constant = period.select_part(period.lines.clone());
     for rate in &mut constant.rates {
         rate.rate = find_constant_rate(periods, rate.entity_id).unwrap_or(rate.rate);
     }
+    constant
+}
+
+async fn load_period_sums(tx: &mut ReadTransaction, period: &Period, constant: &Period) -> ApiResult<PeriodSums> {
     let grouping = Grouping { has_quantities: true, ..Grouping::by_row(Field::Dimension(Dimension::Product)) };
     let by_product = constant.load_sums(tx, grouping).await?;
 
@@ -111,7 +126,29 @@ fn merge_products(sums: &PeriodSums, products: &Values) -> BridgePeriod {
     // Quantities of unknown products have no common unit.
     sales[UNASSIGNED_INDEX] = Sales::default();
     let figures = sums.by_product.iter().map(|sum| sum.figures).sum();
-    BridgePeriod { figures, sales, exchange_result: sums.exchange_result, reported_margin: sums.reported_margin }
+    BridgePeriod {
+        figures,
+        sales,
+        exchange_result: sums.exchange_result,
+        reported_margin: sums.reported_margin,
+        overhead: Vec::new(),
+    }
+}
+
+/// Takes what the pools give to the rows out of the costs that it was posted as.
+fn separate_overhead(period: &mut BridgePeriod, source: &PeriodBreakdown, row_count: usize) {
+    period.overhead = vec![Decimal::ZERO; row_count];
+    for allocation in &source.allocations {
+        let mut allocated = Decimal::ZERO;
+        for share in allocation.shares.iter().filter(|share| share.key != UNASSIGNED_INDEX) {
+            period.overhead[share.key] += share.amount;
+            allocated += share.amount;
+        }
+        let cost_of_sales = source.period.currency.round(allocation.cost_of_sales * (allocated / allocation.amount));
+        period.figures.cost_of_sales -= cost_of_sales;
+        period.figures.other_costs -= allocated - cost_of_sales;
+        period.figures.overhead += allocated;
+    }
 }
 
 /// The row's key and label.
@@ -125,20 +162,23 @@ fn name_cause(cause: Cause) -> (&'static str, &'static str) {
         Cause::OtherRevenue => ("otherRevenue", "Other revenue"),
         Cause::CostOfSales => ("costOfSales", "Cost of sales"),
         Cause::OtherCosts => ("otherCosts", "Other costs"),
+        Cause::Overhead => ("overhead", "Allocated overhead"),
         Cause::Currency => ("currency", "Currency"),
     }
 }
 
-/// The step, then its largest products one level deeper. A product is in one step at most, so its key is unique.
-fn list_step_rows(step: &Step, products: &Values) -> Vec<Row> {
+/// The step, then its largest contributors one level deeper. A product is in one revenue step at most.
+fn list_step_rows(step: &Step, values: &Values, dimension: ProfitDimension, key_prefix: &str) -> Vec<Row> {
     let (key, label) = name_cause(step.cause);
     let mut rows = vec![Row::new(RowKind::Detail, key, label).with_value(AMOUNT_KEY, step.amount)];
     let (largest, others) = step.contributors.split_at(step.contributors.len().min(MAX_CONTRIBUTOR_COUNT));
     for (index, amount) in largest {
-        rows.push(create_value_row(products, *index).with_level(1).with_value(AMOUNT_KEY, *amount));
+        let mut row = create_value_row(values, *index).with_level(1).with_value(AMOUNT_KEY, *amount);
+        row.key.insert_str(0, key_prefix);
+        rows.push(row);
     }
     if !others.is_empty() {
-        let label = format!("Others ({})", ProfitDimension::Product.format_count(others.len()));
+        let label = format!("Others ({})", dimension.format_count(others.len()));
         let amount: Decimal = others.iter().map(|(_, amount)| amount).sum();
         rows.push(
             Row::new(RowKind::Detail, format!("{key}:others"), label).with_level(1).with_value(AMOUNT_KEY, amount),

@@ -17,10 +17,10 @@ use crate::{
     profitability::{
         breakdown::{Breakdown, rank_rows},
         dimension::ProfitDimension,
+        pivot::Pivot,
         rates::load_periods,
         response::ProfitabilityReport,
         selection::Selection,
-        sums::Grouping,
         values::{UNASSIGNED_INDEX, Values},
     },
     report::{Column, ColumnType, Report, Row, RowKind},
@@ -187,27 +187,30 @@ pub async fn get_pivot(
     if across == selection.dimension {
         return Err(ApiError::invalid_field("across", "Choose two different dimensions."));
     }
-    let (periods, notes) = load_periods(tx, selection, &[selection.range]).await?;
-    let grouping = Grouping { column: Some(across.get_field()), ..Grouping::by_row(selection.dimension.get_field()) };
-    let sums = periods[0].load_sums(tx, grouping).await?;
-    let row_values = Values::load(tx, selection.dimension, sums.iter().filter_map(|sum| sum.row_id)).await?;
-    let column_values = Values::load(tx, across, sums.iter().filter_map(|sum| sum.column_id)).await?;
-
-    let mut sizes = vec![Decimal::ZERO; column_values.rows.len()];
-    for sum in &sums {
-        sizes[column_values.get_row_index(sum.column_id)] += sum.figures.revenue.abs() + sum.figures.get_costs().abs();
+    let (periods, notes) = load_periods(tx, &selection.scope, &selection.list_conditions(), &[selection.range]).await?;
+    let pivot = Pivot::load(tx, selection, &periods[0], across).await?;
+    let cells: Vec<_> = pivot.sums.iter().map(|sum| (pivot.locate_sum(sum), sum.figures)).collect();
+    let mut sizes = vec![Decimal::ZERO; pivot.columns.rows.len()];
+    for ((_, value_index), figures) in &cells {
+        sizes[*value_index] += figures.revenue.abs() + figures.get_costs().abs();
     }
-    let (columns, column_indexes) = plan_pivot_columns(&column_values, &sizes, across, measure, selection.range);
-    let mut matrix = Matrix::new(&row_values, columns);
-    for sum in &sums {
-        let column_index = column_indexes[column_values.get_row_index(sum.column_id)];
-        matrix.add_figures(row_values.get_row_index(sum.row_id), column_index, sum.figures);
+    let (columns, column_indexes) = plan_pivot_columns(&pivot.columns, &sizes, across, measure, selection.range);
+    let mut matrix = Matrix::new(&pivot.rows, columns);
+    let overhead_cells = (pivot.pools.iter().flat_map(|pool| &pool.overhead))
+        .map(|(cell, overhead)| (*cell, Figures { overhead: *overhead, ..Figures::default() }));
+    for ((row_index, value_index), figures) in cells.into_iter().chain(overhead_cells) {
+        matrix.add_figures(row_index, column_indexes[value_index], figures);
     }
 
-    let title = format!("{} by {} and {}", measure.get_label(), selection.dimension.get_noun(), across.get_noun());
+    let (row_noun, column_noun) = (selection.dimension.get_noun(), across.get_noun());
+    let title = format!("{} by {row_noun} and {column_noun}", measure.get_label());
     let mut view = ProfitabilityReport::new(selection, title, notes);
-    view.add_note("A pivot shows figures before overhead allocation.");
-    view.report.rows = matrix.list_rows(&row_values, measure);
+    if !selection.pools.is_empty() {
+        view.add_note(format!(
+            "Overhead goes to each {row_noun} as in the ranking, then to each {column_noun} within it."
+        ));
+    }
+    view.report.rows = matrix.list_rows(&pivot.rows, measure);
     matrix.write_columns(&mut view.report, selection, measure);
     Ok(view)
 }
@@ -227,7 +230,7 @@ fn plan_pivot_columns(
     let mut columns: Vec<Column> = ranked.iter().take(MAX_PIVOT_COLUMN_COUNT).map(create_column).collect();
     if ranked.len() > MAX_PIVOT_COLUMN_COUNT {
         let label = format!("Others ({})", dimension.format_count(ranked.len() - MAX_PIVOT_COLUMN_COUNT));
-        columns.push(measure.create_column("others", label));
+        columns.push(measure.create_column("others", label).with_range(range));
     }
     let mut column_indexes = vec![columns.len(); sizes.len()];
     for (rank, index) in ranked.into_iter().enumerate() {

@@ -5,42 +5,72 @@ use ledgerspan_domain::{
     profitability::{Figures, allocation::Driver},
     report_period::{Comparison, format_short_range},
 };
+use rust_decimal::Decimal;
+use serde::Deserialize;
+use utoipa::IntoParams;
 
 use super::{TOTAL_KEY, add_main_totals, create_value_row, list_ranges};
 use crate::{
     error::ApiResult,
+    http::Memo,
     profitability::{
         breakdown::{Breakdown, rank_rows},
         response::ProfitabilityReport,
         selection::Selection,
-        values::UNASSIGNED_INDEX,
+        values::{UNASSIGNED_INDEX, Values},
     },
     report::{Column, ColumnType, Row, RowKind},
     transaction::ReadTransaction,
 };
 
+/// Narrows the list of rows. Unlike a filter, it changes no figure.
+#[derive(Deserialize, IntoParams)]
+#[serde(rename_all = "camelCase")]
+#[into_params(parameter_in = Query)]
+pub struct ListingQuery {
+    /// Lists only the rows whose name has each of these words.
+    #[param(value_type = Option<String>)]
+    search: Option<Memo>,
+    /// Lists only the rows with a negative margin.
+    #[serde(default)]
+    #[param(required = false)]
+    losses_only: bool,
+}
+
+impl ListingQuery {
+    fn matches_row(&self, label: &str, figures: Figures) -> bool {
+        let has_words = |search: &Memo| {
+            let label = label.to_lowercase();
+            search.to_lowercase().split_whitespace().all(|word| label.contains(word))
+        };
+        self.search.as_ref().is_none_or(has_words) && (!self.losses_only || figures.get_margin() < Decimal::ZERO)
+    }
+
+    fn format_subtitle_suffix(&self) -> String {
+        let search =
+            self.search.iter().filter(|search| !search.is_empty()).map(|search| format!(", matching “{}”", **search));
+        search.chain(self.losses_only.then(|| ", losing money".to_owned())).collect()
+    }
+}
+
 pub async fn get_ranking(
     tx: &mut ReadTransaction,
     selection: &Selection,
     comparison: Option<Comparison>,
+    listing: &ListingQuery,
 ) -> ApiResult<ProfitabilityReport> {
     let ranges = list_ranges(selection.range, comparison);
     let mut breakdown = Breakdown::load(tx, selection, &ranges, false).await?;
     let rows = breakdown.sum_rows(0);
     let prior_rows = comparison.map(|_| breakdown.sum_rows(1));
-    let get_prior = |index: usize| prior_rows.as_ref().map(|prior_rows| prior_rows[index]);
     let total: Figures = rows.iter().copied().sum();
-    let prior_total = prior_rows.as_ref().map(|prior_rows| prior_rows.iter().copied().sum::<Figures>());
 
     let title = format!("Profitability by {}", selection.dimension.get_noun());
     let mut view = ProfitabilityReport::new(selection, title, std::mem::take(&mut breakdown.notes));
     let report = &mut view.report;
     report.columns = list_columns(ranges.get(1).map(|range| format_short_range(*range)));
-    let is_listed = |index: usize| !rows[index].is_zero() || get_prior(index).is_some_and(|prior| !prior.is_zero());
-    for index in rank_rows(&rows, is_listed).into_iter().chain([UNASSIGNED_INDEX]) {
-        report.rows.push(fill_row(create_value_row(&breakdown.values, index), rows[index], get_prior(index)));
-    }
-    report.rows.push(fill_row(Row::new(RowKind::Total, TOTAL_KEY, "Total"), total, prior_total));
+    report.subtitle += &listing.format_subtitle_suffix();
+    report.rows = list_rows(selection, &breakdown.values, &rows, prior_rows.as_deref(), listing);
     add_main_totals(report, selection.get_total_label(), total);
 
     note_unallocated_pools(&mut view, selection, &breakdown);
@@ -49,6 +79,30 @@ pub async fn get_ranking(
         view.reconcile(tx, selection, total.get_margin()).await?;
     }
     Ok(view)
+}
+
+/// The rows that `listing` leaves out are added up in one, so that the list still comes to the total.
+fn list_rows(
+    selection: &Selection,
+    values: &Values,
+    rows: &[Figures],
+    prior_rows: Option<&[Figures]>,
+    listing: &ListingQuery,
+) -> Vec<Row> {
+    let fill_sum = |row: Row, indexes: &[usize]| {
+        let sum_figures = |figures: &[Figures]| indexes.iter().map(|index| figures[*index]).sum();
+        fill_row(row, sum_figures(rows), prior_rows.map(sum_figures))
+    };
+    let create_row = |index: usize| fill_sum(create_value_row(values, index), &[index]);
+    let has_figures = |index: usize| !rows[index].is_zero() || prior_rows.is_some_and(|prior| !prior[index].is_zero());
+    let (listed, unlisted): (Vec<usize>, Vec<usize>) = (rank_rows(rows, has_figures).into_iter())
+        .partition(|index| listing.matches_row(&values.rows[*index].label, rows[*index]));
+    let unlisted_row = (!unlisted.is_empty()).then(|| {
+        let label = format!("Not listed ({})", selection.dimension.format_count(unlisted.len()));
+        fill_sum(Row::new(RowKind::Detail, "unlisted", label), &unlisted)
+    });
+    let total = fill_sum(Row::new(RowKind::Total, TOTAL_KEY, "Total"), &Vec::from_iter(0..rows.len()));
+    listed.into_iter().map(create_row).chain(unlisted_row).chain([create_row(UNASSIGNED_INDEX), total]).collect()
 }
 
 fn list_columns(prior_label: Option<String>) -> Vec<Column> {

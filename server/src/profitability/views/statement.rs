@@ -3,9 +3,9 @@
 use std::collections::HashMap;
 
 use ledgerspan_domain::{
-    currency::group_digits,
-    percentage::{calculate_change_percent, calculate_margin_percent},
-    profitability::{Figures, allocation::Driver},
+    calendar::DateRange,
+    percentage::calculate_change_percent,
+    profitability::Figures,
     report_period::{Comparison, format_short_range},
 };
 use rust_decimal::Decimal;
@@ -16,12 +16,13 @@ use crate::{
     error::ApiResult,
     profitability::{
         breakdown::Breakdown,
-        dimension::Field,
-        overhead::Allocation,
-        response::{AllocationExplanation, ProfitabilityReport},
+        explanation::{AllocationExplanation, explain_cell_allocations, explain_row_allocation},
+        pivot::Pivot,
+        rates::load_periods,
+        response::ProfitabilityReport,
         selection::Selection,
         sums::Grouping,
-        values::{Filter, UNASSIGNED_INDEX},
+        values::Filter,
     },
     report::{Column, ColumnType, Row, RowKind},
     statements::{Line, Section, load_lines},
@@ -53,9 +54,13 @@ pub async fn get_statement(
     for period_index in 0..ranges.len() {
         periods.push(load_row_period(tx, selection, &breakdown, period_index, row, &lines).await?);
     }
+    let column = selection.filters.iter().find(|filter| Some(filter.dimension) == selection.column_dimension);
+    if let Some(column) = column.filter(|_| !selection.pools.is_empty()) {
+        apply_cell_overhead(tx, selection, (row, column), &ranges, &mut periods).await?;
+    }
 
     let title = match row {
-        Some(row) if row.key.0.is_none() => format!("No {}", row.dimension.get_noun()),
+        Some(row) if row.is_unassigned() => format!("No {}", row.dimension.get_noun()),
         Some(row) => row.label.clone(),
         None => "Profit & Loss".to_owned(),
     };
@@ -83,7 +88,7 @@ async fn load_row_period(
     lines: &[Line],
 ) -> ApiResult<RowPeriod> {
     let (rows, source) = (breakdown.sum_rows(period_index), &breakdown.periods[period_index]);
-    let row_index = row.and_then(|row| breakdown.values.find_row_index(row));
+    let row_index = row.and_then(|row| breakdown.values.list_row_indexes(row).pop_first());
     let (figures, period) = match row {
         Some(row) => (
             row_index.map(|index| rows[index]).unwrap_or_default(),
@@ -96,52 +101,34 @@ async fn load_row_period(
         .flat_map(|(index, line)| line.accounts.iter().map(move |account| (Some(account.account_id), index)))
         .collect();
     let mut accounts = vec![Figures::default(); lines.len()];
-    for sum in period.load_sums(tx, Grouping::by_row(Field::Account)).await? {
-        accounts[line_indexes[&sum.row_id]] += sum.figures;
+    for sum in period.load_sums(tx, Grouping::by_account()).await? {
+        accounts[line_indexes[&sum.account_id]] += sum.figures;
     }
-    let allocations =
-        source.allocations.iter().filter_map(|allocation| explain_allocation(selection, allocation, row_index?));
+    let access = tx.access();
+    let allocations = source
+        .allocations
+        .iter()
+        .filter_map(|allocation| explain_row_allocation(&access, selection, allocation, row_index?));
     Ok(RowPeriod { figures, accounts, allocations: allocations.collect() })
 }
 
-fn explain_allocation(
+/// Gives a pivot's cell the overhead that the pivot shows in it.
+async fn apply_cell_overhead(
+    tx: &mut ReadTransaction,
     selection: &Selection,
-    allocation: &Allocation,
-    row_index: usize,
-) -> Option<AllocationExplanation> {
-    let (pool, currency) = (&selection.pools[allocation.pool_index], selection.scope.currency);
-    let is_source = row_index == UNASSIGNED_INDEX;
-    let shares: Vec<_> = (allocation.shares.iter())
-        .filter(|share| if is_source { share.key != UNASSIGNED_INDEX } else { share.key == row_index })
-        .collect();
-    let driver_value: Decimal = shares.iter().map(|share| share.driver_value).sum();
-    let driver_total: Decimal = allocation.shares.iter().map(|share| share.driver_value).sum();
-    let percent = calculate_margin_percent(driver_value, driver_total).filter(|_| !shares.is_empty())?;
-    let amount = currency.round(shares.iter().map(|share| if is_source { -share.amount } else { share.amount }).sum());
-
-    let format_driver = |value: Decimal| match pool.driver {
-        Driver::Revenue | Driver::DirectCost => currency.format_amount(value),
-        _ => group_digits(value.normalize()),
-    };
-    let share_text =
-        format!("{percent}% of {}, by {}", currency.format_amount(allocation.amount), pool.driver.get_label());
-    let text = match pool.driver {
-        _ if is_source => format!("{share_text}, goes to {}.", selection.dimension.format_count(shares.len())),
-        Driver::Fixed => format!("{share_text}."),
-        _ => format!("{share_text}: {} of {}.", format_driver(driver_value), format_driver(driver_total)),
-    };
-    Some(AllocationExplanation {
-        row_key: format!("pool:{}", pool.id),
-        pool_id: pool.id,
-        pool_name: selection.get_pool_label(pool),
-        pool_amount: currency.round(allocation.amount),
-        driver: pool.driver,
-        driver_value,
-        driver_total,
-        percent,
-        amount,
-        text,
-    })
+    (row, column): (Option<&Filter>, &Filter),
+    ranges: &[DateRange],
+    periods: &mut [RowPeriod],
+) -> ApiResult<()> {
+    let other_filters = selection.filters.iter().filter(|filter| filter.dimension != column.dimension);
+    let conditions: Vec<_> = other_filters.map(|filter| filter.condition.clone()).collect();
+    let (pivot_periods, _) = load_periods(tx, &selection.scope, &conditions, ranges).await?;
+    for (period, pivot_period) in periods.iter_mut().zip(&pivot_periods) {
+        let pivot = Pivot::load(tx, selection, pivot_period, column.dimension).await?;
+        period.allocations = explain_cell_allocations(selection, &pivot, row, column);
+        period.figures.overhead = period.allocations.iter().map(|allocation| allocation.amount).sum();
+    }
+    Ok(())
 }
 
 /// The key, the label, the statement's sections and the figure of one block of accounts.

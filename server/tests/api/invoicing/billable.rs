@@ -65,3 +65,12 @@ async fn invoice_and_bill_show_in_profitability_by_job() {
     let report = fixture.get_report("profitability", "dimension=job").await;
     assert_eq!([&report["rows"][0]["label"], &report["rows"][0]["values"]["margin"]], ["East wing", "550.00"]);
 }
+
+#[tokio::test]
+async fn time_names_no_person_without_the_cost_rate_permission() {
+    let fixture = InvoicingFixture::start().await;
+    log_billable_time(&fixture).await;
+    let staff = fixture.app.add_member(&fixture.organization, "staff").await;
+    let page = staff.get(&format!("/billable-items?customerId={}", fixture.customer_id)).await.expect_status(200);
+    assert_eq!(collect_field(&page["items"], "memberName"), json!(["Labor"]));
+}

@@ -114,6 +114,16 @@ async fn viewer_does_not_see_hours_by_person() {
     assert_eq!(performance["memberHours"], json!([]));
 }
 
+#[tokio::test]
+async fn viewer_does_not_see_the_hours_behind_a_labor_total() {
+    let fixture = Fixture::create().await;
+    let viewer = fixture.app.add_member(&fixture.organization, "viewer").await;
+    fixture.enter_time(json!({})).await;
+    let performance = viewer.get(&format!("/jobs/{}/performance", fixture.job_id)).await.expect_status(200);
+    let rows = viewer.get(&format!("/jobs/{}/transactions", fixture.job_id)).await.expect_status(200);
+    assert_eq!([&performance["hours"], &performance["billableHours"], &rows["items"][0]["hours"]], [&Value::Null; 3]);
+}
+
 /// The value under `column` of the row whose label ends with `label`, or null without such a row.
 async fn get_report_value(client: &TestClient, query: &str, label: &str, column: &str) -> Value {
     let report = client.get(&format!("/reports/{query}")).await.expect_status(200);

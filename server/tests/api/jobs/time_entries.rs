@@ -182,3 +182,26 @@ async fn time_list_pages_newest_first() {
     let page = fixture.employee.get(&format!("/time?cursor={}", first_page["nextCursor"].as_str().unwrap())).await;
     assert_eq!(collect_field(&page.expect_status(200)["items"], "date"), json!(["2026-06-02", "2026-06-01"]));
 }
+
+#[tokio::test]
+async fn changing_the_class_moves_the_labor_cost() {
+    let fixture = Fixture::create().await;
+    let design_id = fixture.books.create("/classes", json!({"name": "Design"})).await;
+    let repair_id = fixture.books.create("/classes", json!({"name": "Repair"})).await;
+    let entry = fixture.enter_time(json!({"classId": design_id})).await;
+    fixture
+        .employee
+        .patch(&get_entry_path(&entry), json!({"version": 1, "classId": repair_id}))
+        .await
+        .expect_status(200);
+    let report = fixture.books.client.get("/reports/profitability?dimension=class").await.expect_status(200);
+    assert_eq!([&report["rows"][0]["label"], &report["rows"][0]["values"]["costs"]], ["Repair", "320.00"]);
+}
+
+#[tokio::test]
+async fn time_rejects_a_class_of_another_entity() {
+    let fixture = Fixture::create().await;
+    let other_books = fixture.organization.create_books("Berlin", "EUR").await;
+    let class_id = other_books.create("/classes", json!({"name": "Design"})).await;
+    fixture.try_enter_time(&fixture.employee, json!({"classId": class_id})).await.expect_field_error("classId");
+}

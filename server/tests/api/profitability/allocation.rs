@@ -125,3 +125,15 @@ async fn create_pool_rejects_percentages_that_miss_one_hundred() {
     let message = try_create_pool(&fixture, RENT, definition).await.expect_field_error("shares");
     assert_eq!(message, "The percentages total 99.5%. They must total 100%.");
 }
+
+#[tokio::test]
+async fn explanation_withholds_labor_hours_without_the_cost_rate_permission() {
+    let fixture = Fixture::start().await;
+    fixture.create_rent_pool(json!({"driver": "labor_hours"})).await;
+    let job_id = fixture.books.create("/jobs", json!({"name": "Depot"})).await;
+    post_labor(&fixture.books, "2026-03-12", &job_id, "6", "60").await;
+    let viewer = fixture.books.with_client(fixture.app.add_member(&fixture.organization, "viewer").await);
+    let report = get_view(&viewer, "/statement", &format!("{MARCH}&allocate=true&dimension=job&row={job_id}")).await;
+    let fields = ["driverValue", "driverTotal", "text"].map(|field| report["allocations"][0][field].clone());
+    assert_eq!(fields, [Value::Null, Value::Null, json!("100.0% of USD 1,000.00, by labor hours.")]);
+}

@@ -52,3 +52,13 @@ async fn a_rate_change_shows_as_currency() {
     let expected = [("Volume", "660.00"), ("Price", "165.00"), ("Mix", "-330.00"), ("Currency", "345.00")];
     assert_eq!(list_steps(&get_consolidated_view(&books, "/bridge", APRIL_ON_MARCH).await), expected);
 }
+
+#[tokio::test]
+async fn allocated_overhead_is_a_step_with_the_rows_that_carry_it() {
+    let fixture = Fixture::start().await;
+    fixture.create_rent_pool(json!({"driver": "revenue"})).await;
+    let bridge = get_view(&fixture.books, "/bridge", &format!("{MARCH}&allocate=true")).await;
+    let expected =
+        [("Other revenue", "12000.00"), ("Allocated overhead", "-1000.00"), ("Alder", "-750.00"), ("Birch", "-250.00")];
+    assert_eq!(list_steps(&bridge), expected);
+}

@@ -4,6 +4,7 @@ mod allocation;
 mod assignment;
 mod bridge;
 mod drill_down;
+mod pivot;
 mod properties;
 pub mod random_books;
 mod ranking;

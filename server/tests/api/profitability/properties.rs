@@ -74,7 +74,8 @@ async fn every_row_equals_the_naive_sum_of_its_lines() {
 async fn bridge_sums_to_the_change_in_the_ranking() {
     let mut books = RandomBooks::generate(4).await;
     for round in 0..18 {
-        let query = format!("{}&compare=prior_period", books.choose_selection(round % 3, round / 6).format_query());
+        let selection = books.choose_selection(round % 3, round / 6).format_query();
+        let query = format!("{selection}&compare=prior_period&allocate={}", round % 2 == 0);
         let bridge = get_consolidated_view(&books.entities[0], "/bridge", &query).await;
         let steps = list_detail_rows(&bridge).filter(|row| row["level"] == 0);
         let ranking = get_consolidated_view(&books.entities[0], "", &query).await;
@@ -99,5 +100,20 @@ async fn the_lines_of_a_statement_add_up_to_its_row_in_the_ranking() {
             });
             assert_eq!(amounts.sum::<Decimal>(), parse_amount(&row["values"]["margin"]), "query={row_query}");
         }
+    }
+}
+
+#[tokio::test]
+async fn pivot_rows_total_the_allocated_ranking() {
+    let mut books = RandomBooks::generate(6).await;
+    for (round, dimension) in DIMENSIONS.iter().enumerate() {
+        let (selection, entity) = (books.choose_selection(round % 3, round % 2), &books.entities[round % 3]);
+        let query = format!("{}&dimension={dimension}&allocate=true", selection.format_query());
+        let pivot = get_view(entity, "/pivot", &format!("{query}&across={}", DIMENSIONS[(round + 3) % 6])).await;
+        let ranking = get_view(entity, "", &query).await;
+        let [totals, margins] = [(&pivot, "total"), (&ranking, "margin")].map(|(report, key)| {
+            Vec::from_iter(list_values(report, key).into_iter().filter(|(_, amount)| *amount != "0.00"))
+        });
+        assert_eq!(totals, margins, "query={query}");
     }
 }

@@ -123,3 +123,24 @@ async fn every_view_exports_in_each_format() {
         }
     }
 }
+
+#[tokio::test]
+async fn search_adds_up_the_rows_that_it_leaves_out() {
+    let fixture = Fixture::start().await;
+    let report = get_view(&fixture.books, "", &format!("{MARCH}&search=BIR")).await;
+    let expected = [
+        ("Birch", "3000.00"),
+        ("Not listed (1 customer)", "9000.00"),
+        ("Unassigned", "-1000.00"),
+        ("Total", "11000.00"),
+    ];
+    assert_eq!(list_values(&report, "margin"), expected);
+}
+
+#[tokio::test]
+async fn losses_only_lists_the_rows_with_a_negative_margin() {
+    let fixture = Fixture::start().await;
+    post_cost(&fixture.books, "2026-03-12", MATERIALS, "9500", json!({"customerId": fixture.alder_id})).await;
+    let report = get_view(&fixture.books, "", &format!("{MARCH}&lossesOnly=true")).await;
+    assert_eq!(list_values(&report, "margin")[..2], [("Alder", "-500.00"), ("Not listed (1 customer)", "3000.00")]);
+}

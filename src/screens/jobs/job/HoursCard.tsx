@@ -12,7 +12,7 @@ const MAX_ROW_COUNT = 6;
 export function HoursCard({ jobId, performance }: { jobId: string; performance: JobPerformance }) {
   const navigation = useAppNavigation();
   const { memberHours, hours } = performance;
-  const journalHours = Big(hours).minus(sumAmounts(memberHours.map(row => row.hours)));
+  const journalHours = Big(hours ?? 0).minus(sumAmounts(memberHours.map(row => row.hours)));
   return (
     <ChartCard
       title="Hours by person"

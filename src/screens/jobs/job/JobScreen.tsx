@@ -106,6 +106,13 @@ function RecentTransactions({ job, onPressAll }: { job: Job; onPressAll: () => v
   );
 }
 
+/** A member who may not see cost rates gets no hours, so their tile has the cost. */
+function describeLabor({ hours, billableHours, labor }: JobPerformance, currency: string) {
+  return hours && billableHours
+    ? { label: 'Hours', value: formatNumber(hours), caption: `${formatHours(billableHours)} marked billable` }
+    : { label: 'Labor', value: formatMoney(labor.actual, currency), caption: 'Part of the costs' };
+}
+
 function JobOverview({ job, performance }: { job: Job; performance: JobPerformance }) {
   const navigation = useAppNavigation();
   const openTransactions = (category?: JobCategory) => navigation.navigate('JobTransactions', { id: job.id, category });
@@ -129,9 +136,7 @@ function JobOverview({ job, performance }: { job: Job; performance: JobPerforman
         onPressCost={() => openTransactions()}
         onPressMargin={canOpenStatement && lastMonth ? openStatement : undefined}
         extraTile={{
-          label: 'Hours',
-          value: formatNumber(performance.hours),
-          caption: `${formatHours(performance.billableHours)} marked billable`,
+          ...describeLabor(performance, job.currency),
           onPress: () => openTransactions('labor'),
         }}
       />

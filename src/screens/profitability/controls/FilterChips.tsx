@@ -13,7 +13,7 @@ export interface FilterLabelProps extends SettingsProps {
 /** The filters in force, each removable. A wide screen shows allocation in its context strip. */
 export function FilterChips({ settings, onChange, labels }: FilterLabelProps) {
   const gutter = useGutter();
-  const showsAllocation = !useIsWide() && settings.showsAllocation;
+  const showsAllocation = !useIsWide() && settings.isAllocated;
   if (settings.filterCount === 0 && !showsAllocation) {
     return null;
   }

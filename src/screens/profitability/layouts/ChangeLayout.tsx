@@ -19,7 +19,7 @@ import { getLayoutQueryOptions } from '../queries';
 import { findLargestMagnitude, getMarginLabel } from '../rows';
 import type { Settings } from '../settings';
 import { useOpenStatement } from '../useOpenStatement';
-import { DIMENSIONS, TOTAL_KEY } from '../vocabulary';
+import { DIMENSIONS, OVERHEAD_KEY_PREFIX, TOTAL_KEY } from '../vocabulary';
 import { BarRow } from './BarRow';
 import { BridgeChart } from './charts';
 import { Headline } from './Headline';
@@ -37,19 +37,24 @@ const CAUSE_DESCRIPTIONS: Partial<Record<string, string>> = {
   otherRevenue: 'Lines with no product or no quantity',
   costOfSales: 'Goods, materials and direct labor',
   otherCosts: 'Operating and other expenses',
+  overhead: 'Pooled costs, and who carries them',
   currency: 'Exchange rates, gains and losses',
 };
 
 function Causes({ bridge, settings }: { bridge: Report; settings: Settings }) {
   const openStatement = useOpenStatement(settings);
   const { compare } = settings;
+  const openRow = (key: string) =>
+    key.startsWith(OVERHEAD_KEY_PREFIX)
+      ? openStatement(key.slice(OVERHEAD_KEY_PREFIX.length), { compare })
+      : openStatement(key, { compare, dimension: 'product', allocate: undefined });
   const renderRow = ({ key, label, kind, level, values }: ReportRow) => {
     const isChange = kind === 'detail';
-    const isProduct = level > 0 && !key.endsWith(':others');
+    const isRecord = level > 0 && !key.endsWith(':others');
     return (
       <ListRow
         key={key}
-        title={level > 0 ? <Text color={isProduct ? 'primary' : 'text'}>{label}</Text> : label}
+        title={level > 0 ? <Text color={isRecord ? 'primary' : 'text'}>{label}</Text> : label}
         facts={[CAUSE_DESCRIPTIONS[key]]}
         isHighlighted={!isChange}
         style={level > 0 && tw`pl-4`}
@@ -63,9 +68,7 @@ function Causes({ bridge, settings }: { bridge: Report; settings: Settings }) {
             weight={level > 0 ? 'regular' : 'medium'}
           />
         }
-        onPress={() =>
-          openStatement(isProduct ? key : TOTAL_KEY, { compare, dimension: 'product', allocate: undefined })
-        }
+        onPress={() => openRow(isRecord ? key : TOTAL_KEY)}
       />
     );
   };

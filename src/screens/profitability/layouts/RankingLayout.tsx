@@ -18,7 +18,6 @@ import { ColumnRow, TableHeader, TableTotalRow } from '../../../components/lists
 import { sizes } from '../../../constants/theme';
 import { useGutter, useIsWide } from '../../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
-import { useSearch, type Search } from '../../../hooks/useSearch';
 import { isZero } from '../../../utils/money';
 import { matchesSearch } from '../../../utils/text';
 import { findLargestMagnitude, findRow, isLoss, listAssignedRows } from '../rows';
@@ -45,7 +44,7 @@ function ListHeader({
   onChange,
   search,
   isEmpty,
-}: LayoutProps & { search: Search; isEmpty: boolean }) {
+}: LayoutProps & { isEmpty: boolean }) {
   const isWide = useIsWide();
   const { noun, plural } = DIMENSIONS[settings.dimension];
   const lossCount = listAssignedRows(report).filter(isLoss).length;
@@ -98,7 +97,7 @@ function Footnotes({ report }: { report: ProfitabilityReport }) {
   );
 }
 
-function useRankedRows({ report, settings }: LayoutProps, search: Search, tableWidth: number) {
+function useRankedRows({ report, settings, search }: LayoutProps, tableWidth: number) {
   const { isAllocated, compare, showsLossesOnly } = settings;
   const [sort, setSort] = useState<Sort>({ key: 'margin', direction: 'desc' });
   const columns = useMemo(
@@ -124,10 +123,9 @@ export function RankingLayout(props: LayoutProps) {
   const { report, settings } = props;
   const { currency } = report;
   const isWide = useIsWide();
-  const search = useSearch();
   const openStatement = useOpenStatement(settings);
   const { width, onLayout } = useMeasuredWidth();
-  const { columns, rows, fullScale, sorting } = useRankedRows(props, search, width && width - 2 * sizes.wideGutter);
+  const { columns, rows, fullScale, sorting } = useRankedRows(props, width && width - 2 * sizes.wideGutter);
   const total = findRow(report, TOTAL_KEY);
   const unassignedRows = report.rows.filter(row => row.key === UNASSIGNED_KEY);
   const items: (ReportRow | typeof HEADER_ITEM)[] = [
@@ -160,7 +158,7 @@ export function RankingLayout(props: LayoutProps) {
         getItemType={item => (item === HEADER_ITEM ? item : 'row')}
         renderItem={({ item }) => renderItem(item)}
         stickyHeaderIndices={isWide ? STICKY_INDEXES : undefined}
-        ListHeaderComponent={<ListHeader {...props} search={search} isEmpty={rows.length === 0} />}
+        ListHeaderComponent={<ListHeader {...props} isEmpty={rows.length === 0} />}
         ListFooterComponent={
           <>
             {isWide && total && (

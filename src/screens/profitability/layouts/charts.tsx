@@ -13,6 +13,7 @@ const WATERFALL_BARS = {
   'New/lost': ['new', 'lost'],
   Other: ['otherRevenue'],
   Cost: ['costOfSales', 'otherCosts'],
+  Overhead: ['overhead'],
   FX: ['currency'],
 };
 const MAX_AXIS_LABEL_LENGTH = 8;

@@ -1,17 +1,17 @@
 import { useQuery } from '@tanstack/react-query';
 import { useMemo, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
-import type { ReportColumn } from '../../../api/generated/api.schemas';
+import type { Report, ReportColumn } from '../../../api/generated/api.schemas';
 import { CardGrid, ChartCard, IconButton, LineChart, ScrollBody, SegmentedTabs, tw } from '../../../components';
 import { ReportTable } from '../../../components/report';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { formatMoney, formatPercent } from '../../../utils/money';
 import { SelectButton } from '../controls/SelectButton';
 import { getLayoutQueryOptions } from '../queries';
-import type { SettingParams } from '../routes';
+import type { StatementParams } from '../routes';
 import { listAssignedRows } from '../rows';
 import { useOpenStatement } from '../useOpenStatement';
-import { DIMENSIONS, listDimensionOptions, MEASURE_OPTIONS, TOTAL_KEY } from '../vocabulary';
+import { DIMENSIONS, listDimensionOptions, MEASURE_OPTIONS, OTHERS_KEY, TOTAL_KEY } from '../vocabulary';
 import { listMonthColumns, listMonthLabels } from './charts';
 import { KeyFigures, MonthlyChartCard } from './Dashboard';
 import { createHeatMap } from './heatMap';
@@ -46,7 +46,7 @@ function Toolbar({ settings, onChange, children }: PropsWithChildren<LayoutProps
 
 interface HeatTableProps extends LayoutProps {
   /** What narrows a row's statement to the pressed column. */
-  getCellParams: (column: ReportColumn | undefined) => SettingParams | undefined;
+  getCellParams: (column: ReportColumn | undefined) => StatementParams | undefined;
 }
 
 function HeatTable({ report, settings, onRefresh, getCellParams }: HeatTableProps) {
@@ -132,12 +132,25 @@ export function TrendLayout(props: LayoutProps) {
   );
 }
 
+/** Others is every value without a column of its own, less those that `activeFilter` already leaves out. */
+function getColumnFilter({ columns }: Report, column: ReportColumn, activeFilter: string | undefined): string {
+  if (column.key !== OTHERS_KEY) {
+    return column.key;
+  }
+  const keys = columns.slice(0, columns.indexOf(column)).map(({ key }) => key);
+  return `${activeFilter ? `${activeFilter},` : `${OTHERS_KEY}:`}${keys.join(',')}`;
+}
+
 export function PivotLayout(props: LayoutProps) {
-  const { dimension, across } = props.settings;
-  const getCellParams = (column: ReportColumn | undefined) => ({
-    allocate: undefined,
-    ...(column && column.key !== TOTAL_KEY && { [DIMENSIONS[across].filterName]: column.key }),
-  });
+  const { dimension, across, filters, isAllocated } = props.settings;
+  const { filterName } = DIMENSIONS[across];
+  const getCellParams = (column: ReportColumn | undefined) =>
+    column && column.key !== TOTAL_KEY
+      ? {
+          [filterName]: getColumnFilter(props.report, column, filters[filterName]),
+          pivotAcross: isAllocated && !filters[filterName] ? across : undefined,
+        }
+      : undefined;
   return (
     <MatrixFrame>
       <Toolbar {...props}>

@@ -59,9 +59,9 @@ export function DraftTimeEditor({ title, userId, entityId, draft, getInitialValu
   const findRateRule: RateRuleLookup = (id = entityId) => options.rateRules.find(rule => rule.entityId === id);
 
   async function saveEntry(values: ValidTimeValues) {
-    const { job, date, hours, billable, note } = values;
+    const { job, classId, date, hours, billable, note } = values;
     const costRate = getSubmittedRate(values.costRate, findRateRule(job.entityId));
-    const body = { jobId: job.value, userId, date, hours, costRate, billable, note: note || undefined };
+    const body = { jobId: job.value, classId: classId || undefined, userId, date, hours, costRate, billable, note: note || undefined };
     const saved = await saveDraft({
       entityId: job.entityId,
       payload: { body, values },

@@ -32,8 +32,8 @@ function SavedTimeEditor({ entry }: { entry: TimeEntry }) {
     defaultRate: entry.costRate,
   };
 
-  async function saveEntry({ job, costRate, ...fields }: ValidTimeValues) {
-    const changes = { ...fields, jobId: job.value, costRate: getSubmittedRate(costRate, rateRule) };
+  async function saveEntry({ job, classId, costRate, ...fields }: ValidTimeValues) {
+    const changes = { ...fields, jobId: job.value, classId: classId || null, costRate: getSubmittedRate(costRate, rateRule) };
     await updateTimeEntry(orgId, entry.id, { ...changes, version: entry.version });
     showToast('Your changes were saved.');
     navigation.goBack();
@@ -46,7 +46,8 @@ function SavedTimeEditor({ entry }: { entry: TimeEntry }) {
       subtitle={entry.member.name}
       options={optionsQuery.data}
       entityId={entityId}
-      initialValues={{ job, date, hours, billable, costRate: entry.costRate ?? '', note: entry.note ?? '' }}
+      savedClass={entry.class}
+      initialValues={{ job, classId: entry.class?.id ?? '', date, hours, billable, costRate: entry.costRate ?? '', note: entry.note ?? '' }}
       findRateRule={() => rateRule}
       submitAction={{ label: 'Save', onSubmit: saveEntry }}
     />

@@ -2,7 +2,7 @@ import Big from 'big.js';
 import { useRef, type ReactNode } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { View } from 'react-native';
-import type { TimeOptions } from '../../../api/generated/api.schemas';
+import type { RecordReference, TimeOptions } from '../../../api/generated/api.schemas';
 import {
   Banner,
   Chip,
@@ -12,6 +12,7 @@ import {
   FormRow,
   FormScreen,
   FormSection,
+  FormSelectField,
   FormSwitch,
   FormTextField,
   TotalBar,
@@ -67,6 +68,19 @@ function RateField({ control, findRateRule }: WatcherProps) {
   );
 }
 
+/** Appears once the job's entity has classes. They come with the options, so the field works offline. */
+function ClassField({ control, options, savedClass }: Pick<WatcherProps, 'control'> & Pick<TimeEditorProps, 'options' | 'savedClass'>) {
+  const entityId = useWatch({ control, name: 'job' })?.entityId;
+  const activeClasses = (options.classes ?? []).filter(option => option.entityId === entityId);
+  const isArchived = savedClass && !activeClasses.some(({ id }) => id === savedClass.id);
+  const classes = isArchived ? [savedClass, ...activeClasses] : activeClasses;
+  if (classes.length === 0) {
+    return null;
+  }
+  const classOptions = [{ value: '', label: 'No class' }, ...classes.map(({ id, name }) => ({ value: id, label: name }))];
+  return <FormSelectField control={control} name="classId" label="Class" options={classOptions} isOptional />;
+}
+
 function PostingFooter({ control, findRateRule }: WatcherProps) {
   const [job, date, hours, costRate] = useWatch({ control, name: ['job', 'date', 'hours', 'costRate'] });
   const entity = useOrganization().entities.find(({ id }) => id === job?.entityId);
@@ -95,22 +109,25 @@ interface TimeEditorProps {
   options: TimeOptions;
   /** Limits the jobs to one entity. */
   entityId: string | undefined;
+  /** The entry's class, which stays a choice after it is archived. */
+  savedClass?: RecordReference | null;
   initialValues: TimeValues;
   findRateRule: RateRuleLookup;
   submitAction: SubmitAction<ValidTimeValues>;
 }
 
 export function TimeEditor(props: TimeEditorProps) {
-  const { options, entityId, initialValues, findRateRule, submitAction, ...screenProps } = props;
+  const { options, entityId, savedClass, initialValues, findRateRule, submitAction, ...screenProps } = props;
   const form = useZodForm(createTimeSchema(findRateRule), initialValues);
   const { control } = form;
   const watcherProps = { control, findRateRule };
   const rateEntityId = useRef(initialValues.job?.entityId ?? entityId);
 
-  // A rate is in its entity's currency, so it never carries over to a job of another entity.
-  function resetRate(job: JobOption | null) {
+  // A rate and a class belong to one entity, so they never carry over to a job of another.
+  function resetEntityFields(job: JobOption | null) {
     if (job && job.entityId !== rateEntityId.current) {
       rateEntityId.current = job.entityId;
+      form.setValue('classId', '');
       form.setValue('costRate', findRateRule(job.entityId)?.defaultRate ?? '');
     }
   }
@@ -129,8 +146,9 @@ export function TimeEditor(props: TimeEditorProps) {
           label="Job"
           placeholder="Choose a job"
           source={useJobSource(options, entityId)}
-          onValueChange={resetRate}
+          onValueChange={resetEntityFields}
         />
+        <ClassField {...{ control, options, savedClass }} />
         <FormRow>
           <FormDateField control={control} name="date" label="Date" />
           <FormAmountField control={control} name="hours" label="Hours" maxDecimals={2} placeholder="0" />

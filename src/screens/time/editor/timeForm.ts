@@ -22,6 +22,7 @@ const hoursSchema = z
 
 const fieldsSchema = z.object({
   job: createOptionSchema<JobOption>('Choose a job.'),
+  classId: z.string().nullish(),
   date: createDateSchema(),
   hours: hoursSchema,
   costRate: z.string(),

@@ -52,3 +52,14 @@ pub fn allocate_pool<K>(
     let parts = keys.into_iter().zip(weights).zip(amounts);
     parts.map(|((key, driver_value), amount)| Share { key, driver_value, amount }).collect()
 }
+
+/// Takes each of `shares` from `sources` in proportion, and returns its part of each source. Both have the same sum.
+/// A share is split over what the earlier ones left, so the parts add up to every share and to every source exactly.
+pub fn distribute_shares(shares: &[Decimal], mut sources: Vec<Decimal>, currency: Currency) -> Vec<Vec<Decimal>> {
+    let take_share = |share: &Decimal| {
+        let parts = split_amount(*share, &sources, currency).unwrap_or_default();
+        sources.iter_mut().zip(&parts).for_each(|(source, part)| *source -= part);
+        parts
+    };
+    shares.iter().map(take_share).collect()
+}

@@ -34,6 +34,8 @@ pub struct BridgePeriod {
     pub exchange_result: Decimal,
     /// The margin at the period's own rates.
     pub reported_margin: Decimal,
+    /// The parts of `figures.overhead` by row index, with as many elements in both periods. Empty without allocation.
+    pub overhead: Vec<Decimal>,
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
@@ -46,6 +48,7 @@ pub enum Cause {
     OtherRevenue,
     CostOfSales,
     OtherCosts,
+    Overhead,
     Currency,
 }
 
@@ -54,7 +57,7 @@ pub struct Step {
     pub cause: Cause,
     /// Positive when it raised the margin.
     pub amount: Decimal,
-    /// Product indexes with their part of `amount`, largest first. Empty for a cause that has no part by product.
+    /// Product indexes, or row indexes for overhead, with their part of `amount`, largest first.
     pub contributors: Vec<(usize, Decimal)>,
 }
 
@@ -70,7 +73,7 @@ impl Step {
     }
 }
 
-/// One step for each `Cause`, in order.
+/// One step for each `Cause`, in order. `Cause::Overhead` is left out without allocation.
 pub fn build_bridge(prior: &BridgePeriod, current: &BridgePeriod, currency: Currency) -> Vec<Step> {
     let mut steps = build_product_steps(&prior.sales, &current.sales, currency);
     let product_change: Decimal = steps.iter().map(|step| step.amount).sum();
@@ -81,8 +84,12 @@ pub fn build_bridge(prior: &BridgePeriod, current: &BridgePeriod, currency: Curr
         Step::new(Cause::OtherRevenue, revenue_change - product_change - exchange_change),
         Step::new(Cause::CostOfSales, prior.figures.cost_of_sales - current.figures.cost_of_sales),
         Step::new(Cause::OtherCosts, prior.figures.other_costs - current.figures.other_costs),
-        Step::new(Cause::Currency, get_rate_effect(current) - get_rate_effect(prior) + exchange_change),
     ]);
+    if !current.overhead.is_empty() {
+        let savings = prior.overhead.iter().zip(&current.overhead).map(|(before, after)| before - after);
+        steps.push(Step::from_contributors(Cause::Overhead, savings.enumerate().collect()));
+    }
+    steps.push(Step::new(Cause::Currency, get_rate_effect(current) - get_rate_effect(prior) + exchange_change));
     steps
 }
 

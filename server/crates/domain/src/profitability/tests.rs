@@ -20,7 +20,7 @@ fn create_period(products: &[(i64, i64)]) -> BridgePeriod {
         .collect();
     let revenue = sales.iter().map(|sales| sales.revenue).sum();
     let figures = Figures { revenue, ..Figures::default() };
-    BridgePeriod { figures, sales, exchange_result: Decimal::ZERO, reported_margin: revenue }
+    BridgePeriod { figures, sales, exchange_result: Decimal::ZERO, reported_margin: revenue, overhead: Vec::new() }
 }
 
 fn add_revenue(mut period: BridgePeriod, amount: Decimal) -> BridgePeriod {
@@ -37,6 +37,13 @@ fn list_causes(prior: &BridgePeriod, current: &BridgePeriod) -> Vec<(Cause, Deci
 fn allocate_amounts(amount: Decimal, values: &[Decimal]) -> Vec<(usize, Decimal)> {
     let shares = allocate_pool(amount, values.iter().copied().enumerate(), Currency::USD);
     shares.into_iter().map(|share| (share.key, share.amount)).collect()
+}
+
+#[test]
+fn distributed_shares_use_up_every_source() {
+    let shares = [dec!(0.01), dec!(0.01), dec!(0.01)];
+    let parts = super::allocation::distribute_shares(&shares, vec![dec!(0.02), dec!(0.01)], Currency::USD);
+    assert_eq!(parts, [[dec!(0.01), dec!(0)], [dec!(0.01), dec!(0)], [dec!(0), dec!(0.01)]]);
 }
 
 #[test]
@@ -145,7 +152,7 @@ fn generate_period() -> impl Strategy<Value = BridgePeriod> {
     (prop::collection::vec(sales, 6), prop::collection::vec(generate_amount(), 5)).prop_map(|(sales, amounts)| {
         let figures =
             Figures { revenue: amounts[0], cost_of_sales: amounts[1], other_costs: amounts[2], ..Figures::default() };
-        BridgePeriod { figures, sales, exchange_result: amounts[3], reported_margin: amounts[4] }
+        BridgePeriod { figures, sales, exchange_result: amounts[3], reported_margin: amounts[4], overhead: Vec::new() }
     })
 }
 
