@@ -6,6 +6,7 @@ import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
 import { loadIntercompany, loadRevaluations } from './steps/group';
+import { loadCustomReports } from './steps/customReports';
 import { loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
@@ -34,6 +35,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Budgets: loadBudgets,
   'Spend requests': loadSpend,
   Profitability: loadProfitability,
+  'Custom reports': loadCustomReports,
   'Projects and job budgets': loadJobBudgets,
   'Cost rates and timesheets': loadTimesheets,
   Reminders: loadReminders,

@@ -63,6 +63,7 @@ pub mod bank_matching;
 // Reports
 pub mod audit_trail;
 pub mod consolidation;
+pub mod custom_reports;
 pub mod insights;
 pub mod overhead_pools;
 pub mod profitability;

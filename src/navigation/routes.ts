@@ -18,6 +18,7 @@ import { periodRoutes, type PeriodParams } from '../screens/periods/routes';
 import { importRoutes, type ImportParams } from '../screens/imports/routes';
 import { profitabilityRoutes, type ProfitabilityParams } from '../screens/profitability/routes';
 import { insightRoutes, type InsightParams } from '../screens/insights/routes';
+import { customReportRoutes, type CustomReportParams } from '../screens/customReports/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
@@ -53,6 +54,7 @@ export type RouteParams =
   & ReportParams
   & InsightParams
   & ProfitabilityParams
+  & CustomReportParams
   & AuditParams
   & DraftParams
   & SpendParams
@@ -86,6 +88,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...reportRoutes,
   ...insightRoutes,
   ...profitabilityRoutes,
+  ...customReportRoutes,
   ...auditRoutes,
   ...draftRoutes,
   ...spendRoutes,

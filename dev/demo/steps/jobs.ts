@@ -85,7 +85,15 @@ function planDay(entity: DemoEntity, day: Date, dailyHours: number): NewTimeEntr
     .map((entryHours, index) => {
       const billable = index === 0 || random.nextNumber(0, 1) < 0.5;
       const note = random.pickItem(billable ? BILLABLE_NOTES : UNBILLABLE_NOTES);
-      return { jobId: random.pickItem(jobIds), date: formatApiDate(day), hours: String(entryHours), billable, note };
+      const classId = entity.classes.get('INS');
+      return {
+        jobId: random.pickItem(jobIds),
+        classId,
+        date: formatApiDate(day),
+        hours: String(entryHours),
+        billable,
+        note,
+      };
     });
 }
 

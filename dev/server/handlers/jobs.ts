@@ -66,7 +66,12 @@ export function registerTimeHandlers(server: InMemoryServer, data: TimeData = {}
   });
   server.on(
     'GET /orgs/:orgId/timesheet/options',
-    (): TimeOptions => ({ jobs: [LAKESIDE_JOB], hasMoreJobs: false, classes: [{ id: 'repairs', entityId: LAKESIDE_JOB.entityId, name: 'Repairs' }], rateRules: [rateRule] }),
+    (): TimeOptions => ({
+      jobs: [LAKESIDE_JOB],
+      hasMoreJobs: false,
+      classes: [{ id: 'repairs', entityId: LAKESIDE_JOB.entityId, name: 'Repairs' }],
+      rateRules: [rateRule],
+    }),
   );
   server.on('POST /orgs/:orgId/timesheet/copy', () => ({ entries: [LAKESIDE_TIME] }));
   server.on('POST /orgs/:orgId/time', ({ body }) => {

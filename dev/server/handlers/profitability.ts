@@ -58,7 +58,10 @@ const SAVED_VIEW: ProfitView = {
 
 const VIEWS: Record<string, ProfitabilityReport> = {
   pivot: createView({
-    columns: [{ key: 'panel', label: 'LED panel', type: 'amount', range: MARCH }, { key: 'others', label: 'Others', type: 'amount', range: MARCH }],
+    columns: [
+      { key: 'panel', label: 'LED panel', type: 'amount', range: MARCH },
+      { key: 'others', label: 'Others', type: 'amount', range: MARCH },
+    ],
     rows: [createRow('alder', 'Alder Clinics', { panel: '5000.00', others: '40.00' })],
   }),
   bridge: createView({

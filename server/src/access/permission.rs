@@ -36,7 +36,7 @@ macro_rules! define_permissions {
 define_permissions! {
     ReportsView = "reports.view", "see the financial statements and the command center", [Accountant, Viewer];
     ReportsExport = "reports.export", "export reports", [Accountant];
-    ReportsManage = "reports.manage", "save report views and set up overhead pools", [Accountant];
+    ReportsManage = "reports.manage", "build custom reports, save report views and set up overhead pools", [Accountant];
     InsightsExplain = "insights.explain", "explain insights and set their minimum amount", [Accountant];
 
     AccountsView = "accounts.view", "see the chart of accounts with its balances", [Accountant, Viewer];

@@ -48,6 +48,7 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::revaluation::routes::register_routes,
     crate::consolidation::routes::register_routes,
     crate::profitability::routes::register_routes,
+    crate::custom_reports::routes::register_routes,
     crate::overhead_pools::routes::register_routes,
     crate::reclassifications::routes::register_routes,
     crate::command_center::routes::register_routes,

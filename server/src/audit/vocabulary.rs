@@ -161,6 +161,7 @@ define_record_types! {
     Import = "import", AuditView;
     Report = "report", AuditView;
     OverheadPool = "overhead pool", ReportsView;
+    CustomReport = "custom report", ReportsView;
     SavedView = "saved view", ReportsView;
     InsightExplanation = "explanation", ReportsView;
     InsightSettings = "insight settings", ReportsView;

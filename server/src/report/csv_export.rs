@@ -2,7 +2,7 @@
 
 use std::iter;
 
-use super::{Cell, Column, ColumnType, Report};
+use super::{Cell, Column, ColumnType, Report, Row};
 
 /// Excel reads a file without this mark in the system's legacy encoding.
 const BYTE_ORDER_MARK: &str = "\u{feff}";
@@ -14,7 +14,7 @@ pub fn write_csv(report: &Report) -> anyhow::Result<Vec<u8>> {
     let headings = report.columns.iter().map(|column| escape_formula(&format_heading(report, column)));
     writer.write_record(iter::once(escape_formula(&report.label_heading)).chain(headings))?;
     for row in &report.rows {
-        let cells = report.columns.iter().map(|column| row.get_value(&column.key).map(format_cell).unwrap_or_default());
+        let cells = report.columns.iter().map(|column| format_row_cell(row, column));
         writer.write_record(iter::once(escape_formula(&row.label)).chain(cells))?;
     }
     for note in &report.notes {
@@ -29,6 +29,13 @@ fn format_heading(report: &Report, column: &Column) -> String {
         ColumnType::Amount => format!("{} ({})", column.label, report.currency),
         _ => column.label.clone(),
     }
+}
+
+/// The heading gives a column's unit, so a percentage under a currency carries its own.
+fn format_row_cell(row: &Row, column: &Column) -> String {
+    let has_own_unit = column.column_type == ColumnType::Amount && row.get_cell_type(column) == ColumnType::Percent;
+    let unit = if has_own_unit { "%" } else { "" };
+    row.get_value(&column.key).map(|cell| format_cell(cell) + unit).unwrap_or_default()
 }
 
 fn format_cell(cell: &Cell) -> String {
@@ -50,7 +57,7 @@ mod tests {
     use rust_decimal::dec;
 
     use super::*;
-    use crate::report::{Note, NoteKind, Row, RowKind};
+    use crate::report::{Note, NoteKind, RowKind};
 
     fn build_report(label: &str) -> Report {
         let mut report = Report::new("Ledger", "Northgate", Currency::USD);

@@ -32,6 +32,11 @@ pub enum DrillDown {
         group_by: SpendGrouping,
         group: String,
     },
+    /// The parameters of the `profitability/statement` report.
+    ProfitRow {
+        dimension: String,
+        row: String,
+    },
     #[serde(rename_all = "camelCase")]
     ApproverTimes {
         approver_id: Uuid,

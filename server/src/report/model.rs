@@ -61,7 +61,8 @@ impl Report {
     /// Gives every value of an amount column the decimals of the currency.
     pub fn normalize_amounts(&mut self) {
         for column in self.columns.iter().filter(|column| column.column_type == ColumnType::Amount) {
-            for (key, cell) in self.rows.iter_mut().flat_map(|row| &mut row.values.0) {
+            let amount_rows = self.rows.iter_mut().filter(|row| row.value_type.is_none());
+            for (key, cell) in amount_rows.flat_map(|row| &mut row.values.0) {
                 if let (true, Cell::Number(amount)) = (*key == column.key, cell) {
                     *amount = self.currency.round(*amount);
                 }
@@ -137,11 +138,23 @@ pub struct Row {
     #[serde(skip_serializing_if = "Option::is_none")]
     #[schema(nullable = false)]
     pub drill_down: Option<DrillDown>,
+    /// Replaces the type of the `amount` columns, for a row such as a margin percentage.
+    #[serde(skip_serializing_if = "Option::is_none")]
+    #[schema(nullable = false)]
+    pub value_type: Option<ColumnType>,
 }
 
 impl Row {
     pub fn new(kind: RowKind, key: impl Into<String>, label: impl Into<String>) -> Self {
-        Self { key: key.into(), label: label.into(), level: 0, kind, values: Values::default(), drill_down: None }
+        Self {
+            key: key.into(),
+            label: label.into(),
+            level: 0,
+            kind,
+            values: Values::default(),
+            drill_down: None,
+            value_type: None,
+        }
     }
 
     pub fn with_level(self, level: u8) -> Self {
@@ -162,6 +175,10 @@ impl Row {
             Some(value) => self.with_value(column_key, value),
             None => self,
         }
+    }
+
+    pub fn get_cell_type(&self, column: &Column) -> ColumnType {
+        self.value_type.filter(|_| column.column_type == ColumnType::Amount).unwrap_or(column.column_type)
     }
 
     pub fn get_value(&self, column_key: &str) -> Option<&Cell> {
@@ -232,7 +249,7 @@ pub struct SummaryItem {
     pub amount: Decimal,
 }
 
-#[derive(Debug, Serialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, ToSchema)]
 #[schema(as = ReportNote)]
 pub struct Note {
     pub kind: NoteKind,

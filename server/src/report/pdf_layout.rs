@@ -49,7 +49,9 @@ pub fn format_cell<'a>(row: &'a Row, column: &Column) -> Cow<'a, str> {
         None => "".into(),
         Some(Cell::Text(text)) => text.into(),
         Some(Cell::Date(date)) => format_date(*date).into(),
-        Some(Cell::Number(number)) if column.column_type == ColumnType::Percent => (group_digits(*number) + "%").into(),
+        Some(Cell::Number(number)) if row.get_cell_type(column) == ColumnType::Percent => {
+            (group_digits(*number) + "%").into()
+        }
         Some(Cell::Number(number)) => group_digits(*number).into(),
     }
 }

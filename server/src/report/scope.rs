@@ -82,6 +82,10 @@ pub struct DateRangeQuery {
 }
 
 impl DateRangeQuery {
+    pub fn has_date(&self) -> bool {
+        self.from.is_some() || self.to.is_some()
+    }
+
     pub fn resolve(&self, scope: &ReportScope) -> ApiResult<DateRange> {
         let to = self.to.as_deref().copied().unwrap_or(scope.today);
         let from = self.from.as_deref().copied().unwrap_or_else(|| get_fiscal_year_start(to, scope.fiscal_start_month));

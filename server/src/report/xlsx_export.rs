@@ -77,7 +77,7 @@ fn write_row(sheet: &mut Worksheet, row_index: u32, report: &Report, row: &Row) 
                 sheet.write_with_format(row_index, column_index, date, &format)?
             }
             Some(Cell::Number(number)) => {
-                let (value, pattern) = convert_number(*number, column.column_type);
+                let (value, pattern) = convert_number(*number, row.get_cell_type(column));
                 sheet.write_with_format(row_index, column_index, value, &format.set_num_format(pattern))?
             }
         };

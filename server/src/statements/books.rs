@@ -10,7 +10,7 @@ use ledgerspan_domain::{
 use rust_decimal::Decimal;
 
 use super::{
-    chart::{Line, LineAccount, Section},
+    chart::{CalculatedLine, Line, LineAccount, Section},
     eliminations::IntercompanySum,
 };
 use crate::report::{DrillDown, ReportScope};
@@ -152,6 +152,18 @@ impl Books<'_> {
                 .map(|movement| movement.date)
                 .fold(to, NaiveDate::min),
             to,
+        }
+    }
+
+    pub fn get_line_drill_down(&self, line: &Line) -> DrillDown {
+        match line.calculation {
+            Some(CalculatedLine::UnmatchedReceivables | CalculatedLine::UnmatchedPayables) => {
+                DrillDown::IntercompanyMatching
+            }
+            _ if self.scope.is_consolidated => {
+                DrillDown::EntityBreakdown { line: line.get_key(), ranges: Default::default() }
+            }
+            _ => self.get_ledger_drill_down(line.accounts[0]),
         }
     }
 

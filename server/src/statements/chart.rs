@@ -83,6 +83,7 @@ pub fn to_row_key(label: &str) -> String {
 pub struct Line {
     pub section: Section,
     pub account_type: AccountType,
+    pub subtype: AccountSubtype,
     pub code: String,
     pub name: String,
     /// The index of the parent line, if the parent is in the same section.
@@ -116,6 +117,7 @@ impl CalculatedLine {
         Line {
             section: Section::from_subtype(subtype),
             account_type: subtype.get_type(),
+            subtype,
             code: String::new(),
             name: name.to_owned(),
             parent_index: None,
@@ -170,6 +172,7 @@ pub fn merge_accounts(accounts: Vec<Account>, entity_ids: &[Uuid]) -> Vec<Line> 
         Line {
             section: *section,
             account_type: first.subtype.get_type(),
+            subtype: first.subtype,
             code: first.code.clone(),
             name: first.name.clone(),
             // A parent's first entity is never later than its child's, so merged parents cannot form a cycle.

@@ -24,7 +24,7 @@ mod worksheet;
 mod writer;
 
 pub use books::Books;
-pub use chart::{CalculatedLine, Line, Section};
+pub use chart::{CalculatedLine, Line, Section, index_accounts};
 pub use columns::PeriodSelection;
 pub use loader::{Selection, load_books, load_lines};
 pub use notes::list_translation_notes;

@@ -7,7 +7,7 @@ use rust_decimal::Decimal;
 
 use super::{
     books::Books,
-    chart::{CalculatedLine, Line, Section, to_row_key},
+    chart::{Line, Section, to_row_key},
     columns::{MAIN_KEY, PRIOR_KEY, Period},
 };
 use crate::report::{Column, ColumnType, DrillDown, Report, Row, RowKind};
@@ -185,21 +185,9 @@ impl<'a> StatementWriter<'a> {
         let (line, amounts) = (&self.books.lines[index], self.line_amounts[index].clone());
         if !amounts.is_zero() {
             let row = Row::new(RowKind::Detail, line.get_key(), line.get_label()).with_level(level);
-            self.write_row(row.with_drill_down(self.get_drill_down(line)), &amounts);
+            self.write_row(row.with_drill_down(self.books.get_line_drill_down(line)), &amounts);
         }
         amounts
-    }
-
-    fn get_drill_down(&self, line: &Line) -> DrillDown {
-        match line.calculation {
-            Some(CalculatedLine::UnmatchedReceivables | CalculatedLine::UnmatchedPayables) => {
-                DrillDown::IntercompanyMatching
-            }
-            _ if self.books.scope.is_consolidated => {
-                DrillDown::EntityBreakdown { line: line.get_key(), ranges: BTreeMap::new() }
-            }
-            _ => self.books.get_ledger_drill_down(line.accounts[0]),
-        }
     }
 
     fn write_row(&mut self, mut row: Row, amounts: &Amounts) {

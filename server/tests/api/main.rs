@@ -7,6 +7,7 @@ mod audit;
 mod banking;
 mod budgets;
 mod close;
+mod custom_reports;
 mod group;
 mod health;
 mod imports;

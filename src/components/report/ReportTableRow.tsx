@@ -8,7 +8,7 @@ import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { mergeClasses, tw } from '../tw';
 import { FrozenCell } from './FrozenColumnList';
-import { CELL_PADDING, formatCell, type TableLayout } from './tableLayout';
+import { CELL_PADDING, formatRowCell, type TableLayout } from './tableLayout';
 
 const ROW_STYLES = {
   section: { background: 'bg-surface', weight: 'bold', color: 'primary' },
@@ -92,7 +92,7 @@ function Row(props: ReportTableRowProps) {
       <RowLabel {...props} />
       {layout.columns.map(({ column, width, isNumeric }) => {
         const value = row.values[column.key];
-        const text = formatCell(value, column, currency);
+        const text = formatRowCell(row, column, currency);
         const opensDetail = onOpen && text && column.range;
         const expandsSection = row.kind === 'section' && text;
         const isLoss = row.kind === 'total' && isNumeric && value?.startsWith('-');

@@ -1,4 +1,4 @@
-import type { Report, ReportColumn } from '../../api/generated/api.schemas';
+import type { Report, ReportColumn, ReportRow } from '../../api/generated/api.schemas';
 import { formatDate } from '../../utils/dates';
 import { formatAmount, formatNumber, formatPercent } from '../../utils/money';
 
@@ -47,6 +47,12 @@ export function formatCell(value: string | undefined, column: ReportColumn, curr
     case 'text':
       return value;
   }
+}
+
+/** A row such as a margin percentage has a type of its own in the amount columns. */
+export function formatRowCell(row: ReportRow, column: ReportColumn, currency: string): string {
+  const cellColumn = row.valueType && column.type === 'amount' ? { ...column, type: row.valueType } : column;
+  return formatCell(row.values[column.key], cellColumn, currency);
 }
 
 /** Figures are never cut, so a column is as wide as its longest one, whether or not that row is rendered. */

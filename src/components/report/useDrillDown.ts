@@ -15,6 +15,7 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   intercompanyMatching: 'IntercompanyMatching',
   consolidationAdjustments: 'ConsolidationAdjustments',
   profitAndLoss: 'ProfitAndLoss',
+  profitRow: 'ProfitStatement',
   partyAging: 'Aging',
 };
 
@@ -58,6 +59,8 @@ export function useDrillDown({ columns }: Report) {
           return navigation.push('SpendRequest', { id: drillDown.requestId });
         case 'spendGroup':
           return navigation.push('SpendGroup', { groupBy: drillDown.groupBy, group: drillDown.group, ...range });
+        case 'profitRow':
+          return navigation.push('ProfitStatement', { dimension: drillDown.dimension, row: drillDown.row, ...range });
         case 'approverTimes':
           return navigation.push('ApproverTimes', { approverId: drillDown.approverId, ...range });
         case 'mappedAccounts':

@@ -18,7 +18,11 @@ export function getLayoutQueryOptions(layout: ProfitLayout, settings: Settings) 
     case 'trend':
       return getGetProfitabilityTrendQueryOptions(orgId, { ...selection, ...allocation, dimension, measure });
     case 'change':
-      return getGetProfitabilityBridgeQueryOptions(orgId, { ...selection, ...(settings.isAllocated && { ...allocation, dimension }), compare: compare ?? 'prior_year' });
+      return getGetProfitabilityBridgeQueryOptions(orgId, {
+        ...selection,
+        ...(settings.isAllocated && { ...allocation, dimension }),
+        compare: compare ?? 'prior_year',
+      });
     case 'pivot':
       return getGetProfitabilityPivotQueryOptions(orgId, { ...selection, ...allocation, dimension, across, measure });
     case 'curve':

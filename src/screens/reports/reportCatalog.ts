@@ -29,6 +29,7 @@ export const REPORT_CATALOG: ReportGroup[] = [
   { title: 'Analysis', icon: 'lightbulb-on-outline', reports: [
     { label: 'Insights', description: 'What changed against last month or the budget', icon: 'lightbulb-on-outline', route: 'Insights' },
     { label: 'Profitability', description: 'Who and what makes money, and why that changed', icon: 'chart-waterfall', route: 'Profitability' },
+    { label: 'Custom reports', description: 'Your own rows, columns and formulas', icon: 'file-chart-outline', route: 'CustomReports' },
     { label: 'Overhead pools', description: 'How shared costs are spread', icon: 'call-split', route: 'OverheadPools' },
   ] },
 

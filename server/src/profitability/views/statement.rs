@@ -1,7 +1,5 @@
 //! One row's own Profit & Loss, by account, down to the margin that the ranking shows for it.
 
-use std::collections::HashMap;
-
 use ledgerspan_domain::{
     calendar::DateRange,
     percentage::calculate_change_percent,
@@ -9,7 +7,6 @@ use ledgerspan_domain::{
     report_period::{Comparison, format_short_range},
 };
 use rust_decimal::Decimal;
-use uuid::Uuid;
 
 use super::{add_main_totals, list_ranges};
 use crate::{
@@ -25,7 +22,7 @@ use crate::{
         values::Filter,
     },
     report::{Column, ColumnType, Row, RowKind},
-    statements::{Line, Section, load_lines},
+    statements::{Line, Section, index_accounts, load_lines},
     transaction::ReadTransaction,
 };
 
@@ -97,12 +94,12 @@ async fn load_row_period(
         None => (rows.into_iter().sum(), source.period.clone()),
     };
 
-    let line_indexes: HashMap<Option<Uuid>, usize> = (lines.iter().enumerate())
-        .flat_map(|(index, line)| line.accounts.iter().map(move |account| (Some(account.account_id), index)))
-        .collect();
+    let line_indexes = index_accounts(lines);
     let mut accounts = vec![Figures::default(); lines.len()];
     for sum in period.load_sums(tx, Grouping::by_account()).await? {
-        accounts[line_indexes[&sum.account_id]] += sum.figures;
+        if let Some(index) = sum.account_id.and_then(|id| line_indexes.get(&id)) {
+            accounts[*index] += sum.figures;
+        }
     }
     let access = tx.access();
     let allocations = source

@@ -3,6 +3,20 @@ use super::*;
 const MARCH: &str = "from=2026-03-01&to=2026-03-31";
 
 #[tokio::test]
+async fn a_custom_report_by_entity_shows_the_eliminations_apart() {
+    let group = Group::start().await;
+    group.post_loan().await;
+    let definition = json!({
+        "rows": [{"key": "loan", "kind": "accounts", "label": "Loan", "codes": [INTERCOMPANY_RECEIVABLE]}],
+        "columns": [{"key": "actual", "kind": "actual", "splitBy": "entity"}],
+    });
+    let response =
+        group.parent.client.post("/custom-reports/preview?to=2026-03-31", json!({"definition": definition})).await;
+    let values = &response.expect_status(200)["rows"][0]["values"];
+    assert_eq!([&values["actual:eliminations"], &values["actual"]], ["-1100.00", "0.00"]);
+}
+
+#[tokio::test]
 async fn a_revalued_loan_eliminates_and_its_gain_stays() {
     let group = Group::start().await;
     group.post_loan().await;

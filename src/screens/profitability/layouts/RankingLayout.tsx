@@ -38,13 +38,7 @@ function AgreementBadge({ report: { reconciliation } }: { report: ProfitabilityR
   return agrees ? <Badge tone="success" icon="check" label="Agrees with Profit & Loss" /> : null;
 }
 
-function ListHeader({
-  report,
-  settings,
-  onChange,
-  search,
-  isEmpty,
-}: LayoutProps & { isEmpty: boolean }) {
+function ListHeader({ report, settings, onChange, search, isEmpty }: LayoutProps & { isEmpty: boolean }) {
   const isWide = useIsWide();
   const { noun, plural } = DIMENSIONS[settings.dimension];
   const lossCount = listAssignedRows(report).filter(isLoss).length;

@@ -61,7 +61,16 @@ export function DraftTimeEditor({ title, userId, entityId, draft, getInitialValu
   async function saveEntry(values: ValidTimeValues) {
     const { job, classId, date, hours, billable, note } = values;
     const costRate = getSubmittedRate(values.costRate, findRateRule(job.entityId));
-    const body = { jobId: job.value, classId: classId || undefined, userId, date, hours, costRate, billable, note: note || undefined };
+    const body = {
+      jobId: job.value,
+      classId: classId || undefined,
+      userId,
+      date,
+      hours,
+      costRate,
+      billable,
+      note: note || undefined,
+    };
     const saved = await saveDraft({
       entityId: job.entityId,
       payload: { body, values },

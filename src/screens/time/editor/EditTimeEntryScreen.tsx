@@ -33,7 +33,12 @@ function SavedTimeEditor({ entry }: { entry: TimeEntry }) {
   };
 
   async function saveEntry({ job, classId, costRate, ...fields }: ValidTimeValues) {
-    const changes = { ...fields, jobId: job.value, classId: classId || null, costRate: getSubmittedRate(costRate, rateRule) };
+    const changes = {
+      ...fields,
+      jobId: job.value,
+      classId: classId || null,
+      costRate: getSubmittedRate(costRate, rateRule),
+    };
     await updateTimeEntry(orgId, entry.id, { ...changes, version: entry.version });
     showToast('Your changes were saved.');
     navigation.goBack();
@@ -47,7 +52,15 @@ function SavedTimeEditor({ entry }: { entry: TimeEntry }) {
       options={optionsQuery.data}
       entityId={entityId}
       savedClass={entry.class}
-      initialValues={{ job, classId: entry.class?.id ?? '', date, hours, billable, costRate: entry.costRate ?? '', note: entry.note ?? '' }}
+      initialValues={{
+        job,
+        classId: entry.class?.id ?? '',
+        date,
+        hours,
+        billable,
+        costRate: entry.costRate ?? '',
+        note: entry.note ?? '',
+      }}
       findRateRule={() => rateRule}
       submitAction={{ label: 'Save', onSubmit: saveEntry }}
     />

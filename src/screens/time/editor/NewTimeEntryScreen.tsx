@@ -19,7 +19,15 @@ export default function NewTimeEntryScreen({ route }: RouteProps<'NewTimeEntry'>
       getInitialValues={(options, findRateRule) => {
         const job = listEntityJobs(options, entity?.id).find(({ value }) => value === jobId) ?? null;
         const costRate = findRateRule(job?.entityId)?.defaultRate ?? '';
-        return { job, classId: '', date: isIsoDate(date) ? date : today, hours: '', costRate, billable: true, note: '' };
+        return {
+          job,
+          classId: '',
+          date: isIsoDate(date) ? date : today,
+          hours: '',
+          costRate,
+          billable: true,
+          note: '',
+        };
       }}
     />
   );

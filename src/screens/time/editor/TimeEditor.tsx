@@ -69,7 +69,11 @@ function RateField({ control, findRateRule }: WatcherProps) {
 }
 
 /** Appears once the job's entity has classes. They come with the options, so the field works offline. */
-function ClassField({ control, options, savedClass }: Pick<WatcherProps, 'control'> & Pick<TimeEditorProps, 'options' | 'savedClass'>) {
+function ClassField({
+  control,
+  options,
+  savedClass,
+}: Pick<WatcherProps, 'control'> & Pick<TimeEditorProps, 'options' | 'savedClass'>) {
   const entityId = useWatch({ control, name: 'job' })?.entityId;
   const activeClasses = (options.classes ?? []).filter(option => option.entityId === entityId);
   const isArchived = savedClass && !activeClasses.some(({ id }) => id === savedClass.id);
@@ -77,7 +81,10 @@ function ClassField({ control, options, savedClass }: Pick<WatcherProps, 'contro
   if (classes.length === 0) {
     return null;
   }
-  const classOptions = [{ value: '', label: 'No class' }, ...classes.map(({ id, name }) => ({ value: id, label: name }))];
+  const classOptions = [
+    { value: '', label: 'No class' },
+    ...classes.map(({ id, name }) => ({ value: id, label: name })),
+  ];
   return <FormSelectField control={control} name="classId" label="Class" options={classOptions} isOptional />;
 }
 
