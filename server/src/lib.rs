@@ -41,6 +41,7 @@ pub mod budgets;
 pub mod close_tasks;
 pub mod imports;
 pub mod intercompany;
+pub mod inventory;
 pub mod invitations;
 pub mod invoice_delivery;
 pub mod invoicing;

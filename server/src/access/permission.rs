@@ -86,6 +86,16 @@ define_permissions! {
     TimeView = "time.view", "see everyone's time", [Accountant];
     TimeManage = "time.manage", "enter or change anyone's time", [Accountant];
     ProductsCreate = "products.create", "add products", [Accountant, Staff];
+    ProductsEdit = "products.edit", "edit products", [Accountant, Staff];
+
+    InventoryView = "inventory.view", "see products, warehouses and stock with its cost", [Accountant, Staff, Viewer];
+    InventoryMove = "inventory.move", "transfer stock and issue it to jobs", [Accountant, Staff];
+    InventoryAdjust = "inventory.adjust", "post stock counts and opening stock", [Accountant, Staff];
+    WarehousesManage = "inventory.manage", "add or archive warehouses", [Accountant, Staff];
+    OrdersView = "orders.view", "see purchase orders", [Accountant, Staff, Viewer];
+    OrdersManage = "orders.manage", "prepare, send and close purchase orders", [Accountant, Staff];
+    OrdersReceive = "orders.receive", "receive goods and return them to vendors", [Accountant, Staff];
+    OrdersMatch = "orders.match", "post bills that differ from their order, and set the tolerance", [Accountant];
 
     SpendCreate = "spend.create", "submit expenses and purchase requests", [Accountant, Staff, Employee, Approver];
     SpendView = "spend.view", "see everyone's spend requests", [Accountant, Staff, Approver, Viewer];

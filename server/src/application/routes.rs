@@ -60,6 +60,7 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::spend::register_routes,
     crate::invoicing::register_routes,
     crate::invoice_delivery::routes::register_routes,
+    crate::inventory::register_routes,
     crate::budgets::routes::register_routes,
     crate::approvals::policies::routes::register_routes,
     crate::approvals::delegations::routes::register_routes,

@@ -85,6 +85,8 @@ define_actions! {
     Remind = "sent a reminder for";
     Escalate = "escalated";
     Pay = "paid";
+    Issue = "issued";
+    Receive = "received goods on";
 
     Match = "matched";
     AcceptMatches = "accepted the suggested matches of";
@@ -136,7 +138,7 @@ define_record_types! {
     BankRule = "bank rule", ReconciliationsView;
     Reconciliation = "reconciliation", ReconciliationsView;
     Job = "job", JobsView;
-    Product = "product", JobsView;
+    Product = "product", InventoryView;
     Class = "class", JobsView;
     Project = "project", JobsView;
     TimeEntry = "time entry", TimeView, owner = "member";
@@ -157,6 +159,11 @@ define_record_types! {
     RecurringInvoice = "recurring invoice", InvoicesView;
     RecurringBill = "recurring bill", BillsView;
     TaxCode = "tax code", TaxCodesManage;
+
+    Warehouse = "warehouse", InventoryView;
+    StockOperation = "stock operation", InventoryView;
+    PurchaseOrder = "purchase order", OrdersView;
+    MatchTolerance = "match tolerance", OrdersView;
 
     Import = "import", AuditView;
     Report = "report", AuditView;

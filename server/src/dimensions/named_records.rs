@@ -1,4 +1,4 @@
-//! Classes and projects, whose tables have the same columns.
+//! Classes, projects and warehouses, whose tables have the same columns.
 
 use serde::{Deserialize, Serialize};
 use sqlx::AssertSqlSafe;
@@ -21,10 +21,18 @@ const COLUMNS: &str = "id, entity_id, name, code, active, version";
 pub struct NamedRecordTable {
     name: &'static str,
     record_type: RecordType,
+    edit_permission: Permission,
 }
 
-pub const CLASSES: NamedRecordTable = NamedRecordTable { name: "classes", record_type: RecordType::Class };
-pub const PROJECTS: NamedRecordTable = NamedRecordTable { name: "projects", record_type: RecordType::Project };
+pub const CLASSES: NamedRecordTable =
+    NamedRecordTable { name: "classes", record_type: RecordType::Class, edit_permission: Permission::JobsEdit };
+pub const PROJECTS: NamedRecordTable =
+    NamedRecordTable { name: "projects", record_type: RecordType::Project, edit_permission: Permission::JobsEdit };
+pub const WAREHOUSES: NamedRecordTable = NamedRecordTable {
+    name: "warehouses",
+    record_type: RecordType::Warehouse,
+    edit_permission: Permission::WarehousesManage,
+};
 
 /// An action on a job, project or class.
 #[derive(Clone, Copy, Serialize, ToSchema)]
@@ -34,10 +42,10 @@ pub enum DimensionAction {
 }
 
 pub fn list_allowed_actions(access: &Access) -> Vec<DimensionAction> {
-    access.has_permission(Permission::JobsEdit).then_some(DimensionAction::Edit).into_iter().collect()
+    PROJECTS.list_actions(access)
 }
 
-/// A class or a project.
+/// A class, a project or a warehouse.
 #[derive(Clone, Serialize, ToSchema, sqlx::FromRow)]
 #[serde(rename_all = "camelCase")]
 pub struct NamedRecord {
@@ -72,6 +80,10 @@ pub struct NamedRecordFilter {
 }
 
 impl NamedRecordTable {
+    fn list_actions(self, access: &Access) -> Vec<DimensionAction> {
+        access.has_permission(self.edit_permission).then_some(DimensionAction::Edit).into_iter().collect()
+    }
+
     pub fn build_lock(self, id: Uuid) -> Lock {
         Lock::Record { table: self.name, id }
     }
@@ -82,7 +94,7 @@ impl NamedRecordTable {
         let sql = format!("SELECT {COLUMNS} FROM {} WHERE id = $1 AND entity_id = ANY($2)", self.name);
         let query = sqlx::query_as(AssertSqlSafe(sql)).bind(id).bind(access.list_entity_ids());
         let record: NamedRecord = query.fetch_optional(tx.db()).await?.ok_or_else(ApiError::not_found)?;
-        Ok(NamedRecord { allowed_actions: list_allowed_actions(&access), ..record })
+        Ok(NamedRecord { allowed_actions: self.list_actions(&access), ..record })
     }
 
     /// One page by name, with the cursor of the next.
@@ -112,7 +124,7 @@ impl NamedRecordTable {
             .fetch_all(tx.db())
             .await?;
         for record in &mut records {
-            record.allowed_actions = list_allowed_actions(&access);
+            record.allowed_actions = self.list_actions(&access);
         }
         split_page(records, page, |record| (record.name.clone(), record.id))
     }
@@ -125,7 +137,7 @@ impl NamedRecordTable {
             code: input.code.as_deref().cloned(),
             active: true,
             version: 1,
-            allowed_actions: list_allowed_actions(&tx.access()),
+            allowed_actions: self.list_actions(&tx.access()),
         };
         self.save_record(tx, &record).await?;
         tx.record_event(self.build_event(AuditAction::Create, &record));

@@ -1,9 +1,8 @@
 use actix_web::{Responder, get, patch, post, web};
-use ledgerspan_domain::account::Dimension;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
-    DimensionValue, NewDimensionValue, create_dimension_value,
+    NewDimensionValue,
     named_records::{CLASSES, NamedRecord, NamedRecordChanges, NamedRecordFilter},
 };
 use crate::{
@@ -16,19 +15,7 @@ use crate::{
 define_page!(ClassPage, NamedRecord);
 
 pub fn register_routes(config: &mut ServiceConfig) {
-    config.service(create_product).service(list_classes).service(create_class).service(update_class);
-}
-
-/// Add a product.
-#[utoipa::path(tag = "dimensions", params(OrganizationPath), responses((status = 201, body = DimensionValue)))]
-#[post("/products")]
-async fn create_product(caller: Caller, body: Json<NewDimensionValue>) -> ApiResult<Reply> {
-    caller
-        .write(Permission::ProductsCreate, Lock::Entity(body.entity_id), async |tx| {
-            create_dimension_value(tx, Dimension::Product, &body).await
-        })
-        .await
-        .map(Reply::into_created)
+    config.service(list_classes).service(create_class).service(update_class);
 }
 
 /// List classes by name.

@@ -8,6 +8,8 @@ use rust_decimal::Decimal;
 use serde::{Deserialize, Deserializer};
 use utoipa::ToSchema;
 
+use crate::error::{ApiError, ApiResult};
+
 macro_rules! define_input {
     ($(#[$attribute:meta])* $name:ident($inner:ty) = $parse:expr) => {
         $(#[$attribute])*
@@ -84,6 +86,11 @@ define_input!(
     /// An e-mail address, stored in lower case.
     EmailAddress(String) = parse_email_address
 );
+
+/// For a service that builds another's request from stored values.
+pub fn parse_input<T: FromStr<Err = String>>(value: impl ToString) -> ApiResult<T> {
+    value.to_string().parse().map_err(ApiError::invalid)
+}
 
 /// For an `Option<Option<T>>` field of a PATCH body, with `#[serde(default)]`: absent keeps the value, `null` clears it.
 pub fn deserialize_present<'de, T: Deserialize<'de>, D: Deserializer<'de>>(

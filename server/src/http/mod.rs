@@ -12,7 +12,9 @@ mod void_reason;
 pub use body::{Json, Upload, get_body_hash};
 pub use client::{Client, ClientKind};
 pub use download::respond_with_file;
-pub use input::{AccountingDate, Amount, Code, EmailAddress, Memo, Name, Quantity, Rate, deserialize_present};
+pub use input::{
+    AccountingDate, Amount, Code, EmailAddress, Memo, Name, Quantity, Rate, deserialize_present, parse_input,
+};
 pub(crate) use page::define_page;
 pub use page::{PageQuery, split_page};
 pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath, SingleEntityQuery};

@@ -8,7 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    details::get_present_text,
+    details::{InvoiceDetails, get_present_text},
     pdf::{PDF_CONTENT_TYPE, PrintedInvoice},
 };
 use crate::{
@@ -91,7 +91,7 @@ pub async fn send_invoice(
 
     let mail = Mail {
         recipient: mailing.recipient.clone(),
-        reply_to: Some(get_reply_address(tx, &invoice).await?),
+        reply_to: Some(get_reply_address(tx, &invoice.details).await?),
         subject: format!("{} from {}", invoice.get_title(), invoice.entity.name),
         body: build_body(&invoice, get_present_text(&input.message)),
         attachment: Some(MailAttachment {
@@ -104,7 +104,7 @@ pub async fn send_invoice(
     Ok(mailing)
 }
 
-async fn check_hourly_limit(tx: &mut ReadTransaction) -> ApiResult<()> {
+pub(super) async fn check_hourly_limit(tx: &mut ReadTransaction) -> ApiResult<()> {
     let window_start = tx.now() - TimeDelta::hours(1);
     let query = sqlx::query_scalar!(
         "SELECT sent_at FROM invoice_mailings WHERE organization_id = $1 AND sent_at > $2
@@ -114,15 +114,16 @@ async fn check_hourly_limit(tx: &mut ReadTransaction) -> ApiResult<()> {
         MAX_MAILINGS_PER_HOUR - 1,
     );
     match query.fetch_optional(tx.db()).await? {
-        Some(sent_at) => {
-            Err(ApiError::too_many_requests("Too many invoices were sent this hour.", sent_at - window_start))
-        }
+        Some(sent_at) => Err(ApiError::too_many_requests(
+            "Too many invoices and orders were sent this hour.",
+            sent_at - window_start,
+        )),
         None => Ok(()),
     }
 }
 
-async fn get_reply_address(tx: &mut ReadTransaction, invoice: &PrintedInvoice) -> ApiResult<String> {
-    match &invoice.details.email {
+pub(super) async fn get_reply_address(tx: &mut ReadTransaction, details: &InvoiceDetails) -> ApiResult<String> {
+    match &details.email {
         Some(email) => Ok(email.clone()),
         None => {
             Ok(sqlx::query_scalar!("SELECT email FROM users WHERE id = $1", tx.user_id()).fetch_one(tx.db()).await?)

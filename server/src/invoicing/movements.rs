@@ -1,5 +1,6 @@
 //! The only code that changes a document's open amount. Each movement mirrors one line on a control account.
 
+use chrono::NaiveDate;
 use ledgerspan_domain::settlement::CarriedAmount;
 use uuid::Uuid;
 
@@ -49,8 +50,9 @@ pub async fn apply_movements(
     Ok(())
 }
 
-/// Reverses a document's or a payment's entry together with its movements, all on the date of the reversal.
-pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: Option<&str>) -> ApiResult<()> {
+/// Reverses a document's or a payment's entry together with its movements, all on the date of the reversal, which
+/// it returns.
+pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: Option<&str>) -> ApiResult<NaiveDate> {
     let reversal = reverse_entry(tx, entry_id, None, reason).await?;
     let rows = sqlx::query!(
         "SELECT document_id, payment_id, amount, base_amount FROM document_movements WHERE entry_id = $1",
@@ -73,5 +75,5 @@ pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: 
     )
     .execute(tx.db())
     .await?;
-    Ok(())
+    Ok(reversal.date)
 }

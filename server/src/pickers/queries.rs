@@ -21,6 +21,8 @@ pub enum PickerKind {
     Jobs,
     Projects,
     Products,
+    StockedProducts,
+    Warehouses,
     Classes,
     BankAccounts,
 }
@@ -71,7 +73,9 @@ pub async fn search_options(
                WHERE $1 = 'vendors' AND kind IN ('vendor', 'contractor')
                UNION ALL SELECT id, entity_id, code, name, status = 'active', name FROM jobs WHERE $1 = 'jobs'
                UNION ALL SELECT id, entity_id, code, name, active, name FROM projects WHERE $1 = 'projects'
-               UNION ALL SELECT id, entity_id, code, name, active, name FROM products WHERE $1 = 'products'
+               UNION ALL SELECT id, entity_id, code, name, active, name FROM products
+               WHERE $1 = 'products' OR ($1 = 'stocked-products' AND kind = 'stocked')
+               UNION ALL SELECT id, entity_id, code, name, active, name FROM warehouses WHERE $1 = 'warehouses'
                UNION ALL SELECT id, entity_id, code, name, active, name FROM classes WHERE $1 = 'classes'
                UNION ALL SELECT id, entity_id, currency, name, true, name FROM bank_accounts WHERE $1 = 'bank-accounts'
            ) options

@@ -72,6 +72,25 @@ pub enum DrillDown {
     /// The unmatched intercompany pairs at the end of the column's dates.
     IntercompanyMatching,
     ConsolidationAdjustments,
+    #[serde(rename_all = "camelCase")]
+    Product {
+        product_id: Uuid,
+    },
+    /// The parameters of the `stock-movements` report.
+    #[serde(rename_all = "camelCase")]
+    ProductMovements {
+        product_id: Uuid,
+        warehouse_id: Option<Uuid>,
+        range: DateRange,
+    },
+    #[serde(rename_all = "camelCase")]
+    StockOperation {
+        operation_id: Uuid,
+    },
+    #[serde(rename_all = "camelCase")]
+    PurchaseOrder {
+        order_id: Uuid,
+    },
     ProfitAndLoss {
         ranges: BTreeMap<String, DateRange>,
     },

@@ -13,8 +13,10 @@ pub enum SearchKind {
     Account,
     Job,
     Project,
+    Product,
     Invoice,
     Bill,
+    PurchaseOrder,
     Payment,
     SpendRequest,
     JournalEntry,
@@ -106,6 +108,12 @@ pub const SOURCES: &[Source] = &[
         order: BY_NAME,
     },
     Source {
+        kind: SearchKind::Product,
+        requirement: require(Permission::InventoryView),
+        sql: select_named!("products", "true"),
+        order: BY_NAME,
+    },
+    Source {
         kind: SearchKind::Invoice,
         requirement: require(Permission::InvoicesView),
         sql: select_documents!("sales"),
@@ -115,6 +123,15 @@ pub const SOURCES: &[Source] = &[
         kind: SearchKind::Bill,
         requirement: require(Permission::BillsView),
         sql: select_documents!("purchases"),
+        order: NEWEST_FIRST,
+    },
+    Source {
+        kind: SearchKind::PurchaseOrder,
+        requirement: require(Permission::OrdersView),
+        sql: "SELECT record.id, record.entity_id, number AS title, party.name AS detail, date, total AS amount,
+                     record.currency
+              FROM purchase_orders record JOIN parties party ON party.id = vendor_id
+              WHERE (number ILIKE $3 OR party.name ILIKE $3 OR total = $4)",
         order: NEWEST_FIRST,
     },
     Source {

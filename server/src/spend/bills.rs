@@ -28,6 +28,8 @@ use crate::{
 };
 
 pub struct BillContent {
+    /// `Bill` or `Order`.
+    pub spend_type: SpendType,
     pub bill_id: Uuid,
     pub entity_id: Uuid,
     /// Who entered the bill. Like the member who submits it, they cannot approve it.
@@ -45,10 +47,10 @@ impl From<BillContent> for Content {
     fn from(bill: BillContent) -> Self {
         let reference = bill.reference.map(|reference| format!(" {reference}")).unwrap_or_default();
         Self {
-            spend_type: SpendType::Bill,
+            spend_type: bill.spend_type,
             payee_id: bill.author_id,
             date: bill.date,
-            description: format!("Bill{reference} from {}", bill.vendor.name),
+            description: format!("{}{reference} from {}", bill.spend_type.get_name(), bill.vendor.name),
             currency: bill.currency,
             amount: bill.amount,
             vendor_id: Some(bill.vendor.id),
@@ -64,7 +66,7 @@ impl From<BillContent> for Content {
 /// The name of the policy that covers the bill, if one does.
 pub async fn find_bill_policy(tx: &mut ReadTransaction, bill: BillContent) -> ApiResult<Option<String>> {
     let mut policies = policies::list_policies(tx).await?;
-    policies.retain(|policy| policy.active && policy.rule.conditions.types.contains(&SpendType::Bill));
+    policies.retain(|policy| policy.active && policy.rule.conditions.types.contains(&bill.spend_type));
     if policies.is_empty() {
         return Ok(None);
     }
@@ -146,10 +148,10 @@ pub async fn cancel_bill(tx: &mut WriteTransaction, request_id: Uuid) -> ApiResu
     if request.status == SpendStatus::Rejected {
         return Ok(());
     }
+    let comment = format!("The {} was changed or deleted.", request.content.spend_type.get_name().to_lowercase());
     let mut transition = Transition::begin_unchecked(tx, request).await?;
     transition.request.status = SpendStatus::Cancelled;
-    transition.activity =
-        Some(NewActivity::new(SpendActivityKind::Cancelled, Some("The bill was changed or deleted.")));
+    transition.activity = Some(NewActivity::new(SpendActivityKind::Cancelled, Some(&comment)));
     transition.store(tx, AuditAction::Cancel).await
 }
 

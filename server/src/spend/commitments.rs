@@ -60,7 +60,7 @@ pub(super) async fn synchronize_commitments(
 fn get_consumption(request: &Request) -> Option<(Uuid, Decimal)> {
     let is_live = match request.status {
         SpendStatus::Submitted => true,
-        SpendStatus::Approved | SpendStatus::Paid => request.content.spend_type != SpendType::Bill,
+        SpendStatus::Approved | SpendStatus::Paid => !request.content.spend_type.is_document(),
         _ => false,
     };
     let submission = request.submission.as_ref().filter(|_| is_live)?;

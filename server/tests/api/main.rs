@@ -12,6 +12,7 @@ mod group;
 mod health;
 mod imports;
 mod insights;
+mod inventory;
 mod invoice_delivery;
 mod invoicing;
 mod jobs;

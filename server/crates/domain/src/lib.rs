@@ -9,6 +9,7 @@ pub mod bank_statement;
 pub mod calendar;
 pub mod close;
 pub mod currency;
+pub mod fifo;
 pub mod formula;
 pub mod fx;
 pub mod insight;

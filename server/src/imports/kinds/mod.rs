@@ -8,6 +8,7 @@ mod journals;
 mod open_documents;
 mod opening_balances;
 mod parties;
+mod products;
 
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
@@ -53,6 +54,7 @@ define_import_kinds! {
     Budgets = "budgets", budgets::BudgetImporter;
     Customers = "customers", parties::CustomerImporter;
     Vendors = "vendors", parties::VendorImporter;
+    Products = "products", products::ProductImporter;
     OpeningBalances = "opening-balances", opening_balances::OpeningBalanceImporter;
     OpenInvoices = "open-invoices", open_documents::OpenInvoiceImporter;
     OpenBills = "open-bills", open_documents::OpenBillImporter;

@@ -83,16 +83,27 @@ impl<'a> Row<'a> {
 
     pub fn read_amount(self, column: &Column, currency: Currency) -> Result<Option<Decimal>, RowError> {
         let Some(number) = self.parse_cell_number(column)? else { return Ok(None) };
-        if column.currency.is_some_and(|column_currency| column_currency != currency)
-            || number.currency_mark.is_some_and(|mark| !mark.can_mean(currency))
-        {
-            return Err(self.build_cell_error(column, &format!("is not an amount in {currency}.")));
-        }
+        self.check_currency_marks(column, &number, currency)?;
         if !currency.can_represent(number.value) {
             let cause = format!("has more decimals than {currency}, which has {}.", currency.decimal_count());
             return Err(self.build_cell_error(column, &cause));
         }
         Ok(Some(number.value))
+    }
+
+    /// For a unit price, which is money but may have more decimals than `get_amount` allows.
+    pub fn check_currency(self, field: &Field, currency: Currency) -> Result<(), RowError> {
+        let Some(column) = self.table.find_column(field) else { return Ok(()) };
+        self.parse_cell_number(column)?.map_or(Ok(()), |number| self.check_currency_marks(column, &number, currency))
+    }
+
+    fn check_currency_marks(self, column: &Column, number: &ParsedNumber, currency: Currency) -> Result<(), RowError> {
+        if column.currency.is_some_and(|column_currency| column_currency != currency)
+            || number.currency_mark.is_some_and(|mark| !mark.can_mean(currency))
+        {
+            return Err(self.build_cell_error(column, &format!("is not an amount in {currency}.")));
+        }
+        Ok(())
     }
 
     pub fn get_currency(self, field: &Field) -> Result<Option<Currency>, RowError> {

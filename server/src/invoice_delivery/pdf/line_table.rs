@@ -1,6 +1,6 @@
 //! The lines, with their heading repeated on each page.
 
-use ledgerspan_domain::currency::group_digits;
+use ledgerspan_domain::{currency::group_digits, fifo::pad_unit_price};
 use rust_decimal::Decimal;
 
 use super::{
@@ -22,8 +22,19 @@ struct FigureColumn {
     right: f32,
 }
 
+/// A column's heading and its cells.
+pub type ColumnContent = (&'static str, Vec<String>);
+
 pub fn draw_lines(flow: &mut PageFlow, invoice: &PrintedInvoice) {
-    let (columns, description_right) = build_columns(invoice, flow.get_right());
+    let descriptions = invoice.document.lines.iter().map(|line| {
+        let names = [Some(&line.description), line.product.as_ref().map(|product| &product.name)];
+        names.into_iter().flatten().find(|name| !name.trim().is_empty()).unwrap_or(&line.account.name).as_str()
+    });
+    draw_table(flow, &descriptions.collect::<Vec<_>>(), list_invoice_columns(invoice));
+}
+
+pub fn draw_table(flow: &mut PageFlow, descriptions: &[&str], contents: Vec<ColumnContent>) {
+    let (columns, description_right) = build_columns(contents, flow.get_right());
     let reserve_height = |flow: &mut PageFlow, height: f32| {
         if flow.reserve_height(height) {
             draw_header(flow, &columns);
@@ -32,10 +43,7 @@ pub fn draw_lines(flow: &mut PageFlow, invoice: &PrintedInvoice) {
     flow.reserve_height(HEADER_HEIGHT + 40.0);
     draw_header(flow, &columns);
 
-    for (index, line) in invoice.document.lines.iter().enumerate() {
-        let names = [Some(&line.description), line.product.as_ref().map(|product| &product.name)];
-        let description =
-            names.into_iter().flatten().find(|name| !name.trim().is_empty()).unwrap_or(&line.account.name);
+    for (index, description) in descriptions.iter().enumerate() {
         let text_lines = BODY.wrap_lines(description, description_right - MARGIN);
         let kept_height = text_lines.len().min(MAX_KEPT_LINE_COUNT) as f32 * BODY.get_line_height();
         reserve_height(flow, kept_height + 2.0 * ROW_PADDING);
@@ -62,12 +70,9 @@ fn draw_header(flow: &mut PageFlow, columns: &[FigureColumn]) {
     flow.fill_band(MARGIN, 1.0, NAVY);
 }
 
-/// Returns the columns that have a value, and the right edge of the space that they leave.
-fn build_columns(invoice: &PrintedInvoice, mut right: f32) -> (Vec<FigureColumn>, f32) {
+fn list_invoice_columns(invoice: &PrintedInvoice) -> Vec<ColumnContent> {
     let (lines, currency) = (&invoice.document.lines, invoice.document.summary.currency);
-    let format_price = |price: Decimal| {
-        group_digits(if currency.can_represent(price) { currency.round(price) } else { price.normalize() })
-    };
+    let format_price = |price: Decimal| group_digits(pad_unit_price(price, currency));
     let format_discount =
         |percent: Decimal| if percent.is_zero() { String::new() } else { format!("{}%", percent.normalize()) };
     let format_tax = |code_id| {
@@ -76,14 +81,17 @@ fn build_columns(invoice: &PrintedInvoice, mut right: f32) -> (Vec<FigureColumn>
             .unwrap_or_default()
     };
     let amount_heading = if invoice.document.taxes.is_empty() { "AMOUNT" } else { "BEFORE TAX" };
-    let contents: [(&str, Vec<String>); 5] = [
+    vec![
         ("QUANTITY", lines.iter().map(|line| group_digits(line.qty.normalize())).collect()),
         ("PRICE", lines.iter().map(|line| format_price(line.unit_price)).collect()),
         ("DISCOUNT", lines.iter().map(|line| format_discount(line.discount_percent)).collect()),
         ("TAX", lines.iter().map(|line| format_tax(line.tax_code.as_ref().map(|code| code.id))).collect()),
         (amount_heading, lines.iter().map(|line| group_digits(currency.round(line.net_amount))).collect()),
-    ];
+    ]
+}
 
+/// Returns the columns that have a value, and the right edge of the space that they leave.
+fn build_columns(contents: Vec<ColumnContent>, mut right: f32) -> (Vec<FigureColumn>, f32) {
     let mut columns = Vec::new();
     for (heading, cells) in contents.into_iter().rev().filter(|(_, cells)| cells.iter().any(|cell| !cell.is_empty())) {
         let width = cells.iter().map(|cell| BODY.measure_text(cell)).fold(CAPTION.measure_text(heading), f32::max);

@@ -1,15 +1,17 @@
-//! An invoice or a credit note as a PDF.
+//! An invoice, a credit note or a purchase order as a PDF.
 
 mod flow;
 mod heading;
 mod line_table;
+mod order;
 mod totals;
 
 use actix_web::web;
 use chrono::{DateTime, Utc};
 use uuid::Uuid;
 
-use self::flow::PageFlow;
+pub use self::order::PrintedOrder;
+use self::{flow::PageFlow, heading::Heading};
 use super::details::{InvoiceDetails, find_logo, get_details};
 use crate::{
     access::Entity,
@@ -34,6 +36,15 @@ const STRONG: TextStyle = TextStyle::bold(9.5, INK);
 const MUTED: TextStyle = TextStyle::regular(9.5, GRAY);
 const CAPTION: TextStyle = TextStyle::bold(7.5, GRAY);
 
+fn start_page_flow(entity: &Entity) -> PageFlow {
+    let uses_letter = LETTER_COUNTRIES.contains(&entity.country.as_str());
+    PageFlow::new(if uses_letter { PageSize::LETTER_PORTRAIT } else { PageSize::A4_PORTRAIT })
+}
+
+async fn load_logo(tx: &mut ReadTransaction, entity_id: Uuid) -> ApiResult<Option<Image>> {
+    find_logo(tx, entity_id).await?.map(Image::from_jpeg).transpose().map_err(ApiError::internal)
+}
+
 /// Everything that the PDF shows.
 pub struct PrintedInvoice {
     pub document: Document,
@@ -53,7 +64,7 @@ impl PrintedInvoice {
         let entity = tx.get_entity(document.summary.entity_id)?;
         Ok(Self {
             details: get_details(tx, entity.id).await?,
-            logo: find_logo(tx, entity.id).await?.map(Image::from_jpeg).transpose().map_err(ApiError::internal)?,
+            logo: load_logo(tx, entity.id).await?,
             customer_address: get_party(tx, document.summary.party_id).await?.address,
             tax_codes: list_tax_codes(tx, &[entity.id]).await?,
             document,
@@ -82,9 +93,8 @@ impl PrintedInvoice {
     }
 
     fn draw_document(&self, now: DateTime<Utc>) -> anyhow::Result<Vec<u8>> {
-        let uses_letter = LETTER_COUNTRIES.contains(&self.entity.country.as_str());
-        let mut flow = PageFlow::new(if uses_letter { PageSize::LETTER_PORTRAIT } else { PageSize::A4_PORTRAIT });
-        heading::draw_heading(&mut flow, self);
+        let mut flow = start_page_flow(&self.entity);
+        heading::draw_heading(&mut flow, &Heading::from_invoice(self));
         line_table::draw_lines(&mut flow, self);
         totals::draw_totals(&mut flow, self);
         if let Some(notes) = &self.document.notes {

@@ -1,6 +1,6 @@
 //! The sums under the lines.
 
-use ledgerspan_domain::currency::group_digits;
+use ledgerspan_domain::currency::{Currency, group_digits};
 use rust_decimal::Decimal;
 
 use super::{BODY, MUTED, PrintedInvoice, flow::PageFlow};
@@ -13,7 +13,7 @@ const WIDTH: f32 = 250.0;
 const ROW_HEIGHT: f32 = 19.0;
 const SUM: TextStyle = TextStyle::bold(11.0, NAVY);
 
-enum Row {
+pub enum Row {
     Item(String, Decimal),
     Sum(&'static str, Decimal),
 }
@@ -34,8 +34,12 @@ fn list_rows(invoice: &PrintedInvoice) -> Vec<Row> {
 }
 
 pub fn draw_totals(flow: &mut PageFlow, invoice: &PrintedInvoice) {
+    draw_rows(flow, list_rows(invoice), invoice.document.summary.currency);
+}
+
+pub fn draw_rows(flow: &mut PageFlow, rows: Vec<Row>, currency: Currency) {
     const MAX_KEPT_ROW_COUNT: usize = 12;
-    let (rows, currency, right) = (list_rows(invoice), invoice.document.summary.currency, flow.get_right());
+    let right = flow.get_right();
     let left = right - WIDTH;
     flow.top += 12.0;
     flow.reserve_height((rows.len().min(MAX_KEPT_ROW_COUNT) + 1) as f32 * ROW_HEIGHT);

@@ -1,5 +1,6 @@
-//! A bill needs approval when a policy covers it, or when it goes beyond the purchase request that it spends.
+//! A bill needs approval when a policy covers it, or when it goes beyond its purchase request or its order.
 
+use ledgerspan_domain::approval::SpendType;
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -7,7 +8,9 @@ use uuid::Uuid;
 
 use super::{DocumentKind, DocumentStatus, StoredDocument};
 use crate::{
+    access::Permission,
     error::{ApiError, ApiResult},
+    inventory::orders::has_match_differences,
     invoicing::DocumentSide,
     parties::get_party,
     spend::{self, BillContent, BillLine, SpendStatus},
@@ -25,6 +28,15 @@ pub struct BillApproval {
 }
 
 impl BillApproval {
+    pub fn from_reason(reason: String) -> Self {
+        Self { reason, request_id: None, status: None }
+    }
+
+    pub async fn load(tx: &mut ReadTransaction, request_id: Uuid) -> ApiResult<Self> {
+        let status = Some(spend::get_bill_status(tx, request_id).await?);
+        Ok(Self { reason: "It was submitted for approval.".to_owned(), request_id: Some(request_id), status })
+    }
+
     pub fn is_approved(&self) -> bool {
         self.status == Some(SpendStatus::Approved)
     }
@@ -37,16 +49,11 @@ impl BillApproval {
 /// Absent when the document needs no approval, and for a posted bill that had none.
 pub async fn find_approval(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<Option<BillApproval>> {
     if let Some(request_id) = document.approval_request_id {
-        let status = Some(spend::get_bill_status(tx, request_id).await?);
-        return Ok(Some(BillApproval {
-            reason: "It was submitted for approval.".to_owned(),
-            request_id: Some(request_id),
-            status,
-        }));
+        return BillApproval::load(tx, request_id).await.map(Some);
     }
     let reason =
         if document.status == DocumentStatus::Draft { find_approval_reason(tx, document).await? } else { None };
-    Ok(reason.map(|reason| BillApproval { reason, request_id: None, status: None }))
+    Ok(reason.map(BillApproval::from_reason))
 }
 
 /// Refuses to post a bill whose present content needs an approval that it lacks.
@@ -102,13 +109,24 @@ async fn find_approval_reason(tx: &mut ReadTransaction, document: &StoredDocumen
     {
         return Ok(None);
     }
-    if let Some(request_id) = content.purchase_request_id
-        && let Some(excess) =
-            spend::describe_purchase_excess(tx, request_id, content.party_id, content.base_total).await?
+    if !tx.access().has_permission(Permission::OrdersMatch) && has_match_differences(tx, document).await? {
+        return Ok(Some("It differs from its order or receipts by more than the tolerance.".to_owned()));
+    }
+    let bill = build_bill_content(tx, document).await?;
+    find_request_reason(tx, bill, content.base_total).await
+}
+
+/// Why a bill or an order of `base_total` needs approval, if it does.
+pub async fn find_request_reason(
+    tx: &mut ReadTransaction,
+    bill: BillContent,
+    base_total: Decimal,
+) -> ApiResult<Option<String>> {
+    if let Some(request_id) = bill.purchase_request_id
+        && let Some(excess) = spend::describe_purchase_excess(tx, request_id, bill.vendor.id, base_total).await?
     {
         return Ok(Some(excess));
     }
-    let bill = build_bill_content(tx, document).await?;
     Ok(spend::find_bill_policy(tx, bill).await?.map(|name| format!("The policy “{name}” covers it.")))
 }
 
@@ -124,6 +142,7 @@ async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument)
         amount: line.net_amount + line.tax_amount,
     });
     Ok(BillContent {
+        spend_type: SpendType::Bill,
         bill_id: document.id,
         entity_id: document.entity_id,
         author_id: document.created_by,

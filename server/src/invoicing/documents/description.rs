@@ -26,7 +26,9 @@ impl References {
         let mut ids = Vec::new();
         for content in documents.iter().map(|document| &document.content) {
             ids.extend(
-                [Some(content.party_id), content.original_id, content.purchase_request_id].into_iter().flatten(),
+                [Some(content.party_id), content.original_id, content.purchase_request_id, content.warehouse_id]
+                    .into_iter()
+                    .flatten(),
             );
             for line in &content.lines {
                 ids.extend([Some(line.account_id), line.tax_code_id].into_iter().flatten());
@@ -41,6 +43,7 @@ impl References {
                    UNION ALL SELECT id, code, name FROM parties WHERE kind <> 'customer'
                    UNION ALL SELECT id, code, name FROM dimension_values
                    UNION ALL SELECT id, NULL, name FROM tax_codes
+                   UNION ALL SELECT id, code, name FROM warehouses
                    UNION ALL SELECT id, NULL, number FROM documents
                    UNION ALL SELECT id, number, description FROM spend_requests
                ) records WHERE id = ANY($1)"#,
@@ -89,6 +92,7 @@ pub async fn describe_document(tx: &mut ReadTransaction, document: &StoredDocume
         summary: build_summary(tx, document, &references, approval.as_ref())?,
         approval,
         purchase_request: references.find(content.purchase_request_id),
+        warehouse: references.find(content.warehouse_id),
         notes: content.notes.clone(),
         subtotal: content.currency.round(content.total - taxes.iter().map(|tax| tax.amount).sum::<Decimal>()),
         taxes,
@@ -151,6 +155,7 @@ fn build_line(line: &Line, references: &References) -> ApiResult<DocumentLine> {
         class: references.find(line.dimensions.class_id),
         net_amount: line.net_amount,
         tax_amount: line.tax_amount,
+        order_line_id: line.order_line_id,
         billable_item_ids: line.billable_item_ids.clone(),
     })
 }

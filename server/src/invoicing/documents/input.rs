@@ -15,6 +15,7 @@ use crate::{
     error::{ApiError, ApiResult},
     fx::require_rate,
     http::{AccountingDate, Memo, Name, Rate},
+    inventory::documents::check_stock_links,
     invoicing::DocumentSide,
     parties::{Party, get_party},
     spend::is_approved_purchase,
@@ -36,6 +37,9 @@ pub struct DocumentInput {
     pub original_id: Option<Uuid>,
     /// On a bill, the approved purchase request that it spends.
     pub purchase_request_id: Option<Uuid>,
+    /// On an invoice, where its stocked products leave from; by default the entity's first warehouse. On a credit note,
+    /// where they come back to; without it, no goods come back.
+    pub warehouse_id: Option<Uuid>,
     /// The vendor's invoice number, or the customer's order number.
     pub reference: Option<Name>,
     pub date: AccountingDate,
@@ -73,6 +77,7 @@ pub async fn build_content(tx: &mut ReadTransaction, side: DocumentSide, input: 
         reference: input.reference.as_deref().cloned(),
         original_id: input.original_id,
         purchase_request_id: input.purchase_request_id,
+        warehouse_id: input.warehouse_id,
         date: *input.date,
         due_date: resolve_due_date(input, &party)?,
         currency,
@@ -83,6 +88,7 @@ pub async fn build_content(tx: &mut ReadTransaction, side: DocumentSide, input: 
         base_total: total,
         lines,
     };
+    check_stock_links(tx, side, entity.id, &mut content).await?;
     match (original, input.fx_rate) {
         (Some(original), _) => content.set_rate(original.content.fx_rate, None, entity.base_currency),
         (None, Some(rate)) if currency != entity.base_currency => content.set_rate(*rate, None, entity.base_currency),

@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use super::Line;
 use crate::{
+    database::collect_column,
     error::{ApiError, ApiResult},
     http::{Memo, Quantity},
     invoicing::tax::{TaxCode, list_tax_codes},
@@ -38,6 +39,8 @@ pub struct DocumentLineInput {
     pub job_id: Option<Uuid>,
     pub product_id: Option<Uuid>,
     pub class_id: Option<Uuid>,
+    /// On a bill or vendor credit, the purchase order line that it settles, whose account and dimensions it takes.
+    pub order_line_id: Option<Uuid>,
     /// On an invoice, the billable time and expenses that the line charges.
     #[serde(default)]
     pub billable_item_ids: Vec<Uuid>,
@@ -71,10 +74,11 @@ pub async fn build_lines(
         },
         net_amount: amount.net,
         tax_amount: amount.tax,
+        order_line_id: input.order_line_id,
         billable_item_ids: input.billable_item_ids.clone(),
     });
     let lines: Vec<Line> = lines.collect();
-    check_references(tx, entity_id, &lines).await?;
+    check_line_references(tx, entity_id, &collect_column(&lines, |line| (line.account_id, line.dimensions))).await?;
     Ok(lines)
 }
 
@@ -105,10 +109,15 @@ fn price_line(
     Ok((calculate_line_amount(*input.qty, *input.unit_price, discount_percent, currency), rate.transpose()?))
 }
 
-async fn check_references(tx: &mut ReadTransaction, entity_id: Uuid, lines: &[Line]) -> ApiResult<()> {
-    let list_references = |line: &Line| {
-        let dimensions = line.dimensions.list_values().map(|(dimension, id)| (dimension.as_str(), id));
-        dimensions.chain([("account", line.account_id)]).collect::<Vec<_>>()
+/// `lines` has each line's account ID and dimensions.
+pub async fn check_line_references(
+    tx: &mut ReadTransaction,
+    entity_id: Uuid,
+    lines: &[(Uuid, Dimensions)],
+) -> ApiResult<()> {
+    let list_references = |(account_id, dimensions): &(Uuid, Dimensions)| {
+        let dimensions = dimensions.list_values().map(|(dimension, id)| (dimension.as_str(), id));
+        dimensions.chain([("account", *account_id)]).collect::<Vec<_>>()
     };
     let rows = sqlx::query!(
         r#"SELECT 'account' AS "kind!", id AS "id!" FROM accounts

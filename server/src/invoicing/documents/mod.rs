@@ -15,9 +15,10 @@ mod storage;
 mod types;
 
 pub use actions::{DocumentAction, check_action};
-pub use description::describe_document;
+pub use approval::{BillApproval, find_request_reason};
+pub use description::{describe_document, describe_summaries};
 pub use input::{DocumentInput, build_content};
-pub use line_input::DocumentLineInput;
+pub use line_input::{DocumentLineInput, check_line_references};
 pub use model::{Content, DocumentKind, DocumentStatus, Line, StoredDocument};
 pub use service::{copy_document, create_document, get_document, insert_draft, post_document, post_imported_document};
 pub use storage::{load_document, load_documents, mark_void, store_document};

@@ -63,6 +63,7 @@ pub struct Line {
     pub dimensions: Dimensions,
     pub net_amount: Decimal,
     pub tax_amount: Decimal,
+    pub order_line_id: Option<Uuid>,
     /// The time entries and expense lines that it charges on.
     pub billable_item_ids: Vec<Uuid>,
 }
@@ -75,6 +76,7 @@ pub struct Content {
     pub reference: Option<String>,
     pub original_id: Option<Uuid>,
     pub purchase_request_id: Option<Uuid>,
+    pub warehouse_id: Option<Uuid>,
     pub date: NaiveDate,
     pub due_date: NaiveDate,
     pub currency: Currency,
@@ -105,6 +107,7 @@ impl Content {
                 content.party_id,
                 content.original_id,
                 content.purchase_request_id,
+                content.warehouse_id,
                 content.date,
                 content.currency,
                 content.fx_rate,

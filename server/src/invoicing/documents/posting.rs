@@ -10,6 +10,7 @@ use super::{DocumentKind, DocumentStatus, StoredDocument, approval::consume_purc
 use crate::{
     database::collect_column,
     error::{ApiError, ApiResult},
+    inventory::documents::post_stock,
     invoicing::{
         DocumentSide,
         movements::{Movement, apply_movements},
@@ -30,7 +31,10 @@ pub async fn issue_document(tx: &mut WriteTransaction, document: &mut StoredDocu
     if document.number.is_none() {
         document.number = Some(take_unused_number(tx, document).await?);
     }
-    let entry = build_entry(tx, document).await?;
+    let mut entry = build_entry(tx, document).await?;
+    let control_line = entry.lines.pop();
+    post_stock(tx, document, &mut entry.lines).await?;
+    entry.lines.extend(control_line);
     let entry = post_entry(tx, document.entity_id, &entry).await?;
     document.entry_id = Some(entry.id);
     store_document(tx, document).await?;
@@ -92,6 +96,7 @@ async fn take_unused_number(tx: &mut WriteTransaction, document: &StoredDocument
     }
 }
 
+/// One line for each of the document's, then the tax lines, and the control line last.
 async fn build_entry(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<NewEntry> {
     let (content, rules, sign) = (&document.content, document.side.get_rules(), document.get_control_sign());
     let tax_codes = list_tax_codes(tx, &[document.entity_id]).await?;

@@ -17,6 +17,7 @@ use crate::{
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
     fx::find_rate,
+    inventory::documents::reverse_stock,
     invoicing::{DocumentSide, movements::reverse_posting},
     transaction::{ReadTransaction, WriteTransaction},
 };
@@ -73,9 +74,13 @@ pub async fn copy_document(
         reference: None,
         original_id: None,
         purchase_request_id: None,
+        warehouse_id: original.content.warehouse_id.filter(|_| original.content.original_id.is_none()),
         ..original.content.clone()
     };
-    content.lines.iter_mut().for_each(|line| line.billable_item_ids.clear());
+    for line in &mut content.lines {
+        line.billable_item_ids.clear();
+        line.order_line_id = None;
+    }
     // With no table rate at all, the draft keeps the original's.
     if find_rate(tx, content.currency, entity.base_currency, date).await?.is_some() {
         apply_table_rate(tx, &entity, &mut content).await?;
@@ -118,7 +123,8 @@ pub async fn update_document(
             if let Some(reason) = find_amounts_lock(&document, &tx.get_entity(document.entity_id)?) {
                 return Err(ApiError::conflict("amounts_locked", reason));
             }
-            reverse_posting(tx, entry_id, None).await?;
+            let reversal_date = reverse_posting(tx, entry_id, None).await?;
+            reverse_stock(tx, &document, reversal_date).await?;
             approval::consume_purchase(tx, &document, Decimal::ZERO).await?;
             document.content = content;
             approval::check_approved(tx, &document).await?;
@@ -179,7 +185,8 @@ pub async fn void_document(
     let before = describe_document(tx, &document).await?;
     let entry_id =
         document.entry_id.ok_or_else(|| ApiError::internal(format!("posted document has no entry: id={id}")))?;
-    reverse_posting(tx, entry_id, reason).await?;
+    let reversal_date = reverse_posting(tx, entry_id, reason).await?;
+    reverse_stock(tx, &document, reversal_date).await?;
     storage::mark_void(tx, id).await?;
     release_billed_items(tx, id).await?;
     approval::consume_purchase(tx, &document, Decimal::ZERO).await?;
@@ -217,6 +224,9 @@ async fn build_edited_content(
     let (stored, mut content) = (&document.content, build_content(tx, document.side, input).await?);
     if content.kind != stored.kind {
         return Err(ApiError::invalid_field("isCredit", "A document can't change to or from a credit."));
+    }
+    if content.original_id.is_none() && stored.original_id.is_none() && document.entry_id.is_some() {
+        content.warehouse_id = content.warehouse_id.or(stored.warehouse_id);
     }
     // An issued document keeps its booked rate, even if the table has changed since.
     let is_issued = document.status != DocumentStatus::Draft;

@@ -30,7 +30,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
         r#"SELECT id, entity_id, side AS "side: DocumentSide", kind AS "kind: DocumentKind", number,
                   status AS "status: DocumentStatus", party_id, reference, original_id, date, due_date,
                   currency AS "currency: Currency", fx_rate, fx_rate_date, notes, total, base_total, balance, base_balance,
-                  entry_id, created_by, version, purchase_request_id, approval_request_id
+                  entry_id, created_by, version, purchase_request_id, approval_request_id, warehouse_id
            FROM documents WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY array_position($1, id)"#,
         ids,
         &access.list_entity_ids(),
@@ -52,6 +52,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
                 reference: row.reference,
                 original_id: row.original_id,
                 purchase_request_id: row.purchase_request_id,
+                warehouse_id: row.warehouse_id,
                 date: row.date,
                 due_date: row.due_date,
                 currency: row.currency,
@@ -78,7 +79,7 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
 async fn load_lines(tx: &mut ReadTransaction, document_id: Uuid, currency: Currency) -> ApiResult<Vec<Line>> {
     let rows = sqlx::query!(
         r#"SELECT description, quantity, unit_price, discount_percent, account_id, tax_code_id, customer_id, job_id, product_id,
-                class_id, net_amount, tax_amount,
+                class_id, net_amount, tax_amount, order_line_id,
                 array(SELECT item_id FROM billed_items WHERE document_id = $1 AND line_number = line.line_number ORDER BY 1)
                     AS "billable_item_ids!"
          FROM document_lines line WHERE document_id = $1 ORDER BY line_number"#,
@@ -101,6 +102,7 @@ async fn load_lines(tx: &mut ReadTransaction, document_id: Uuid, currency: Curre
         },
         net_amount: currency.round(row.net_amount),
         tax_amount: currency.round(row.tax_amount),
+        order_line_id: row.order_line_id,
         billable_item_ids: row.billable_item_ids,
     });
     Ok(lines.collect())
@@ -112,12 +114,12 @@ pub async fn store_document(tx: &mut WriteTransaction, document: &StoredDocument
     sqlx::query!(
         "INSERT INTO documents (id, organization_id, entity_id, side, kind, created_by, status, version, number, party_id,
                                 reference, original_id, date, due_date, currency, fx_rate, fx_rate_date, notes, total,
-                                base_total, entry_id, purchase_request_id, approval_request_id)
-         VALUES ($1, $2, $3, $4, $5, $6, 'draft', 1, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21)
+                                base_total, entry_id, purchase_request_id, approval_request_id, warehouse_id)
+         VALUES ($1, $2, $3, $4, $5, $6, 'draft', 1, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22)
          ON CONFLICT (id) DO UPDATE
          SET version = documents.version + 1, number = $7, party_id = $8, reference = $9, original_id = $10, date = $11,
              due_date = $12, currency = $13, fx_rate = $14, fx_rate_date = $15, notes = $16, total = $17, base_total = $18,
-             entry_id = $19, purchase_request_id = $20, approval_request_id = $21",
+             entry_id = $19, purchase_request_id = $20, approval_request_id = $21, warehouse_id = $22",
         document.id,
         tx.organization_id(),
         document.entity_id,
@@ -136,7 +138,11 @@ pub async fn store_document(tx: &mut WriteTransaction, document: &StoredDocument
         content.notes,
         content.total,
         content.base_total,
-        document.entry_id, content.purchase_request_id, document.approval_request_id, )
+        document.entry_id,
+        content.purchase_request_id,
+        document.approval_request_id,
+        content.warehouse_id,
+    )
     .execute(tx.db())
     .await?;
     let held_ids = release_billed_items(tx, document.id).await?;
@@ -150,10 +156,10 @@ async fn store_lines(tx: &mut WriteTransaction, document: &StoredDocument) -> Ap
     sqlx::query!(
         "INSERT INTO document_lines (organization_id, entity_id, document_id, description, quantity, unit_price,
                                      discount_percent, account_id, tax_code_id, customer_id, job_id, product_id, class_id,
-                                     net_amount, tax_amount, line_number)
+                                     net_amount, tax_amount, order_line_id, line_number)
          SELECT $1, $2, $3, *
          FROM unnest($4::text[], $5::numeric[], $6::numeric[], $7::numeric[], $8::uuid[], $9::uuid[], $10::uuid[], $11::uuid[],
-                     $12::uuid[], $13::uuid[], $14::numeric[], $15::numeric[]) WITH ORDINALITY",
+                     $12::uuid[], $13::uuid[], $14::numeric[], $15::numeric[], $16::uuid[]) WITH ORDINALITY",
         tx.organization_id(),
         document.entity_id,
         document.id,
@@ -169,6 +175,7 @@ async fn store_lines(tx: &mut WriteTransaction, document: &StoredDocument) -> Ap
         &collect_column(lines, |line| line.dimensions.class_id) as _,
         &collect_column(lines, |line| line.net_amount),
         &collect_column(lines, |line| line.tax_amount),
+        &collect_column(lines, |line| line.order_line_id) as _,
     )
     .execute(tx.db())
     .await?;

@@ -61,6 +61,8 @@ pub struct Document {
     pub original: Option<RecordReference>,
     /// The purchase request that a bill spends.
     pub purchase_request: Option<RecordReference>,
+    /// Where an invoice's goods leave from, or a credit note's come back to.
+    pub warehouse: Option<RecordReference>,
     /// Present when a bill needs approval, or had one.
     pub approval: Option<BillApproval>,
     /// Another live bill from the same vendor with the same reference.
@@ -88,6 +90,8 @@ pub struct DocumentLine {
     pub class: Option<RecordReference>,
     pub net_amount: Decimal,
     pub tax_amount: Decimal,
+    /// The purchase order line that it settles.
+    pub order_line_id: Option<Uuid>,
     pub billable_item_ids: Vec<Uuid>,
 }
 

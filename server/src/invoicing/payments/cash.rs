@@ -1,6 +1,8 @@
 //! Payments and refunds: settlements that move money through a bank account.
 
-use ledgerspan_domain::{account::SystemRole, currency::Currency, fx::convert_amount, settlement::CarriedAmount};
+use ledgerspan_domain::{
+    account::SystemRole, approval::SpendType, currency::Currency, fx::convert_amount, settlement::CarriedAmount,
+};
 use rust_decimal::Decimal;
 use serde::Deserialize;
 use utoipa::ToSchema;
@@ -126,6 +128,7 @@ async fn check_advance_needs_no_approval(
     amount: Decimal,
 ) -> ApiResult<()> {
     let advance = BillContent {
+        spend_type: SpendType::Bill,
         bill_id: Uuid::nil(),
         entity_id: input.entity_id,
         author_id: tx.user_id(),

@@ -119,6 +119,7 @@ fn build_overpayment(settlement: &Settlement, amount: CarriedAmount, number: &st
         reference: settlement.reference.clone(),
         original_id: None,
         purchase_request_id: None,
+        warehouse_id: None,
         date: settlement.date,
         due_date: settlement.date,
         currency: settlement.currency,

@@ -83,8 +83,8 @@ fn fits_status(request: &Request, action: SpendAction) -> bool {
     use SpendStatus::*;
     let (status, spend_type) = (request.status, request.content.spend_type);
     match action {
-        // Everything else happens on the bill.
-        _ if spend_type == SpendType::Bill && !action.is_decision() && action != Comment => false,
+        // Everything else happens on the bill or order.
+        _ if spend_type.is_document() && !action.is_decision() && action != Comment => false,
         Edit => matches!(status, Draft | Submitted | ChangesRequested),
         Attach | Submit => matches!(status, Draft | ChangesRequested),
         Delete => status == Draft,

@@ -62,8 +62,11 @@ pub async fn build_content(
     input: &NewSpendRequest,
     directory: &Directory,
 ) -> ApiResult<Content> {
-    if input.spend_type == SpendType::Bill {
-        return Err(ApiError::invalid_field("type", "Enter a bill under Purchases, and submit it from there."));
+    if input.spend_type.is_document() {
+        return Err(ApiError::invalid_field(
+            "type",
+            "Enter the bill or purchase order itself, and submit it from there.",
+        ));
     }
     let entity = tx.get_entity(input.entity_id)?;
     let lines = build_lines(tx, &entity, input).await?;

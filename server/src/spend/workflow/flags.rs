@@ -138,7 +138,9 @@ async fn check_receipt(tx: &mut ReadTransaction, request: &Request) -> ApiResult
     let content = &request.content;
     let receipted_lines = content.lines.iter().filter(|line| line.allowance.is_none());
     let receipted_amount: Decimal = receipted_lines.map(|line| line.amount).sum();
-    if matches!(content.spend_type, SpendType::Purchase | SpendType::Bill) || receipted_amount.is_zero() {
+    if matches!(content.spend_type, SpendType::Purchase | SpendType::Bill | SpendType::Order)
+        || receipted_amount.is_zero()
+    {
         return Ok(None);
     }
     let query =

@@ -13,9 +13,9 @@ use crate::{
     transaction::{ReadTransaction, WriteTransaction},
 };
 
-/// Posts an approved expense or reimbursement. A purchase request posts nothing, and a bill posts itself.
+/// Posts an approved expense or reimbursement. A purchase request or order posts nothing, and a bill posts itself.
 pub async fn post_approval(tx: &mut WriteTransaction, entity: &Entity, request: &Request) -> ApiResult<Option<Uuid>> {
-    if matches!(request.content.spend_type, SpendType::Purchase | SpendType::Bill) {
+    if matches!(request.content.spend_type, SpendType::Purchase | SpendType::Bill | SpendType::Order) {
         return Ok(None);
     }
     let submission = request.get_submission()?;

@@ -1,7 +1,7 @@
 //! Submitting freezes a request's rates, facts, policy and flags, and plans its route.
 
 use ledgerspan_domain::{
-    approval::{RequestFacts, Route, SpendType, find_policy},
+    approval::{RequestFacts, Route, find_policy},
     fx::{convert_amount, round_rate},
     split::split_amount,
 };
@@ -136,9 +136,9 @@ async fn collect_facts(
     )
     .fetch_all(tx.db())
     .await?;
-    // A bill is routed as its author's, so that having a colleague submit it cannot avoid a policy.
-    let is_bill = request.content.spend_type == SpendType::Bill;
-    let requester_id = if is_bill { request.content.payee_id } else { request.requester_id };
+    // A bill or order is routed as its author's, so that having a colleague submit it cannot avoid a policy.
+    let requester_id =
+        if request.content.spend_type.is_document() { request.content.payee_id } else { request.requester_id };
     Ok(RequestFacts {
         entity_id: request.entity_id,
         spend_type: request.content.spend_type,

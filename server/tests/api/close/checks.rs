@@ -2,6 +2,7 @@ use serde_json::json;
 
 use super::{ACCRUED_EXPENSES, get_check, get_readiness, start_books};
 use crate::{
+    inventory::fixture::InventoryFixture,
     invoicing::fixture::InvoicingFixture,
     spend::fixture::SpendFixture,
     support::{books::*, get_id},
@@ -45,6 +46,17 @@ async fn control_accounts_agree_in_every_month_of_the_documents() {
     let invoice = fixture.post_invoice("1000", json!({})).await;
     fixture.pay_document(&invoice, "1000", json!({"amount": "1050"})).await.expect_status(201);
     fixture.post_document("bills", "70", json!({"date": "2026-05-02"})).await;
+    for month in ["2026-02", "2026-03", "2026-04", "2026-05"] {
+        assert_eq!(get_check(&fixture.books, month, "control_accounts").await["status"], "passed", "month={month}");
+    }
+}
+
+#[tokio::test]
+async fn control_accounts_agree_with_stock_and_unbilled_receipts() {
+    let fixture = InventoryFixture::start().await;
+    let (order, _) = fixture.receive_ten().await;
+    fixture.post_bill(&order, "2026-04-05", json!({})).await;
+    fixture.try_sell("7", json!({"date": "2026-05-10"})).await.expect_status(200);
     for month in ["2026-02", "2026-03", "2026-04", "2026-05"] {
         assert_eq!(get_check(&fixture.books, month, "control_accounts").await["status"], "passed", "month={month}");
     }

@@ -5,6 +5,7 @@ mod fx_rates;
 mod journals;
 mod opening;
 mod parties;
+mod products;
 
 use reqwest::Method;
 use serde_json::Value;

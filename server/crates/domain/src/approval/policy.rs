@@ -17,6 +17,8 @@ pub enum SpendType {
     Reimbursement,
     /// A vendor's bill, approved before it is posted.
     Bill,
+    /// A purchase order, approved before it is sent.
+    Order,
 }
 
 impl SpendType {
@@ -26,7 +28,13 @@ impl SpendType {
             Self::Expense => "Expense",
             Self::Reimbursement => "Reimbursement",
             Self::Bill => "Bill",
+            Self::Order => "Purchase order",
         }
+    }
+
+    /// Whether the request only carries the approval of another record, which owns it.
+    pub fn is_document(self) -> bool {
+        matches!(self, Self::Bill | Self::Order)
     }
 }
 
@@ -46,7 +54,7 @@ pub struct RequestFacts {
     pub is_over_budget: bool,
 }
 
-/// An empty list places no restriction, except that a policy covers bills only by naming their type.
+/// An empty list places no restriction, except that a policy covers bills and orders only by naming their type.
 /// A list of accounts, jobs or classes matches when any line has one of them.
 #[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
 pub struct PolicyConditions {
@@ -70,8 +78,7 @@ impl PolicyConditions {
             accepted.is_empty() || values.iter().any(|value| accepted.contains(value))
         }
         accepts(&self.entity_ids, &[facts.entity_id])
-            && (self.types.contains(&facts.spend_type)
-                || (self.types.is_empty() && facts.spend_type != SpendType::Bill))
+            && (self.types.contains(&facts.spend_type) || (self.types.is_empty() && !facts.spend_type.is_document()))
             && self.amount_over.is_none_or(|amount| facts.group_amount > amount)
             && self.amount_up_to.is_none_or(|amount| facts.group_amount <= amount)
             && accepts(&self.account_ids, &facts.account_ids)

@@ -182,6 +182,7 @@ impl DocumentPoster {
             job_id: None,
             product_id: None,
             class_id: None,
+            order_line_id: None,
         };
         Ok(DocumentInput {
             purchase_request_id: None,
@@ -189,6 +190,7 @@ impl DocumentPoster {
             party_id,
             is_credit: file.amount < Decimal::ZERO,
             original_id: None,
+            warehouse_id: None,
             reference: None,
             date: file.date.to_string().parse()?,
             due_date: file.due_date.map(|date| date.to_string().parse()).transpose()?,

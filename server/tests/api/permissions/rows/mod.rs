@@ -8,6 +8,7 @@ mod budgets;
 mod close;
 mod group;
 mod insights;
+mod inventory;
 mod invoice_delivery;
 mod invoicing;
 mod jobs;
@@ -28,6 +29,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     administration::list_rows,
     audit::list_rows,
     banking::list_rows,
+    inventory::list_rows,
     invoice_delivery::list_rows,
     invoicing::list_rows,
     jobs::list_rows,

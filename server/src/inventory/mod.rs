@@ -1,0 +1,23 @@
+//! Products, warehouses, FIFO stock and purchase orders: the subledgers of Inventory and Goods received not invoiced.
+
+mod balances;
+pub mod documents;
+mod names;
+pub mod operations;
+pub mod orders;
+pub mod products;
+mod reports;
+mod stock;
+pub mod warehouses;
+
+pub use balances::{InventoryBalances, load_inventory_balances};
+pub use stock::StockSourceType;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+pub fn register_routes(config: &mut ServiceConfig) {
+    products::routes::register_routes(config);
+    warehouses::register_routes(config);
+    operations::routes::register_routes(config);
+    orders::routes::register_routes(config);
+    reports::routes::register_routes(config);
+}

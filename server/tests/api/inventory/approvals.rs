@@ -1,0 +1,118 @@
+use serde_json::{Value, json};
+
+use super::fixture::*;
+use crate::{
+    spend::fixture::{decide_request, get_path, submit_draft},
+    support::TestClient,
+};
+
+async fn add_approver(fixture: &InventoryFixture) -> TestClient {
+    let invitation =
+        json!({"email": "approver@example.com", "role": "approver", "hasAllEntities": true, "approvalLimit": "5000"});
+    fixture.invoicing.app.add_member_with(&fixture.invoicing.organization, invitation).await
+}
+
+async fn create_policy(fixture: &InventoryFixture, types: Value) {
+    let policy =
+        json!({"name": "Orders", "conditions": {"types": types}, "steps": [{"kind": "role", "roleId": "approver"}]});
+    fixture.client.post("/approval-policies", policy).await.expect_status(201);
+}
+
+/// An approved request of 500.
+async fn create_approved_request(fixture: &InventoryFixture) -> Value {
+    let body = json!({"type": "purchase", "date": "2026-03-01", "amount": "500", "currency": "USD", "description": "Brackets"});
+    let request =
+        submit_draft(&fixture.client, &fixture.books.try_create("/spend", body).await.expect_status(201)).await;
+    decide_request(&add_approver(fixture).await, &request, "approve").await.expect_status(200)
+}
+
+async fn create_approved_order(fixture: &InventoryFixture) -> Value {
+    let approver = add_approver(fixture).await;
+    create_policy(fixture, json!(["order"])).await;
+    let order =
+        fixture.act_on_order(&fixture.create_order("10", "10", json!({})).await, "/submit").await.expect_status(200);
+    let request =
+        approver.get(&format!("/spend/{}", order["approval"]["requestId"].as_str().unwrap())).await.expect_status(200);
+    decide_request(&approver, &request, "approve").await.expect_status(200);
+    order
+}
+
+/// What budgets and jobs read.
+async fn sum_commitments(fixture: &InventoryFixture) -> String {
+    let query = sqlx::query_scalar("SELECT round(coalesce(sum(amount), 0), 2)::text FROM commitments");
+    query.fetch_one(&fixture.invoicing.app.pool).await.unwrap()
+}
+
+#[tokio::test]
+async fn order_replaces_the_commitment_of_its_request() {
+    let fixture = InventoryFixture::start().await;
+    let path = get_path(&create_approved_request(&fixture).await, "/order");
+    let order = fixture.client.post(&path, json!({"vendorId": fixture.invoicing.vendor_id})).await.expect_status(201);
+    fixture.act_on_order(&order, "/send").await.expect_status(200);
+    assert_eq!(sum_commitments(&fixture).await, "500.00");
+}
+
+#[tokio::test]
+async fn closing_releases_the_rest_of_the_commitment() {
+    let fixture = InventoryFixture::start().await;
+    let order = fixture
+        .send_order("10", "40", json!({"purchaseRequestId": create_approved_request(&fixture).await["id"]}))
+        .await;
+    fixture.act_on_order(&order, "/close").await.expect_status(200);
+    assert_eq!(sum_commitments(&fixture).await, "0.00");
+}
+
+#[tokio::test]
+async fn job_counts_what_is_not_yet_received_as_committed() {
+    let fixture = InventoryFixture::start().await;
+    let job_id = fixture.books.create("/jobs", json!({"name": "Lakeside"})).await;
+    let lines = [json!({"productId": fixture.product_id, "qty": "10", "unitCost": "10", "jobId": job_id})];
+    let order = fixture.send_order("10", "10", json!({"lines": lines})).await;
+    fixture.receive_order(&order, "6", "2026-03-02").await.expect_status(201);
+    let performance = fixture.client.get(&format!("/jobs/{job_id}/performance")).await.expect_status(200);
+    assert_eq!([&performance["materials"]["committed"], &performance["materials"]["actual"]], ["40.00", "0.00"]);
+}
+
+#[tokio::test]
+async fn order_above_its_request_needs_approval() {
+    let fixture = InventoryFixture::start().await;
+    let order = fixture
+        .create_order("1", "500.01", json!({"purchaseRequestId": create_approved_request(&fixture).await["id"]}))
+        .await;
+    fixture.act_on_order(&order, "/send").await.expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn covered_order_cannot_be_sent_without_approval() {
+    let fixture = InventoryFixture::start().await;
+    create_policy(&fixture, json!(["order"])).await;
+    fixture
+        .act_on_order(&fixture.create_order("10", "10", json!({})).await, "/send")
+        .await
+        .expect_error(409, "approval_required");
+}
+
+#[tokio::test]
+async fn policy_that_names_no_type_leaves_orders_alone() {
+    let fixture = InventoryFixture::start().await;
+    create_policy(&fixture, json!([])).await;
+    assert_eq!(fixture.send_order("10", "10", json!({})).await["status"], "sent");
+}
+
+#[tokio::test]
+async fn approved_order_can_be_sent() {
+    let fixture = InventoryFixture::start().await;
+    assert_eq!(
+        fixture.act_on_order(&create_approved_order(&fixture).await, "/send").await.expect_status(200)["status"],
+        "sent"
+    );
+}
+
+#[tokio::test]
+async fn changed_quantity_discards_the_approval() {
+    let fixture = InventoryFixture::start().await;
+    let order = create_approved_order(&fixture).await;
+    let changes = fixture.build_order("11", "10", json!({"version": order["version"]}));
+    fixture.client.patch(&get_order_path(&order, ""), changes).await.expect_status(200);
+    fixture.act_on_order(&order, "/send").await.expect_error(409, "approval_required");
+}

@@ -1,0 +1,7 @@
+mod approvals;
+pub mod fixture;
+mod operations;
+mod purchasing;
+mod reports;
+mod sales;
+mod simulation;
