@@ -6,6 +6,7 @@ import { useHasPermission } from './useOrganization';
 const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   accounts: 'accounts.create',
   journals: 'journals.post',
+  'bank-statement': 'reconciliations.edit',
   'fx-rates': 'currencies.edit',
   budgets: 'budgets.edit',
   customers: 'parties.create',

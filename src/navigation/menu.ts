@@ -77,6 +77,11 @@ export const MENU: MenuEntry[] = [
     { label: 'Recurring bills', icon: 'repeat', route: 'RecurringBills', description: 'Drafts made on schedule' },
   ] },
 
+  { label: 'Banking', icon: 'bank-outline', tab: 'books', links: [
+    { label: 'Bank accounts', icon: 'bank-outline', route: 'BankAccounts', description: 'Statements, matching and reconciliation' },
+    { label: 'Bank rules', icon: 'lightbulb-on-outline', route: 'BankRules', description: 'Categories for recurring bank lines' },
+  ] },
+
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
     { label: 'Jobs', icon: 'briefcase-outline', route: 'Jobs', description: 'Budgets, costs and margins' },
     { label: 'Projects', icon: 'folder-outline', route: 'Projects', description: 'Groups of jobs' },

@@ -1,6 +1,7 @@
 import { accessRoutes, type AccessParams } from '../screens/access/routes';
 import { accountRoutes, type AccountParams } from '../screens/accounts/routes';
 import { approvalRoutes, type ApprovalParams } from '../screens/approvals/routes';
+import { bankingRoutes, type BankingParams } from '../screens/banking/routes';
 import { notificationRoutes, type NotificationParams } from '../screens/notifications/routes';
 import { cashOutlookRoutes, type CashOutlookParams } from '../screens/cashOutlook/routes';
 import { collectionRoutes, type CollectionParams } from '../screens/collections/routes';
@@ -36,6 +37,7 @@ import type { RouteDefinition, RouteName } from './types';
 export type RouteParams =
   & AccountParams
   & ApprovalParams
+  & BankingParams
   & NotificationParams
   & CashOutlookParams
   & CollectionParams
@@ -70,6 +72,7 @@ export type RouteParams =
 export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...accountRoutes,
   ...approvalRoutes,
+  ...bankingRoutes,
   ...notificationRoutes,
   ...cashOutlookRoutes,
   ...collectionRoutes,

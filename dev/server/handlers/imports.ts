@@ -27,6 +27,8 @@ export const JOURNAL_PREVIEW: ImportPreview = {
     headerRow: 1,
     leadingRows: [{ row: 1, text: 'Date | Notes' }],
     rowCount: 4,
+    hasFixedColumns: false,
+    flipsSigns: false,
     columns: [
       { index: 0, name: 'Date', field: 'date', isImported: true, isNumeric: false, examples: ['2026-03-02'] },
       { index: 1, name: 'Notes', isImported: false, isNumeric: false, examples: ['March rent'] },

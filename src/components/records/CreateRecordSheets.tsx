@@ -49,7 +49,7 @@ const bankAccountSchema = accountBasicsSchema
   .pick({ name: true })
   .extend({ kind: z.enum(BankAccountKind), currency: z.string() });
 
-const BANK_ACCOUNT_KIND_OPTIONS = [
+export const BANK_ACCOUNT_KIND_OPTIONS = [
   { value: 'bank', label: 'Bank account' },
   { value: 'credit_card', label: 'Credit card' },
 ];

@@ -7,6 +7,9 @@ export type RecordLink = { [Name in RouteName]: { name: Name; params: RouteParam
 /** The screen that shows each type of record. An event of any other type has no link. */
 const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) => RecordLink>> = {
   account: accountId => ({ name: 'AccountLedger', params: { accountId } }),
+  bank_account: id => ({ name: 'BankAccount', params: { id } }),
+  bank_rule: () => ({ name: 'BankRules', params: undefined }),
+  reconciliation: id => ({ name: 'Reconciliation', params: { id } }),
   fx_rate: () => ({ name: 'Currencies', params: undefined }),
   revaluation: (_, { entityId }) => ({ name: 'Revaluation', params: { entityId: entityId ?? undefined } }),
   intercompany_transaction: id => ({ name: 'IntercompanyTransaction', params: { id } }),

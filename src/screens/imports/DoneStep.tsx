@@ -1,3 +1,4 @@
+import { StackActions } from '@react-navigation/native';
 import { View } from 'react-native';
 import type { ImportKindDescription, ImportResult } from '../../api/generated/api.schemas';
 import { Button, ScrollBody, SuccessAnimation, Text, tw } from '../../components';
@@ -11,9 +12,16 @@ interface DoneStepProps {
   flow: ImportFlow;
   result: ImportResult;
   entityId: string | undefined;
+  bankAccountId: string | undefined;
 }
 
-export function DoneStep({ kind, flow, result: { importedCount, skippedCount }, entityId }: DoneStepProps) {
+export function DoneStep({
+  kind,
+  flow,
+  result: { importedCount, skippedCount },
+  entityId,
+  bankAccountId,
+}: DoneStepProps) {
   const navigation = useAppNavigation();
   const openRecords = useOpenImportedRecords()(kind.kind, entityId);
   const skippedText = skippedCount > 0 ? ` ${formatRecordCount(skippedCount, kind)} skipped.` : '';
@@ -28,7 +36,14 @@ export function DoneStep({ kind, flow, result: { importedCount, skippedCount }, 
           {`From ${flow.file?.name}.${skippedText}`}
         </Text>
         <View style={tw`mt-4 w-full max-w-72 gap-2`}>
-          {openRecords && <Button label={`View ${kind.title.toLowerCase()}`} onPress={openRecords} />}
+          {bankAccountId ? (
+            <Button
+              label="Match the lines"
+              onPress={() => navigation.dispatch(StackActions.popTo('BankAccount', { id: bankAccountId }))}
+            />
+          ) : (
+            openRecords && <Button label={`View ${kind.title.toLowerCase()}`} onPress={openRecords} />
+          )}
           <Button label="Import another file" variant="secondary" onPress={flow.restart} />
           <Button label="Done" variant="text" onPress={() => navigation.goBack()} />
         </View>

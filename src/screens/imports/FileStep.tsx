@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { ImportField, ImportKindDescription } from '../../api/generated/api.schemas';
-import { Badge, DataTable, Section, SelectField, showErrorToast, tw, type Column } from '../../components';
+import { Badge, DataTable, Section, SelectField, showErrorToast, tw, type Column, type Option } from '../../components';
+import { RecordPicker } from '../../components/records';
 import { useFileDownload } from '../../hooks/useFileDownload';
 import { useOrganization } from '../../hooks/useOrganization';
 import { StepLayout } from './StepLayout';
@@ -23,17 +24,29 @@ interface FileStepProps {
   kind: ImportKindDescription;
   entityId: string | undefined;
   onChangeEntity: (entityId: string) => void;
+  /** Only for a bank statement. */
+  bankAccount: Option | null;
+  onChangeBankAccount: (bankAccountId: string | undefined) => void;
   onPickFile: () => void;
 }
 
-export function FileStep({ kind, entityId, onChangeEntity, onPickFile }: FileStepProps) {
+function findMissingChoice({ kind, entityId, bankAccount }: FileStepProps): string | undefined {
+  if (!kind.isOrganizationWide && !entityId) {
+    return 'Choose the entity first';
+  }
+  return kind.kind === 'bank-statement' && !bankAccount ? 'Choose the bank account first' : undefined;
+}
+
+export function FileStep(props: FileStepProps) {
+  const { kind, entityId, onChangeEntity, bankAccount, onChangeBankAccount, onPickFile } = props;
+  const isStatement = kind.kind === 'bank-statement';
   const { orgId, entities } = useOrganization();
   const download = useFileDownload();
   const downloadTemplate = () =>
     download.mutate({ url: `/orgs/${orgId}/imports/${kind.kind}/template` }, { onError: showErrorToast });
   return (
     <StepLayout
-      title="Choose a CSV or Excel file"
+      title={isStatement ? 'Choose the file from your bank' : 'Choose a CSV or Excel file'}
       description={`${kind.description} You'll see a preview before anything is saved. Up to 50 MB and 500,000 rows.`}
       actions={[
         {
@@ -48,7 +61,7 @@ export function FileStep({ kind, entityId, onChangeEntity, onPickFile }: FileSte
           label: 'Choose file',
           icon: 'file-upload-outline',
           needsConnection: true,
-          disabledReason: kind.isOrganizationWide || entityId ? undefined : 'Choose the entity first',
+          disabledReason: findMissingChoice(props),
           onPress: onPickFile,
         },
       ]}
@@ -65,6 +78,16 @@ export function FileStep({ kind, entityId, onChangeEntity, onPickFile }: FileSte
             }))}
             value={entityId}
             onChange={onChangeEntity}
+          />
+        </View>
+      )}
+      {isStatement && entityId && (
+        <View style={tw`max-w-96`}>
+          <RecordPicker
+            kind="bankAccount"
+            entityId={entityId}
+            value={bankAccount}
+            onChange={option => onChangeBankAccount(option?.value)}
           />
         </View>
       )}

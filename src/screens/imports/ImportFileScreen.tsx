@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { ImportKindDescription } from '../../api/generated/api.schemas';
+import { useGetBankOverview } from '../../api/generated/banking';
 import { useListImportKinds } from '../../api/generated/imports';
 import { Banner, EmptyState, QueryBoundary, Screen, ScrollBody, tw } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
@@ -16,18 +17,35 @@ import { QuestionsStep } from './QuestionsStep';
 import { StepIndicator } from './StepIndicator';
 import { useImportFlow } from './useImportFlow';
 
-function ImportSteps({ kind, initialEntityId }: { kind: ImportKindDescription; initialEntityId?: string }) {
+function useBankAccountOption(id: string | undefined) {
+  const { data } = useGetBankOverview(useOrganization().orgId, id ?? '', { query: { enabled: Boolean(id) } });
+  return id ? { value: id, label: data?.name ?? 'Bank account' } : null;
+}
+
+interface ImportStepsProps {
+  kind: ImportKindDescription;
+  initialEntityId?: string;
+  initialBankAccountId?: string;
+}
+
+function ImportSteps({ kind, initialEntityId, initialBankAccountId }: ImportStepsProps) {
   const { entities, organizationName } = useOrganization();
   const scope = useEntityScope(initialEntityId);
   // Held in state, so that the entity switcher cannot redirect a file after its preview.
   const [chosenEntityId, setChosenEntityId] = useState(entities.length === 1 ? entities[0].id : scope.entity?.id);
   const entityId = kind.isOrganizationWide ? undefined : chosenEntityId;
-  const flow = useImportFlow(kind.kind, entityId);
+  const [bankAccountId, setBankAccountId] = useState(initialBankAccountId);
+  const bankAccount = useBankAccountOption(bankAccountId);
+  const flow = useImportFlow(kind.kind, { entity: entityId, bankAccount: bankAccountId });
+  const changeEntity = (id: string) => {
+    setChosenEntityId(id);
+    setBankAccountId(undefined);
+  };
   const { step, activity, errorMessage } = flow;
   return (
     <Screen
       title={`Import ${kind.title.toLowerCase()}`}
-      subtitle={entities.find(({ id }) => id === entityId)?.name ?? organizationName}
+      subtitle={bankAccount?.label ?? entities.find(({ id }) => id === entityId)?.name ?? organizationName}
       leading="close"
       header={
         <>
@@ -40,7 +58,14 @@ function ImportSteps({ kind, initialEntityId }: { kind: ImportKindDescription; i
       {/* The step stays mounted during a request, so that a failure loses none of its choices. */}
       <View aria-hidden={Boolean(activity)} style={activity ? tw`hidden` : tw`flex-1`}>
         {step.name === 'file' && (
-          <FileStep kind={kind} entityId={entityId} onChangeEntity={setChosenEntityId} onPickFile={flow.pickFile} />
+          <FileStep
+            kind={kind}
+            entityId={entityId}
+            onChangeEntity={changeEntity}
+            bankAccount={bankAccount}
+            onChangeBankAccount={setBankAccountId}
+            onPickFile={flow.pickFile}
+          />
         )}
         {step.name === 'columns' && (
           <ColumnsStep kind={kind} flow={flow} layout={step.layout} missingMessage={step.missingMessage} />
@@ -48,7 +73,9 @@ function ImportSteps({ kind, initialEntityId }: { kind: ImportKindDescription; i
         {step.name === 'questions' && <QuestionsStep flow={flow} questions={step.questions} />}
         {step.name === 'problems' && <ProblemsStep flow={flow} refusal={step.refusal} />}
         {step.name === 'preview' && <PreviewStep kind={kind} flow={flow} result={step.result} preview={step.preview} />}
-        {step.name === 'done' && <DoneStep kind={kind} flow={flow} result={step.result} entityId={entityId} />}
+        {step.name === 'done' && (
+          <DoneStep kind={kind} flow={flow} result={step.result} {...{ entityId, bankAccountId }} />
+        )}
       </View>
     </Screen>
   );
@@ -58,7 +85,14 @@ export default function ImportFileScreen({ route: { params } }: RouteProps<'Impo
   const query = useListImportKinds(useOrganization().orgId);
   const kind = query.data?.items.find(item => item.kind === params.kind);
   if (kind) {
-    return <ImportSteps key={kind.kind} kind={kind} initialEntityId={params.entityId} />;
+    return (
+      <ImportSteps
+        key={kind.kind}
+        kind={kind}
+        initialEntityId={params.entityId}
+        initialBankAccountId={params.bankAccountId}
+      />
+    );
   }
   return (
     <Screen title="Import a file" leading="close">

@@ -1,5 +1,5 @@
 import type { ImportKindDescription, ImportPreview, ImportResult } from '../../api/generated/api.schemas';
-import { CardGrid, ConfirmDialog, Section, StatTile } from '../../components';
+import { Card, CardGrid, ConfirmDialog, Section, StatTile, Switch } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
 import { formatNumber } from '../../utils/money';
@@ -53,6 +53,16 @@ export function PreviewStep({ kind, flow, result: { importedCount, skippedCount 
         ))}
       </CardGrid>
       {renderSections(true)}
+      {kind.kind === 'bank-statement' && (
+        <Card>
+          <Switch
+            label="Flip the signs"
+            description="Turn this on if money in and money out above are the wrong way round."
+            value={preview.layout.flipsSigns}
+            onChange={flipSigns => flow.answerQuestions({ flipSigns })}
+          />
+        </Card>
+      )}
       <Section title="First rows, as read" icon="table">
         <SampleRows preview={preview} fields={kind.fields} />
       </Section>

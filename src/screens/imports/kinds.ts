@@ -23,6 +23,11 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
     listRoute: 'Journals',
     effect: "The entries are posted at once. A posted entry can be voided, but it can't be edited or deleted.",
   },
+  'bank-statement': {
+    icon: 'bank-outline',
+    listRoute: 'BankAccounts',
+    effect: 'The lines are added for matching, and nothing is posted. You can undo the import until a line is matched.',
+  },
   budgets: {
     icon: 'target',
     listRoute: 'Budgets',

@@ -4,13 +4,14 @@ import type { AreaRoutes } from '../../navigation/types';
 export type ImportParams = {
   Imports: undefined;
   /** Without `entityId`, the flow starts on the entity in the switcher. */
-  ImportFile: { kind: ImportKind; entityId?: string };
+  ImportFile: { kind: ImportKind; entityId?: string; bankAccountId?: string };
 };
 
 /** The permissions of all import kinds. */
 const permissions = [
   'accounts.create',
   'journals.post',
+  'reconciliations.edit',
   'currencies.edit',
   'budgets.edit',
   'parties.create',

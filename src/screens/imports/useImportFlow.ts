@@ -19,7 +19,9 @@ import type { PickedFile } from '../../services/types';
 
 const MAX_FILE_BYTES = 50 * 1024 * 1024;
 
-export type ImportChoices = Omit<ImportFileParams, 'entity' | 'dryRun' | 'fileName'>;
+export type ImportChoices = Omit<ImportFileParams, 'entity' | 'bankAccount' | 'dryRun' | 'fileName'>;
+
+type ImportTarget = Pick<ImportFileParams, 'entity' | 'bankAccount'>;
 
 /** A file, the choices that it was sent with, and the server's answer to them. */
 export interface FileCheck {
@@ -47,7 +49,7 @@ function findRefusal(error: unknown): FileCheck['refusal'] {
 function getStep({ result, refusal }: FileCheck, areColumnsConfirmed: boolean): ImportStep {
   const layout = result?.preview?.layout ?? refusal?.layout;
   const missingMessage = refusal?.missingFields.length ? refusal.message : undefined;
-  if (layout && (!areColumnsConfirmed || missingMessage)) {
+  if (layout && !layout.hasFixedColumns && (!areColumnsConfirmed || missingMessage)) {
     return { name: 'columns', layout, missingMessage };
   }
   if (refusal) {
@@ -61,14 +63,14 @@ function getStep({ result, refusal }: FileCheck, areColumnsConfirmed: boolean): 
 }
 
 /** Sends a file, and reports what the server is doing with it. */
-function useImportRequest(kind: ImportKind, entityId: string | undefined) {
+function useImportRequest(kind: ImportKind, target: ImportTarget) {
   const { orgId } = useOrganization();
   const upload = useFileUpload<ImportResult>();
   const request = upload.isPending ? upload.variables : undefined;
   const serverProgress = useRequestProgress(request?.headers?.[REQUEST_ID_HEADER]);
 
   async function sendFile(file: PickedFile, choices: ImportChoices, dryRun: boolean): Promise<FileCheck> {
-    const params: ImportFileParams = { ...choices, entity: entityId, fileName: file.name, dryRun };
+    const params: ImportFileParams = { ...choices, ...target, fileName: file.name, dryRun };
     const headers = { [REQUEST_ID_HEADER]: createUuid() };
     try {
       const result = await upload.mutateAsync({ url: `/orgs/${orgId}/imports/${kind}`, file, params, headers });
@@ -94,9 +96,9 @@ function useImportRequest(kind: ImportKind, entityId: string | undefined) {
 export type ImportActivity = NonNullable<ReturnType<typeof useImportRequest>['activity']>;
 
 /** The state of one import. The server keeps nothing between requests, so each step sends the file again. */
-export function useImportFlow(kind: ImportKind, entityId: string | undefined) {
+export function useImportFlow(kind: ImportKind, target: ImportTarget) {
   const { filePicker } = useServices();
-  const { sendFile, activity } = useImportRequest(kind, entityId);
+  const { sendFile, activity } = useImportRequest(kind, target);
   const [check, setCheck] = useState<FileCheck>();
   const [areColumnsConfirmed, setAreColumnsConfirmed] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string>();
@@ -116,7 +118,8 @@ export function useImportFlow(kind: ImportKind, entityId: string | undefined) {
   }
 
   async function checkPickedFile() {
-    const file = await filePicker.pickFile(['csv', 'xlsx']);
+    // Phones have no reliable type for OFX and QFX files, so a statement can be any file.
+    const file = await filePicker.pickFile(kind === 'bank-statement' ? undefined : ['csv', 'xlsx']);
     if (file && (file.size ?? 0) > MAX_FILE_BYTES) {
       setErrorMessage(`${file.name} is larger than 50 MB. Split it into smaller files.`);
       return undefined;
@@ -129,7 +132,7 @@ export function useImportFlow(kind: ImportKind, entityId: string | undefined) {
     return advance(async () => (check && !isUnchanged ? sendFile(check.file, choices, true) : check), confirmsColumns);
   }
 
-  const { sheet, headerRow, mapping } = check?.choices ?? {};
+  const { sheet, headerRow, mapping, flipSigns } = check?.choices ?? {};
   return {
     step: check ? getStep(check, areColumnsConfirmed) : ({ name: 'file' } as const),
     file: check?.file,
@@ -138,7 +141,7 @@ export function useImportFlow(kind: ImportKind, entityId: string | undefined) {
     pickFile: () => advance(checkPickedFile, false),
     chooseHeaderRow: (rowNumber: number) => checkWith({ sheet, headerRow: rowNumber }, false),
     /** Drops earlier answers, so that going back to the columns is also the way to change one. */
-    confirmColumns: (changes?: ImportChoices) => checkWith({ sheet, headerRow, mapping, ...changes }, true),
+    confirmColumns: (changes?: ImportChoices) => checkWith({ sheet, headerRow, mapping, flipSigns, ...changes }, true),
     answerQuestions: (answers: ImportChoices) => checkWith({ ...check?.choices, ...answers }, areColumnsConfirmed),
     importFile: () => advance(async () => check && sendFile(check.file, check.choices, false), true),
     goBack() {
