@@ -7,6 +7,7 @@ import { loadJobBudgets, loadTimesheets } from './steps/jobs';
 import { loadBudgets } from './steps/budgets';
 import { loadIntercompany, loadRevaluations } from './steps/group';
 import { loadCustomReports } from './steps/customReports';
+import { loadFixedAssets } from './steps/fixedAssets';
 import { loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
@@ -30,6 +31,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Contractors: loadContractors,
   'Insights and KPIs': loadInsights,
   Intercompany: loadIntercompany,
+  'Fixed assets': loadFixedAssets,
   'Approval policies': loadApprovalPolicies,
   'Allowances and caps': loadSpendSettings,
   Budgets: loadBudgets,

@@ -9,6 +9,7 @@ const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   'bank-statement': 'reconciliations.edit',
   'fx-rates': 'currencies.edit',
   budgets: 'budgets.edit',
+  'fixed-assets': 'fixed_assets.manage',
   customers: 'parties.create',
   vendors: 'parties.create',
   'opening-balances': 'journals.post',

@@ -98,6 +98,8 @@ export const MENU: MenuEntry[] = [
     { label: 'Periods', icon: 'calendar-lock-outline', route: 'Periods', description: 'Close and reopen months' },
     { label: 'Currencies', icon: 'swap-horizontal', route: 'Currencies', description: 'Exchange rates and their history' },
     { label: 'Revaluation', icon: 'sync', route: 'Revaluation', description: 'Foreign balances at the closing rate' },
+    { label: 'Fixed assets', icon: 'truck-outline', route: 'FixedAssets', description: 'The register, schedules and disposals' },
+    { label: 'Depreciation', icon: 'trending-down', route: 'DepreciationRuns', description: 'Preview and post each month' },
     { label: 'Tax codes', icon: 'percent-outline', route: 'TaxCodes', description: 'VAT and sales tax rates' },
     { label: 'Budgets', icon: 'target', route: 'Budgets', description: 'Monthly plans against actuals' },
     { label: 'Imports', icon: 'file-import-outline', route: 'Imports', description: 'Bring in balances, entries and contacts from a file' },

@@ -29,6 +29,7 @@ import { paymentRoutes, type PaymentParams } from '../screens/payments/routes';
 import { taxRoutes, type TaxParams } from '../screens/tax/routes';
 import { spendReportRoutes, type SpendReportParams } from '../screens/spend/reports/routes';
 import { budgetRoutes, type BudgetParams } from '../screens/budgets/routes';
+import { fixedAssetRoutes, type FixedAssetParams } from '../screens/fixedAssets/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -65,6 +66,7 @@ export type RouteParams =
   & TaxParams
   & SpendReportParams
   & BudgetParams
+  & FixedAssetParams
   & WorkspaceParams
   & AccessParams
   ;
@@ -100,6 +102,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...taxRoutes,
   ...spendReportRoutes,
   ...budgetRoutes,
+  ...fixedAssetRoutes,
   ...workspaceRoutes,
   ...accessRoutes,
 };

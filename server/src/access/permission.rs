@@ -107,6 +107,10 @@ define_permissions! {
     BudgetsView = "budgets.view", "see budgets", [Accountant, Viewer];
     BudgetsEdit = "budgets.edit", "edit or import budgets", [Accountant];
 
+    AssetsView = "fixed_assets.view", "see fixed assets and their depreciation", [Accountant, Viewer];
+    AssetsManage = "fixed_assets.manage", "add, import, edit or dispose of fixed assets", [Accountant];
+    AssetsDepreciate = "fixed_assets.post", "run or void depreciation", [Accountant];
+
     InvoicesView = "invoices.view", "see invoices, their payments and their aging", [Accountant, Staff, Viewer];
     InvoicesCreate = "invoices.create", "prepare invoices and credit notes", [Accountant, Staff];
     InvoicesEdit = "invoices.edit", "edit invoices and credit notes", [Accountant, Staff];

@@ -62,6 +62,8 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::invoice_delivery::routes::register_routes,
     crate::inventory::register_routes,
     crate::budgets::routes::register_routes,
+    crate::fixed_assets::register_routes,
+    crate::fixed_asset_reports::routes::register_routes,
     crate::approvals::policies::routes::register_routes,
     crate::approvals::delegations::routes::register_routes,
     crate::members::routes::register_routes,

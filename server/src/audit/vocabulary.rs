@@ -64,6 +64,8 @@ define_actions! {
     Void = "voided";
     Close = "closed";
     Reopen = "reopened";
+    Dispose = "disposed of";
+    Reinstate = "reinstated";
 
     Accept = "accepted";
     Decline = "declined";
@@ -151,6 +153,8 @@ define_record_types! {
     ApprovalPolicy = "approval policy", PoliciesManage;
     Delegation = "delegation", MembersView;
     Budget = "budget", BudgetsView;
+    FixedAsset = "fixed asset", AssetsView;
+    DepreciationRun = "depreciation run", AssetsView;
 
     Invoice = "invoice", InvoicesView;
     CustomerPayment = "customer payment", InvoicesView;

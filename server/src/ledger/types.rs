@@ -38,6 +38,7 @@ pub enum EntrySource {
     Bank,
     Inventory,
     Depreciation,
+    FixedAsset,
     Fx,
     Intercompany,
 }

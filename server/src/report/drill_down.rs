@@ -26,6 +26,10 @@ pub enum DrillDown {
     SpendRequest {
         request_id: Uuid,
     },
+    #[serde(rename_all = "camelCase")]
+    FixedAsset {
+        asset_id: Uuid,
+    },
     /// The parameters of the `spend-group` report.
     #[serde(rename_all = "camelCase")]
     SpendGroup {

@@ -27,7 +27,7 @@ pub use books::Books;
 pub use chart::{CalculatedLine, Line, Section, index_accounts};
 pub use columns::PeriodSelection;
 pub use loader::{Selection, load_books, load_lines};
-pub use notes::list_translation_notes;
+pub use notes::{list_prior_rate_notes, list_translation_notes};
 pub use queries::has_posted_lines;
 pub use service::{get_balance_sheet, get_profit_and_loss, get_trial_balance};
 pub use timeline::Timeline;

@@ -10,13 +10,17 @@ use crate::report::{Note, NoteKind, ReportScope};
 
 const MAX_LISTED_RATE_COUNT: usize = 3;
 
-pub fn list_translation_notes(scope: &ReportScope, translator: &Translator) -> Vec<Note> {
+pub fn list_prior_rate_notes(scope: &ReportScope, translator: &Translator) -> Vec<Note> {
     let mut notes = Vec::new();
     let prior_rates: Vec<&PriorRate> = translator.get_prior_rates().iter().collect();
     for rates in prior_rates.chunk_by(|first, second| first.base == second.base) {
         notes.push(Note { kind: NoteKind::PriorRate, text: describe_prior_rates(rates, scope.currency) });
     }
+    notes
+}
 
+pub fn list_translation_notes(scope: &ReportScope, translator: &Translator) -> Vec<Note> {
+    let mut notes = list_prior_rate_notes(scope, translator);
     if scope.entities.iter().any(|entity| entity.base_currency != scope.currency) {
         let text = format!(
             "Other currencies are translated into {}: assets and liabilities at the closing rate, income and expenses \

@@ -9,6 +9,7 @@ mod budgets;
 mod close;
 mod custom_reports;
 mod group;
+mod fixed_assets;
 mod health;
 mod imports;
 mod insights;

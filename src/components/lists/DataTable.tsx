@@ -12,13 +12,15 @@ interface DataTableProps<TItem> extends ServerSortProps {
   columns: ColumnList<TItem>;
   getKey: (item: TItem, index: number) => string;
   onPressItem?: (item: TItem) => void;
+  /** Limits `onPressItem` to some rows. */
+  isPressable?: (item: TItem) => boolean;
   /** Formatted text for the navy last row, by column key. Dense rows show those of the title and amount columns. */
   totals?: Record<string, string>;
 }
 
 /** A short list inside a scrolling screen: a table where it fits, otherwise dense rows. It is not virtualized. */
 export function DataTable<TItem>(props: DataTableProps<TItem>) {
-  const { getKey, onPressItem, totals } = props;
+  const { getKey, onPressItem, isPressable = () => true, totals } = props;
   const columns = getPresentColumns(props.columns);
   const { width, onLayout } = useMeasuredWidth();
   const isTable = useIsWide() && fitsTable(columns, width);
@@ -37,7 +39,7 @@ export function DataTable<TItem>(props: DataTableProps<TItem>) {
           <ColumnRow
             key={getKey(item, index)}
             {...{ columns, item, isTable }}
-            onPress={onPressItem && (() => onPressItem(item))}
+            onPress={onPressItem && isPressable(item) ? () => onPressItem(item) : undefined}
           />
         ))}
         {totals && isTable && <TableTotalRow columns={columns} totals={totals} />}

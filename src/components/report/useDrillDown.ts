@@ -8,6 +8,7 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   ledger: 'AccountLedger',
   journalEntry: 'JournalEntry',
   spendRequest: 'SpendRequest',
+  fixedAsset: 'FixedAsset',
   spendGroup: 'SpendGroup',
   approverTimes: 'ApproverTimes',
   entityBreakdown: 'EntityBreakdown',
@@ -57,6 +58,8 @@ export function useDrillDown({ columns }: Report) {
           });
         case 'spendRequest':
           return navigation.push('SpendRequest', { id: drillDown.requestId });
+        case 'fixedAsset':
+          return navigation.push('FixedAsset', { id: drillDown.assetId });
         case 'spendGroup':
           return navigation.push('SpendGroup', { groupBy: drillDown.groupBy, group: drillDown.group, ...range });
         case 'profitRow':

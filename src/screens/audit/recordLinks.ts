@@ -48,6 +48,8 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
     name: 'Budgets',
     params: { entityId: entityId ?? undefined, year: recordName?.slice(0, 4) },
   }),
+  fixed_asset: id => ({ name: 'FixedAsset', params: { id } }),
+  depreciation_run: () => ({ name: 'DepreciationRuns', params: undefined }),
   delegation: () => ({ name: 'Delegations', params: undefined }),
   role: id => ({ name: 'Role', params: { id } }),
 };

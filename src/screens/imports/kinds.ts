@@ -33,6 +33,11 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
     listRoute: 'Budgets',
     effect: "The file's amounts replace those of the same account and month. All other amounts stay.",
   },
+  'fixed-assets': {
+    icon: 'truck-outline',
+    listRoute: 'FixedAssets',
+    effect: 'Cost and accumulated depreciation are posted at once, against Opening balance equity.',
+  },
   customers: {
     icon: 'account-multiple-outline',
     listRoute: 'Customers',

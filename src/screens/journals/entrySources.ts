@@ -25,6 +25,7 @@ const DEFINITIONS = {
   bank: { label: 'Bank' },
   inventory: { label: 'Inventory' },
   depreciation: { label: 'Depreciation' },
+  fixed_asset: { label: 'Fixed asset', route: 'FixedAsset' },
   fx: { label: 'Revaluation' },
   intercompany: { label: 'Intercompany', route: 'IntercompanyTransaction' },
 } as const satisfies Record<EntrySource, EntrySourceDefinition<RecordRouteName>>;

@@ -58,6 +58,11 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Exchange gains and losses', description: 'Realized and unrealized, entry by entry', icon: 'swap-horizontal', route: 'ExchangeGains' },
   ] },
 
+  { title: 'Fixed assets', icon: 'truck-outline', reports: [
+    { label: 'Fixed asset roll-forward', description: 'Additions, depreciation and disposals, against the ledger', icon: 'table', route: 'FixedAssetRollForward' },
+    { label: 'Fixed asset register', description: "Each asset's book value at a date", icon: 'truck-outline', route: 'FixedAssetRegister' },
+  ] },
+
   { title: 'Ledger', icon: 'book-open-outline', reports: [
     { label: 'Account ledgers', description: "Each account's lines and running balance", icon: 'book-open-variant-outline', route: 'Accounts' },
     { label: 'Journal', description: 'Every entry, by date', icon: 'notebook-outline', route: 'Journals' },

@@ -11,6 +11,7 @@ pub mod close;
 pub mod currency;
 pub mod fifo;
 pub mod formula;
+pub mod depreciation;
 pub mod fx;
 pub mod insight;
 pub mod intercompany;

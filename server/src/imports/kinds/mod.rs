@@ -3,6 +3,7 @@
 mod accounts;
 mod bank_statement;
 mod budgets;
+mod fixed_assets;
 mod fx_rates;
 mod journals;
 mod open_documents;
@@ -52,6 +53,7 @@ define_import_kinds! {
     BankStatement = "bank-statement", bank_statement::StatementImporter;
     FxRates = "fx-rates", fx_rates::RateImporter;
     Budgets = "budgets", budgets::BudgetImporter;
+    FixedAssets = "fixed-assets", fixed_assets::FixedAssetImporter;
     Customers = "customers", parties::CustomerImporter;
     Vendors = "vendors", parties::VendorImporter;
     Products = "products", products::ProductImporter;

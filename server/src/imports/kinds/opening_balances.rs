@@ -16,6 +16,7 @@ use crate::{
     accounts::{Account, list_accounts},
     duties::find_second_person_threshold,
     error::ApiError,
+    fixed_assets::list_opened_account_ids,
     http::{self, Name},
     imports::{
         importer::{Definition, ImportContext, Importer, Outcome, check_record_count, find_date_range},
@@ -23,7 +24,7 @@ use crate::{
         refusal::{Refusal, RowErrors},
         table::{Field, Schema, Table, ValueType::*},
     },
-    ledger::{EntrySource, MAX_LINE_COUNT, NewEntry, NewLine, post_entry},
+    ledger::{EntrySource, MAX_LINE_COUNT, NewEntry, NewLine, load_opening_balances, post_entry},
     transaction::WriteTransaction,
 };
 
@@ -138,14 +139,15 @@ async fn plan_lines(
     let cells = balances.iter().map(|balance| (balance.row_number, balance.account.as_str()));
     let account_ids = resolve_accounts(table, &accounts, cells)?;
     let accounts: HashMap<Uuid, &Account> = accounts.iter().map(|account| (account.id, account)).collect();
-    let stored_balances = load_stored_balances(tx, entity.id).await?;
+    let stored_balances = load_opening_balances(tx, entity.id).await?;
+    let register_account_ids = list_opened_account_ids(tx, entity.id).await?;
     let mut plan = Plan {
         lines: Vec::new(),
         posted: ImportSection::new("Balances to post", "Compare them with the trial balance of your other system."),
         left_out: ImportSection::warning(
             "Accounts that are left out",
-            "A control account is made up of its own records, such as open invoices, so import those. Opening balance \
-             equity takes whatever is left.",
+            "A control account is made up of its own records, such as open invoices, so import those. Imported \
+             fixed assets make up their accounts too. Opening balance equity takes whatever is left.",
         ),
     };
     let (mut errors, mut first_rows) = (RowErrors::default(), HashMap::new());
@@ -157,7 +159,7 @@ async fn plan_lines(
             |field: &Field, cause: String| errors.push(table.build_error(balance.row_number, field, cause));
         if let Some(row_number) = first_rows.insert(account.id, balance.row_number) {
             refuse(&ACCOUNT, format!("{label} is also in row {row_number}. Give each account once."));
-        } else if account.is_control || account.system_role == Some(SystemRole::OpeningBalanceEquity) {
+        } else if account.is_control || register_account_ids.contains(&account.id) || account.system_role == Some(SystemRole::OpeningBalanceEquity) {
             plan.left_out.push(label, detail);
         } else if let Some(stored) = stored_balances.get(&account.id) {
             if *stored != (balance.date, balance.amount) {
@@ -181,21 +183,6 @@ fn build_line(account: &Account, balance: &FileBalance) -> Result<NewLine, Strin
         .ok_or_else(|| format!("{} is held in {currency}. Give its {currency} balance too.", account.format_label()))?;
     let amount = if balance.amount < Decimal::ZERO { -foreign_amount } else { foreign_amount };
     Ok(NewLine { base_amount: Some(balance.amount), ..NewLine::debit(account.id, amount) })
-}
-
-/// The date and amount of each opening balance that an earlier import posted and nobody has voided.
-async fn load_stored_balances(
-    tx: &mut WriteTransaction,
-    entity_id: Uuid,
-) -> sqlx::Result<HashMap<Uuid, (NaiveDate, Decimal)>> {
-    let query = sqlx::query!(
-        "SELECT account_id, entry.date, base_amount
-         FROM journal_entries entry JOIN journal_lines ON entry_id = entry.id
-         WHERE entry.entity_id = $1 AND entry.source = 'opening' AND source_id IS NULL AND status = 'posted'
-             AND reversed_entry_id IS NULL",
-        entity_id,
-    );
-    Ok(query.fetch_all(tx.db()).await?.iter().map(|row| (row.account_id, (row.date, row.base_amount))).collect())
 }
 
 /// Without this, a file would be a way round the rule that a colleague posts a large entry.

@@ -1,5 +1,6 @@
 mod accounts;
 mod budgets;
+mod fixed_assets;
 mod flow;
 mod fx_rates;
 mod journals;

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Document, DocumentAction } from '../../../api/generated/api.schemas';
 import { showErrorToast, showToast, type ActionList } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
-import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { useSettlementActions } from '../../payments/adjustments/useSettlementActions';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { RepeatDocumentSheet } from '../recurring/RepeatDocumentSheet';
@@ -27,6 +27,7 @@ function useDuplication() {
 /** The actions that the server allows on `document`, and the dialogs to render beside them. */
 export function useDocumentActions(document: Document | undefined, onDeleted: () => void) {
   const navigation = useAppNavigation();
+  const canOpenRoute = useCanOpenRoute();
   const [dialog, setDialog] = useState<DocumentDialog>();
   const duplication = useDuplication();
   const settlement = useSettlementActions(document);
@@ -37,6 +38,7 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
   const { creditName, routes } = DOCUMENT_SIDES[document.side];
   const allows = (action: DocumentAction) => document.allowedActions.includes(action);
   const openDialog = (name: DocumentDialog) => ({ needsConnection: true, onPress: () => setDialog(name) });
+  const isPostedBill = document.side === 'purchases' && document.kind === 'standard' && allows('credit');
   const pinnedActions: ActionList = [
     allows('edit') && { label: 'Edit', variant: 'secondary', onPress: () => navigation.push(routes.edit, { id }) },
     allows('submit') && { label: 'Submit for approval', ...openDialog('submit') },
@@ -59,6 +61,12 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
       onPress: () => duplication.mutate(document),
     },
     allows('duplicate') && document.kind === 'standard' && { label: 'Repeat', icon: 'repeat', ...openDialog('repeat') },
+    isPostedBill && canOpenRoute('AssetBillLines') && {
+      label: 'Create fixed asset',
+      icon: 'truck-outline',
+      needsConnection: true,
+      onPress: () => navigation.push('AssetBillLines', { billId: id }),
+    },
     allows('void') && { label: 'Void', icon: 'cancel', variant: 'danger', ...openDialog('void') },
     allows('delete') && {
       label: 'Delete draft',

@@ -9,6 +9,7 @@ mod close;
 mod group;
 mod insights;
 mod inventory;
+mod fixed_assets;
 mod invoice_delivery;
 mod invoicing;
 mod jobs;
@@ -38,6 +39,7 @@ const AREAS: &[fn() -> Vec<Row>] = &[
     parties::list_rows,
     spend::list_rows,
     budgets::list_rows,
+    fixed_assets::list_rows,
     profitability::list_rows,
     receivables::list_rows,
     reports::list_rows,

@@ -1,0 +1,17 @@
+use ledgerspan_domain::{
+    calendar::{DateRange, Month},
+    currency::Currency,
+    fx::RateTable,
+};
+
+use crate::{error::ApiResult, fx::load_rate_table, report::ReportScope, transaction::ReadTransaction};
+
+/// The rates that translate the scope's entities on any day, or at any monthly average, of `range`.
+pub async fn load_scope_rates(tx: &mut ReadTransaction, scope: &ReportScope, range: DateRange) -> ApiResult<RateTable> {
+    let mut currencies: Vec<Currency> = scope.entities.iter().map(|entity| entity.base_currency).collect();
+    currencies.push(scope.currency);
+    currencies.sort();
+    currencies.dedup();
+    let months = DateRange { from: Month::containing(range.from).first_day(), to: Month::containing(range.to).last_day() };
+    Ok(load_rate_table(tx, &currencies, months).await?)
+}
