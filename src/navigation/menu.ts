@@ -120,7 +120,10 @@ export const MENU: MenuEntry[] = [
     { label: 'Profitability', icon: 'chart-waterfall', route: 'Profitability' },
     { label: 'Profit & Loss', icon: 'chart-line', route: 'ProfitAndLoss' },
     { label: 'Balance Sheet', icon: 'scale-balance', route: 'BalanceSheet' },
+    { label: 'Cash Flow', icon: 'cash-multiple', route: 'CashFlow' },
     { label: 'Trial Balance', icon: 'table', route: 'TrialBalance' },
+    { label: 'Budget against actual', icon: 'target', route: 'BudgetVariance' },
+    { label: 'Forecast', icon: 'trending-up', route: 'Forecast' },
     { label: 'Cash projection', icon: 'chart-timeline-variant', route: 'CashProjection' },
   ] },
 

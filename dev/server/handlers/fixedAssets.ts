@@ -43,12 +43,26 @@ const PREVIEW: DepreciationPreview = {
   total: '100.00',
   entries: [{ date: '2026-08-31', amount: '100.00', includesClosedMonths: false }],
   assets: [
-    { id: 'asset-1', number: 'FA-0001', name: 'Laser cutter', firstMonth: '2026-08', lastMonth: '2026-08', amount: '100.00', bookValue: '400.00' },
+    {
+      id: 'asset-1',
+      number: 'FA-0001',
+      name: 'Laser cutter',
+      firstMonth: '2026-08',
+      lastMonth: '2026-08',
+      amount: '100.00',
+      bookValue: '400.00',
+    },
   ],
 };
 
 export function registerFixedAssetHandlers(server: InMemoryServer, assets = [createFixedAsset()]): void {
-  const counts = { activeCount: assets.length, disposedCount: 0, voidCount: 0, overdueCount: assets.length, unregisteredLineCount: 0 };
+  const counts = {
+    activeCount: assets.length,
+    disposedCount: 0,
+    voidCount: 0,
+    overdueCount: assets.length,
+    unregisteredLineCount: 0,
+  };
   const totals = { bookValue: '500.00', cost: '1200.00', accumulated: '700.00', ledgerDifference: '0.00' };
   server.on('GET /orgs/:orgId/fixed-assets', () => ({ items: assets, nextCursor: null }));
   server.on('GET /orgs/:orgId/fixed-asset-counts', () => counts);

@@ -44,6 +44,7 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     crate::bank_matching::register_routes,
     crate::pickers::routes::register_routes,
     crate::statements::routes::register_routes,
+    crate::statements::budget_outlook::routes::register_routes,
     crate::intercompany::routes::register_routes,
     crate::revaluation::routes::register_routes,
     crate::consolidation::routes::register_routes,

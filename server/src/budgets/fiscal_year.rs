@@ -1,28 +1,25 @@
 use chrono::{Datelike, NaiveDate};
 use ledgerspan_domain::calendar::{DateRange, Month, SUPPORTED_YEARS, get_fiscal_year_start};
 
-use crate::{
-    access::Entity,
-    error::{ApiError, ApiResult},
-};
+use crate::error::{ApiError, ApiResult};
 
 pub const MONTH_COUNT: usize = 12;
 
-/// An entity's fiscal year, numbered by the calendar year in which it starts.
+/// A fiscal year, numbered by the calendar year in which it starts.
 #[derive(Clone, Copy, PartialEq, Eq, PartialOrd, Ord)]
 pub struct FiscalYear {
     first_month: Month,
 }
 
 impl FiscalYear {
-    pub fn new(entity: &Entity, year: i32) -> ApiResult<Self> {
+    pub fn new(fiscal_start_month: i32, year: i32) -> ApiResult<Self> {
         let last_day = NaiveDate::from_ymd_opt(year, 12, 31).filter(|_| SUPPORTED_YEARS.contains(&year));
         let last_day = last_day.ok_or_else(|| ApiError::invalid_field("year", "Enter a year such as 2026."))?;
-        Ok(Self::containing(entity, last_day))
+        Ok(Self::containing(fiscal_start_month, last_day))
     }
 
-    pub fn containing(entity: &Entity, date: NaiveDate) -> Self {
-        Self { first_month: Month::containing(get_fiscal_year_start(date, entity.fiscal_start_month)) }
+    pub fn containing(fiscal_start_month: i32, date: NaiveDate) -> Self {
+        Self { first_month: Month::containing(get_fiscal_year_start(date, fiscal_start_month)) }
     }
 
     pub fn get_number(self) -> i32 {

@@ -8,5 +8,6 @@ pub mod routes;
 mod service;
 mod suggestions;
 
+pub use fiscal_year::FiscalYear;
 pub use queries::load_cells;
 pub use service::{CellValue, check_budget_account, store_cells};

@@ -46,8 +46,8 @@ impl BudgetQuery {
     fn resolve(&self, tx: &ReadTransaction) -> ApiResult<(Entity, FiscalYear)> {
         let entity = tx.get_entity(self.entity)?;
         let year = match self.year {
-            Some(year) => FiscalYear::new(&entity, year)?,
-            None => FiscalYear::containing(&entity, entity.get_today(tx.now())),
+            Some(year) => FiscalYear::new(entity.fiscal_start_month, year)?,
+            None => FiscalYear::containing(entity.fiscal_start_month, entity.get_today(tx.now())),
         };
         Ok((entity, year))
     }

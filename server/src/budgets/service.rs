@@ -54,7 +54,7 @@ pub struct CellValue<'a> {
 
 pub async fn update_budget(tx: &mut WriteTransaction, input: &BudgetChanges) -> ApiResult<Budget> {
     let entity = tx.get_locked_entity(input.entity_id)?;
-    let year = FiscalYear::new(&entity, input.year)?;
+    let year = FiscalYear::new(entity.fiscal_start_month, input.year)?;
     let accounts = list_accounts(tx, &[entity.id]).await?;
     let cells = validate_changes(&input.cells, &entity, year, &accounts)?;
     let stored = queries::load_cells(tx, entity.id, year.to_range()).await?;
@@ -72,7 +72,10 @@ pub async fn store_cells(
 ) -> ApiResult<()> {
     let mut cells_by_year: BTreeMap<FiscalYear, Vec<&CellValue>> = BTreeMap::new();
     for cell in cells {
-        cells_by_year.entry(FiscalYear::containing(entity, cell.month.first_day())).or_default().push(cell);
+        cells_by_year
+            .entry(FiscalYear::containing(entity.fiscal_start_month, cell.month.first_day()))
+            .or_default()
+            .push(cell);
     }
     for (year, cells) in cells_by_year {
         store_year(tx, entity, year, &cells, stored).await?;

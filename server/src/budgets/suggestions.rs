@@ -70,7 +70,7 @@ pub async fn copy_actuals(tx: &mut ReadTransaction, input: &BudgetCopyInput) -> 
     }
     let factor = Decimal::ONE + change_percent / Decimal::ONE_HUNDRED;
     let current_month = Month::containing(entity.get_today(tx.now()));
-    let prior = get_budget(tx, &entity, FiscalYear::new(&entity, input.year)?.get_previous()).await?;
+    let prior = get_budget(tx, &entity, FiscalYear::new(entity.fiscal_start_month, input.year)?.get_previous()).await?;
 
     let copy_row = |row: &BudgetRow| -> Vec<SuggestedBudgetCell> {
         (prior.months.iter().zip(&row.cells))

@@ -3,4 +3,3 @@
 mod register;
 mod roll_forward;
 pub mod routes;
-mod translation;

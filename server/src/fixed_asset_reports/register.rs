@@ -9,11 +9,10 @@ use ledgerspan_domain::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::translation::load_scope_rates;
 use crate::{
     error::ApiResult,
     report::{Column, ColumnType, DrillDown, MAX_ROW_COUNT, Report, ReportScope, Row, RowKind, check_row_count},
-    statements::list_prior_rate_notes,
+    statements::{list_prior_rate_notes, load_scope_rates},
     transaction::ReadTransaction,
 };
 
@@ -54,7 +53,9 @@ pub async fn build_register(tx: &mut ReadTransaction, scope: &ReportScope, date:
         let (code, name) = (&group[0].account_code, &group[0].account_name);
         report.rows.push(Row::new(RowKind::Section, format!("section:{code}"), format!("{code} {name}")));
         report.rows.extend(group.iter().map(|asset| build_asset_row(asset, scope)));
-        report.rows.push(fill_row(Row::new(RowKind::Subtotal, format!("total:{code}"), format!("Total {name}")), group));
+        report
+            .rows
+            .push(fill_row(Row::new(RowKind::Subtotal, format!("total:{code}"), format!("Total {name}")), group));
     }
     if !assets.is_empty() {
         report.rows.push(fill_row(Row::new(RowKind::Total, "total", "Total fixed assets"), &assets));
@@ -85,7 +86,11 @@ fn sum_assets(assets: &[HeldAsset]) -> (Decimal, Decimal) {
     (assets.iter().map(|asset| asset.cost).sum(), assets.iter().map(|asset| asset.accumulated).sum())
 }
 
-async fn list_held_assets(tx: &mut ReadTransaction, scope: &ReportScope, date: NaiveDate) -> sqlx::Result<Vec<HeldAsset>> {
+async fn list_held_assets(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    date: NaiveDate,
+) -> sqlx::Result<Vec<HeldAsset>> {
     sqlx::query_as!(
         HeldAsset,
         r#"SELECT asset.id, number || ' ' || asset.name AS "label!", account.code AS account_code,

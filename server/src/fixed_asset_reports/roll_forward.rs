@@ -13,12 +13,11 @@ use ledgerspan_domain::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::translation::load_scope_rates;
 use crate::{
     error::ApiResult,
     fixed_assets::{MovementKind, list_register_balances},
     report::{Column, ColumnType, DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind},
-    statements::list_prior_rate_notes,
+    statements::{list_prior_rate_notes, load_scope_rates},
     transaction::ReadTransaction,
 };
 
@@ -57,17 +56,20 @@ struct Side {
 
 pub async fn build_roll_forward(tx: &mut ReadTransaction, scope: &ReportScope, range: DateRange) -> ApiResult<Report> {
     let sums = sum_movements(tx, scope, range).await?;
-    let rate_table = load_scope_rates(tx, scope, DateRange { from: range.from - Days::new(1), ..range }).await?;
+    let rate_table = load_scope_rates(tx, scope, range).await?;
     let mut translator = Translator::new(&rate_table, scope.currency);
-    let cost = translate_side(&mut translator, scope, &sums, range, |sum| sum.cost)?;
-    let accumulated = translate_side(&mut translator, scope, &sums, range, |sum| sum.accumulated)?;
+    let cost = translate_side(&mut translator, &sums, range, |sum| sum.cost)?;
+    let accumulated = translate_side(&mut translator, &sums, range, |sum| sum.accumulated)?;
 
     let mut report = scope.create_report("Fixed asset roll-forward");
     report.subtitle = format_range(range);
     report.label_heading = "Movement".to_owned();
-    let names: BTreeMap<&String, &String> = sums.iter().rev().map(|sum| (&sum.account_code, &sum.account_name)).collect();
+    let names: BTreeMap<&String, &String> =
+        sums.iter().rev().map(|sum| (&sum.account_code, &sum.account_name)).collect();
     report.columns.push(Column::new(TOTAL_KEY, "Total", ColumnType::Amount));
-    report.columns.extend(names.iter().map(|(code, name)| Column::new(get_column_key(code), *name, ColumnType::Amount)));
+    report
+        .columns
+        .extend(names.iter().map(|(code, name)| Column::new(get_column_key(code), *name, ColumnType::Amount)));
     if !sums.is_empty() {
         write_side(&mut report, "Cost", &cost);
         write_side(&mut report, "Accumulated depreciation", &accumulated);
@@ -95,15 +97,16 @@ fn get_column_key(account_code: &str) -> String {
 /// Balances translate at the rate of their date, and movements at their month's average.
 fn translate_side(
     translator: &mut Translator,
-    scope: &ReportScope,
     sums: &[MovementSum],
     range: DateRange,
     get_amount: impl Fn(&MovementSum) -> Decimal,
 ) -> Result<Side, MissingRate> {
     let mut side = Side::default();
     for group in sums.chunk_by(|a, b| (a.entity_id, &a.account_code) == (b.entity_id, &b.account_code)) {
-        let mut translate = |amount, time| translate_amount(translator, scope, group[0].currency, amount, time);
-        let add_amount = |figures: &mut Figures, amount: Decimal| *figures.entry(group[0].account_code.clone()).or_default() += amount;
+        let mut translate = |amount, time| translator.translate_amount(amount, group[0].currency, time);
+        let add_amount = |figures: &mut Figures, amount: Decimal| {
+            *figures.entry(group[0].account_code.clone()).or_default() += amount
+        };
         let opening = group.iter().filter(|sum| sum.month.is_none()).map(&get_amount).sum();
         let opening = translate(opening, RateTime::Day(range.from - Days::new(1)))?;
         let closing = translate(group.iter().map(&get_amount).sum(), RateTime::Day(range.to))?;
@@ -118,16 +121,6 @@ fn translate_side(
         add_amount(&mut side.closing, closing);
     }
     Ok(side)
-}
-
-fn translate_amount(
-    translator: &mut Translator,
-    scope: &ReportScope,
-    currency: Currency,
-    amount: Decimal,
-    time: RateTime,
-) -> Result<Decimal, MissingRate> {
-    Ok(if amount.is_zero() { amount } else { scope.currency.round(amount * translator.find_rate(currency, time)?) })
 }
 
 fn write_side(report: &mut Report, label: &str, side: &Side) {
@@ -161,7 +154,7 @@ async fn write_ledger_comparison(
     for balance in balances.iter().filter(|balance| balance.ledger != balance.register) {
         let entity = tx.get_entity(balance.entity_id)?;
         let (difference, time) = (balance.ledger - balance.register, RateTime::Day(range.to));
-        let difference = translate_amount(translator, scope, entity.base_currency, difference, time)?;
+        let difference = translator.translate_amount(difference, entity.base_currency, time)?;
         let owner = if scope.is_consolidated { format!(", {}", entity.name) } else { String::new() };
         let row = Row::new(RowKind::Detail, balance.account_id, format!("{} {}{owner}", balance.code, balance.name));
         let drill_down = DrillDown::Ledger { entity_id: entity.id, account_id: balance.account_id };
@@ -181,7 +174,11 @@ async fn write_ledger_comparison(
     Ok(())
 }
 
-async fn sum_movements(tx: &mut ReadTransaction, scope: &ReportScope, range: DateRange) -> sqlx::Result<Vec<MovementSum>> {
+async fn sum_movements(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    range: DateRange,
+) -> sqlx::Result<Vec<MovementSum>> {
     sqlx::query_as!(
         MovementSum,
         r#"SELECT account.entity_id, base_currency AS "currency: Currency", code AS account_code,

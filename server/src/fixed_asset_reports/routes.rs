@@ -25,7 +25,10 @@ pub fn register_routes(config: &mut ServiceConfig) {
     responses((status = 200, body = Report))
 )]
 #[get("/reports/fixed-asset-register")]
-async fn get_fixed_asset_register(caller: Caller, (entity, dates, output): AssetReportQuery) -> ApiResult<HttpResponse> {
+async fn get_fixed_asset_register(
+    caller: Caller,
+    (entity, dates, output): AssetReportQuery,
+) -> ApiResult<HttpResponse> {
     let mut tx = caller.read(AssetsView).await?;
     let scope = ReportScope::resolve(&tx, entity.entity)?;
     let report = register::build_register(&mut tx, &scope, dates.resolve(&scope)?.to).await?;

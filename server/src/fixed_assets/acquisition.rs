@@ -21,7 +21,9 @@ use crate::{
     audit::AuditAction,
     error::{ApiError, ApiResult},
     http::{AccountingDate, Amount, Code, Name},
-    ledger::{NewLine, add_void_restriction, check_period_open, get_first_open_date, load_opening_balances, post_entries},
+    ledger::{
+        NewLine, add_void_restriction, check_period_open, get_first_open_date, load_opening_balances, post_entries,
+    },
     numbering::take_record_number,
     transaction::{ReadTransaction, WriteTransaction},
 };
@@ -103,14 +105,17 @@ pub fn prepare_asset(
         (None, _, None) => (MovementKind::Addition, Vec::new(), "acquisitionDate"),
         (Some(account_id), None, None) => {
             let account_id = AccountPurpose::Payment.resolve_account_id(accounts, Some(account_id))?;
-            let lines = vec![NewLine::debit(asset.asset_account_id, asset.cost), NewLine::credit(account_id, asset.cost)];
+            let lines =
+                vec![NewLine::debit(asset.asset_account_id, asset.cost), NewLine::credit(account_id, asset.cost)];
             (MovementKind::Addition, lines, "acquisitionDate")
         }
         (None, None, Some(opening)) => {
             apply_opening(&mut asset, opening)?;
             (MovementKind::Opening, build_opening_lines(&asset, opened_account_ids), "openingDate")
         }
-        _ => return Err(ApiError::invalid("Choose only one of a payment account, a bill line and an opening balance.")),
+        _ => {
+            return Err(ApiError::invalid("Choose only one of a payment account, a bill line and an opening balance."));
+        }
     };
     asset.check_terms()?;
     if !lines.is_empty() {

@@ -8,11 +8,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use crate::{
-    access::Permission,
-    error::ApiResult,
-    http::RecordReference,
-    ledger::Dimensions,
-    transaction::ReadTransaction,
+    access::Permission, error::ApiResult, http::RecordReference, ledger::Dimensions, transaction::ReadTransaction,
 };
 
 const MAX_LISTED_LINE_COUNT: i64 = 1_000;

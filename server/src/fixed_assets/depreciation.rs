@@ -71,7 +71,8 @@ pub struct DueAsset {
 
 impl DueAsset {
     pub(super) fn find(asset: StoredAsset, through_month: Month) -> Option<Self> {
-        let charges: Vec<_> = asset.list_remaining_charges().take_while(|charge| charge.month <= through_month).collect();
+        let charges: Vec<_> =
+            asset.list_remaining_charges().take_while(|charge| charge.month <= through_month).collect();
         (!charges.is_empty()).then_some(Self { asset, charges })
     }
 
@@ -91,7 +92,10 @@ pub async fn list_due_assets(
     Ok(assets.into_iter().filter_map(|asset| DueAsset::find(asset, through_month)).collect())
 }
 
-pub async fn preview_depreciation(tx: &mut ReadTransaction, input: &DepreciationInput) -> ApiResult<DepreciationPreview> {
+pub async fn preview_depreciation(
+    tx: &mut ReadTransaction,
+    input: &DepreciationInput,
+) -> ApiResult<DepreciationPreview> {
     let entity = tx.get_entity(input.entity_id)?;
     let due_assets = list_assets_to_charge(tx, &entity, input.month).await?;
     let currency = entity.base_currency;
@@ -195,7 +199,8 @@ fn build_entry(run: &DepreciationRun, date: NaiveDate, charges: &[(&StoredAsset,
 
     let months = || charges.iter().map(|(_, charge)| charge.month);
     let [first, last] = [months().min(), months().max()].map(|month| month.unwrap_or(run.month).format_name());
-    let memo = if first == last { format!("Depreciation for {last}") } else { format!("Depreciation for {first} to {last}") };
+    let memo =
+        if first == last { format!("Depreciation for {last}") } else { format!("Depreciation for {first} to {last}") };
     let entry = NewEntry::new(EntrySource::Depreciation, Some(run.id), date, lines.collect()).with_memo(memo);
     NewEntry { reference: Some(run.number.clone()), ..entry }
 }

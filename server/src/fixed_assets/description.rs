@@ -97,7 +97,9 @@ pub async fn get_asset(tx: &mut ReadTransaction, id: Uuid) -> ApiResult<FixedAss
 
 pub async fn describe_assets(tx: &mut ReadTransaction, assets: &[StoredAsset]) -> ApiResult<Vec<FixedAsset>> {
     let list_ids = |asset: &StoredAsset| {
-        [asset.asset_account_id, asset.accumulated_account_id, asset.expense_account_id].into_iter().chain(asset.class_id)
+        [asset.asset_account_id, asset.accumulated_account_id, asset.expense_account_id]
+            .into_iter()
+            .chain(asset.class_id)
     };
     let references = References::load(tx, assets.iter().flat_map(list_ids)).await?;
     let can_manage = tx.access().has_permission(Permission::AssetsManage);

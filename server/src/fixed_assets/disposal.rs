@@ -87,7 +87,8 @@ pub async fn dispose_asset(tx: &mut WriteTransaction, id: Uuid, input: &Disposal
     };
     insert_movements(tx, entity.id, None, &[movement]).await?;
     let (status, disposal_date, disposal_proceeds) = (FixedAssetStatus::Disposed, Some(date), Some(proceeds));
-    save_change(tx, &StoredAsset { status, disposal_date, disposal_proceeds, ..asset }, AuditAction::Dispose, None).await
+    save_change(tx, &StoredAsset { status, disposal_date, disposal_proceeds, ..asset }, AuditAction::Dispose, None)
+        .await
 }
 
 /// Reverses the disposal's entry. The depreciation that it caught up stays posted.
@@ -130,10 +131,14 @@ async fn check_date(tx: &mut ReadTransaction, asset: &StoredAsset, date: NaiveDa
     if Month::containing(date) > Month::containing(entity.get_today(tx.now())) {
         return Err(ApiError::invalid_field("date", "Choose a date in this month or an earlier one."));
     }
-    let query = sqlx::query_scalar!("SELECT max(date) FROM fixed_asset_movements WHERE asset_id = $1 AND NOT is_reversed", asset.id);
+    let query = sqlx::query_scalar!(
+        "SELECT max(date) FROM fixed_asset_movements WHERE asset_id = $1 AND NOT is_reversed",
+        asset.id
+    );
     match query.fetch_one(tx.db()).await?.filter(|last_date| date < *last_date) {
         Some(last_date) => {
-            let message = format!("This asset has postings up to {}. Choose that date or a later one.", format_date(last_date));
+            let message =
+                format!("This asset has postings up to {}. Choose that date or a later one.", format_date(last_date));
             Err(ApiError::invalid_field("date", message))
         }
         None => Ok(()),

@@ -142,7 +142,9 @@ async fn update_fixed_asset(caller: Caller, path: Path<RecordPath>, body: Json<F
 #[utoipa::path(tag = "fixed-assets", params(RecordPath), responses((status = 200, body = FixedAsset)))]
 #[post("/fixed-assets/{id}/void")]
 async fn void_fixed_asset(caller: Caller, path: Path<RecordPath>, body: Json<VoidReason>) -> ApiResult<Reply> {
-    caller.write(AssetsManage, lock_asset(&path), async |tx| service::void_asset(tx, path.id, body.get_text()).await).await
+    caller
+        .write(AssetsManage, lock_asset(&path), async |tx| service::void_asset(tx, path.id, body.get_text()).await)
+        .await
 }
 
 /// Calculate the gain or loss of a disposal.

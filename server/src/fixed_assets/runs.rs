@@ -55,7 +55,11 @@ impl DepreciationRun {
 }
 
 /// Newest first; the cursor is an ID.
-pub async fn list_runs(tx: &mut ReadTransaction, entity_ids: &[Uuid], page: &PageQuery) -> ApiResult<Vec<DepreciationRun>> {
+pub async fn list_runs(
+    tx: &mut ReadTransaction,
+    entity_ids: &[Uuid],
+    page: &PageQuery,
+) -> ApiResult<Vec<DepreciationRun>> {
     Ok(select_runs(tx, entity_ids, None, page.decode_cursor()?, page.get_fetch_limit()).await?)
 }
 

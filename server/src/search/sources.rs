@@ -14,6 +14,7 @@ pub enum SearchKind {
     Job,
     Project,
     Product,
+    FixedAsset,
     Invoice,
     Bill,
     PurchaseOrder,
@@ -111,6 +112,15 @@ pub const SOURCES: &[Source] = &[
         kind: SearchKind::Product,
         requirement: require(Permission::InventoryView),
         sql: select_named!("products", "true"),
+        order: BY_NAME,
+    },
+    Source {
+        kind: SearchKind::FixedAsset,
+        requirement: require(Permission::AssetsView),
+        sql: "SELECT id, entity_id, name AS title, concat_ws(' | ', number, code) AS detail, in_service_date AS date,
+                     cost AS amount, NULL::text AS currency
+              FROM fixed_assets record
+              WHERE status <> 'void' AND (concat(number, ' ', name, ' ', code) ILIKE $2 OR cost = $4)",
         order: BY_NAME,
     },
     Source {

@@ -21,7 +21,7 @@ use super::{
 use crate::{access::Permission, error::ApiResult, fx, report::ReportScope, transaction::ReadTransaction};
 
 /// Earlier than any entry and any comparison with a prior period.
-const START_OF_BOOKS: NaiveDate = NaiveDate::from_ymd_opt(1000, 1, 1).expect("a valid date");
+pub const START_OF_BOOKS: NaiveDate = NaiveDate::from_ymd_opt(1000, 1, 1).expect("a valid date");
 
 /// The lines and dates to read.
 pub struct Selection {

@@ -6,7 +6,7 @@ use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
-    account_ledger,
+    account_ledger, cash_flow,
     columns::PeriodSelection,
     exchange_gains, service,
     worksheet::{self, WorksheetView},
@@ -27,6 +27,7 @@ pub fn register_routes(config: &mut ServiceConfig) {
         .service(get_trial_balance)
         .service(get_profit_and_loss)
         .service(get_balance_sheet)
+        .service(get_cash_flow)
         .service(get_entity_breakdown)
         .service(get_consolidation_worksheet)
         .service(get_exchange_gains)
@@ -105,6 +106,19 @@ async fn get_profit_and_loss(caller: Caller, query: StatementQuery) -> ApiResult
 #[get("/reports/balance-sheet")]
 async fn get_balance_sheet(caller: Caller, query: StatementQuery) -> ApiResult<HttpResponse> {
     respond_with_statement(caller, query, service::get_balance_sheet).await
+}
+
+/// Get the Cash Flow statement, by the indirect method.
+///
+/// `totals` has `operating`, `investing`, `financing`, `exchangeEffect` and their sum, `netChange`.
+#[utoipa::path(
+    tag = "reports",
+    params(OrganizationPath, EntityQuery, DateRangeQuery, ColumnsQuery, FormatQuery),
+    responses((status = 200, body = Report))
+)]
+#[get("/reports/cash-flow")]
+async fn get_cash_flow(caller: Caller, query: StatementQuery) -> ApiResult<HttpResponse> {
+    respond_with_statement(caller, query, cash_flow::get_cash_flow).await
 }
 
 #[derive(Deserialize, IntoParams)]

@@ -8,6 +8,7 @@ use uuid::Uuid;
 
 use super::{
     balance_sheet::{build_balance_sheet, list_fiscal_years},
+    cash_flow::{CASH_FLOW_LINE_PREFIX, get_cash_flow_breakdown},
     chart::Line,
     columns::{Period, PeriodSelection},
     entity_breakdown::{RESERVE_LINE, build_account_breakdown, build_line_breakdown, build_reserve_breakdown},
@@ -75,6 +76,9 @@ pub async fn get_entity_breakdown(
     line_key: &str,
     range: DateRange,
 ) -> ApiResult<Report> {
+    if line_key.starts_with(CASH_FLOW_LINE_PREFIX) {
+        return get_cash_flow_breakdown(tx, scope, line_key, range).await;
+    }
     let lines = load_lines(tx, scope).await?;
     if line_key == RESERVE_LINE {
         let selection = Selection::for_balance_sheet(&lines, vec![range]);

@@ -190,7 +190,7 @@ impl<'a> StatementWriter<'a> {
         amounts
     }
 
-    fn write_row(&mut self, mut row: Row, amounts: &Amounts) {
+    pub fn write_row(&mut self, mut row: Row, amounts: &Amounts) {
         let omits_zeros = self.omits_zeros && row.kind != RowKind::Total;
         for (key, amount) in self.column_keys.iter().zip(&amounts.0) {
             if !(omits_zeros && amount.is_zero()) {

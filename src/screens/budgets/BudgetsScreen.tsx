@@ -20,16 +20,15 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { formatMoney } from '../../utils/money';
-import { getFiscalYear } from '../../utils/periods';
 import { AccountSheet } from './AccountSheet';
 import { BudgetBody } from './BudgetBody';
-import { filterRows, formatFiscalYear, sumRows } from './budgetFigures';
+import { filterRows, formatFiscalYear, getFiscalYearNumber, sumRows } from './budgetFigures';
+import { ContextFiscalYear } from './ContextFiscalYear';
 
 const VIEW_TABS = [
   { value: 'progress', label: 'Against actuals' },
   { value: 'months', label: 'By month' },
 ] as const;
-const YEAR_OFFSETS = [2, 1, 0, -1, -2, -3, -4, -5];
 
 function ExpenseBar({ budget: { rows, currency } }: { budget: Budget }) {
   const { budget = '0', actual, committed, remaining } = sumRows(filterRows(rows, 'expense'));
@@ -51,8 +50,6 @@ interface BudgetControlsProps {
 function BudgetControls({ entity, year, currentYear, onChange }: BudgetControlsProps) {
   const { entities } = useOrganization();
   const { isConsolidated } = useEntityScope();
-  const formatYear = (value: number) => `Fiscal year ${formatFiscalYear(value, entity.fiscalStartMonth)}`;
-  const years = YEAR_OFFSETS.map(offset => currentYear + offset);
   return (
     <ContextStrip>
       {isConsolidated && entities.length > 1 && (
@@ -64,12 +61,9 @@ function BudgetControls({ entity, year, currentYear, onChange }: BudgetControlsP
           onChange={entityId => onChange({ entityId })}
         />
       )}
-      <ContextSelect
-        icon="calendar-blank-outline"
-        title="Year"
-        label={formatYear(year)}
-        options={years.map(value => ({ value: String(value), label: formatYear(value) }))}
-        value={String(year)}
+      <ContextFiscalYear
+        {...{ year, currentYear }}
+        fiscalStartMonth={entity.fiscalStartMonth}
         onChange={value => onChange({ year: value })}
       />
     </ContextStrip>
@@ -79,7 +73,7 @@ function BudgetControls({ entity, year, currentYear, onChange }: BudgetControlsP
 function EntityBudget({ entity, route: { params }, navigation }: RouteProps<'Budgets'> & { entity: Entity }) {
   const isWide = useIsWide();
   const { orgId, today } = useEntityScope(entity.id);
-  const currentYear = Number(getFiscalYear(today, entity.fiscalStartMonth).from.slice(0, 4));
+  const currentYear = getFiscalYearNumber(today, entity.fiscalStartMonth);
   const year = Number(params?.year) || currentYear;
   const queryParams = { entity: entity.id, year };
   const query = useGetBudget(orgId, queryParams);
@@ -115,6 +109,18 @@ function EntityBudget({ entity, route: { params }, navigation }: RouteProps<'Bud
     <Screen
       title="Budgets"
       actions={[editAction, importAction, exportAction]}
+      menuActions={[
+        hasAmounts && {
+          label: 'Budget against actual',
+          icon: 'chart-bar',
+          onPress: () => navigation.push('BudgetVariance'),
+        },
+        hasAmounts && {
+          label: 'Forecast',
+          icon: 'trending-up',
+          onPress: () => navigation.push('Forecast', { year: String(year) }),
+        },
+      ]}
       history={budget?.id ? { type: 'budget', id: budget.id } : false}
       dataUpdatedAt={query.dataUpdatedAt}
       header={

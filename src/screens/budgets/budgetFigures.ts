@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { BudgetCell, BudgetRow } from '../../api/generated/api.schemas';
 import { isZero, sumAmounts } from '../../utils/money';
+import { getFiscalYear } from '../../utils/periods';
 
 export const BUDGET_SECTIONS = [
   { accountType: 'income', title: 'Income' },
@@ -43,4 +44,9 @@ export function formatAccount({ account }: BudgetRow): string {
 /** "2026", or "2026–27" for a fiscal year that does not start in January. */
 export function formatFiscalYear(year: number, fiscalStartMonth: number): string {
   return fiscalStartMonth === 1 ? String(year) : `${year}–${String(year + 1).slice(-2)}`;
+}
+
+/** The calendar year in which the fiscal year of `date` starts. */
+export function getFiscalYearNumber(date: string, fiscalStartMonth: number): number {
+  return Number(getFiscalYear(date, fiscalStartMonth).from.slice(0, 4));
 }

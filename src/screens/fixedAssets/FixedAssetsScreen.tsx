@@ -1,10 +1,5 @@
 import { View } from 'react-native';
-import {
-  FixedAssetStatus,
-  type FixedAsset,
-  type FixedAssetCounts,
-  type Report,
-} from '../../api/generated/api.schemas';
+import { FixedAssetStatus, type FixedAsset, type FixedAssetCounts, type Report } from '../../api/generated/api.schemas';
 import {
   getListFixedAssetsQueryKey,
   listFixedAssets,
@@ -52,7 +47,10 @@ function AttentionBanners({ counts, report }: { counts: FixedAssetCounts; report
       {!listsBillLines && hasAssets && report && !isZero(report.totals.ledgerDifference) && (
         <Banner
           tone="warning"
-          message={`The ledger differs from the register by ${formatMoney(report.totals.ledgerDifference, report.currency)}.`}
+          message={`The ledger differs from the register by ${formatMoney(
+            report.totals.ledgerDifference,
+            report.currency,
+          )}.`}
           action={{ label: 'Compare', onPress: () => navigation.navigate('FixedAssetRollForward') }}
         />
       )}

@@ -43,7 +43,10 @@ it('offers no changes without allowed actions', async () => {
 it('shows why a depreciation run was refused', async () => {
   const { server } = await renderScreen('RunDepreciation', undefined, withHandlers);
   await screen.findByText('1 journal entry');
-  server.refuse('POST /orgs/:orgId/depreciation-runs', new Refusal(409, { code: 'period_closed', message: 'August is closed.' }));
+  server.refuse(
+    'POST /orgs/:orgId/depreciation-runs',
+    new Refusal(409, { code: 'period_closed', message: 'August is closed.' }),
+  );
   pressButton('Post depreciation');
   await waitFor(() => expect(screen.getByText('August is closed.')).toBeOnTheScreen());
 });

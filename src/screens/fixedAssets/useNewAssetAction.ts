@@ -8,5 +8,7 @@ export function useNewAssetAction(): AppBarAction | false {
   const navigation = useAppNavigation();
   const chooseEntity = useChooseEntity();
   const onPress = () => chooseEntity(entity => navigation.navigate('NewFixedAsset', { entityId: entity.id }));
-  return useHasPermission('fixed_assets.manage') && { label: 'New asset', icon: 'plus', needsConnection: true, onPress };
+  return (
+    useHasPermission('fixed_assets.manage') && { label: 'New asset', icon: 'plus', needsConnection: true, onPress }
+  );
 }

@@ -18,6 +18,7 @@ export interface ReportGroup {
 export const FINANCIAL_STATEMENTS: ReportGroup = { title: 'Financial statements', icon: 'finance', reports: [
   { label: 'Profit & Loss', description: 'Income, expenses and net income', icon: 'chart-line', route: 'ProfitAndLoss' },
   { label: 'Balance Sheet', description: 'Assets, liabilities and equity', icon: 'scale-balance', route: 'BalanceSheet' },
+  { label: 'Cash Flow', description: 'Where cash came from and went', icon: 'cash-multiple', route: 'CashFlow' },
   { label: 'Trial Balance', description: "Every account's debit or credit", icon: 'table', route: 'TrialBalance' },
 ] };
 
@@ -30,6 +31,8 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Insights', description: 'What changed against last month or the budget', icon: 'lightbulb-on-outline', route: 'Insights' },
     { label: 'Profitability', description: 'Who and what makes money, and why that changed', icon: 'chart-waterfall', route: 'Profitability' },
     { label: 'Custom reports', description: 'Your own rows, columns and formulas', icon: 'file-chart-outline', route: 'CustomReports' },
+    { label: 'Budget against actual', description: 'Variances for a month and the year to date', icon: 'target', route: 'BudgetVariance' },
+    { label: 'Forecast', description: 'Actuals so far, plus the remaining budget', icon: 'trending-up', route: 'Forecast' },
     { label: 'Overhead pools', description: 'How shared costs are spread', icon: 'call-split', route: 'OverheadPools' },
   ] },
 

@@ -7,6 +7,7 @@ export type ReportParams = {
   ReportsHome: undefined;
   ProfitAndLoss: StatementParams | undefined;
   BalanceSheet: StatementParams | undefined;
+  CashFlow: StatementParams | undefined;
   TrialBalance: StatementParams | undefined;
   EntityBreakdown: { line: string; accountsOf?: string; from?: string; to?: string };
 };
@@ -38,6 +39,7 @@ export const reportRoutes: AreaRoutes<ReportParams> = {
     title: 'Balance Sheet',
     load: () => import('./BalanceSheetScreen'),
   },
+  CashFlow: { ...reportRoute, path: 'reports/cash-flow', title: 'Cash Flow', load: () => import('./CashFlowScreen') },
   TrialBalance: {
     ...reportRoute,
     path: 'reports/trial-balance',

@@ -43,6 +43,7 @@ const KINDS: Record<SearchKind, { group: string; icon: IconName; route: RouteNam
   account: { group: 'Accounts', icon: 'file-tree-outline', route: 'AccountLedger', idParam: 'accountId' },
   job: { group: 'Jobs', icon: 'briefcase-outline', route: 'Job' },
   project: { group: 'Projects', icon: 'folder-outline', route: 'Project' },
+  fixed_asset: { group: 'Fixed assets', icon: 'truck-outline', route: 'FixedAsset' },
   invoice: { group: 'Invoices', icon: 'file-document-outline', route: 'Invoice' },
   bill: { group: 'Bills', icon: 'clipboard-text-outline', route: 'Bill' },
   payment: { group: 'Payments', icon: 'cash-multiple', route: 'Payment' },

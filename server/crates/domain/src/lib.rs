@@ -7,6 +7,7 @@ pub mod balancing;
 pub mod bank_matching;
 pub mod bank_statement;
 pub mod calendar;
+pub mod cash_flow;
 pub mod close;
 pub mod currency;
 pub mod fifo;

@@ -159,7 +159,10 @@ async fn plan_lines(
             |field: &Field, cause: String| errors.push(table.build_error(balance.row_number, field, cause));
         if let Some(row_number) = first_rows.insert(account.id, balance.row_number) {
             refuse(&ACCOUNT, format!("{label} is also in row {row_number}. Give each account once."));
-        } else if account.is_control || register_account_ids.contains(&account.id) || account.system_role == Some(SystemRole::OpeningBalanceEquity) {
+        } else if account.is_control
+            || register_account_ids.contains(&account.id)
+            || account.system_role == Some(SystemRole::OpeningBalanceEquity)
+        {
             plan.left_out.push(label, detail);
         } else if let Some(stored) = stored_balances.get(&account.id) {
             if *stored != (balance.date, balance.amount) {

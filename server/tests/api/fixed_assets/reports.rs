@@ -14,10 +14,16 @@ async fn roll_forward_moves_from_the_opening_to_the_closing_balance() {
     books.sell_asset(&sold, "2026-04-10", "450").await.expect_status(200);
     books.depreciate("2026-04").await;
     let expected = json!([
-        ["Opening balance", "1200.00"], ["Additions", "2400.00"], ["Disposals", "-1200.00"], ["Closing cost", "2400.00"],
-        ["Opening balance", "200.00"], ["Depreciation", "500.00"], ["Disposals", "-300.00"],
+        ["Opening balance", "1200.00"],
+        ["Additions", "2400.00"],
+        ["Disposals", "-1200.00"],
+        ["Closing cost", "2400.00"],
+        ["Opening balance", "200.00"],
+        ["Depreciation", "500.00"],
+        ["Disposals", "-300.00"],
         ["Closing accumulated depreciation", "400.00"],
-        ["Opening book value", "1000.00"], ["Closing book value", "2000.00"],
+        ["Opening book value", "1000.00"],
+        ["Closing book value", "2000.00"],
     ]);
     assert_eq!(list_totals(&books.get_roll_forward("from=2026-03-01&to=2026-04-30").await), expected);
 }

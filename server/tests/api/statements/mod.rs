@@ -2,6 +2,8 @@
 
 mod account_ledger;
 mod balance_sheet;
+mod budget_outlook;
+mod cash_flow;
 mod command_center;
 mod consolidation;
 mod exports;

@@ -61,12 +61,13 @@ export function useDocumentActions(document: Document | undefined, onDeleted: ()
       onPress: () => duplication.mutate(document),
     },
     allows('duplicate') && document.kind === 'standard' && { label: 'Repeat', icon: 'repeat', ...openDialog('repeat') },
-    isPostedBill && canOpenRoute('AssetBillLines') && {
-      label: 'Create fixed asset',
-      icon: 'truck-outline',
-      needsConnection: true,
-      onPress: () => navigation.push('AssetBillLines', { billId: id }),
-    },
+    isPostedBill &&
+      canOpenRoute('AssetBillLines') && {
+        label: 'Create fixed asset',
+        icon: 'truck-outline',
+        needsConnection: true,
+        onPress: () => navigation.push('AssetBillLines', { billId: id }),
+      },
     allows('void') && { label: 'Void', icon: 'cancel', variant: 'danger', ...openDialog('void') },
     allows('delete') && {
       label: 'Delete draft',

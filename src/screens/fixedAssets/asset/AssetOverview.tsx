@@ -19,9 +19,22 @@ function FigureTiles({ asset, schedule }: OverviewProps) {
   const bookValueCaption = depreciatedThrough ? `After ${formatMonth(depreciatedThrough)}` : 'Not depreciated yet';
   return (
     <CardGrid minItemWidth={150}>
-      <KpiTile label="Book value" value={format(asset.bookValue)} caption={disposalGain ? 'At disposal' : bookValueCaption} color="green" />
-      <KpiTile label="Cost" value={format(asset.cost)} caption={isZero(asset.salvage) ? 'No salvage value' : `Salvage ${format(asset.salvage)}`} />
-      <KpiTile label="Depreciation" value={format(asset.accumulated)} caption={`${Math.round(getDepreciatedPercent(asset))}% charged`} />
+      <KpiTile
+        label="Book value"
+        value={format(asset.bookValue)}
+        caption={disposalGain ? 'At disposal' : bookValueCaption}
+        color="green"
+      />
+      <KpiTile
+        label="Cost"
+        value={format(asset.cost)}
+        caption={isZero(asset.salvage) ? 'No salvage value' : `Salvage ${format(asset.salvage)}`}
+      />
+      <KpiTile
+        label="Depreciation"
+        value={format(asset.accumulated)}
+        caption={`${Math.round(getDepreciatedPercent(asset))}% charged`}
+      />
       {disposalGain && disposalProceeds ? (
         <KpiTile
           {...describeGain(disposalGain, asset.currency)}
@@ -54,10 +67,21 @@ function DetailsCard({ asset, schedule }: OverviewProps) {
           { label: 'Tag', value: asset.code },
           { label: 'Method', value: `${METHOD_LABELS[asset.method]}, ${formatLife(asset.lifeMonths)}` },
           { label: 'In service', value: formatDate(asset.inServiceDate) },
-          { label: 'In the books since', value: formatDate(asset.acquisitionDate), onPress: linkEntry(schedule.acquisitionEntryId) },
-          !isZero(openingAccumulated) && { label: 'Depreciation brought in', value: formatMoney(openingAccumulated, asset.currency) },
+          {
+            label: 'In the books since',
+            value: formatDate(asset.acquisitionDate),
+            onPress: linkEntry(schedule.acquisitionEntryId),
+          },
+          !isZero(openingAccumulated) && {
+            label: 'Depreciation brought in',
+            value: formatMoney(openingAccumulated, asset.currency),
+          },
           bill && { label: 'Bill', value: bill.name, onPress: () => navigation.push('Bill', { id: bill.id }) },
-          { label: 'Disposed of', value: asset.disposalDate && formatDate(asset.disposalDate), onPress: linkEntry(schedule.disposalEntryId) },
+          {
+            label: 'Disposed of',
+            value: asset.disposalDate && formatDate(asset.disposalDate),
+            onPress: linkEntry(schedule.disposalEntryId),
+          },
           { label: 'Asset account', value: formatAccountName(asset.assetAccount) },
           { label: 'Expense account', value: formatAccountName(asset.expenseAccount) },
           { label: 'Class', value: asset.class?.name },

@@ -87,7 +87,11 @@ export function DisposeSheet({ asset, onClose }: { asset: FixedAsset; onClose: (
   const { control } = form;
 
   async function submitDisposal({ date, proceeds, proceedsAccount }: DisposalValues) {
-    await disposeFixedAsset(orgId, asset.id, { date, proceeds: proceeds || '0', proceedsAccountId: proceedsAccount?.value });
+    await disposeFixedAsset(orgId, asset.id, {
+      date,
+      proceeds: proceeds || '0',
+      proceedsAccountId: proceedsAccount?.value,
+    });
     showToast(`${asset.number} was disposed of.`);
   }
 

@@ -48,7 +48,9 @@ function ReversalDialog({ asset, action, onClose }: ReversalDialogProps) {
   }
 
   const reason = { label: 'Reason', isOptional: true };
-  return <ConfirmDialog {...texts} isOpen variant="danger" reason={reason} onConfirm={submitReversal} onClose={onClose} />;
+  return (
+    <ConfirmDialog {...texts} isOpen variant="danger" reason={reason} onConfirm={submitReversal} onClose={onClose} />
+  );
 }
 
 export default function FixedAssetScreen({ route, navigation }: RouteProps<'FixedAsset'>) {
@@ -66,7 +68,9 @@ export default function FixedAssetScreen({ route, navigation }: RouteProps<'Fixe
   return (
     <DetailScreen
       title={asset?.name ?? 'Fixed asset'}
-      subtitle={asset ? joinFacts([asset.number, entities.find(entity => entity.id === asset.entityId)?.name]) : 'Fixed asset'}
+      subtitle={
+        asset ? joinFacts([asset.number, entities.find(entity => entity.id === asset.entityId)?.name]) : 'Fixed asset'
+      }
       isFullWidth
       query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
       history={asset !== undefined && { type: 'fixed_asset', id }}
@@ -82,7 +86,11 @@ export default function FixedAssetScreen({ route, navigation }: RouteProps<'Fixe
       getPinnedActions={() => [
         allows('reinstate') && { label: 'Undo disposal', variant: 'secondary', ...openDialog('reinstate') },
         allows('dispose') && { label: 'Dispose', variant: 'secondary', ...openDialog('dispose') },
-        allows('edit') && { label: 'Edit', needsConnection: true, onPress: () => navigation.navigate('EditFixedAsset', { id }) },
+        allows('edit') && {
+          label: 'Edit',
+          needsConnection: true,
+          onPress: () => navigation.navigate('EditFixedAsset', { id }),
+        },
       ]}
     >
       {loadedAsset => (
@@ -91,7 +99,9 @@ export default function FixedAssetScreen({ route, navigation }: RouteProps<'Fixe
             {schedule => <AssetOverview asset={loadedAsset} schedule={schedule} />}
           </QueryBoundary>
           {dialog === 'dispose' && <DisposeSheet asset={loadedAsset} onClose={closeDialog} />}
-          {dialog && dialog !== 'dispose' && <ReversalDialog asset={loadedAsset} action={dialog} onClose={closeDialog} />}
+          {dialog && dialog !== 'dispose' && (
+            <ReversalDialog asset={loadedAsset} action={dialog} onClose={closeDialog} />
+          )}
         </>
       )}
     </DetailScreen>

@@ -1,7 +1,16 @@
 import { format } from 'date-fns';
 import { useState } from 'react';
 import type { FixedAsset, FixedAssetSchedule, FixedAssetScheduleMonth } from '../../../api/generated/api.schemas';
-import { Amount, Badge, ChartCard, DataTable, LineChart, Section, SegmentedTabs, type ColumnList } from '../../../components';
+import {
+  Amount,
+  Badge,
+  ChartCard,
+  DataTable,
+  LineChart,
+  Section,
+  SegmentedTabs,
+  type ColumnList,
+} from '../../../components';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatMonth, toDate } from '../../../utils/dates';
 import { formatAmount, formatMoney, sumAmounts } from '../../../utils/money';
@@ -54,17 +63,42 @@ export function ScheduleTable({ asset: { currency }, schedule: { months } }: Sch
       title: 'Status',
       slot: 'badge',
       width: 100,
-      render: ({ entryId }) => (entryId ? <Badge label="Posted" tone="success" /> : <Badge label="Planned" tone="neutral" />),
+      render: ({ entryId }) =>
+        entryId ? <Badge label="Posted" tone="success" /> : <Badge label="Planned" tone="neutral" />,
     },
     { key: 'charge', title: 'Charge', slot: 'amount', render: ({ charge }) => renderAmount(charge) },
-    { key: 'accumulated', title: 'Accumulated', slot: 'hidden', align: 'right', width: 140, render: ({ accumulated }) => renderAmount(accumulated) },
-    { key: 'bookValue', title: 'Book value', slot: 'hidden', align: 'right', width: 140, render: ({ bookValue }) => renderAmount(bookValue) },
-    { key: 'remaining', title: 'Book value', isPhoneOnly: true, render: ({ bookValue }) => `Book value ${formatAmount(bookValue, currency)}` },
+    {
+      key: 'accumulated',
+      title: 'Accumulated',
+      slot: 'hidden',
+      align: 'right',
+      width: 140,
+      render: ({ accumulated }) => renderAmount(accumulated),
+    },
+    {
+      key: 'bookValue',
+      title: 'Book value',
+      slot: 'hidden',
+      align: 'right',
+      width: 140,
+      render: ({ bookValue }) => renderAmount(bookValue),
+    },
+    {
+      key: 'remaining',
+      title: 'Book value',
+      isPhoneOnly: true,
+      render: ({ bookValue }) => `Book value ${formatAmount(bookValue, currency)}`,
+    },
   ];
   return (
     <Section title="Schedule" icon="calendar-month-outline">
       {years.length > 1 && (
-        <SegmentedTabs isInset tabs={years.map(value => ({ value, label: value }))} value={year} onChange={setChosenYear} />
+        <SegmentedTabs
+          isInset
+          tabs={years.map(value => ({ value, label: value }))}
+          value={year}
+          onChange={setChosenYear}
+        />
       )}
       <DataTable
         items={shownMonths}
@@ -72,7 +106,10 @@ export function ScheduleTable({ asset: { currency }, schedule: { months } }: Sch
         getKey={({ month }) => month}
         onPressItem={({ entryId }) => entryId && navigation.push('JournalEntry', { id: entryId })}
         isPressable={({ entryId }) => canOpenEntries && Boolean(entryId)}
-        totals={{ month: `Total ${year}`, charge: formatMoney(sumAmounts(shownMonths.map(({ charge }) => charge)), currency) }}
+        totals={{
+          month: `Total ${year}`,
+          charge: formatMoney(sumAmounts(shownMonths.map(({ charge }) => charge)), currency),
+        }}
       />
     </Section>
   );

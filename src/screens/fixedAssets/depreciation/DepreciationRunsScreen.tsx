@@ -1,6 +1,10 @@
 import { useState } from 'react';
 import type { DepreciationRun } from '../../../api/generated/api.schemas';
-import { getListDepreciationRunsQueryKey, listDepreciationRuns, voidDepreciationRun } from '../../../api/generated/fixed-assets';
+import {
+  getListDepreciationRunsQueryKey,
+  listDepreciationRuns,
+  voidDepreciationRun,
+} from '../../../api/generated/fixed-assets';
 import {
   ActionRow,
   Amount,
@@ -45,7 +49,9 @@ function RunSheet({ run, onClose }: { run: DepreciationRun; onClose: () => void 
       headerControl={<HistoryButton record={{ type: 'depreciation_run', id: run.id }} subtitle={run.number} />}
       footer={
         run.allowedActions.includes('void') && (
-          <ActionRow actions={[{ label: 'Void run', variant: 'secondary', needsConnection: true, onPress: voidDialog.open }]} />
+          <ActionRow
+            actions={[{ label: 'Void run', variant: 'secondary', needsConnection: true, onPress: voidDialog.open }]}
+          />
         )
       }
       onClose={onClose}

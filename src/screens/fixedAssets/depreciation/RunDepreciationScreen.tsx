@@ -51,7 +51,8 @@ function PreviewTables({ preview: { assets, entries, currency } }: { preview: De
       key: 'months',
       title: 'Covers',
       flex: 2,
-      render: entry => formatMonth(entry.date) + (entry.includesClosedMonths ? ' and earlier months that are closed' : ''),
+      render: entry =>
+        formatMonth(entry.date) + (entry.includesClosedMonths ? ' and earlier months that are closed' : ''),
     },
     { key: 'amount', title: 'Amount', slot: 'amount', render: renderAmount },
   ];
@@ -59,7 +60,14 @@ function PreviewTables({ preview: { assets, entries, currency } }: { preview: De
     { key: 'name', title: 'Asset', slot: 'title', flex: 2, render: asset => asset.name },
     { key: 'number', title: 'Number', width: 80, render: asset => asset.number },
     { key: 'months', title: 'Months', flex: 2, render: formatMonths },
-    { key: 'bookValue', title: 'New book value', slot: 'hidden', align: 'right', width: 120, render: asset => formatAmount(asset.bookValue, currency) },
+    {
+      key: 'bookValue',
+      title: 'New book value',
+      slot: 'hidden',
+      align: 'right',
+      width: 120,
+      render: asset => formatAmount(asset.bookValue, currency),
+    },
     { key: 'amount', title: 'Charge', slot: 'amount', render: renderAmount },
   ];
   return (
@@ -120,7 +128,12 @@ function EntityRun({ entity, route, navigation }: RouteProps<'RunDepreciation'> 
         </>
       }
       getPinnedActions={() => [
-        preview && { label: 'Post depreciation', needsConnection: true, isBusy: run.isPending, onPress: () => run.mutate() },
+        preview && {
+          label: 'Post depreciation',
+          needsConnection: true,
+          isBusy: run.isPending,
+          onPress: () => run.mutate(),
+        },
       ]}
     >
       {() =>
@@ -132,7 +145,13 @@ function EntityRun({ entity, route, navigation }: RouteProps<'RunDepreciation'> 
             tone="success"
             title="Nothing is due"
             message={`No asset has depreciation left to post through ${formatMonth(month)}.`}
-            action={month !== months[0] && { label: `Preview ${formatMonth(months[0])}`, variant: 'secondary', onPress: () => selectMonth(months[0]) }}
+            action={
+              month !== months[0] && {
+                label: `Preview ${formatMonth(months[0])}`,
+                variant: 'secondary',
+                onPress: () => selectMonth(months[0]),
+              }
+            }
           />
         )
       }

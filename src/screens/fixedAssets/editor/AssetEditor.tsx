@@ -29,7 +29,11 @@ import { BillLineSection, SourceSection } from './SourceSection';
 
 const METHOD_OPTIONS = [
   { value: 'straight', label: METHOD_LABELS.straight, description: 'The same charge every month' },
-  { value: 'declining', label: METHOD_LABELS.declining, description: 'Twice the rate on the book value, so more early on' },
+  {
+    value: 'declining',
+    label: METHOD_LABELS.declining,
+    description: 'Twice the rate on the book value, so more early on',
+  },
 ] as const;
 
 interface SectionProps {
@@ -70,7 +74,13 @@ function DepreciationSection({ control, entity, asset }: SectionProps) {
       </FormRow>
       <FormRow stacksOnPhone>
         <FormSelectField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
-        <FormAmountField control={control} name="salvage" label="Salvage value" currency={entity.baseCurrency} isOptional />
+        <FormAmountField
+          control={control}
+          name="salvage"
+          label="Salvage value"
+          currency={entity.baseCurrency}
+          isOptional
+        />
       </FormRow>
     </FormSection>
   );
@@ -97,7 +107,12 @@ function AccountsSection({ control, entity, asset }: SectionProps) {
         />
       </FormRow>
       <FormRow stacksOnPhone>
-        <FormRecordPicker {...accountProps} name="expenseAccount" label="Expense account" filter={{ accountType: 'expense' }} />
+        <FormRecordPicker
+          {...accountProps}
+          name="expenseAccount"
+          label="Expense account"
+          filter={{ accountType: 'expense' }}
+        />
         <FormRecordPicker control={control} name="class" kind="class" entityId={entity.id} isOptional />
       </FormRow>
     </FormSection>

@@ -30,7 +30,9 @@ export default function NewFixedAssetScreen({ route, navigation }: RouteProps<'N
   }
   return (
     <EntityGate title={TITLE} entityId={line?.entityId ?? entityId}>
-      {entity => <AssetEditor entity={entity} line={line} onSaved={({ id }) => navigation.replace('FixedAsset', { id })} />}
+      {entity => (
+        <AssetEditor entity={entity} line={line} onSaved={({ id }) => navigation.replace('FixedAsset', { id })} />
+      )}
     </EntityGate>
   );
 }

@@ -44,7 +44,12 @@ export function SourceSection({ control, entity }: { control: Control<AssetValue
       />
       {source === 'opening' ? (
         <FormRow stacksOnPhone>
-          <FormDateField control={control} name="openingDate" label="Opening date" hint="The day of your opening balances" />
+          <FormDateField
+            control={control}
+            name="openingDate"
+            label="Opening date"
+            hint="The day of your opening balances"
+          />
           <FormAmountField
             control={control}
             name="accumulated"

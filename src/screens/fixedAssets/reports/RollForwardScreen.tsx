@@ -14,7 +14,13 @@ export default function RollForwardScreen({ route, navigation }: RouteProps<'Fix
       title="Fixed asset roll-forward"
       query={useGetFixedAssetRollForward(orgId, params)}
       exportRequest={{ url: `/orgs/${orgId}/reports/fixed-asset-roll-forward`, params }}
-      controls={<ContextPeriod value={period} onChange={range => navigation.setParams(range)} fiscalStartMonth={fiscalStartMonth} />}
+      controls={
+        <ContextPeriod
+          value={period}
+          onChange={range => navigation.setParams(range)}
+          fiscalStartMonth={fiscalStartMonth}
+        />
+      }
       empty={useNoAssetsState(period.to)}
     />
   );

@@ -41,7 +41,19 @@ impl Importer for FixedAssetImporter {
         permission: Permission::AssetsManage,
         is_organization_wide: false,
         schema: Schema {
-            fields: &[NAME, COST, IN_SERVICE_DATE, LIFE_MONTHS, LIFE_YEARS, AS_OF_DATE, ACCUMULATED, SALVAGE, METHOD, TAG, ACCOUNT],
+            fields: &[
+                NAME,
+                COST,
+                IN_SERVICE_DATE,
+                LIFE_MONTHS,
+                LIFE_YEARS,
+                AS_OF_DATE,
+                ACCUMULATED,
+                SALVAGE,
+                METHOD,
+                TAG,
+                ACCOUNT,
+            ],
             required_sets: &[
                 &[NAME, COST, IN_SERVICE_DATE, LIFE_MONTHS, AS_OF_DATE],
                 &[NAME, COST, IN_SERVICE_DATE, LIFE_YEARS, AS_OF_DATE],
@@ -72,12 +84,15 @@ impl Importer for FixedAssetImporter {
         let (mut errors, mut new_assets) = (RowErrors::default(), Vec::new());
         for file in &files {
             let prepared = register.is_new(file).and_then(|is_new| {
-                let prepare = || prepare_asset(&entity, &accounts, &opened_account_ids, &build_input(entity.id, file, &lookup)?);
+                let prepare =
+                    || prepare_asset(&entity, &accounts, &opened_account_ids, &build_input(entity.id, file, &lookup)?);
                 is_new.then(prepare).transpose()
             });
             match prepared {
                 Ok(prepared) => new_assets.extend(prepared),
-                Err(error) => errors.push(context.table.build_error(file.row_number, find_field(&error), error.body.message)),
+                Err(error) => {
+                    errors.push(context.table.build_error(file.row_number, find_field(&error), error.body.message))
+                }
             }
         }
         errors.into_result()?;
@@ -140,8 +155,12 @@ impl Register {
 }
 
 fn build_input(entity_id: Uuid, file: &FileAsset, lookup: &RecordLookup) -> ApiResult<NewFixedAsset> {
-    let parse_amount = |field, amount: Decimal| amount.to_string().parse().map_err(|cause: String| ApiError::invalid_field(field, cause));
-    let parse_date = |field, date: NaiveDate| date.to_string().parse().map_err(|cause: String| ApiError::invalid_field(field, cause));
+    let parse_amount = |field, amount: Decimal| {
+        amount.to_string().parse().map_err(|cause: String| ApiError::invalid_field(field, cause))
+    };
+    let parse_date = |field, date: NaiveDate| {
+        date.to_string().parse().map_err(|cause: String| ApiError::invalid_field(field, cause))
+    };
     let account_id = file.account.as_deref().map(|text| lookup.find_account(text)).transpose();
     Ok(NewFixedAsset {
         entity_id,

@@ -15,24 +15,26 @@ pub const NAME: Field = Field::new("name", "Name", Text, "What the asset is.")
     .with_synonyms("asset name, assetname, asset, asset description, description, bezeichnung");
 pub const COST: Field = Field::new("cost", "Cost", Amount, "The original cost, before depreciation.")
     .with_synonyms("original cost, purchase price, purchaseprice, acquisition cost, purchase cost, anschaffungskosten");
-pub const IN_SERVICE_DATE: Field = Field::new("in_service_date", "In-service date", Date, "Its month is the first of its life.")
-    .with_synonyms(
+pub const IN_SERVICE_DATE: Field =
+    Field::new("in_service_date", "In-service date", Date, "Its month is the first of its life.").with_synonyms(
         "in service date, inservicedate, in service, date in service, placed in service, depreciation start date, \
          purchase date, purchasedate, acquisition date, anschaffungsdatum",
     );
-pub const LIFE_MONTHS: Field = Field::new("life_months", "Life in months", Number, "The whole useful life, not what is left.")
-    .with_synonyms("life months, lifemonths, life in months, useful life months, useful life in months, months");
+pub const LIFE_MONTHS: Field =
+    Field::new("life_months", "Life in months", Number, "The whole useful life, not what is left.")
+        .with_synonyms("life months, lifemonths, life in months, useful life months, useful life in months, months");
 pub const LIFE_YEARS: Field = Field::new("life_years", "Life in years", Number, "Instead of the life in months.")
     .with_synonyms("life years, life in years, useful life years, useful life in years, years");
 pub const AS_OF_DATE: Field =
     Field::new("as_of_date", "As-of date", Date, "The day of the accumulated depreciation. The first row is enough.")
         .with_synonyms("as of date, as of, opening date, balance date, depreciated through, depreciation to date date");
-pub const ACCUMULATED: Field = Field::new("accumulated", "Accumulated depreciation", Amount, "Charged up to the as-of date.")
-    .with_synonyms("accumulated depreciation, accum depreciation, accum depr, opening accumulated depreciation");
+pub const ACCUMULATED: Field =
+    Field::new("accumulated", "Accumulated depreciation", Amount, "Charged up to the as-of date.")
+        .with_synonyms("accumulated depreciation, accum depreciation, accum depr, opening accumulated depreciation");
 pub const SALVAGE: Field = Field::new("salvage", "Salvage value", Amount, "The default is zero.")
     .with_synonyms("salvage value, residual value, residual, restwert");
-pub const METHOD: Field = Field::new("method", "Method", Text, "Straight, the default, or declining.")
-    .with_synonyms("depreciation method");
+pub const METHOD: Field =
+    Field::new("method", "Method", Text, "Straight, the default, or declining.").with_synonyms("depreciation method");
 pub const TAG: Field = Field::new("tag", "Tag", Code, "Your own asset or serial number.")
     .with_synonyms("asset tag, asset number, assetnumber, asset no, asset id, code, serial number, number");
 pub const ACCOUNT: Field = Field::new("account", "Asset account", Code, "A code or name. The default is Equipment.")

@@ -8,6 +8,9 @@ pub fn list_rows() -> Vec<Row> {
     vec![
         Row::new("get_budget", &[Accountant, Viewer]).after("update_budget"),
         Row::new("get_budget_report", &[Accountant, Viewer]).after("update_budget"),
+        Row::new("get_budget_variance", &[Accountant, Viewer]).after("update_budget"),
+        Row::new("get_forecast", &[Accountant, Viewer]).after("update_budget"),
+        Row::new("get_budget_trend", &[Accountant, Viewer]).after("update_budget"),
         Row::new("update_budget", &[Accountant]).with_body(json!({"year": 2026, "cells": [cell]})),
         Row::new("preview_budget_spread", &[Accountant]).with_body(json!({"amount": "1200"})).without_event(),
         Row::new("preview_budget_copy", &[Accountant]).with_body(json!({"year": 2026})).without_event(),

@@ -1,3 +1,4 @@
+use chrono::Days;
 use ledgerspan_domain::{
     calendar::{DateRange, Month},
     currency::Currency,
@@ -6,12 +7,12 @@ use ledgerspan_domain::{
 
 use crate::{error::ApiResult, fx::load_rate_table, report::ReportScope, transaction::ReadTransaction};
 
-/// The rates that translate the scope's entities on any day, or at any monthly average, of `range`.
+/// The rates that translate the scope's entities at any day or monthly average of `range`, and on the day before it.
 pub async fn load_scope_rates(tx: &mut ReadTransaction, scope: &ReportScope, range: DateRange) -> ApiResult<RateTable> {
     let mut currencies: Vec<Currency> = scope.entities.iter().map(|entity| entity.base_currency).collect();
     currencies.push(scope.currency);
     currencies.sort();
     currencies.dedup();
-    let months = DateRange { from: Month::containing(range.from).first_day(), to: Month::containing(range.to).last_day() };
-    Ok(load_rate_table(tx, &currencies, months).await?)
+    let from = Month::containing(range.from).first_day() - Days::new(1);
+    load_rate_table(tx, &currencies, DateRange { from, to: Month::containing(range.to).last_day() }).await
 }
