@@ -146,7 +146,7 @@ async fn random_books_agree_with_the_other_statements() {
         let get_report = async |name: &str, dates: String| {
             books.client.get(&format!("/reports/{name}?entity={entity}&{dates}")).await.expect_status(200)
         };
-        let get_cash = async |date| {
+        let get_cash = async |date: &str| {
             parse_amount(
                 &get_row(&get_report("balance-sheet", format!("to={date}")).await, "Total cash and bank")["values"]["amount"],
             )
