@@ -100,8 +100,20 @@ pub async fn load_books<'a>(
     selections: &[Selection],
 ) -> ApiResult<Books<'a>> {
     let ranges: Vec<DateRange> = selections.iter().flat_map(|selection| selection.ranges.clone()).collect();
+    let last_date = get_span(&ranges).to;
+    let month_end = Month::containing(last_date).last_day();
+    // A statement up to today usually has nothing after it in its month, whose summaries then replace the lines.
+    let reads_whole_month = last_date < month_end
+        && !queries::has_later_entries(tx.db(), &scope.list_entity_ids(), last_date, month_end).await?;
+    let create_timeline = |ranges: &[DateRange]| {
+        let extend_range = |range: &DateRange| DateRange {
+            to: if reads_whole_month && range.to == last_date { month_end } else { range.to },
+            ..*range
+        };
+        Timeline::new(&ranges.iter().map(extend_range).collect::<Vec<_>>())
+    };
     // Remeasuring the intercompany balances, which is part of income, needs all of their history.
-    let timeline = Timeline::new(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..get_span(&ranges) }]].concat());
+    let timeline = create_timeline(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..get_span(&ranges) }]].concat());
     let mut books = Books {
         scope,
         movements: vec![Vec::new(); scope.entities.len()],
@@ -111,7 +123,7 @@ pub async fn load_books<'a>(
         rate_table: RateTable::default(),
     };
     for selection in selections {
-        load_movements(tx, &mut books, selection).await?;
+        load_movements(tx, &mut books, selection, &create_timeline(&selection.ranges)).await?;
     }
     let is_selected =
         |movement: &Movement<usize>| selections.iter().any(|item| item.covers(movement.key, movement.date));
@@ -147,14 +159,19 @@ async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateR
     fx::load_rate_table(tx, &Vec::from_iter(currencies), range).await
 }
 
-async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selection: &Selection) -> ApiResult<()> {
+async fn load_movements(
+    tx: &mut ReadTransaction,
+    books: &mut Books<'_>,
+    selection: &Selection,
+    timeline: &Timeline,
+) -> ApiResult<()> {
     let (scope, lines) = (books.scope, &books.lines);
     // Every chart has both, since system accounts cannot be removed.
     let [income_index, expense_index] = [AccountType::Income, AccountType::Expense]
         .map(|account_type| lines.iter().position(|line| line.account_type == account_type).unwrap_or_default());
     let get_group_index = |entity_index: usize, line_index: usize| (entity_index * lines.len() + line_index) as i32;
 
-    let [mut whole_months, mut partial_months, mut days]: [AccountGroups; 3] = Default::default();
+    let [mut segments, mut whole_months, mut partial_months, mut days]: [AccountGroups; 4] = Default::default();
     for line_index in &selection.line_indexes {
         let line = &lines[*line_index];
         let merged_index = match line.account_type {
@@ -168,27 +185,28 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
             let is_foreign = scope.entities[entity_index].base_currency != scope.currency;
             let is_monthly = is_foreign && line.account_type.is_profit_and_loss();
             if is_foreign && line.account_type == AccountType::Equity {
-                days.add_account(account_id, group_index, false);
+                days.add_account(account_id, group_index);
                 continue;
             }
-            partial_months.add_account(account_id, group_index, is_monthly);
+            partial_months.add_account(account_id, group_index);
             if merged_index.is_none() || selection.reads_accounts {
-                whole_months.add_account(account_id, group_index, is_monthly);
+                let groups = if is_monthly { &mut whole_months } else { &mut segments };
+                groups.add_account(account_id, group_index);
             }
         }
     }
 
-    let timeline = Timeline::new(&selection.ranges);
-    let mut sums = queries::sum_whole_months(tx.db(), &whole_months, &timeline).await?;
-    sums.extend(queries::sum_partial_months(tx.db(), &partial_months, &timeline).await?);
+    let mut sums = queries::sum_whole_months(tx.db(), &segments, timeline).await?;
+    sums.extend(queries::list_whole_months(tx.db(), &whole_months, timeline).await?);
+    sums.extend(queries::sum_partial_months(tx.db(), &partial_months, timeline).await?);
     // One day's labor can be one person's cost.
     if !tx.access().has_permission(Permission::CostRatesView) {
-        sums.extend(queries::sum_labor_shifts(tx.db(), &partial_months, &timeline).await?);
+        sums.extend(queries::sum_labor_shifts(tx.db(), &partial_months, timeline).await?);
     }
     sums.extend(queries::sum_by_day(tx.db(), &days, timeline.span.to).await?);
     if selection.merges_earnings && !selection.reads_accounts {
         let entity_ids = scope.list_entity_ids();
-        for earnings in queries::sum_earnings_by_whole_month(tx.db(), &entity_ids, &timeline).await? {
+        for earnings in queries::sum_earnings_by_whole_month(tx.db(), &entity_ids, timeline).await? {
             let entity_index = entity_ids.iter().position(|id| *id == earnings.entity_id).unwrap_or_default();
             sums.extend([(income_index, earnings.income), (expense_index, earnings.expenses)].map(
                 |(line_index, amount)| GroupSum {

@@ -29,15 +29,12 @@ pub async fn list_accounts(
 pub struct AccountGroups {
     account_ids: Vec<Uuid>,
     group_indexes: Vec<i32>,
-    /// Whether the account's sums also end with every month.
-    monthly_flags: Vec<bool>,
 }
 
 impl AccountGroups {
-    pub fn add_account(&mut self, account_id: Uuid, group_index: i32, is_monthly: bool) {
+    pub fn add_account(&mut self, account_id: Uuid, group_index: i32) {
         self.account_ids.push(account_id);
         self.group_indexes.push(group_index);
-        self.monthly_flags.push(is_monthly);
     }
 }
 
@@ -61,14 +58,13 @@ pub async fn sum_whole_months(
         GroupSum,
         r#"
         SELECT group_index AS "group_index!", min(month) AS "date!", sum(debit - credit) AS "amount!"
-        FROM unnest($1::uuid[], $2::integer[], $3::boolean[]) AS selected (account_id, group_index, is_monthly)
+        FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
         JOIN account_period_totals USING (account_id)
-        WHERE month BETWEEN $4 AND $5 AND month <> ALL($6)
-        GROUP BY group_index, width_bucket(month, $7::date[]), CASE WHEN is_monthly THEN month END
+        WHERE month BETWEEN $3 AND $4 AND month <> ALL($5)
+        GROUP BY group_index, width_bucket(month, $6::date[])
         "#,
         &groups.account_ids,
         &groups.group_indexes,
-        &groups.monthly_flags,
         timeline.span.from,
         timeline.span.to,
         &timeline.partial_months as _,
@@ -76,6 +72,38 @@ pub async fn sum_whole_months(
     )
     .fetch_all(db)
     .await
+}
+
+/// Each whole month of `timeline` for each account. There is little to add up, so a row with arrays for each account
+/// is faster than grouping.
+pub async fn list_whole_months(
+    db: &mut PgConnection,
+    groups: &AccountGroups,
+    timeline: &Timeline,
+) -> sqlx::Result<Vec<GroupSum>> {
+    if groups.account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    let query = sqlx::query!(
+        r#"
+        SELECT group_index AS "group_index!", months AS "months!: Vec<NaiveDate>", amounts AS "amounts!: Vec<Decimal>"
+        FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
+        JOIN LATERAL (
+            SELECT array_agg(month) AS months, array_agg(debit - credit) AS amounts FROM account_period_totals
+            WHERE account_id = selected.account_id AND month BETWEEN $3 AND $4 AND month <> ALL($5)
+        ) totals ON months IS NOT NULL
+        "#,
+        &groups.account_ids,
+        &groups.group_indexes,
+        timeline.span.from,
+        timeline.span.to,
+        &timeline.partial_months as _,
+    );
+    let sums = query.fetch_all(db).await?.into_iter().flat_map(|row| {
+        let group_index = row.group_index;
+        row.months.into_iter().zip(row.amounts).map(move |(date, amount)| GroupSum { group_index, date, amount })
+    });
+    Ok(sums.collect())
 }
 
 /// Sums each group over each needed part of the months that `timeline` divides.
@@ -116,6 +144,9 @@ pub async fn sum_labor_shifts(
     groups: &AccountGroups,
     timeline: &Timeline,
 ) -> sqlx::Result<Vec<GroupSum>> {
+    if timeline.partial_ranges.is_empty() {
+        return Ok(Vec::new());
+    }
     let (starts, ends): (Vec<_>, Vec<_>) = timeline.partial_ranges.iter().map(|part| (part.from, part.to)).unzip();
     sqlx::query_as!(
         GroupSum,
@@ -198,6 +229,28 @@ pub async fn sum_by_day(
         end_date,
     )
     .fetch_all(db)
+    .await
+}
+
+/// Whether any of the entities has a posted entry after `date` and up to `last_date`.
+pub async fn has_later_entries(
+    db: &mut PgConnection,
+    entity_ids: &[Uuid],
+    date: NaiveDate,
+    last_date: NaiveDate,
+) -> sqlx::Result<bool> {
+    sqlx::query_scalar!(
+        r#"SELECT EXISTS (
+               SELECT FROM unnest($1::uuid[]) AS entity (id) JOIN LATERAL (
+                   SELECT FROM journal_entries
+                   WHERE entity_id = entity.id AND date > $2 AND date <= $3 AND status <> 'draft' ORDER BY date LIMIT 1
+               ) entry ON true
+           ) AS "exists!""#,
+        entity_ids,
+        date,
+        last_date,
+    )
+    .fetch_one(db)
     .await
 }
 

@@ -129,9 +129,9 @@ async fn sum_accounts(
     let [mut cash_groups, mut other_groups]: [AccountGroups; 2] = Default::default();
     for (index, ScopeAccount { id, facts, .. }) in accounts.iter().enumerate() {
         if facts.is_cash() {
-            cash_groups.add_account(*id, index as i32, false);
+            cash_groups.add_account(*id, index as i32);
         } else if !facts.is_profit_and_loss() || facts.class != CashFlowClass::Operating {
-            other_groups.add_account(*id, index as i32, false);
+            other_groups.add_account(*id, index as i32);
         }
     }
     let history = [ranges, &[DateRange { from: START_OF_BOOKS, ..get_span(ranges) }]].concat();
