@@ -67,6 +67,7 @@ fn push_group_amounts(sql: &mut QueryBuilder<Postgres>, lines: &LineSet, groupin
          FROM journal_lines WHERE journal_lines.account_id = ANY(account_ids) AND date BETWEEN "
     ));
     sql.push_bind(lines.range.from).push(" AND ").push_bind(lines.range.to);
+    lines.push_elimination(sql);
     for condition in lines.conditions.iter().filter(|condition| !is_account_field(condition.field)) {
         condition.push_sql(sql, condition.field.get_column_name());
     }

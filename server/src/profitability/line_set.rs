@@ -6,7 +6,10 @@ use sqlx::{Postgres, QueryBuilder};
 use uuid::Uuid;
 
 use super::dimension::Field;
-use crate::access::{Access, Permission};
+use crate::{
+    access::Permission, error::ApiResult, report::ReportScope, statements::has_intercompany_lines,
+    transaction::ReadTransaction,
+};
 
 /// Passes the lines whose `field` is one of `ids`.
 #[derive(Clone)]
@@ -35,11 +38,22 @@ pub struct LineSet {
     pub conditions: Vec<Condition>,
     /// Counts time postings on the first of their month, because one day's labor can be one person's cost.
     pub hides_labor_dates: bool,
+    /// Lines with one of these as their counterparty are left out, as the consolidated statements eliminate them.
+    pub eliminated_entity_ids: Vec<Uuid>,
 }
 
 impl LineSet {
-    pub fn new(access: &Access, entity_ids: Vec<Uuid>, range: DateRange, conditions: Vec<Condition>) -> Self {
-        Self { entity_ids, range, conditions, hides_labor_dates: !access.has_permission(Permission::CostRatesView) }
+    pub async fn select(
+        tx: &mut ReadTransaction,
+        scope: &ReportScope,
+        range: DateRange,
+        conditions: Vec<Condition>,
+    ) -> ApiResult<Self> {
+        let entity_ids = scope.list_entity_ids();
+        let eliminated_entity_ids =
+            if has_intercompany_lines(tx, scope).await? { entity_ids.clone() } else { Vec::new() };
+        let hides_labor_dates = !tx.access().has_permission(Permission::CostRatesView);
+        Ok(Self { entity_ids, range, conditions, hides_labor_dates, eliminated_entity_ids })
     }
 
     pub fn with_conditions(&self, conditions: impl IntoIterator<Item = Condition>) -> Self {
@@ -56,8 +70,17 @@ impl LineSet {
             _ => sql.push(" WHERE entity_id = ANY(").push_bind(self.entity_ids.clone()).push(")"),
         };
         self.push_dates(sql);
+        self.push_elimination(sql);
         for condition in &self.conditions {
             condition.push_sql(sql, condition.field.get_column_name());
+        }
+    }
+
+    /// Appends a condition for a relation with `counterparty_entity_id`.
+    pub fn push_elimination(&self, sql: &mut QueryBuilder<Postgres>) {
+        if !self.eliminated_entity_ids.is_empty() {
+            sql.push(" AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL(");
+            sql.push_bind(self.eliminated_entity_ids.clone()).push("))");
         }
     }
 

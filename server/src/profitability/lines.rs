@@ -153,7 +153,7 @@ async fn select_lines(tx: &mut ReadTransaction, selection: &Selection, query: &P
         conditions
             .push(Condition::new(Field::Account, line.accounts.iter().map(|account| account.account_id).collect()));
     }
-    Ok(LineSet::new(&tx.access(), selection.scope.list_entity_ids(), selection.range, conditions))
+    LineSet::select(tx, &selection.scope, selection.range, conditions).await
 }
 
 fn push_single_lines(

@@ -6,6 +6,7 @@
 
 mod account_sums;
 mod breakdown;
+mod consolidation;
 mod dimension;
 mod explanation;
 mod line_set;

@@ -11,14 +11,15 @@ use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::{
+    consolidation::list_consolidation_sums,
     line_set::{Condition, LineSet},
-    sums::{Grouping, Sum, sum_lines},
+    sums::{Grouping, Sum, merge_sums, sum_lines},
 };
 use crate::{
     error::ApiResult,
     fx,
     report::{Note, ReportScope},
-    statements::{Timeline, list_translation_notes},
+    statements::{ConsolidationAmount, Timeline, list_consolidation_amounts, list_translation_notes},
     transaction::ReadTransaction,
 };
 
@@ -43,6 +44,8 @@ pub struct Period {
     pub lines: LineSet,
     pub rates: Vec<MonthlyRate>,
     pub currency: Currency,
+    /// What the consolidated Profit & Loss has besides the lines, whatever the conditions.
+    pub consolidation_amounts: Vec<ConsolidationAmount>,
 }
 
 /// One period for each of `ranges`, and the notes on their translation.
@@ -64,7 +67,7 @@ pub async fn load_periods(
 
     let mut periods = Vec::new();
     for range in ranges {
-        let lines = LineSet::new(&tx.access(), scope.list_entity_ids(), *range, conditions.to_vec());
+        let lines = LineSet::select(tx, scope, *range, conditions.to_vec()).await?;
         let mut rates = Vec::new();
         if !foreign_entities.is_empty() {
             let entity_ids = foreign_entities.iter().map(|entity| entity.id).collect();
@@ -76,7 +79,8 @@ pub async fn load_periods(
                 rates.push(build_monthly_rate(&sum, month, average_rate, scope.currency));
             }
         }
-        periods.push(Period { lines, rates, currency: scope.currency });
+        let consolidation_amounts = list_consolidation_amounts(tx, scope, *range).await?;
+        periods.push(Period { lines, rates, currency: scope.currency, consolidation_amounts });
     }
     Ok((periods, list_translation_notes(scope, &translator)))
 }
@@ -101,7 +105,12 @@ impl Period {
             expense_adjustment: Decimal::ZERO,
             ..rate.clone()
         };
-        Self { lines, rates: self.rates.iter().map(clear_adjustments).collect(), currency: self.currency }
+        Self {
+            lines,
+            rates: self.rates.iter().map(clear_adjustments).collect(),
+            currency: self.currency,
+            consolidation_amounts: self.consolidation_amounts.clone(),
+        }
     }
 
     /// Ordered by entity and month.
@@ -109,6 +118,10 @@ impl Period {
         let mut sums = sum_lines(tx.db(), &self.lines, grouping, &self.rates).await?;
         if !self.rates.is_empty() {
             sums.chunk_by_mut(is_same_group).for_each(|group| self.round_group(group));
+        }
+        if !self.consolidation_amounts.is_empty() {
+            sums.extend(list_consolidation_sums(&self.consolidation_amounts, &self.lines.conditions, grouping));
+            sums = merge_sums(sums);
         }
         Ok(sums)
     }

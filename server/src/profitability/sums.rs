@@ -114,7 +114,7 @@ fn get_whole_months(range: DateRange) -> DateRange {
 }
 
 /// Sorts `sums`, and adds up those with the same keys.
-fn merge_sums(mut sums: Vec<Sum>) -> Vec<Sum> {
+pub fn merge_sums(mut sums: Vec<Sum>) -> Vec<Sum> {
     sums.sort_by_cached_key(Sum::get_key);
     sums.dedup_by(|sum, kept| {
         let is_duplicate = sum.get_key() == kept.get_key();
@@ -204,6 +204,7 @@ fn push_summary_amounts(sql: &mut QueryBuilder<Postgres>, lines: &LineSet, dimen
         .push_bind(lines.entity_ids.clone());
     sql.push(") AND dimension = ").push_bind(dimension);
     sql.push(" AND month BETWEEN ").push_bind(lines.range.from).push(" AND ").push_bind(lines.range.to);
+    lines.push_elimination(sql);
     for condition in &lines.conditions {
         condition.push_sql(sql, get_summary_column(condition.field));
     }

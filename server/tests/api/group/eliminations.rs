@@ -110,3 +110,12 @@ async fn a_breakdown_ends_with_the_elimination() {
     let report = group.get_report("entity-breakdown", &format!("line=other-current-assets:1280&{MARCH}")).await;
     assert_eq!(list_details(&report), json!({"Northgate Inc. (USD)": "1100.00", "Eliminations": "-1100.00"}));
 }
+
+#[tokio::test]
+async fn the_command_center_leaves_out_intercompany_revenue() {
+    let group = Group::start().await;
+    group.parent.post_amount("2026-06-05", BANK, SALES, "70").await;
+    post_transfer("sale", &group.parent, &group.subsidiary, "2026-06-05", "USD", "500").await.expect_status(201);
+    let command_center = group.parent.client.get("/command-center").await.expect_status(200);
+    assert_eq!(command_center["months"][11]["revenue"], "70.00");
+}

@@ -161,6 +161,25 @@ async fn matched_pairs_eliminate_to_zero() {
 }
 
 #[tokio::test]
+async fn consolidated_profitability_agrees_with_profit_and_loss() {
+    let mut group = RandomGroup::generate(31).await;
+    let books = group.entities[0].0.clone();
+    let lines = json!([
+        {"accountId": books.get_account_id(SALES).await, "debit": "700"},
+        {"accountId": books.get_account_id(BANK).await, "credit": "700"},
+    ]);
+    let adjustment = json!({"date": "2025-09-10", "memo": "Profit in stock", "lines": lines});
+    books.client.post("/consolidation-adjustments", adjustment).await.expect_status(201);
+    for dimension in ["customer", "entity"].repeat(3) {
+        let query = group.choose_query();
+        let ranking = group.get_report("profitability", &format!("dimension={dimension}&{query}")).await;
+        let statement = group.get_report("profit-and-loss", &query).await;
+        let expected = ["income", "netIncome"].map(|key| parse_total(&statement, key));
+        assert_eq!(["revenue", "margin"].map(|key| parse_total(&ranking, key)), expected, "query={query}");
+    }
+}
+
+#[tokio::test]
 async fn the_worksheet_totals_the_statements() {
     let mut group = RandomGroup::generate(21).await;
     for (view, name) in [("profit_and_loss", "profit-and-loss"), ("balance_sheet", "balance-sheet")].repeat(4) {
