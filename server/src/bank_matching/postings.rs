@@ -14,10 +14,11 @@ use crate::{
         BankAccount, build_bank_lines, get_bank_account,
         matches::{NewMatch, insert_matches},
     },
+    duties::check_second_person,
     error::{ApiError, ApiResult},
     fx::require_rate,
     http::{Amount, Memo},
-    ledger::{Dimensions, EntrySource, MAX_LINE_COUNT, NewEntry, NewLine, post_entry},
+    ledger::{Dimensions, EntrySource, MAX_LINE_COUNT, NewEntry, NewLine, PostedEntry, post_entry},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -136,8 +137,10 @@ async fn post_parts(
         movement.base_amount -= base_amount;
     }
     parts.extend(build_bank_lines(tx, &entity, account.ledger_account_id, account.currency, date, movement).await?);
-    let entry_id = post_bank_entry(tx, &entity, line, &line.description, parts).await?;
-    match_entry(tx, account, line, entry_id, other_journal_line_ids).await
+    let entry = post_bank_entry(tx, &entity, line, &line.description, parts).await?;
+    // One person chose the accounts and the amounts, as in a manual entry.
+    check_second_person(tx, entity.id, None, entry.get_total()).await?;
+    match_entry(tx, account, line, entry.id, other_journal_line_ids).await
 }
 
 pub async fn transfer_line(
@@ -173,7 +176,7 @@ pub async fn transfer_line(
     }
     let (source, target) = if line.amount.is_sign_negative() { (account, &other) } else { (&other, account) };
     let memo = format!("Transfer from {} to {}", source.name, target.name);
-    let entry_id = post_bank_entry(tx, &entity, line, &memo, lines).await?;
+    let entry_id = post_bank_entry(tx, &entity, line, &memo, lines).await?.id;
     match_entry(tx, account, line, entry_id, &[]).await
 }
 
@@ -196,10 +199,10 @@ async fn post_bank_entry(
     line: &StoredLine,
     memo: &str,
     lines: Vec<NewLine>,
-) -> ApiResult<Uuid> {
+) -> ApiResult<PostedEntry> {
     tx.access().require(Permission::JournalsPost)?;
     let entry = NewEntry::new(EntrySource::Bank, None, line.get_posting_date(entity), lines).with_memo(memo);
-    Ok(post_entry(tx, entity.id, &NewEntry { reference: line.reference.clone(), ..entry }).await?.id)
+    post_entry(tx, entity.id, &NewEntry { reference: line.reference.clone(), ..entry }).await
 }
 
 /// Matches `line` with the entry that was just posted for it.

@@ -106,3 +106,31 @@ async fn posted_entry_wins_over_a_rule() {
     bank.accept_all().await;
     assert_eq!(bank.books.get_balance(RENT).await, "2400.00");
 }
+
+#[tokio::test]
+async fn rule_is_ambiguous_while_an_older_entry_has_the_amount() {
+    let (_app, bank) = TestBank::start().await;
+    create_rule(&bank, "out").await;
+    bank.books.post_amount("2026-03-01", RENT, BANK, "2400").await;
+    bank.import_line("2026-03-15,-2400,Kestrel").await;
+    assert_eq!(bank.accept_all().await["matchedCount"], 0);
+}
+
+#[tokio::test]
+async fn entry_of_a_categorized_line_can_be_voided() {
+    let (_app, bank) = TestBank::start().await;
+    let line =
+        bank.categorize(&bank.import_line("2026-03-02,-50,Rent").await, &[(RENT, "50")]).await.expect_status(200);
+    let path = format!("/journals/{}/void", line["matchedLines"][0]["entryId"].as_str().unwrap());
+    bank.books.client.post(&path, json!({})).await.expect_status(200);
+    assert_eq!(bank.list_lines().await[0]["status"], "unmatched");
+}
+
+#[tokio::test]
+async fn split_above_the_second_person_threshold_is_refused() {
+    let (_app, bank) = TestBank::start().await;
+    let rule = json!({"version": 1, "secondPersonThreshold": "1000"});
+    bank.books.client.patch(&format!("/posting-rules/{}", bank.books.entity_id), rule).await.expect_status(200);
+    let line = bank.import_line("2026-03-02,0.01,Cent").await;
+    bank.categorize(&line, &[(SALES, "5000.01"), (RENT, "-5000")]).await.expect_error(409, "second_person_required");
+}

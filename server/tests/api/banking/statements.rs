@@ -142,3 +142,22 @@ async fn undo_rejects_an_import_with_a_matched_line() {
     let path = format!("/bank-statements/{}", get_id(&bank.get("/statements").await["items"][0]));
     bank.books.client.delete(&path).await.expect_error(409, "statement_matched");
 }
+
+#[tokio::test]
+async fn balance_brought_forward_is_not_a_deposit() {
+    let (_app, bank) = TestBank::start().await;
+    bank.import_rows(&["2026-03-01,5000.00,Balance brought forward", "2026-03-04,-5,Coffee"]).await;
+    assert_eq!(describe_lines(&bank).await, ["2026-03-04 -5.00 Coffee"]);
+}
+
+#[tokio::test]
+async fn another_currency_is_refused_under_an_ambiguous_column_name() {
+    let (_app, bank) = TestBank::start().await;
+    let files = [
+        "Buchung;Verwendungszweck;Saldo;Währung;Betrag;Währung\n25.03.2026;Miete;90,00;EUR;-10,00;EUR\n",
+        "Datum;Omschrijving;Valuta;Bedrag\n25-03-2026;Huur;EUR;-10,00\n",
+    ];
+    for file in files {
+        bank.import_file("", file).await.expect_error(422, "import_rows_invalid");
+    }
+}

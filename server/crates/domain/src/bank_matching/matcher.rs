@@ -30,7 +30,10 @@ pub fn suggest_matches(lines: &[MatchLine], candidates: &[MatchCandidate]) -> Ve
     let mut suggestions: Vec<Vec<Suggestion>> = (0..lines.len()).map(|index| matcher.suggest_direct(index)).collect();
     matcher.mark_unambiguous(&mut suggestions);
     matcher.suggest_sums(&mut suggestions);
-    suggestions.iter_mut().for_each(|line_suggestions| line_suggestions.truncate(MAX_SUGGESTION_COUNT));
+    for line_suggestions in &mut suggestions {
+        line_suggestions.sort_by_key(|suggestion| std::cmp::Reverse(suggestion.get_score()));
+        line_suggestions.truncate(MAX_SUGGESTION_COUNT);
+    }
     suggestions
 }
 
@@ -49,7 +52,6 @@ impl Matcher<'_> {
         let same_amount_indexes = self.keep_possible(line, self.index.list_by_amount(line, keywords));
         let mut suggestions: Vec<Suggestion> = (same_amount_indexes.into_iter())
             .map(|index| self.explain(line_index, vec![index], MatchReason::Amount))
-            .filter(|suggestion| suggestion.get_score() > 0 || !self.get_kind(suggestion).is_movement())
             .collect();
 
         if !suggestions.iter().any(|suggestion| suggestion.has_reason(MatchReason::Reference)) {
@@ -83,7 +85,8 @@ impl Matcher<'_> {
                 best.is_near() || best.has_reason(MatchReason::Reference)
             } else {
                 // Recording a payment that the ledger may already have would count the money twice.
-                score > 0 && !best.has_reason(MatchReason::OtherAmount) && !others.iter().any(Suggestion::is_near)
+                let has_movement = others.iter().any(|other| self.get_kind(other).is_movement());
+                score > 0 && !best.has_reason(MatchReason::OtherAmount) && !has_movement
             };
             best.is_unambiguous = has_evidence
                 && others.iter().all(|other| other.get_score() < score)
@@ -97,8 +100,8 @@ impl Matcher<'_> {
         for suggestion in suggestions.iter().flatten().filter(|suggestion| suggestion.get_score() > 0) {
             suggestion.candidate_indexes.iter().for_each(|index| is_claimed[*index] = true);
         }
-        let free_line_indexes: Vec<usize> =
-            (0..self.lines.len()).filter(|index| suggestions[*index].is_empty()).collect();
+        let is_free = |index: &usize| suggestions[*index].iter().all(|suggestion| suggestion.get_score() == 0);
+        let free_line_indexes: Vec<usize> = (0..self.lines.len()).filter(is_free).collect();
         let free_ledger_indexes: Vec<usize> = (0..self.candidates.len())
             .filter(|index| !is_claimed[*index] && self.candidates[*index].kind == MatchKind::Ledger)
             .collect();

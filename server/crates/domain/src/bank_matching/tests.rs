@@ -77,6 +77,12 @@ fn an_invoice_is_ambiguous_while_the_ledger_may_have_the_payment() {
 }
 
 #[test]
+fn an_invoice_is_ambiguous_while_an_older_ledger_line_has_its_amount() {
+    let candidates = [build_candidate(Document, 1, 500, "INV-1001", ""), build_candidate(Ledger, 2, 500, "", "")];
+    assert!(!suggest_best(build_line(28, 500, "INV-1001"), &candidates).is_unambiguous);
+}
+
+#[test]
 fn an_invoice_dated_after_the_line_is_not_suggested() {
     let candidates = [build_candidate(Document, 21, 500, "INV-1001", "")];
     assert_eq!(suggest_matches(&[build_line(20, 500, "INV-1001")], &candidates), [[]]);

@@ -5,15 +5,34 @@ use std::{collections::HashMap, hash::Hash};
 use super::StatementLine;
 use crate::parsing::text::normalize_keyword;
 
+/// Bounds the search among stored lines that have one date, amount and description.
+const MAX_COMPARED_COUNT: usize = 100;
+
 /// For each of `file_lines`, whether it is new. A stored line accounts for one file line of the same date and amount:
-/// first one with the bank's same identifier, and otherwise one with the same description.
+/// first one with the bank's same identifier, and otherwise one with the same description. Lines whose references or
+/// identifiers contradict each other are never the same.
 pub fn mark_new_lines(stored_lines: &[StatementLine], file_lines: &[StatementLine]) -> Vec<bool> {
+    let get_text_key = |line: &StatementLine| (line.date, line.amount, compact_text(&line.description));
     let mut pairing = Pairing { is_new: vec![true; file_lines.len()], is_paired: vec![false; stored_lines.len()] };
     pairing.pair_lines(stored_lines, file_lines, |line| Some((line.date, line.amount, line.external_id.clone()?)));
-    pairing.pair_lines(stored_lines, file_lines, |line| {
-        Some((line.date, line.amount, normalize_keyword(&line.description).replace(' ', "")))
-    });
+    pairing.pair_lines(stored_lines, file_lines, |line| Some((get_text_key(line), line.reference.clone()?)));
+    pairing.pair_lines(stored_lines, file_lines, |line| Some(get_text_key(line)));
     pairing.is_new
+}
+
+fn compact_text(text: &str) -> String {
+    normalize_keyword(text).replace(' ', "")
+}
+
+fn can_be_same(first: &StatementLine, second: &StatementLine) -> bool {
+    // A spreadsheet drops the leading zeros of a number.
+    let normalize_code = |code: &String| compact_text(code).trim_start_matches('0').to_owned();
+    [(&first.reference, &second.reference), (&first.external_id, &second.external_id)].into_iter().all(|codes| {
+        match codes {
+            (Some(first), Some(second)) => normalize_code(first) == normalize_code(second),
+            _ => true,
+        }
+    })
 }
 
 struct Pairing {
@@ -37,9 +56,12 @@ impl Pairing {
             }
         }
         for (line, is_new) in file_lines.iter().zip(&mut self.is_new).filter(|(_, is_new)| **is_new) {
-            if let Some(index) = get_key(line).and_then(|key| stored_indexes.get_mut(&key)?.pop()) {
+            let Some(indexes) = get_key(line).and_then(|key| stored_indexes.get_mut(&key)) else { continue };
+            if let Some(position) =
+                indexes.iter().take(MAX_COMPARED_COUNT).position(|index| can_be_same(&stored_lines[*index], line))
+            {
                 *is_new = false;
-                self.is_paired[index] = true;
+                self.is_paired[indexes.swap_remove(position)] = true;
             }
         }
     }

@@ -176,3 +176,10 @@ fn the_same_identifier_makes_a_duplicate_despite_its_description() {
     let build_identified = |text| StatementLine { external_id: Some("77".into()), ..build_line(4, dec!(5), text) };
     assert_eq!(mark_new_lines(&[build_identified("POS 1234")], &[build_identified("Coffee")]), [false]);
 }
+
+#[test]
+fn another_reference_makes_a_new_line() {
+    let build_check =
+        |number: &str| StatementLine { reference: Some(number.into()), ..build_line(4, dec!(-500), "CHECK") };
+    assert_eq!(mark_new_lines(&[build_check("1001")], &[build_check("1002"), build_check("1001")]), [true, false]);
+}

@@ -79,6 +79,11 @@ fn read_table(bytes: &[u8], options: &ReadOptions, currency: Currency) -> ApiRes
     {
         table.assign_column(index, &INDICATOR);
     }
+    if settings.mapping.is_none()
+        && let Some(index) = find_currency_column(&table)
+    {
+        table.assign_column(index, &CURRENCY);
+    }
     table.flips_signs = settings.flips_signs;
 
     // An earlier answer settles a question, but never overrides what this file's values show.
@@ -110,6 +115,20 @@ fn answer_questions(options: &ReadOptions, settings: &ImportSettings, questions:
             .or(settings.decimal_separator.filter(|_| is_asked("decimalSeparator"))),
         ..options.clone()
     }
+}
+
+/// A column of currency codes that its name alone does not settle: two columns have the name, or it is `Valuta`, which
+/// is a currency in Dutch and a date in German.
+fn find_currency_column(table: &Table) -> Option<usize> {
+    let holds_codes = |column: &&Column| {
+        let name = normalize_keyword(&column.name);
+        let mut names = CURRENCY.synonyms.split(',').map(str::trim).chain([CURRENCY.key, "valuta"]);
+        column.field().is_none()
+            && names.any(|known_name| known_name == name)
+            && table.list_rows().filter_map(|row| row.read_text(column)).any(|text| text.parse::<Currency>().is_ok())
+    };
+    let column = table.columns().iter().find(holds_codes).filter(|_| table.find_column(&CURRENCY).is_none());
+    column.map(|column| column.index)
 }
 
 /// When no amount has a sign: a column of any name, such as `Type`, that holds only debit and credit marks.

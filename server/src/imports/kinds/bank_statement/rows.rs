@@ -42,7 +42,6 @@ pub fn parse_statement(table: &Table, currency: Currency) -> Result<FileStatemen
         sign: if table.flips_signs { Decimal::NEGATIVE_ONE } else { Decimal::ONE },
         debit_sign: get_column_sign(&DEBIT),
         credit_sign: get_column_sign(&CREDIT),
-        has_closing_row: table.list_rows().any(|row| has_label(row, CLOSING_LABELS)),
         can_continue: false,
         lines: Vec::new(),
         balances: Vec::new(),
@@ -64,8 +63,6 @@ struct RowReader {
     sign: Decimal,
     debit_sign: Decimal,
     credit_sign: Decimal,
-    /// Without one, an opening balance that has an amount is the account's first deposit.
-    has_closing_row: bool,
     /// Whether the previous row was part of the last line.
     can_continue: bool,
     lines: Vec<StatementLine>,
@@ -76,7 +73,7 @@ struct RowReader {
 
 impl RowReader {
     fn read_row(&mut self, row: Row) -> Result<(), RowError> {
-        if self.is_omitted(row) {
+        if Self::is_omitted(row) {
             self.omit_row(row);
             return Ok(());
         }
@@ -144,7 +141,7 @@ impl RowReader {
     }
 
     /// Whether the row states a balance, or a line that the bank has not booked.
-    fn is_omitted(&self, row: Row) -> bool {
+    fn is_omitted(row: Row) -> bool {
         let is_unbooked = |status| is_listed(status, UNBOOKED_STATUSES);
         let is_incomplete = row.get_date(&DATE).is_err() || row.get_text(&DATE).is_some() != has_amount(row);
         let mentions_balance = || {
@@ -153,7 +150,8 @@ impl RowReader {
         };
         row.get_text(&STATUS).or(row.get_text(&DATE)).is_some_and(is_unbooked)
             || (is_incomplete && mentions_balance() && !has_unreadable_digits(row))
-            || (self.has_closing_row && (has_label(row, OPENING_LABELS) || has_label(row, CLOSING_LABELS)))
+            || has_label(row, OPENING_LABELS)
+            || has_label(row, CLOSING_LABELS)
     }
 
     fn omit_row(&mut self, row: Row) {
