@@ -24,19 +24,19 @@ interface UnusualBill {
 const UNUSUAL_BILLS: UnusualBill[] = [
   { vendorCode: 'V-HAR', reference: 'HF-21951', description: 'Crane and oversize delivery', account: 'freight', amount: 3_900, isJobWork: true },
   { vendorCode: 'V-HAR', reference: 'HF-21966', description: 'Night delivery of poles', account: 'freight', amount: 2_400, isJobWork: true },
-  { vendorCode: 'V-CIR', reference: 'CS-99020', description: 'Lighting design suite, annual renewal', account: 'software', amount: 5_400 },
+  { vendorCode: 'V-CIR', reference: 'CS-99020', description: 'Lighting design suite, annual license', account: 'software', amount: 5_400 },
 ];
 
 const EXPLANATIONS: [AccountName, string][] = [
   ['freight', 'The poles needed a crane and a night road closure. We will recharge both with the next change order.'],
-  ['software', 'Annual renewal of the design suite, at the same price as last year.'],
+  ['software', 'First annual license of the design suite, which brings most design work in house.'],
 ];
 
 const CONSOLIDATED_TARGETS: KpiSelection['items'] = [
-  { kind: 'working_capital', target: '750000' },
-  { kind: 'current_ratio', target: '2' },
-  { kind: 'days_sales_outstanding', target: '30' },
-  { kind: 'days_payables_outstanding' },
+  { source: { type: 'built_in', kind: 'working_capital' }, target: '1500000' },
+  { source: { type: 'built_in', kind: 'current_ratio' }, target: '2' },
+  { source: { type: 'built_in', kind: 'days_sales_outstanding' }, target: '30' },
+  { source: { type: 'built_in', kind: 'days_payables_outstanding' } },
 ];
 
 const FAVORITE_REPORTS = ['ProfitAndLoss', 'Profitability', 'ReceivablesAging'];

@@ -6,8 +6,8 @@ use serde::Serialize;
 use utoipa::ToSchema;
 
 use crate::{
-    access::Permission, cash_outlook::list_payments_due_soon, database::collect_column, error::ApiResult,
-    fx::require_rate, invoicing::DocumentSide, report::ReportScope, transaction::ReadTransaction,
+    access::Permission, banking::count_unmatched_lines, cash_outlook::list_payments_due_soon, database::collect_column,
+    error::ApiResult, fx::require_rate, invoicing::DocumentSide, report::ReportScope, transaction::ReadTransaction,
 };
 
 /// A field is null when the member's role cannot see its records.
@@ -19,6 +19,7 @@ pub struct Attention {
     overdue_bills: Option<AttentionTotal>,
     /// The bills and reimbursements of Upcoming obligations that are due within seven days.
     payments_due: Option<AttentionTotal>,
+    unmatched_bank_line_count: Option<i64>,
 }
 
 #[derive(Default, Serialize, ToSchema)]
@@ -34,11 +35,16 @@ pub async fn get_attention(tx: &mut ReadTransaction, scope: &ReportScope) -> Api
         let amount = scope.currency.round(amounts.iter().sum());
         payments_due = Some(AttentionTotal { count: amounts.len() as i64, amount });
     }
+    let mut unmatched_bank_line_count = None;
+    if tx.access().has_permission(Permission::ReconciliationsView) {
+        unmatched_bank_line_count = Some(count_unmatched_lines(tx, &scope.list_entity_ids()).await?.values().sum());
+    }
     Ok(Attention {
         currency: scope.currency,
         overdue_invoices: sum_overdue_documents(tx, scope, DocumentSide::Sales).await?,
         overdue_bills: sum_overdue_documents(tx, scope, DocumentSide::Purchases).await?,
         payments_due,
+        unmatched_bank_line_count,
     })
 }
 

@@ -3,18 +3,20 @@ use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     attention::{self, Attention},
+    close_health::get_current_health,
     service::{self, CommandCenter},
 };
 use crate::{
     access::{Permission, Requirement},
     error::ApiResult,
     http::{EntityQuery, OrganizationPath},
+    periods::CloseHealth,
     report::ReportScope,
     transaction::Caller,
 };
 
 pub fn register_routes(config: &mut ServiceConfig) {
-    config.service(get_command_center).service(get_attention);
+    config.service(get_command_center).service(get_attention).service(get_close_health);
 }
 
 /// Get today's key figures with their comparisons, and twelve months of trends.
@@ -33,4 +35,13 @@ async fn get_attention(caller: Caller, query: web::Query<EntityQuery>) -> ApiRes
     let mut tx = caller.read(Requirement::Membership).await?;
     let scope = ReportScope::resolve(&tx, query.entity)?;
     attention::get_attention(&mut tx, &scope).await.map(web::Json)
+}
+
+/// Get the health score of last month, or of the current one once every entity has closed last month.
+#[utoipa::path(tag = "command-center", params(OrganizationPath, EntityQuery), responses((status = 200, body = CloseHealth)))]
+#[get("/close-health")]
+async fn get_close_health(caller: Caller, query: web::Query<EntityQuery>) -> ApiResult<impl Responder> {
+    let mut tx = caller.read(Permission::ReportsView).await?;
+    let scope = ReportScope::resolve(&tx, query.entity)?;
+    get_current_health(&mut tx, &scope).await.map(web::Json)
 }

@@ -14,6 +14,7 @@ use crate::{
 pub struct CustomReportFigure {
     pub report_name: String,
     pub row_label: String,
+    pub column_label: String,
     /// The report's dates. Opened on them, it shows `value`.
     pub range: DateRange,
     /// `None` where the report's cell is empty. A percentage of 41.8 is 41.8%.
@@ -44,6 +45,7 @@ pub async fn evaluate_figure(
     Ok(row.zip(column).map(|(row, column)| CustomReportFigure {
         report_name: saved.name,
         row_label: row.label.clone(),
+        column_label: column.label.clone(),
         range,
         value: match row.get_value(&column.key) {
             Some(Cell::Number(number)) => Some(*number),

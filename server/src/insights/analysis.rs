@@ -19,6 +19,8 @@ use super::{
 };
 use crate::{database::collect_column, error::ApiResult, ledger::format_entry_number, transaction::ReadTransaction};
 
+const LABOR_ABSORBED_SENTENCE: &str = "This offsets the labor charged to jobs, so the two leave net income unchanged.";
+
 pub struct Analysis<'a> {
     figures: &'a Figures<'a>,
     line_change: LineChange,
@@ -56,7 +58,7 @@ impl Analysis<'_> {
         let LineChange { line_index, amount, base_amount, change, income_effect } = self.line_change;
         let Figures { scope, period, lines, .. } = self.figures;
         let line = &lines[line_index];
-        let wording = Wording { currency: scope.currency, range: period.range };
+        let wording = Wording { account_type: line.account_type, currency: scope.currency, range: period.range };
         let (headline, sentence) = match period.basis {
             InsightBasis::PriorPeriod => (
                 write_change_headline(&line.name, amount, base_amount),
@@ -72,6 +74,7 @@ impl Analysis<'_> {
                 ),
             ),
         };
+        let sentence = if self.figures.is_labor_absorbed(line) { LABOR_ABSORBED_SENTENCE.to_owned() } else { sentence };
         let is_of_line = |explanation: &&InsightExplanation| {
             line.accounts.iter().any(|account| account.account_id == explanation.account.id)
         };

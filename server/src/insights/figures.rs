@@ -4,9 +4,11 @@ use ledgerspan_domain::{
     calendar::{DateRange, Month},
     fx::RateTable,
     insight::calculate_income_effect,
+    report_period::is_month_end,
     translation::Translator,
 };
 use rust_decimal::Decimal;
+use uuid::Uuid;
 
 use super::{
     budget::{Budgets, load_budgets, prorate_budget},
@@ -14,6 +16,7 @@ use super::{
     period::{InsightBasis, InsightPeriod},
 };
 use crate::{
+    access::Permission,
     error::ApiResult,
     fx::load_rate_table,
     report::{Note, NoteKind, ReportScope},
@@ -33,6 +36,9 @@ pub struct Figures<'a> {
     /// Each month with its debits less credits by line index, ending with the period.
     months: Vec<(Month, Vec<Decimal>)>,
     prior_amounts: Option<Vec<Decimal>>,
+    labor_absorbed_ids: Vec<Uuid>,
+    /// The accounts that are no insights for this member and period.
+    hidden_ids: Vec<Uuid>,
 }
 
 /// Positive on the account's normal side.
@@ -77,7 +83,33 @@ pub async fn load_figures<'a>(
         notes.extend(loaded.describe_missing_entities(scope, period.month));
         budgets = Some(loaded);
     }
-    Ok(Figures { scope, period, lines: books.lines, rate_table, budgets, notes, months, prior_amounts })
+    let labor_absorbed_ids = list_role_account_ids(tx, scope, &["labor_absorbed"]).await?;
+    // Without the permission, time postings count by whole months, which cannot be compared with a part of one.
+    let mut hidden_ids = Vec::new();
+    if !is_month_end(period.range.to) && !tx.access().has_permission(Permission::CostRatesView) {
+        hidden_ids = list_role_account_ids(tx, scope, &["job_labor", "labor_absorbed"]).await?;
+    }
+    Ok(Figures {
+        scope,
+        period,
+        lines: books.lines,
+        rate_table,
+        budgets,
+        notes,
+        months,
+        prior_amounts,
+        labor_absorbed_ids,
+        hidden_ids,
+    })
+}
+
+async fn list_role_account_ids(tx: &mut ReadTransaction, scope: &ReportScope, roles: &[&str]) -> ApiResult<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT id FROM accounts WHERE entity_id = ANY($1) AND system_role = ANY($2)",
+        &scope.list_entity_ids(),
+        roles as _,
+    );
+    Ok(query.fetch_all(tx.db()).await?)
 }
 
 impl Figures<'_> {
@@ -92,11 +124,19 @@ impl Figures<'_> {
         self.months.iter().any(|(month, amounts)| *month == earlier_month && !amounts.iter().all(Decimal::is_zero))
     }
 
+    pub fn is_labor_absorbed(&self, line: &Line) -> bool {
+        line.accounts.iter().all(|account| self.labor_absorbed_ids.contains(&account.account_id))
+    }
+
     pub fn list_changes(&self) -> impl Iterator<Item = LineChange> {
-        // A line that the consolidation calculates has no account to explain.
-        let is_explained = |line: &Line| line.account_type.is_profit_and_loss() && !line.accounts.is_empty();
-        let indexes = (0..self.lines.len()).filter(move |index| is_explained(&self.lines[*index]));
+        let indexes = (0..self.lines.len()).filter(|index| self.is_explained(&self.lines[*index]));
         indexes.map(|line_index| self.get_change(line_index))
+    }
+
+    /// A line that the consolidation calculates has no account to explain.
+    fn is_explained(&self, line: &Line) -> bool {
+        let is_hidden = line.accounts.iter().any(|account| self.hidden_ids.contains(&account.account_id));
+        line.account_type.is_profit_and_loss() && !line.accounts.is_empty() && !is_hidden
     }
 
     fn get_change(&self, line_index: usize) -> LineChange {

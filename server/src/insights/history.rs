@@ -1,4 +1,5 @@
 //! Whether a contributor that appears in only one of the compared ranges has posted to the account at other times.
+//! A customer or vendor with activity on any account is not new.
 
 use chrono::{Days, Months};
 use ledgerspan_domain::{
@@ -13,7 +14,7 @@ use super::figures::Figures;
 use crate::{error::ApiResult, transaction::ReadTransaction};
 
 const HISTORY_LENGTH: Months = Months::new(12);
-/// Vendors and memos have no index. After this many lines without a match, the subject is assumed to have history,
+/// Lines have no index by vendor or memo. After this many lines without a match, the subject is assumed to have history,
 /// so that nothing is called new or a one-off without proof.
 const MAX_SCANNED_LINE_COUNT: i64 = 300;
 
@@ -71,15 +72,15 @@ async fn run_probes(tx: &mut ReadTransaction, probes: &[Probe<'_>]) -> ApiResult
     let query = sqlx::query_scalar!(
         r#"SELECT CASE field
                WHEN 'customer' THEN EXISTS (
-                   SELECT FROM journal_lines WHERE customer_id = ANY(record_ids) AND account_id = ANY(account_ids)
-                       AND date BETWEEN start_date AND end_date)
+                   SELECT FROM journal_lines WHERE customer_id = ANY(record_ids) AND date BETWEEN start_date AND end_date)
                WHEN 'job' THEN EXISTS (
                    SELECT FROM journal_lines WHERE job_id = ANY(record_ids) AND account_id = ANY(account_ids)
                        AND date BETWEEN start_date AND end_date)
                WHEN 'product' THEN EXISTS (
                    SELECT FROM journal_lines WHERE product_id = ANY(record_ids) AND account_id = ANY(account_ids)
                        AND date BETWEEN start_date AND end_date)
-               ELSE EXISTS (
+               ELSE EXISTS (SELECT FROM documents WHERE party_id = ANY(record_ids) AND date BETWEEN start_date AND end_date)
+               OR EXISTS (
                    SELECT FROM (
                        SELECT entry_id, memo, row_number() OVER () AS number FROM journal_lines
                        WHERE account_id = ANY(account_ids) AND date BETWEEN start_date AND end_date LIMIT $2

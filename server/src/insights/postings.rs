@@ -101,31 +101,26 @@ impl LineRow {
     }
 }
 
-/// Selects the lines that the statements' loader sums: none between two entities of the scope, and without the cost
-/// rate permission, the time postings of the whole month.
+/// Leaves out the lines between two entities of the scope, which the statements eliminate.
 async fn list_rows(tx: &mut ReadTransaction, figures: &Figures<'_>, account_ids: &[Uuid]) -> ApiResult<Vec<LineRow>> {
     let ranges = figures.period.list_compared_ranges();
     let query = sqlx::query_as!(
         LineRow,
         r#"SELECT selected.number::integer - 1 AS "account_index!", entry_id AS "entry_id?", entry_number, line.date,
                   coalesce(line.memo, entry.memo) AS memo, line.currency AS "currency: Currency", amount, base_amount,
-                  party_id, customer_id, job_id, product_id, $5 AND source = 'time' AS "is_masked!"
+                  party_id, customer_id, job_id, product_id, $4 AND source = 'time' AS "is_masked!"
            FROM unnest($1::uuid[]) WITH ORDINALITY selected (account_id, number)
-           JOIN accounts account ON account.id = selected.account_id
-           CROSS JOIN unnest($2::date[], $3::date[], $4::date[]) AS part (start_date, end_date, month_end)
+           CROSS JOIN unnest($2::date[], $3::date[]) AS part (start_date, end_date)
            CROSS JOIN LATERAL (
                SELECT * FROM journal_lines
-               WHERE account_id = account.id AND date BETWEEN start_date
-                   AND CASE WHEN $5 AND system_role IN ('job_labor', 'labor_absorbed') THEN month_end ELSE end_date END
-                   AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL($6))
+               WHERE account_id = selected.account_id AND date BETWEEN start_date AND end_date
+                   AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL($5))
                OFFSET 0
            ) line
-           CROSS JOIN LATERAL (SELECT memo, party_id, source FROM journal_entries WHERE id = line.entry_id LIMIT 1) entry
-           WHERE line.date <= end_date OR source = 'time'"#,
+           CROSS JOIN LATERAL (SELECT memo, party_id, source FROM journal_entries WHERE id = line.entry_id LIMIT 1) entry"#,
         account_ids,
         &collect_column(&ranges, |range| range.from),
         &collect_column(&ranges, |range| range.to),
-        &collect_column(&ranges, |range| Month::containing(range.to).last_day()),
         !tx.access().has_permission(Permission::CostRatesView),
         &figures.scope.list_entity_ids(),
     );

@@ -1,6 +1,7 @@
 //! The built-in KPIs, calculated from the subtotals of the Balance Sheet and Profit & Loss.
 
 use ledgerspan_domain::{
+    account::AccountSubtype,
     calendar::{DateRange, Month},
     currency::Currency,
     kpi::{
@@ -40,6 +41,12 @@ pub struct MonthFigures {
     cost_of_sales: Decimal,
 }
 
+impl MonthFigures {
+    fn has_amounts(&self) -> bool {
+        ![self.current_assets, self.current_liabilities, self.revenue, self.cost_of_sales].iter().all(Decimal::is_zero)
+    }
+}
+
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
 pub enum KpiStatement {
@@ -68,20 +75,12 @@ pub async fn load_months(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiRe
     let first_month = Month::containing(scope.today).add_months(-((TREND_MONTH_COUNT + WINDOW_MONTH_COUNT) as i32));
     let span = DateRange { from: first_month.first_day(), to: scope.today };
     let ranges = split_range(span, Interval::Month, scope.fiscal_start_month);
-    let inventory_ids = sqlx::query_scalar!(
-        "SELECT id FROM accounts WHERE entity_id = ANY($1) AND subtype = 'inventory'",
-        &scope.list_entity_ids()
-    )
-    .fetch_all(tx.db())
-    .await?;
-
     let lines = load_lines(tx, scope).await?;
     let is_current =
         |line: &Line| CURRENT_ASSETS.contains(&line.section) || CURRENT_LIABILITIES.contains(&line.section);
     let selections =
         [Selection::for_income(&lines, ranges.clone()), Selection::for_balances(&lines, ranges.clone(), is_current)];
     let books = load_books(tx, scope, lines, &selections).await?;
-    let is_inventory = |line: &Line| line.accounts.iter().any(|account| inventory_ids.contains(&account.account_id));
 
     let mut translator = books.create_translator();
     let mut months = Vec::new();
@@ -89,7 +88,8 @@ pub async fn load_months(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiRe
         let balances = books.sum_net_assets(&mut translator, range.to)?;
         let income = books.sum_income(&mut translator, range)?;
         let sum_balances = |sections: &[Section]| sections.iter().map(|part| books.sum_section(&balances, *part)).sum();
-        let inventory_balances = books.lines.iter().zip(&balances).filter(|(line, _)| is_inventory(line));
+        let inventory_balances =
+            books.lines.iter().zip(&balances).filter(|(line, _)| line.subtype == AccountSubtype::Inventory);
         months.push(MonthFigures {
             range,
             cash: books.sum_section(&balances, Section::Cash),
@@ -108,7 +108,10 @@ pub async fn load_months(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiRe
 /// The KPI at the end of the last of `months`.
 pub fn measure_kpi(kind: KpiKind, months: &[MonthFigures], currency: Currency) -> Measurement {
     let last_index = months.len() - 1;
-    let (last, window) = (&months[last_index], &months[months.len() - WINDOW_MONTH_COUNT..]);
+    // A window opens no earlier than the first month end of the books, since the time before it is not in them.
+    let first_index = months.iter().position(MonthFigures::has_amounts).unwrap_or(last_index);
+    let get_opening_index = |closing_index: usize| first_index.max(closing_index - WINDOW_MONTH_COUNT);
+    let (last, window) = (&months[last_index], &months[last_index.min(get_opening_index(last_index) + 1)..]);
     let window_range = DateRange { from: window[0].range.from, to: last.range.to };
     let day_count = (window_range.to - window_range.from).num_days() + 1;
     let build_balance = |label, month: &MonthFigures, amount| KpiInput {
@@ -147,8 +150,12 @@ pub fn measure_kpi(kind: KpiKind, months: &[MonthFigures], currency: Currency) -
         KpiKind::Burn | KpiKind::Runway => {
             // A part of a month would make burn swing with each payroll.
             let closing_index = if is_month_end(last.range.to) { last_index } else { last_index - 1 };
-            let (opening, closing) = (&months[closing_index - WINDOW_MONTH_COUNT], &months[closing_index]);
-            let burn = calculate_monthly_burn(opening.cash, closing.cash, WINDOW_MONTH_COUNT as i32);
+            let opening_index = get_opening_index(closing_index);
+            if opening_index >= closing_index {
+                return Measurement::default();
+            }
+            let (opening, closing) = (&months[opening_index], &months[closing_index]);
+            let burn = calculate_monthly_burn(opening.cash, closing.cash, (closing_index - opening_index) as i32);
             let mut inputs = Vec::from([opening, closing].map(|month| build_balance("Cash", month, month.cash)));
             if kind == KpiKind::Burn {
                 return Measurement { value: Some(currency.round(burn)), inputs };
@@ -157,7 +164,7 @@ pub fn measure_kpi(kind: KpiKind, months: &[MonthFigures], currency: Currency) -
             (calculate_runway(last.cash, burn), inputs)
         }
         KpiKind::InventoryTurns => {
-            let opening = &months[last_index - WINDOW_MONTH_COUNT];
+            let opening = &months[get_opening_index(last_index)];
             let costs = build_activity("Cost of sales", |month| month.cost_of_sales);
             let value = calculate_inventory_turns(costs.amount, opening.inventory, last.inventory, day_count);
             let balances = [opening, last].map(|month| build_balance("Inventory", month, month.inventory));

@@ -11,7 +11,7 @@ use uuid::Uuid;
 use crate::{
     access::Access,
     error::{ApiError, ApiResult},
-    http::{Amount, EntityScope},
+    http::{Amount, Code, EntityScope},
 };
 
 const MAX_KPI_COUNT: usize = 12;
@@ -30,9 +30,25 @@ pub enum KpiKind {
     InventoryTurns,
 }
 
+#[derive(Clone, PartialEq, Serialize, Deserialize, ToSchema)]
+#[serde(tag = "type", rename_all = "snake_case")]
+pub enum KpiSource {
+    BuiltIn {
+        kind: KpiKind,
+    },
+    /// A cell of a custom report, over the dates that the report opens on.
+    #[serde(rename_all = "camelCase")]
+    Custom {
+        report_id: Uuid,
+        row_key: String,
+        column_key: String,
+    },
+}
+
 #[derive(Serialize, Deserialize)]
 pub struct StoredKpi {
-    pub kind: KpiKind,
+    pub source: KpiSource,
+    pub is_lower_better: bool,
     /// By entity ID, or for the group by organization ID.
     targets: BTreeMap<Uuid, Decimal>,
 }
@@ -44,10 +60,25 @@ pub struct KpiSelection {
 }
 
 #[derive(Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
 pub struct KpiChoice {
-    kind: KpiKind,
+    source: KpiSource,
     /// For the request's `entity`, in the KPI's unit.
     target: Option<Amount>,
+    /// Makes the target a ceiling instead of a floor. The default is that of the KPI's kind.
+    is_lower_better: Option<bool>,
+}
+
+impl KpiSource {
+    fn is_lower_better_by_default(&self) -> bool {
+        use KpiKind::{Burn, DaysPayablesOutstanding, DaysSalesOutstanding};
+        matches!(self, Self::BuiltIn { kind: Burn | DaysPayablesOutstanding | DaysSalesOutstanding })
+    }
+
+    fn has_valid_keys(&self) -> bool {
+        let Self::Custom { row_key, column_key, .. } = self else { return true };
+        [row_key, column_key].into_iter().all(|key| key.parse::<Code>().is_ok())
+    }
 }
 
 impl StoredKpi {
@@ -70,7 +101,11 @@ pub async fn load_selection(db: &mut PgConnection, access: &Access) -> ApiResult
         access.organization_id,
         access.user_id,
     );
-    let defaults = DEFAULT_KINDS.map(|kind| StoredKpi { kind, targets: BTreeMap::new() });
+    let defaults = DEFAULT_KINDS.map(|kind| KpiSource::BuiltIn { kind }).map(|source| StoredKpi {
+        is_lower_better: source.is_lower_better_by_default(),
+        source,
+        targets: BTreeMap::new(),
+    });
     Ok(query.fetch_optional(db).await?.flatten().map_or(Vec::from(defaults), |kpis| kpis.0))
 }
 
@@ -95,11 +130,12 @@ pub async fn store_selection(
     let stored = load_selection(&mut db, access).await?;
     let target_key = get_target_key(access, scope);
     let build_kpi = |choice: &KpiChoice| {
-        let previous = stored.iter().find(|kpi| kpi.kind == choice.kind);
+        let previous = stored.iter().find(|kpi| kpi.source == choice.source);
         let mut targets = previous.map(|kpi| kpi.targets.clone()).unwrap_or_default();
         targets.remove(&target_key);
         targets.extend(choice.target.map(|target| (target_key, *target)));
-        StoredKpi { kind: choice.kind, targets }
+        let is_lower_better = choice.is_lower_better.unwrap_or(choice.source.is_lower_better_by_default());
+        StoredKpi { source: choice.source.clone(), is_lower_better, targets }
     };
     sqlx::query!(
         "UPDATE member_preferences SET kpis = $3 WHERE organization_id = $1 AND user_id = $2",
@@ -116,8 +152,11 @@ fn check_selection(KpiSelection { items }: &KpiSelection) -> ApiResult<()> {
     if items.len() > MAX_KPI_COUNT {
         return Err(ApiError::invalid_field("items", format!("Choose at most {MAX_KPI_COUNT} KPIs.")));
     }
-    if items.iter().enumerate().any(|(index, item)| items[..index].iter().any(|other| other.kind == item.kind)) {
+    if items.iter().enumerate().any(|(index, item)| items[..index].iter().any(|other| other.source == item.source)) {
         return Err(ApiError::invalid_field("items", "Choose each KPI only once."));
+    }
+    if !items.iter().all(|item| item.source.has_valid_keys()) {
+        return Err(ApiError::invalid_field("items", "Choose a row and a column of the report."));
     }
     Ok(())
 }

@@ -43,3 +43,21 @@ async fn the_setup_checklist_follows_the_records() {
         json!({"hasBankAccount": true, "hasJournal": false, "hasInvoice": true, "hasBill": false, "hasTeam": false});
     assert_eq!(fixture.books.client.get("/command-center").await.expect_status(200)["setup"], expected);
 }
+
+#[tokio::test]
+async fn close_health_equals_the_checklist_that_it_opens() {
+    let (_app, _, books) = start_with_rent_rise().await;
+    books.create_draft("2026-05-20", crate::support::books::build_lines(RENT, BANK, "10")).await;
+    let health = books.client.get("/close-health").await.expect_status(200);
+    let path = format!("/periods/2026-05/readiness?entity={}", books.entity_id);
+    let readiness = books.client.get(&path).await.expect_status(200);
+    assert_eq!(json!([health["month"], health["isReady"]]), json!(["2026-05", false]));
+    assert_eq!(health["percent"], readiness["health"]["percent"]);
+}
+
+#[tokio::test]
+async fn close_health_moves_on_once_last_month_is_closed() {
+    let (_app, _, books) = start_with_rent_rise().await;
+    books.close_month("2026-05").await;
+    assert_eq!(books.client.get("/close-health").await.expect_status(200)["month"], "2026-06");
+}

@@ -112,3 +112,15 @@ async fn a_month_without_a_budget_has_no_variances() {
     let page = list_insights(&books.client, "basis=budget").await;
     assert_eq!(json!([page["hasBase"], page["items"]]), json!([false, []]));
 }
+
+#[tokio::test]
+async fn a_viewer_has_no_labor_insight_for_a_part_of_a_month() {
+    let (app, organization, books) = start_books().await;
+    let job_id = books.create("/jobs", json!({"name": "Lakeside"})).await;
+    let entry = json!({"jobId": job_id, "date": "2026-06-22", "hours": "8", "costRate": "400"});
+    books.client.post("/time", entry).await.expect_status(201);
+    app.add_member(&organization, "viewer").await;
+    app.clock.advance(TimeDelta::days(10));
+    let viewer = app.sign_in_to(&organization, "viewer@example.com").await;
+    assert_eq!(list_insights(&viewer, "").await["items"], json!([]));
+}

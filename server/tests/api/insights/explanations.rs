@@ -23,7 +23,7 @@ async fn the_report_has_the_explanation_after_the_sentence() {
     let report = books.client.get("/reports/insights").await.expect_status(200);
     assert_eq!(
         report["rows"][0]["values"]["commentary"],
-        "No single customer, vendor, job or product explains the rise. owner@example.com: Second floor added."
+        "No single customer, vendor, job or product explains it. owner@example.com: Second floor added."
     );
 }
 

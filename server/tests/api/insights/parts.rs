@@ -20,7 +20,7 @@ fn parse_amount(value: &Value) -> Decimal {
 async fn a_first_bill_names_a_new_vendor() {
     let fixture = InvoicingFixture::start().await;
     fixture.post_document("bills", "6300", json!({"date": "2026-06-10"})).await;
-    let expected = "The rise comes from Kestrel Properties (+$6,300, a new vendor).";
+    let expected = "Driven by Kestrel Properties (a new vendor, $6,300).";
     assert_eq!(get_first_sentence(&fixture.books.client).await, expected);
 }
 
@@ -29,7 +29,7 @@ async fn a_customer_of_earlier_months_is_not_new() {
     let fixture = InvoicingFixture::start().await;
     fixture.post_invoice("100", json!({"date": "2026-01-10"})).await;
     fixture.post_invoice("900", json!({"date": "2026-06-10"})).await;
-    assert_eq!(get_first_sentence(&fixture.books.client).await, "The rise comes from Alder Clinics (+$900).");
+    assert_eq!(get_first_sentence(&fixture.books.client).await, "Driven by Alder Clinics (up $900).");
 }
 
 #[tokio::test]
@@ -40,7 +40,7 @@ async fn memos_tell_a_one_off_from_a_stopped_cost() {
     post_rent(&books, "2026-06-09", "Lease break fee", "4000").await;
     assert_eq!(
         get_first_sentence(&books.client).await,
-        "The rise comes from “Lease break fee” (+$4,000, a one-off), partly offset by “Storage unit” (−$700, nothing in June)."
+        "Driven by “Lease break fee” (a one-off of $4,000), partly offset by “Storage unit” (down $700, nothing in June)."
     );
 }
 

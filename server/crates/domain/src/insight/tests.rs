@@ -37,9 +37,9 @@ fn sum_change<'a>(postings: impl IntoIterator<Item = &'a Posting>) -> Decimal {
     postings.into_iter().map(|posting| if posting.is_prior { -posting.amount } else { posting.amount }).sum()
 }
 
-fn create_wording(last_day: &str) -> Wording {
+fn create_wording(account_type: AccountType, last_day: &str) -> Wording {
     let range = DateRange { from: "2026-06-01".parse().unwrap(), to: last_day.parse().unwrap() };
-    Wording { currency: Currency::USD, range }
+    Wording { account_type, currency: Currency::USD, range }
 }
 
 fn analyze_postings(account_type: AccountType, postings: &[Posting], history: History) -> Breakdown {
@@ -52,7 +52,7 @@ fn analyze_postings(account_type: AccountType, postings: &[Posting], history: Hi
 
 fn write_sentence(account_type: AccountType, postings: &[Posting], history: History) -> String {
     let breakdown = analyze_postings(account_type, postings, history);
-    create_wording("2026-06-30").describe_change(sum_change(postings), &breakdown)
+    create_wording(account_type, "2026-06-30").describe_change(sum_change(postings), &breakdown)
 }
 
 #[test]
@@ -98,8 +98,8 @@ fn a_sentence_names_the_leaders_before_the_offset() {
     ];
     assert_eq!(
         write_sentence(AccountType::Income, &postings, NO_OTHER_POSTINGS),
-        "The rise comes from Alder Clinics (+$15,000) and Juniper Schools (+$6,500, a new customer), partly offset by \
-         Corvo Logistics (−$2,100)."
+        "Driven by Alder Clinics (up $15,000) and Juniper Schools (a new customer, $6,500), partly offset by \
+         Corvo Logistics (down $2,100)."
     );
 }
 
@@ -112,7 +112,7 @@ fn a_vendor_is_named_with_the_job_that_it_worked_on() {
     ];
     assert_eq!(
         write_sentence(AccountType::Expense, &postings, NO_OTHER_POSTINGS),
-        "The rise comes from Harbor Freightways (+$6,300, on the Lakeside job)."
+        "Driven by Harbor Freightways (up $6,300 on the Lakeside job)."
     );
 }
 
@@ -121,7 +121,7 @@ fn a_single_prior_transaction_without_history_is_a_one_off() {
     let postings = [create_prior_posting(Description, "Trade show", dec!(11000))];
     assert_eq!(
         write_sentence(AccountType::Expense, &postings, NO_OTHER_POSTINGS),
-        "The fall comes from “Trade show” (−$11,000, a one-off in May)."
+        "Driven by “Trade show” (a one-off of $11,000 in May)."
     );
 }
 
@@ -130,7 +130,7 @@ fn a_regular_customer_without_postings_has_stopped() {
     let postings = [create_prior_posting(Customer, "Tallis Retail", dec!(4000))];
     assert_eq!(
         write_sentence(AccountType::Income, &postings, History { has_earlier_postings: true, ..NO_OTHER_POSTINGS }),
-        "The fall comes from Tallis Retail (−$4,000, nothing in June)."
+        "Driven by Tallis Retail (down $4,000, nothing in June)."
     );
 }
 
@@ -158,7 +158,7 @@ fn the_same_foreign_amount_at_a_higher_rate_is_a_currency_effect() {
         .map(|posting| Posting { currency: Currency::EUR, currency_amount: dec!(1000), ..posting });
     assert_eq!(
         write_sentence(AccountType::Expense, &postings, NO_OTHER_POSTINGS),
-        "The rise comes from exchange rates (+$200)."
+        "Driven by exchange rates (up $200)."
     );
 }
 
@@ -170,9 +170,13 @@ fn a_variance_to_date_states_the_budget_of_the_whole_month() {
         NO_OTHER_POSTINGS,
     );
     assert_eq!(
-        create_wording("2026-06-10").describe_variance(dec!(2400), dec!(1000), dec!(3000), &breakdown),
-        "$2,400 was booked against $1,000 budgeted to date ($3,000 for the month), all of it from “Renewal” ($2,400, a \
-         one-off)."
+        create_wording(AccountType::Expense, "2026-06-10").describe_variance(
+            dec!(2400),
+            dec!(1000),
+            dec!(3000),
+            &breakdown
+        ),
+        "$2,400 was booked against $1,000 budgeted to date ($3,000 for the month), all of it a one-off, “Renewal”."
     );
 }
 

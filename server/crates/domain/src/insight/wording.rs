@@ -5,6 +5,7 @@ use rust_decimal::{Decimal, dec};
 
 use super::{Breakdown, Contributor, Pattern, Subject, SubjectKind};
 use crate::{
+    account::AccountType,
     calendar::{DateRange, Month},
     currency::{Currency, group_digits, round_decimal},
     percentage::calculate_change_percent,
@@ -42,8 +43,9 @@ fn format_percent(percent: Decimal) -> String {
     format!("{}%", group_digits(round_decimal(percent.abs(), 0)))
 }
 
-/// Writes the sentences of one month, or of a month to date.
+/// Writes the sentences of one account for a month, or for a month to date.
 pub struct Wording {
+    pub account_type: AccountType,
     pub currency: Currency,
     pub range: DateRange,
 }
@@ -55,29 +57,29 @@ struct Driver {
 }
 
 impl Wording {
-    /// As in "The rise comes mainly from Alder Clinics (+$15,000), partly offset by Corvo Logistics (−$2,100)."
+    /// As in "Mainly driven by Alder Clinics (up $15,000), partly offset by Corvo Logistics (down $2,100)."
     pub fn describe_change(&self, change: Decimal, breakdown: &Breakdown) -> String {
         if change.is_zero() {
             return "Both periods have the same total.".to_owned();
         }
-        let noun = if change < Decimal::ZERO { "fall" } else { "rise" };
         let (mut leaders, offsets): (Vec<Driver>, Vec<Driver>) = (self.list_drivers(breakdown).into_iter())
             .filter(|driver| driver.change.abs() >= change.abs() * MIN_NAMED_SHARE)
             .partition(|driver| driver.change.is_sign_negative() == change.is_sign_negative());
         let offset = offsets.first();
         leaders.truncate(MAX_NAMED_DRIVER_COUNT - usize::from(offset.is_some()));
+        if leaders.is_empty() {
+            return "No single customer, vendor, job or product explains it.".to_owned();
+        }
 
-        let leading_change = leaders.iter().map(|driver| driver.change).sum::<Decimal>().abs();
-        let names = join_phrases(leaders.into_iter().map(|driver| driver.phrase).collect());
-        let clause = match leading_change {
-            _ if names.is_empty() => return format!("No single customer, vendor, job or product explains the {noun}."),
-            amount if amount >= change.abs() * WHOLE_SHARE => format!("The {noun} comes from {names}"),
-            amount if amount >= change.abs() * MAIN_SHARE => format!("The {noun} comes mainly from {names}"),
-            _ => format!("The {noun} is spread widely, led by {names}"),
+        let opening = match leaders.iter().map(|driver| driver.change).sum::<Decimal>().abs() {
+            amount if amount >= change.abs() * WHOLE_SHARE => "Driven by",
+            amount if amount >= change.abs() * MAIN_SHARE => "Mainly driven by",
+            _ => "Spread widely, led by",
         };
+        let names = join_phrases(leaders.into_iter().map(|driver| driver.phrase).collect());
         match offset {
-            Some(offset) => format!("{clause}, partly offset by {}.", offset.phrase),
-            None => format!("{clause}."),
+            Some(offset) => format!("{opening} {names}, partly offset by {}.", offset.phrase),
+            None => format!("{opening} {names}."),
         }
     }
 
@@ -99,11 +101,13 @@ impl Wording {
         let phrases: Vec<String> = (breakdown.contributors.iter().filter(is_named).take(MAX_NAMED_DRIVER_COUNT - 1))
             .map(|contributor| self.describe_contributor(contributor, self.format_money(contributor.amount)))
             .collect();
-        let is_whole = matches!(&breakdown.contributors[..], [only] if only.amount == amount);
-        let sources = match join_phrases(phrases) {
-            names if names.is_empty() || amount.is_zero() => String::new(),
-            names if is_whole => format!(", all of it from {names}"),
-            names => format!(", led by {names}"),
+        let sources = match &breakdown.contributors[..] {
+            _ if phrases.is_empty() || amount.is_zero() => String::new(),
+            [only] if only.amount == amount && only.pattern == Some(Pattern::OneOff) => {
+                format!(", all of it a one-off, {}", self.name_subject(&only.subject))
+            }
+            [only] if only.amount == amount => format!(", all of it from {}", self.name_subject(&only.subject)),
+            _ => format!(", led by {}", join_phrases(phrases)),
         };
         format!("{booked} was booked {plan}{sources}.")
     }
@@ -122,29 +126,40 @@ impl Wording {
         drivers
     }
 
-    fn describe_contributor(&self, contributor: &Contributor, amount_text: String) -> String {
-        let note = self.describe_pattern(contributor).or_else(|| contributor.focus.as_deref().map(describe_focus));
-        let details: Vec<String> = [amount_text].into_iter().chain(note).collect();
-        format!("{} ({})", name_subject(&contributor.subject), details.join(", "))
-    }
-
-    fn describe_pattern(&self, contributor: &Contributor) -> Option<String> {
+    /// `figure` is what to say of a contributor that has no pattern of its own.
+    fn describe_contributor(&self, contributor: &Contributor, figure: String) -> String {
         let month = Month::containing(self.range.to);
         let [name, prior_name] = [month, month.add_months(-1)].map(|month| month.first_day().format("%B").to_string());
-        Some(match (contributor.pattern?, contributor.subject.kind) {
-            (Pattern::New, SubjectKind::Customer) => "a new customer".to_owned(),
-            (Pattern::New, SubjectKind::Vendor) => "a new vendor".to_owned(),
-            (Pattern::New, _) => format!("new in {name}"),
-            (Pattern::OneOff, _) if contributor.amount.is_zero() => format!("a one-off in {prior_name}"),
-            (Pattern::OneOff, _) => "a one-off".to_owned(),
-            (Pattern::Stopped, _) if is_month_end(self.range.to) => format!("nothing in {name}"),
-            (Pattern::Stopped, _) => format!("nothing yet in {name}"),
-            (Pattern::Resumed, _) => return None,
-        })
+        let (amount, prior_amount) =
+            (self.format_money(contributor.amount), self.format_money(contributor.prior_amount));
+        let details = match (contributor.pattern, contributor.subject.kind, &contributor.focus) {
+            (Some(Pattern::New), SubjectKind::Customer, _) => format!("a new customer, {amount}"),
+            (Some(Pattern::New), SubjectKind::Vendor, _) => format!("a new vendor, {amount}"),
+            (Some(Pattern::New), ..) => format!("new in {name}, {amount}"),
+            (Some(Pattern::OneOff), ..) if contributor.amount.is_zero() => {
+                format!("a one-off of {prior_amount} in {prior_name}")
+            }
+            (Some(Pattern::OneOff), ..) => format!("a one-off of {amount}"),
+            (Some(Pattern::Stopped), ..) if is_month_end(self.range.to) => format!("{figure}, nothing in {name}"),
+            (Some(Pattern::Stopped), ..) => format!("{figure}, nothing yet in {name}"),
+            (.., Some(focus)) if focus.kind == SubjectKind::Job => format!("{figure} on {}", self.name_subject(focus)),
+            (.., Some(focus)) => format!("{figure}, mostly {}", focus.name),
+            (.., None) => figure,
+        };
+        format!("{} ({details})", self.name_subject(&contributor.subject))
+    }
+
+    fn name_subject(&self, subject: &Subject) -> String {
+        match subject.kind {
+            SubjectKind::Customer if self.account_type == AccountType::Expense => format!("costs for {}", subject.name),
+            SubjectKind::Job => format!("the {} job", subject.name),
+            SubjectKind::Description => format!("“{}”", subject.name),
+            _ => subject.name.clone(),
+        }
     }
 
     fn format_change(&self, change: Decimal) -> String {
-        format!("{}{}", if change > Decimal::ZERO { "+" } else { "" }, self.format_money(change))
+        format!("{} {}", if change < Decimal::ZERO { "down" } else { "up" }, self.format_money(change.abs()))
     }
 
     fn format_money(&self, amount: Decimal) -> String {
@@ -159,18 +174,6 @@ impl Wording {
         };
         format!("{}{prefix}{}", if amount < Decimal::ZERO { "−" } else { "" }, group_digits(digits))
     }
-}
-
-fn name_subject(subject: &Subject) -> String {
-    match subject.kind {
-        SubjectKind::Job => format!("the {} job", subject.name),
-        SubjectKind::Description => format!("“{}”", subject.name),
-        _ => subject.name.clone(),
-    }
-}
-
-fn describe_focus(focus: &Subject) -> String {
-    format!("{} {}", if focus.kind == SubjectKind::Job { "on" } else { "mostly" }, name_subject(focus))
 }
 
 fn join_phrases(mut phrases: Vec<String>) -> String {

@@ -19,8 +19,9 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("delete_insight_explanation", &[Accountant]).after("create_insight_explanation").on_own_record(),
 
         Row::new("get_attention", ALL_ROLES),
+        Row::new("get_close_health", &[Accountant, Viewer]),
         Row::new("list_kpis", &[Accountant, Viewer]),
-        Row::new("update_kpis", &[Accountant, Viewer]).with_body(json!({"items": [{"kind": "burn"}]})).without_event(),
+        Row::new("update_kpis", &[Accountant, Viewer]).with_body(json!({"items": []})).without_event(),
         Row::new("get_preferences", ALL_ROLES).organization_wide(),
         Row::new("update_preferences", ALL_ROLES).organization_wide().without_event(),
         Row::new("search_records", ALL_ROLES).with_query(json!({"text": "rent"})),
