@@ -48,8 +48,9 @@ export function useItemCheck(part: DefinitionPart, key: string) {
   return async (definition: CustomReportDefinition) => {
     const request = isOnline ? previewCustomReport(orgId, { definition }, { entity: entityParam }) : undefined;
     const fault = await request?.then(() => undefined, findFault);
-    if (fault?.part === part && definition[part][fault.index]?.key === key) {
-      const message = fault.field === 'kind' ? fault.message : 'Check the highlighted field.';
+    // A subtotal in the wrong position is a fault of its `kind`, which only moving it can fix.
+    if (fault?.part === part && fault.field !== 'kind' && definition[part][fault.index]?.key === key) {
+      const message = 'Check the highlighted field.';
       throw new ApiError({
         status: 422,
         code: 'validation_failed',
