@@ -8,7 +8,6 @@ use ledgerspan_domain::{
 
 use super::facts::Fact;
 use crate::{
-    budgets::load_cells,
     error::ApiResult,
     fx,
     report::ReportScope,
@@ -18,8 +17,8 @@ use crate::{
 
 pub struct Budget<'a> {
     scope: &'a ReportScope,
-    /// For each of `scope.entities`, its cells keyed by line index.
-    movements: Vec<Vec<Movement<usize>>>,
+    /// For each of `scope.entities`, its cells keyed by line index and by whether the consolidation eliminates them.
+    movements: Vec<Vec<Movement<(usize, bool)>>>,
     rate_table: RateTable,
 }
 
@@ -37,18 +36,29 @@ impl<'a> Budget<'a> {
         range: DateRange,
     ) -> ApiResult<Self> {
         let line_indexes = index_accounts(lines);
+        let cells = sqlx::query!(
+            r#"SELECT cell.entity_id, cell.account_id, cell.month, cell.amount, account.is_intercompany
+               FROM budget_cells cell JOIN accounts account ON account.id = cell.account_id
+               WHERE cell.entity_id = ANY($1) AND cell.month BETWEEN $2 AND $3"#,
+            &scope.list_entity_ids(),
+            range.from,
+            range.to,
+        )
+        .fetch_all(tx.db())
+        .await?;
         let mut movements = Vec::new();
         for entity in &scope.entities {
-            let cells = load_cells(tx, entity.id, range).await?.into_iter();
-            movements.push(Vec::from_iter(cells.filter_map(|((account_id, month), amount)| {
-                let key = *line_indexes.get(&account_id)?;
-                let account_type = lines[key].account_type;
+            let entity_cells = cells.iter().filter(|cell| cell.entity_id == entity.id);
+            movements.push(Vec::from_iter(entity_cells.filter_map(|cell| {
+                let line_index = *line_indexes.get(&cell.account_id)?;
+                let account_type = lines[line_index].account_type;
+                let is_intercompany = cell.is_intercompany && scope.entities.len() > 1;
                 Some(Movement {
-                    key,
+                    key: (line_index, is_intercompany),
                     account_type,
-                    date: month.first_day(),
-                    amount: account_type.to_normal_balance(amount),
-                    is_intercompany: false,
+                    date: cell.month,
+                    amount: account_type.to_normal_balance(cell.amount),
+                    is_intercompany,
                 })
             })));
         }
@@ -61,8 +71,11 @@ impl<'a> Budget<'a> {
         let mut translator = Translator::new(&self.rate_table, self.scope.currency);
         let mut facts = Vec::new();
         for (entity, movements) in self.scope.entities.iter().zip(&self.movements) {
-            let amounts = translator.translate_income(entity.base_currency, movements, range)?.into_iter();
-            facts.extend(amounts.map(|(line_index, amount)| Fact::new(line_index, Some(entity.id), amount)));
+            let amounts = translator.translate_income(entity.base_currency, movements, range)?;
+            for ((line_index, is_eliminated), amount) in amounts {
+                facts.push(Fact::new(line_index, Some(entity.id), amount));
+                facts.extend(is_eliminated.then(|| Fact::new(line_index, None, -amount)));
+            }
         }
         Ok(facts)
     }

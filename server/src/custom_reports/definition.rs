@@ -111,6 +111,13 @@ pub struct RowDefinition {
 }
 
 impl RowDefinition {
+    /// `code` is empty for a line that is calculated rather than posted.
+    pub fn has_account(&self, code: &str, subtype: AccountSubtype) -> bool {
+        let has_code =
+            self.codes.iter().any(|chosen| chosen == code) || self.ranges.iter().any(|range| range.contains(code));
+        self.kind == RowType::Accounts && (self.subtypes.contains(&subtype) || (has_code && !code.is_empty()))
+    }
+
     pub fn get_format(&self) -> FigureFormat {
         if self.kind == RowType::Formula { self.format } else { FigureFormat::Amount }
     }

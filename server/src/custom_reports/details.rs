@@ -40,7 +40,7 @@ pub async fn list_details(
 ) -> ApiResult<Vec<Detail>> {
     let Some(split) = row.get_split() else { return Ok(Vec::new()) };
     let mut details = match split.get_dimension() {
-        Some(_) if grid.row_lines[row_index].has_balances => Vec::new(),
+        Some(_) if grid.row_lines[row_index].has_balances() => Vec::new(),
         Some(dimension) => list_values(tx, grid, row_index, dimension, row.limit).await?,
         None if split == Split::Entity => list_entities(grid, row_index),
         None => list_accounts(grid, row_index),

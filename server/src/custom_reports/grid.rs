@@ -1,6 +1,10 @@
 //! The figure of every defined row in every column that is read from the books or the budget.
 
-use ledgerspan_domain::{account::AccountSubtype, calendar::DateRange, currency::Currency};
+use ledgerspan_domain::{
+    account::{AccountSubtype, AccountType},
+    calendar::DateRange,
+    currency::Currency,
+};
 use rust_decimal::Decimal;
 
 use super::{
@@ -23,40 +27,75 @@ pub type Cells = Vec<Option<Decimal>>;
 pub struct RowLines {
     /// By line index.
     pub is_selected: Vec<bool>,
-    /// The row is positive on the normal side of the first account type that statements list. Income with expenses
-    /// is then a profit, and assets with liabilities are net assets.
-    is_debit_normal: bool,
-    pub has_balances: bool,
+    /// The first type of its accounts in the order of statements. The row is positive on that type's normal side, so
+    /// income with expenses is a profit, and assets with liabilities are net assets. Absent when no account matches.
+    account_type: Option<AccountType>,
 }
 
 impl RowLines {
     fn select(row: &RowDefinition, lines: &[Line]) -> Self {
-        let matches_line = |(code, subtype): &(Option<&String>, AccountSubtype)| {
-            let has_code =
-                |code: &String| row.codes.contains(code) || row.ranges.iter().any(|range| range.contains(code));
-            row.kind == RowType::Accounts
-                && (row.subtypes.contains(subtype) || code.filter(|code| !code.is_empty()).is_some_and(has_code))
-        };
-        let accounts = lines.iter().map(|line| (Some(&line.code), line.subtype));
-        let candidates: Vec<_> = accounts.chain(DERIVED_LINES.map(|(_, subtype)| (None, subtype))).collect();
-        let matched_subtypes = candidates.iter().filter(|line| matches_line(line)).map(|(_, subtype)| *subtype);
-        let first_type = matched_subtypes.chain(row.subtypes.iter().copied()).map(AccountSubtype::get_type).min();
+        let accounts = lines.iter().map(|line| (line.code.as_str(), line.subtype));
+        let candidates: Vec<(&str, AccountSubtype)> =
+            accounts.chain(DERIVED_LINES.map(|(_, subtype)| ("", subtype))).collect();
         Self {
-            is_selected: candidates.iter().map(matches_line).collect(),
-            is_debit_normal: first_type.is_some_and(|account_type| account_type.is_debit_normal()),
-            has_balances: row.kind == RowType::Accounts
-                && first_type.is_some_and(|account_type| !account_type.is_profit_and_loss()),
+            is_selected: candidates.iter().map(|(code, subtype)| row.has_account(code, *subtype)).collect(),
+            account_type: find_first_type(row, candidates.iter().copied()),
         }
     }
 
+    pub fn has_balances(&self) -> bool {
+        self.account_type.is_some_and(|account_type| !account_type.is_profit_and_loss())
+    }
+
+    fn is_debit_normal(&self) -> Option<bool> {
+        self.account_type.map(AccountType::is_debit_normal)
+    }
+
     pub fn is_covered(&self, facts: &FactSet) -> bool {
-        facts.coverage == Coverage::Everything || (facts.coverage == Coverage::IncomeAndExpenses && !self.has_balances)
+        facts.coverage == Coverage::Everything
+            || (facts.coverage == Coverage::IncomeAndExpenses && !self.has_balances())
     }
 
     /// What `fact` adds to the row, or `None` if it is of another line.
     pub fn get_amount(&self, fact: &Fact) -> Option<Decimal> {
-        self.is_selected[fact.line_index].then_some(if self.is_debit_normal { fact.amount } else { -fact.amount })
+        self.is_selected[fact.line_index].then_some(self.account_type?.to_normal_balance(fact.amount))
     }
+}
+
+fn find_first_type<'a>(
+    row: &RowDefinition,
+    accounts: impl Iterator<Item = (&'a str, AccountSubtype)>,
+) -> Option<AccountType> {
+    let chosen_subtypes = row.subtypes.iter().map(|subtype| ("", *subtype));
+    let matches = accounts.chain(chosen_subtypes).filter(|(code, subtype)| row.has_account(code, *subtype));
+    matches.map(|(_, subtype)| subtype.get_type()).min()
+}
+
+/// A row without accounts in the scope takes its type from the organization's, so that every reader's subtotals have
+/// the same sign.
+async fn select_row_lines(
+    tx: &mut ReadTransaction,
+    rows: &[RowDefinition],
+    lines: &[Line],
+) -> ApiResult<Vec<RowLines>> {
+    let mut row_lines: Vec<RowLines> = rows.iter().map(|row| RowLines::select(row, lines)).collect();
+    let untyped_indexes: Vec<usize> = (0..rows.len())
+        .filter(|index| rows[*index].kind == RowType::Accounts && row_lines[*index].account_type.is_none())
+        .collect();
+    if !untyped_indexes.is_empty() {
+        let accounts = sqlx::query!(
+            r#"SELECT DISTINCT code, subtype AS "subtype: AccountSubtype" FROM accounts
+               WHERE entity_id IN (SELECT id FROM entities WHERE organization_id = $1)"#,
+            tx.organization_id(),
+        )
+        .fetch_all(tx.db())
+        .await?;
+        for index in untyped_indexes {
+            let candidates = accounts.iter().map(|account| (account.code.as_str(), account.subtype));
+            row_lines[index].account_type = find_first_type(&rows[index], candidates);
+        }
+    }
+    Ok(row_lines)
 }
 
 pub struct Grid<'a> {
@@ -78,11 +117,11 @@ impl<'a> Grid<'a> {
         let definition = plan.definition;
         let ranges = list_actual_ranges(definition, scope, range)?;
         let lines = load_lines(tx, scope).await?;
-        let row_lines: Vec<RowLines> = definition.rows.iter().map(|row| RowLines::select(row, &lines)).collect();
+        let row_lines = select_row_lines(tx, &definition.rows, &lines).await?;
         let used_lines: Vec<bool> = (0..lines.len() + DERIVED_LINES.len())
             .map(|index| row_lines.iter().any(|row| row.is_selected[index]))
             .collect();
-        let has_balances = row_lines.iter().any(|row| row.has_balances);
+        let has_balances = row_lines.iter().any(RowLines::has_balances);
         let actuals = Actuals::load(tx, scope, lines, definition, &ranges, has_balances).await?;
 
         let loader = ColumnLoader { definition, range, actuals: &actuals, used_lines: &used_lines };
@@ -118,7 +157,8 @@ fn sum_account_rows(rows: &[RowDefinition], row_lines: &[RowLines], facts: &Fact
 
 /// A row on the other side from the first is subtracted, so revenue and costs give a profit.
 fn sum_rows(indexes: &[usize], row_lines: &[RowLines], figures: &[Option<Decimal>]) -> Option<Decimal> {
-    let is_added = |index: usize| row_lines[index].is_debit_normal == row_lines[indexes[0]].is_debit_normal;
+    let first_side = indexes.iter().find_map(|index| row_lines[*index].is_debit_normal());
+    let is_added = |index: usize| row_lines[index].is_debit_normal() == first_side;
     indexes.iter().map(|index| figures[*index].map(|figure| if is_added(*index) { figure } else { -figure })).sum()
 }
 

@@ -189,7 +189,7 @@ fn format_figure(figure: Decimal, format: FigureFormat) -> Decimal {
 /// Says why cells are empty.
 fn list_notes(access: &Access, definition: &Definition, grid: &Grid) -> Vec<Note> {
     let has_budget = definition.columns.iter().any(|column| column.kind == ColumnKind::Budget);
-    let has_balances = grid.row_lines.iter().any(|row| row.has_balances);
+    let has_balances = grid.row_lines.iter().any(|row| row.has_balances());
     let has_dimensions = definition.has_dimensions();
     let notes = [
         (has_balances, "Assets, liabilities and equity are balances on a column's last day."),

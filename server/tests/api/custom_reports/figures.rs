@@ -160,3 +160,23 @@ async fn a_filter_leaves_a_balance_without_a_figure() {
         [("Revenue", "900.00")]
     );
 }
+
+#[tokio::test]
+async fn subtotal_keeps_its_sign_when_its_first_row_has_no_account() {
+    let fixture = Fixture::start().await;
+    let absent_row = build_row("Absent", json!({"codes": ["6999"]}));
+    let rows = json!([absent_row, build_rent_row(), build_row("Costs", json!({"kind": "subtotal"}))]);
+    assert_eq!(preview_rows(&fixture, rows).await["totals"]["Costs"], "250.00");
+}
+
+#[tokio::test]
+async fn consolidated_budget_eliminates_intercompany_accounts() {
+    let fixture = Fixture::start().await;
+    fixture.add_foreign_entity().await;
+    let cell = json!({"accountId": fixture.books.get_account_id("4800").await, "month": "2026-03", "amount": "1000"});
+    let budget = json!({"entityId": fixture.books.entity_id, "year": 2026, "cells": [cell]});
+    fixture.books.client.patch("/budgets", budget).await.expect_status(200);
+    let rows = json!([build_row("Fees", json!({"codes": ["4800"]}))]);
+    let report = fixture.preview_report(rows, json!([{"key": "budget", "kind": "budget"}])).await;
+    assert_eq!(list_column(&report, "budget"), [("Fees", "0.00")]);
+}
