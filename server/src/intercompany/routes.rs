@@ -5,7 +5,7 @@ use utoipa::IntoParams;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
-    matching::{self, IntercompanyCorrection, IntercompanyMatching, NewIntercompanyCorrection},
+    matching::{self, IntercompanyMatching, NewIntercompanyCorrection},
     positions::{self, IntercompanyPositions},
     transactions::{
         self, IntercompanyFilter, IntercompanyTransaction, IntercompanyTransactionPage, NewIntercompanyTransaction,
@@ -172,10 +172,10 @@ async fn get_intercompany_matching(
 /// Pair an unmatched line with the counterparty's, or post its missing side.
 ///
 /// Each entry is dated like the line that it corrects, or on the first open day.
-#[utoipa::path(tag = "intercompany", params(OrganizationPath), responses((status = 201, body = IntercompanyCorrection)))]
+#[utoipa::path(tag = "intercompany", params(OrganizationPath), responses((status = 201, body = IntercompanyTransaction)))]
 #[post("/intercompany/corrections")]
 async fn post_intercompany_correction(caller: Caller, body: Json<NewIntercompanyCorrection>) -> ApiResult<Reply> {
-    let lock = Lock::Entities(vec![body.entity_id, body.counterparty_entity_id]);
+    let lock = Lock::OrganizationAndEntities(vec![body.entity_id, body.counterparty_entity_id]);
     caller
         .write(Permission::IntercompanyPost, lock, async |tx| matching::post_correction(tx, &body).await)
         .await
@@ -183,13 +183,13 @@ async fn post_intercompany_correction(caller: Caller, body: Json<NewIntercompany
 }
 
 /// Show the entries that a correction would post. Nothing is stored.
-#[utoipa::path(tag = "intercompany", params(OrganizationPath), responses((status = 200, body = IntercompanyCorrection)))]
+#[utoipa::path(tag = "intercompany", params(OrganizationPath), responses((status = 200, body = IntercompanyTransaction)))]
 #[post("/intercompany/corrections/preview")]
 async fn preview_intercompany_correction(
     caller: Caller,
     body: Json<NewIntercompanyCorrection>,
 ) -> ApiResult<impl Responder> {
-    let lock = Lock::Entities(vec![body.entity_id, body.counterparty_entity_id]);
+    let lock = Lock::OrganizationAndEntities(vec![body.entity_id, body.counterparty_entity_id]);
     caller
         .preview(Permission::IntercompanyPost, lock, async |tx| matching::post_correction(tx, &body).await)
         .await

@@ -77,7 +77,7 @@ impl JournalEntrySummary {
     pub fn belongs_to_document(&self) -> bool {
         match self.source {
             EntrySource::Manual | EntrySource::Import | EntrySource::Reclassification => false,
-            EntrySource::Opening | EntrySource::Intercompany | EntrySource::Bank => self.source_id.is_some(),
+            EntrySource::Opening | EntrySource::Bank => self.source_id.is_some(),
             _ => true,
         }
     }

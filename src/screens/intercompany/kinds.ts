@@ -68,6 +68,13 @@ export const INTERCOMPANY_KINDS: Record<IntercompanyKind, KindDefinition> = {
     from: { role: 'Payer', ...PAYING_ACCOUNT },
     to: { role: 'Payee', ...RECEIVING_ACCOUNT },
   },
+  correction: {
+    label: 'Correction',
+    description: 'Matches a line that had no other side',
+    icon: 'link-variant',
+    from: { role: 'Recorded by', ...COST_ACCOUNT },
+    to: { role: 'Matched with', ...CHARGED_ACCOUNT },
+  },
 };
 
 export const KIND_OPTIONS: Option[] = Object.entries(INTERCOMPANY_KINDS).map(
@@ -78,3 +85,6 @@ export const KIND_OPTIONS: Option[] = Object.entries(INTERCOMPANY_KINDS).map(
     icon,
   }),
 );
+
+/** A correction starts from the matching view. */
+export const NEW_KIND_OPTIONS = KIND_OPTIONS.filter(option => option.value !== 'correction');

@@ -1,9 +1,13 @@
 //! Posts the entries that match an unmatched line.
 
 use chrono::NaiveDate;
-use ledgerspan_domain::{account::SystemRole, currency::Currency, fx::convert_amount};
+use ledgerspan_domain::{
+    account::{AccountType, SystemRole},
+    currency::Currency,
+    fx::convert_amount,
+};
 use rust_decimal::{Decimal, dec};
-use serde::{Deserialize, Serialize};
+use serde::Deserialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -13,10 +17,10 @@ use crate::{
     accounts::{Account, get_account},
     error::{ApiError, ApiResult},
     fx::require_rate,
-    intercompany::entry::{EntityEntry, describe_entry},
-    ledger::{
-        EntrySource, NewEntry, NewLine, PostedLine, format_entry_number, get_first_open_date, load_lines, post_entry,
+    intercompany::transactions::{
+        IntercompanyKind, IntercompanyTransaction, PlannedSide, PlannedTransaction, record_transaction,
     },
+    ledger::{NewLine, PostedLine, add_void_restriction, format_entry_number, get_first_open_date, load_lines},
     transaction::WriteTransaction,
 };
 
@@ -37,16 +41,13 @@ pub struct NewIntercompanyCorrection {
     pub account_id: Option<Uuid>,
 }
 
-#[derive(Serialize, ToSchema)]
-pub struct IntercompanyCorrection {
-    pub entries: Vec<EntityEntry>,
-}
-
 /// An unmatched line with what its entry says about it.
 struct Side {
     date: NaiveDate,
+    entry_id: Uuid,
     entry_label: String,
     line: PostedLine,
+    is_on_asset: bool,
     /// The income or expense line of the same entry that has the opposite amount.
     offset: Option<PostedLine>,
 }
@@ -78,7 +79,7 @@ impl Target {
 pub async fn post_correction(
     tx: &mut WriteTransaction,
     input: &NewIntercompanyCorrection,
-) -> ApiResult<IntercompanyCorrection> {
+) -> ApiResult<IntercompanyTransaction> {
     if input.entity_id == input.counterparty_entity_id {
         return Err(ApiError::invalid_field("counterpartyEntityId", "Choose a different entity."));
     }
@@ -108,23 +109,32 @@ pub async fn post_correction(
     let eliminates_offsets = side.offset.is_some() && has_other_offset;
     let other_lines = match &other_side {
         Some(other) => build_pairing_lines(other, other_target, account.as_ref(), eliminates_offsets)?,
-        None => build_missing_lines(&other_entity, other_target, account.as_ref(), eliminates_offsets)?,
+        None => build_missing_lines(&other_entity, &side, other_target, account.as_ref(), eliminates_offsets)?,
     };
 
-    let memo = format!("Matches {} of {}", side.entry_label, entity.name);
+    let plan_side = |entity: &Entity, date: NaiveDate, lines: Vec<NewLine>| PlannedSide {
+        entity_id: entity.id,
+        amount: amount.abs(),
+        date: get_first_open_date(entity, date),
+        lines,
+    };
     let own_lines = build_restating_lines(&side, target, eliminates_offsets);
-    let own_memo = format!("Matches {} with {}", side.entry_label, other_entity.name);
-    let mut entries = Vec::new();
-    for (entity, date, memo, lines) in
-        [(&entity, side.date, own_memo, own_lines), (&other_entity, other_date, memo, other_lines)]
-    {
-        let entry = NewEntry::new(EntrySource::Intercompany, None, get_first_open_date(entity, date), lines);
-        if !entry.is_zero() {
-            let entry_id = post_entry(tx, entity.id, &entry.with_memo(memo)).await?.id;
-            entries.push(describe_entry(tx, entry_id).await?);
-        }
+    let plan = PlannedTransaction {
+        kind: IntercompanyKind::Correction,
+        date: side.date,
+        currency,
+        amount: amount.abs(),
+        memo: Some(format!("Matches {} of {}", side.entry_label, entity.name)),
+        sides: vec![plan_side(&entity, side.date, own_lines), plan_side(&other_entity, other_date, other_lines)],
+    };
+    let transaction = record_transaction(tx, &plan).await?;
+
+    let message = format!("{} matches this entry with another entity. Void it first.", transaction.summary.number);
+    add_void_restriction(tx, entity.id, &[side.entry_id], transaction.summary.id, &message).await?;
+    if let Some(other) = &other_side {
+        add_void_restriction(tx, other_entity.id, &[other.entry_id], transaction.summary.id, &message).await?;
     }
-    Ok(IntercompanyCorrection { entries })
+    Ok(transaction)
 }
 
 async fn load_side(
@@ -146,7 +156,14 @@ async fn load_side(
             break;
         }
     }
-    Ok(Side { date: open_line.date, entry_label: format_entry_number(open_line.entry_number), line, offset })
+    Ok(Side {
+        date: open_line.date,
+        entry_id: open_line.entry_id,
+        entry_label: format_entry_number(open_line.entry_number),
+        is_on_asset: get_account(tx, line.account_id).await?.account_type == AccountType::Asset,
+        line,
+        offset,
+    })
 }
 
 async fn load_account(tx: &mut WriteTransaction, entity: &Entity, id: Option<Uuid>) -> ApiResult<Option<Account>> {
@@ -166,17 +183,14 @@ async fn load_account(tx: &mut WriteTransaction, entity: &Entity, id: Option<Uui
 /// The counterparty recorded nothing, so its whole side is posted against `account`.
 fn build_missing_lines(
     entity: &Entity,
+    original: &Side,
     target: Target,
     account: Option<&Account>,
     eliminates_offset: bool,
 ) -> ApiResult<Vec<NewLine>> {
     let message = format!("Choose the account that {} should post this to.", entity.name);
     let account = account.ok_or_else(|| ApiError::invalid_field("accountId", message))?;
-    let role = if target.amount > Decimal::ZERO {
-        SystemRole::IntercompanyReceivable
-    } else {
-        SystemRole::IntercompanyPayable
-    };
+    let role = if original.is_on_asset { SystemRole::IntercompanyPayable } else { SystemRole::IntercompanyReceivable };
     let offset = NewLine::credit(account.id, target.base_amount);
     Ok(vec![
         target.apply_to(NewLine::debit(role, Decimal::ZERO)),

@@ -59,7 +59,7 @@ pub struct UnmatchedIntercompanyLine {
     pub is_matched_later: bool,
 }
 
-/// A line on an intercompany balance account that no intercompany transaction posted.
+/// A line on an intercompany balance account that was not posted together with its other side.
 #[derive(Clone)]
 pub struct OpenLine {
     pub id: Uuid,
@@ -174,7 +174,8 @@ async fn list_open_lines(tx: &mut ReadTransaction, entity_ids: &[Uuid]) -> sqlx:
            JOIN journal_lines line ON line.account_id = account.id
            JOIN journal_entries entry ON entry.id = line.entry_id
            WHERE entity.organization_id = $1 AND (entity.id = ANY($2) OR counterparty_entity_id = ANY($2))
-               AND amount <> 0 AND NOT (entry.source = 'intercompany' AND entry.source_id IS NOT NULL)
+               AND amount <> 0
+               AND NOT EXISTS (SELECT FROM intercompany_transactions WHERE id = entry.source_id AND kind <> 'correction')
            ORDER BY line.date, line.id"#,
         tx.organization_id(),
         entity_ids,

@@ -71,6 +71,9 @@ impl NewIntercompanyTransaction {
 
     /// The side of `from`, whose amount is the sum of the others, and then those of `to`.
     pub(super) async fn resolve_sides(&self, tx: &mut WriteTransaction) -> ApiResult<Vec<Side>> {
+        if self.kind == IntercompanyKind::Correction {
+            return Err(ApiError::invalid_field("kind", "Make a correction from the matching view."));
+        }
         self.check_entities()?;
         let shares = self.list_shares()?;
         let amounts = [shares.iter().sum()].into_iter().chain(shares);

@@ -20,6 +20,8 @@ pub enum IntercompanyKind {
     SharedCost,
     /// Money that the entity pays against what it owes the counterparty.
     Settlement,
+    /// Matches a line that had no other side. Only `POST /intercompany/corrections` makes one.
+    Correction,
 }
 
 impl IntercompanyKind {
@@ -34,6 +36,7 @@ impl IntercompanyKind {
             Self::Sale => "Intercompany sale",
             Self::SharedCost => "Shared cost",
             Self::Settlement => "Intercompany settlement",
+            Self::Correction => "Intercompany correction",
         }
     }
 }
@@ -73,7 +76,7 @@ pub struct IntercompanyShare {
 pub struct IntercompanyTransaction {
     #[serde(flatten)]
     pub summary: IntercompanyTransactionSummary,
-    /// The entry of `fromEntity`, then that of each share.
+    /// The entry of `fromEntity`, then that of each share. A side of a correction may have none.
     pub entries: Vec<EntityEntry>,
 }
 

@@ -6,8 +6,7 @@ use utoipa::IntoParams;
 use uuid::Uuid;
 
 use super::{
-    IntercompanyKind, NewIntercompanyTransaction,
-    input::Side,
+    IntercompanyKind, PlannedTransaction,
     model::{IntercompanyAction, IntercompanyShare, IntercompanyTransactionSummary, format_transaction_number},
 };
 use crate::{
@@ -111,7 +110,7 @@ async fn select_summaries(
 
 /// In the order of the sides.
 pub async fn list_entry_ids(tx: &mut ReadTransaction, id: Uuid) -> sqlx::Result<Vec<Uuid>> {
-    sqlx::query_scalar!("SELECT entry_id FROM intercompany_sides WHERE transaction_id = $1 ORDER BY position", id)
+    sqlx::query_scalar!(r#"SELECT entry_id AS "entry_id!" FROM intercompany_sides WHERE transaction_id = $1 AND entry_id IS NOT NULL ORDER BY position"#, id)
         .fetch_all(tx.db())
         .await
 }
@@ -128,14 +127,13 @@ pub async fn get_next_number(tx: &mut WriteTransaction) -> sqlx::Result<i32> {
 pub async fn insert_transaction(
     tx: &mut WriteTransaction,
     (id, number): (Uuid, i32),
-    input: &NewIntercompanyTransaction,
-    sides: &[Side],
-    entry_ids: &[Uuid],
+    plan: &PlannedTransaction,
+    entry_ids: &[Option<Uuid>],
 ) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH header AS (
              INSERT INTO intercompany_transactions (organization_id, id, number, kind, status, date, currency, amount, memo)
-             VALUES ($1, $2, $3, $4, 'posted', $5, $6, $7, nullif($8, ''))
+             VALUES ($1, $2, $3, $4, 'posted', $5, $6, $7, $8)
          )
          INSERT INTO intercompany_sides (organization_id, transaction_id, position, entity_id, amount, entry_id)
          SELECT $1, $2, position - 1, entity_id, amount, entry_id
@@ -143,14 +141,14 @@ pub async fn insert_transaction(
         tx.organization_id(),
         id,
         number,
-        input.kind as _,
-        *input.date,
-        input.currency.code(),
-        *input.amount,
-        input.memo.as_deref(),
-        &collect_column(sides, |side| side.entity.id),
-        &collect_column(sides, |side| side.amount),
-        entry_ids,
+        plan.kind as _,
+        plan.date,
+        plan.currency.code(),
+        plan.amount,
+        plan.memo.as_deref(),
+        &collect_column(&plan.sides, |side| side.entity_id),
+        &collect_column(&plan.sides, |side| side.amount),
+        entry_ids as _,
     )
     .execute(tx.db())
     .await?;

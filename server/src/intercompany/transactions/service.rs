@@ -6,15 +6,17 @@ use uuid::Uuid;
 use super::{
     IntercompanyKind, IntercompanyTransaction, NewIntercompanyTransaction,
     entries::Terms,
+    input::Side,
     model::{IntercompanyTransactionSummary, format_transaction_number},
     queries,
+    recording::{PlannedSide, PlannedTransaction, record_transaction},
 };
 use crate::{
     access::Entity,
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
     intercompany::entry::describe_entry,
-    ledger::{EntrySource, EntryStatus, NewEntry, get_first_open_date, is_date_closed, post_entry, reverse_entry},
+    ledger::{EntryStatus, NewLine, get_first_open_date, is_date_closed, remove_void_restrictions, reverse_entry},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -36,30 +38,29 @@ pub async fn post_transaction(
         check_month_open(&side.entity, *input.date)?;
     }
     let terms = Terms { kind: input.kind, date: *input.date, currency: input.currency };
-    let mut lines_by_side = vec![Vec::new()];
+    let plan_side = |side: &Side, lines: Vec<NewLine>| PlannedSide {
+        entity_id: side.entity.id,
+        amount: side.amount,
+        date: terms.date,
+        lines,
+    };
+    let mut planned_sides = vec![plan_side(&sides[0], Vec::new())];
     for side in &sides[1..] {
-        lines_by_side[0].extend(terms.build_lines(tx, &sides[0], side.entity.id, side.amount).await?);
-        lines_by_side.push(terms.build_lines(tx, side, sides[0].entity.id, -side.amount).await?);
+        planned_sides[0].lines.extend(terms.build_lines(tx, &sides[0], side.entity.id, side.amount).await?);
+        planned_sides.push(plan_side(side, terms.build_lines(tx, side, sides[0].entity.id, -side.amount).await?));
     }
-
-    let (id, number) = (Uuid::now_v7(), queries::get_next_number(tx).await?);
-    let memo = input.memo.as_deref().filter(|memo| !memo.is_empty()).map_or(input.kind.get_label(), String::as_str);
-    let mut entry_ids = Vec::new();
-    for (side, lines) in sides.iter().zip(lines_by_side) {
-        let entry = NewEntry {
-            reference: Some(format_transaction_number(number)),
-            ..NewEntry::new(EntrySource::Intercompany, Some(id), terms.date, lines).with_memo(memo)
-        };
-        entry_ids.push(post_entry(tx, side.entity.id, &entry).await?.id);
-    }
-    queries::insert_transaction(tx, (id, number), input, &sides, &entry_ids).await?;
-
-    let transaction = get_transaction(tx, id).await?;
-    tx.record_event(build_event(AuditAction::Post, &transaction.summary));
-    Ok(transaction)
+    let plan = PlannedTransaction {
+        kind: terms.kind,
+        date: terms.date,
+        currency: terms.currency,
+        amount: *input.amount,
+        memo: input.memo.clone().map(String::from).filter(|memo| !memo.is_empty()),
+        sides: planned_sides,
+    };
+    record_transaction(tx, &plan).await
 }
 
-/// All reversals share one date: the transaction's own, or else the first from today that is open in every entity.
+/// All reversals share one date: that of the latest entry, or else the first from today that is open in every entity.
 pub async fn void_transaction(
     tx: &mut WriteTransaction,
     id: Uuid,
@@ -71,8 +72,8 @@ pub async fn void_transaction(
     }
     let entities: Vec<Entity> =
         entries.iter().map(|entry| tx.get_locked_entity(entry.entity.id)).collect::<Result<_, _>>()?;
-    let mut date = before.date;
-    if entities.iter().any(|entity| is_date_closed(entity, before.date)) {
+    let mut date = entries.iter().map(|entry| entry.date).fold(before.date, NaiveDate::max);
+    if entities.iter().any(|entity| is_date_closed(entity, date)) {
         let open_dates = entities.iter().map(|entity| get_first_open_date(entity, entity.get_today(tx.now())));
         date = open_dates.fold(date, NaiveDate::max);
     }
@@ -80,6 +81,7 @@ pub async fn void_transaction(
         reverse_entry(tx, entry.entry_id, Some(date), reason).await?;
     }
     check_not_settled(tx, &before).await?;
+    remove_void_restrictions(tx, id).await?;
     queries::mark_void(tx, id).await?;
 
     let transaction = get_transaction(tx, id).await?;
@@ -117,6 +119,6 @@ async fn check_not_settled(tx: &mut WriteTransaction, voided: &IntercompanyTrans
 }
 
 /// On the organization's chain, since the record belongs to no single entity. Each entry has an event on its own.
-fn build_event(action: AuditAction, summary: &IntercompanyTransactionSummary) -> NewEvent {
+pub(super) fn build_event(action: AuditAction, summary: &IntercompanyTransactionSummary) -> NewEvent {
     NewEvent::new(action, RecordType::IntercompanyTransaction, summary.id, &summary.number).with_after(summary)
 }

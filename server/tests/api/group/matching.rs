@@ -119,3 +119,37 @@ async fn a_void_entry_is_not_listed() {
     group.parent.client.post(&format!("/journals/{}/void", get_id(&fee)), json!({})).await.expect_status(200);
     assert_eq!(collect_field(&group.list_pairs("2026-03-31").await[0]["lines"], "entryId"), json!([kept["id"]]));
 }
+
+#[tokio::test]
+async fn the_missing_side_of_a_repayment_reduces_the_payable() {
+    let group = Group::start().await;
+    group.post_loan().await;
+    let lines = json!([{"account": INTERCOMPANY_RECEIVABLE, "credit": "110"}, {"account": BANK, "debit": "110"}]);
+    let repayment = group.parent.post_journal("2026-03-05", lines).await;
+    group.post_correction(&repayment, None, Some(BANK)).await.expect_status(201);
+    assert_eq!(group.subsidiary.get_balance(INTERCOMPANY_PAYABLE).await, "-900.00");
+}
+
+#[tokio::test]
+async fn a_corrected_entry_cannot_be_voided() {
+    let group = Group::start().await;
+    let fee = group.post_unassigned_fee().await;
+    group.post_correction(&fee, None, Some(RENT)).await.expect_status(201);
+    group
+        .parent
+        .client
+        .post(&format!("/journals/{}/void", get_id(&fee)), json!({}))
+        .await
+        .expect_error(409, "entry_in_use");
+}
+
+#[tokio::test]
+async fn voiding_a_correction_leaves_only_the_original_unmatched() {
+    let group = Group::start().await;
+    let fee = group.post_unassigned_fee().await;
+    let correction = group.post_correction(&fee, None, Some(RENT)).await.expect_status(201);
+    group.void_transaction(&correction).await.expect_status(200);
+    let pairs = group.list_pairs("2026-03-31").await;
+    assert_eq!(collect_field(&pairs, "difference"), json!(["1100.00"]));
+    assert_eq!(collect_field(&pairs[0]["lines"], "entryId"), json!([fee["id"]]));
+}

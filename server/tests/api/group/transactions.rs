@@ -115,3 +115,13 @@ async fn the_matrix_nets_what_two_entities_owe_each_other() {
     let report = group.get_report("intercompany-matrix", "to=2026-03-31").await;
     assert_eq!(list_details(&report), json!({"Northgate GmbH": "800.00"}));
 }
+
+#[tokio::test]
+async fn the_second_person_rule_of_either_entity_applies() {
+    let Group { app: _app, parent, subsidiary, .. } = Group::start().await;
+    let rule = json!({"version": 1, "secondPersonThreshold": "99"});
+    parent.client.patch(&format!("/posting-rules/{}", subsidiary.entity_id), rule).await.expect_status(200);
+    post_transfer("sale", &parent, &subsidiary, "2026-03-05", "EUR", "100")
+        .await
+        .expect_error(409, "second_person_required");
+}

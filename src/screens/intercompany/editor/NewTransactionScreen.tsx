@@ -25,7 +25,7 @@ import { useOrganization } from '../../../hooks/useOrganization';
 import { useWritePreview } from '../../../hooks/useWritePreview';
 import type { RouteProps } from '../../../navigation/types';
 import { EntityEntries } from '../EntityEntries';
-import { INTERCOMPANY_KINDS, KIND_OPTIONS } from '../kinds';
+import { INTERCOMPANY_KINDS, NEW_KIND_OPTIONS } from '../kinds';
 import { useCreateAction } from '../useCreateAction';
 import { SideSection } from './SideSection';
 import {
@@ -54,7 +54,7 @@ function TermsSection({ onKindChange }: { onKindChange: () => void }) {
           control={control}
           name="kind"
           label="Type"
-          options={KIND_OPTIONS}
+          options={NEW_KIND_OPTIONS}
           onValueChange={onKindChange}
         />
         <FormDateField control={control} name="date" label="Date" />
