@@ -41,7 +41,7 @@ const SCHEDULE: FixedAssetSchedule = {
 const PREVIEW: DepreciationPreview = {
   currency: 'USD',
   total: '100.00',
-  entries: [{ date: '2026-08-31', amount: '100.00', includesClosedMonths: false }],
+  entries: [{ date: '2026-08-31', amount: '100.00', includesEarlierMonths: false }],
   assets: [
     {
       id: 'asset-1',

@@ -138,7 +138,7 @@ pub async fn register_assets(
         asset.number = take_record_number(tx, entity.id, "FA").await?;
         save_asset(tx, &asset).await?;
         if let Some(entry_id) = bill_entry_id {
-            let message = format!("Fixed asset {} comes from this bill. Void the asset first.", asset.number);
+            let message = format!("Fixed asset {} comes from this purchase. Void the asset first.", asset.number);
             add_void_restriction(tx, entity.id, &[entry_id], asset.id, &message).await?;
         }
         if !lines.is_empty() {
@@ -235,6 +235,10 @@ impl PreparedAsset {
         if asset.cost > line.amount {
             let message = format!("Only {} of this bill line is left.", line.currency.format_amount(line.amount));
             return Err(ApiError::invalid_field("cost", message));
+        }
+        if line.is_assigned {
+            let message = "This line was assigned in Profitability. Void that reclassification first.";
+            return Err(ApiError::conflict("line_not_open", message));
         }
         if line.is_capitalized && account_id.is_none() {
             asset.asset_account_id = line.account.id;

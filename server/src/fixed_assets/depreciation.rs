@@ -58,8 +58,8 @@ pub struct DepreciationPreviewAsset {
 pub struct DepreciationPreviewEntry {
     pub date: NaiveDate,
     pub amount: Decimal,
-    /// Whether it also carries the charges of earlier months, which are closed.
-    pub includes_closed_months: bool,
+    /// Whether it also carries the charges of earlier months, which are closed or precede an asset's purchase.
+    pub includes_earlier_months: bool,
 }
 
 /// An active asset with at least one charge that is not posted.
@@ -72,7 +72,7 @@ pub struct DueAsset {
 impl DueAsset {
     pub(super) fn find(asset: StoredAsset, through_month: Month) -> Option<Self> {
         let charges: Vec<_> =
-            asset.list_remaining_charges().take_while(|charge| charge.month <= through_month).collect();
+            asset.list_due_charges(through_month).collect();
         (!charges.is_empty()).then_some(Self { asset, charges })
     }
 
@@ -112,7 +112,7 @@ pub async fn preview_depreciation(
         DepreciationPreviewEntry {
             date,
             amount: currency.round(charges.iter().map(|(_, charge)| charge.amount).sum()),
-            includes_closed_months: charges.iter().any(|(_, charge)| charge.month.last_day() < date),
+            includes_earlier_months: charges.iter().any(|(_, charge)| charge.month.last_day() < date),
         }
     });
     Ok(DepreciationPreview {
@@ -168,7 +168,7 @@ async fn list_assets_to_charge(tx: &mut ReadTransaction, entity: &Entity, month:
     Ok(list_due_assets(tx, &[entity.id], month).await?)
 }
 
-/// A charge posts at the end of its month, or of the first open month if its own is closed.
+/// A charge posts at the end of the first open month from its own in which the asset is in the books.
 fn group_by_date<'a>(
     entity: &Entity,
     due_assets: &'a [DueAsset],
@@ -177,7 +177,7 @@ fn group_by_date<'a>(
     let mut groups: BTreeMap<NaiveDate, Vec<_>> = BTreeMap::new();
     for DueAsset { asset, charges } in due_assets {
         for charge in charges {
-            let open_month = Month::containing(get_first_open_date(entity, charge.month.last_day()));
+            let open_month = Month::containing(get_first_open_date(entity, charge.month.last_day().max(asset.acquisition_date)));
             groups.entry(open_month.last_day().min(latest_date)).or_default().push((asset, *charge));
         }
     }

@@ -75,6 +75,12 @@ impl StoredAsset {
         terms.list_charges(self.accumulated, self.depreciated_through).take_while(move |_| is_active)
     }
 
+    /// The remaining charges through `month`. None is due before the month in which the cost enters the books.
+    pub fn list_due_charges(&self, month: Month) -> impl Iterator<Item = Charge> + use<> {
+        let is_acquired = self.acquisition_date <= month.last_day();
+        self.list_remaining_charges().take_while(move |charge| is_acquired && charge.month <= month)
+    }
+
     pub(super) fn check_terms(&self) -> ApiResult<()> {
         for (field, amount) in [("cost", self.cost), ("salvage", self.salvage), ("accumulated", self.accumulated)] {
             check_amount(field, amount, self.currency)?;

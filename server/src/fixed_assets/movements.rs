@@ -8,7 +8,7 @@ use uuid::Uuid;
 use crate::{
     database::collect_column,
     error::ApiResult,
-    ledger::reverse_entry,
+    ledger::{get_first_open_date, reverse_entry},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -60,9 +60,12 @@ pub async fn insert_movements(
     refresh_accumulated(tx, &asset_ids).await
 }
 
-/// Voids the entry, and offsets its movements on the date of the reversal.
+/// Voids the entry, and offsets its movements on the date of the reversal. That is the first open day from the entry's
+/// own, so that whatever replaces it cannot be dated earlier.
 pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: Option<&str>) -> ApiResult<()> {
-    let reversal = reverse_entry(tx, entry_id, None, reason).await?;
+    let entry = sqlx::query!("SELECT entity_id, date FROM journal_entries WHERE id = $1", entry_id).fetch_one(tx.db()).await?;
+    let date = get_first_open_date(&tx.get_entity(entry.entity_id)?, entry.date);
+    let reversal = reverse_entry(tx, entry_id, Some(date), reason).await?;
     let asset_ids = sqlx::query_scalar!(
         "WITH original AS (UPDATE fixed_asset_movements SET is_reversed = true WHERE entry_id = $1 RETURNING *)
          INSERT INTO fixed_asset_movements
@@ -78,11 +81,19 @@ pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: 
     Ok(refresh_accumulated(tx, &asset_ids).await?)
 }
 
-/// Removes the movements whose amounts another record posted, and which therefore have no entry to reverse.
-pub async fn delete_unposted_movements(tx: &mut WriteTransaction, asset_id: Uuid) -> sqlx::Result<()> {
-    sqlx::query!("DELETE FROM fixed_asset_movements WHERE asset_id = $1 AND entry_id IS NULL", asset_id)
-        .execute(tx.db())
-        .await?;
+/// Offsets, on `date`, the movement whose amounts another record posted and which therefore has no entry to reverse.
+pub async fn reverse_unposted_movement(tx: &mut WriteTransaction, asset_id: Uuid, date: NaiveDate) -> sqlx::Result<()> {
+    sqlx::query!(
+        "WITH original AS (
+             UPDATE fixed_asset_movements SET is_reversed = true WHERE asset_id = $1 AND entry_id IS NULL RETURNING *
+         )
+         INSERT INTO fixed_asset_movements (organization_id, entity_id, asset_id, kind, date, month, cost, accumulated, is_reversed)
+         SELECT organization_id, entity_id, asset_id, kind, $2, month, -cost, -accumulated, true FROM original",
+        asset_id,
+        date,
+    )
+    .execute(tx.db())
+    .await?;
     refresh_accumulated(tx, &[asset_id]).await
 }
 

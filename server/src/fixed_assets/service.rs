@@ -10,7 +10,7 @@ use super::{
     bill_lines::{BillLineSelection, list_bill_lines},
     description::{FixedAsset, get_asset},
     model::{FixedAssetStatus, StoredAsset},
-    movements::{MovementKind, delete_unposted_movements, list_movements, reverse_posting},
+    movements::{MovementKind, list_movements, reverse_posting, reverse_unposted_movement},
     storage::{list_assets, load_asset, save_asset},
 };
 use crate::{
@@ -19,7 +19,7 @@ use crate::{
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
     http::{AccountingDate, Amount, Code, Name, deserialize_present},
-    ledger::remove_void_restrictions,
+    ledger::{get_first_open_date, remove_void_restrictions},
     transaction::{ReadTransaction, WriteTransaction},
 };
 
@@ -61,8 +61,7 @@ pub async fn count_assets(tx: &mut ReadTransaction, entities: &[Entity]) -> ApiR
     let count_overdue = |entity: &Entity| {
         let current_month = Month::containing(entity.get_today(now));
         let entity_assets = assets.iter().filter(|asset| asset.entity_id == entity.id);
-        let next_charges = entity_assets.filter_map(|asset| asset.list_remaining_charges().next());
-        next_charges.filter(|charge| charge.month < current_month).count()
+        entity_assets.filter(|asset| asset.list_due_charges(current_month.add_months(-1)).next().is_some()).count()
     };
     let unregistered_line_count = match tx.access().has_permission(Permission::BillsView) {
         true => list_bill_lines(tx, &entity_ids, BillLineSelection::Capitalized).await?.len(),
@@ -114,7 +113,8 @@ pub async fn void_asset(tx: &mut WriteTransaction, id: Uuid, reason: Option<&str
     for entry_id in movements.iter().filter_map(|movement| movement.entry_id) {
         reverse_posting(tx, entry_id, reason).await?;
     }
-    delete_unposted_movements(tx, id).await?;
+    let date = get_first_open_date(&tx.get_entity(asset.entity_id)?, asset.acquisition_date);
+    reverse_unposted_movement(tx, id, date).await?;
     remove_void_restrictions(tx, id).await?;
     save_change(tx, &StoredAsset { status: FixedAssetStatus::Void, ..asset }, AuditAction::Void, reason).await
 }

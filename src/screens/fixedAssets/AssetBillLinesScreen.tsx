@@ -12,7 +12,7 @@ export default function AssetBillLinesScreen({ route, navigation }: RouteProps<'
   const query = useListAssetBillLines(orgId, billId ? { billId } : { entity: entityParam });
   const columns: ColumnList<AssetBillLine> = [
     { key: 'description', title: 'Line', slot: 'title', flex: 2, render: line => line.description },
-    { key: 'bill', title: 'Bill', width: 100, render: line => line.billNumber },
+    { key: 'bill', title: 'Document', width: 100, render: line => line.billNumber },
     { key: 'vendor', title: 'Vendor', flex: 2, render: line => line.vendorName },
     { key: 'date', title: 'Date', width: 110, render: line => formatDate(line.date) },
     { key: 'account', title: 'Account', flex: 2, render: line => formatAccountName(line.account) },
@@ -32,7 +32,7 @@ export default function AssetBillLinesScreen({ route, navigation }: RouteProps<'
       getKey={line => line.id}
       header={Boolean(query.data?.items.length) && <Banner message="Choose the line that bought the asset." />}
       onPressItem={line =>
-        navigation.replace('NewFixedAsset', { entityId: line.entityId, billId: line.billId, billLineId: line.id })
+        navigation.replace('NewFixedAsset', { entityId: line.entityId, billId: line.billId ?? undefined, billLineId: line.id })
       }
       empty={{
         icon: 'check-circle-outline',

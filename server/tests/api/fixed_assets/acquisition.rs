@@ -90,3 +90,49 @@ async fn void_refuses_an_asset_with_depreciation() {
     books.depreciate("2026-01").await;
     books.act_on_asset(&asset, "void", json!({})).await.expect_error(409, "invalid_status");
 }
+
+#[tokio::test]
+async fn vendor_credit_lowers_what_a_bill_line_offers() {
+    let (_app, books) = start_books().await;
+    let (bill_id, line_id) = post_bill(&books, EQUIPMENT).await;
+    let bill = books.client.get(&format!("/bills/{bill_id}")).await.expect_status(200);
+    let line = json!({"description": "Rebate", "qty": "1", "unitPrice": "400", "accountId": bill["lines"][0]["accountId"]});
+    let credit = json!({"partyId": bill["partyId"], "date": "2026-01-12", "isCredit": true, "originalId": bill_id, "lines": [line]});
+    let credit_id = books.create("/bills", credit).await;
+    books.client.post(&format!("/bills/{credit_id}/post"), json!({})).await.expect_status(200);
+    let message = books.try_create_asset(select_bill_line(&line_id, "1200")).await.expect_field_error("cost");
+    assert!(message.contains("800.00"), "message={message}");
+}
+
+#[tokio::test]
+async fn receipt_of_a_purchase_order_offers_its_asset_line() {
+    let (_app, books) = start_books().await;
+    let vendor_id = books.create("/parties", json!({"kind": "vendor", "name": "Kestrel Machines"})).await;
+    let line = json!({"description": "Lathe", "qty": "1", "unitCost": "5000", "accountId": books.get_account_id(EQUIPMENT).await});
+    let order_id = books.create("/purchase-orders", json!({"vendorId": vendor_id, "date": "2026-03-01", "lines": [line]})).await;
+    let order = books.client.post(&format!("/purchase-orders/{order_id}/send"), json!({})).await.expect_status(200);
+    let receipt = json!({"date": "2026-03-02", "lines": [{"orderLineId": order["lines"][0]["id"], "qty": "1"}]});
+    books.client.post(&format!("/purchase-orders/{order_id}/receipts"), receipt).await.expect_status(201);
+    let lines = books.client.get("/fixed-asset-bill-lines").await.expect_status(200);
+    assert_eq!(lines["items"][0]["amount"], "5000.00");
+}
+
+#[tokio::test]
+async fn bill_line_that_was_assigned_is_refused() {
+    let (_app, books) = start_books().await;
+    let (_, line_id) = post_bill(&books, SUPPLIES).await;
+    let job_id = books.create("/jobs", json!({"name": "Lakeside"})).await;
+    let assignment = json!({"lineIds": [line_id], "dimension": "job", "valueId": job_id});
+    books.try_create("/reclassifications", assignment).await.expect_status(201);
+    books.try_create_asset(select_bill_line(&line_id, "1200")).await.expect_error(409, "line_not_open");
+}
+
+#[tokio::test]
+async fn void_leaves_the_register_of_a_closed_month_unchanged() {
+    let (_app, books) = start_books().await;
+    let (_, line_id) = post_bill(&books, EQUIPMENT).await;
+    let asset = books.create_asset(select_bill_line(&line_id, "1200")).await;
+    books.close_month("2026-01").await;
+    books.act_on_asset(&asset, "void", json!({})).await.expect_status(200);
+    assert_eq!(books.get_roll_forward("to=2026-01-31").await["totals"]["cost"], "1200.00");
+}

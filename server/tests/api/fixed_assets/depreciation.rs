@@ -91,3 +91,22 @@ async fn void_refuses_a_run_that_a_later_one_follows() {
     let response = books.client.post(&format!("/depreciation-runs/{}/void", get_id(&run)), json!({})).await;
     response.expect_error(409, "invalid_status");
 }
+
+#[tokio::test]
+async fn closed_month_that_is_voided_and_run_again_counts_once() {
+    let (_app, books) = start_books().await;
+    books.create_asset(json!({})).await;
+    let run = books.depreciate("2026-01").await;
+    books.close_month("2026-01").await;
+    books.client.post(&format!("/depreciation-runs/{}/void", get_id(&run)), json!({})).await.expect_status(200);
+    books.depreciate("2026-02").await;
+    assert_eq!(books.get_ledger(ACCUMULATED, "to=2026-02-28").await["totals"]["closingBalance"], "-200.00");
+}
+
+#[tokio::test]
+async fn charges_before_the_purchase_post_in_its_month() {
+    let (_app, books) = start_books().await;
+    books.create_asset(json!({"acquisitionDate": "2026-03-05"})).await;
+    books.depreciate("2026-03").await;
+    assert_eq!(collect_field(&books.get_ledger(DEPRECIATION, "").await["items"], "date"), json!(["2026-03-31"]));
+}

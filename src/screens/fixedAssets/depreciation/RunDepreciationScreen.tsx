@@ -52,7 +52,7 @@ function PreviewTables({ preview: { assets, entries, currency } }: { preview: De
       title: 'Covers',
       flex: 2,
       render: entry =>
-        formatMonth(entry.date) + (entry.includesClosedMonths ? ' and earlier months that are closed' : ''),
+        formatMonth(entry.date) + (entry.includesEarlierMonths ? ' and earlier months' : ''),
     },
     { key: 'amount', title: 'Amount', slot: 'amount', render: renderAmount },
   ];

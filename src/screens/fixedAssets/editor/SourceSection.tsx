@@ -15,13 +15,13 @@ const SOURCE_OPTIONS = [
 export function BillLineSection({ line }: { line: AssetBillLine }) {
   const account = formatAccountName(line.account);
   const effect = line.isCapitalized
-    ? `The bill already posted the cost to ${account}.`
+    ? `The cost is already posted to ${account}.`
     : `Saving moves the cost out of ${account} into the asset account.`;
   return (
     <FormSection title="Purchase" icon="clipboard-text-outline" description={effect}>
       <FactList
         facts={[
-          { label: 'Bill', value: `${line.billNumber}, ${formatDate(line.date)}` },
+          { label: line.billId ? 'Bill' : 'Receipt', value: `${line.billNumber}, ${formatDate(line.date)}` },
           { label: 'Vendor', value: line.vendorName },
           { label: 'Left to register', value: formatMoney(line.amount, line.currency) },
         ]}
