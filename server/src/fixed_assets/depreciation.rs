@@ -71,8 +71,7 @@ pub struct DueAsset {
 
 impl DueAsset {
     pub(super) fn find(asset: StoredAsset, through_month: Month) -> Option<Self> {
-        let charges: Vec<_> =
-            asset.list_due_charges(through_month).collect();
+        let charges: Vec<_> = asset.list_due_charges(through_month).collect();
         (!charges.is_empty()).then_some(Self { asset, charges })
     }
 
@@ -177,7 +176,8 @@ fn group_by_date<'a>(
     let mut groups: BTreeMap<NaiveDate, Vec<_>> = BTreeMap::new();
     for DueAsset { asset, charges } in due_assets {
         for charge in charges {
-            let open_month = Month::containing(get_first_open_date(entity, charge.month.last_day().max(asset.acquisition_date)));
+            let open_month =
+                Month::containing(get_first_open_date(entity, charge.month.last_day().max(asset.acquisition_date)));
             groups.entry(open_month.last_day().min(latest_date)).or_default().push((asset, *charge));
         }
     }

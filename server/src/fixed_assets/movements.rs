@@ -63,7 +63,8 @@ pub async fn insert_movements(
 /// Voids the entry, and offsets its movements on the date of the reversal. That is the first open day from the entry's
 /// own, so that whatever replaces it cannot be dated earlier.
 pub async fn reverse_posting(tx: &mut WriteTransaction, entry_id: Uuid, reason: Option<&str>) -> ApiResult<()> {
-    let entry = sqlx::query!("SELECT entity_id, date FROM journal_entries WHERE id = $1", entry_id).fetch_one(tx.db()).await?;
+    let entry =
+        sqlx::query!("SELECT entity_id, date FROM journal_entries WHERE id = $1", entry_id).fetch_one(tx.db()).await?;
     let date = get_first_open_date(&tx.get_entity(entry.entity_id)?, entry.date);
     let reversal = reverse_entry(tx, entry_id, Some(date), reason).await?;
     let asset_ids = sqlx::query_scalar!(

@@ -15,12 +15,9 @@ pub enum SearchKind {
     Job,
     Project,
     Product,
-    Product,
-    FixedAsset,
     FixedAsset,
     Invoice,
     Bill,
-    PurchaseOrder,
     PurchaseOrder,
     Payment,
     SpendRequest,
@@ -135,20 +132,6 @@ pub const SOURCES: &[Source] = &[
         order: BY_NAME,
     },
     Source {
-        kind: SearchKind::Product,
-        requirement: require(Permission::InventoryView),
-        sql: select_named!("products", "true"),
-        order: BY_NAME,
-    },
-    Source {
-        kind: SearchKind::FixedAsset,
-        requirement: require(Permission::AssetsView),
-        sql: "SELECT id, entity_id, name AS title, concat_ws(' | ', number, code) AS detail, in_service_date AS date,
-                     cost AS amount, NULL::text AS currency
-              FROM fixed_assets record WHERE (concat_ws(' ', number, code, name) ILIKE $2 OR cost = $4)",
-        order: BY_NAME,
-    },
-    Source {
         kind: SearchKind::Invoice,
         requirement: require(Permission::InvoicesView),
         sql: select_documents!("sales"),
@@ -158,15 +141,6 @@ pub const SOURCES: &[Source] = &[
         kind: SearchKind::Bill,
         requirement: require(Permission::BillsView),
         sql: select_documents!("purchases"),
-        order: NEWEST_FIRST,
-    },
-    Source {
-        kind: SearchKind::PurchaseOrder,
-        requirement: require(Permission::OrdersView),
-        sql: "SELECT record.id, record.entity_id, number AS title, party.name AS detail, date, total AS amount,
-                     record.currency
-              FROM purchase_orders record JOIN parties party ON party.id = vendor_id
-              WHERE (number ILIKE $3 OR party.name ILIKE $3 OR total = $4)",
         order: NEWEST_FIRST,
     },
     Source {

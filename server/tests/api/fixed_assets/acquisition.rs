@@ -96,7 +96,8 @@ async fn vendor_credit_lowers_what_a_bill_line_offers() {
     let (_app, books) = start_books().await;
     let (bill_id, line_id) = post_bill(&books, EQUIPMENT).await;
     let bill = books.client.get(&format!("/bills/{bill_id}")).await.expect_status(200);
-    let line = json!({"description": "Rebate", "qty": "1", "unitPrice": "400", "accountId": bill["lines"][0]["accountId"]});
+    let line =
+        json!({"description": "Rebate", "qty": "1", "unitPrice": "400", "accountId": bill["lines"][0]["accountId"]});
     let credit = json!({"partyId": bill["partyId"], "date": "2026-01-12", "isCredit": true, "originalId": bill_id, "lines": [line]});
     let credit_id = books.create("/bills", credit).await;
     books.client.post(&format!("/bills/{credit_id}/post"), json!({})).await.expect_status(200);
@@ -109,7 +110,8 @@ async fn receipt_of_a_purchase_order_offers_its_asset_line() {
     let (_app, books) = start_books().await;
     let vendor_id = books.create("/parties", json!({"kind": "vendor", "name": "Kestrel Machines"})).await;
     let line = json!({"description": "Lathe", "qty": "1", "unitCost": "5000", "accountId": books.get_account_id(EQUIPMENT).await});
-    let order_id = books.create("/purchase-orders", json!({"vendorId": vendor_id, "date": "2026-03-01", "lines": [line]})).await;
+    let order_id =
+        books.create("/purchase-orders", json!({"vendorId": vendor_id, "date": "2026-03-01", "lines": [line]})).await;
     let order = books.client.post(&format!("/purchase-orders/{order_id}/send"), json!({})).await.expect_status(200);
     let receipt = json!({"date": "2026-03-02", "lines": [{"orderLineId": order["lines"][0]["id"], "qty": "1"}]});
     books.client.post(&format!("/purchase-orders/{order_id}/receipts"), receipt).await.expect_status(201);
