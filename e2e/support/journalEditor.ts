@@ -7,7 +7,7 @@ export interface LineInput {
   amount: string;
 }
 
-export function getButton(scope: Page | Locator, name: string): Locator {
+export function getButton(scope: Page | Locator, name: string | RegExp): Locator {
   return scope.getByRole('button', { name, exact: true });
 }
 
