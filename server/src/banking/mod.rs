@@ -12,8 +12,10 @@ pub mod statements;
 
 pub use bank_accounts::{BankAccount, BankAccountKind, get_bank_account};
 pub use bank_lines::build_bank_lines;
-pub use overview::{ReconciliationState, count_unmatched_lines, list_reconciliation_states};
-pub use reconciliations::{build_reconciliation_report, find_reconciled_date};
+pub use overview::count_unmatched_lines;
+pub use reconciliations::{
+    ReconciliationState, build_reconciliation_report, find_reconciled_date, list_reconciliation_states,
+};
 use utoipa_actix_web::service_config::ServiceConfig;
 
 pub fn register_routes(config: &mut ServiceConfig) {

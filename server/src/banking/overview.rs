@@ -36,24 +36,6 @@ pub struct BankAccountOverview {
     pub allowed_actions: Vec<BankAccountAction>,
 }
 
-/// One bank account as of a date.
-pub struct ReconciliationState {
-    pub bank_account_id: Uuid,
-    pub name: String,
-    /// Whether it has a journal line or a bank line up to the date. Without one there is nothing to reconcile.
-    pub has_activity: bool,
-    /// The date of its latest finished reconciliation.
-    pub reconciled_through: Option<NaiveDate>,
-    /// The first finished reconciliation that covers the date, for `build_reconciliation_report`.
-    pub reconciliation_id: Option<Uuid>,
-}
-
-impl ReconciliationState {
-    pub fn is_reconciled(&self) -> bool {
-        self.reconciliation_id.is_some() || !self.has_activity
-    }
-}
-
 pub async fn describe_accounts(
     tx: &mut ReadTransaction,
     accounts: Vec<BankAccount>,
@@ -100,30 +82,6 @@ pub async fn describe_accounts(
         account,
     });
     Ok(overviews.collect())
-}
-
-/// The entity's bank accounts, oldest first, with whether each is reconciled through `date`.
-pub async fn list_reconciliation_states(
-    tx: &mut ReadTransaction,
-    entity_id: Uuid,
-    date: NaiveDate,
-) -> ApiResult<Vec<ReconciliationState>> {
-    let entity = tx.get_entity(entity_id)?;
-    let states = sqlx::query_as!(
-        ReconciliationState,
-        r#"SELECT id AS bank_account_id, name,
-               EXISTS (SELECT FROM journal_lines WHERE account_id = bank.ledger_account_id AND date <= $2)
-                   OR EXISTS (SELECT FROM bank_lines WHERE bank_account_id = bank.id AND date <= $2 AND NOT is_excluded)
-                   AS "has_activity!",
-               (SELECT max(period_end) FROM reconciliations
-                WHERE bank_account_id = bank.id AND status = 'done') AS reconciled_through,
-               (SELECT id FROM reconciliations WHERE bank_account_id = bank.id AND status = 'done' AND period_end >= $2
-                ORDER BY period_end LIMIT 1) AS reconciliation_id
-           FROM bank_accounts bank WHERE entity_id = $1 ORDER BY id"#,
-        entity.id,
-        date,
-    );
-    Ok(states.fetch_all(tx.db()).await?)
 }
 
 /// The number of unmatched bank lines by entity ID. An entity with none is left out.

@@ -65,7 +65,7 @@ impl Checklist {
 
     pub fn into_readiness(mut self, access: &Access, month: Month, earlier_open_months: Vec<Month>) -> PeriodReadiness {
         for check in &mut self.checks {
-            check.records.retain(|record| access.has_permission(record.kind.get_view_permission()));
+            check.restrict_records(access);
         }
         PeriodReadiness {
             month,

@@ -27,13 +27,19 @@ pub struct Account {
     code: String,
     name: String,
     pub subtype: AccountSubtype,
-    pub system_role: Option<SystemRole>,
-    is_intercompany: bool,
+    system_role: Option<SystemRole>,
+    is_control: bool,
+    pub is_intercompany: bool,
 }
 
 impl Account {
     pub fn to_record(&self, detail: impl Into<String>) -> CloseCheckRecord {
         CloseCheckRecord::new(CloseRecordKind::Account, self.id, format!("{} {}", self.code, self.name), detail)
+    }
+
+    /// A control account that a member added has a subledger only if it holds stock.
+    pub fn has_subledger(&self) -> bool {
+        self.is_control && (self.system_role.is_some() || self.subtype == AccountSubtype::Inventory)
     }
 
     fn is_suspense(&self) -> bool {
@@ -51,7 +57,7 @@ impl Balances {
         let accounts = sqlx::query_as!(
             Account,
             r#"SELECT id, entity_id, code, name, subtype AS "subtype: AccountSubtype",
-                      system_role AS "system_role: SystemRole", is_intercompany
+                      system_role AS "system_role: SystemRole", is_control, is_intercompany
                FROM accounts WHERE entity_id = ANY($1) AND type IN ('asset', 'liability', 'equity') ORDER BY code"#,
             &span.entity_ids,
         )

@@ -1,6 +1,6 @@
 //! Compares each control account with the records that make it up.
 
-use ledgerspan_domain::{account::SystemRole, calendar::Month};
+use ledgerspan_domain::calendar::Month;
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
@@ -10,15 +10,14 @@ use super::{
     model::{CloseCheck, CloseCheckKey, format_subject},
     running_totals::RunningTotals,
 };
-use crate::{access::Entity, transaction::ReadTransaction};
+use crate::{access::Entity, error::ApiResult, revaluation::sum_revaluations_by_account, transaction::ReadTransaction};
 
 /// What each subledger says that its control account should hold, as debits less credits.
-pub struct Subledgers(RunningTotals<(Uuid, SystemRole)>);
+pub struct Subledgers(RunningTotals<Uuid>);
 
 /// A subledger's present balance, or its change in a month after the span's first.
 struct SubledgerRow {
-    entity_id: Uuid,
-    role: SystemRole,
+    account_id: Uuid,
     /// Absent for the present balance.
     month: Option<Month>,
     net_debit: Decimal,
@@ -26,16 +25,23 @@ struct SubledgerRow {
 
 impl Subledgers {
     /// Working back from the present balances reads only open records and later changes, not all of history.
-    pub async fn load(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Self> {
+    pub async fn load(tx: &mut ReadTransaction, span: &Span) -> ApiResult<Self> {
         let mut rows = list_document_rows(tx, span).await?;
         rows.extend(list_reimbursement_rows(tx, span).await?);
         rows.extend(list_inventory_rows(tx, span).await?);
         let mut changes = Vec::new();
-        for SubledgerRow { entity_id, role, month, net_debit } in rows {
-            let key = (entity_id, role);
+        for SubledgerRow { account_id, month, net_debit } in rows {
             match month {
-                None => changes.push((key, span.first_month, net_debit)),
-                Some(month) => changes.extend([(key, span.first_month, -net_debit), (key, month, net_debit)]),
+                None => changes.push((account_id, span.first_month, net_debit)),
+                Some(month) => {
+                    changes.extend([(account_id, span.first_month, -net_debit), (account_id, month, net_debit)])
+                }
+            }
+        }
+        // A revaluation is in the ledger from the month's last day until its reversal on the next.
+        for &month in span.entities_by_month.keys() {
+            for (account_id, amount) in sum_revaluations_by_account(tx, &span.entity_ids, month.last_day()).await? {
+                changes.extend([(account_id, month, amount), (account_id, month.add_months(1), -amount)]);
             }
         }
         Ok(Self(changes.into_iter().collect()))
@@ -43,9 +49,9 @@ impl Subledgers {
 
     pub fn check_control_accounts(&self, balances: &Balances, entity: &Entity, month: Month) -> CloseCheck {
         let currency = entity.base_currency;
-        let records = balances.list_balances(entity, month).filter_map(|(account, ledger_balance)| {
-            let role = account.system_role.filter(|role| role.is_control())?;
-            let subledger_balance = self.0.get_total(&(entity.id, role), month);
+        let accounts = balances.list_balances(entity, month).filter(|(account, _)| account.has_subledger());
+        let records = accounts.filter_map(|(account, ledger_balance)| {
+            let subledger_balance = self.0.get_total(&account.id, month);
             let format_balance =
                 |net_debit| currency.format_amount(account.subtype.get_type().to_normal_balance(net_debit));
             (ledger_balance != subledger_balance).then(|| {
@@ -68,8 +74,9 @@ impl Subledgers {
 async fn list_document_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
     sqlx::query_as!(
         SubledgerRow,
-        r#"SELECT entity_id AS "entity_id!", month AS "month: Month",
-                  CASE side WHEN 'sales' THEN 'accounts_receivable' ELSE 'accounts_payable' END AS "role!: SystemRole",
+        r#"SELECT (SELECT id FROM accounts WHERE entity_id = change.entity_id
+                       AND system_role = CASE side WHEN 'sales' THEN 'accounts_receivable' ELSE 'accounts_payable' END)
+                      AS "account_id!", month AS "month: Month",
                   sum(CASE WHEN (side = 'sales') = (kind = 'standard') THEN amount ELSE -amount END) AS "net_debit!"
            FROM (
                SELECT entity_id, side, kind, NULL::date AS month, base_balance AS amount FROM documents
@@ -90,8 +97,8 @@ async fn list_document_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Resu
 async fn list_reimbursement_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
     sqlx::query_as!(
         SubledgerRow,
-        r#"SELECT entity_id AS "entity_id!", month AS "month: Month", 'employee_payable' AS "role!: SystemRole",
-                  sum(net_debit) AS "net_debit!"
+        r#"SELECT (SELECT id FROM accounts WHERE entity_id = change.entity_id AND system_role = 'employee_payable')
+                      AS "account_id!", month AS "month: Month", sum(net_debit) AS "net_debit!"
            FROM (
                SELECT entity_id, NULL::date AS month, -base_amount AS net_debit FROM spend_requests
                WHERE entity_id = ANY($1) AND status = 'approved' AND type = 'reimbursement'

@@ -3,17 +3,28 @@
 
 mod backlog;
 mod balances;
+mod bank_accounts;
 mod control_accounts;
+mod group;
 mod integrity;
 mod model;
 mod running_totals;
+
+use std::collections::BTreeMap;
 
 use ledgerspan_domain::calendar::Month;
 use uuid::Uuid;
 
 pub use self::model::{CloseCheck, CloseCheckKey};
-use self::{backlog::Backlog, balances::Balances, control_accounts::Subledgers, integrity::Integrity};
-use crate::{access::Entity, error::ApiResult, transaction::ReadTransaction};
+use self::{
+    backlog::Backlog, balances::Balances, control_accounts::Subledgers, group::GroupFacts, integrity::Integrity,
+};
+use crate::{
+    access::Entity,
+    banking::{ReconciliationState, list_reconciliation_states},
+    error::ApiResult,
+    transaction::ReadTransaction,
+};
 
 pub type EntityMonth<'a> = (&'a Entity, Month);
 
@@ -22,23 +33,30 @@ struct Span {
     entity_ids: Vec<Uuid>,
     first_month: Month,
     last_month: Month,
+    entities_by_month: BTreeMap<Month, Vec<Entity>>,
 }
 
 impl Span {
     fn cover(keys: &[EntityMonth]) -> Option<Self> {
-        let months = || keys.iter().map(|(_, month)| *month);
+        let mut entities_by_month: BTreeMap<Month, Vec<Entity>> = BTreeMap::new();
+        for (entity, month) in keys {
+            entities_by_month.entry(*month).or_default().push((*entity).clone());
+        }
+        let (first_month, last_month) = (*entities_by_month.keys().min()?, *entities_by_month.keys().max()?);
         let mut entity_ids: Vec<Uuid> = keys.iter().map(|(entity, _)| entity.id).collect();
         entity_ids.sort();
         entity_ids.dedup();
-        Some(Self { entity_ids, first_month: months().min()?, last_month: months().max()? })
+        Some(Self { entity_ids, first_month, last_month, entities_by_month })
     }
 }
 
 struct Facts {
     drafts: Backlog,
     approvals: Backlog,
+    bank_accounts: Vec<ReconciliationState>,
     balances: Balances,
     subledgers: Subledgers,
+    group: GroupFacts,
     integrity: Integrity,
 }
 
@@ -47,8 +65,10 @@ impl Facts {
         Ok(Self {
             drafts: Backlog::load_drafts(tx, span).await?,
             approvals: Backlog::load_approvals(tx, span).await?,
+            bank_accounts: list_reconciliation_states(tx, &span.entity_ids).await?,
             balances: Balances::load(tx, span).await?,
             subledgers: Subledgers::load(tx, span).await?,
+            group: GroupFacts::load(tx, span).await?,
             integrity: Integrity::load(tx, span).await?,
         })
     }
@@ -58,7 +78,10 @@ impl Facts {
         vec![
             self.drafts.check_drafts(entity, month),
             self.approvals.check_approvals(entity, month),
+            bank_accounts::check_bank_accounts(&self.bank_accounts, entity, month),
             self.subledgers.check_control_accounts(&self.balances, entity, month),
+            self.group.check_intercompany(&self.balances, entity, month),
+            self.group.check_revaluation(entity, month),
             self.balances.check_suspense(entity, month),
             self.balances.check_signs(entity, month),
             self.integrity.check_summaries(entity, month),
@@ -76,7 +99,7 @@ pub async fn run_checks(tx: &mut ReadTransaction, keys: &[EntityMonth<'_>]) -> A
 
 /// Like `run_checks`, but first verifies the months being closed and the audit events since the last verification.
 pub async fn run_closing_checks(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<Vec<CloseCheck>> {
-    let span = Span { entity_ids: vec![entity.id], first_month: month, last_month: month };
+    let Some(span) = Span::cover(&[(entity, month)]) else { return Ok(Vec::new()) };
     let mut facts = Facts::load(tx, &span).await?;
     facts.integrity.verify_recent_changes(tx, entity, month).await?;
     Ok(facts.list_checks((entity, month)))

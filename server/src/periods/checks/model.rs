@@ -10,9 +10,10 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::access::Permission;
+use crate::access::{Access, Permission};
 
 pub const MAX_RECORD_COUNT: usize = 20;
+pub const HIDDEN_ENTITY_NAME: &str = "Another entity";
 
 #[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -99,13 +100,23 @@ impl CloseCheck {
         Self { failure_count, ..Self::new(key, status, format_message(failure_count)) }
     }
 
+    /// Drops the records that the member may not open, and masks a counterparty outside their entities.
+    pub fn restrict_records(&mut self, access: &Access) {
+        self.records.retain(|record| access.has_permission(record.kind.get_view_permission()));
+        for record in &mut self.records {
+            if record.kind == CloseRecordKind::IntercompanyPair && access.get_entity(record.id).is_err() {
+                (record.id, record.title) = (Uuid::nil(), HIDDEN_ENTITY_NAME.to_owned());
+            }
+        }
+    }
+
     pub fn is_failed(&self) -> bool {
         self.status == CloseCheckStatus::Failed
     }
 }
 
 /// Decides the screen that a record opens.
-#[derive(Clone, Copy, Serialize, Deserialize, ToSchema, sqlx::Type)]
+#[derive(Clone, Copy, PartialEq, Serialize, Deserialize, ToSchema, sqlx::Type)]
 #[serde(rename_all = "snake_case")]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
 pub enum CloseRecordKind {
@@ -114,19 +125,24 @@ pub enum CloseRecordKind {
     Invoice,
     Bill,
     SpendRequest,
+    BankAccount,
     Account,
+    /// Its `id` is the counterparty's.
+    IntercompanyPair,
     Summary,
     AuditChain,
 }
 
 impl CloseRecordKind {
-    pub fn get_view_permission(self) -> Permission {
+    fn get_view_permission(self) -> Permission {
         match self {
             Self::JournalEntry | Self::RecurringJournal => Permission::JournalsView,
             Self::Invoice => Permission::InvoicesView,
             Self::Bill => Permission::BillsView,
             Self::SpendRequest => Permission::SpendView,
+            Self::BankAccount => Permission::BankingView,
             Self::Account => Permission::AccountsView,
+            Self::IntercompanyPair => Permission::IntercompanyView,
             Self::Summary => Permission::PeriodsView,
             Self::AuditChain => Permission::AuditView,
         }

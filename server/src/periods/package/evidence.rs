@@ -14,6 +14,7 @@ use crate::{
     close_tasks::CloseTask,
     error::ApiResult,
     http::MemberReference,
+    insights::InsightExplanation,
     ledger::is_date_closed,
     periods::{checks::CloseCheck, readiness::PeriodReadiness},
     report::{Column, ColumnType, Note, NoteKind, Report, ReportScope, Row, RowKind},
@@ -47,6 +48,16 @@ fn create_report(title: &str, entity: &Entity, month: Month, labels: &[&str]) ->
 
 fn add_note(report: &mut Report, text: impl Into<String>) {
     report.notes.push(Note { kind: NoteKind::Information, text: text.into() });
+}
+
+pub fn build_explanation_report(entity: &Entity, month: Month, explanations: &[InsightExplanation]) -> Report {
+    let mut report = create_report("Explanations", entity, month, &["Account", "Explanation", "Written by"]);
+    report.rows.extend(explanations.iter().map(|InsightExplanation { id, account, note, created_by, .. }| {
+        Row::new(RowKind::Detail, *id, format!("{} {}", account.code.as_deref().unwrap_or_default(), account.name))
+            .with_value("Explanation", note.as_str())
+            .with_value("Written by", created_by.name.as_str())
+    }));
+    report
 }
 
 pub fn build_checklist_report(entity: &Entity, readiness: &PeriodReadiness) -> Report {

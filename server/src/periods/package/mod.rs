@@ -13,9 +13,11 @@ use self::cover::{Cover, EntityStatus};
 use super::{checks::EntityMonth, listing::get_period, readiness::load_checklists};
 use crate::{
     access::Permission,
+    banking::{build_reconciliation_report, list_reconciliation_states},
     close_tasks::list_tasks,
     error::ApiResult,
     http::{EntityScope, respond_with_file},
+    insights::list_explanations,
     report::{Report, ReportScope, build_export_event, build_file_stem},
     statements::{PeriodSelection, get_balance_sheet, get_profit_and_loss, get_trial_balance},
     transaction::{Caller, ReadTransaction},
@@ -35,12 +37,24 @@ pub async fn respond_with_package(caller: &Caller, entity_scope: EntityScope, mo
     let mut reports = list_statements(&mut tx, &scope, month).await?;
     let keys: Vec<EntityMonth> = scope.entities.iter().map(|entity| (entity, month)).collect();
     for (entity, checklist) in scope.entities.iter().zip(load_checklists(&mut tx, &keys).await?) {
+        let explanations = list_explanations(&mut tx, &[entity.id], month).await?;
+        reports.extend(
+            (!explanations.is_empty()).then(|| evidence::build_explanation_report(entity, month, &explanations)),
+        );
         let period = get_period(&mut tx, entity, month).await?;
         let readiness = checklist.into_readiness(&tx.access(), month, Vec::new());
         reports.push(evidence::build_checklist_report(entity, &readiness));
         let tasks = list_tasks(&mut tx, entity, month).await?;
         reports.extend((!tasks.is_empty()).then(|| evidence::build_task_report(entity, month, &tasks)));
         cover.entities.push(EntityStatus { entity: entity.clone(), period, health: readiness.health });
+    }
+    if tx.access().has_permission(Permission::ReconciliationsView) {
+        for state in list_reconciliation_states(&mut tx, &scope.list_entity_ids()).await? {
+            if let Some(id) = state.find_reconciliation_id(month.last_day()).filter(|_| state.is_in_use(month)) {
+                let report = build_reconciliation_report(&mut tx, id).await?;
+                reports.push(Report { title: format!("{}: {}", report.title, state.name), ..report });
+            }
+        }
     }
     if tx.access().has_permission(Permission::AuditView) {
         reports.push(evidence::build_chain_report(&mut tx, &scope, month).await?);

@@ -1,11 +1,11 @@
 use serde_json::json;
 
-use super::{ACCRUED_EXPENSES, get_check, get_readiness, start_books};
+use super::{ACCRUED_EXPENSES, get_check, get_readiness, list_statuses, reconcile_bank, start_books};
 use crate::{
     inventory::fixture::InventoryFixture,
     invoicing::fixture::InvoicingFixture,
     spend::fixture::SpendFixture,
-    support::{books::*, get_id},
+    support::{TestOrganization, books::*, get_id},
 };
 
 const SUSPENSE: &str = "1490";
@@ -89,8 +89,7 @@ async fn suspense_fails_only_the_months_that_end_with_a_balance() {
     let (_app, _, books) = start_books().await;
     books.post_amount("2026-03-05", SUSPENSE, ACCRUED_EXPENSES, "80").await;
     books.post_amount("2026-04-05", RENT, SUSPENSE, "80").await;
-    let checks = [get_check(&books, "2026-03", "suspense").await, get_check(&books, "2026-04", "suspense").await];
-    assert_eq!(collect_field(&json!(checks), "status"), json!(["failed", "passed"]));
+    assert_eq!(list_statuses(&books, &["2026-03", "2026-04"], "suspense").await, json!(["failed", "passed"]));
 }
 
 #[tokio::test]
@@ -114,4 +113,64 @@ async fn score_counts_only_the_checks_that_apply() {
     books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;
     let expected = json!({"percent": 80, "passedCount": 4, "failedCount": 1});
     assert_eq!(get_readiness(&books, "2026-03").await["health"], expected);
+}
+
+/// An invoice of EUR 1,000 at 1.10 on 1 March, with a rate of 1.15 on the 31st.
+async fn start_with_foreign_invoice() -> InvoicingFixture {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.save_rate("2026-03-31", "EUR", "USD", "1.15").await;
+    fixture.post_invoice("1000", json!({"currency": "EUR", "fxRate": "1.10"})).await;
+    fixture
+}
+
+#[tokio::test]
+async fn revaluation_passes_only_the_month_that_was_revalued() {
+    let fixture = start_with_foreign_invoice().await;
+    fixture.books.create("/revaluations/2026-03", json!({})).await;
+    let statuses = list_statuses(&fixture.books, &["2026-02", "2026-03", "2026-04"], "revaluation").await;
+    assert_eq!(statuses, json!(["not_applicable", "passed", "failed"]));
+}
+
+#[tokio::test]
+async fn control_account_check_includes_the_revaluation() {
+    let fixture = start_with_foreign_invoice().await;
+    fixture.books.create("/revaluations/2026-03", json!({})).await;
+    assert_eq!(
+        list_statuses(&fixture.books, &["2026-03", "2026-04"], "control_accounts").await,
+        json!(["passed", "passed"])
+    );
+}
+
+/// Posts 70 owed by a new entity, Northgate West, whose own books do not show it.
+async fn post_one_sided_charge(organization: &TestOrganization) {
+    let west_id = organization.create_entity("Northgate West", "USD").await;
+    let lines = json!([{"account": "1280", "debit": "70", "counterpartyEntityId": west_id}, {"account": CAPITAL, "credit": "70"}]);
+    organization.get_books().post_journal("2026-03-05", lines).await;
+}
+
+#[tokio::test]
+async fn one_sided_intercompany_entry_names_its_counterparty() {
+    let (_app, organization, books) = start_books().await;
+    post_one_sided_charge(&organization).await;
+    let check = get_check(&books, "2026-03", "intercompany").await;
+    assert_eq!(collect_field(&check["records"], "title"), json!(["Northgate West"]));
+}
+
+#[tokio::test]
+async fn stored_checklist_hides_a_counterparty_outside_the_members_entities() {
+    let (app, organization, books) = start_books().await;
+    post_one_sided_charge(&organization).await;
+    books.close_month("2026-03").await;
+    let accountant = books.with_client(app.add_member(&organization, "accountant").await);
+    let check = get_check(&accountant, "2026-03", "intercompany").await;
+    assert_eq!(collect_field(&check["records"], "title"), json!(["Another entity"]));
+}
+
+#[tokio::test]
+async fn bank_account_must_be_reconciled_from_its_first_month() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.post_amount("2026-03-05", BANK, CAPITAL, "50").await;
+    reconcile_bank(&fixture, "2026-03-31", "50").await;
+    let statuses = list_statuses(&fixture.books, &["2026-02", "2026-03", "2026-04"], "bank_accounts").await;
+    assert_eq!(statuses, json!(["not_applicable", "passed", "failed"]));
 }

@@ -1,7 +1,8 @@
 use printpdf::{PdfDocument, PdfParseOptions};
+use serde_json::json;
 
-use super::start_books;
-use crate::support::books::*;
+use super::{reconcile_bank, start_books};
+use crate::{invoicing::fixture::InvoicingFixture, support::books::*};
 
 /// The text of each page of the March 2026 package.
 async fn read_pages(books: &TestBooks, entity: &str) -> Vec<String> {
@@ -44,4 +45,20 @@ async fn consolidated_package_has_a_checklist_for_each_entity() {
     organization.create_entity("Northgate West", "USD").await;
     let pages = read_pages(&books, "consolidated").await;
     assert_eq!(pages.iter().filter(|page| page.contains("Required to close")).count(), 2);
+}
+
+#[tokio::test]
+async fn package_prints_the_explanations_of_its_month() {
+    let (_app, _, books) = start_books().await;
+    let explanation = json!({"accountId": books.get_account_id(RENT).await, "month": "2026-03", "note": "New lease"});
+    books.create("/insight-explanations", explanation).await;
+    assert!(read_pages(&books, &books.entity_id).await.concat().contains("New lease"));
+}
+
+#[tokio::test]
+async fn package_prints_the_reconciliation_of_its_month() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.post_amount("2026-03-05", BANK, CAPITAL, "50").await;
+    reconcile_bank(&fixture, "2026-03-31", "50").await;
+    assert!(read_pages(&fixture.books, &fixture.books.entity_id).await.concat().contains("Statement balance"));
 }

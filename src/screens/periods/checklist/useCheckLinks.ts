@@ -20,8 +20,12 @@ function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: 
       return { name: 'Bill', params: { id } };
     case 'spend_request':
       return { name: 'SpendRequest', params: { id } };
+    case 'bank_account':
+      return { name: 'BankAccount', params: { id } };
     case 'account':
       return { name: 'AccountLedger', params: { accountId: id, entityId, from, to } };
+    case 'intercompany_pair':
+      return { name: 'IntercompanyMatching', params: { entityId, to } };
     case 'audit_chain':
       return { name: 'AuditTrail', params: undefined };
     case 'summary':
@@ -29,7 +33,7 @@ function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: 
   }
 }
 
-function findFixLink({ key }: CloseCheck, { entityId, to }: Scope): (RecordLink & { label: string }) | undefined {
+function findFixLink({ key }: CloseCheck, { entityId, month, to }: Scope): (RecordLink & { label: string }) | undefined {
   switch (key) {
     case 'approvals':
       return {
@@ -37,6 +41,8 @@ function findFixLink({ key }: CloseCheck, { entityId, to }: Scope): (RecordLink 
         name: 'Spend',
         params: { view: 'all', status: 'submitted', entityId, to },
       };
+    case 'revaluation':
+      return { label: 'Revalue', name: 'Revaluation', params: { entityId, month } };
     case 'suspense':
       return { label: 'New journal entry', name: 'NewJournalEntry', params: { entityId } };
     default:
