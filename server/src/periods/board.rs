@@ -9,7 +9,7 @@ use super::{
     checks::{CloseCheckKey, EntityMonth},
     listing::{PeriodStatus, get_first_month},
     queries,
-    readiness::{Checklist, CloseHealth, load_checklists, pool_checklists},
+    readiness::{Checklist, CloseHealth, load_checklists, pool_checklists, was_archived_before},
 };
 use crate::{
     close_tasks::{CloseTaskCounts, count_tasks},
@@ -25,7 +25,7 @@ const MONTH_COUNT: i32 = 6;
 pub struct CloseBoard {
     /// Up to six months, oldest first, each with the pooled health of its cells.
     pub months: Vec<CloseHealth>,
-    /// By entity and then month. An entity has none before its first entry.
+    /// By entity and then month. An entity has none before its first entry, or after it was archived.
     pub cells: Vec<CloseBoardCell>,
     /// The earliest month that any of the entities has.
     pub first_month: Option<Month>,
@@ -68,7 +68,8 @@ pub async fn get_board(
     for (entity, first_date) in entities.iter().zip(first_dates) {
         let first_month = get_first_month(first_date, entity.get_today(tx.now()));
         first_months.push(first_month);
-        keys.extend(months.iter().filter(|month| **month >= first_month).map(|month| (entity, *month)));
+        let active_months = months.iter().filter(|month| **month >= first_month && !was_archived_before(entity, **month));
+        keys.extend(active_months.map(|month| (entity, *month)));
     }
     let checklists = load_checklists(tx, &keys).await?;
     let task_counts = count_tasks(tx, &keys).await?;

@@ -105,20 +105,26 @@ pub async fn load_exposures(tx: &mut ReadTransaction, entities: &[Entity], month
 async fn list_rows(tx: &mut ReadTransaction, entity_ids: &[Uuid], month: Month) -> sqlx::Result<Vec<ExposureRow>> {
     sqlx::query_as!(
         ExposureRow,
-        r#"SELECT document.entity_id AS "entity_id!", CASE side WHEN 'sales' THEN 'invoice' ELSE 'bill' END AS "kind!: ExposureKind",
+        r#"SELECT entity.id AS "entity_id!", CASE side WHEN 'sales' THEN 'invoice' ELSE 'bill' END AS "kind!: ExposureKind",
                   document.id AS "record_id!", account.id AS "account_id!", document.currency AS "currency!: Currency",
                   sign * open.amount AS "amount!", sign * open.base_amount AS "booked!", 0::numeric AS "revalued!"
-           FROM (
-               SELECT id, balance AS amount, base_balance AS base_amount FROM documents WHERE entity_id = ANY($1) AND balance > 0
+           FROM entities entity
+           -- Two ranges of the index, since <> would read every document.
+           CROSS JOIN LATERAL (
+               SELECT id, currency, side, kind, balance, last_movement_date FROM documents
+               WHERE entity_id = entity.id AND currency < entity.base_currency
                UNION ALL
-               SELECT document_id, -amount, -base_amount FROM document_movements
-               WHERE entity_id = ANY($1) AND date > $3
+               SELECT id, currency, side, kind, balance, last_movement_date FROM documents
+               WHERE entity_id = entity.id AND currency > entity.base_currency
+           ) document
+           CROSS JOIN LATERAL (
+               SELECT sum(amount) AS amount, sum(base_amount) AS base_amount FROM document_movements
+               WHERE document_id = document.id AND date <= $3
            ) open
-           JOIN documents document ON document.id = open.id
-           JOIN entities entity ON entity.id = document.entity_id AND entity.base_currency <> document.currency
            JOIN accounts account ON account.entity_id = entity.id
                AND system_role = CASE side WHEN 'sales' THEN 'accounts_receivable' ELSE 'accounts_payable' END
            CROSS JOIN LATERAL (SELECT CASE WHEN (side = 'sales') = (document.kind = 'standard') THEN 1 ELSE -1 END AS sign) signs
+           WHERE entity.id = ANY($1) AND (document.balance > 0 OR last_movement_date > $3) AND open.amount IS NOT NULL
            UNION ALL
            SELECT account.entity_id, 'bank', account.id, account.id, account.currency, sum(amount), sum(base_amount), 0
            FROM accounts account JOIN journal_lines line ON line.account_id = account.id AND line.date <= $3

@@ -85,6 +85,7 @@ async fn list_document_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Resu
                SELECT movement.entity_id, side, kind, movement.date - extract(day FROM movement.date)::integer + 1, base_amount
                FROM document_movements movement JOIN documents document ON document.id = document_id
                WHERE movement.entity_id = ANY($1) AND movement.date > $2
+                   AND document.entity_id = ANY($1) AND side IN ('sales', 'purchases') AND last_movement_date > $2
            ) change GROUP BY entity_id, month, side"#,
         &span.entity_ids,
         span.first_month.last_day(),

@@ -1,5 +1,5 @@
-//! The close checks. Each kind loads its facts once for all entities and months, and then judges a month from memory,
-//! so the number of queries does not grow with the board.
+//! The close checks. Each kind loads its facts for all entities at once, and then judges a month from memory, so the
+//! number of queries does not grow with the entities.
 
 mod backlog;
 mod balances;
