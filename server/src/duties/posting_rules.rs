@@ -122,11 +122,12 @@ pub async fn check_second_person(
     Err(ApiError::conflict("second_person_required", message))
 }
 
-/// Editing counts as preparing: otherwise the poster could rewrite a colleague's draft and post it.
+/// Editing counts as preparing: otherwise the poster could rewrite a colleague's draft and post it. A scheduled
+/// draft's event names no user, but its row names the schedule's author.
 async fn has_prepared(tx: &mut ReadTransaction, entry_id: Uuid) -> sqlx::Result<bool> {
     sqlx::query_scalar!(
-        r#"SELECT EXISTS (SELECT FROM audit_events
-                          WHERE record_id = $1 AND user_id = $2 AND action IN ('create', 'update')) AS "exists!""#,
+        r#"SELECT EXISTS (SELECT FROM audit_events WHERE record_id = $1 AND user_id = $2 AND action IN ('create', 'update'))
+                  OR EXISTS (SELECT FROM journal_entries WHERE id = $1 AND created_by = $2) AS "exists!""#,
         entry_id,
         tx.user_id(),
     )

@@ -1,6 +1,5 @@
 //! Products, warehouses, FIFO stock and purchase orders: the subledgers of Inventory and Goods received not invoiced.
 
-mod balances;
 pub mod documents;
 mod names;
 pub mod operations;
@@ -10,7 +9,6 @@ mod reports;
 mod stock;
 pub mod warehouses;
 
-pub use balances::{InventoryBalances, load_inventory_balances};
 pub use stock::StockSourceType;
 use utoipa_actix_web::service_config::ServiceConfig;
 

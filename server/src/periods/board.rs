@@ -68,7 +68,8 @@ pub async fn get_board(
     for (entity, first_date) in entities.iter().zip(first_dates) {
         let first_month = get_first_month(first_date, entity.get_today(tx.now()));
         first_months.push(first_month);
-        let active_months = months.iter().filter(|month| **month >= first_month && !was_archived_before(entity, **month));
+        let active_months =
+            months.iter().filter(|month| **month >= first_month && !was_archived_before(entity, **month));
         keys.extend(active_months.map(|month| (entity, *month)));
     }
     let checklists = load_checklists(tx, &keys).await?;

@@ -99,7 +99,8 @@ pub async fn get_readiness(tx: &mut ReadTransaction, entity: &Entity, month: Mon
 
 /// The health score of `entities` for `month`. It holds only counts, so the caller needs no `periods.view`.
 pub async fn get_close_health(tx: &mut ReadTransaction, entities: &[Entity], month: Month) -> ApiResult<CloseHealth> {
-    let keys: Vec<EntityMonth> = entities.iter().filter(|entity| !was_archived_before(entity, month)).map(|entity| (entity, month)).collect();
+    let keys: Vec<EntityMonth> =
+        entities.iter().filter(|entity| !was_archived_before(entity, month)).map(|entity| (entity, month)).collect();
     let checklists = load_checklists(tx, &keys).await?;
     Ok(pool_checklists(month, keys.iter().map(|(entity, _)| *entity).zip(&checklists)))
 }

@@ -46,7 +46,7 @@ pub async fn run_schedule(tx: &mut WriteTransaction, mut schedule: RecurringJour
     let entity = tx.get_locked_entity(schedule.entity_id)?;
     let template = get_summary(tx, schedule.template.id).await?;
     schedule.failure_message = None;
-    while schedule.is_due(entity.get_today(tx.now())) {
+    while entity.archived_on.is_none() && schedule.is_due(entity.get_today(tx.now())) {
         let date = get_first_open_date(&entity, schedule.next_date);
         match copy_to_draft(tx, &template, date, schedule.created_by).await {
             Ok(_) => schedule.next_date = schedule.find_occurrence(schedule.next_date + Days::new(1)),

@@ -28,6 +28,7 @@ mod worksheet;
 mod writer;
 
 pub use books::Books;
+pub use cash_flow::get_cash_flow;
 pub use chart::{CalculatedLine, Line, Section, index_accounts};
 pub use columns::PeriodSelection;
 pub use consolidation_amounts::{ConsolidationAmount, has_intercompany_lines, list_consolidation_amounts};

@@ -29,6 +29,7 @@ impl Subledgers {
         let mut rows = list_document_rows(tx, span).await?;
         rows.extend(list_reimbursement_rows(tx, span).await?);
         rows.extend(list_inventory_rows(tx, span).await?);
+        rows.extend(list_inventory_rows(tx, span).await?);
         let mut changes = Vec::new();
         for SubledgerRow { account_id, month, net_debit } in rows {
             match month {
@@ -139,6 +140,35 @@ async fn list_inventory_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Res
                SELECT entity_id, date - extract(day FROM date)::integer + 1, value FROM receipt_accruals
                WHERE entity_id = ANY($1) AND date > $2
            ) change GROUP BY entity_id, month"#,
+        &span.entity_ids,
+        span.first_month.last_day(),
+    )
+    .fetch_all(tx.db())
+    .await
+}
+
+/// Stock, and goods received not invoiced.
+async fn list_inventory_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
+    sqlx::query_as!(
+        SubledgerRow,
+        r#"SELECT inventory_account_id AS "account_id!", month AS "month: Month", sum(value) AS "net_debit!"
+           FROM (
+               SELECT product_id, NULL::date AS month, value FROM stock_levels WHERE entity_id = ANY($1)
+               UNION ALL
+               SELECT product_id, date - extract(day FROM date)::integer + 1, sum(value) FROM stock_movements
+               WHERE entity_id = ANY($1) AND date > $2 GROUP BY 1, 2
+           ) change JOIN products product ON product.id = product_id GROUP BY 1, 2
+           UNION ALL
+           SELECT account.id, month, -sum(value)
+           FROM (
+               SELECT entity_id, NULL::date AS month, unbilled_value AS value FROM stock_operation_lines
+               WHERE entity_id = ANY($1) AND unbilled_quantity <> 0
+               UNION ALL
+               SELECT entity_id, date - extract(day FROM date)::integer + 1, value FROM receipt_accruals
+               WHERE entity_id = ANY($1) AND date > $2
+           ) change
+           JOIN accounts account ON account.entity_id = change.entity_id AND system_role = 'goods_received_not_invoiced'
+           GROUP BY 1, 2"#,
         &span.entity_ids,
         span.first_month.last_day(),
     )

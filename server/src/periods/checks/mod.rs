@@ -5,6 +5,7 @@ mod backlog;
 mod balances;
 mod bank_accounts;
 mod control_accounts;
+mod fixed_assets;
 mod group;
 mod integrity;
 mod model;
@@ -17,7 +18,8 @@ use uuid::Uuid;
 
 pub use self::model::{CloseCheck, CloseCheckKey};
 use self::{
-    backlog::Backlog, balances::Balances, control_accounts::Subledgers, group::GroupFacts, integrity::Integrity,
+    backlog::Backlog, balances::Balances, control_accounts::Subledgers, fixed_assets::AssetRegister, group::GroupFacts,
+    integrity::Integrity,
 };
 use crate::{
     access::Entity,
@@ -57,6 +59,7 @@ struct Facts {
     balances: Balances,
     subledgers: Subledgers,
     group: GroupFacts,
+    asset_register: AssetRegister,
     integrity: Integrity,
 }
 
@@ -69,6 +72,7 @@ impl Facts {
             balances: Balances::load(tx, span).await?,
             subledgers: Subledgers::load(tx, span).await?,
             group: GroupFacts::load(tx, span).await?,
+            asset_register: AssetRegister::load(tx, span).await?,
             integrity: Integrity::load(tx, span).await?,
         })
     }
@@ -82,6 +86,7 @@ impl Facts {
             self.subledgers.check_control_accounts(&self.balances, entity, month),
             self.group.check_intercompany(&self.balances, entity, month),
             self.group.check_revaluation(entity, month),
+            self.asset_register.check_depreciation(entity, month),
             self.balances.check_suspense(entity, month),
             self.balances.check_signs(entity, month),
             self.integrity.check_summaries(entity, month),

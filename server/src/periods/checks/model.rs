@@ -129,6 +129,7 @@ pub enum CloseRecordKind {
     Account,
     /// Its `id` is the counterparty's.
     IntercompanyPair,
+    FixedAsset,
     Summary,
     AuditChain,
 }
@@ -143,6 +144,7 @@ impl CloseRecordKind {
             Self::BankAccount => Permission::BankingView,
             Self::Account => Permission::AccountsView,
             Self::IntercompanyPair => Permission::IntercompanyView,
+            Self::FixedAsset => Permission::AssetsView,
             Self::Summary => Permission::PeriodsView,
             Self::AuditChain => Permission::AuditView,
         }

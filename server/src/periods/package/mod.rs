@@ -19,7 +19,7 @@ use crate::{
     http::{EntityScope, respond_with_file},
     insights::list_explanations,
     report::{Report, ReportScope, build_export_event, build_file_stem},
-    statements::{PeriodSelection, get_balance_sheet, get_profit_and_loss, get_trial_balance},
+    statements::{PeriodSelection, get_balance_sheet, get_cash_flow, get_profit_and_loss, get_trial_balance},
     transaction::{Caller, ReadTransaction},
 };
 
@@ -77,6 +77,7 @@ async fn list_statements(tx: &mut ReadTransaction, scope: &ReportScope, month: M
         get_profit_and_loss(tx, scope, against_prior_month).await?,
         Report { title: format!("{}, year to date", year_report.title), ..year_report },
         get_balance_sheet(tx, scope, against_prior_month).await?,
+        get_cash_flow(tx, scope, against_prior_month).await?,
         get_trial_balance(tx, scope, year_to_date).await?,
     ])
 }

@@ -174,3 +174,24 @@ async fn bank_account_must_be_reconciled_from_its_first_month() {
     let statuses = list_statuses(&fixture.books, &["2026-02", "2026-03", "2026-04"], "bank_accounts").await;
     assert_eq!(statuses, json!(["not_applicable", "passed", "failed"]));
 }
+
+#[tokio::test]
+async fn depreciation_passes_only_the_months_that_were_run() {
+    let (_app, _, books) = start_books().await;
+    let asset = json!({
+        "name": "Van", "cost": "1200", "inServiceDate": "2026-03-10", "lifeMonths": 12, "method": "straight",
+        "paymentAccountId": books.get_account_id(BANK).await,
+    });
+    books.create("/fixed-assets", asset).await;
+    books.create("/depreciation-runs", json!({"month": "2026-03"})).await;
+    let statuses = list_statuses(&books, &["2026-02", "2026-03", "2026-04"], "depreciation").await;
+    assert_eq!(statuses, json!(["not_applicable", "passed", "failed"]));
+}
+
+#[tokio::test]
+async fn inventory_agrees_with_its_stock_in_every_month() {
+    let fixture = InventoryFixture::start_with_two_layers().await;
+    fixture.add_opening_stock("2026-04-02", "3", "11").await;
+    let statuses = list_statuses(&fixture.books, &["2026-02", "2026-03", "2026-04"], "control_accounts").await;
+    assert_eq!(statuses, json!(["passed", "passed", "passed"]));
+}

@@ -78,3 +78,24 @@ async fn draft_that_cannot_be_created_fails_the_drafts_check() {
     let check = get_check(&advance_to_september(&app, &organization).await, "2026-07", "drafts").await;
     assert_eq!(collect_field(&check["records"], "kind"), json!(["recurring_journal"]));
 }
+
+#[tokio::test]
+async fn author_of_a_schedule_counts_as_the_preparer_of_its_drafts() {
+    let (app, organization, books) = start_books().await;
+    repeat_monthly(&books, &post_template(&books).await, "2026-07-15").await.expect_status(201);
+    let rule = json!({"version": 1, "secondPersonThreshold": "100"});
+    books.client.patch(&format!("/posting-rules/{}", books.entity_id), rule).await.expect_status(200);
+    let books = advance_to_september(&app, &organization).await;
+    let path = format!("/journals/{}/post", list_drafts(&books, "id").await[0].as_str().unwrap());
+    books.client.post(&path, json!({})).await.expect_error(409, "second_person_required");
+}
+
+#[tokio::test]
+async fn archived_entity_gets_no_drafts() {
+    let (app, organization, books) = start_books().await;
+    repeat_monthly(&books, &post_template(&books).await, "2026-07-15").await.expect_status(201);
+    organization.create_entity("Northgate West", "USD").await;
+    let changes = json!({"version": 1, "isArchived": true});
+    books.client.patch(&format!("/entities/{}", books.entity_id), changes).await.expect_status(200);
+    assert_eq!(list_drafts(&advance_to_september(&app, &organization).await, "date").await, json!([]));
+}

@@ -26,6 +26,8 @@ function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: 
       return { name: 'AccountLedger', params: { accountId: id, entityId, from, to } };
     case 'intercompany_pair':
       return { name: 'IntercompanyMatching', params: { entityId, to } };
+    case 'fixed_asset':
+      return { name: 'FixedAsset', params: { id } };
     case 'audit_chain':
       return { name: 'AuditTrail', params: undefined };
     case 'summary':
@@ -33,7 +35,7 @@ function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: 
   }
 }
 
-function findFixLink({ key }: CloseCheck, { entityId, month, to }: Scope): (RecordLink & { label: string }) | undefined {
+function findFixLink({ key, records }: CloseCheck, { entityId, month, to }: Scope): (RecordLink & { label: string }) | undefined {
   switch (key) {
     case 'approvals':
       return {
@@ -43,6 +45,10 @@ function findFixLink({ key }: CloseCheck, { entityId, month, to }: Scope): (Reco
       };
     case 'revaluation':
       return { label: 'Revalue', name: 'Revaluation', params: { entityId, month } };
+    case 'depreciation':
+      return records.some(({ kind }) => kind === 'fixed_asset')
+        ? { label: 'Run depreciation', name: 'RunDepreciation', params: { entityId, month } }
+        : { label: 'Open the register', name: 'FixedAssetRegister', params: { to } };
     case 'suspense':
       return { label: 'New journal entry', name: 'NewJournalEntry', params: { entityId } };
     default:
