@@ -4,6 +4,7 @@ import { createDemoContext, ORGANIZATION_NAME } from './organization';
 import { loadLateChanges } from './steps/auditTrail';
 import { loadAccessControls, loadManagers } from './steps/access';
 import { loadJobBudgets, loadTimesheets } from './steps/jobs';
+import { loadReconciliations } from './steps/banking';
 import { loadBudgets } from './steps/budgets';
 import { loadIntercompany, loadRevaluations } from './steps/group';
 import { loadCustomReports } from './steps/customReports';
@@ -43,6 +44,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Reminders: loadReminders,
   'Close tasks and recurring journals': loadCloseWork,
   Revaluations: loadRevaluations,
+  'Bank statements and reconciliations': loadReconciliations,
   'Period close': closePeriods,
   'Roles and access controls': loadAccessControls,
   'Changes after the close': loadLateChanges,

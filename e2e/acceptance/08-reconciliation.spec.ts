@@ -24,12 +24,12 @@ test('a difference of 5.00 blocks Finish until the last line is matched', async 
   await page.getByRole('textbox', { name: 'Statement date' }).fill('2026-03-31');
   await page.getByRole('textbox', { name: 'Statement balance' }).fill('1005.00');
   await page.getByRole('button', { name: 'Start' }).click();
-  await expect(page.getByRole('status', { name: 'Difference USD 5.00' })).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Difference $5.00' })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Finish' })).toBeDisabled();
   await expectAccessible(page);
 
   await matchLine('Interest');
-  await expect(page.getByRole('status', { name: 'Difference USD 0.00' })).toBeVisible();
+  await expect(page.getByRole('status', { name: 'Difference $0.00' })).toBeVisible();
   await page.getByRole('button', { name: 'Finish' }).click();
   await page.getByRole('button', { name: 'Finish and lock' }).click();
   await expect(page.getByRole('heading', { name: 'Reconciliation report' })).toBeVisible();
