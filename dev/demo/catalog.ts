@@ -8,12 +8,12 @@ export const CLASSES = [
 ] as const;
 
 export const PRODUCTS = [
-  { code: 'LP-600', name: 'LED panel 600', unitPrice: 84, unitCost: 47 },
-  { code: 'HB-150', name: 'High-bay luminaire', unitPrice: 265, unitCost: 171 },
-  { code: 'OS-20', name: 'Occupancy sensor', unitPrice: 58, unitCost: 24 },
-  { code: 'GW-4', name: 'Controls gateway', unitPrice: 940, unitCost: 455 },
-  { code: 'EM-3', name: 'Emergency lighting kit', unitPrice: 126, unitCost: 79 },
-  { code: 'EV-22', name: 'EV charger 22 kW', unitPrice: 1_480, unitCost: 1_165 },
+  { code: 'LP-600', name: 'LED panel 600', unitPrice: 84, unitCost: 47, reorderPoint: 50 },
+  { code: 'HB-150', name: 'High-bay luminaire', unitPrice: 265, unitCost: 171, reorderPoint: 12 },
+  { code: 'OS-20', name: 'Occupancy sensor', unitPrice: 58, unitCost: 24, reorderPoint: 30 },
+  { code: 'GW-4', name: 'Controls gateway', unitPrice: 940, unitCost: 455, reorderPoint: 3 },
+  { code: 'EM-3', name: 'Emergency lighting kit', unitPrice: 126, unitCost: 79, reorderPoint: 10 },
+  { code: 'EV-22', name: 'EV charger 22 kW', unitPrice: 1_480, unitCost: 1_165, reorderPoint: 2 },
 ] as const;
 
 export const VENDORS = [

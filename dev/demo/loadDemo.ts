@@ -9,6 +9,7 @@ import { loadBudgets } from './steps/budgets';
 import { loadIntercompany, loadRevaluations } from './steps/group';
 import { loadCustomReports } from './steps/customReports';
 import { loadFixedAssets } from './steps/fixedAssets';
+import { loadInventory } from './steps/inventory';
 import { loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
@@ -29,6 +30,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
   'Invoices, bills and payments': loadInvoicing,
+  'Stock and purchase orders': loadInventory,
   Contractors: loadContractors,
   'Insights and KPIs': loadInsights,
   Intercompany: loadIntercompany,

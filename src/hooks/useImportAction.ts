@@ -12,6 +12,7 @@ const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   'fixed-assets': 'fixed_assets.manage',
   customers: 'parties.create',
   vendors: 'parties.create',
+  products: 'products.create',
   'opening-balances': 'journals.post',
   'open-invoices': 'invoices.post',
   'open-bills': 'bills.post',

@@ -82,6 +82,13 @@ export const MENU: MenuEntry[] = [
     { label: 'Bank rules', icon: 'lightbulb-on-outline', route: 'BankRules', description: 'Categories for recurring bank lines' },
   ] },
 
+  { label: 'Inventory', icon: 'package-variant-closed', tab: 'books', links: [
+    { label: 'Products and stock', icon: 'package-variant-closed', route: 'Products', description: 'What you sell, and how much is on hand' },
+    { label: 'Purchase orders', icon: 'truck-delivery-outline', route: 'PurchaseOrders', description: 'Order, receive and match to bills' },
+    { label: 'Stock activity', icon: 'swap-vertical', route: 'StockOperations', description: 'Receipts, transfers, counts and job issues' },
+    { label: 'Warehouses', icon: 'warehouse', route: 'Warehouses', description: 'Where stock is kept' },
+  ] },
+
   { label: 'Jobs and time', icon: 'briefcase-outline', tab: 'books', links: [
     { label: 'Jobs', icon: 'briefcase-outline', route: 'Jobs', description: 'Budgets, costs and margins' },
     { label: 'Projects', icon: 'folder-outline', route: 'Projects', description: 'Groups of jobs' },

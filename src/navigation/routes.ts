@@ -12,6 +12,7 @@ import { revaluationRoutes, type RevaluationParams } from '../screens/revaluatio
 import { intercompanyRoutes, type IntercompanyParams } from '../screens/intercompany/routes';
 import { consolidationRoutes, type ConsolidationParams } from '../screens/consolidation/routes';
 import { documentRoutes, type DocumentParams } from '../screens/documents/routes';
+import { inventoryRoutes, type InventoryParams } from '../screens/inventory/routes';
 import { jobRoutes, type JobParams } from '../screens/jobs/routes';
 import { timeRoutes, type TimeParams } from '../screens/time/routes';
 import { journalRoutes, type JournalParams } from '../screens/journals/routes';
@@ -49,6 +50,7 @@ export type RouteParams =
   & IntercompanyParams
   & ConsolidationParams
   & DocumentParams
+  & InventoryParams
   & JobParams
   & TimeParams
   & JournalParams
@@ -85,6 +87,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...intercompanyRoutes,
   ...consolidationRoutes,
   ...documentRoutes,
+  ...inventoryRoutes,
   ...jobRoutes,
   ...timeRoutes,
   ...journalRoutes,

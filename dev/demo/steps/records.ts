@@ -1,12 +1,13 @@
 import type {
   Account,
   BankAccount,
-  DimensionValue,
+  NamedRecord as StoredRecord,
   NewBankAccount,
   NewDimensionValue,
   NewJob,
   NewParty,
   Party,
+  ProductInput,
 } from '../../../src/api/generated/api.schemas';
 import type { ApiClient } from '../../api/ApiClient';
 import { ACCOUNT_CODES } from '../activity/plannedEntry';
@@ -38,8 +39,8 @@ async function createParty(api: ApiClient, entity: DemoEntity, kind: NewParty['k
   return party.id;
 }
 
-async function createDimensionValue(api: ApiClient, path: string, value: NewDimensionValue | NewJob) {
-  return (await api.post<DimensionValue>(path, value)).id;
+async function createDimensionValue(api: ApiClient, path: string, value: NewDimensionValue | NewJob | ProductInput) {
+  return (await api.post<StoredRecord>(path, value)).id;
 }
 
 export const readAccounts = forEachEntity(async ({ members }, entity) => {
@@ -61,8 +62,10 @@ export const loadDimensions = forEachEntity(async ({ members: { admin } }, entit
   for (const { code, name } of CLASSES) {
     entity.classes.add(code, await createDimensionValue(admin.api, '/classes', { entityId, code, name }));
   }
-  for (const { code, name } of PRODUCTS) {
-    entity.products.add(code, await createDimensionValue(admin.api, '/products', { entityId, code, name }));
+  for (const { code, name, unitPrice, unitCost, reorderPoint } of PRODUCTS) {
+    const pricing = { price: String(unitPrice), purchaseCost: String(unitCost), reorderPoint: String(reorderPoint) };
+    const product = { ...pricing, entityId, code, name, kind: 'stocked' } as const;
+    entity.products.add(code, await createDimensionValue(admin.api, '/products', product));
   }
   for (const { code, name, customerCode } of entity.profile.jobs) {
     const customerId = entity.customers.get(customerCode);

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import type { Permission, RecordReference, SearchPickerOptionsParams } from '../../api/generated/api.schemas';
-import { createClass, createProduct } from '../../api/generated/dimensions';
+import { createClass } from '../../api/generated/dimensions';
+import { createProduct, createWarehouse } from '../../api/generated/inventory';
 import { createJob, createProject } from '../../api/generated/jobs';
 import { createParty } from '../../api/generated/parties';
 import { getSearchPickerOptionsQueryKey, searchPickerOptions } from '../../api/generated/pickers';
@@ -12,7 +13,17 @@ import { toAccountOption, toRecordOption, type RecordOption } from './recordOpti
 
 const OPTION_LIMIT = 100;
 
-export type RecordKind = 'account' | 'customer' | 'vendor' | 'job' | 'project' | 'product' | 'class' | 'bankAccount';
+export type RecordKind =
+  | 'account'
+  | 'customer'
+  | 'vendor'
+  | 'job'
+  | 'project'
+  | 'product'
+  | 'stockedProduct'
+  | 'warehouse'
+  | 'class'
+  | 'bankAccount';
 
 interface RecordKindDefinition {
   label: string;
@@ -40,6 +51,18 @@ export const RECORD_KINDS: Record<RecordKind, RecordKindDefinition> = {
   job: { label: 'Job', path: 'jobs', createPermission: 'jobs.create', createRecord: createJob },
   project: { label: 'Project', path: 'projects', createPermission: 'jobs.create', createRecord: createProject },
   product: { label: 'Product', path: 'products', createPermission: 'products.create', createRecord: createProduct },
+  stockedProduct: {
+    label: 'Product',
+    path: 'stocked-products',
+    createPermission: 'products.create',
+    createRecord: (orgId, body) => createProduct(orgId, { ...body, kind: 'stocked' }),
+  },
+  warehouse: {
+    label: 'Warehouse',
+    path: 'warehouses',
+    createPermission: 'inventory.manage',
+    createRecord: createWarehouse,
+  },
   class: { label: 'Class', path: 'classes', createPermission: 'jobs.create', createRecord: createClass },
 };
 

@@ -18,6 +18,10 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   profitAndLoss: 'ProfitAndLoss',
   profitRow: 'ProfitStatement',
   partyAging: 'Aging',
+  product: 'Product',
+  productMovements: 'StockMovements',
+  stockOperation: 'StockOperation',
+  purchaseOrder: 'PurchaseOrder',
 };
 
 function getDocumentRoute({ isBill }: { isBill: boolean }) {
@@ -56,6 +60,18 @@ export function useDrillDown({ columns }: Report) {
             partyId: drillDown.partyId,
             to: drillDown.asOf,
           });
+        case 'product':
+          return navigation.push('Product', { id: drillDown.productId });
+        case 'productMovements':
+          return navigation.push('StockMovements', {
+            productId: drillDown.productId,
+            warehouseId: drillDown.warehouseId ?? undefined,
+            ...drillDown.range,
+          });
+        case 'stockOperation':
+          return navigation.push('StockOperation', { id: drillDown.operationId });
+        case 'purchaseOrder':
+          return navigation.push('PurchaseOrder', { id: drillDown.orderId });
         case 'spendRequest':
           return navigation.push('SpendRequest', { id: drillDown.requestId });
         case 'fixedAsset':

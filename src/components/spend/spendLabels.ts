@@ -17,9 +17,10 @@ export const SPEND_TYPES: Record<SpendType, { label: string; name: string; icon:
   reimbursement: { label: 'Reimbursement', name: 'Reimbursement', icon: 'wallet-outline' },
   purchase: { label: 'Purchase', name: 'Purchase request', icon: 'cart-outline' },
   bill: { label: 'Bill', name: 'Bill', icon: 'file-document-outline' },
+  order: { label: 'Order', name: 'Purchase order', icon: 'truck-delivery-outline' },
 };
 
-/** The types that a member enters in the request editor. A bill is submitted from its own screen. */
+/** The types that a member enters in the request editor. A bill or an order is submitted from its own screen. */
 export const REQUEST_TYPES = { expense: 'expense', reimbursement: 'reimbursement', purchase: 'purchase' } as const;
 
 export const ALLOWANCE_KINDS: Record<AllowanceKind, { label: string; icon: IconName }> = {

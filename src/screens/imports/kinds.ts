@@ -48,6 +48,11 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
     listRoute: 'Vendors',
     effect: 'You can edit or archive the vendors afterwards.',
   },
+  products: {
+    icon: 'package-variant-closed',
+    listRoute: 'Products',
+    effect: 'Opening stock is posted at once, against Opening balance equity. You can edit the products afterwards.',
+  },
   'opening-balances': {
     icon: 'scale-balance',
     listRoute: 'Journals',

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { NamedRecord } from '../../api/generated/api.schemas';
 import { createClass, updateClass } from '../../api/generated/dimensions';
+import { createWarehouse, updateWarehouse } from '../../api/generated/inventory';
 import { createProject, updateProject } from '../../api/generated/jobs';
 import { FormSheet, FormSwitch, FormTextField, showToast, useZodForm } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
@@ -9,6 +10,7 @@ import { CODE_HINT, codeSchema, nameSchema } from './editor/jobForm';
 const KINDS = {
   project: { createRecord: createProject, updateRecord: updateProject },
   class: { createRecord: createClass, updateRecord: updateClass },
+  warehouse: { createRecord: createWarehouse, updateRecord: updateWarehouse },
 };
 
 const schema = z.object({ name: nameSchema, code: codeSchema, active: z.boolean() });
@@ -22,7 +24,7 @@ interface NamedRecordSheetProps {
   onClose: () => void;
 }
 
-/** Adds or edits a project or a class. */
+/** Adds or edits a project, a class or a warehouse. */
 export function NamedRecordSheet({ kind, target, onClose }: NamedRecordSheetProps) {
   const { orgId, name: entityName } = useEntityScope(target.entityId);
   const record = 'id' in target ? target : undefined;
@@ -55,7 +57,7 @@ export function NamedRecordSheet({ kind, target, onClose }: NamedRecordSheetProp
         name="code"
         label="Code"
         isOptional
-        hint={CODE_HINT}
+        hint={kind === 'warehouse' ? undefined : CODE_HINT}
         autoCapitalize="characters"
       />
       {record && (

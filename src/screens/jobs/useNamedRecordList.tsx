@@ -12,20 +12,20 @@ const TABS = [
 ];
 
 interface NamedRecordListOptions {
-  kind: 'project' | 'class';
+  kind: 'project' | 'class' | 'warehouse';
   view: string | undefined;
   onViewChange: (view: string) => void;
   empty: Pick<EmptyStateProps, 'icon' | 'title' | 'message'>;
 }
 
-/** What the lists of projects and of classes share: the request's filters, the ListScreen props and the edit sheet. */
+/** What the lists of projects, classes and warehouses share: the filters, the ListScreen props and the edit sheet. */
 export function useNamedRecordList({ kind, view, onViewChange, empty }: NamedRecordListOptions) {
   const { orgId, entityParam } = useEntityScope();
   const chooseEntity = useChooseEntity();
   const search = useSearch();
   const [target, setTarget] = useState<NamedRecordTarget>();
   const isArchive = view === 'archived';
-  const createAction = useHasPermission('jobs.create') && {
+  const createAction = useHasPermission(kind === 'warehouse' ? 'inventory.manage' : 'jobs.create') && {
     needsConnection: true,
     onPress: () => chooseEntity(entity => setTarget({ entityId: entity.id })),
   };

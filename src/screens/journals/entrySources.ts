@@ -23,7 +23,7 @@ const DEFINITIONS = {
   reimbursement: { label: 'Reimbursement payment', route: 'ReimbursementBatch' },
   time: { label: 'Time', route: 'TimeEntry' },
   bank: { label: 'Bank' },
-  inventory: { label: 'Inventory' },
+  inventory: { label: 'Inventory', route: 'StockOperation' },
   depreciation: { label: 'Depreciation' },
   fixed_asset: { label: 'Fixed asset', route: 'FixedAsset' },
   fx: { label: 'Revaluation' },

@@ -49,6 +49,14 @@ export const REPORT_CATALOG: ReportGroup[] = [
     { label: 'Budgets', description: 'Budget, actual, committed and remaining', icon: 'target', route: 'Budgets' },
   ] },
 
+  { title: 'Inventory', icon: 'package-variant-closed', reports: [
+    { label: 'Inventory valuation', description: 'Stock at FIFO cost on any date', icon: 'package-variant-closed', route: 'InventoryValuation' },
+    { label: 'Stock movements', description: 'What came in and went out', icon: 'swap-vertical', route: 'StockMovements' },
+    { label: 'Cost of goods sold', description: 'What was sold, at its FIFO cost', icon: 'tag-outline', route: 'CostOfGoodsSold' },
+    { label: 'Received, not invoiced', description: 'Goods that still wait for a bill', icon: 'truck-delivery-outline', route: 'UnbilledReceipts' },
+    { label: 'Items to reorder', description: 'At or below their reorder point', icon: 'cart-outline', route: 'ReorderList' },
+  ] },
+
   { title: 'Cash and payees', icon: 'wallet-outline', reports: [
     { label: 'Cash projection', description: 'The next 13 weeks, from open items', icon: 'chart-timeline-variant', route: 'CashProjection' },
     { label: 'Upcoming obligations', description: 'What is due within 30 days', icon: 'calendar-clock-outline', route: 'Obligations' },

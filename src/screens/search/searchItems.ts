@@ -44,6 +44,8 @@ const KINDS: Record<SearchKind, { group: string; icon: IconName; route: RouteNam
   job: { group: 'Jobs', icon: 'briefcase-outline', route: 'Job' },
   project: { group: 'Projects', icon: 'folder-outline', route: 'Project' },
   fixed_asset: { group: 'Fixed assets', icon: 'truck-outline', route: 'FixedAsset' },
+  product: { group: 'Products', icon: 'package-variant-closed', route: 'Product' },
+  purchase_order: { group: 'Purchase orders', icon: 'truck-delivery-outline', route: 'PurchaseOrder' },
   invoice: { group: 'Invoices', icon: 'file-document-outline', route: 'Invoice' },
   bill: { group: 'Bills', icon: 'clipboard-text-outline', route: 'Bill' },
   payment: { group: 'Payments', icon: 'cash-multiple', route: 'Payment' },

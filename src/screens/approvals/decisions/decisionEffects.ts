@@ -35,6 +35,9 @@ function describeFinalApproval(request: SpendRequest, entity: Entity | undefined
   if (type === 'bill') {
     return `${amount} may be posted as a bill and paid.`;
   }
+  if (type === 'order') {
+    return `${amount} may be ordered. It is committed from the budget when the order is sent.`;
+  }
   const posting =
     entity && isDateClosed(date, entity)
       ? `${amount} is posted on ${formatDate(getFirstOpenDate(date, entity))}, as ${formatMonth(date)} is closed`

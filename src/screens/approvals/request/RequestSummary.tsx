@@ -7,6 +7,7 @@ import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney, formatRate } from '../../../utils/money';
+import { RequestOrders } from '../../inventory/orders/RequestOrders';
 import { RequestNotices } from './RequestNotices';
 
 type Facts = (FactRowProps | false | null | undefined)[];
@@ -97,6 +98,7 @@ export function RequestSummary({ request }: { request: SpendRequestDetail }) {
     >
       {request.flags.length > 0 && <RequestFlags request={request} />}
       <RequestNotices request={request} />
+      <RequestOrders request={request} />
     </RecordSummary>
   );
 }

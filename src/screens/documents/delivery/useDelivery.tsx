@@ -8,7 +8,7 @@ import { useHasPermission, useOrganization } from '../../../hooks/useOrganizatio
 import { isPosted } from '../documentDisplay';
 import { SendPdfSheet } from './SendPdfSheet';
 
-const EXPORT_WORDING = Platform.select<Pick<Action, 'label' | 'icon'>>({
+export const EXPORT_WORDING = Platform.select<Pick<Action, 'label' | 'icon'>>({
   web: { label: 'Download PDF', icon: 'download-outline' },
   default: { label: 'Share PDF', icon: 'share-variant-outline' },
 });

@@ -10,12 +10,18 @@ const BANNERS: Partial<Record<SpendStatus, ComponentProps<typeof Banner>>> = {
   rejected: { tone: 'danger', message: 'Rejected. Delete it, or edit it and submit it again.' },
 };
 
-export function ApprovalBanner({ approval: { reason, requestId, status } }: { approval: BillApproval }) {
+interface ApprovalBannerProps {
+  approval: BillApproval;
+  /** What the approval allows. */
+  outcome?: 'posted' | 'sent';
+}
+
+export function ApprovalBanner({ approval: { reason, requestId, status }, outcome = 'posted' }: ApprovalBannerProps) {
   const navigation = useAppNavigation();
   const canOpenRequest = useCanOpenRoute()('SpendRequest');
   const banner = (status && BANNERS[status]) ?? {
     tone: 'warning',
-    message: `It needs approval before it can be posted. ${requestId ? 'Submit it again.' : reason}`,
+    message: `It needs approval before it can be ${outcome}. ${requestId ? 'Submit it again.' : reason}`,
   };
   const action =
     requestId && canOpenRequest

@@ -2,6 +2,7 @@ import type { DocumentSide } from '../../../api/generated/api.schemas';
 import { Card, DetailScreen, Section, Text } from '../../../components';
 import { AttachmentsSection } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
+import { OrderMatchSection } from '../../inventory/orders/OrderMatchSection';
 import { MailingsSection } from '../delivery/MailingsSection';
 import { useDelivery } from '../delivery/useDelivery';
 import { getKindName } from '../documentDisplay';
@@ -37,6 +38,11 @@ export function DocumentDetail({ side, id, onDeleted }: DocumentDetailProps) {
         {document => (
           <>
             <DocumentOverview document={document} />
+            {document.kind === 'standard' &&
+              document.status !== 'void' &&
+              document.lines.some(line => line.orderLineId) && (
+                <OrderMatchSection billId={document.id} currency={document.currency} />
+              )}
             {document.lines.length > 0 && <DocumentLines document={document} />}
             {document.settlements.length > 0 && <DocumentSettlements document={document} />}
             {document.notes ? (

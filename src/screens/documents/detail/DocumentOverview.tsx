@@ -29,6 +29,7 @@ export function DocumentOverview({ document }: { document: Document }) {
         { label: 'Date', value: formatDate(document.date) },
         isStandard && { label: 'Due date', value: formatDate(document.dueDate) },
         { label: referenceLabel, value: document.reference },
+        { label: isStandard ? 'Shipped from' : 'Returned to', value: document.warehouse?.name },
         original && {
           label: 'Corrects',
           value: original.name,

@@ -7,6 +7,7 @@ import { DOCUMENT_SIDES } from '../documentSides';
 import { BillableItemsBanner } from './BillableItemsBanner';
 import { documentSchema, type DocumentValues } from './documentForm';
 import { DocumentLinesEditor } from './DocumentLinesEditor';
+import { DocumentWarehouseField } from './DocumentWarehouseField';
 import type { EditorSubject } from './editorSubject';
 import { EditorTotals } from './EditorTotals';
 import { HeaderFields } from './HeaderFields';
@@ -85,6 +86,7 @@ export function DocumentEditor({ title, subject, initialValues, onSaved }: Docum
       </FormSection>
       <DocumentLinesEditor subject={subject} />
       <FormSection>
+        {side === 'sales' && <DocumentWarehouseField subject={subject} />}
         <FormTextField
           control={form.control}
           name="notes"

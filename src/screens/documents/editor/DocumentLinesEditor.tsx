@@ -11,12 +11,19 @@ import {
   Text,
   type LineColumn,
 } from '../../../components';
-import { FormRecordPicker, RECORD_KINDS } from '../../../components/records';
+import { RECORD_KINDS } from '../../../components/records';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { calculateLineAmount, describePricing } from '../linePricing';
 import { createLine, PRICING_DECIMAL_COUNT, type DocumentValues, type LineValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
-import { LineAccountField, LineAmount, LinePriceField, LineTaxField, useTaxCodes } from './LineFields';
+import {
+  LineAccountField,
+  LineAmount,
+  LineDimensionField,
+  LinePriceField,
+  LineTaxField,
+  useTaxCodes,
+} from './LineFields';
 
 /** An invoice's lines take the invoice's customer. */
 const DIMENSIONS = { sales: ['job', 'product', 'class'], purchases: ['job', 'product', 'class', 'customer'] } as const;
@@ -50,15 +57,7 @@ function createColumns(
     key: kind,
     title: RECORD_KINDS[kind].label,
     isHalfWidth: true,
-    render: index => (
-      <FormRecordPicker
-        {...fieldProps}
-        kind={kind}
-        entityId={subject.entity.id}
-        name={`lines.${index}.${kind}`}
-        clearLabel="None"
-      />
-    ),
+    render: index => <LineDimensionField {...{ index, subject, kind }} />,
   });
   return [
     {

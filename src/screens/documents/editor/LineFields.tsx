@@ -1,4 +1,5 @@
 import { useFormContext, useWatch } from 'react-hook-form';
+import type { Dimension } from '../../../api/generated/api.schemas';
 import { useListTaxCodes } from '../../../api/generated/tax';
 import {
   Amount,
@@ -7,14 +8,16 @@ import {
   FormSelectField,
   Text,
   tw,
+  type Option,
   type PickerSource,
 } from '../../../components';
-import { useRecordSource, type RecordOption } from '../../../components/records';
+import { FormRecordPicker, toAccountOption, useRecordSource, type RecordOption } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatNumber } from '../../../utils/money';
+import { useProductLookup } from '../../inventory/products/useProductLookup';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { calculateLineAmount } from '../linePricing';
-import { PRICING_DECIMAL_COUNT, type DocumentValues } from './documentForm';
+import { PRICING_DECIMAL_COUNT, toPriceText, type DocumentValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
 
 interface LineFieldProps {
@@ -24,6 +27,47 @@ interface LineFieldProps {
 
 export function useTaxCodes(entityId: string) {
   return useListTaxCodes(useOrganization().orgId, { entity: entityId }).data?.items ?? [];
+}
+
+/** A line that bills a purchase order keeps that order's account and dimensions. */
+function useIsCodingLocked({ index, subject }: LineFieldProps): boolean {
+  const { control } = useFormContext<DocumentValues>();
+  return Boolean(useWatch({ control, name: `lines.${index}.orderLineId` }) ?? subject.lockedReason);
+}
+
+/** Returns a function that fills an invoice line's empty description and price, and its account, from a product. */
+function useProductDefaults(index: number) {
+  const { getValues, setValue } = useFormContext<DocumentValues>();
+  const loadProduct = useProductLookup();
+  return async (option: Option | null) => {
+    const product = await loadProduct(option);
+    const line = getValues(`lines.${index}`);
+    // The user may have chosen another product during the request.
+    if (!product || line?.product?.value !== product.id) {
+      return;
+    }
+    setValue(`lines.${index}.description`, line.description || product.name);
+    if (!line.unitPrice && product.price && product.currency === getValues('currency')) {
+      setValue(`lines.${index}.unitPrice`, toPriceText(product.price, product.currency), { shouldValidate: true });
+    }
+    if (product.incomeAccount) {
+      setValue(`lines.${index}.account`, toAccountOption(product.incomeAccount), { shouldValidate: true });
+    }
+  };
+}
+
+export function LineDimensionField({ index, subject, kind }: LineFieldProps & { kind: Dimension }) {
+  const { control } = useFormContext<DocumentValues>();
+  const applyProductDefaults = useProductDefaults(index);
+  return (
+    <FormRecordPicker
+      {...{ control, kind, entityId: subject.entity.id }}
+      name={`lines.${index}.${kind}`}
+      clearLabel="None"
+      isDisabled={useIsCodingLocked({ index, subject })}
+      onValueChange={kind === 'product' && subject.side === 'sales' ? applyProductDefaults : undefined}
+    />
+  );
 }
 
 /** Lists income accounts for an invoice and expense accounts for a bill. A search finds the others too. */
@@ -43,7 +87,7 @@ export function LineAccountField({ index, subject }: LineFieldProps) {
       {...{ control, source }}
       name={`lines.${index}.account`}
       label="Account"
-      isDisabled={Boolean(subject.lockedReason)}
+      isDisabled={useIsCodingLocked({ index, subject })}
     />
   );
 }

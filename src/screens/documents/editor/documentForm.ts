@@ -39,6 +39,8 @@ const lineFieldsSchema = z.object({
   product: createOptionalOptionSchema(),
   class: createOptionalOptionSchema(),
   billableItemIds: z.array(z.string()),
+  /** Set for a line that bills goods received on a purchase order. */
+  orderLineId: z.string().optional(),
 });
 
 export type LineValues = z.infer<typeof lineFieldsSchema>;
@@ -77,6 +79,7 @@ export const documentSchema = z.object({
   dueDate: createDateSchema(),
   currency: z.string(),
   fxRate: exchangeRateSchema,
+  warehouse: createOptionalOptionSchema(),
   notes: textSchema,
   lines: z.array(lineSchema).refine(lines => !lines.every(isBlankLine), 'Fill in at least one line.'),
   files: pendingFilesSchema,
@@ -126,6 +129,7 @@ export function createBlankValues(date: string, baseCurrency: string, party?: Pa
     dueDate: calculateDueDate(date, termDays),
     currency: party?.currency ?? baseCurrency,
     fxRate: '',
+    warehouse: null,
     notes: '',
     lines: [createLine()],
     files: [],
@@ -134,12 +138,17 @@ export function createBlankValues(date: string, baseCurrency: string, party?: Pa
   };
 }
 
+/** A price as its field shows it: with the currency's decimals, or with more if it has them. */
+export function toPriceText(price: string, currency: string): string {
+  return Big(price).toFixed(Math.max(getCurrencyDecimals(currency), countDecimals(price)));
+}
+
 function getLineValues(line: DocumentLine, currency: string): LineValues {
   return {
     description: line.description,
     account: toAccountOption(line.account),
     qty: Big(line.qty).toFixed(),
-    unitPrice: Big(line.unitPrice).toFixed(Math.max(getCurrencyDecimals(currency), countDecimals(line.unitPrice))),
+    unitPrice: toPriceText(line.unitPrice, currency),
     discountPercent: isZero(line.discountPercent) ? '' : Big(line.discountPercent).toFixed(),
     taxCodeId: line.taxCode?.id ?? '',
     customer: toOptionalRecordOption(line.customer),
@@ -147,6 +156,7 @@ function getLineValues(line: DocumentLine, currency: string): LineValues {
     product: toOptionalRecordOption(line.product),
     class: toOptionalRecordOption(line.class),
     billableItemIds: line.billableItemIds,
+    orderLineId: line.orderLineId ?? undefined,
   };
 }
 
@@ -161,6 +171,7 @@ export function getDocumentValues(document: Document, baseCurrency: string): Doc
     termDays: countTermDays(date, dueDate),
     dueDate,
     fxRate: followsTable ? '' : Big(document.fxRate).toFixed(),
+    warehouse: toOptionalRecordOption(document.warehouse),
     notes: document.notes ?? '',
     lines: document.lines.map(line => getLineValues(line, currency)),
   };
@@ -171,7 +182,12 @@ export function getCreditValues(original: Document, today: string): DocumentValu
   return {
     ...createBlankValues(today > original.date ? today : original.date, original.currency),
     party: toRecordOption(original.party),
-    lines: original.lines.map(line => ({ ...getLineValues(line, original.currency), billableItemIds: [] })),
+    warehouse: toOptionalRecordOption(original.warehouse),
+    lines: original.lines.map(line => ({
+      ...getLineValues(line, original.currency),
+      billableItemIds: [],
+      orderLineId: undefined,
+    })),
   };
 }
 
@@ -201,6 +217,7 @@ export function toDocumentInput(values: ValidDocumentValues, identity: DocumentI
     dueDate: identity.isCredit ? undefined : values.dueDate,
     currency: values.currency,
     fxRate: values.fxRate || undefined,
+    warehouseId: values.warehouse?.value,
     notes: values.notes.trim() || undefined,
     lines: values.lines.flatMap(line =>
       line.account && !isBlankLine(line)
@@ -216,6 +233,7 @@ export function toDocumentInput(values: ValidDocumentValues, identity: DocumentI
             productId: line.product?.value,
             classId: line.class?.value,
             billableItemIds: line.billableItemIds,
+            orderLineId: line.orderLineId,
           }
         : [],
     ),

@@ -39,7 +39,9 @@ export function useSaveDocument(subject: EditorSubject, setValue: UseFormSetValu
 
   async function postDocument(values: ValidDocumentValues): Promise<Document> {
     const { document, isAttached } = await storeValues(values);
-    const posted = await api.postDocument(orgId, document.id);
+    const posted = await api
+      .postDocument(orgId, document.id)
+      .catch(error => Promise.reject(mapLineErrors(error, values.lines)));
     if (isAttached) {
       showSuccess(`${posted.number} posted`);
     }

@@ -27,6 +27,7 @@ import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNav
 import { formatMoney, formatNumber, isNegative } from '../../../utils/money';
 import { getMonthRange } from '../../../utils/periods';
 import { joinFacts } from '../../../utils/text';
+import { useOperationActions } from '../../inventory/operations/useOperationActions';
 import { formatHours } from '../../time/timeDisplay';
 import { FigureTiles, getStatusBadge, OVER_BUDGET_BADGE } from '../jobDisplay';
 import { BudgetCard } from './BudgetCard';
@@ -179,6 +180,7 @@ export default function JobScreen({ route, navigation }: RouteProps<'Job'>) {
   const statusDialog = useDisclosure();
   const job = query.data;
   const isActive = job?.status === 'active';
+  const { jobIssue } = useOperationActions({ entityId: job?.entityId, jobId: id });
   const canEdit = job?.allowedActions.includes('edit');
   return (
     <DetailScreen
@@ -202,6 +204,7 @@ export default function JobScreen({ route, navigation }: RouteProps<'Job'>) {
             icon: 'clock-outline',
             onPress: () => navigation.navigate('NewTimeEntry', { jobId: id }),
           },
+        isActive && jobIssue,
         canEdit && {
           label: isActive ? 'Mark as done' : 'Reopen',
           icon: isActive ? 'check-circle-outline' : 'restore',

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+import { createAmountSchema } from '../../components';
+
+/** Of quantities and unit prices. */
+export const DECIMAL_COUNT = 6;
+
+export const optionalNumberSchema = createAmountSchema({
+  isOptional: true,
+  sign: 'nonNegative',
+  maxDecimals: DECIMAL_COUNT,
+});
+export const quantitySchema = z
+  .string()
+  .min(1, 'Enter a quantity.')
+  .pipe(createAmountSchema({ maxDecimals: DECIMAL_COUNT }));
+export const noteSchema = z.string().trim().max(2000, 'Use at most 2,000 characters.');
