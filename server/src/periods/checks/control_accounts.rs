@@ -29,7 +29,6 @@ impl Subledgers {
         let mut rows = list_document_rows(tx, span).await?;
         rows.extend(list_reimbursement_rows(tx, span).await?);
         rows.extend(list_inventory_rows(tx, span).await?);
-        rows.extend(list_inventory_rows(tx, span).await?);
         let mut changes = Vec::new();
         for SubledgerRow { account_id, month, net_debit } in rows {
             match month {
@@ -110,35 +109,6 @@ async fn list_reimbursement_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx:
                        (SELECT -base_amount FROM spend_requests WHERE id = source_id AND type = 'reimbursement'),
                        (SELECT total FROM reimbursement_batches WHERE id = source_id), 0)
                FROM journal_entries WHERE entity_id = ANY($1) AND date > $2 AND source IN ('expense', 'reimbursement')
-           ) change GROUP BY entity_id, month"#,
-        &span.entity_ids,
-        span.first_month.last_day(),
-    )
-    .fetch_all(tx.db())
-    .await
-}
-
-/// Stock counts only for products on the entity's standard Inventory account.
-async fn list_inventory_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Vec<SubledgerRow>> {
-    sqlx::query_as!(
-        SubledgerRow,
-        r#"SELECT change.entity_id AS "entity_id!", month AS "month: Month", system_role AS "role!: SystemRole",
-                  sum(value) AS "net_debit!"
-           FROM (
-               SELECT entity_id, product_id, NULL::date AS month, value FROM stock_levels WHERE entity_id = ANY($1)
-               UNION ALL
-               SELECT entity_id, product_id, date - extract(day FROM date)::integer + 1, sum(value) FROM stock_movements
-               WHERE entity_id = ANY($1) AND date > $2 GROUP BY 1, 2, 3
-           ) change JOIN products product ON product.id = product_id JOIN accounts account ON account.id = inventory_account_id
-           WHERE system_role = 'inventory' GROUP BY 1, 2, 3
-           UNION ALL
-           SELECT entity_id, month, 'goods_received_not_invoiced', -sum(value)
-           FROM (
-               SELECT entity_id, NULL::date AS month, unbilled_value AS value FROM stock_operation_lines
-               WHERE entity_id = ANY($1) AND unbilled_quantity <> 0
-               UNION ALL
-               SELECT entity_id, date - extract(day FROM date)::integer + 1, value FROM receipt_accruals
-               WHERE entity_id = ANY($1) AND date > $2
            ) change GROUP BY entity_id, month"#,
         &span.entity_ids,
         span.first_month.last_day(),
