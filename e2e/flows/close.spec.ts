@@ -15,7 +15,7 @@ async function closeMonth(page: Page): Promise<void> {
 
 // This also fails when an API change breaks the first run of `npm run dev`.
 test("the demo group's last month goes from failing checks to closed", async ({ page, signIn, isPhone }) => {
-  test.skip(isPhone, 'The demo has fixed logins, so it loads once per database.');
+  test.skip(!isPhone, 'The demo has fixed logins, so it loads once per database.');
   test.setTimeout(DEMO_TIMEOUT_MS);
   const { members, entities, today } = await loadDemo(TEST_URLS);
   const [month] = listDemoMonths(today).slice(-2);
@@ -54,14 +54,18 @@ test("the demo group's last month goes from failing checks to closed", async ({ 
   await getButton(page, 'Back').click();
   await expect(page.getByText('3 of 3', { exact: true })).toBeVisible();
   const download = page.waitForEvent('download');
-  await getButton(page, 'Close package').click();
+  await getButton(page, 'Export package').click();
   expect((await download).suggestedFilename()).toMatch(/^Close-package_Northgate-Group.*\.pdf$/);
 });
 
 test('a month with an open task and a draft closes after a confirmation', async ({ page, organization, signIn }) => {
   const { admin, entity } = organization;
   const [account] = await admin.api.listAll<{ id: string }>('/accounts', { entity: entity.id, search: '6110' });
-  await admin.api.post('/journals', { entityId: entity.id, date: '2025-03-15', lines: [{ accountId: account.id, debit: '5' }] });
+  await admin.api.post('/journals', {
+    entityId: entity.id,
+    date: '2025-03-15',
+    lines: [{ accountId: account.id, debit: '5' }],
+  });
   await signIn(admin, `/close/${entity.id}/2025-03`);
 
   await getButton(page, 'Create first task').click();

@@ -23,7 +23,9 @@ const DRAFT_PATHS: Partial<Record<CloseCheckRecord['kind'], string>> = {
 };
 
 async function listFailedRecords({ admin, entityId, lastDay }: CloseScope, key: CloseCheckKey) {
-  const { checks } = await admin.api.get<PeriodReadiness>(`/periods/${lastDay.slice(0, 7)}/readiness`, { entity: entityId });
+  const { checks } = await admin.api.get<PeriodReadiness>(`/periods/${lastDay.slice(0, 7)}/readiness`, {
+    entity: entityId,
+  });
   return checks.flatMap(check => (check.key === key ? check.records : []));
 }
 
@@ -32,7 +34,10 @@ export async function approvePendingRequests(scope: CloseScope): Promise<void> {
   for (const { id } of await listFailedRecords(scope, 'approvals')) {
     let request = await api.get<SpendRequestDetail>(`/spend/${id}`);
     while (request.status === 'submitted') {
-      request = await api.post<SpendRequestDetail>(`/spend/${id}/approve`, { version: request.version, comment: 'For the close' });
+      request = await api.post<SpendRequestDetail>(`/spend/${id}/approve`, {
+        version: request.version,
+        comment: 'For the close',
+      });
     }
   }
 }
@@ -49,7 +54,9 @@ export async function finishReconciliations(scope: CloseScope): Promise<void> {
   for (const { id: bankAccountId } of await listFailedRecords(scope, 'bank_accounts')) {
     const { openReconciliationId } = await api.get<BankAccountOverview>(`/bank-accounts/${bankAccountId}`);
     const input = { bankAccountId, periodEnd: scope.lastDay, statementBalance: '0' };
-    const path = `/reconciliations/${openReconciliationId ?? (await api.post<Reconciliation>('/reconciliations', input)).id}`;
+    const path = `/reconciliations/${
+      openReconciliationId ?? (await api.post<Reconciliation>('/reconciliations', input)).id
+    }`;
     const cleared = await api.post<Reconciliation>(`${path}/clear`, { isCleared: true, through: scope.lastDay });
     const statementBalance = Big(cleared.statementBalance).minus(cleared.difference).toFixed();
     await api.patch(path, { version: cleared.version, statementBalance });

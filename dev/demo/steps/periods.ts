@@ -95,7 +95,7 @@ export const closePeriods = forEachEntity(async ({ members, today }, entity) => 
   for (const month of listDemoMonths(today).slice(0, -OPEN_MONTH_COUNT)) {
     await members.admin.api.post<Period, CloseRequest>(`/periods/${month.period}/close`, {
       entityId: entity.id,
-      // The demo's older months have no bank reconciliations.
+      // A draft or a pending request of another step may be dated in these months.
       confirmNotReady: true,
     });
   }

@@ -8,7 +8,7 @@ export function useClosePackage(entityParam: string, month: string) {
   const download = useFileDownload();
   const request = { url: `/orgs/${orgId}/periods/${month}/package`, params: { entity: entityParam } };
   const action = {
-    label: 'Close package',
+    label: 'Export package',
     icon: 'file-pdf-box',
     needsConnection: true,
     isBusy: download.isPending,

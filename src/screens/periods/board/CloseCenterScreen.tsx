@@ -55,14 +55,16 @@ function MonthTiles({ board, month }: { board: CloseBoard; month: string }) {
         color="green"
         value={`${cells.length - openCells.length} of ${cells.length}`}
         caption={
-          health.isClosed ? 'The month is locked' : `${openCells.filter(cell => cell.isReady).length} ready to close`
+          health.isClosed
+            ? 'The month is locked'
+            : `${openCells.filter(cell => cell.isReady).length || 'None'} ready to close`
         }
       />
       <KpiTile
         label="Blocking the close"
         color="purple"
         value={blockerCount > 0 ? formatCount(blockerCount, 'check') : 'Nothing'}
-        caption={`${failures.length - blockerCount} more to review`}
+        caption={`${failures.length - blockerCount || 'Nothing'} more to review`}
       />
       <KpiTile
         label="Tasks signed off"

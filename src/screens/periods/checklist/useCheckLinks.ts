@@ -35,7 +35,10 @@ function findRecordLink({ kind, id }: CloseCheckRecord, { entityId, from, to }: 
   }
 }
 
-function findFixLink({ key, records }: CloseCheck, { entityId, month, to }: Scope): (RecordLink & { label: string }) | undefined {
+function findFixLink(
+  { key, records }: CloseCheck,
+  { entityId, month, to }: Scope,
+): (RecordLink & { label: string }) | undefined {
   switch (key) {
     case 'approvals':
       return {

@@ -81,7 +81,7 @@ export function TaskFormSheet({ subject: { entityId, month }, task, owners, onCl
         control={control}
         name="repeats"
         label="Repeat every month"
-        description="It is due as many days from each month's end."
+        description="Its due date keeps the same distance from each month's end."
       />
     </FormSheet>
   );
