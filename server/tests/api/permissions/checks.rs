@@ -90,7 +90,7 @@ pub async fn check_foreign_ids(fixture: &Fixture, row: &Row, failures: &mut Vec<
     Ok(())
 }
 
-async fn build_request(fixture: &Fixture, row: &Row, actor: Actor) -> Result<Request> {
+pub async fn build_request(fixture: &Fixture, row: &Row, actor: Actor) -> Result<Request> {
     let record_owner = row.is_on_own_record.then_some(actor);
     Scenario::new(&fixture.app.pool, &fixture.scope, record_owner).build_request(row, &Value::Null).await
 }

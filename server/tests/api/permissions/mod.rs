@@ -3,6 +3,7 @@
 //! A new operation needs one row in `rows/`; `row.rs` lists what a row can say. Set `PERMISSION_ROWS` to part of an
 //! operation ID to run only the matching rows.
 
+mod bad_input;
 mod checks;
 mod fixture;
 mod request;
@@ -61,6 +62,11 @@ async fn every_write_leaves_an_audit_event() {
 #[tokio::test]
 async fn every_write_refuses_ids_from_another_scope() {
     check_rows(Operation::is_write, checks::check_foreign_ids).await;
+}
+
+#[tokio::test]
+async fn no_operation_fails_on_a_bad_value() {
+    check_rows(|_| true, bad_input::check_bad_values).await;
 }
 
 /// Runs `check` on each selected row from the same initial database, and reports all failures together.

@@ -48,10 +48,14 @@ impl Request {
         client.send(self.operation.method.clone(), &format!("{path}?{query}"), body).await
     }
 
-    /// The same request with another value at the JSON `pointer`.
+    /// The same request with another value, or a new field, at the JSON `pointer`.
     pub fn with_field(&self, pointer: &str, value: Value) -> Self {
         let mut fields = self.fields.clone();
-        *fields.pointer_mut(pointer).unwrap() = value;
+        let (parent_pointer, key) = pointer.rsplit_once('/').unwrap();
+        match fields.pointer_mut(pointer) {
+            Some(field) => *field = value,
+            None => fields.pointer_mut(parent_pointer).unwrap()[key] = value,
+        }
         Self { operation: get_operation(self.operation.id), fields, placeholders: Vec::new(), file: self.file }
     }
 }

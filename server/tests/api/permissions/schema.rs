@@ -59,6 +59,22 @@ impl Operation {
             .collect()
     }
 
+    /// A sample of every query parameter and top-level body field, optional ones included, by its JSON pointer.
+    pub fn list_field_samples(&self) -> Vec<(String, Value)> {
+        let parameters = self.definition["parameters"].as_array().into_iter().flatten();
+        let query_fields = parameters
+            .filter(|parameter| parameter["in"] == "query")
+            .map(|parameter| ("query", parameter["name"].as_str().unwrap(), &parameter["schema"]));
+        let body_reference = self.definition["requestBody"]["content"]["application/json"]["schema"]["$ref"].as_str();
+        let properties =
+            body_reference.and_then(|reference| DOCUMENT.pointer(&reference[1..])?["properties"].as_object());
+        let body_fields = properties.into_iter().flatten().map(|(name, schema)| ("body", name.as_str(), schema));
+        query_fields
+            .chain(body_fields)
+            .map(|(location, name, schema)| (format!("/{location}/{name}"), build_sample(name, schema)))
+            .collect()
+    }
+
     pub fn build_body(&self) -> Map<String, Value> {
         let schema = &self.definition["requestBody"]["content"]["application/json"]["schema"];
         build_sample("", schema).as_object().cloned().unwrap_or_default()
@@ -80,14 +96,16 @@ fn build_sample(name: &str, schema: &Value) -> Value {
     if let Some(value) = schema["enum"].get(0) {
         return value.clone();
     }
-    if let Some(variant) = schema["oneOf"].get(0) {
+    if let Some(variant) = schema["oneOf"].as_array().into_iter().flatten().find(|variant| variant["type"] != "null") {
         return build_sample(name, variant);
     }
     if let Some(parts) = schema["allOf"].as_array() {
         let samples = parts.iter().map(|part| build_sample(name, part));
         return samples.flat_map(|sample| sample.as_object().cloned().unwrap_or_default()).collect();
     }
-    match (name, schema["type"].as_str(), schema["format"].as_str()) {
+    // An optional field's type is a list, such as `["string", "null"]`.
+    let type_name = schema["type"].as_str().or(schema["type"][0].as_str());
+    match (name, type_name, schema["format"].as_str()) {
         ("entity" | "entityId", ..) => json!("{entity}"),
         (_, Some("object"), _) => {
             let names = schema["required"].as_array().into_iter().flatten().filter_map(Value::as_str);
