@@ -141,9 +141,15 @@ async fn settle_receipts(
         let product = products.iter().find(|product| Some(product.id) == line.dimensions.product_id);
         if let Some(order_line_id) = line.order_line_id {
             settle_order_line(tx, posting, (index, line), order_line_id, sign, base_amount).await?;
-        } else if let Some(product) = product.filter(|_| content.kind == DocumentKind::Standard) {
-            let message =
-                format!("{} is stocked. Receive it on a purchase order, and bill it from there.", product.name);
+        } else if let Some(product) =
+            product.filter(|_| content.kind == DocumentKind::Standard || content.original_id.is_some())
+        {
+            let remedy = if content.kind == DocumentKind::Standard {
+                "Receive it on a purchase order, and bill it from there."
+            } else {
+                "Return it from its receipt, which posts the credit. To credit only the price, remove the product."
+            };
+            let message = format!("{} is stocked. {remedy}", product.name);
             return Err(ApiError::invalid_field(format!("lines.{index}.productId"), message));
         }
     }

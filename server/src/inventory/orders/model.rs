@@ -44,6 +44,11 @@ impl OrderLine {
         self.received_quantity - self.returned_quantity - self.billed_quantity
     }
 
+    /// What has not arrived, and what was returned and may be replaced.
+    pub fn get_receivable_quantity(&self) -> Decimal {
+        self.quantity - self.received_quantity + self.returned_quantity
+    }
+
     pub fn get_stocked_product_id(&self) -> Option<Uuid> {
         self.product_id.filter(|_| self.is_stocked)
     }
@@ -150,6 +155,7 @@ impl StoredOrder {
             Edit => self.has_receipts.then_some("has receipts. Close it and order the rest anew."),
             Delete | Submit => (self.status != Draft).then_some("was already sent."),
             Receive | Close if self.status == Draft => Some("is not sent yet."),
+            Receive if self.content.lines.iter().any(|line| line.get_receivable_quantity() > Decimal::ZERO) => None,
             Send | Receive => (self.status == Received).then_some("is fully received."),
             Close => None,
         }

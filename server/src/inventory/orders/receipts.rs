@@ -113,9 +113,9 @@ fn check_line<'a>(
     let refuse = |field: &str, message: String| ApiError::invalid_field(format!("lines.{index}.{field}"), message);
     let line = order.find_line(input.order_line_id);
     let line = line.ok_or_else(|| refuse("orderLineId", format!("Choose a line of {}.", order.number)))?;
-    let excess = line.received_quantity + check_quantity(index, input.qty)? - line.quantity;
+    let excess = check_quantity(index, input.qty)? - line.get_receivable_quantity();
     if exceeds_tolerance(excess, line.quantity, tolerance_percent) {
-        let outstanding = format_quantity(order.get_outstanding_quantity(line));
+        let outstanding = format_quantity(line.get_receivable_quantity().max(Decimal::ZERO));
         return Err(refuse("qty", format!("The order expects only {outstanding} more of {}.", line.description)));
     }
     Ok(line)

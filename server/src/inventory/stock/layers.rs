@@ -21,7 +21,7 @@ use crate::{
 pub enum LayerSelection {
     All,
     Lot(Uuid),
-    /// Those that the movement added.
+    /// Those that the movement added, and those of the source's lots that a void restored.
     Movement(Uuid),
 }
 
@@ -116,14 +116,17 @@ impl StockPosting {
         };
         let query = sqlx::query!(
             "SELECT id, lot_id, date, remaining_quantity, remaining_value FROM cost_layers
-             WHERE product_id = $1 AND warehouse_id = $2 AND remaining_quantity > 0 AND entry_date <= $3
-                 AND ($4::uuid IS NULL OR lot_id = $4) AND ($5::uuid IS NULL OR movement_id = $5)
+             WHERE product_id = $1 AND warehouse_id = $2 AND remaining_quantity > 0 AND (
+                 (entry_date <= $3 AND ($4::uuid IS NULL OR lot_id = $4) AND ($5::uuid IS NULL OR movement_id = $5))
+                 OR ($5 IS NOT NULL AND lot_id IN (SELECT id FROM stock_operation_lines WHERE operation_id = $6)
+                     AND EXISTS (SELECT FROM stock_movements WHERE id = movement_id AND state = 'reversal')))
              ORDER BY date, lot_id, id",
             header.product_id,
             header.warehouse_id,
             self.source.date,
             lot_id,
             movement_id,
+            self.source.id,
         );
         let layers = query.fetch_all(tx.db()).await?.into_iter().map(|row| {
             let holding = Holding::new(row.remaining_quantity, row.remaining_value);
@@ -133,17 +136,20 @@ impl StockPosting {
     }
 
     /// A movement before the last issue would change that issue's cost. A reversal is exempt, and so is an edited
-    /// document that moves no more than it did, on the same date. `quantity` is negative for an issue.
+    /// document that moves no more than its last reversal undid, on the same date.
+    /// `quantity` is negative for an issue.
     async fn check_date(&self, tx: &mut ReadTransaction, header: &MovementHeader, quantity: Decimal) -> ApiResult<()> {
         if self.is_reversal {
             return Ok(());
         }
         let query = sqlx::query_scalar!(
             "SELECT max(date) FROM stock_movements
-             WHERE product_id = $1 AND warehouse_id = $2 AND quantity < 0 AND state = 'posted' AND date > $3 AND NOT EXISTS (
-                 SELECT FROM stock_movements
-                 WHERE source_id = $4 AND product_id = $1 AND warehouse_id = $2 AND date = $3 AND state = 'reversed'
-                     AND abs(quantity) >= abs($5::numeric))",
+             WHERE product_id = $1 AND warehouse_id = $2 AND quantity < 0 AND state = 'posted' AND date > $3 AND (
+                 SELECT abs($5::numeric + coalesce(sum(quantity) FILTER (WHERE state = 'posted'), 0))
+                     > abs(coalesce(sum(quantity) FILTER (WHERE state = 'reversal'), 0))
+                 FROM stock_movements own
+                 WHERE source_id = $4 AND product_id = $1 AND warehouse_id = $2 AND date = $3 AND NOT EXISTS (
+                     SELECT FROM stock_movements WHERE source_id = $4 AND state = 'reversed' AND id > own.id))",
             header.product_id,
             header.warehouse_id,
             self.source.date,

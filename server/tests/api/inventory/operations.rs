@@ -82,3 +82,13 @@ async fn running_quantity_continues_on_the_next_page() {
     let page = fixture.get_product(&format!("/movements?cursor={}", cursor.as_str().unwrap())).await;
     assert_eq!(collect_field(&page["items"], "runningQuantity"), json!(["10", "5"]));
 }
+
+#[tokio::test]
+async fn opening_stock_can_be_voided_after_its_sale_was() {
+    let fixture = InventoryFixture::start().await;
+    let opening = fixture.add_opening_stock("2026-03-01", "10", "10").await;
+    let invoice = fixture.sell_stock("4").await;
+    fixture.invoicing.act_on(&invoice, "/void").await.expect_status(200);
+    fixture.void_operation(&opening).await.expect_status(200);
+    assert_eq!(fixture.list_balances().await, ["0.00", "0.00", "0.00"]);
+}

@@ -182,3 +182,22 @@ async fn receipt_whose_goods_were_sold_cannot_be_voided() {
     fixture.sell_stock("1").await;
     fixture.void_operation(&receipt).await.expect_error(409, "stock_in_use");
 }
+
+#[tokio::test]
+async fn credit_for_stocked_goods_needs_their_return() {
+    let fixture = InventoryFixture::start().await;
+    let (order, _) = fixture.receive_ten().await;
+    let bill = fixture.post_bill(&order, "2026-03-05", json!({})).await;
+    let fields = json!({"partyId": bill["partyId"], "isCredit": true, "originalId": bill["id"]});
+    let credit = fixture.client.post("/bills", fixture.build_sale("2", fields)).await.expect_status(201);
+    fixture.invoicing.act_on(&credit, "/post").await.expect_field_error("lines.0.productId");
+}
+
+#[tokio::test]
+async fn returned_goods_can_be_replaced() {
+    let fixture = InventoryFixture::start().await;
+    let (order, receipt) = fixture.receive_ten().await;
+    fixture.return_to_vendor(&receipt, "2", "2026-03-15").await.expect_status(201);
+    fixture.receive_order(&order, "2", "2026-03-20").await.expect_status(201);
+    assert_eq!(fixture.get_product("").await["onHand"], "10");
+}

@@ -128,6 +128,16 @@ async fn edited_invoice_is_reissued_despite_a_later_sale() {
 }
 
 #[tokio::test]
+async fn edit_cannot_add_a_line_before_a_later_sale() {
+    let fixture = InventoryFixture::start_with_two_layers().await;
+    let invoice = fixture.sell_stock("3").await;
+    fixture.try_sell("1", json!({"date": "2026-03-20"})).await.expect_status(200);
+    let lines = [fixture.build_sale_line("3"), fixture.build_sale_line("3")];
+    let changes = fixture.build_sale("3", json!({"version": invoice["version"], "lines": lines}));
+    fixture.client.patch(&get_path(&invoice, ""), changes).await.expect_error(409, "stock_date_too_early");
+}
+
+#[tokio::test]
 async fn cost_reaches_profitability_with_the_dimensions_of_the_sale() {
     let fixture = InventoryFixture::start_with_two_layers().await;
     let job_id = fixture.books.create("/jobs", json!({"name": "Lakeside"})).await;
