@@ -15,7 +15,7 @@ test('an insight leads from the Command center to a saved explanation', async ({
     { ...rent, date: THIS_MONTH, amount: '8000' },
   ]);
   await signIn(organization.admin, '/');
-  await expect(page.getByText('The rise comes from “Office rent” (+$3,000).')).toBeVisible();
+  await expect(page.getByText('Driven by “Office rent” (up $3,000).')).toBeVisible();
   await expect(page.getByText('Working capital')).toBeVisible();
   await expectAccessible(page);
 

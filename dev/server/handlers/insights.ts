@@ -1,5 +1,6 @@
 import type {
   Attention,
+  CloseHealth,
   Insight,
   InsightDetail,
   InsightPage,
@@ -25,7 +26,7 @@ export const RENT_INSIGHT: Insight = {
   accountCode: '6110',
   accountName: 'Rent',
   headline: 'Rent rose 60%',
-  sentence: 'The rise comes from Kestrel Properties (+$3,000).',
+  sentence: 'Driven by Kestrel Properties (up $3,000).',
   amount: '8000.00',
   baseAmount: '5000.00',
   change: '3000.00',
@@ -85,8 +86,18 @@ export function registerSearchHandler(server: InMemoryServer, items: SearchResul
   server.on('GET /orgs/:orgId/search', () => ({ items }));
 }
 
-/** What the home screens request besides the key figures, all empty. */
+/** What the home screens request besides the key figures. */
 export function registerHomeHandlers(server: InMemoryServer): void {
+  const health: CloseHealth = {
+    month: '2026-02',
+    percent: 75,
+    passedCount: 3,
+    failedCount: 1,
+    isReady: false,
+    isClosed: false,
+  };
+  server.on('GET /orgs/:orgId/close-health', () => health);
+  server.on('GET /orgs/:orgId/custom-reports', () => ({ items: [], nextCursor: null }));
   registerInsightHandlers(server);
   registerKpiHandlers(server);
   registerAttentionHandler(server);

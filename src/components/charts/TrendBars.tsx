@@ -10,10 +10,12 @@ interface TrendBarsProps {
   values: readonly (string | null | undefined)[];
   /** Of the last bar. */
   color?: ColorName;
+  /** Draws the last bar as an outline, for a month that is not over. */
+  isLastPartial?: boolean;
 }
 
 /** A decorative trend beside a figure. Bars start at zero, and a negative one hangs below it. */
-export function TrendBars({ values, color = 'primary' }: TrendBarsProps) {
+export function TrendBars({ values, color = 'primary', isLastPartial }: TrendBarsProps) {
   const numbers = values.map(value => Number(value ?? 0));
   const min = Math.min(0, ...numbers);
   const scale = (HEIGHT - MIN_BAR_HEIGHT) / (Math.max(0, ...numbers) - min || 1);
@@ -29,6 +31,7 @@ export function TrendBars({ values, color = 'primary' }: TrendBarsProps) {
               marginBottom: (Math.min(number, 0) - min) * scale,
               backgroundColor: colors[index === numbers.length - 1 ? color : 'primaryBorder'],
             },
+            isLastPartial && index === numbers.length - 1 && tw`border border-${color} bg-transparent`,
           ]}
         />
       ))}

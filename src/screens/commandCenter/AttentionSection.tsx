@@ -64,6 +64,13 @@ function useAttentionItems(attention: Attention | undefined): AttentionItem[] {
       tone: 'info',
       onPress: () => navigation.push('Obligations'),
     },
+    {
+      count: attention?.unmatchedBankLineCount ?? 0,
+      nouns: ['unmatched bank line', 'unmatched bank lines'],
+      icon: 'bank-outline',
+      tone: 'info',
+      onPress: () => navigation.push('BankAccounts'),
+    },
   ];
   return items.filter(item => item.count > 0);
 }
@@ -87,7 +94,7 @@ export function AttentionSection({ isHiddenWhenClear }: { isHiddenWhenClear?: bo
             amount={amount}
             onPress={onPress}
             showsChevron
-            style={tw`max-h-20 grow`}
+            style={tw`max-h-24 grow`}
           />
         ))}
         <QueryBoundary

@@ -11,6 +11,7 @@ import { useNotificationsAction } from '../notifications/NotificationBell';
 import { useSearchAction } from '../search/SearchButton';
 import { AttentionSection } from './AttentionSection';
 import { ChangesSection } from './ChangesSection';
+import { CloseHealthCard } from './CloseHealthCard';
 import { KeyFigureTiles } from './KeyFigureTiles';
 import { KpiSection } from './kpis/KpiSection';
 import { ReportLinksSection } from './ReportLinksSection';
@@ -37,6 +38,7 @@ function ActivitySections() {
   if (!useIsWide()) {
     return (
       <>
+        <CloseHealthCard />
         <ChangesSection />
         <AttentionSection />
       </>
@@ -49,6 +51,7 @@ function ActivitySections() {
       </View>
       <View style={tw`flex-2 gap-4`}>
         <AttentionSection />
+        <CloseHealthCard />
       </View>
     </View>
   );

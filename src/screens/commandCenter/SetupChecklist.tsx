@@ -30,6 +30,7 @@ interface SetupStep {
 const STEPS: SetupStep[] = [
   { key: 'hasInvoice', label: 'Create first invoice', description: 'Bill a customer and get paid', icon: 'file-document-outline', route: 'NewInvoice' },
   { key: 'hasBill', label: 'Enter first bill', description: 'Record what you owe a vendor', icon: 'clipboard-text-outline', route: 'NewBill' },
+  { key: 'hasBankAccount', label: 'Add a bank account', description: 'Import its statements and reconcile', icon: 'bank-outline', route: 'BankAccounts' },
   { key: 'hasJournal', label: 'Import your books', description: 'Opening balances and entries from CSV or Excel', icon: 'file-import-outline', route: 'Imports' },
   { key: 'hasTeam', label: 'Invite your team', description: 'Give each person a role and their entities', icon: 'account-plus-outline', route: 'InviteMember' },
 ];

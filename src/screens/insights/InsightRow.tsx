@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Insight } from '../../api/generated/api.schemas';
 import { Icon, mergeClasses, Text, Touchable, TrendBars, tw } from '../../components';
+import { useEntityScope } from '../../hooks/useEntityScope';
 import { formatWholeChange, getEffectBadge, getEffectColor } from './insightDisplay';
 
 /** The computed sentence, and the latest of the members' explanations. */
@@ -24,7 +25,10 @@ export function InsightCommentary({ insight }: { insight: Insight }) {
 }
 
 export function InsightTrend({ insight }: { insight: Insight }) {
-  return <TrendBars values={insight.trend.map(point => point.amount)} color={getEffectColor(insight)} />;
+  const { today } = useEntityScope();
+  const values = insight.trend.map(point => point.amount);
+  const isLastPartial = insight.trend.at(-1)?.month === today.slice(0, 7);
+  return <TrendBars values={values} color={getEffectColor(insight)} isLastPartial={isLastPartial} />;
 }
 
 interface InsightRowProps {

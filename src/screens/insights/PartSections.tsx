@@ -100,7 +100,7 @@ export function TransactionsSection({ detail }: { detail: InsightDetail }) {
             key={index}
             title={part.label}
             amount={<PartAmount part={part} currency={currency} />}
-            facts={[part.date && formatDate(part.date), getEntityName(part), ...part.facts]}
+            facts={[part.date && formatDate(part.date), part.facts[0], getEntityName(part)]}
             onPress={getOpenAction(part)}
           />
         ))}

@@ -1,7 +1,9 @@
 import type { IconName } from '../../components';
 import { usePreferences } from '../../hooks/usePreferences';
 import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
+import { usePinAction } from '../customReports/usePinAction';
 import { REPORT_CATALOG } from './reportCatalog';
+import { describeCustomReport, useCustomReports } from './useCustomReports';
 
 export interface ReportCard {
   key: string;
@@ -20,6 +22,24 @@ export interface ReportCardGroup {
   cards: ReportCard[];
 }
 
+/** A pinned custom report is a favorite. */
+function useCustomReportGroup(): ReportCardGroup {
+  const navigation = useAppNavigation();
+  const getPinAction = usePinAction();
+  const cards = useCustomReports().map(
+    (report): ReportCard => ({
+      key: report.id,
+      label: report.name,
+      description: describeCustomReport(report),
+      icon: 'file-chart-outline',
+      onPress: () => navigation.push('CustomReport', { id: report.id }),
+      isFavorite: report.isPinned,
+      onToggleFavorite: getPinAction(report).onPress,
+    }),
+  );
+  return { title: 'Saved reports', icon: 'file-chart-outline', cards };
+}
+
 /** The reports that the member can open, by group, and their favorites among them. */
 export function useReportGroups(): { groups: ReportCardGroup[]; favorites: ReportCardGroup } {
   const navigation = useAppNavigation();
@@ -27,7 +47,7 @@ export function useReportGroups(): { groups: ReportCardGroup[]; favorites: Repor
   const { preferences, changePreferences } = usePreferences();
   const favoriteKeys = preferences?.favoriteReports ?? [];
 
-  const groups = REPORT_CATALOG.map(({ title, icon, reports }) => {
+  const [statements, ...otherGroups] = REPORT_CATALOG.map(({ title, icon, reports }) => {
     const cards = reports
       .filter(report => canOpenRoute(report.route))
       .map(({ route, ...report }): ReportCard => {
@@ -43,6 +63,7 @@ export function useReportGroups(): { groups: ReportCardGroup[]; favorites: Repor
       });
     return { title, icon, cards };
   });
+  const groups = [statements, useCustomReportGroup(), ...otherGroups];
   const favoriteCards = groups.flatMap(group => group.cards).filter(card => card.isFavorite);
   return {
     groups: groups.filter(group => group.cards.length > 0),

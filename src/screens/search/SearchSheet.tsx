@@ -20,8 +20,9 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import { canOpenRoute } from '../../navigation/visibleMenu';
 import { CONSOLIDATED } from '../../store/sessionStore';
+import { useCustomReports } from '../reports/useCustomReports';
 import { scrollIntoView } from './scrollIntoView';
-import { searchScreens, toRecordItem, type SearchItem } from './searchItems';
+import { searchCustomReports, searchScreens, toRecordItem, type SearchItem } from './searchItems';
 
 const MAX_TEXT_LENGTH = 200;
 
@@ -40,7 +41,7 @@ function useSearchItems(searchesAllEntities: boolean) {
   const records = (text && query.data ? query.data.items : [])
     .map(result => toRecordItem(result, entities.find(({ id }) => namesEntities && id === result.entityId)?.name))
     .filter(item => canOpenRoute(item.route, permissions));
-  const screens = searchScreens(text, permissions);
+  const screens = [...searchScreens(text, permissions), ...searchCustomReports(text, useCustomReports())];
   const isCurrent = text === '' || (search.term === text && !query.isPending && !query.isPlaceholderData);
   return { search, text, query, screenCount: screens.length, items: [...screens, ...records], isCurrent };
 }

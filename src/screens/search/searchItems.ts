@@ -1,4 +1,4 @@
-import type { Permission, SearchKind, SearchResult } from '../../api/generated/api.schemas';
+import type { CustomReport, Permission, SearchKind, SearchResult } from '../../api/generated/api.schemas';
 import type { IconName } from '../../components';
 import { MENU } from '../../navigation/menu';
 import type { RouteName, SectionName } from '../../navigation/types';
@@ -7,6 +7,7 @@ import { formatDate } from '../../utils/dates';
 import { formatMoney } from '../../utils/money';
 import { joinFacts, matchesSearch } from '../../utils/text';
 import { REPORT_CATALOG } from '../reports/reportCatalog';
+import { describeCustomReport } from '../reports/useCustomReports';
 
 const MAX_SCREEN_COUNT = 5;
 const MAX_SUGGESTION_COUNT = 8;
@@ -41,13 +42,14 @@ const KINDS: Record<SearchKind, { group: string; icon: IconName; route: RouteNam
   customer: { group: 'Customers', icon: 'account-multiple-outline', route: 'Party' },
   vendor: { group: 'Vendors', icon: 'store-outline', route: 'Party' },
   account: { group: 'Accounts', icon: 'file-tree-outline', route: 'AccountLedger', idParam: 'accountId' },
+  bank_account: { group: 'Bank accounts', icon: 'bank-outline', route: 'BankAccount' },
   job: { group: 'Jobs', icon: 'briefcase-outline', route: 'Job' },
   project: { group: 'Projects', icon: 'folder-outline', route: 'Project' },
   fixed_asset: { group: 'Fixed assets', icon: 'truck-outline', route: 'FixedAsset' },
   product: { group: 'Products', icon: 'package-variant-closed', route: 'Product' },
-  purchase_order: { group: 'Purchase orders', icon: 'truck-delivery-outline', route: 'PurchaseOrder' },
   invoice: { group: 'Invoices', icon: 'file-document-outline', route: 'Invoice' },
   bill: { group: 'Bills', icon: 'clipboard-text-outline', route: 'Bill' },
+  purchase_order: { group: 'Purchase orders', icon: 'cart-outline', route: 'PurchaseOrder' },
   payment: { group: 'Payments', icon: 'cash-multiple', route: 'Payment' },
   spend_request: { group: 'Spend requests', icon: 'receipt-text-outline', route: 'SpendRequest' },
   journal_entry: { group: 'Journal entries', icon: 'notebook-outline', route: 'JournalEntry' },
@@ -85,6 +87,19 @@ export function searchScreens(text: string, permissions: readonly Permission[]):
     .filter((link, index) => matches.findIndex(other => other.route === link.route) === index)
     .slice(0, MAX_SCREEN_COUNT)
     .map(link => toScreenItem(link, 'Screens'));
+}
+
+export function searchCustomReports(text: string, reports: readonly CustomReport[]): SearchItem[] {
+  const matches = reports.filter(report => text !== '' && matchesSearch(report.name, text));
+  return matches.slice(0, MAX_SCREEN_COUNT).map(report => ({
+    key: report.id,
+    group: 'Saved reports',
+    label: report.name,
+    description: describeCustomReport(report),
+    icon: 'file-chart-outline',
+    route: 'CustomReport',
+    params: { id: report.id },
+  }));
 }
 
 export function toRecordItem(result: SearchResult, entityName: string | undefined): SearchItem {

@@ -1,11 +1,13 @@
 import { useFieldArray } from 'react-hook-form';
 import { View } from 'react-native';
 import { z } from 'zod';
-import { KpiKind, type Kpi, type KpiChoice } from '../../../api/generated/api.schemas';
+import { KpiKind, type Kpi, type KpiChoice, type KpiSource } from '../../../api/generated/api.schemas';
 import { updateKpis } from '../../../api/generated/command-center';
 import { FormSheet, IconButton, OptionRow, Text, tw, useZodForm } from '../../../components';
+import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useEntityScope } from '../../../hooks/useEntityScope';
-import { getKpiDefinition, KPI_DEFINITIONS } from './kpiDisplay';
+import { FigurePicker } from './FigurePicker';
+import { getKpiDefinition, getSourceKey, KPI_DEFINITIONS, toKpiChoice } from './kpiDisplay';
 
 const schema = z.object({ rows: z.array(z.object({ label: z.string(), choice: z.custom<KpiChoice>() })) });
 
@@ -38,10 +40,17 @@ function ChosenRow({ label, onMoveUp, onMoveDown, onRemove }: ChosenRowProps) {
 export function CustomizeKpisSheet({ kpis, onClose }: { kpis: Kpi[]; onClose: () => void }) {
   const { orgId, entityParam } = useEntityScope();
   const form = useZodForm(schema, {
-    rows: kpis.map(kpi => ({ label: getKpiDefinition(kpi).label, choice: { kind: kpi.kind, target: kpi.target } })),
+    rows: kpis.map(kpi => ({ label: getKpiDefinition(kpi).label, choice: toKpiChoice(kpi) })),
   });
   const { fields, append, remove, swap } = useFieldArray({ control: form.control, name: 'rows' });
-  const availableKinds = Object.values(KpiKind).filter(kind => fields.every(row => row.choice.kind !== kind));
+  const figurePicker = useDisclosure();
+  const isChosen = (key: string) => fields.some(row => getSourceKey(row.choice.source) === key);
+  const availableKinds = Object.values(KpiKind).filter(kind => !isChosen(kind));
+  const addKpi = ({ label, source }: { label: string; source: KpiSource }) => {
+    if (!isChosen(getSourceKey(source))) {
+      append({ label, choice: { source } }, { shouldFocus: false });
+    }
+  };
   const saveKpis = ({ rows }: z.output<typeof schema>) =>
     updateKpis(orgId, { items: rows.map(row => row.choice) }, { entity: entityParam });
 
@@ -70,12 +79,27 @@ export function CustomizeKpisSheet({ kpis, onClose }: { kpis: Kpi[]; onClose: ()
         </Text>
         {availableKinds.map(kind => {
           const { label, formula } = KPI_DEFINITIONS[kind];
-          const addKpi = () => append({ label, choice: { kind } }, { shouldFocus: false });
+          const source = { type: 'built_in', kind } as const;
           return (
-            <OptionRow key={kind} icon="plus" color="primary" label={label} description={formula} onPress={addKpi} />
+            <OptionRow
+              key={kind}
+              icon="plus"
+              color="primary"
+              label={label}
+              description={formula}
+              onPress={() => addKpi({ label, source })}
+            />
           );
         })}
+        <OptionRow
+          icon="plus"
+          color="primary"
+          label="A custom report figure…"
+          description="Any row and column of a report that you can open"
+          onPress={figurePicker.open}
+        />
       </View>
+      <FigurePicker onChoose={addKpi} {...figurePicker.props} />
     </FormSheet>
   );
 }

@@ -19,7 +19,7 @@ import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { formatShortMonth } from '../../../utils/dates';
 import { CustomizeKpisSheet } from './CustomizeKpisSheet';
-import { formatKpiValue, getKpiDefinition, getKpiKey, meetsTarget } from './kpiDisplay';
+import { formatKpiValue, getKpiDefinition, getSourceKey, meetsTarget } from './kpiDisplay';
 import { KpiSheet } from './KpiSheet';
 
 function KpiCaption({ kpi, currency }: { kpi: Kpi; currency: string }) {
@@ -29,7 +29,11 @@ function KpiCaption({ kpi, currency }: { kpi: Kpi; currency: string }) {
     const prior = kpi.trend.at(-2);
     const priorText =
       prior?.value && `${formatKpiValue(prior.value, unit, currency)} in ${formatShortMonth(prior.month)}`;
-    return <Text variant="secondary">{kpi.value == null ? missingReason : priorText || 'No target'}</Text>;
+    return (
+      <Text variant="secondary">
+        {kpi.value == null ? missingReason : priorText || kpi.cell?.columnLabel || 'No target'}
+      </Text>
+    );
   }
   const color = isMet ? 'success' : 'danger';
   return (
@@ -38,7 +42,7 @@ function KpiCaption({ kpi, currency }: { kpi: Kpi; currency: string }) {
         <Icon name={isMet ? 'check-circle-outline' : 'alert-circle-outline'} size={15} color={color} />
       </View>
       <Text variant="secondary" color={color} style={tw`flex-1`}>
-        {`${isMet ? 'Meets' : 'Misses'} ${formatKpiValue(kpi.target, unit, currency)}`}
+        {`${isMet ? 'Meets' : 'Misses'} target of ${formatKpiValue(kpi.target, unit, currency)}`}
       </Text>
     </View>
   );
@@ -49,7 +53,7 @@ function KpiCard({ kpi, currency, onPress }: { kpi: Kpi; currency: string; onPre
   const isWide = useIsWide();
   const value = formatKpiValue(kpi.value, unit, currency);
   return (
-    <Card onPress={onPress} style={tw`justify-between gap-1`}>
+    <Card onPress={onPress} style={tw`gap-1`}>
       <Text variant="secondary" weight="medium">
         {label}
       </Text>
@@ -58,7 +62,7 @@ function KpiCard({ kpi, currency, onPress }: { kpi: Kpi; currency: string; onPre
           <Text variant={isWide ? 'headline' : 'title'} weight="bold">
             {value}
           </Text>
-          {kpi.value != null && (isWide || value.length <= 10) && (
+          {kpi.value != null && kpi.trend.length > 0 && (isWide || value.length <= 10) && (
             <TrendBars values={kpi.trend.map(point => point.value)} />
           )}
         </View>
@@ -75,7 +79,7 @@ export function KpiSection() {
   const customization = useDisclosure();
   const [openKey, setOpenKey] = useState<string>();
   const list = query.data;
-  const openKpi = list?.items.find(kpi => getKpiKey(kpi) === openKey);
+  const openKpi = list?.items.find(kpi => getSourceKey(kpi.source) === openKey);
   const skeleton = (
     <SkeletonGroup>
       <Skeleton height={96} />
@@ -93,10 +97,10 @@ export function KpiSection() {
             <CardGrid minItemWidth={isWide ? 200 : 150}>
               {items.map(kpi => (
                 <KpiCard
-                  key={getKpiKey(kpi)}
+                  key={getSourceKey(kpi.source)}
                   kpi={kpi}
                   currency={currency}
-                  onPress={() => setOpenKey(getKpiKey(kpi))}
+                  onPress={() => setOpenKey(getSourceKey(kpi.source))}
                 />
               ))}
             </CardGrid>

@@ -6,6 +6,8 @@ import {
   createAmountSchema,
   FactList,
   FormAmountField,
+  FormRow,
+  FormSelectField,
   FormSheet,
   LineChart,
   showToast,
@@ -17,9 +19,17 @@ import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatDate, formatDateRange, formatShortMonth } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
-import { formatKpiValue, getKpiDefinition, UNIT_SUFFIXES } from './kpiDisplay';
+import { formatKpiValue, getKpiDefinition, toKpiChoice, UNIT_SUFFIXES } from './kpiDisplay';
 
-const schema = z.object({ target: createAmountSchema({ isOptional: true, sign: 'any', maxDecimals: 2 }) });
+const DIRECTION_OPTIONS = [
+  { value: 'floor', label: 'At least' },
+  { value: 'ceiling', label: 'At most' },
+];
+
+const schema = z.object({
+  direction: z.string(),
+  target: createAmountSchema({ isOptional: true, sign: 'any', maxDecimals: 2 }),
+});
 
 function KpiChart({ kpi, currency }: { kpi: Kpi; currency: string }) {
   const { label, unit } = getKpiDefinition(kpi);
@@ -46,12 +56,13 @@ function KpiChart({ kpi, currency }: { kpi: Kpi; currency: string }) {
 export function KpiSheet({ kpi, list, onClose }: { kpi: Kpi; list: KpiList; onClose: () => void }) {
   const navigation = useAppNavigation();
   const { orgId, entityParam, name } = useEntityScope();
-  const { label, formula, unit, isHigherBetter, missingReason } = getKpiDefinition(kpi);
+  const { label, formula, unit, missingReason } = getKpiDefinition(kpi);
   const { currency } = list;
-  const form = useZodForm(schema, { target: kpi.target ?? '' });
+  const form = useZodForm(schema, { direction: kpi.isLowerBetter ? 'ceiling' : 'floor', target: kpi.target ?? '' });
 
-  async function saveTarget({ target }: z.output<typeof schema>) {
-    const items = list.items.map(item => ({ kind: item.kind, target: item === kpi ? target || null : item.target }));
+  async function saveTarget({ direction, target }: z.output<typeof schema>) {
+    const changedKpi = { ...kpi, target: target || null, isLowerBetter: direction === 'ceiling' };
+    const items = list.items.map(item => toKpiChoice(item === kpi ? changedKpi : item));
     await updateKpis(orgId, { items }, { entity: entityParam });
     showToast(target ? 'The target was saved.' : 'The target was removed.');
   }
@@ -68,6 +79,16 @@ export function KpiSheet({ kpi, list, onClose }: { kpi: Kpi; list: KpiList; onCl
     };
   }
 
+  const { source, cell } = kpi;
+  const reportFact = source.type === 'custom' &&
+    cell && {
+      label: 'Report',
+      value: cell.reportName,
+      onPress: () => {
+        onClose();
+        navigation.push('CustomReport', { id: source.reportId, ...cell.range });
+      },
+    };
   return (
     <FormSheet
       title={label}
@@ -80,16 +101,21 @@ export function KpiSheet({ kpi, list, onClose }: { kpi: Kpi; list: KpiList; onCl
         <Text variant="secondary">{formula}.</Text>
       </View>
       <KpiChart kpi={kpi} currency={currency} />
-      <FactList facts={kpi.inputs.map(describeInput)} />
-      <FormAmountField
-        control={form.control}
-        name="target"
-        label={isHigherBetter ? 'Target: at least' : 'Target: at most'}
-        hint={`Only you see it, and only for ${name}`}
-        isOptional
-        allowsNegative={unit === 'amount'}
-        {...(unit === 'amount' ? { currency } : { maxDecimals: 2, trailing: UNIT_SUFFIXES[unit].trim() || undefined })}
-      />
+      <FactList facts={[...kpi.inputs.map(describeInput), reportFact]} />
+      <FormRow>
+        <FormSelectField control={form.control} name="direction" label="Aim for" options={DIRECTION_OPTIONS} />
+        <FormAmountField
+          control={form.control}
+          name="target"
+          label="Target"
+          hint={`Only you see it, and only for ${name}`}
+          isOptional
+          allowsNegative
+          {...(unit === 'amount'
+            ? { currency }
+            : { maxDecimals: 2, trailing: UNIT_SUFFIXES[unit].trim() || undefined })}
+        />
+      </FormRow>
     </FormSheet>
   );
 }

@@ -1,44 +1,63 @@
 import Big from 'big.js';
-import type { Kpi, KpiKind } from '../../../api/generated/api.schemas';
+import type { CustomReportFormat, Kpi, KpiChoice, KpiKind, KpiSource } from '../../../api/generated/api.schemas';
+import { formatDateRange } from '../../../utils/dates';
 import { formatMoney, formatNumber, NO_VALUE } from '../../../utils/money';
 
-export type KpiUnit = 'amount' | 'ratio' | 'days' | 'months' | 'turns';
+export type KpiUnit = CustomReportFormat | 'ratio' | 'days' | 'months' | 'turns';
 
 export interface KpiDefinition {
   label: string;
   formula: string;
   unit: KpiUnit;
-  /** Whether a target is a floor or a ceiling. */
-  isHigherBetter: boolean;
   /** Why it has no value. */
   missingReason?: string;
 }
 
 // prettier-ignore
 export const KPI_DEFINITIONS: Record<KpiKind, KpiDefinition> = {
-  working_capital: { label: 'Working capital', formula: 'Current assets less current liabilities', unit: 'amount', isHigherBetter: true },
-  current_ratio: { label: 'Current ratio', formula: 'Current assets over current liabilities', unit: 'ratio', isHigherBetter: true, missingReason: 'No current liabilities' },
-  days_sales_outstanding: { label: 'Days sales outstanding', formula: 'Receivables over the daily revenue of this month and the two before', unit: 'days', isHigherBetter: false, missingReason: 'No recent revenue' },
-  days_payables_outstanding: { label: 'Days payables outstanding', formula: 'Payables over the daily cost of sales of this month and the two before', unit: 'days', isHigherBetter: false, missingReason: 'No recent cost of sales' },
-  burn: { label: 'Monthly burn', formula: 'The average fall in cash over the last three whole months; negative when cash grew', unit: 'amount', isHigherBetter: false },
-  runway: { label: 'Runway', formula: 'Cash over monthly burn', unit: 'months', isHigherBetter: true, missingReason: 'Cash is not falling' },
-  inventory_turns: { label: 'Inventory turns', formula: 'A year’s cost of sales, at the pace of this month and the two before, over average inventory', unit: 'turns', isHigherBetter: true, missingReason: 'No inventory' },
+  working_capital: { label: 'Working capital', formula: 'Current assets less current liabilities', unit: 'amount' },
+  current_ratio: { label: 'Current ratio', formula: 'Current assets over current liabilities', unit: 'ratio', missingReason: 'No current liabilities' },
+  days_sales_outstanding: { label: 'Days sales outstanding', formula: 'Receivables over the daily revenue of this month and the two before', unit: 'days', missingReason: 'No recent revenue' },
+  days_payables_outstanding: { label: 'Days payables outstanding', formula: 'Payables over the daily cost of sales of this month and the two before', unit: 'days', missingReason: 'No recent cost of sales' },
+  burn: { label: 'Monthly burn', formula: 'The average fall in cash over the last three whole months; negative when cash grew', unit: 'amount', missingReason: 'No whole month yet' },
+  runway: { label: 'Runway', formula: 'Cash over monthly burn', unit: 'months', missingReason: 'No cash burn' },
+  inventory_turns: { label: 'Inventory turns', formula: 'A year’s cost of sales, at the pace of this month and the two before, over average inventory', unit: 'turns', missingReason: 'No inventory' },
 };
 
 export const UNIT_SUFFIXES: Record<KpiUnit, string> = {
   amount: '',
+  number: '',
+  percent: '%',
   ratio: '',
   days: ' days',
   months: ' months',
   turns: '× a year',
 };
 
-export function getKpiDefinition(kpi: Kpi): KpiDefinition {
-  return KPI_DEFINITIONS[kpi.kind];
+const UNAVAILABLE_FIGURE: KpiDefinition = {
+  label: 'Custom report figure',
+  formula: 'Its report was changed, deleted or unshared, or cannot run for this entity',
+  unit: 'number',
+  missingReason: 'Not available',
+};
+
+export function getKpiDefinition({ source, cell }: Kpi): KpiDefinition {
+  if (source.type === 'built_in') {
+    return KPI_DEFINITIONS[source.kind];
+  }
+  if (!cell) {
+    return UNAVAILABLE_FIGURE;
+  }
+  const formula = `The column ${cell.columnLabel} of ${cell.reportName}, for ${formatDateRange(cell.range)}`;
+  return { label: cell.rowLabel, formula, unit: cell.format, missingReason: 'No figure' };
 }
 
-export function getKpiKey(kpi: Pick<Kpi, 'kind'>): string {
-  return kpi.kind;
+export function getSourceKey(source: KpiSource): string {
+  return source.type === 'built_in' ? source.kind : `${source.reportId}/${source.rowKey}/${source.columnKey}`;
+}
+
+export function toKpiChoice({ source, target, isLowerBetter }: Kpi): KpiChoice {
+  return { source, target, isLowerBetter };
 }
 
 export function formatKpiValue(value: string | null | undefined, unit: KpiUnit, currency: string): string {
@@ -57,5 +76,5 @@ export function meetsTarget(kpi: Kpi): boolean | undefined {
   if (kpi.value == null || kpi.target == null) {
     return undefined;
   }
-  return getKpiDefinition(kpi).isHigherBetter ? Big(kpi.value).gte(kpi.target) : Big(kpi.value).lte(kpi.target);
+  return kpi.isLowerBetter ? Big(kpi.value).lte(kpi.target) : Big(kpi.value).gte(kpi.target);
 }
