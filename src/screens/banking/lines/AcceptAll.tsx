@@ -37,7 +37,7 @@ export function AcceptAllBanner({ acceptAll }: { acceptAll: ReturnType<typeof us
       <Banner
         tone="success"
         icon="check-all"
-        message={`${formatCount(acceptAll.matchCount, 'line has', 'lines have')} one clear match.`}
+        message={`${formatCount(acceptAll.matchCount, 'line has', 'lines have')} a clear match.`}
         action={{ label: 'Accept all', onPress: acceptAll.confirm }}
       />
     )

@@ -44,6 +44,7 @@ export function BankLineCard({ line, actions, isSideBySide, isActive }: BankLine
             currency={line.currency}
             variant="subtitle"
             weight="bold"
+            showsSymbol
             showsPlus
             colorsPositive
           />

@@ -52,7 +52,7 @@ function buildColumns(control: FormControl, { entityId, currency }: BankLine): L
     key: kind,
     title: RECORD_KINDS[kind].label,
     render: (index: number) => (
-      <FormRecordPicker {...{ control, kind, entityId }} name={`lines.${index}.${kind}`} clearLabel="None" />
+      <FormRecordPicker {...{ control, kind, entityId }} name={`lines.${index}.${kind}`} isOptional />
     ),
   }));
   return [

@@ -67,7 +67,7 @@ export function RuleSheet({ entityId, rule, sampleLine, onClose }: RuleSheetProp
   const form = useZodForm(schema, rule ? getRuleValues(rule) : getNewValues(sampleLine));
   const { control } = form;
   const dimensionPickers = DIMENSIONS.map(kind => (
-    <FormRecordPicker key={kind} {...{ control, kind, entityId }} name={kind} clearLabel="None" />
+    <FormRecordPicker key={kind} {...{ control, kind, entityId }} name={kind} isOptional />
   ));
 
   async function saveRule(values: z.output<typeof schema>) {
