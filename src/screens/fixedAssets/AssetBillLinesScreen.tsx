@@ -32,7 +32,11 @@ export default function AssetBillLinesScreen({ route, navigation }: RouteProps<'
       getKey={line => line.id}
       header={Boolean(query.data?.items.length) && <Banner message="Choose the line that bought the asset." />}
       onPressItem={line =>
-        navigation.replace('NewFixedAsset', { entityId: line.entityId, billId: line.billId ?? undefined, billLineId: line.id })
+        navigation.replace('NewFixedAsset', {
+          entityId: line.entityId,
+          billId: line.billId ?? undefined,
+          billLineId: line.id,
+        })
       }
       empty={{
         icon: 'check-circle-outline',

@@ -51,8 +51,7 @@ function PreviewTables({ preview: { assets, entries, currency } }: { preview: De
       key: 'months',
       title: 'Covers',
       flex: 2,
-      render: entry =>
-        formatMonth(entry.date) + (entry.includesEarlierMonths ? ' and earlier months' : ''),
+      render: entry => formatMonth(entry.date) + (entry.includesEarlierMonths ? ' and earlier months' : ''),
     },
     { key: 'amount', title: 'Amount', slot: 'amount', render: renderAmount },
   ];
