@@ -126,7 +126,7 @@ async fn start_with_foreign_invoice() -> InvoicingFixture {
 #[tokio::test]
 async fn revaluation_passes_only_the_month_that_was_revalued() {
     let fixture = start_with_foreign_invoice().await;
-    fixture.books.create("/revaluations/2026-03", json!({})).await;
+    fixture.books.try_create("/revaluations/2026-03", json!({})).await.expect_status(201);
     let statuses = list_statuses(&fixture.books, &["2026-02", "2026-03", "2026-04"], "revaluation").await;
     assert_eq!(statuses, json!(["not_applicable", "passed", "failed"]));
 }
@@ -134,7 +134,7 @@ async fn revaluation_passes_only_the_month_that_was_revalued() {
 #[tokio::test]
 async fn control_account_check_includes_the_revaluation() {
     let fixture = start_with_foreign_invoice().await;
-    fixture.books.create("/revaluations/2026-03", json!({})).await;
+    fixture.books.try_create("/revaluations/2026-03", json!({})).await.expect_status(201);
     assert_eq!(
         list_statuses(&fixture.books, &["2026-03", "2026-04"], "control_accounts").await,
         json!(["passed", "passed"])
