@@ -132,6 +132,7 @@ export const MENU: MenuEntry[] = [
     { label: 'Budget against actual', icon: 'target', route: 'BudgetVariance' },
     { label: 'Forecast', icon: 'trending-up', route: 'Forecast' },
     { label: 'Cash projection', icon: 'chart-timeline-variant', route: 'CashProjection' },
+    { label: 'Custom reports', icon: 'file-chart-outline', route: 'CustomReports' },
   ] },
 
   { label: 'Close center', icon: 'calendar-check-outline', route: 'CloseCenter', tab: 'books', description: 'Checks, tasks and the close package' },

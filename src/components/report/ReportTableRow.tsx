@@ -93,8 +93,12 @@ function Row(props: ReportTableRowProps) {
       {layout.columns.map(({ column, width, isNumeric }) => {
         const value = row.values[column.key];
         const text = formatRowCell(row, column, currency);
-        const opensDetail = onOpen && text && column.range;
-        const expandsSection = row.kind === 'section' && text;
+        // Most cells of a pivot are empty, and rendering their contents would slow its scrolling.
+        if (!text) {
+          return <View key={column.key} role="cell" style={{ width }} />;
+        }
+        const opensDetail = onOpen && column.range;
+        const expandsSection = row.kind === 'section';
         const isLoss = row.kind === 'total' && isNumeric && value?.startsWith('-');
         const backgroundColor = props.getCellBackground?.(row, column);
         const color: ColorName = isLoss ? 'dangerText' : opensDetail && !backgroundColor ? 'primary' : 'text';
