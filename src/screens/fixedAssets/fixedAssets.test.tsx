@@ -1,10 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createFixedAsset, registerFixedAssetHandlers } from '../../../dev/server/handlers/fixedAssets';
-import { Refusal } from '../../../dev/server/InMemoryServer';
+import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen } from '../../../dev/testing/renderApp';
 
-const withHandlers = { setUp: registerFixedAssetHandlers };
+const withHandlers = { setUp: (server: InMemoryServer) => registerFixedAssetHandlers(server) };
 
 it('offers to create the first asset', async () => {
   await renderScreen('FixedAssets', undefined, { setUp: server => registerFixedAssetHandlers(server, []) });
