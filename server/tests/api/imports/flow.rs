@@ -56,11 +56,13 @@ async fn mapping_imports_a_file_without_a_header() {
 #[tokio::test]
 async fn every_template_can_be_imported() {
     let (_app, organization) = TestApp::start_with_organization().await;
+    let bank_account = json!({"name": "Operating", "currency": "USD"});
+    let parameters = format!("&bankAccount={}", organization.get_books().create("/bank-accounts", bank_account).await);
     for kind in list_items(&organization, "import-kinds").await {
         let kind = kind["kind"].as_str().unwrap();
         let template = organization.admin.get(&format!("/imports/{kind}/template")).await.bytes;
-        let result = import(&organization, kind, str::from_utf8(&template).unwrap()).await.expect_status(200);
-        assert_ne!(result["importedCount"], 0, "kind={kind}");
+        let response = import_with(&organization, kind, &parameters, str::from_utf8(&template).unwrap()).await;
+        assert_ne!(response.expect_status(200)["importedCount"], 0, "kind={kind}");
     }
 }
 
