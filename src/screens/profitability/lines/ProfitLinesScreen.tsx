@@ -158,7 +158,7 @@ export default function ProfitLinesScreen({ route, navigation }: RouteProps<'Pro
               onChange={tab => navigation.setParams({ openOnly: toFlagParam(tab === 'open') })}
             />
           )}
-          <FilterChips {...props} settings={{ ...settings, showsAllocation: false }} labels={statement?.filters} />
+          <FilterChips {...props} settings={{ ...settings, isAllocated: false }} labels={statement?.filters} />
         </>
       }
       keepsFooterWhenEmpty
