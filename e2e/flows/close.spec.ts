@@ -28,6 +28,11 @@ test("the demo group's last month goes from failing checks to closed", async ({ 
   await expect(page.getByText('Not ready to close')).toBeVisible();
   await expectAccessible(page);
 
+  // The number of drafts depends on the day of the month, and a check first shows three.
+  const showMore = getButton(page, /^Show \d+ more$/);
+  while ((await showMore.count()) > 0) {
+    await showMore.first().click();
+  }
   await getButton(page, /^Unbilled utilities/).click();
   await getButton(page, 'Post').click();
   await getButton(page, 'Post entry').click();
