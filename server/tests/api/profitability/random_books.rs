@@ -149,7 +149,8 @@ async fn create_values(books: &TestBooks) -> [Vec<String>; 4] {
     let mut ids: [Vec<String>; 4] = Default::default();
     for (index, path) in ["/parties", "/jobs", "/products", "/classes"].into_iter().enumerate() {
         for (name, code) in [("Shared", Some("S1")), ("Local", None)] {
-            ids[index].push(books.create(path, json!({"kind": "customer", "name": name, "code": code})).await);
+            let kind = if path == "/products" { "service" } else { "customer" };
+            ids[index].push(books.create(path, json!({"kind": kind, "name": name, "code": code})).await);
         }
     }
     ids
