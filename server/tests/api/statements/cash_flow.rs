@@ -154,9 +154,12 @@ async fn random_books_agree_with_the_other_statements() {
         for (prior_date, from, to) in ranges {
             let report = get_report("cash-flow", format!("from={from}&to={to}&interval=month")).await;
             let profit = get_report("profit-and-loss", format!("from={from}&to={to}")).await;
-            let expected = (get_cash(to).await - get_cash(prior_date).await, &profit["totals"]["netIncome"]);
-            let actual =
-                (parse_amount(&report["totals"]["netChange"]), &get_row(&report, "Net income")["values"]["amount"]);
+            let expected =
+                (get_cash(to).await - get_cash(prior_date).await, parse_amount(&profit["totals"]["netIncome"]));
+            // A statement leaves out a row of zeros.
+            let net_income_row = report["rows"].as_array().unwrap().iter().find(|row| row["label"] == "Net income");
+            let net_income = net_income_row.map(|row| parse_amount(&row["values"]["amount"])).unwrap_or_default();
+            let actual = (parse_amount(&report["totals"]["netChange"]), net_income);
             assert_eq!(actual, expected, "entity={entity} from={from} to={to}");
         }
     }

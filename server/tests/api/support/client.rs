@@ -1,8 +1,13 @@
+use std::time::Duration;
+
 use reqwest::{
     Method,
     header::{AUTHORIZATION, HeaderMap, HeaderName},
 };
 use serde_json::Value;
+
+/// Well below the server's keep-alive of 5 s, so that no request is sent on a connection that it is closing.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(2);
 
 /// Sends requests as one user. Paths are relative to `base_url`.
 #[derive(Clone)]
@@ -23,7 +28,8 @@ pub struct TestResponse {
 impl TestClient {
     pub fn new(base_url: &str) -> Self {
         // With no root certificates to load, a client is built in microseconds.
-        let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
+        let http =
+            reqwest::Client::builder().no_proxy().tls_certs_only([]).pool_idle_timeout(IDLE_TIMEOUT).build().unwrap();
         Self { base_url: base_url.to_owned(), headers: HeaderMap::new(), http }
     }
 

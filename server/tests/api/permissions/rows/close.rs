@@ -20,7 +20,7 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("withdraw_close_task_sign_off", &[Accountant]).after("sign_off_close_task"),
 
         Row::new("list_recurring_journals", &[Accountant, Viewer]).after("create_recurring_journal"),
-        Row::new("create_recurring_journal", &[Accountant]).with_body(json!({"templateId": "{post_journal_entry.id}"})),
+        Row::new("create_recurring_journal", &[Accountant]).with_body(json!({"templateId": "{post_journal_entry.id}"})).spanning_entities(),
         Row::new("update_recurring_journal", &[Accountant]).after("create_recurring_journal").with_body(json!({"active": false})),
         Row::new("delete_recurring_journal", &[Accountant]).after("create_recurring_journal"),
     ]
