@@ -1,17 +1,14 @@
-import type { Page } from '@playwright/test';
 import { expect, expectAccessible, test } from '../support';
 import { postEntries } from '../support/entries';
-
-async function chooseOption(page: Page, field: string, option: string) {
-  await page.getByRole('button', { name: new RegExp(`^${field}`) }).click();
-  await page.getByRole('dialog').last().getByText(option, { exact: true }).click();
-}
+import { chooseOption } from '../support/journalEditor';
 
 test('a sale posts in both entities and is eliminated', async ({ page, organization, signIn }) => {
   await organization.addEntity({ name: 'Acme West' });
   await signIn(organization.admin, '/intercompany');
   await page.getByRole('button', { name: 'Create first transaction' }).click();
-  await chooseOption(page, 'Type', 'Sale');
+  await page.getByRole('button', { name: 'Type: Loan' }).click();
+  await page.getByRole('radio', { name: /^Sale/ }).click();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByLabel('Amount', { exact: true }).fill('500');
   await expect(page.getByText('2280 Intercompany payable')).toBeVisible();
   await expectAccessible(page);
@@ -36,8 +33,7 @@ test('a one-sided entry is matched by posting its other side', async ({ page, or
 
   await page.getByRole('button', { name: 'Match JE-0001 of Acme Inc.' }).click();
   await page.getByRole('button', { name: /^Account in that entity/ }).click();
-  await page.getByRole('dialog').last().getByRole('searchbox').fill('6110');
-  await page.getByText('6110 Rent', { exact: true }).click();
+  await chooseOption(page, 'Account in that entity', '6110');
   await page.getByRole('button', { name: 'Post missing side' }).click();
   await expect(page.getByText('Everything is matched')).toBeVisible();
 });
