@@ -27,7 +27,7 @@ export function BalanceMatrix({ report }: { report: Report }) {
                   weight="medium"
                   color="primary"
                   align="right"
-                  style={!isWide && tw`max-w-24 self-end`}
+                  style={!isWide && tw`max-w-21 self-end`}
                 >
                   {label}
                 </Text>
