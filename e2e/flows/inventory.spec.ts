@@ -11,7 +11,7 @@ function getVisibleText(page: Page, text: string | RegExp): Locator {
 }
 
 async function approvePurchase(requester: ApiMember, approver: ApiMember, entity: Entity): Promise<SpendRequestDetail> {
-  const [account] = await approver.api.listAll<Account>('/pickers/accounts', { entity: entity.id, search: '5010' });
+  const [account] = await approver.api.listAll<Account>('/pickers/accounts', { entity: entity.id, search: '6420' });
   const vendor = await approver.api.post<Party>('/parties', {
     entityId: entity.id,
     kind: 'vendor',
