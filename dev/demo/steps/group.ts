@@ -29,7 +29,7 @@ function planMonth([parent, german, british]: DemoEntity[], month: DemoMonth): N
   const date = getDateInMonth(month, 25);
   // prettier-ignore
   return [
-    { kind: 'sale', date, currency: 'USD', amount: '2400', memo: `Management fee, ${month.name}`, from: createSide(parent), to: [createSide(german)] },
+    { kind: 'sale', date, currency: 'EUR', amount: '2100', memo: `Management fee, ${month.name}`, from: createSide(parent), to: [createSide(german)] },
     {
       kind: 'shared_cost', date: getDateInMonth(month, 12), currency: 'USD', amount: '1800', memo: `Design software by seats, ${month.name}`,
       from: createSide(parent, SOFTWARE, '14'), to: [createSide(german, SOFTWARE, '7'), createSide(british, SOFTWARE, '4')],
@@ -45,7 +45,7 @@ function planSingleTransactions(
   return [
     { kind: 'loan', date: getDateInMonth(months[0], 3), currency: 'USD', amount: '60000', memo: 'Working capital loan', from: createSide(parent, BANK), to: [createSide(british, BANK)] },
     { kind: 'sale', date: getDateInMonth(months[2], 16), currency: 'EUR', amount: '8600', memo: 'Commissioning at Whitmore College', from: createSide(german), to: [createSide(british)] },
-    { kind: 'settlement', date: getDateInMonth(months[4], 9), currency: 'USD', amount: '8712', memo: 'Fees and software, one quarter', from: createSide(german, BANK), to: [createSide(parent, BANK)] },
+    { kind: 'settlement', date: getDateInMonth(months[4], 9), currency: 'EUR', amount: '6300', memo: 'Management fees, one quarter', from: createSide(german, BANK), to: [createSide(parent, BANK)] },
     { kind: 'sale', date: getDateInMonth(months[5], 28), currency: 'USD', amount: '1500', memo: 'Loan interest, half year', from: createSide(parent, INTEREST_INCOME), to: [createSide(british, INTEREST_EXPENSE)] },
   ];
 }
