@@ -56,9 +56,12 @@ export const loadBudgets = forEachEntity(async (context, entity) => {
   const samples = listSpendSamples(context.entities.indexOf(entity));
   const current = await api.get<Budget>('/budgets', { entity: entity.id });
   const prior = await api.get<Budget>('/budgets', { entity: entity.id, year: current.year - 1 });
+  // The group's forecast runs past the end of a fiscal year that does not start in January.
+  const next = await api.get<Budget>('/budgets', { entity: entity.id, year: current.year + 1 });
   for (const [budget, factor] of [
     [prior, PRIOR_YEAR_FACTOR],
     [current, CURRENT_YEAR_FACTOR],
+    [next, CURRENT_YEAR_FACTOR],
   ] as const) {
     const cells = budget.rows.flatMap(row =>
       planRow(context, samples, budget, row, factor * calculateMonthlyAverage(row.account.id, [prior, current])),
