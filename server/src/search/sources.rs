@@ -44,6 +44,8 @@ pub struct Source {
 /// A shorter name is the closer match.
 const BY_NAME: &str = "length(record.name), record.name, record.id";
 const NEWEST_FIRST: &str = "record.id DESC";
+/// By ID, the planner walks the whole primary key of `documents` when few match, because it overestimates the parties.
+const LATEST_DATE_FIRST: &str = "record.date DESC, record.id DESC";
 
 macro_rules! select_named {
     ($table:literal, $condition:literal) => {
@@ -135,13 +137,13 @@ pub const SOURCES: &[Source] = &[
         kind: SearchKind::Invoice,
         requirement: require(Permission::InvoicesView),
         sql: select_documents!("sales"),
-        order: NEWEST_FIRST,
+        order: LATEST_DATE_FIRST,
     },
     Source {
         kind: SearchKind::Bill,
         requirement: require(Permission::BillsView),
         sql: select_documents!("purchases"),
-        order: NEWEST_FIRST,
+        order: LATEST_DATE_FIRST,
     },
     Source {
         kind: SearchKind::PurchaseOrder,

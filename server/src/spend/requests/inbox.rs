@@ -31,10 +31,11 @@ pub async fn list_inbox(
     let rosters: HashMap<Uuid, _> = entities.iter().map(|entity| (entity.id, directory.build_roster(entity))).collect();
     let user_id = tx.user_id();
     let rows = sqlx::query!(
-        r#"SELECT id, entity_id, group_amount, route AS "route!: Json<Route>",
-                  (SELECT user_id FROM vendor_users WHERE vendor_id = request.vendor_id) AS vendor_user_id,
+        r#"SELECT id AS "id!", entity_id AS "entity_id!", group_amount AS "group_amount!",
+                  route AS "route!: Json<Route>", vendor_users.user_id AS "vendor_user_id?",
                   submission -> 'excluded_user_ids' AS "excluded_user_ids!: Json<Vec<Uuid>>"
-           FROM spend_requests request WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2"#,
+           FROM spend_requests LEFT JOIN vendor_users USING (vendor_id)
+           WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2"#,
         &rosters.keys().copied().collect::<Vec<_>>(),
         user_id,
     )
