@@ -2,15 +2,15 @@ use std::{net::TcpListener, sync::Arc, thread::available_parallelism};
 
 use anyhow::{Context, Result};
 use clap::Parser;
-use ledgerspan_server::{
-    application::{build_openapi_document, start_scheduler, start_server},
-    audit_trail::verification::verify_all_chains,
+use ledgerspan_administration::audit_trail::verification::verify_all_chains;
+use ledgerspan_platform::{
     clock::{Clock, SystemClock},
     config::{Config, Environment, load_database_options},
-    database::{MIGRATOR, connect_pool},
+    database::connect_pool,
     mail::SmtpMailer,
     state::AppState,
 };
+use ledgerspan_server::application::{MIGRATOR, build_openapi_document, start_scheduler, start_server};
 use sqlx::{PgPool, postgres::PgConnectOptions};
 use tracing_subscriber::EnvFilter;
 
@@ -30,7 +30,7 @@ enum Command {
 
 #[tokio::main]
 async fn main() -> std::process::ExitCode {
-    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,ledgerspan_server=info".into());
+    let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,ledgerspan=info".into());
     tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(std::io::stderr).init();
     match run_command(Command::parse()).await {
         Ok(()) => std::process::ExitCode::SUCCESS,

@@ -1,4 +1,5 @@
 use actix_web::App;
+use ledgerspan_platform::error::ErrorBody;
 use utoipa::{
     OpenApi,
     openapi::{
@@ -10,7 +11,6 @@ use utoipa::{
 use utoipa_actix_web::AppExt;
 
 use super::routes::register_described_routes;
-use crate::error::ErrorBody;
 
 #[derive(OpenApi)]
 #[openapi(

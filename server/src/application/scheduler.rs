@@ -4,16 +4,17 @@ use std::{sync::Arc, time::Duration};
 
 use anyhow::{Context, Result};
 use futures_util::future::BoxFuture;
+use ledgerspan_administration::invitations;
+use ledgerspan_books::recurring_journals;
+use ledgerspan_close::periods;
+use ledgerspan_platform::{auth, mail::outbox, notifications, progress, state::AppState, transaction};
+use ledgerspan_spending::spend;
+use ledgerspan_trade::invoicing;
 use tokio::{
     sync::{Mutex, RwLock},
     time::timeout,
 };
 use tokio_cron_scheduler::{Job, JobScheduler};
-
-use crate::{
-    auth, invitations, invoicing, mail::outbox, notifications, periods, progress, recurring_journals, spend,
-    state::AppState, transaction,
-};
 
 const EVERY_TWO_SECONDS: &str = "*/2 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";

@@ -8,6 +8,9 @@ use actix_web::{
     web::{self, Data, PathConfig, QueryConfig},
 };
 use anyhow::{Context, Result};
+use ledgerspan_platform::{
+    access::add_fingerprint_header, config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState,
+};
 use rustls::{
     ServerConfig,
     pki_types::{CertificateDer, PrivateKeyDer, pem::PemObject},
@@ -15,7 +18,6 @@ use rustls::{
 use tracing_actix_web::TracingLogger;
 
 use super::{routes::register_routes, web_client::serve_web_client};
-use crate::{access::add_fingerprint_header, config::TlsPaths, error::ApiError, live::ChangeFeed, state::AppState};
 
 /// The returned future serves until it is stopped or the process gets a termination signal.
 pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: usize) -> Result<Server> {

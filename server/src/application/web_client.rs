@@ -11,8 +11,7 @@ use actix_web::{
     },
     web::Data,
 };
-
-use crate::{
+use ledgerspan_platform::{
     error::{ApiError, ApiResult},
     state::AppState,
 };

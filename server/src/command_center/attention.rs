@@ -1,14 +1,16 @@
 //! Open items that need someone to act. Each is counted as the list or report that it opens counts it.
 
+use ledgerspan_books::{banking::count_unmatched_lines, fx::require_rate};
 use ledgerspan_domain::{currency::Currency, fx::convert_amount};
+use ledgerspan_open_items::cash_outlook::list_payments_due_soon;
+use ledgerspan_platform::{
+    access::Permission, database::collect_column, error::ApiResult, transaction::ReadTransaction,
+};
+use ledgerspan_rendering::report::ReportScope;
+use ledgerspan_trade::invoicing::DocumentSide;
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
-
-use crate::{
-    access::Permission, banking::count_unmatched_lines, cash_outlook::list_payments_due_soon, database::collect_column,
-    error::ApiResult, fx::require_rate, invoicing::DocumentSide, report::ReportScope, transaction::ReadTransaction,
-};
 
 /// A field is null when the member's role cannot see its records.
 #[derive(Serialize, ToSchema)]

@@ -1,14 +1,10 @@
 //! The health score of the month that is being closed.
 
+use ledgerspan_books::ledger::is_date_closed;
+use ledgerspan_close::periods::{CloseHealth, get_close_health};
 use ledgerspan_domain::calendar::Month;
-
-use crate::{
-    error::ApiResult,
-    ledger::is_date_closed,
-    periods::{CloseHealth, get_close_health},
-    report::ReportScope,
-    transaction::ReadTransaction,
-};
+use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::ReportScope;
 
 /// Of last month until every entity has closed it, and then of the current one.
 pub async fn get_current_health(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<CloseHealth> {

@@ -1,18 +1,18 @@
 use actix_web::{Responder, get, web};
+use ledgerspan_close::periods::CloseHealth;
+use ledgerspan_platform::{
+    access::{Permission, Requirement},
+    error::ApiResult,
+    http::{EntityQuery, OrganizationPath},
+    transaction::Caller,
+};
+use ledgerspan_rendering::report::ReportScope;
 use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     attention::{self, Attention},
     close_health::get_current_health,
     service::{self, CommandCenter},
-};
-use crate::{
-    access::{Permission, Requirement},
-    error::ApiResult,
-    http::{EntityQuery, OrganizationPath},
-    periods::CloseHealth,
-    report::ReportScope,
-    transaction::Caller,
 };
 
 pub fn register_routes(config: &mut ServiceConfig) {

@@ -7,17 +7,16 @@ use ledgerspan_domain::{
     percentage::{calculate_change_percent, calculate_margin_percent},
     report_period::{Comparison, Interval, get_comparison_range, split_range},
 };
+use ledgerspan_financials::statements::{
+    Books, Section, Selection, has_posted_lines, list_translation_notes, load_books, load_lines,
+};
+use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::{Note, NoteKind, ReportScope};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
 
 use super::setup::{SetupProgress, get_setup_progress};
-use crate::{
-    error::ApiResult,
-    report::{Note, NoteKind, ReportScope},
-    statements::{Books, Section, Selection, has_posted_lines, list_translation_notes, load_books, load_lines},
-    transaction::ReadTransaction,
-};
 
 const TREND_MONTH_COUNT: i32 = 12;
 const BALANCE_SECTIONS: [Section; 3] = [Section::Cash, Section::Receivables, Section::Payables];

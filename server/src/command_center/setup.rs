@@ -1,9 +1,9 @@
 //! The steps of the setup checklist that are done.
 
+use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::ReportScope;
 use serde::Serialize;
 use utoipa::ToSchema;
-
-use crate::{error::ApiResult, report::ReportScope, transaction::ReadTransaction};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]

@@ -1,15 +1,15 @@
 use actix_web::{Responder, get, web};
-use serde::Deserialize;
-use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
-
-use super::service::{self, SearchResults};
-use crate::{
+use ledgerspan_platform::{
     access::Requirement,
     error::ApiResult,
     http::{EntityQuery, Name, OrganizationPath},
     transaction::Caller,
 };
+use serde::Deserialize;
+use utoipa::IntoParams;
+use utoipa_actix_web::service_config::ServiceConfig;
+
+use super::service::{self, SearchResults};
 
 pub fn register_routes(config: &mut ServiceConfig) {
     config.service(search_records);

@@ -1,5 +1,11 @@
 use chrono::NaiveDate;
 use ledgerspan_domain::currency::Currency;
+use ledgerspan_platform::{
+    database::{build_search_pattern, collect_column},
+    error::ApiResult,
+    http::{Amount, EntityScope},
+    transaction::ReadTransaction,
+};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use sqlx::{AssertSqlSafe, FromRow};
@@ -7,12 +13,6 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::sources::{SOURCES, SearchKind, Source};
-use crate::{
-    database::{build_search_pattern, collect_column},
-    error::ApiResult,
-    http::{Amount, EntityScope},
-    transaction::ReadTransaction,
-};
 
 const MAX_COUNT_PER_KIND: usize = 4;
 const MIN_TRIGRAM_LENGTH: usize = 3;

@@ -1,9 +1,8 @@
 //! What the search reads. A new kind of record is a `SearchKind` and a row in `SOURCES`.
 
+use ledgerspan_platform::access::{Permission, Requirement};
 use serde::Serialize;
 use utoipa::ToSchema;
-
-use crate::access::{Permission, Requirement};
 
 #[derive(Clone, Copy, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]

@@ -1,4 +1,4 @@
-use ledgerspan_server::{
+use ledgerspan_platform::{
     audit::{AuditAction, NewEvent, RecordType},
     notifications::{NewNotification, NotificationCategory, send_notification},
     transaction::{Lock, write_as_system},

@@ -86,7 +86,7 @@ async fn invitation_cannot_outlast_the_senders_end_date() {
 #[tokio::test]
 async fn holder_of_every_permission_cannot_make_an_admin() {
     let delegation = Delegation::create().await;
-    let changes = json!({"version": 1, "permissions": ledgerspan_server::access::Permission::ALL});
+    let changes = json!({"version": 1, "permissions": ledgerspan_platform::access::Permission::ALL});
     let path = format!("/roles/{}", delegation.delegate_role_id);
     delegation.organization.admin.patch(&path, changes).await.expect_status(200);
     delegation.change_delegate(json!({"hasAllEntities": true})).await;

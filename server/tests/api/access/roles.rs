@@ -1,4 +1,4 @@
-use ledgerspan_server::access::{BuiltInRole, Permission};
+use ledgerspan_platform::access::{BuiltInRole, Permission};
 use serde_json::json;
 
 use super::{add_member, build_invitation, create_role, list_field};

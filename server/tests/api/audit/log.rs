@@ -1,4 +1,4 @@
-use ledgerspan_server::{
+use ledgerspan_platform::{
     access::Permission,
     audit::{AuditAction, NewEvent, RecordType},
     transaction::{Lock, WriteTransaction, write_as_system},

@@ -1,4 +1,4 @@
-use ledgerspan_server::audit_trail::verification::verify_all_chains;
+use ledgerspan_administration::audit_trail::verification::verify_all_chains;
 use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
 use uuid::Uuid;

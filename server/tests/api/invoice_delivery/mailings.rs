@@ -1,4 +1,4 @@
-use ledgerspan_server::mail::Mail;
+use ledgerspan_platform::mail::Mail;
 use serde_json::{Value, json};
 
 use super::details::save_details;

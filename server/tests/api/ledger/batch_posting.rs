@@ -1,15 +1,17 @@
 //! The ledger's functions as documents and imports call them.
 
 use chrono::{Days, NaiveDate};
+use ledgerspan_books::{
+    fx::{UpsertOutcome, upsert_rates},
+    ledger::{self, Dimensions, EntrySource, NewEntry, NewLine, PostingError},
+};
 use ledgerspan_domain::{
     account::SystemRole::{AccountsReceivable, GeneralExpense, JobLabor, Sales, Suspense},
     currency::Currency,
     fx::{RateSource, StoredRate},
 };
-use ledgerspan_server::{
+use ledgerspan_platform::{
     error::ApiResult,
-    fx::{UpsertOutcome, upsert_rates},
-    ledger::{self, Dimensions, EntrySource, NewEntry, NewLine, PostingError},
     transaction::{Lock, WriteTransaction, write_as_system},
 };
 use rand::{RngExt, SeedableRng, rngs::StdRng};
@@ -178,7 +180,7 @@ async fn upsert_rates_opens_no_new_cross_rate_in_a_closed_month() {
     let rates = [Currency::USD, Currency::GBP].map(|quote| build_fetched_rate("2026-03-31", quote, dec!(1.2)));
     let rate = write(&app, &organization, async |tx, _| {
         upsert_rates(tx, &rates).await?;
-        ledgerspan_server::fx::require_rate(tx, Currency::GBP, Currency::USD, rates[0].date).await
+        ledgerspan_books::fx::require_rate(tx, Currency::GBP, Currency::USD, rates[0].date).await
     });
     assert_eq!(rate.await.unwrap().rate, dec!(1.3));
 }

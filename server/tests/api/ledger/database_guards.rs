@@ -1,6 +1,6 @@
 //! What PostgreSQL refuses by itself, whatever the server does.
 
-use ledgerspan_server::ledger::compute_entry_digests;
+use ledgerspan_books::ledger::compute_entry_digests;
 use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 

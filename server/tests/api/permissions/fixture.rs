@@ -2,7 +2,7 @@
 
 use std::collections::{BTreeSet, HashMap};
 
-use ledgerspan_server::access::Permission;
+use ledgerspan_platform::access::Permission;
 use serde_json::json;
 
 use super::{

@@ -2,12 +2,12 @@ use std::{net::TcpListener, sync::Arc};
 
 use actix_web::dev::ServerHandle;
 use base64::{Engine, prelude::BASE64_STANDARD};
-use ledgerspan_server::{
-    application::{run_frequent_tasks, run_hourly_tasks, start_server},
+use ledgerspan_platform::{
     config::{Config, Environment},
     database::connect_pool,
     state::AppState,
 };
+use ledgerspan_server::application::{run_frequent_tasks, run_hourly_tasks, start_server};
 use serde_json::{Value, json};
 use sqlx::PgPool;
 
@@ -30,7 +30,7 @@ pub struct TestApp {
 
 impl TestApp {
     pub async fn start() -> Self {
-        tracing_subscriber::fmt().with_env_filter("ledgerspan_server=error").with_test_writer().try_init().ok();
+        tracing_subscriber::fmt().with_env_filter("ledgerspan=error").with_test_writer().try_init().ok();
         let database = TestDatabase::create().await;
         let (clock, mailer) = (Arc::new(TestClock::new()), Arc::new(TestMailer::default()));
         let config = Config { database: database.get_options(), ..load_test_config() };

@@ -5,7 +5,7 @@ use std::sync::{
 
 use chrono::{DateTime, TimeDelta, Utc};
 use futures_util::future::BoxFuture;
-use ledgerspan_server::{
+use ledgerspan_platform::{
     clock::Clock,
     mail::{Mail, Mailer},
 };

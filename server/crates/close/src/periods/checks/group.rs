@@ -1,0 +1,83 @@
+//! Intercompany matching and revaluation.
+
+use std::collections::HashMap;
+
+use ledgerspan_domain::{calendar::Month, close::CloseCheckStatus};
+use ledgerspan_financials::{
+    intercompany::{UnmatchedPair, list_unmatched_pairs},
+    revaluation::{RevaluationStatus, get_revaluation_statuses},
+};
+use ledgerspan_platform::{
+    access::{Access, Entity},
+    error::ApiResult,
+    transaction::ReadTransaction,
+};
+use uuid::Uuid;
+
+use super::{
+    Span,
+    balances::Balances,
+    model::{CloseCheck, CloseCheckKey, CloseCheckRecord, CloseRecordKind, HIDDEN_ENTITY_NAME, format_subject},
+};
+
+#[derive(Default)]
+pub struct GroupFacts {
+    unmatched_pairs: HashMap<(Uuid, Month), Vec<CloseCheckRecord>>,
+    revaluations: HashMap<(Uuid, Month), RevaluationStatus>,
+}
+
+impl GroupFacts {
+    pub async fn load(tx: &mut ReadTransaction, span: &Span) -> ApiResult<Self> {
+        let (access, mut facts) = (tx.access(), Self::default());
+        for (&month, entities) in &span.entities_by_month {
+            for pair in list_unmatched_pairs(tx, &span.entity_ids, month.last_day()).await? {
+                facts.unmatched_pairs.entry((pair.entity_id, month)).or_default().push(describe_pair(&access, &pair));
+            }
+            let statuses = get_revaluation_statuses(tx, entities, month).await?;
+            facts.revaluations.extend(statuses.into_iter().map(|(entity_id, status)| ((entity_id, month), status)));
+        }
+        Ok(facts)
+    }
+
+    pub fn check_intercompany(&self, balances: &Balances, entity: &Entity, month: Month) -> CloseCheck {
+        let key = CloseCheckKey::Intercompany;
+        let records = self.unmatched_pairs.get(&(entity.id, month)).cloned().unwrap_or_default();
+        let has_balance =
+            balances.list_balances(entity, month).any(|(account, amount)| account.is_intercompany && !amount.is_zero());
+        if records.is_empty() && !has_balance {
+            return CloseCheck::new(key, CloseCheckStatus::NotApplicable, "Nothing is owed to or by another entity.");
+        }
+        CloseCheck::from_records(key, records, |count| match count {
+            0 => "Every intercompany balance equals the other side's.".to_owned(),
+            _ => {
+                let subject = format_subject(count, "intercompany balance differs", "intercompany balances differ");
+                format!("{subject} from the other side.")
+            }
+        })
+    }
+
+    pub fn check_revaluation(&self, entity: &Entity, month: Month) -> CloseCheck {
+        let key = CloseCheckKey::Revaluation;
+        match self.revaluations.get(&(entity.id, month)) {
+            None | Some(RevaluationStatus::NotApplicable) => {
+                CloseCheck::new(key, CloseCheckStatus::NotApplicable, "Nothing is open in another currency.")
+            }
+            Some(RevaluationStatus::UpToDate) => {
+                CloseCheck::new(key, CloseCheckStatus::Passed, "Foreign balances are carried at the closing rate.")
+            }
+            Some(RevaluationStatus::Needed) => CloseCheck::from_count(key, 1, |_| {
+                "Foreign balances aren't carried at the closing rate yet.".to_owned()
+            }),
+        }
+    }
+}
+
+fn describe_pair(access: &Access, pair: &UnmatchedPair) -> CloseCheckRecord {
+    let title = match pair.counterparty_id {
+        Some(id) => access.get_entity(id).map_or(HIDDEN_ENTITY_NAME, |counterparty| &counterparty.name),
+        None => "No counterparty",
+    };
+    let id = pair.counterparty_id.unwrap_or(pair.entity_id);
+    CloseCheckRecord::new(CloseRecordKind::IntercompanyPair, id, title, format!("Difference in {}", pair.currency))
+        .with_amount(pair.get_difference().abs(), pair.currency)
+}

@@ -1,0 +1,143 @@
+//! The receipts and payments that open items are expected to become.
+
+use std::collections::HashMap;
+
+use chrono::NaiveDate;
+use ledgerspan_books::fx::require_rate;
+use ledgerspan_domain::fx::convert_amount;
+use ledgerspan_platform::{access::Permission, error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::{DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind};
+use ledgerspan_trade::invoicing::{
+    DocumentSide,
+    aging::{OpenItem, OpenItems, load_open_items},
+};
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use crate::collections::load_promises;
+
+#[derive(Clone, Copy, PartialEq)]
+pub enum FlowKind {
+    Receipt,
+    Bill,
+    Reimbursement,
+}
+
+pub struct Flow {
+    pub kind: FlowKind,
+    pub record_id: Uuid,
+    pub label: String,
+    /// The due date, or the date that a customer promised. It may have passed.
+    pub date: NaiveDate,
+    /// Positive, in the currency of the scope.
+    pub amount: Decimal,
+}
+
+impl Flow {
+    pub fn get_cash_change(&self) -> Decimal {
+        if self.kind == FlowKind::Receipt { self.amount } else { -self.amount }
+    }
+
+    pub fn build_row(&self, amount: Decimal) -> Row {
+        let drill_down = match self.kind {
+            FlowKind::Reimbursement => DrillDown::SpendRequest { request_id: self.record_id },
+            kind => DrillDown::Document { document_id: self.record_id, is_bill: kind == FlowKind::Bill },
+        };
+        Row::new(RowKind::Detail, self.record_id.to_string(), &self.label)
+            .with_value("date", self.date)
+            .with_value("amount", amount)
+            .with_drill_down(drill_down)
+    }
+}
+
+/// Adds `note` unless the report already has it.
+pub fn add_note(report: &mut Report, note: Note) {
+    if report.notes.iter().all(|existing| existing.text != note.text) {
+        report.notes.push(note);
+    }
+}
+
+pub fn add_information(report: &mut Report, text: impl Into<String>) {
+    add_note(report, Note { kind: NoteKind::Information, text: text.into() });
+}
+
+/// Open bills and approved reimbursements. Notes on their preparation go to `report`.
+pub async fn load_outflows(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Vec<Flow>> {
+    let bills = load_net_items(tx, scope, DocumentSide::Purchases, report).await?;
+    let mut flows: Vec<Flow> = bills.iter().map(|bill| build_flow(FlowKind::Bill, bill, bill.due_date)).collect();
+    if tx.access().has_permission(Permission::SpendView) {
+        flows.extend(load_reimbursements(tx, scope).await?);
+    } else {
+        let text = "Reimbursements are left out, because your role can't see everyone's spend.".to_owned();
+        add_note(report, Note { kind: NoteKind::PartialScope, text });
+    }
+    Ok(flows)
+}
+
+/// Open invoices, each on its promised date if it has one.
+pub async fn load_receipts(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Vec<Flow>> {
+    let promises = load_promises(tx, &scope.list_entity_ids()).await?;
+    let build_receipt = |invoice: &OpenItem| {
+        let promise = promises.get(&invoice.party_id).filter(|promise| promise.covers(invoice));
+        build_flow(FlowKind::Receipt, invoice, promise.map_or(invoice.due_date, |promise| promise.promised_date))
+    };
+    Ok(load_net_items(tx, scope, DocumentSide::Sales, report).await?.iter().map(build_receipt).collect())
+}
+
+fn build_flow(kind: FlowKind, item: &OpenItem, date: NaiveDate) -> Flow {
+    let label = format!("{} · {}", item.party_name, item.number);
+    Flow { kind, record_id: item.document_id, label, date, amount: item.report_amount }
+}
+
+/// Invoices or bills, less each party's unused credits, which are set against its earliest documents.
+async fn load_net_items(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    side: DocumentSide,
+    report: &mut Report,
+) -> ApiResult<Vec<OpenItem>> {
+    let OpenItems { items, notes } = load_open_items(tx, scope, side, scope.today).await?;
+    notes.into_iter().for_each(|note| add_note(report, note));
+    let (credits, mut items): (Vec<_>, Vec<_>) = items.into_iter().partition(|item| item.amount < Decimal::ZERO);
+    let mut unused_credits: HashMap<Uuid, Decimal> = HashMap::new();
+    for credit in &credits {
+        *unused_credits.entry(credit.party_id).or_default() -= credit.report_amount;
+    }
+    for item in &mut items {
+        if let Some(unused_credit) = unused_credits.get_mut(&item.party_id) {
+            let offset = item.report_amount.min(*unused_credit);
+            *unused_credit -= offset;
+            item.report_amount -= offset;
+            add_information(report, "Unused credits are set against the same party's earliest documents.");
+        }
+    }
+    items.retain(|item| !item.report_amount.is_zero());
+    Ok(items)
+}
+
+/// A reimbursement has no terms, so it is due today.
+async fn load_reimbursements(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Flow>> {
+    let mut flows = Vec::new();
+    for entity in &scope.entities {
+        let rows = sqlx::query!(
+            r#"SELECT request.id, number, base_amount, coalesce(users.name, users.email) AS "payee_name!"
+               FROM spend_requests request JOIN users ON users.id = payee_id
+               WHERE entity_id = $1 AND type = 'reimbursement' AND status = 'approved' ORDER BY request.id"#,
+            entity.id,
+        )
+        .fetch_all(tx.db())
+        .await?;
+        if rows.is_empty() {
+            continue;
+        }
+        let rate = require_rate(tx, entity.base_currency, scope.currency, scope.today).await?.rate;
+        flows.extend(rows.into_iter().map(|row| Flow {
+            kind: FlowKind::Reimbursement,
+            record_id: row.id,
+            label: format!("{} · Reimbursement {}", row.payee_name, row.number),
+            date: scope.today,
+            amount: convert_amount(row.base_amount, rate, scope.currency),
+        }));
+    }
+    Ok(flows)
+}

@@ -1,0 +1,46 @@
+use std::time::Duration;
+
+use sqlx::{
+    Connection, PgPool,
+    postgres::{PgConnectOptions, PgPoolOptions},
+};
+
+const MAX_CONNECTION_COUNT: u32 = 20;
+const ACQUIRE_TIMEOUT: Duration = Duration::from_secs(8);
+/// The pool tests a connection when it is returned. Testing it again within this time would only add a round trip.
+const RETEST_IDLE_TIME: Duration = Duration::from_secs(1);
+
+pub async fn connect_pool(options: PgConnectOptions) -> sqlx::Result<PgPool> {
+    // JIT compilation costs more than it saves on queries that take milliseconds. With the default work_mem of 4 MB,
+    // a pivot's groups spill to disk.
+    let options = options.options([("jit", "off"), ("work_mem", "16MB")]).statement_cache_capacity(500);
+    PgPoolOptions::new()
+        .max_connections(MAX_CONNECTION_COUNT)
+        .acquire_timeout(ACQUIRE_TIMEOUT)
+        .test_before_acquire(false)
+        .before_acquire(|connection, metadata| {
+            Box::pin(async move {
+                if metadata.idle_for > RETEST_IDLE_TIME {
+                    connection.ping().await?;
+                }
+                Ok(true)
+            })
+        })
+        .connect_with(options)
+        .await
+}
+
+/// An `ILIKE` pattern that matches any text containing `search` literally.
+pub fn build_search_pattern(search: &str) -> String {
+    format!("%{}%", search.trim().replace('\\', "\\\\").replace('%', "\\%").replace('_', "\\_"))
+}
+
+/// Whether `error` is a violation of the named constraint or unique index.
+pub fn violates_constraint(error: &sqlx::Error, constraint: &str) -> bool {
+    error.as_database_error().and_then(|error| error.constraint()) == Some(constraint)
+}
+
+/// One field of every row, as an array parameter for `unnest`.
+pub fn collect_column<'a, Row, Value>(rows: &'a [Row], get_value: impl Fn(&'a Row) -> Value) -> Vec<Value> {
+    rows.iter().map(get_value).collect()
+}

@@ -1,0 +1,109 @@
+//! What a posted bill or vendor credit does to its receipts: it clears their accruals and corrects their cost.
+
+use ledgerspan_books::ledger::Dimensions;
+use ledgerspan_domain::{
+    fifo::{Holding, consume_layers},
+    split::split_amount,
+};
+use ledgerspan_platform::{
+    database::collect_column,
+    error::{ApiError, ApiResult},
+    transaction::WriteTransaction,
+};
+use rust_decimal::Decimal;
+use uuid::Uuid;
+
+use super::accruals::{
+    Accrual, AccrualKind, add_accruals, get_accrual_account_id, load_receipt_lines, reverse_accruals,
+};
+use crate::{
+    inventory::{
+        names::format_quantity,
+        stock::{MovementKind, StockPosting},
+    },
+    invoicing::documents::Line,
+};
+
+/// Debits `base_amount` in place of the line `index`, clearing the oldest receipts first. `sign` is 1 for a bill and -1
+/// for a vendor credit, whose `base_amount` is negative.
+pub async fn settle_order_line(
+    tx: &mut WriteTransaction,
+    posting: &mut StockPosting,
+    (index, line): (usize, &Line),
+    order_line_id: Uuid,
+    sign: Decimal,
+    base_amount: Decimal,
+) -> ApiResult<()> {
+    let apply_sign = |holding: Holding| Holding::new(sign * holding.quantity, sign * holding.value);
+    let mut receipts = load_receipt_lines(tx, &[order_line_id]).await?;
+    receipts.retain(|receipt| sign * receipt.unbilled.quantity > Decimal::ZERO);
+    let holdings = collect_column(&receipts, |receipt| apply_sign(receipt.unbilled));
+    let parts = match consume_layers(&holdings, line.quantity, posting.currency) {
+        Ok(parts) => parts,
+        Err(shortage) => {
+            check_excess(tx, index, line, order_line_id, sign, shortage.available_quantity).await?;
+            holdings
+        }
+    };
+    let amounts =
+        split_amount(base_amount, &collect_column(&parts, |part| part.quantity), posting.currency).unwrap_or_default();
+
+    let accrual_account_id = get_accrual_account_id(tx, posting.entity_id).await?;
+    let mut accruals = Vec::new();
+    for ((receipt, part), amount) in receipts.iter().zip(parts).zip(amounts) {
+        let cleared = apply_sign(part);
+        let variance = amount - cleared.value;
+        if let Some(header) = receipt.build_header(MovementKind::Receipt, accrual_account_id) {
+            posting.add_debit(accrual_account_id, Dimensions::default(), amount);
+            posting.adjust_lot_cost(tx, &header, receipt.id, variance).await?;
+        } else {
+            posting.add_debit(accrual_account_id, Dimensions::default(), cleared.value);
+            posting.add_debit(line.account_id, line.dimensions, variance);
+        }
+        accruals.push(Accrual { receipt_line_id: receipt.id, kind: AccrualKind::Bill, change: -cleared, variance });
+    }
+    add_accruals(tx, posting.source.id, posting.source.date, &accruals).await
+}
+
+/// A bill for more than arrived adds the excess to the cost of what did. That is right only when nothing more will come.
+async fn check_excess(
+    tx: &mut WriteTransaction,
+    index: usize,
+    line: &Line,
+    order_line_id: Uuid,
+    sign: Decimal,
+    open_quantity: Decimal,
+) -> ApiResult<()> {
+    let query =
+        sqlx::query_scalar!("SELECT outstanding_quantity FROM purchase_order_lines WHERE id = $1", order_line_id);
+    let expects_more = !query.fetch_one(tx.db()).await?.is_zero();
+    let (quantity, description) = (format_quantity(open_quantity), &line.description);
+    let message = if sign < Decimal::ZERO {
+        format!("Only {quantity} of {description} were returned and not yet credited.")
+    } else if open_quantity.is_zero() {
+        format!("Everything received of {description} is already billed.")
+    } else if expects_more {
+        format!(
+            "Only {quantity} of {description} are received and not billed. Receive the rest or close the order first."
+        )
+    } else {
+        return Ok(());
+    };
+    Err(ApiError::conflict("quantity_not_received", &message).with_field_error(format!("lines.{index}.qty"), message))
+}
+
+/// Reopens the accruals that the source cleared, and takes its price differences out of the stock again.
+pub async fn reverse_settlement(tx: &mut WriteTransaction, posting: &mut StockPosting) -> ApiResult<()> {
+    let reversals = reverse_accruals(tx, posting.source.id, posting.source.date).await?;
+    let receipts = load_receipt_lines(tx, &collect_column(&reversals, |reversal| reversal.receipt_line_id)).await?;
+    let accrual_account_id = get_accrual_account_id(tx, posting.entity_id).await?;
+    for reversal in reversals {
+        let receipt = receipts.iter().find(|receipt| receipt.id == reversal.receipt_line_id);
+        if let Some(header) =
+            receipt.and_then(|receipt| receipt.build_header(MovementKind::Receipt, accrual_account_id))
+        {
+            posting.adjust_lot_cost(tx, &header, reversal.receipt_line_id, reversal.variance).await?;
+        }
+    }
+    Ok(())
+}
