@@ -148,4 +148,5 @@ export const MENU: MenuEntry[] = [
   ] },
 
   { label: 'Notifications', icon: 'bell-outline', route: 'Notifications', useBadgeCount: useUnreadCount },
+  { label: 'Settings', icon: 'cog-outline', route: 'Settings' },
 ];

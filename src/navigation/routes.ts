@@ -31,6 +31,7 @@ import { taxRoutes, type TaxParams } from '../screens/tax/routes';
 import { spendReportRoutes, type SpendReportParams } from '../screens/spend/reports/routes';
 import { budgetRoutes, type BudgetParams } from '../screens/budgets/routes';
 import { fixedAssetRoutes, type FixedAssetParams } from '../screens/fixedAssets/routes';
+import { settingsRoutes, type SettingsParams } from '../screens/settings/routes';
 import { workspaceRoutes, type WorkspaceParams } from '../screens/workspace/routes';
 import type { RouteDefinition, RouteName } from './types';
 
@@ -69,6 +70,7 @@ export type RouteParams =
   & SpendReportParams
   & BudgetParams
   & FixedAssetParams
+  & SettingsParams
   & WorkspaceParams
   & AccessParams
   ;
@@ -106,6 +108,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...spendReportRoutes,
   ...budgetRoutes,
   ...fixedAssetRoutes,
+  ...settingsRoutes,
   ...workspaceRoutes,
   ...accessRoutes,
 };

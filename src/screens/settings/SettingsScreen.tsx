@@ -1,0 +1,15 @@
+import { Screen, ScrollBody } from '../../components';
+import { useOrganization } from '../../hooks/useOrganization';
+import { AccountSettings } from './AccountSettings';
+import { OrganizationSettings } from './OrganizationSettings';
+
+export default function SettingsScreen() {
+  return (
+    <Screen title="Settings" subtitle={useOrganization().organizationName}>
+      <ScrollBody isNarrow>
+        <AccountSettings />
+        <OrganizationSettings />
+      </ScrollBody>
+    </Screen>
+  );
+}
