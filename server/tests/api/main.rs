@@ -25,6 +25,7 @@ mod organizations;
 mod permissions;
 mod profitability;
 mod receivables;
+mod settings;
 mod sign_in;
 mod spend;
 mod statements;

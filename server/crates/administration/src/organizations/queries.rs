@@ -39,6 +39,13 @@ pub async fn insert_organization(
     Ok(())
 }
 
+pub async fn update_organization_name(tx: &mut WriteTransaction, name: &str) -> Result<()> {
+    sqlx::query!("UPDATE organizations SET name = $2, version = version + 1 WHERE id = $1", tx.organization_id(), name)
+        .execute(tx.db())
+        .await?;
+    Ok(())
+}
+
 /// Gives the organization the currency and fiscal year of `entity`, if it is the first.
 pub async fn set_initial_group_settings(tx: &mut WriteTransaction, entity: &Entity) -> Result<()> {
     sqlx::query!(

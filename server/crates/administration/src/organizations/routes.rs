@@ -12,7 +12,7 @@ use uuid::Uuid;
 use super::{
     entities::{self, ChartSource, CopiedChart, EntityChanges, NewEntity},
     group_settings::{self, GroupSettings, GroupSettingsChanges},
-    service::{self, NewOrganization, Organization},
+    service::{self, NewOrganization, Organization, OrganizationChanges},
 };
 
 define_page!(EntityPage, Entity);
@@ -24,6 +24,7 @@ pub fn register_user_routes(config: &mut ServiceConfig) {
 pub fn register_routes(config: &mut ServiceConfig) {
     config
         .service(get_organization)
+        .service(rename_organization)
         .service(list_entities)
         .service(create_entity)
         .service(update_entity)
@@ -53,6 +54,17 @@ async fn create_organization(user: AuthenticatedUser, body: Json<NewOrganization
 async fn get_organization(caller: Caller) -> ApiResult<impl Responder> {
     let mut tx = caller.read(Requirement::Membership).await?;
     service::get_organization(&mut tx).await.map(web::Json)
+}
+
+/// Change the organization's name.
+#[utoipa::path(tag = "organizations", params(OrganizationPath), responses((status = 200, body = Organization)))]
+#[patch("")]
+async fn rename_organization(caller: Caller, body: Json<OrganizationChanges>) -> ApiResult<Reply> {
+    caller
+        .write(Permission::OrganizationManage, Lock::Organization, async |tx| {
+            service::rename_organization(tx, &body).await
+        })
+        .await
 }
 
 /// List the entities that the member can open, in one page.

@@ -3,7 +3,7 @@ use ledgerspan_domain::currency::Currency;
 use ledgerspan_platform::{
     audit::{AuditAction, NewEvent, RecordType},
     auth::AuthenticatedUser,
-    error::ApiResult,
+    error::{ApiError, ApiResult, check_version},
     http::Name,
     transaction::{ReadTransaction, WriteTransaction},
 };
@@ -33,8 +33,27 @@ pub struct NewOrganization {
     pub name: Name,
 }
 
+#[derive(Deserialize, ToSchema)]
+pub struct OrganizationChanges {
+    pub version: i32,
+    pub name: Name,
+}
+
 pub async fn get_organization(tx: &mut ReadTransaction) -> ApiResult<Organization> {
     Ok(queries::get_organization(tx).await?)
+}
+
+pub async fn rename_organization(tx: &mut WriteTransaction, changes: &OrganizationChanges) -> ApiResult<Organization> {
+    if tx.access().has_partial_scope() {
+        return Err(ApiError::forbidden("Only a member with access to all entities can rename the organization."));
+    }
+    let before = get_organization(tx).await?;
+    check_version(before.version, changes.version)?;
+    queries::update_organization_name(tx, &changes.name).await?;
+    let after = get_organization(tx).await?;
+    let event = NewEvent::new(AuditAction::Update, RecordType::Organization, after.id, &after.name);
+    tx.record_event(event.with_before(&before).with_after(&after));
+    Ok(after)
 }
 
 /// Inserts the organization with `user` as its owner and first Admin.

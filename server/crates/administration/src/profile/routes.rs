@@ -30,7 +30,7 @@ async fn get_profile(user: AuthenticatedUser) -> ApiResult<impl Responder> {
     service::get_profile(&user).await.map(web::Json)
 }
 
-/// Change the signed-in user's name.
+/// Change the signed-in user's name, date format or number format.
 #[utoipa::path(tag = "profile", responses((status = 200, body = Profile)))]
 #[patch("/me")]
 async fn update_profile(user: AuthenticatedUser, body: Json<ProfileChanges>) -> ApiResult<impl Responder> {

@@ -22,6 +22,7 @@ pub fn list_rows() -> Vec<Row> {
     vec![
         Row::new("copy_chart_of_accounts", &[Accountant]).after("create_account").spanning_entities()
             .with_path(json!({"id": "{otherEntity}"})).with_body(json!({"chartEntityId": "{entity}"})),
+        Row::new("rename_organization", ADMIN_ONLY).after("get_organization").with_body(json!({"name": "Orchard Group"})),
         Row::new("get_group_settings", ALL_ROLES).organization_wide(),
         Row::new("update_group_settings", ADMIN_ONLY).with_body(json!({"fiscalStartMonth": 4})),
         Row::new("get_account_mapping", &[Accountant, Viewer]),
