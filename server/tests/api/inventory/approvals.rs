@@ -3,7 +3,7 @@ use serde_json::{Value, json};
 use super::fixture::*;
 use crate::{
     spend::fixture::{decide_request, get_path, submit_draft},
-    support::TestClient,
+    support::{TestClient, books::RENT},
 };
 
 async fn add_approver(fixture: &InventoryFixture) -> TestClient {
@@ -115,4 +115,54 @@ async fn changed_quantity_discards_the_approval() {
     let changes = fixture.build_order("11", "10", json!({"version": order["version"]}));
     fixture.client.patch(&get_order_path(&order, ""), changes).await.expect_status(200);
     fixture.act_on_order(&order, "/send").await.expect_error(409, "approval_required");
+}
+
+/// Receives 2 at 50 of Rent, whose March budget is 110. A policy covers bills over budget. Returns the order.
+async fn receive_budgeted_rent(fixture: &InventoryFixture) -> Value {
+    let account_id = fixture.books.get_account_id(RENT).await;
+    let cells = json!([{"accountId": account_id, "month": "2026-03", "amount": "110"}]);
+    let budget = json!({"entityId": fixture.books.entity_id, "year": 2026, "cells": cells});
+    fixture.client.patch("/budgets", budget).await.expect_status(200);
+    let conditions = json!({"types": ["bill"], "isOverBudget": true});
+    let policy =
+        json!({"name": "Over budget", "conditions": conditions, "steps": [{"kind": "role", "roleId": "approver"}]});
+    fixture.client.post("/approval-policies", policy).await.expect_status(201);
+    let line = json!({"description": "Storage", "qty": "2", "unitCost": "50", "accountId": account_id});
+    let order = fixture.send_order("1", "1", json!({"lines": [line]})).await;
+    fixture.receive_order(&order, "2", "2026-03-02").await.expect_status(201);
+    order
+}
+
+/// Submits the bill, and returns what its request does to the budget.
+async fn submit_for_budget_effect(fixture: &InventoryFixture, bill: &Value) -> Value {
+    let bill = fixture.invoicing.act_on(bill, "/submit").await.expect_status(200);
+    let path = format!("/spend/{}", bill["approval"]["requestId"].as_str().unwrap());
+    fixture.client.get(&path).await.expect_status(200)["budgets"][0].take()
+}
+
+#[tokio::test]
+async fn bill_for_receipts_within_the_budget_needs_no_approval() {
+    let fixture = InventoryFixture::start().await;
+    let order = receive_budgeted_rent(&fixture).await;
+    let bill = fixture.draft_bill(&order, "2026-03-15", json!({"unitPrice": "55"})).await;
+    assert_eq!(bill["approval"], json!(null));
+}
+
+#[tokio::test]
+async fn bill_requests_only_its_excess_over_the_receipts() {
+    let fixture = InventoryFixture::start().await;
+    let order = receive_budgeted_rent(&fixture).await;
+    let bill = fixture.draft_bill(&order, "2026-03-15", json!({"unitPrice": "56"})).await;
+    let effect = submit_for_budget_effect(&fixture, &bill).await;
+    assert_eq!([&effect["spent"], &effect["requested"], &effect["remaining"]], ["100.00", "12.00", "-2.00"]);
+}
+
+#[tokio::test]
+async fn waiting_bill_is_pending_only_with_its_excess_over_the_receipts() {
+    let fixture = InventoryFixture::start().await;
+    let order = receive_budgeted_rent(&fixture).await;
+    submit_for_budget_effect(&fixture, &fixture.draft_bill(&order, "2026-03-15", json!({"unitPrice": "56"})).await)
+        .await;
+    let other_bill = fixture.invoicing.create_draft("bills", "5", json!({})).await;
+    assert_eq!(submit_for_budget_effect(&fixture, &other_bill).await["pending"], "12.00");
 }

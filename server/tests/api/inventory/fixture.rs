@@ -153,11 +153,16 @@ impl InventoryFixture {
     }
 
     /// Debits less credits of Inventory, Goods received not invoiced and Cost of goods sold.
-    pub async fn list_balances(&self) -> [String; 3] {
-        [
-            self.books.get_balance(INVENTORY).await,
-            self.books.get_balance(UNBILLED).await,
-            self.books.get_balance(COGS).await,
-        ]
+    pub async fn list_balances(&self) -> Vec<String> {
+        self.list_balances_on("2026-12-31").await
+    }
+
+    pub async fn list_balances_on(&self, date: &str) -> Vec<String> {
+        let mut balances = Vec::new();
+        for code in [INVENTORY, UNBILLED, COGS] {
+            let ledger = self.books.get_ledger(code, &format!("to={date}")).await;
+            balances.push(ledger["totals"]["closingBalance"].as_str().unwrap().to_owned());
+        }
+        balances
     }
 }

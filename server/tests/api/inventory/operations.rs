@@ -92,3 +92,38 @@ async fn opening_stock_can_be_voided_after_its_sale_was() {
     fixture.void_operation(&opening).await.expect_status(200);
     assert_eq!(fixture.list_balances().await, ["0.00", "0.00", "0.00"]);
 }
+
+#[tokio::test]
+async fn opening_stock_that_was_away_on_some_date_cannot_be_voided() {
+    let fixture = InventoryFixture::start().await;
+    let opening = fixture.add_opening_stock("2026-03-01", "10", "10").await;
+    fixture.take_back(&fixture.sell_stock("4").await, "4", "2026-03-12").await.expect_status(200);
+    let resale = fixture.try_sell("10", json!({"date": "2026-03-15"})).await.expect_status(200);
+    fixture.invoicing.act_on(&resale, "/void").await.expect_status(200);
+    fixture.void_operation(&opening).await.expect_error(409, "stock_in_use");
+}
+
+#[tokio::test]
+async fn receipt_that_was_in_another_warehouse_on_some_date_cannot_be_voided() {
+    let fixture = InventoryFixture::start().await;
+    let (_, receipt) = fixture.receive_ten().await;
+    let depot_id = fixture.books.create("/warehouses", json!({"name": "Depot"})).await;
+    fixture.post_operation("transfer", "4", json!({"destinationWarehouseId": depot_id})).await.expect_status(201);
+    let fields = json!({"date": "2026-03-12", "warehouseId": depot_id, "destinationWarehouseId": fixture.warehouse_id});
+    fixture.post_operation("transfer", "4", fields).await.expect_status(201);
+    let sale = fixture.try_sell("10", json!({"date": "2026-03-15", "warehouseId": fixture.warehouse_id})).await;
+    fixture.invoicing.act_on(&sale.expect_status(200), "/void").await.expect_status(200);
+    fixture.void_operation(&receipt).await.expect_error(409, "stock_in_use");
+}
+
+#[tokio::test]
+async fn credit_note_can_be_voided_after_the_resale_of_its_goods_was() {
+    let fixture = InventoryFixture::start_with_two_layers().await;
+    let invoice = fixture.sell_stock("7").await;
+    fixture.invoicing.pay_document(&invoice, "140", json!({})).await.expect_status(201);
+    let credit = fixture.take_back(&invoice, "3", "2026-04-12").await.expect_status(200);
+    let resale = fixture.try_sell("6", json!({"date": "2026-04-15"})).await.expect_status(200);
+    fixture.invoicing.act_on(&resale, "/void").await.expect_status(200);
+    fixture.invoicing.act_on(&credit, "/void").await.expect_status(200);
+    assert_eq!(fixture.list_balances().await, ["36.00", "0.00", "74.00"]);
+}

@@ -90,6 +90,8 @@ pub struct Line {
     pub class_id: Option<Uuid>,
     pub allowance: Option<Allowance>,
     pub amount: Decimal,
+    /// On a bill for an order: the value of the receipts that the line clears, which budgets do not count again.
+    pub received_base_amount: Decimal,
 }
 
 /// What the requester entered.

@@ -69,11 +69,11 @@ pub async fn reverse_stock(tx: &mut WriteTransaction, document: &StoredDocument,
         return Ok(());
     }
     let mut posting = begin_posting(tx, document, date)?;
-    posting.reverse_movements(tx, content.original_id).await?;
+    posting.reverse_movements(tx, content.date, content.original_id).await?;
     if document.side == DocumentSide::Purchases {
         reverse_settlement(tx, &mut posting).await?;
     }
-    posting.post_correction(tx, document.side.get_rules().entry_source).await
+    posting.post_correction(tx).await
 }
 
 fn begin_posting(tx: &WriteTransaction, document: &StoredDocument, date: NaiveDate) -> ApiResult<StockPosting> {

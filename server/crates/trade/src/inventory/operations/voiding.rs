@@ -1,4 +1,4 @@
-use ledgerspan_books::ledger::{EntrySource, get_first_open_date, is_date_closed, reverse_entry};
+use ledgerspan_books::ledger::{get_first_open_date, is_date_closed, reverse_entry};
 use ledgerspan_platform::{
     audit::AuditAction,
     error::{ApiError, ApiResult},
@@ -37,8 +37,8 @@ pub async fn void_operation(tx: &mut WriteTransaction, id: Uuid, reason: Option<
     if let Some(entry_id) = summary.entry_id {
         reverse_entry(tx, entry_id, Some(date), reason).await?;
     }
-    posting.reverse_movements(tx, None).await?;
-    posting.post_correction(tx, EntrySource::Inventory).await?;
+    posting.reverse_movements(tx, summary.date, None).await?;
+    posting.post_correction(tx).await?;
     sqlx::query!("UPDATE stock_operations SET is_void = true WHERE id = $1", id).execute(tx.db()).await?;
 
     let after = get_operation(tx, id).await?;

@@ -11,7 +11,7 @@ use ledgerspan_platform::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use crate::inventory::stock::{MovementHeader, MovementKind};
+use crate::inventory::stock::{LotCostChange, MovementHeader, MovementKind};
 
 #[derive(Clone, Copy, Debug, sqlx::Type)]
 #[sqlx(type_name = "text", rename_all = "snake_case")]
@@ -33,6 +33,7 @@ pub struct Accrual {
 
 pub struct ReceiptLine {
     pub id: Uuid,
+    pub date: NaiveDate,
     pub order_line_id: Uuid,
     pub stocked_product_id: Option<Uuid>,
     pub warehouse_id: Option<Uuid>,
@@ -45,6 +46,12 @@ impl ReceiptLine {
     pub fn build_header(&self, kind: MovementKind, accrual_account_id: Uuid) -> Option<MovementHeader> {
         Some(MovementHeader::new(kind, self.stocked_product_id?, self.warehouse_id?, Some(accrual_account_id)))
     }
+
+    /// A change of `amount` that takes effect no earlier than the receipt. Absent for a line that is not stocked.
+    pub fn build_cost_change(&self, amount: Decimal, accrual_account_id: Uuid) -> Option<LotCostChange> {
+        let receipt = self.build_header(MovementKind::Receipt, accrual_account_id)?;
+        Some(LotCostChange { lot_id: self.id, receipt, earliest_date: self.date, amount })
+    }
 }
 
 pub async fn get_accrual_account_id(tx: &mut ReadTransaction, entity_id: Uuid) -> ApiResult<Uuid> {
@@ -54,7 +61,7 @@ pub async fn get_accrual_account_id(tx: &mut ReadTransaction, entity_id: Uuid) -
 /// The lines of receipts that are not void, oldest first, whose ID, receipt or order line is one of `key_ids`.
 pub async fn load_receipt_lines(tx: &mut ReadTransaction, key_ids: &[Uuid]) -> ApiResult<Vec<ReceiptLine>> {
     let query = sqlx::query!(
-        r#"SELECT line.id, order_line_id AS "order_line_id!", warehouse_id, quantity, line.value, unbilled_quantity,
+        r#"SELECT line.id, date, order_line_id AS "order_line_id!", warehouse_id, quantity, line.value, unbilled_quantity,
                   unbilled_value, (SELECT id FROM products WHERE id = product_id AND kind = 'stocked') AS stocked_product_id
            FROM stock_operation_lines line JOIN stock_operations receipt ON receipt.id = operation_id
            WHERE (line.id = ANY($1) OR operation_id = ANY($1) OR order_line_id = ANY($1)) AND kind = 'receipt' AND NOT is_void
@@ -63,6 +70,7 @@ pub async fn load_receipt_lines(tx: &mut ReadTransaction, key_ids: &[Uuid]) -> A
     );
     let lines = query.fetch_all(tx.db()).await?.into_iter().map(|row| ReceiptLine {
         id: row.id,
+        date: row.date,
         order_line_id: row.order_line_id,
         stocked_product_id: row.stocked_product_id,
         warehouse_id: row.warehouse_id,

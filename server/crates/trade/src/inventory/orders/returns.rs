@@ -27,7 +27,7 @@ use crate::{
             OperationDraft, OperationKind, OperationLine, StockOperation, check_line_count, check_quantity,
             get_operation, record_operation,
         },
-        stock::{LayerSelection, MovementHeader, MovementKind, Portion},
+        stock::{LayerSelection, LotCostChange, MovementHeader, MovementKind, Portion, find_last_cost_change_date},
         warehouses::resolve_warehouse_id,
     },
     invoicing::{DocumentSide, documents::post_document},
@@ -122,9 +122,11 @@ async fn return_line(
         false => Holding::default(),
     };
     let cleared = unbilled + returned.take_units(quantity - unbilled.quantity, posting.currency);
-    if let Some(header) = &header {
+    if let Some(receipt) = header {
         // A partial bill at another price changed the cost of these unbilled units too. That share stays with the rest.
-        posting.adjust_lot_cost(tx, header, line.id, returned.value - cleared.value).await?;
+        let earliest_date = find_last_cost_change_date(tx, line.id).await?.unwrap_or(line.date);
+        let change = LotCostChange { lot_id: line.id, receipt, earliest_date, amount: returned.value - cleared.value };
+        posting.adjust_lot_cost(tx, &change).await?;
     } else {
         posting.add_debit(accrual_account_id, Dimensions::default(), cleared.value);
         posting.add_debit(ordered.account_id, ordered.get_dimensions(), -cleared.value);

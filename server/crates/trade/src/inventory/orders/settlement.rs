@@ -2,13 +2,14 @@
 
 use ledgerspan_books::ledger::Dimensions;
 use ledgerspan_domain::{
+    currency::Currency,
     fifo::{Holding, consume_layers},
     split::split_amount,
 };
 use ledgerspan_platform::{
     database::collect_column,
     error::{ApiError, ApiResult},
-    transaction::WriteTransaction,
+    transaction::{ReadTransaction, WriteTransaction},
 };
 use rust_decimal::Decimal;
 use uuid::Uuid;
@@ -17,10 +18,7 @@ use super::accruals::{
     Accrual, AccrualKind, add_accruals, get_accrual_account_id, load_receipt_lines, reverse_accruals,
 };
 use crate::{
-    inventory::{
-        names::format_quantity,
-        stock::{MovementKind, StockPosting},
-    },
+    inventory::{names::format_quantity, stock::StockPosting},
     invoicing::documents::Line,
 };
 
@@ -53,9 +51,9 @@ pub async fn settle_order_line(
     for ((receipt, part), amount) in receipts.iter().zip(parts).zip(amounts) {
         let cleared = apply_sign(part);
         let variance = amount - cleared.value;
-        if let Some(header) = receipt.build_header(MovementKind::Receipt, accrual_account_id) {
+        if let Some(change) = receipt.build_cost_change(variance, accrual_account_id) {
             posting.add_debit(accrual_account_id, Dimensions::default(), amount);
-            posting.adjust_lot_cost(tx, &header, receipt.id, variance).await?;
+            posting.adjust_lot_cost(tx, &change).await?;
         } else {
             posting.add_debit(accrual_account_id, Dimensions::default(), cleared.value);
             posting.add_debit(line.account_id, line.dimensions, variance);
@@ -63,6 +61,24 @@ pub async fn settle_order_line(
         accruals.push(Accrual { receipt_line_id: receipt.id, kind: AccrualKind::Bill, change: -cleared, variance });
     }
     add_accruals(tx, posting.source.id, posting.source.date, &accruals).await
+}
+
+/// For each of a bill's `lines`, the value in `base_currency` of the receipts that posting it would clear.
+pub async fn list_received_values(
+    tx: &mut ReadTransaction,
+    lines: &[Line],
+    base_currency: Currency,
+) -> ApiResult<Vec<Decimal>> {
+    let order_line_ids: Vec<Uuid> = lines.iter().filter_map(|line| line.order_line_id).collect();
+    let mut receipts =
+        if order_line_ids.is_empty() { Vec::new() } else { load_receipt_lines(tx, &order_line_ids).await? };
+    receipts.retain(|receipt| receipt.unbilled.quantity > Decimal::ZERO);
+    Ok(collect_column(lines, |line| {
+        let own_receipts = receipts.iter().filter(|receipt| Some(receipt.order_line_id) == line.order_line_id);
+        let holdings: Vec<Holding> = own_receipts.map(|receipt| receipt.unbilled).collect();
+        let parts = consume_layers(&holdings, line.quantity, base_currency).unwrap_or(holdings);
+        parts.iter().map(|part| part.value).sum()
+    }))
 }
 
 /// A bill for more than arrived adds the excess to the cost of what did. That is right only when nothing more will come.
@@ -99,10 +115,10 @@ pub async fn reverse_settlement(tx: &mut WriteTransaction, posting: &mut StockPo
     let accrual_account_id = get_accrual_account_id(tx, posting.entity_id).await?;
     for reversal in reversals {
         let receipt = receipts.iter().find(|receipt| receipt.id == reversal.receipt_line_id);
-        if let Some(header) =
-            receipt.and_then(|receipt| receipt.build_header(MovementKind::Receipt, accrual_account_id))
+        if let Some(change) =
+            receipt.and_then(|receipt| receipt.build_cost_change(reversal.variance, accrual_account_id))
         {
-            posting.adjust_lot_cost(tx, &header, reversal.receipt_line_id, reversal.variance).await?;
+            posting.adjust_lot_cost(tx, &change).await?;
         }
     }
     Ok(())

@@ -74,9 +74,12 @@ pub async fn load_movements(
     let mut balance = Holding::new(closing.quantity.unwrap_or_default(), closing.value.unwrap_or_default());
     let mut movements = Vec::with_capacity(rows.len());
     for row in rows {
-        let name = match row.quantity.is_zero() && row.kind != MovementKind::CostAdjustment {
-            true => "Price difference on issued units",
-            false => row.kind.get_name(),
+        let name = match row.kind {
+            kind if !row.quantity.is_zero() => kind.get_name(),
+            MovementKind::Sale | MovementKind::CustomerReturn | MovementKind::JobIssue | MovementKind::Count => {
+                "Price difference on issued units"
+            }
+            _ => MovementKind::CostAdjustment.get_name(),
         };
         movements.push(StockMovement {
             id: row.id,

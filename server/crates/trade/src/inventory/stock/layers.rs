@@ -21,8 +21,13 @@ use crate::inventory::names::{Names, format_quantity};
 pub enum LayerSelection {
     All,
     Lot(Uuid),
-    /// Those that the movement added, and those of the source's lots that a void restored.
-    Movement(Uuid),
+}
+
+/// Units that remain in a layer, or that are taken from it.
+#[derive(Clone, Copy)]
+pub(super) struct LayerPortion {
+    pub layer_id: Uuid,
+    pub portion: Portion,
 }
 
 impl StockPosting {
@@ -33,9 +38,8 @@ impl StockPosting {
         header: &MovementHeader,
         portions: &[Portion],
     ) -> ApiResult<()> {
-        let total = Portion::sum_holdings(portions);
-        self.check_date(tx, header, total.quantity).await?;
-        let movement_id = self.insert_movement(tx, header, total).await?;
+        self.check_date(tx, header, Portion::sum_holdings(portions).quantity).await?;
+        let movement_id = self.move_portions(tx, header, portions).await?;
         sqlx::query!(
             "INSERT INTO cost_layers (organization_id, entity_id, product_id, warehouse_id, movement_id, entry_date, id, lot_id,
                                       date, remaining_quantity, remaining_value)
@@ -69,14 +73,36 @@ impl StockPosting {
         line_index: usize,
     ) -> ApiResult<Vec<Portion>> {
         self.check_date(tx, header, -quantity).await?;
-        let (layer_ids, layers) = self.load_layers(tx, header, selection).await?;
-        let parts = match consume_layers(&collect_column(&layers, |layer| layer.holding), quantity, self.currency) {
-            Ok(parts) => parts,
-            Err(shortage) => return Err(self.describe_shortage(tx, header, selection, shortage, line_index).await?),
-        };
-        let portions: Vec<Portion> =
-            layers.iter().zip(parts).map(|(layer, holding)| Portion { holding, ..*layer }).collect();
-        let movement_id = self.insert_movement(tx, header, -Portion::sum_holdings(&portions)).await?;
+        let layers = self.load_layers(tx, header, selection).await?;
+        match self.select_units(&layers, quantity) {
+            Ok(parts) => self.consume_units(tx, header, &parts, owner_id).await,
+            Err(shortage) => Err(self.describe_shortage(tx, header, selection, shortage, line_index).await?),
+        }
+    }
+
+    /// The first `quantity` units of `layers`.
+    pub(super) fn select_units(
+        &self,
+        layers: &[LayerPortion],
+        quantity: Decimal,
+    ) -> Result<Vec<LayerPortion>, Shortage> {
+        let holdings = consume_layers(&collect_column(layers, |layer| layer.portion.holding), quantity, self.currency)?;
+        let parts = layers.iter().zip(holdings);
+        Ok(parts
+            .map(|(layer, holding)| LayerPortion { portion: Portion { holding, ..layer.portion }, ..*layer })
+            .collect())
+    }
+
+    pub(super) async fn consume_units(
+        &mut self,
+        tx: &mut WriteTransaction,
+        header: &MovementHeader,
+        parts: &[LayerPortion],
+        owner_id: Option<Uuid>,
+    ) -> ApiResult<Vec<Portion>> {
+        let portions = collect_column(parts, |part| part.portion);
+        let issued = collect_column(&portions, |portion| Portion { holding: -portion.holding, ..*portion });
+        let movement_id = self.move_portions(tx, header, &issued).await?;
         sqlx::query!(
             "WITH part AS (
                  SELECT * FROM unnest($5::uuid[], $6::uuid[], $7::numeric[], $8::numeric[]) AS part (id, layer_id, quantity, value)
@@ -93,7 +119,7 @@ impl StockPosting {
             movement_id,
             owner_id,
             &collect_column(&portions, |_| Uuid::now_v7()),
-            &layer_ids[..portions.len()],
+            &collect_column(parts, |part| part.layer_id),
             &collect_column(&portions, |portion| portion.holding.quantity),
             &collect_column(&portions, |portion| portion.holding.value),
         )
@@ -102,37 +128,32 @@ impl StockPosting {
         Ok(portions)
     }
 
-    /// The layers that were in the warehouse on the source's date, in FIFO order, with their IDs.
+    /// The layers that were in the warehouse on the source's date, in FIFO order.
     async fn load_layers(
         &self,
         tx: &mut ReadTransaction,
         header: &MovementHeader,
         selection: LayerSelection,
-    ) -> sqlx::Result<(Vec<Uuid>, Vec<Portion>)> {
-        let (lot_id, movement_id) = match selection {
-            LayerSelection::All => (None, None),
-            LayerSelection::Lot(id) => (Some(id), None),
-            LayerSelection::Movement(id) => (None, Some(id)),
+    ) -> sqlx::Result<Vec<LayerPortion>> {
+        let lot_id = match selection {
+            LayerSelection::All => None,
+            LayerSelection::Lot(id) => Some(id),
         };
         let query = sqlx::query!(
             "SELECT id, lot_id, date, remaining_quantity, remaining_value FROM cost_layers
-             WHERE product_id = $1 AND warehouse_id = $2 AND remaining_quantity > 0 AND (
-                 (entry_date <= $3 AND ($4::uuid IS NULL OR lot_id = $4) AND ($5::uuid IS NULL OR movement_id = $5))
-                 OR ($5 IS NOT NULL AND lot_id IN (SELECT id FROM stock_operation_lines WHERE operation_id = $6)
-                     AND EXISTS (SELECT FROM stock_movements WHERE id = movement_id AND state = 'reversal')))
+             WHERE product_id = $1 AND warehouse_id = $2 AND remaining_quantity > 0 AND entry_date <= $3
+                 AND ($4::uuid IS NULL OR lot_id = $4)
              ORDER BY date, lot_id, id",
             header.product_id,
             header.warehouse_id,
             self.source.date,
             lot_id,
-            movement_id,
-            self.source.id,
         );
         let layers = query.fetch_all(tx.db()).await?.into_iter().map(|row| {
             let holding = Holding::new(row.remaining_quantity, row.remaining_value);
-            (row.id, Portion { lot_id: row.lot_id, date: row.date, holding })
+            LayerPortion { layer_id: row.id, portion: Portion { lot_id: row.lot_id, date: row.date, holding } }
         });
-        Ok(layers.unzip())
+        Ok(layers.collect())
     }
 
     /// A movement before the last issue would change that issue's cost. A reversal is exempt, and so is an edited
@@ -177,11 +198,6 @@ impl StockPosting {
         let message = match selection {
             LayerSelection::All => format!("Not enough {product}: {available} available in {warehouse} on {date}."),
             LayerSelection::Lot(_) => format!("Not enough {product}: {available} left of this receipt in {warehouse}."),
-            LayerSelection::Movement(_) => {
-                let message =
-                    format!("{} can't be reversed: its {product} has left {warehouse} since.", self.source.number);
-                return Ok(ApiError::conflict("stock_in_use", message));
-            }
         };
         Ok(ApiError::conflict("insufficient_stock", &message)
             .with_field_error(format!("lines.{line_index}.qty"), message)
@@ -189,7 +205,10 @@ impl StockPosting {
     }
 }
 
-async fn load_header_names(tx: &mut ReadTransaction, header: &MovementHeader) -> ApiResult<(String, String)> {
+pub(super) async fn load_header_names(
+    tx: &mut ReadTransaction,
+    header: &MovementHeader,
+) -> ApiResult<(String, String)> {
     let names = Names::load(tx, [Some(header.product_id), Some(header.warehouse_id)]).await?;
     Ok((names.get(header.product_id)?.name, names.get(header.warehouse_id)?.name))
 }

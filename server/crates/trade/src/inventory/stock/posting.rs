@@ -2,13 +2,13 @@
 
 use std::collections::HashMap;
 
-use ledgerspan_books::ledger::{Dimensions, NewLine, check_period_open};
+use ledgerspan_books::ledger::{Dimensions, NewEntry, NewLine, check_period_open, post_entry};
 use ledgerspan_domain::{currency::Currency, fifo::Holding};
-use ledgerspan_platform::{error::ApiResult, transaction::WriteTransaction};
+use ledgerspan_platform::{database::collect_column, error::ApiResult, transaction::WriteTransaction};
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{MovementHeader, MovementKind, StockSource, summaries::add_to_summaries};
+use super::{MovementHeader, MovementKind, Portion, StockSource, cost_shares::CostShare, summaries::add_to_summaries};
 
 pub struct StockPosting {
     pub entity_id: Uuid,
@@ -17,6 +17,8 @@ pub struct StockPosting {
     pub(super) is_reversal: bool,
     /// The movements that the ledger has already reversed at their original values.
     pub(super) reversed_ids: Vec<Uuid>,
+    /// Posted by `finish`.
+    pub(super) cost_shares: Vec<CostShare>,
     movement_ids: Vec<Uuid>,
     debits: Vec<((Uuid, Dimensions), Decimal)>,
 }
@@ -32,6 +34,7 @@ impl StockPosting {
             source,
             is_reversal: false,
             reversed_ids: Vec::new(),
+            cost_shares: Vec::new(),
             movement_ids: Vec::new(),
             debits: Vec::new(),
         })
@@ -42,15 +45,22 @@ impl StockPosting {
         self.debits.push(((account_id, dimensions), amount));
     }
 
+    /// `portions` divide the quantity of `change` among lots.
     pub(super) async fn insert_movement(
         &mut self,
         tx: &mut WriteTransaction,
         header: &MovementHeader,
         change: Holding,
+        portions: &[Portion],
     ) -> ApiResult<Uuid> {
         let id = Uuid::now_v7();
         sqlx::query!(
-            "INSERT INTO stock_movements (id, organization_id, entity_id, product_id, warehouse_id, date, kind, state, quantity,
+            "WITH lots AS (
+                 INSERT INTO lot_movements (movement_id, organization_id, entity_id, lot_id, quantity)
+                 SELECT $1, $2, $3, lot_id, sum(quantity) FROM unnest($18::uuid[], $19::numeric[]) AS part (lot_id, quantity)
+                 GROUP BY lot_id
+             )
+             INSERT INTO stock_movements (id, organization_id, entity_id, product_id, warehouse_id, date, kind, state, quantity,
                  value, source_type, source_id, source_number, offset_account_id, customer_id, job_id, class_id)
              VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17)",
             id,
@@ -70,6 +80,8 @@ impl StockPosting {
             header.customer_id,
             header.job_id,
             header.class_id,
+            &collect_column(portions, |portion| portion.lot_id),
+            &collect_column(portions, |portion| portion.holding.quantity),
         )
         .execute(tx.db())
         .await?;
@@ -77,8 +89,25 @@ impl StockPosting {
         Ok(id)
     }
 
-    /// Updates the summaries, and returns one line in the base currency for each account and set of dimensions.
+    /// Returns the lines of the source's own entry, and posts the price differences of later dates.
     pub async fn finish(mut self, tx: &mut WriteTransaction) -> ApiResult<Vec<NewLine>> {
+        self.post_cost_shares(tx).await?;
+        self.summarize_movements(tx).await
+    }
+
+    /// Posts the movements in an entry that is separate from the source's own, unless no account changes.
+    pub(super) async fn post_adjustment(self, tx: &mut WriteTransaction, memo: String) -> ApiResult<()> {
+        let (entity_id, StockSource { source_type, id, number, date }) = (self.entity_id, self.source.clone());
+        let lines = self.summarize_movements(tx).await?;
+        let entry = NewEntry::new(source_type.get_entry_source(), Some(id), date, lines).with_memo(memo);
+        if !entry.is_zero() {
+            post_entry(tx, entity_id, &NewEntry { reference: Some(number), ..entry }).await?;
+        }
+        Ok(())
+    }
+
+    /// Updates the summaries, and returns one line in the base currency for each account and set of dimensions.
+    async fn summarize_movements(mut self, tx: &mut WriteTransaction) -> ApiResult<Vec<NewLine>> {
         add_to_summaries(tx, &self.movement_ids, self.source.date).await?;
         let movements = sqlx::query!(
             r#"SELECT movement.kind AS "kind: MovementKind", product_id, inventory_account_id AS "inventory_account_id!",

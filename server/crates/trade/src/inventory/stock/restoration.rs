@@ -1,6 +1,6 @@
 //! Returns and reversals, which bring units back at the cost that left.
 
-use ledgerspan_books::ledger::{EntrySource, NewEntry, post_entry};
+use chrono::NaiveDate;
 use ledgerspan_domain::fifo::{Holding, Shortage, consume_layers};
 use ledgerspan_platform::{
     database::collect_column,
@@ -10,11 +10,12 @@ use ledgerspan_platform::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{LayerSelection, MovementHeader, MovementKind, Portion, StockPosting};
+use super::{MovementHeader, MovementKind, Portion, StockPosting};
 
 pub(super) struct Consumption {
     pub id: Uuid,
-    /// That of the movement that consumed the units.
+    /// The movement that consumed the units, and its header.
+    pub movement_id: Uuid,
     pub header: MovementHeader,
     pub portion: Portion,
 }
@@ -26,8 +27,8 @@ pub(super) async fn load_consumptions(
     product_id: Uuid,
 ) -> sqlx::Result<Vec<Consumption>> {
     let query = sqlx::query!(
-        r#"SELECT consumption.id, lot_id, layer_date, consumption.quantity, consumption.value, kind AS "kind: MovementKind",
-                  warehouse_id, offset_account_id, customer_id, job_id, class_id
+        r#"SELECT consumption.id, movement_id, lot_id, layer_date, consumption.quantity, consumption.value,
+                  kind AS "kind: MovementKind", warehouse_id, offset_account_id, customer_id, job_id, class_id
            FROM layer_consumptions consumption JOIN stock_movements movement ON movement.id = movement_id
            WHERE (owner_id = $1 OR lot_id = $1) AND product_id = $2 AND consumption.quantity > 0
            ORDER BY consumption.id DESC"#,
@@ -36,6 +37,7 @@ pub(super) async fn load_consumptions(
     );
     let consumptions = query.fetch_all(tx.db()).await?.into_iter().map(|row| Consumption {
         id: row.id,
+        movement_id: row.movement_id,
         header: MovementHeader {
             customer_id: row.customer_id,
             job_id: row.job_id,
@@ -96,19 +98,26 @@ impl StockPosting {
         Ok(Ok(()))
     }
 
-    /// Undoes the source's changes of quantity, after the ledger has reversed its entry. Follow it with
+    /// Undoes the source's changes of quantity, after the ledger has reversed its entry of `entry_date`. Follow it with
     /// `post_correction`. `sale_id` is the invoice that a credit note's units go back to.
-    pub async fn reverse_movements(&mut self, tx: &mut WriteTransaction, sale_id: Option<Uuid>) -> ApiResult<()> {
+    pub async fn reverse_movements(
+        &mut self,
+        tx: &mut WriteTransaction,
+        entry_date: NaiveDate,
+        sale_id: Option<Uuid>,
+    ) -> ApiResult<()> {
         self.is_reversal = true;
         let mut movements = sqlx::query!(
             r#"UPDATE stock_movements SET state = 'reversed' WHERE source_id = $1 AND state = 'posted'
-               RETURNING id, kind AS "kind: MovementKind", product_id, warehouse_id, offset_account_id, customer_id, job_id,
+               RETURNING id, date, kind AS "kind: MovementKind", product_id, warehouse_id, offset_account_id, customer_id, job_id,
                          class_id, quantity"#,
             self.source.id,
         )
         .fetch_all(tx.db())
         .await?;
         movements.sort_by_key(|movement| std::cmp::Reverse(movement.id));
+        // Price differences of later dates have entries of their own, which the shares of this reversal offset.
+        movements.retain(|movement| movement.date == entry_date);
         self.reversed_ids = collect_column(&movements, |movement| movement.id);
 
         for row in movements.into_iter().filter(|movement| !movement.quantity.is_zero()) {
@@ -119,7 +128,7 @@ impl StockPosting {
                 ..MovementHeader::new(row.kind, row.product_id, row.warehouse_id, row.offset_account_id)
             };
             if row.quantity > Decimal::ZERO {
-                self.issue_stock(tx, &header, row.quantity, LayerSelection::Movement(row.id), sale_id, 0).await?;
+                self.withdraw_stock(tx, &header, row.id, row.quantity, sale_id).await?;
             } else if self.restore_stock(tx, &header, -row.quantity, self.source.id).await?.is_err() {
                 let message = format!("Goods of {} came back on a credit note. Void that first.", self.source.number);
                 return Err(ApiError::conflict("stock_in_use", message));
@@ -129,13 +138,9 @@ impl StockPosting {
     }
 
     /// Finishes a reversal. The ledger reversed the original amounts, so this posts only what bills changed since.
-    pub async fn post_correction(self, tx: &mut WriteTransaction, entry_source: EntrySource) -> ApiResult<()> {
-        let (entity_id, number) = (self.entity_id, self.source.number.clone());
-        let entry = NewEntry::new(entry_source, Some(self.source.id), self.source.date, self.finish(tx).await?)
-            .with_memo(format!("Cost correction for the reversal of {number}"));
-        if !entry.is_zero() {
-            post_entry(tx, entity_id, &NewEntry { reference: Some(number), ..entry }).await?;
-        }
-        Ok(())
+    pub async fn post_correction(mut self, tx: &mut WriteTransaction) -> ApiResult<()> {
+        self.post_cost_shares(tx).await?;
+        let memo = format!("Cost correction for the reversal of {}", self.source.number);
+        self.post_adjustment(tx, memo).await
     }
 }

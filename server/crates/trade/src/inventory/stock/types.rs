@@ -1,4 +1,5 @@
 use chrono::NaiveDate;
+use ledgerspan_books::ledger::EntrySource;
 use ledgerspan_domain::fifo::Holding;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -40,6 +41,11 @@ impl MovementKind {
     pub(super) fn is_product_cost(self) -> bool {
         matches!(self, Self::Sale | Self::CustomerReturn | Self::Count)
     }
+
+    /// Whether the other side of the entry is Goods received not invoiced.
+    pub(super) fn is_accrued(self) -> bool {
+        matches!(self, Self::Receipt | Self::VendorReturn | Self::CostAdjustment)
+    }
 }
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema, sqlx::Type)]
@@ -53,7 +59,18 @@ pub enum StockSourceType {
     Operation,
 }
 
+impl StockSourceType {
+    pub(super) fn get_entry_source(self) -> EntrySource {
+        match self {
+            Self::Invoice => EntrySource::Invoice,
+            Self::Bill => EntrySource::Bill,
+            Self::Operation => EntrySource::Inventory,
+        }
+    }
+}
+
 /// The record that moves stock.
+#[derive(Clone)]
 pub struct StockSource {
     pub source_type: StockSourceType,
     pub id: Uuid,

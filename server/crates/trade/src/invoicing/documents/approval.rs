@@ -14,7 +14,10 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{DocumentKind, DocumentStatus, StoredDocument};
-use crate::{inventory::orders::has_match_differences, invoicing::DocumentSide};
+use crate::{
+    inventory::orders::{has_match_differences, list_received_values},
+    invoicing::DocumentSide,
+};
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -131,7 +134,9 @@ pub async fn find_request_reason(
 
 async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<BillContent> {
     let content = &document.content;
-    let lines = content.lines.iter().map(|line| BillLine {
+    let base_currency = tx.get_entity(document.entity_id)?.base_currency;
+    let received_values = list_received_values(tx, &content.lines, base_currency).await?;
+    let lines = content.lines.iter().zip(received_values).map(|(line, received_base_amount)| BillLine {
         description: Some(line.description.clone()).filter(|description| !description.is_empty()),
         account_id: line.account_id,
         customer_id: line.dimensions.customer_id,
@@ -139,6 +144,7 @@ async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument)
         class_id: line.dimensions.class_id,
         allowance: None,
         amount: line.net_amount + line.tax_amount,
+        received_base_amount,
     });
     Ok(BillContent {
         spend_type: SpendType::Bill,
