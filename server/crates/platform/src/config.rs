@@ -106,7 +106,9 @@ pub fn load_database_options(environment: &Environment) -> Result<PgConnectOptio
     let options: PgConnectOptions = url.parse().context("DATABASE_URL is invalid")?;
     let host = options.get_host();
     let is_local = options.get_socket().is_some() || host.starts_with('/') || is_loopback_host(host);
-    Ok(if is_local || url.contains("sslmode=") { options } else { options.ssl_mode(PgSslMode::VerifyFull) })
+    // TLS on loopback protects nothing, and adds to every round trip.
+    let default_ssl_mode = if is_local { PgSslMode::Disable } else { PgSslMode::VerifyFull };
+    Ok(if url.contains("sslmode=") { options } else { options.ssl_mode(default_ssl_mode) })
 }
 
 fn load_encryption_key(environment: &Environment) -> Result<[u8; 32]> {

@@ -1,6 +1,7 @@
 //! What PostgreSQL refuses by itself, whatever the server does.
 
 use ledgerspan_books::ledger::compute_entry_digests;
+use serde_json::{Value, json};
 use sqlx::AssertSqlSafe;
 use uuid::Uuid;
 
@@ -15,12 +16,18 @@ const INSERT_LINES: &str = "
     INSERT INTO journal_lines (id, organization_id, entity_id, date, currency, amount, fx_rate,
         entry_id, entry_number, line_number, account_id, base_amount)
     SELECT gen_random_uuid(), organization_id, entity_id, date, currency, amount, fx_rate,";
+const DIMENSION_PATHS: [(&str, &str); 4] =
+    [("customer_id", "/parties"), ("job_id", "/jobs"), ("product_id", "/products"), ("class_id", "/classes")];
 
 /// Starts books with one posted entry of two lines.
 async fn start_with_entry() -> TestApp {
     let (app, _, books) = start_books().await;
     books.post_amount("2026-03-05", RENT, BANK, "100").await;
     app
+}
+
+fn build_dimension_value(path: &str) -> Value {
+    if path == "/parties" { json!({"kind": "customer", "name": "Harbor"}) } else { json!({"name": "Harbor"}) }
 }
 
 async fn assert_sql_fails(app: &TestApp, sql: &str, expected_message: &str) {
@@ -66,6 +73,45 @@ async fn balanced_lines_cannot_be_appended_to_a_posted_entry() {
     let sql =
         format!("{INSERT_LINES} entry_id, entry_number, line_number + 2, account_id, base_amount FROM journal_lines");
     assert_sql_fails(&start_with_entry().await, &sql, "do not match their entry").await;
+}
+
+#[tokio::test]
+async fn line_cannot_use_a_dimension_value_of_another_entity() {
+    let (app, organization, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "100").await;
+    let other_books = organization.create_books("GmbH", "EUR").await;
+    for (column, path) in DIMENSION_PATHS {
+        let id = other_books.create(path, build_dimension_value(path)).await;
+        let insert_lines = INSERT_LINES.replace("base_amount)", &format!("base_amount, {column})"));
+        let values = format!("entry.id, 2, line_number, account_id, base_amount, '{id}' FROM journal_lines, entry");
+        let sql = format!("WITH entry AS ({INSERT_SECOND_ENTRY}) {insert_lines} {values}");
+        assert_sql_fails(&app, &sql, &format!("{column}={id}")).await;
+    }
+}
+
+#[tokio::test]
+async fn line_cannot_use_a_missing_account() {
+    let values = "entry.id, 2, line_number, gen_random_uuid(), base_amount FROM journal_lines, entry";
+    let sql = format!("WITH entry AS ({INSERT_SECOND_ENTRY}) {INSERT_LINES} {values}");
+    assert_sql_fails(&start_with_entry().await, &sql, "foreign key").await;
+}
+
+#[tokio::test]
+async fn records_that_lines_refer_to_keep_their_keys() {
+    let (app, _, books) = start_books().await;
+    for (_, path) in DIMENSION_PATHS {
+        books.create(path, build_dimension_value(path)).await;
+    }
+    for table in ["accounts", "parties", "jobs", "products", "classes"] {
+        for sql in [
+            format!("DELETE FROM {table}"),
+            format!("UPDATE {table} SET id = gen_random_uuid()"),
+            format!("UPDATE {table} SET entity_id = gen_random_uuid()"),
+            format!("TRUNCATE {table} CASCADE"),
+        ] {
+            assert_sql_fails(&app, &sql, "row is immutable").await;
+        }
+    }
 }
 
 #[tokio::test]

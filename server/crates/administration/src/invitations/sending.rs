@@ -122,8 +122,7 @@ pub async fn expire_invitations(state: &AppState) -> sqlx::Result<()> {
         let Some(key) = queries::expire_next_invitation(&mut db, at).await? else { return Ok(()) };
         let organization_id = key.organization_id;
         let actor = Actor { organization_id, user_id: None, client: ClientKind::System, client_address: None, at };
-        audit::append_events(&mut db, &actor, &[build_event(AuditAction::Expire, key.id)]).await?;
-        db.commit().await?;
+        audit::commit_with_events(db, &actor, &[build_event(AuditAction::Expire, key.id)]).await?;
     }
 }
 

@@ -156,12 +156,12 @@ pub async fn copy_to_draft(
 async fn post_manual_entry(tx: &mut WriteTransaction, draft: &Draft, is_edited: bool) -> ApiResult<JournalEntry> {
     let Draft { entity_id, id, ref entry, auto_reverse } = *draft;
     tx.access().require(Permission::JournalsPost)?;
-    let posted = ledger::post_draft(tx, entity_id, id, entry).await?;
+    let (posted, lines) = ledger::post_draft(tx, entity_id, id, entry).await?;
     check_second_person(tx, entity_id, (!is_edited).then_some(id), posted.get_total()).await?;
     if auto_reverse {
         ledger::post_scheduled_reversal(tx, id, Month::containing(entry.date).add_months(1).first_day()).await?;
     }
-    get_journal_entry(tx, id).await
+    Ok(JournalEntry { summary: get_summary(tx, id).await?, lines })
 }
 
 async fn create_draft(tx: &mut WriteTransaction, draft: &Draft, created_by: Uuid) -> ApiResult<JournalEntry> {

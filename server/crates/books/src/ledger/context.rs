@@ -8,10 +8,10 @@ use ledgerspan_domain::{
     currency::Currency,
     fx::RateTable,
 };
-use ledgerspan_platform::{access::Entity, error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{access::Entity, error::ApiResult, http::RecordReference, transaction::ReadTransaction};
 use uuid::Uuid;
 
-use super::{AccountSelector, NewEntry, NewLine};
+use super::{AccountSelector, NewEntry, NewLine, References};
 use crate::fx::load_rate_table;
 
 #[derive(Clone)]
@@ -26,11 +26,17 @@ pub struct PostingAccount {
     pub active: bool,
 }
 
+pub struct PostingDimensionValue {
+    pub reference: RecordReference,
+    /// The customer of a job that has one.
+    pub customer_id: Option<Uuid>,
+}
+
 pub struct PostingContext {
     pub entity: Entity,
     pub accounts: HashMap<AccountSelector, PostingAccount>,
-    /// The entity's values among those that the lines name, each with its customer if it is a job that has one.
-    pub dimension_values: HashMap<(Dimension, Uuid), Option<Uuid>>,
+    /// The entity's values among those that the lines name.
+    pub dimension_values: HashMap<(Dimension, Uuid), PostingDimensionValue>,
     pub rates: RateTable,
     pub accessible_entity_ids: Vec<Uuid>,
 }
@@ -54,6 +60,16 @@ impl PostingContext {
             context.rates = load_rate_table(tx, &Vec::from_iter(currencies), DateRange { from, to }).await?;
         }
         Ok(context)
+    }
+
+    /// The names of the loaded accounts and dimension values.
+    pub fn collect_references(&self) -> References {
+        let accounts = self.accounts.values().map(|account| RecordReference {
+            id: account.id,
+            code: Some(account.code.clone()),
+            name: account.name.clone(),
+        });
+        accounts.chain(self.dimension_values.values().map(|value| value.reference.clone())).collect()
     }
 
     pub fn get_currency(&self, line: &NewLine) -> Currency {
@@ -102,19 +118,25 @@ async fn load_dimension_values(
     tx: &mut ReadTransaction,
     entity_id: Uuid,
     lines: &[&NewLine],
-) -> sqlx::Result<HashMap<(Dimension, Uuid), Option<Uuid>>> {
+) -> sqlx::Result<HashMap<(Dimension, Uuid), PostingDimensionValue>> {
     let ids: HashSet<Uuid> = lines.iter().flat_map(|line| line.dimensions.list_values()).map(|(_, id)| id).collect();
     if ids.is_empty() {
         return Ok(HashMap::new());
     }
     let rows = sqlx::query!(
-        r#"SELECT dimension AS "dimension!: Dimension", id AS "id!",
-                  (SELECT customer_id FROM jobs WHERE jobs.id = value.id) AS customer_id
-           FROM dimension_values value WHERE id = ANY(array(SELECT unnest($2::uuid[]))) AND entity_id = $1"#,
+        r#"SELECT dimension AS "dimension!: Dimension", requested.id AS "id!", code, name AS "name!",
+                  CASE dimension WHEN 'job' THEN (SELECT customer_id FROM jobs WHERE id = requested.id) END AS customer_id
+           FROM unnest((SELECT $2::uuid[])) requested (id),
+               LATERAL (SELECT dimension, entity_id, code, name FROM dimension_values WHERE id = requested.id LIMIT 1) value
+           WHERE entity_id = $1"#,
         entity_id,
         &Vec::from_iter(ids),
     )
     .fetch_all(tx.db())
     .await?;
-    Ok(rows.into_iter().map(|row| ((row.dimension, row.id), row.customer_id)).collect())
+    let values = rows.into_iter().map(|row| {
+        let reference = RecordReference { id: row.id, code: row.code, name: row.name };
+        ((row.dimension, row.id), PostingDimensionValue { reference, customer_id: row.customer_id })
+    });
+    Ok(values.collect())
 }

@@ -53,15 +53,28 @@ pub struct JournalLine {
 }
 
 /// Codes and names of accounts, dimension values and entities, by ID.
+#[derive(Default)]
 pub struct References(HashMap<Uuid, RecordReference>);
+
+impl FromIterator<RecordReference> for References {
+    fn from_iter<I: IntoIterator<Item = RecordReference>>(references: I) -> Self {
+        Self(references.into_iter().map(|reference| (reference.id, reference)).collect())
+    }
+}
 
 impl References {
     pub async fn load(tx: &mut ReadTransaction, ids: impl Iterator<Item = Uuid>) -> sqlx::Result<Self> {
-        let mut ids: Vec<Uuid> = ids.collect();
+        let mut references = Self::default();
+        references.load_missing(tx, ids).await?;
+        Ok(references)
+    }
+
+    async fn load_missing(&mut self, tx: &mut ReadTransaction, ids: impl Iterator<Item = Uuid>) -> sqlx::Result<()> {
+        let mut ids: Vec<Uuid> = ids.filter(|id| !self.0.contains_key(id)).collect();
         ids.sort();
         ids.dedup();
         if ids.is_empty() {
-            return Ok(Self(HashMap::new()));
+            return Ok(());
         }
         let rows = sqlx::query_as!(
             RecordReference,
@@ -74,7 +87,23 @@ impl References {
         )
         .fetch_all(tx.db())
         .await?;
-        Ok(Self(rows.into_iter().map(|reference| (reference.id, reference)).collect()))
+        self.0.extend(Self::from_iter(rows).0);
+        Ok(())
+    }
+
+    /// Costs no query if this already holds everything that `lines` refer to.
+    pub(super) async fn describe_lines(
+        &mut self,
+        tx: &mut ReadTransaction,
+        entity: &Entity,
+        entry_date: NaiveDate,
+        lines: &[PostedLine],
+    ) -> ApiResult<Vec<JournalLine>> {
+        let ids = lines.iter().flat_map(|line| {
+            line.dimensions.list_values().map(|(_, id)| id).chain([line.account_id]).chain(line.counterparty_entity_id)
+        });
+        self.load_missing(tx, ids).await?;
+        Ok(lines.iter().map(|line| describe_line(self, entity.base_currency, entry_date, line)).collect())
     }
 
     pub fn find(&self, id: Option<Uuid>) -> Option<RecordReference> {
@@ -125,11 +154,7 @@ pub async fn describe_lines(
     entry_date: NaiveDate,
     lines: &[PostedLine],
 ) -> ApiResult<Vec<JournalLine>> {
-    let ids = lines.iter().flat_map(|line| {
-        line.dimensions.list_values().map(|(_, id)| id).chain([line.account_id]).chain(line.counterparty_entity_id)
-    });
-    let references = References::load(tx, ids).await?;
-    Ok(lines.iter().map(|line| describe_line(&references, entity.base_currency, entry_date, line)).collect())
+    References::default().describe_lines(tx, entity, entry_date, lines).await
 }
 
 fn describe_line(

@@ -15,11 +15,11 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::{
-    EntryRefusal, EntrySource, NewEntry, NewLine, PostedEntry, PostedLine, PostingError, check_period_open,
-    compute_entry_digests,
+    EntryRefusal, EntrySource, JournalLine, NewEntry, NewLine, PostedEntry, PostedLine, PostingError, References,
+    check_period_open, compute_entry_digests,
     context::PostingContext,
     conversion::{convert_line, convert_lines},
-    describe_lines, format_entry_number,
+    format_entry_number,
     refusal::LineFault,
     storage, totals,
 };
@@ -30,21 +30,34 @@ const REPLAN_ENTRY_COUNT: usize = 200;
 
 /// Posts `entry` to a locked entity and records its audit event.
 pub async fn post_entry(tx: &mut WriteTransaction, entity_id: Uuid, entry: &NewEntry) -> ApiResult<PostedEntry> {
-    post_draft(tx, entity_id, Uuid::now_v7(), entry).await
+    Ok(post_with_id(tx, entity_id, Uuid::now_v7(), entry).await?.0)
 }
 
-/// Posts `entry` under the ID `entry_id`, replacing the draft that has it.
+/// Posts `entry` under the ID `entry_id`, replacing the draft that has it, and returns its lines as the API shows them.
 pub async fn post_draft(
     tx: &mut WriteTransaction,
     entity_id: Uuid,
     entry_id: Uuid,
     entry: &NewEntry,
-) -> ApiResult<PostedEntry> {
+) -> ApiResult<(PostedEntry, Vec<JournalLine>)> {
+    let (posted, mut references) = post_with_id(tx, entity_id, entry_id, entry).await?;
+    let entity = tx.get_entity(entity_id)?;
+    let lines = references.describe_lines(tx, &entity, posted.date, &posted.lines).await?;
+    Ok((posted, lines))
+}
+
+async fn post_with_id(
+    tx: &mut WriteTransaction,
+    entity_id: Uuid,
+    entry_id: Uuid,
+    entry: &NewEntry,
+) -> ApiResult<(PostedEntry, References)> {
     let entity = tx.get_locked_entity(entity_id)?;
     let context = PostingContext::load(tx, entity, std::slice::from_ref(entry)).await?;
     let mut posted = prepare_entry(&context, entry_id, entry)?;
-    write_entries(tx, &context.entity, std::slice::from_mut(&mut posted)).await?;
-    Ok(posted)
+    let mut references = context.collect_references();
+    write_entries(tx, &context.entity, &mut references, std::slice::from_mut(&mut posted)).await?;
+    Ok((posted, references))
 }
 
 /// Posts all of `entries` or none, numbered in order, each with its audit event.
@@ -65,8 +78,9 @@ pub async fn post_entries(
     if !refusals.is_empty() {
         return Err(PostingError::Refused(refusals));
     }
+    let mut references = context.collect_references();
     for batch in posted.chunks_mut(INSERT_BATCH_SIZE) {
-        write_entries(tx, &context.entity, batch).await?;
+        write_entries(tx, &context.entity, &mut references, batch).await?;
     }
     Ok(posted)
 }
@@ -117,7 +131,7 @@ fn prepare_entry(context: &PostingContext, id: Uuid, entry: &NewEntry) -> Result
 /// Gives a line its job's customer, and checks the dimension that its account requires.
 fn complete_dimensions(context: &PostingContext, source: EntrySource, line: &mut PostedLine) -> Result<(), LineFault> {
     let dimensions = &mut line.dimensions;
-    let job_customer_id = dimensions.job_id.and_then(|id| context.dimension_values[&(Dimension::Job, id)]);
+    let job_customer_id = dimensions.job_id.and_then(|id| context.dimension_values[&(Dimension::Job, id)].customer_id);
     // A reclassification must offset a line exactly, even if its job has gained a customer since.
     if source != EntrySource::Reclassification {
         dimensions.customer_id = dimensions.customer_id.or(job_customer_id);
@@ -137,13 +151,9 @@ fn complete_dimensions(context: &PostingContext, source: EntrySource, line: &mut
 pub(super) async fn write_entries(
     tx: &mut WriteTransaction,
     entity: &Entity,
+    references: &mut References,
     entries: &mut [PostedEntry],
 ) -> ApiResult<()> {
-    // The entity's lock makes the numbers gapless.
-    let last_number = storage::get_last_number(tx.db(), entity.id).await?;
-    for (entry, number) in entries.iter_mut().zip(last_number + 1..) {
-        entry.number = number;
-    }
     if entries.len() >= REPLAN_ENTRY_COUNT {
         storage::discard_plans(tx.db()).await?;
     }
@@ -154,7 +164,7 @@ pub(super) async fn write_entries(
     totals::add_to_intercompany_totals(tx.db(), entries).await?;
     let digests = compute_entry_digests(tx.db(), &entry_ids).await?;
     for entry in entries {
-        record_posting(tx, entity, entry, &digests[&entry.id]).await?;
+        record_posting(tx, entity, references, entry, &digests[&entry.id]).await?;
     }
     Ok(())
 }
@@ -162,6 +172,7 @@ pub(super) async fn write_entries(
 async fn record_posting(
     tx: &mut WriteTransaction,
     entity: &Entity,
+    references: &mut References,
     entry: &PostedEntry,
     digest: &str,
 ) -> ApiResult<()> {
@@ -175,7 +186,7 @@ async fn record_posting(
     }
     // Any other entry's content is in the event of the document or import that posted it.
     if entry.source == EntrySource::Manual {
-        after["lines"] = json!(describe_lines(tx, entity, entry.date, &entry.lines).await?);
+        after["lines"] = json!(references.describe_lines(tx, entity, entry.date, &entry.lines).await?);
     }
     let event = NewEvent::new(AuditAction::Post, RecordType::JournalEntry, entry.id, format_entry_number(entry.number));
     tx.record_event(event.with_entity(entity.id).with_after(&after));

@@ -13,8 +13,8 @@ use serde_json::json;
 use uuid::Uuid;
 
 use super::{
-    EntrySource, PostedEntry, PostedLine, check_period_open, format_entry_number, get_first_open_date, is_date_closed,
-    load_lines, posting::write_entries,
+    EntrySource, PostedEntry, PostedLine, References, check_period_open, format_entry_number, get_first_open_date,
+    is_date_closed, load_lines, posting::write_entries,
 };
 
 struct OriginalEntry {
@@ -184,6 +184,6 @@ async fn post_reversal(
         reversed_entry_id: Some(original.id),
         lines: lines.collect(),
     };
-    write_entries(tx, entity, std::slice::from_mut(&mut reversal)).await?;
+    write_entries(tx, entity, &mut References::default(), std::slice::from_mut(&mut reversal)).await?;
     Ok(reversal)
 }

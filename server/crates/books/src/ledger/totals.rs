@@ -10,7 +10,8 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
         "WITH account_totals AS (
              INSERT INTO account_period_totals AS total
              SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, sum(debit), sum(credit)
-             FROM account_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5
+             FROM unnest((SELECT $1::uuid[])) entry (id) JOIN account_lines ON entry_id = entry.id
+             GROUP BY 1, 2, 3, 4, 5
              ON CONFLICT (entity_id, month, account_id, counterparty_entity_id)
              DO UPDATE SET debit = total.debit + excluded.debit, credit = total.credit + excluded.credit
          )
@@ -18,7 +19,8 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
          SELECT organization_id, entity_id, dimension, month, value_id, counterparty_entity_id,
              sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity),
              coalesce(sum(revenue) FILTER (WHERE quantity <> 0), 0)
-         FROM dimension_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5, 6
+         FROM unnest((SELECT $1::uuid[])) entry (id) JOIN dimension_lines ON entry_id = entry.id
+             GROUP BY 1, 2, 3, 4, 5, 6
          ON CONFLICT (entity_id, dimension, month, value_id, counterparty_entity_id)
          DO UPDATE SET revenue = total.revenue + excluded.revenue,
              cost_of_sales = total.cost_of_sales + excluded.cost_of_sales, labor = total.labor + excluded.labor,
@@ -41,7 +43,8 @@ pub(super) async fn add_to_intercompany_totals(db: &mut PgConnection, entries: &
     sqlx::query!(
         "INSERT INTO intercompany_period_totals AS total
          SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, currency, sum(amount), sum(base_amount)
-         FROM intercompany_lines WHERE entry_id = ANY($1) GROUP BY 1, 2, 3, 4, 5, 6
+         FROM unnest((SELECT $1::uuid[])) entry (id) JOIN intercompany_lines ON entry_id = entry.id
+             GROUP BY 1, 2, 3, 4, 5, 6
          ON CONFLICT (entity_id, month, account_id, counterparty_entity_id, currency)
          DO UPDATE SET amount = total.amount + excluded.amount, base_amount = total.base_amount + excluded.base_amount",
         &entry_ids,

@@ -3,7 +3,7 @@ use chrono::{DateTime, NaiveDate, Utc};
 use chrono_tz::Tz;
 use ledgerspan_domain::currency::Currency;
 use rust_decimal::Decimal;
-use serde::Serialize;
+use serde::{Deserialize, Serialize};
 use serde_json::json;
 use sqlx::PgConnection;
 use utoipa::ToSchema;
@@ -11,7 +11,7 @@ use uuid::Uuid;
 
 use super::{
     Permission, RoleDefinition, RoleId,
-    queries::{self, MemberRow},
+    queries::{self, MemberRow, OrganizationRow},
 };
 use crate::{
     error::{ApiError, ApiResult},
@@ -19,7 +19,7 @@ use crate::{
 };
 
 /// A legal entity with its own books.
-#[derive(Clone, Debug, Serialize, ToSchema)]
+#[derive(Clone, Debug, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct Entity {
     pub id: Uuid,
@@ -92,6 +92,13 @@ pub struct Access {
     organization_entity_count: usize,
 }
 
+/// The access of the member who makes a request.
+pub struct SessionAccess {
+    pub access: Access,
+    /// Whether `record_activity` has run for the member in the current hour.
+    pub has_recent_activity: bool,
+}
+
 impl Access {
     /// Answers 404 when `user_id` is not a member, or their end date has passed.
     pub async fn load(
@@ -109,45 +116,53 @@ impl Access {
         user_id: Uuid,
         now: DateTime<Utc>,
     ) -> ApiResult<Option<Self>> {
-        Ok(Self::load_active(db, organization_id, Some(user_id), now).await?.pop())
+        let organization = queries::find_organization(db, organization_id, Some(user_id), None, now).await?;
+        Ok(organization.and_then(|organization| Self::build_active(&organization, now).pop()))
+    }
+
+    /// Nothing if the session has ended, or `user_id` is not an active member.
+    pub async fn find_for_session(
+        db: &mut PgConnection,
+        organization_id: Uuid,
+        user_id: Uuid,
+        session_id: Uuid,
+        now: DateTime<Utc>,
+    ) -> ApiResult<Option<SessionAccess>> {
+        let organization =
+            queries::find_organization(db, organization_id, Some(user_id), Some(session_id), now).await?;
+        Ok(organization.and_then(|organization| {
+            let access = Self::build_active(&organization, now).pop()?;
+            Some(SessionAccess { access, has_recent_activity: organization.has_recent_activity })
+        }))
     }
 
     /// Every member whose end date has not passed, for choosing approvers or recipients.
     pub async fn load_all(db: &mut PgConnection, organization_id: Uuid, now: DateTime<Utc>) -> ApiResult<Vec<Self>> {
-        Self::load_active(db, organization_id, None, now).await
+        let organization = queries::find_organization(db, organization_id, None, None, now).await?;
+        Ok(organization.map(|organization| Self::build_active(&organization, now)).unwrap_or_default())
     }
 
-    async fn load_active(
-        db: &mut PgConnection,
-        organization_id: Uuid,
-        user_id: Option<Uuid>,
-        now: DateTime<Utc>,
-    ) -> ApiResult<Vec<Self>> {
-        let members = queries::list_members(db, organization_id, user_id).await?;
-        let entities = queries::list_entities(db, organization_id).await?;
+    fn build_active(organization: &OrganizationRow, now: DateTime<Utc>) -> Vec<Self> {
         let is_active = |access: &Self| access.end_date.is_none_or(|date| date >= access.get_group_today(now));
-        Ok(members
-            .into_iter()
-            .map(|member| Self::build(organization_id, member, &entities))
-            .filter(is_active)
-            .collect())
+        organization.members.iter().map(|member| Self::build(organization, member)).filter(is_active).collect()
     }
 
-    fn build(organization_id: Uuid, member: MemberRow, entities: &[Entity]) -> Self {
+    fn build(organization: &OrganizationRow, member: &MemberRow) -> Self {
+        let entities = &organization.entities;
         let (role_name, permissions) = match member.role {
             RoleId::BuiltIn(role) => (role.get_name().to_owned(), role.list_permissions()),
             RoleId::Custom(_) => (
-                member.custom_role_name.unwrap_or_default(),
-                Permission::parse_keys(&member.custom_role_permissions.unwrap_or_default()),
+                member.custom_role_name.clone().unwrap_or_default(),
+                Permission::parse_keys(member.custom_role_permissions.as_deref().unwrap_or_default()),
             ),
         };
         let is_in_scope = |entity: &&Entity| member.has_all_entities || member.entity_ids.contains(&entity.id);
         Self {
-            organization_id,
-            organization_name: member.organization_name,
-            owner_id: member.owner_id,
-            group_currency: member.group_currency,
-            group_fiscal_start_month: member.fiscal_start_month,
+            organization_id: organization.id,
+            organization_name: organization.name.clone(),
+            owner_id: organization.owner_id,
+            group_currency: organization.group_currency,
+            group_fiscal_start_month: organization.fiscal_start_month,
             user_id: member.user_id,
             role: member.role,
             role_name,

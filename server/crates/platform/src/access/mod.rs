@@ -8,7 +8,7 @@ mod queries;
 mod role;
 
 pub use fingerprint::{add_fingerprint_header, attach_fingerprint};
-pub use member_access::{Access, Entity, Requirement};
+pub use member_access::{Access, Entity, Requirement, SessionAccess};
 pub use permission::Permission;
 pub use preview::find_previewed_access;
 pub use queries::record_activity;

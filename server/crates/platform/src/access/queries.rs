@@ -1,16 +1,26 @@
 use chrono::{DateTime, NaiveDate, Utc};
 use ledgerspan_domain::currency::Currency;
 use rust_decimal::Decimal;
-use sqlx::{PgConnection, PgPool, Result};
+use serde::Deserialize;
+use sqlx::{PgConnection, PgPool, Result, types::Json};
 use uuid::Uuid;
 
 use super::{Entity, Permission, RoleDefinition, RoleId};
 
-pub struct MemberRow {
-    pub organization_name: String,
+pub struct OrganizationRow {
+    pub id: Uuid,
+    pub name: String,
     pub owner_id: Uuid,
     pub group_currency: Option<Currency>,
     pub fiscal_start_month: i32,
+    pub members: Json<Vec<MemberRow>>,
+    pub entities: Json<Vec<Entity>>,
+    /// Whether `record_activity` has run for the selected member in the current hour.
+    pub has_recent_activity: bool,
+}
+
+#[derive(Deserialize)]
+pub struct MemberRow {
     pub user_id: Uuid,
     pub role: RoleId,
     pub custom_role_name: Option<String>,
@@ -22,28 +32,50 @@ pub struct MemberRow {
     pub manager_id: Option<Uuid>,
 }
 
-/// Lists every member, or only `user_id`.
-pub async fn list_members(
+/// The organization with its entities and every member, or only `user_id`. With `session_id`, it lists no member
+/// unless that session exists. Every request starts here, so this is one statement.
+pub async fn find_organization(
     db: &mut PgConnection,
     organization_id: Uuid,
     user_id: Option<Uuid>,
-) -> Result<Vec<MemberRow>> {
+    session_id: Option<Uuid>,
+    now: DateTime<Utc>,
+) -> Result<Option<OrganizationRow>> {
+    // A range of user IDs lets one plan use the primary key for one member and for all.
     sqlx::query_as!(
-        MemberRow,
-        r#"SELECT o.name AS organization_name, o.owner_id, o.group_currency AS "group_currency: Currency",
-                  o.fiscal_start_month, m.user_id, m.role AS "role: RoleId", m.approval_limit, m.has_all_entities,
-                  m.end_date, m.manager_id, r.name AS "custom_role_name?", r.permissions AS "custom_role_permissions?",
-                  array(SELECT entity_id FROM member_entities e
-                        WHERE e.organization_id = $1 AND e.user_id = m.user_id) AS "entity_ids!"
-           FROM members m
-           JOIN organizations o ON o.id = m.organization_id
-           LEFT JOIN custom_roles r ON r.id = m.custom_role_id
-           WHERE m.organization_id = $1 AND ($2::uuid IS NULL OR m.user_id = $2)
-           ORDER BY m.user_id"#,
+        OrganizationRow,
+        r#"SELECT id, name, owner_id, group_currency AS "group_currency: Currency", fiscal_start_month,
+                  to_json(array(
+                      SELECT member FROM (
+                          SELECT m.user_id, m.role, m.approval_limit::text, m.has_all_entities, m.end_date, m.manager_id,
+                                 r.name AS custom_role_name, r.permissions AS custom_role_permissions,
+                                 array(SELECT entity_id FROM member_entities e
+                                       WHERE e.organization_id = $1 AND e.user_id = m.user_id) AS entity_ids
+                          FROM members m LEFT JOIN custom_roles r ON r.id = m.custom_role_id
+                          WHERE m.organization_id = $1 AND m.user_id BETWEEN $2 AND $3
+                              AND ($4::uuid IS NULL OR EXISTS (SELECT FROM sessions WHERE id = $4))
+                      ) member ORDER BY user_id
+                  )) AS "members!: Json<Vec<MemberRow>>",
+                  to_json(array(
+                      SELECT entity FROM (
+                          SELECT id, name, base_currency AS "baseCurrency", fiscal_start_month AS "fiscalStartMonth",
+                                 country, time_zone AS "timeZone", closed_through AS "closedThrough",
+                                 archived_on AS "archivedOn", version
+                          FROM entities WHERE organization_id = $1
+                      ) entity ORDER BY id
+                  )) AS "entities!: Json<Vec<Entity>>",
+                  EXISTS (
+                      SELECT FROM member_activity
+                      WHERE organization_id = $1 AND user_id = $2 AND hour = date_trunc('hour', $5::timestamptz, 'UTC')
+                  ) AS "has_recent_activity!"
+           FROM organizations WHERE id = $1"#,
         organization_id,
-        user_id,
+        user_id.unwrap_or(Uuid::nil()),
+        user_id.unwrap_or(Uuid::max()),
+        session_id,
+        now,
     )
-    .fetch_all(db)
+    .fetch_optional(db)
     .await
 }
 
@@ -78,16 +110,4 @@ pub async fn record_activity(pool: &PgPool, organization_id: Uuid, user_id: Uuid
     .execute(pool)
     .await?;
     Ok(())
-}
-
-pub async fn list_entities(db: &mut PgConnection, organization_id: Uuid) -> Result<Vec<Entity>> {
-    sqlx::query_as!(
-        Entity,
-        r#"SELECT id, name, base_currency AS "base_currency: Currency", fiscal_start_month, country, time_zone,
-                  closed_through, archived_on, version
-           FROM entities WHERE organization_id = $1 ORDER BY id"#,
-        organization_id,
-    )
-    .fetch_all(db)
-    .await
 }

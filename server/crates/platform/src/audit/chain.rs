@@ -4,13 +4,13 @@ use std::collections::{BTreeMap, BTreeSet};
 
 use chrono::{DateTime, Utc};
 use serde_json::json;
-use sqlx::{PgConnection, Result};
+use sqlx::{AssertSqlSafe, PgConnection, Postgres, Result, Transaction};
 use uuid::Uuid;
 
 use super::{HASH_VERSION, HashedEvent, NewEvent};
 use crate::{access::Permission, database::collect_column, http::ClientKind};
 
-/// On commit, each changed chain sends `{organizationId, entityId, recordTypes}` here.
+/// After a commit, each changed chain sends `{organizationId, entityId, recordTypes}` here.
 pub const CHANGE_CHANNEL: &str = "ledgerspan_changes";
 
 const INSERT_BATCH_SIZE: usize = 5_000;
@@ -32,20 +32,36 @@ struct ChainHead {
     head_hash: Vec<u8>,
 }
 
-/// Call it last before commit: it locks the chains' heads, in ID order.
-pub async fn append_events(db: &mut PgConnection, actor: &Actor, events: &[NewEvent]) -> Result<()> {
+/// Appends `events` to their chains, commits, and announces the changes. It locks the chains' heads in ID order.
+pub async fn commit_with_events(mut db: Transaction<'_, Postgres>, actor: &Actor, events: &[NewEvent]) -> Result<()> {
     let mut events_by_chain: BTreeMap<Uuid, Vec<&NewEvent>> = BTreeMap::new();
     for event in events {
         events_by_chain.entry(event.entity_id.unwrap_or(actor.organization_id)).or_default().push(event);
     }
+    let mut notifications = String::new();
     for (chain_id, events) in events_by_chain {
-        let mut head = lock_head(db, actor.organization_id, chain_id).await?;
+        let mut head = lock_head(&mut db, actor.organization_id, chain_id).await?;
         for batch in events.chunks(INSERT_BATCH_SIZE) {
-            insert_events(db, actor, &mut head, batch).await?;
+            insert_events(&mut db, actor, &mut head, batch).await?;
         }
-        store_head(db, actor, &head, &events).await?;
+        notifications += &build_notification(actor.organization_id, chain_id, &events);
     }
+    // A transaction that notifies holds a cluster-wide lock while its commit is flushed to disk, which would serialize
+    // all writes. So a second transaction, with nothing to flush, notifies. PostgreSQL receives both in one message, and
+    // runs the second even if this process dies. CHAIN leaves an empty transaction open, for `db` to end when dropped.
+    let sql = format!("COMMIT AND CHAIN; {notifications} COMMIT AND CHAIN");
+    sqlx::raw_sql(AssertSqlSafe(sql)).execute(&mut *db).await?;
     Ok(())
+}
+
+/// The payload holds only IDs and enum names, so it needs no escaping.
+fn build_notification(organization_id: Uuid, chain_id: Uuid, events: &[&NewEvent]) -> String {
+    let change = json!({
+        "organizationId": organization_id,
+        "entityId": (chain_id != organization_id).then_some(chain_id),
+        "recordTypes": events.iter().map(|event| event.record_type).collect::<BTreeSet<_>>(),
+    });
+    format!("NOTIFY {CHANGE_CHANNEL}, '{change}';")
 }
 
 async fn lock_head(db: &mut PgConnection, organization_id: Uuid, chain_id: Uuid) -> Result<ChainHead> {
@@ -59,26 +75,6 @@ async fn lock_head(db: &mut PgConnection, organization_id: Uuid, chain_id: Uuid)
     )
     .fetch_one(db)
     .await
-}
-
-async fn store_head(db: &mut PgConnection, actor: &Actor, head: &ChainHead, events: &[&NewEvent]) -> Result<()> {
-    let change = json!({
-        "organizationId": actor.organization_id,
-        "entityId": (head.id != actor.organization_id).then_some(head.id),
-        "recordTypes": events.iter().map(|event| event.record_type).collect::<BTreeSet<_>>(),
-    });
-    sqlx::query!(
-        "WITH head AS (UPDATE audit_chains SET event_count = $2, head_hash = $3 WHERE id = $1)
-         SELECT FROM pg_notify($4, $5)",
-        head.id,
-        head.event_count,
-        head.head_hash,
-        CHANGE_CHANNEL,
-        change.to_string(),
-    )
-    .execute(db)
-    .await?;
-    Ok(())
 }
 
 /// Gives `event` the next position in the chain, and advances `head` to it.
@@ -109,19 +105,18 @@ fn link_event<'a>(actor: &Actor, head: &mut ChainHead, event: &'a NewEvent) -> (
 async fn insert_events(db: &mut PgConnection, actor: &Actor, head: &mut ChainHead, events: &[&NewEvent]) -> Result<()> {
     let (rows, hashes): (Vec<_>, Vec<_>) = events.iter().map(|event| link_event(actor, head, event)).unzip();
     sqlx::query!(
-        "WITH addresses AS (
+        "WITH head AS (UPDATE audit_chains SET event_count = $21, head_hash = $22 WHERE id = $2),
+         addresses AS (
              INSERT INTO audit_event_addresses (event_id, organization_id, client_address)
              SELECT unnest($8::uuid[]), $1, $7::text WHERE $7 IS NOT NULL
          )
          INSERT INTO audit_events (organization_id, chain_id, user_id, client, at, hash_version, id, sequence, entity_id,
                                    action, record_type, record_id, record_label, before, after, reason, hash, restriction,
                                    search_terms)
-         SELECT $1, $2, $3, $4, $5, $6, id, sequence, entity_id, action, record_type, record_id, record_label, before,
-                after, reason, hash, restriction, array_to_tsvector(array_remove(string_to_array(terms, ' '), ''))
-         FROM unnest($8, $9::bigint[], $10::uuid[], $11::text[], $12::text[], $13::uuid[], $14::text[],
-                     $15::text[]::json[], $16::text[]::json[], $17::text[], $18::bytea[], $19::text[], $20::text[])
-             AS event (id, sequence, entity_id, action, record_type, record_id, record_label, before, after, reason,
-                       hash, restriction, terms)",
+         SELECT $1, $2, $3, $4, $5, $6, unnest($8), unnest($9::bigint[]), unnest($10::uuid[]), unnest($11::text[]),
+                unnest($12::text[]), unnest($13::uuid[]), unnest($14::text[]), unnest($15::text[])::json,
+                unnest($16::text[])::json, unnest($17::text[]), unnest($18::bytea[]), unnest($19::text[]),
+                array_to_tsvector(array_remove(string_to_array(unnest($20::text[]), ' '), ''))",
         actor.organization_id,
         head.id,
         actor.user_id,
@@ -142,6 +137,8 @@ async fn insert_events(db: &mut PgConnection, actor: &Actor, head: &mut ChainHea
         &hashes,
         &collect_column(&rows, |row| row.restriction) as _,
         &collect_column(events, |event| event.search_terms.as_str()) as _,
+        head.event_count,
+        head.head_hash,
     )
     .execute(db)
     .await?;

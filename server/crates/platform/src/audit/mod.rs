@@ -7,7 +7,7 @@ mod search;
 mod snapshot;
 mod vocabulary;
 
-pub use chain::{Actor, CHANGE_CHANNEL, append_events};
+pub use chain::{Actor, CHANGE_CHANNEL, commit_with_events};
 pub use event::NewEvent;
 pub use hash::{HASH_VERSION, HashedEvent};
 pub use search::split_words;

@@ -12,7 +12,7 @@ use crate::audit::{CHANGE_CHANNEL, RecordType};
 const BUFFERED_CHANGE_COUNT: usize = 4096;
 const RECONNECT_DELAY: Duration = Duration::from_secs(1);
 
-/// The payload that `audit::append_events` sends.
+/// The payload that `audit::commit_with_events` sends.
 #[derive(Clone, Deserialize)]
 #[serde(rename_all = "camelCase")]
 pub struct Change {

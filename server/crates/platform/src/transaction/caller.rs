@@ -15,7 +15,7 @@ use uuid::Uuid;
 
 use super::{Lock, ReadTransaction, Reply, WriteTransaction, idempotency::IdempotencyKey, lock::lock_organization};
 use crate::{
-    access::{self, Access, Requirement},
+    access::{self, Access, Requirement, SessionAccess},
     audit::{self, Actor, AuditAction, NewEvent, RecordType},
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
@@ -41,7 +41,6 @@ enum WriteStart {
 impl Caller {
     /// Opens a read-only transaction in which every query sees the same snapshot.
     pub async fn read(&self, requirement: impl Into<Requirement>) -> ApiResult<ReadTransaction> {
-        self.record_activity().await?;
         let result = self.begin_read(requirement.into()).await;
         // An action that only reads, such as revealing a tax ID, is audited when refused, as a write is.
         if let Err(error) = &result
@@ -100,9 +99,8 @@ impl Caller {
     pub async fn record_read(&self, tx: ReadTransaction, event: NewEvent) -> ApiResult<()> {
         // Holding one connection while waiting for another would starve the pool under load.
         tx.db.rollback().await?;
-        let mut db = self.user.state.pool.begin().await?;
-        audit::append_events(&mut db, &build_actor(&self.user, self.organization_id), &[event]).await?;
-        Ok(db.commit().await?)
+        let db = self.user.state.pool.begin().await?;
+        Ok(audit::commit_with_events(db, &build_actor(&self.user, self.organization_id), &[event]).await?)
     }
 
     /// `write` checks this itself. Call it before a change that bypasses the write path.
@@ -114,35 +112,56 @@ impl Caller {
         Err(ApiError::new(StatusCode::FORBIDDEN, "preview_read_only", message))
     }
 
-    async fn authorize(&self, db: &mut PgConnection, requirement: Requirement) -> ApiResult<Access> {
-        self.user.check_session(db).await?;
-        let access = self.load_access(db).await?;
+    /// Opens a transaction with `statement`, and loads the member's access in it.
+    async fn begin_authorized(
+        &self,
+        statement: &'static str,
+        requirement: Requirement,
+    ) -> ApiResult<(Transaction<'static, Postgres>, Access)> {
+        let state = &self.user.state;
+        let mut db = state.pool.begin_with(statement).await?;
+        let mut own = self.load_own_access(&mut db).await?;
+        if !own.has_recent_activity {
+            // Once an hour, and outside the request's transaction, which may be read-only or roll back.
+            db.rollback().await?;
+            access::record_activity(&state.pool, self.organization_id, self.user.id, state.clock.now()).await?;
+            db = state.pool.begin_with(statement).await?;
+            own = self.load_own_access(&mut db).await?;
+        }
+        let access = self.authorize(&mut db, own.access, requirement).await?;
+        Ok((db, access))
+    }
+
+    /// Answers 401 if the session has ended, and otherwise 404 if the user is not a member.
+    async fn load_own_access(&self, db: &mut PgConnection) -> ApiResult<SessionAccess> {
+        let (user, now) = (&self.user, self.user.state.clock.now());
+        if let Some(own) = Access::find_for_session(db, self.organization_id, user.id, user.session_id, now).await? {
+            return Ok(own);
+        }
+        user.check_session(db).await?;
+        Err(ApiError::not_found())
+    }
+
+    /// Returns the member's own access, or the access that they are previewing, if it meets `requirement`.
+    async fn authorize(
+        &self,
+        db: &mut PgConnection,
+        own_access: Access,
+        requirement: Requirement,
+    ) -> ApiResult<Access> {
+        let access = match self.user.preview_id {
+            None => own_access,
+            Some(preview_id) => access::find_previewed_access(db, &own_access, preview_id, self.user.state.clock.now())
+                .await?
+                .ok_or_else(|| ApiError::new(StatusCode::FORBIDDEN, "preview_ended", "This preview has ended."))?,
+        };
+        access::attach_fingerprint(&self.user.request, &access);
         access.require(requirement)?;
         Ok(access)
     }
 
-    /// The member's own access, or the access that they are previewing.
-    async fn load_access(&self, db: &mut PgConnection) -> ApiResult<Access> {
-        let now = self.user.state.clock.now();
-        let mut access = Access::load(db, self.organization_id, self.user.id, now).await?;
-        if let Some(preview_id) = self.user.preview_id {
-            access = access::find_previewed_access(db, &access, preview_id, now)
-                .await?
-                .ok_or_else(|| ApiError::new(StatusCode::FORBIDDEN, "preview_ended", "This preview has ended."))?;
-        }
-        access::attach_fingerprint(&self.user.request, &access);
-        Ok(access)
-    }
-
-    /// Outside the request's transaction, which may be read-only or roll back.
-    async fn record_activity(&self) -> ApiResult<()> {
-        let state = &self.user.state;
-        Ok(access::record_activity(&state.pool, self.organization_id, self.user.id, state.clock.now()).await?)
-    }
-
     async fn begin_read(&self, requirement: Requirement) -> ApiResult<ReadTransaction> {
-        let mut db = self.user.state.pool.begin_with(BEGIN_READ).await?;
-        let access = self.authorize(&mut db, requirement).await?;
+        let (db, access) = self.begin_authorized(BEGIN_READ, requirement).await?;
         Ok(build_read_transaction(&self.user, db, access))
     }
 
@@ -152,9 +171,7 @@ impl Caller {
         lock: &Lock,
         key: Option<&IdempotencyKey>,
     ) -> ApiResult<WriteStart> {
-        self.record_activity().await?;
-        let mut db = self.user.state.pool.begin_with(BEGIN_WRITE).await?;
-        let access = self.authorize(&mut db, requirement).await?;
+        let (mut db, access) = self.begin_authorized(BEGIN_WRITE, requirement).await?;
         // Before the lock, so that a repeated delete is answered although its record is gone.
         if let Some(key) = key
             && let Some(body) = key.claim(&mut db).await?
@@ -164,8 +181,8 @@ impl Caller {
         let locked_entity_ids = lock.acquire(&mut db, &access).await?;
 
         // The member's access or a period may have changed while this request waited for the lock.
-        let access = self.load_access(&mut db).await?;
-        access.require(requirement)?;
+        let own = self.load_own_access(&mut db).await?;
+        let access = self.authorize(&mut db, own.access, requirement).await?;
         for entity_id in &locked_entity_ids {
             access.get_entity(*entity_id)?;
         }
@@ -241,8 +258,7 @@ pub async fn write_as_outsider(
     user.check_session(&mut db).await?;
     lock_organization(&mut db, organization_id).await?;
     let event = operation(&mut db).await?;
-    audit::append_events(&mut db, &build_actor(user, organization_id), &[event]).await?;
-    Ok(db.commit().await?)
+    Ok(audit::commit_with_events(db, &build_actor(user, organization_id), &[event]).await?)
 }
 
 async fn finish_write(mut tx: WriteTransaction, key: Option<&IdempotencyKey>, body: String) -> ApiResult<Reply> {

@@ -111,12 +111,11 @@ impl WriteTransaction {
         Ok(result)
     }
 
-    pub(super) async fn commit(mut self) -> ApiResult<()> {
+    pub(super) async fn commit(self) -> ApiResult<()> {
         if self.events.is_empty() {
             return Err(ApiError::internal("write recorded no audit event"));
         }
-        audit::append_events(&mut self.read.db, &self.actor, &self.events).await?;
-        Ok(self.read.db.commit().await?)
+        Ok(audit::commit_with_events(self.read.db, &self.actor, &self.events).await?)
     }
 }
 

@@ -126,8 +126,8 @@ async fn check_second_person_rule(
     errors.into_conflict("second_person_required")
 }
 
-/// With statistics from before the file's accounts and customers existed, each line's foreign key check reads all of
-/// the entity's rows through an index on their names.
+/// With statistics from before the file's accounts and customers existed, a lookup by entity and ID reads all of the
+/// entity's rows through an index on their names.
 async fn refresh_statistics(tx: &mut WriteTransaction) -> sqlx::Result<()> {
     sqlx::query!("ANALYZE (SKIP_LOCKED) accounts, parties, jobs, products, classes").execute(tx.db()).await?;
     Ok(())
