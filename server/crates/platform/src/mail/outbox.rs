@@ -5,32 +5,33 @@ use sqlx::PgConnection;
 use uuid::Uuid;
 
 use super::{Mail, MailAttachment};
-use crate::state::AppState;
+use crate::{database::collect_column, state::AppState};
 
 /// With the hourly retry, a message is tried for about four days.
 const MAX_ATTEMPT_COUNT: i32 = 100;
 
-pub async fn queue_mail(
+pub async fn queue_mails(
     db: &mut PgConnection,
     organization_id: Uuid,
-    mail: &Mail,
+    mails: &[Mail],
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let attachment = mail.attachment.as_ref();
+    let attachments = collect_column(mails, |mail| mail.attachment.as_ref());
     sqlx::query!(
         "INSERT INTO mail_outbox
-             (id, organization_id, recipient, subject, body, due_at, reply_to, attachment_name, attachment_type, attachment_content)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)",
-        Uuid::now_v7(),
+             (organization_id, due_at, id, recipient, subject, body, reply_to, attachment_name, attachment_type, attachment_content)
+         SELECT $1, $2, *
+         FROM unnest($3::uuid[], $4::text[], $5::text[], $6::text[], $7::text[], $8::text[], $9::text[], $10::bytea[])",
         organization_id,
-        mail.recipient,
-        mail.subject,
-        mail.body,
         now,
-        mail.reply_to,
-        attachment.map(|file| &file.file_name),
-        attachment.map(|file| &file.content_type),
-        attachment.map(|file| &file.content),
+        &collect_column(mails, |_| Uuid::now_v7()),
+        &collect_column(mails, |mail| mail.recipient.as_str()) as _,
+        &collect_column(mails, |mail| mail.subject.as_str()) as _,
+        &collect_column(mails, |mail| mail.body.as_str()) as _,
+        &collect_column(mails, |mail| mail.reply_to.as_deref()) as _,
+        &collect_column(&attachments, |file| file.map(|file| file.file_name.as_str())) as _,
+        &collect_column(&attachments, |file| file.map(|file| file.content_type.as_str())) as _,
+        &collect_column(&attachments, |file| file.map(|file| file.content.as_slice())) as _,
     )
     .execute(db)
     .await?;

@@ -5,43 +5,38 @@ use uuid::Uuid;
 use super::{NewNotification, NotificationCategory, service::MemberNotification};
 use crate::{
     access::Access,
+    database::collect_column,
     transaction::{ReadTransaction, WriteTransaction},
 };
 
 const NOTIFICATION_LIFETIME: TimeDelta = TimeDelta::days(180);
 
-pub struct Recipient {
-    pub user_id: Uuid,
-    pub email: String,
-    pub accepts_mail: bool,
-}
-
-pub async fn list_recipients(
+/// The addresses of those of `user_ids` who have not muted `category`.
+pub async fn list_mail_addresses(
     tx: &mut ReadTransaction,
     user_ids: &[Uuid],
-    notification: &NewNotification,
-) -> Result<Vec<Recipient>> {
-    sqlx::query_as!(
-        Recipient,
-        r#"SELECT id AS user_id, email, $2 <> ALL(muted_mail_categories) AS "accepts_mail!" FROM users WHERE id = ANY($1)"#,
+    category: NotificationCategory,
+) -> Result<Vec<String>> {
+    sqlx::query_scalar!(
+        "SELECT email FROM users WHERE id = ANY($1) AND $2 <> ALL(muted_mail_categories)",
         user_ids,
-        notification.category as _,
+        category as _,
     )
     .fetch_all(tx.db())
     .await
 }
 
-pub async fn insert_notification(
+pub async fn insert_notifications(
     tx: &mut WriteTransaction,
-    user_id: Uuid,
+    user_ids: &[Uuid],
     notification: &NewNotification,
 ) -> Result<()> {
     sqlx::query!(
-        "INSERT INTO notifications (id, organization_id, user_id, entity_id, category, title, body, path, created_at)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)",
-        Uuid::now_v7(),
+        "INSERT INTO notifications (id, user_id, organization_id, entity_id, category, title, body, path, created_at)
+         SELECT id, user_id, $3, $4, $5, $6, $7, $8, $9 FROM unnest($1::uuid[], $2::uuid[]) AS recipient (id, user_id)",
+        &collect_column(user_ids, |_| Uuid::now_v7()),
+        user_ids,
         tx.organization_id(),
-        user_id,
         notification.entity_id,
         notification.category as _,
         notification.title,

@@ -64,6 +64,9 @@ pub async fn send_notification(
     recipient_ids: &[Uuid],
     notification: &NewNotification,
 ) -> ApiResult<()> {
+    if recipient_ids.is_empty() {
+        return Ok(());
+    }
     let organization_name = tx.access().organization_name.clone();
     let (organization_id, now) = (tx.organization_id(), tx.now());
     // The recipient may have another organization selected when the link opens.
@@ -75,20 +78,13 @@ pub async fn send_notification(
         .filter(|member| notification.entity_id.is_none_or(|entity_id| member.get_entity(entity_id).is_ok()))
         .map(|member| member.user_id)
         .collect();
-    for recipient in queries::list_recipients(tx, &member_ids, notification).await? {
-        queries::insert_notification(tx, recipient.user_id, notification).await?;
-        if recipient.accepts_mail {
-            let body = format!("{}\n\nOpen it in Ledgerspan ({organization_name}):\n{link}\n", notification.body);
-            tx.queue_mail(&Mail {
-                recipient: recipient.email,
-                subject: notification.title.clone(),
-                body,
-                ..Mail::default()
-            })
-            .await?;
-        }
-    }
-    Ok(())
+    queries::insert_notifications(tx, &member_ids, notification).await?;
+
+    let body = format!("{}\n\nOpen it in Ledgerspan ({organization_name}):\n{link}\n", notification.body);
+    let build_mail =
+        |recipient| Mail { recipient, subject: notification.title.clone(), body: body.clone(), ..Mail::default() };
+    let addresses = queries::list_mail_addresses(tx, &member_ids, notification.category).await?;
+    tx.queue_mails(&addresses.into_iter().map(build_mail).collect::<Vec<_>>()).await
 }
 
 pub async fn list_notifications(tx: &mut ReadTransaction, page: &PageQuery) -> ApiResult<NotificationPage> {

@@ -69,7 +69,11 @@ impl WriteTransaction {
     }
 
     pub async fn queue_mail(&mut self, mail: &Mail) -> ApiResult<()> {
-        Ok(outbox::queue_mail(&mut self.read.db, self.actor.organization_id, mail, self.actor.at).await?)
+        self.queue_mails(std::slice::from_ref(mail)).await
+    }
+
+    pub async fn queue_mails(&mut self, mails: &[Mail]) -> ApiResult<()> {
+        Ok(outbox::queue_mails(&mut self.read.db, self.actor.organization_id, mails, self.actor.at).await?)
     }
 
     /// The entity as it stands under this transaction's lock. Posting to any other is a programming error.

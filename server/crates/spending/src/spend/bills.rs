@@ -152,7 +152,8 @@ pub async fn cancel_bill(tx: &mut WriteTransaction, request_id: Uuid) -> ApiResu
     let mut transition = Transition::begin_unchecked(tx, request).await?;
     transition.request.status = SpendStatus::Cancelled;
     transition.activity = Some(NewActivity::new(SpendActivityKind::Cancelled, Some(&comment)));
-    transition.store(tx, AuditAction::Cancel).await
+    transition.store(tx, AuditAction::Cancel).await?;
+    Ok(())
 }
 
 /// How a bill from `vendor_id` of `base_amount` goes beyond an approved purchase request, if it does.

@@ -49,7 +49,8 @@ pub(super) async fn synchronize_commitments(
     if let Some((purchase_request_id, base_amount)) = get_consumption(after) {
         consume_commitment(tx, purchase_request_id, after.id, base_amount).await?;
     }
-    if after.content.spend_type == SpendType::Purchase && before.status != after.status {
+    let is_approval_changed = (before.status == SpendStatus::Approved) != (after.status == SpendStatus::Approved);
+    if after.content.spend_type == SpendType::Purchase && is_approval_changed {
         refresh_commitment(tx, after).await?;
     }
     Ok(())

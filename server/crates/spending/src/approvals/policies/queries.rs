@@ -33,6 +33,9 @@ pub async fn list_named_records(
     let id_lists =
         conditions.iter().flat_map(|c| [&c.entity_ids, &c.account_ids, &c.vendor_ids, &c.job_ids, &c.class_ids]);
     let ids: Vec<Uuid> = id_lists.flatten().copied().collect();
+    if ids.is_empty() {
+        return Ok(Vec::new());
+    }
     sqlx::query_as!(
         NamedRecord,
         r#"SELECT kind AS "kind!", id AS "id!", entity_id AS "entity_id!", code, name AS "name!"

@@ -37,17 +37,19 @@ pub async fn describe_record(
     request: &Request,
     directory: &Directory,
 ) -> ApiResult<SpendRecord> {
-    let labels = load_labels(tx, std::slice::from_ref(request)).await?;
+    let labels = load_labels(tx, &[request]).await?;
     Ok(build_record(request, &labels, directory))
 }
 
-async fn describe_records(
+/// The records of one request before and after a change.
+pub async fn describe_change(
     tx: &mut ReadTransaction,
-    requests: &[Request],
+    before: &Request,
+    after: &Request,
     directory: &Directory,
-) -> ApiResult<Vec<SpendRecord>> {
-    let labels = load_labels(tx, requests).await?;
-    Ok(requests.iter().map(|request| build_record(request, &labels, directory)).collect())
+) -> ApiResult<(SpendRecord, SpendRecord)> {
+    let labels = load_labels(tx, &[before, after]).await?;
+    Ok((build_record(before, &labels, directory), build_record(after, &labels, directory)))
 }
 
 pub async fn describe_requests(
@@ -55,14 +57,26 @@ pub async fn describe_requests(
     requests: &[Request],
     directory: &Directory,
 ) -> ApiResult<Vec<SpendRequest>> {
-    let records = describe_records(tx, requests, directory).await?;
+    let labels = load_labels(tx, &Vec::from_iter(requests)).await?;
     let access = tx.access();
-    requests.iter().zip(records).map(|(request, record)| build_request(request, record, &access, directory)).collect()
+    let describe = |request| build_request(request, build_record(request, &labels, directory), &access, directory);
+    requests.iter().map(describe).collect()
 }
 
 pub async fn describe_request(
     tx: &mut ReadTransaction,
     request: &Request,
+    directory: &Directory,
+) -> ApiResult<SpendRequestDetail> {
+    let record = describe_record(tx, request, directory).await?;
+    load_detail(tx, request, record, directory).await
+}
+
+/// Completes the `record` of `request` with its route, budgets and activity.
+pub async fn load_detail(
+    tx: &mut ReadTransaction,
+    request: &Request,
+    record: SpendRecord,
     directory: &Directory,
 ) -> ApiResult<SpendRequestDetail> {
     let access = tx.access();
@@ -72,7 +86,6 @@ pub async fn describe_request(
         }
         _ => Vec::new(),
     };
-    let record = describe_record(tx, request, directory).await?;
     Ok(SpendRequestDetail {
         request: build_request(request, record, &access, directory)?,
         budgets,
@@ -161,7 +174,7 @@ fn build_record(request: &Request, labels: &Labels, directory: &Directory) -> Sp
     }
 }
 
-async fn load_labels(tx: &mut ReadTransaction, requests: &[Request]) -> ApiResult<Labels> {
+async fn load_labels(tx: &mut ReadTransaction, requests: &[&Request]) -> ApiResult<Labels> {
     let mut ids = Vec::new();
     for Request { content, progress, .. } in requests {
         ids.extend([content.payment_account_id, content.purchase_request_id, progress.batch_id]);
@@ -183,20 +196,36 @@ async fn load_labels(tx: &mut ReadTransaction, requests: &[Request]) -> ApiResul
     .fetch_all(tx.db())
     .await?;
 
-    let entry_ids: Vec<Uuid> = requests.iter().filter_map(|request| request.progress.entry_id).collect();
-    let entries =
-        sqlx::query!("SELECT id, date FROM journal_entries WHERE id = ANY($1)", &entry_ids).fetch_all(tx.db()).await?;
-    let bills = sqlx::query!(
-        r#"SELECT approval_request_id AS "request_id!", id FROM documents WHERE approval_request_id = ANY($1)"#,
-        &requests.iter().map(|request| request.id).collect::<Vec<_>>(),
-    )
-    .fetch_all(tx.db())
-    .await?;
     Ok(Labels {
-        bill_ids: bills.into_iter().map(|bill| (bill.request_id, bill.id)).collect(),
         references: references.into_iter().map(|reference| (reference.id, reference)).collect(),
-        entry_dates: entries.into_iter().map(|entry| (entry.id, entry.date)).collect(),
+        entry_dates: load_entry_dates(tx, requests).await?,
+        bill_ids: load_bill_ids(tx, requests).await?,
     })
+}
+
+async fn load_entry_dates(tx: &mut ReadTransaction, requests: &[&Request]) -> ApiResult<HashMap<Uuid, NaiveDate>> {
+    let entry_ids: Vec<Uuid> = requests.iter().filter_map(|request| request.progress.entry_id).collect();
+    if entry_ids.is_empty() {
+        return Ok(HashMap::new());
+    }
+    let query = sqlx::query!(
+        "SELECT id, date FROM journal_entries WHERE id = ANY(array(SELECT unnest($1::uuid[])))",
+        &entry_ids
+    );
+    Ok(query.fetch_all(tx.db()).await?.into_iter().map(|entry| (entry.id, entry.date)).collect())
+}
+
+async fn load_bill_ids(tx: &mut ReadTransaction, requests: &[&Request]) -> ApiResult<HashMap<Uuid, Uuid>> {
+    let document_requests = requests.iter().filter(|request| request.content.spend_type.is_document());
+    let request_ids: Vec<Uuid> = document_requests.map(|request| request.id).collect();
+    if request_ids.is_empty() {
+        return Ok(HashMap::new());
+    }
+    let query = sqlx::query!(
+        r#"SELECT approval_request_id AS "request_id!", id FROM documents WHERE approval_request_id = ANY($1)"#,
+        &request_ids,
+    );
+    Ok(query.fetch_all(tx.db()).await?.into_iter().map(|bill| (bill.request_id, bill.id)).collect())
 }
 
 async fn load_committed_amount(tx: &mut ReadTransaction, request: &Request) -> ApiResult<Option<Decimal>> {

@@ -12,7 +12,7 @@ mod summary;
 mod types;
 
 pub use actions::{SpendAction, check_action};
-pub use description::{describe_record, describe_request};
+pub use description::{describe_change, load_detail};
 pub use input::{NewSpendRequest, check_content};
 pub use service::{insert_draft, store_draft};
 pub use types::{SpendRecord, SpendRequestDetail};

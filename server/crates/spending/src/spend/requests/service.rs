@@ -9,7 +9,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    NewSpendRequest, SpendAction, SpendRequestDetail, check_action, describe_record, describe_request,
+    NewSpendRequest, SpendAction, SpendRequestDetail, check_action,
+    description::{describe_record, describe_request},
     input::build_content,
 };
 use crate::{

@@ -53,5 +53,6 @@ async fn remind_or_escalate(tx: &mut WriteTransaction, request_id: Uuid) -> ApiR
         return Ok(());
     };
     transition.activity = Some(NewActivity::new(kind, None));
-    transition.store(tx, action).await
+    transition.store(tx, action).await?;
+    Ok(())
 }

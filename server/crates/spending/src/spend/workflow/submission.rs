@@ -122,21 +122,19 @@ async fn collect_facts(
 ) -> ApiResult<RequestFacts> {
     let lines = &request.content.lines;
     let job_ids: Vec<Uuid> = lines.iter().filter_map(|line| line.job_id).collect();
-    let job_manager_ids = sqlx::query_scalar!(
-        r#"SELECT DISTINCT manager_id AS "manager_id!" FROM jobs WHERE id = ANY($1) AND manager_id IS NOT NULL ORDER BY 1"#,
+    // A policy on a parent account covers its subaccounts.
+    let related = sqlx::query!(
+        r#"WITH RECURSIVE charged AS (
+               SELECT id, parent_id FROM accounts WHERE id = ANY(array(SELECT unnest($1::uuid[])))
+               UNION SELECT parent.id, parent.parent_id FROM accounts parent JOIN charged ON charged.parent_id = parent.id
+           )
+           SELECT array(SELECT id FROM charged) AS "account_ids!",
+               array(SELECT DISTINCT manager_id FROM jobs
+                     WHERE id = ANY(array(SELECT unnest($2::uuid[]))) AND manager_id IS NOT NULL ORDER BY 1) AS "job_manager_ids!""#,
+        &collect_column(lines, |line| line.account_id),
         &job_ids,
     )
-    .fetch_all(tx.db())
-    .await?;
-    // A policy on a parent account covers its subaccounts.
-    let account_ids = sqlx::query_scalar!(
-        r#"WITH RECURSIVE charged AS (
-               SELECT id, parent_id FROM accounts WHERE id = ANY($1)
-               UNION SELECT parent.id, parent.parent_id FROM accounts parent JOIN charged ON charged.parent_id = parent.id
-           ) SELECT id AS "id!" FROM charged"#,
-        &collect_column(lines, |line| line.account_id),
-    )
-    .fetch_all(tx.db())
+    .fetch_one(tx.db())
     .await?;
     // A bill or order is routed as its author's, so that having a colleague submit it cannot avoid a policy.
     let requester_id =
@@ -148,9 +146,9 @@ async fn collect_facts(
         requester_id,
         requester_manager_id: directory.find_member(requester_id).and_then(|member| member.manager_id),
         vendor_id: request.content.vendor_id,
-        account_ids,
+        account_ids: related.account_ids,
         job_ids,
-        job_manager_ids,
+        job_manager_ids: related.job_manager_ids,
         class_ids: lines.iter().filter_map(|line| line.class_id).collect(),
         is_over_budget: false,
     })
@@ -158,12 +156,11 @@ async fn collect_facts(
 
 /// A member is also paid by a request whose vendor has their e-mail address.
 async fn list_excluded_user_ids(tx: &mut ReadTransaction, request: &Request) -> ApiResult<Vec<Uuid>> {
-    let vendor_user_id =
-        sqlx::query_scalar!("SELECT user_id FROM vendor_users WHERE vendor_id = $1", request.content.vendor_id)
-            .fetch_optional(tx.db())
-            .await?;
     let mut user_ids = vec![request.requester_id, request.content.payee_id];
-    user_ids.extend(vendor_user_id.flatten());
+    if let Some(vendor_id) = request.content.vendor_id {
+        let query = sqlx::query_scalar!("SELECT user_id FROM vendor_users WHERE vendor_id = $1", vendor_id);
+        user_ids.extend(query.fetch_optional(tx.db()).await?.flatten());
+    }
     user_ids.dedup();
     Ok(user_ids)
 }

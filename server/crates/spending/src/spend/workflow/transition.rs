@@ -18,7 +18,7 @@ use crate::{
         activity::{NewActivity, insert_activity},
         commitments::synchronize_commitments,
         model::{Request, SpendStatus},
-        requests::{SpendAction, SpendRecord, SpendRequestDetail, check_action, describe_record, describe_request},
+        requests::{SpendAction, SpendRecord, SpendRequestDetail, check_action, describe_change, load_detail},
         storage,
     },
 };
@@ -35,9 +35,9 @@ pub struct Transition<'a> {
 
 #[derive(Serialize)]
 #[serde(rename_all = "camelCase")]
-struct Snapshot {
+struct Snapshot<'a> {
     #[serde(flatten)]
-    record: SpendRecord,
+    record: &'a SpendRecord,
     on_behalf_of: Option<MemberReference>,
 }
 
@@ -79,12 +79,12 @@ impl Transition<'_> {
 
     /// Stores the change and returns the request as the caller now sees it.
     pub async fn finish(mut self, tx: &mut WriteTransaction, action: AuditAction) -> ApiResult<SpendRequestDetail> {
-        self.store(tx, action).await?;
-        describe_request(tx, &self.request, &self.directory).await
+        let record = self.store(tx, action).await?;
+        load_detail(tx, &self.request, record, &self.directory).await
     }
 
-    pub async fn store(&mut self, tx: &mut WriteTransaction, action: AuditAction) -> ApiResult<()> {
-        let before_record = describe_record(tx, &self.before, &self.directory).await?;
+    /// Returns the record as it was audited.
+    pub async fn store(&mut self, tx: &mut WriteTransaction, action: AuditAction) -> ApiResult<SpendRecord> {
         // A comment or a reminder must not make a decision that is being typed stale.
         if !matches!(action, AuditAction::Comment | AuditAction::Remind | AuditAction::Escalate) {
             self.request.version += 1;
@@ -95,9 +95,10 @@ impl Transition<'_> {
         }
         synchronize_commitments(tx, &self.before, &self.request).await?;
 
+        let (before_record, record) = describe_change(tx, &self.before, &self.request, &self.directory).await?;
         let activity = self.activity.as_ref();
         let snapshot = Snapshot {
-            record: describe_record(tx, &self.request, &self.directory).await?,
+            record: &record,
             on_behalf_of: activity
                 .and_then(|activity| activity.on_behalf_of)
                 .map(|id| self.directory.get_reference(id)),
@@ -108,6 +109,6 @@ impl Transition<'_> {
             insert_activity(tx, &self.request, activity).await?;
             send_notices(tx, self, activity).await?;
         }
-        Ok(())
+        Ok(record)
     }
 }
