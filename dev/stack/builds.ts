@@ -22,6 +22,17 @@ export async function buildServer(): Promise<string> {
   return getCargoBinary('debug', 'ledgerspan-server');
 }
 
+/** Builds the optimized server and the benchmark. */
+export async function buildReleaseBinaries(): Promise<void> {
+  requireRust();
+  await runCommand({
+    name: 'cargo',
+    program: 'cargo',
+    args: ['build', '--release', '--locked', '--workspace'],
+    cwd: SERVER_DIRECTORY,
+  });
+}
+
 /** Builds the production web client and returns its directory. WEB_ROOT names a finished build to use instead. */
 export async function buildWebClient(): Promise<string> {
   if (process.env.WEB_ROOT) {

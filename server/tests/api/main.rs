@@ -8,6 +8,7 @@ mod banking;
 mod budgets;
 mod close;
 mod custom_reports;
+mod faults;
 mod fixed_assets;
 mod group;
 mod health;

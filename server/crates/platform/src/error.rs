@@ -16,6 +16,8 @@ use uuid::Uuid;
 const LOCK_NOT_AVAILABLE: &str = "55P03";
 const CHARACTER_NOT_IN_REPERTOIRE: &str = "22021";
 const NUMERIC_VALUE_OUT_OF_RANGE: &str = "22003";
+/// PostgreSQL is stopping or starting, or an operator ended the session.
+const SHUTDOWN_CODE_PREFIX: &str = "57P";
 
 pub type ApiResult<T> = Result<T, ApiError>;
 
@@ -142,9 +144,17 @@ impl ResponseError for ApiError {
     }
 }
 
+fn is_database_unavailable(error: &sqlx::Error) -> bool {
+    match error {
+        sqlx::Error::PoolTimedOut | sqlx::Error::Io(_) => true,
+        sqlx::Error::Database(error) => error.code().is_some_and(|code| code.starts_with(SHUTDOWN_CODE_PREFIX)),
+        _ => false,
+    }
+}
+
 impl From<sqlx::Error> for ApiError {
     fn from(error: sqlx::Error) -> Self {
-        if matches!(error, sqlx::Error::PoolTimedOut | sqlx::Error::Io(_)) {
+        if is_database_unavailable(&error) {
             tracing::error!(%error, "database unavailable");
             let message = "Ledgerspan can't reach its database right now. Try again in a moment.";
             return Self::new(StatusCode::SERVICE_UNAVAILABLE, "unavailable", message);

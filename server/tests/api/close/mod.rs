@@ -23,7 +23,7 @@ async fn get_readiness(books: &TestBooks, month: &str) -> Value {
     books.client.get(&format!("/periods/{month}/readiness?entity={}", books.entity_id)).await.expect_status(200)
 }
 
-async fn get_check(books: &TestBooks, month: &str, key: &str) -> Value {
+pub async fn get_check(books: &TestBooks, month: &str, key: &str) -> Value {
     let readiness = get_readiness(books, month).await;
     readiness["checks"].as_array().unwrap().iter().find(|check| check["key"] == key).expect("key exists").clone()
 }

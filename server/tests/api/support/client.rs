@@ -74,11 +74,16 @@ impl TestClient {
     }
 
     pub async fn send(&self, method: Method, path: &str, body: Vec<u8>) -> TestResponse {
+        self.try_send(method, path, body).await.unwrap()
+    }
+
+    /// Fails when the connection does.
+    pub async fn try_send(&self, method: Method, path: &str, body: Vec<u8>) -> reqwest::Result<TestResponse> {
         let request = self.http.request(method, format!("{}{path}", self.base_url));
-        let response = request.headers(self.headers.clone()).body(body).send().await.unwrap();
+        let response = request.headers(self.headers.clone()).body(body).send().await?;
         let (status, headers) = (response.status().as_u16(), response.headers().clone());
-        let bytes = response.bytes().await.unwrap().to_vec();
-        TestResponse { status, headers, body: serde_json::from_slice(&bytes).unwrap_or_default(), bytes }
+        let bytes = response.bytes().await?.to_vec();
+        Ok(TestResponse { status, headers, body: serde_json::from_slice(&bytes).unwrap_or_default(), bytes })
     }
 }
 

@@ -7,4 +7,5 @@ mod stand_ins;
 
 pub use app::TestApp;
 pub use client::{TestClient, TestResponse, get_id};
+pub use database::TestDatabase;
 pub use organization::TestOrganization;

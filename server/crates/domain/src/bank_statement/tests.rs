@@ -1,6 +1,8 @@
+use proptest::prelude::*;
 use rust_decimal::dec;
 
 use super::*;
+use crate::testing::create_proptest_config;
 
 fn build_ofx(transactions: &str) -> String {
     format!(
@@ -182,4 +184,26 @@ fn another_reference_makes_a_new_line() {
     let build_check =
         |number: &str| StatementLine { reference: Some(number.into()), ..build_line(4, dec!(-500), "CHECK") };
     assert_eq!(mark_new_lines(&[build_check("1001")], &[build_check("1002"), build_check("1001")]), [true, false]);
+}
+
+proptest! {
+    #![proptest_config(create_proptest_config())]
+
+    #[test]
+    fn damaged_statement_never_gains_a_line(
+        is_ofx: bool,
+        start: prop::sample::Index,
+        removed_count in 0_usize..40,
+        inserted in r"[<>/&;#0-9,.\-\[\]!?é€\PC]{0,12}",
+    ) {
+        let text = if is_ofx {
+            build_ofx("<STMTTRN><DTPOSTED>20260304<TRNAMT>-42.10<FITID>1<NAME>Vogel</STMTTRN>")
+        } else {
+            build_camt(&[build_camt_statement("DE89", CAMT_DEBIT)])
+        };
+        let start = start.index(text.len());
+        let damaged = format!("{}{inserted}{}", &text[..start], text.get(start + removed_count..).unwrap_or_default());
+        let line_count: usize = parse_statements(&damaged).iter().flatten().map(|statement| statement.entries.len()).sum();
+        prop_assert!(line_count <= 1);
+    }
 }

@@ -86,6 +86,15 @@ proptest! {
     #![proptest_config(create_proptest_config())]
 
     #[test]
+    fn parentheses_around_any_valid_text_keep_its_value(
+        text in r"(\[Revenue\]|\[Budget\]|[0-9]{1,30}|[-+*/(). \[\]]|[-+*/]|\PC){0,8}",
+    ) {
+        if parse_text(&text).is_ok() {
+            prop_assert_eq!(evaluate_text(&format!("({text})")), evaluate_text(&text));
+        }
+    }
+
+    #[test]
     fn a_sum_of_products_equals_integer_arithmetic(terms in prop::collection::vec((-999i64..999, -999i64..999), 1..20)) {
         let text = Vec::from_iter(terms.iter().map(|(left, right)| format!("{left} * {right}"))).join(" + ");
         let expected: i64 = terms.iter().map(|(left, right)| left * right).sum();

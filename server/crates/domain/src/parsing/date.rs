@@ -171,6 +171,13 @@ mod tests {
         #![proptest_config(crate::testing::create_proptest_config())]
 
         #[test]
+        fn any_parsed_date_reads_back_from_its_iso_form(text in "([0-9]{1,9}|Mär|sept|st|T|\\PC)([-/., :]{0,2}([0-9]{1,4}|jan|\\PC)){0,4}") {
+            for date in [DayFirst, MonthFirst, YearFirst].into_iter().filter_map(|order| parse_date(&text, order)) {
+                prop_assert_eq!(parse_date(&date.to_string(), DayFirst), Some(date));
+            }
+        }
+
+        #[test]
         fn a_formatted_date_reads_back(
             day_count in 0_u64..36_000,
             (pattern, order) in prop::sample::select(vec![

@@ -202,6 +202,18 @@ mod tests {
         #![proptest_config(crate::testing::create_proptest_config())]
 
         #[test]
+        fn any_text_with_no_digit_is_not_a_nonzero_number(text in "[-+−(),.' €$%eE\\PN]{0,12}") {
+            prop_assert!(parse_number(&text, Point).is_none_or(|number| number.value.is_zero()));
+        }
+
+        #[test]
+        fn any_parsed_number_reads_back_from_its_plain_form(text in "[-(€]?[0-9,. ’]{1,40}([eE]-?[0-9]{1,4})?[-)é]?") {
+            if let Some(number) = parse_number(&text, Point).or(parse_number(&text, Comma)) {
+                prop_assert_eq!(parse_number(&number.value.to_string(), Point).map(|plain| plain.value), Some(number.value));
+            }
+        }
+
+        #[test]
         fn a_formatted_number_reads_back(
             mantissa in -999_999_999_999_i64..999_999_999_999,
             scale in 0_u32..7,
