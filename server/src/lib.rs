@@ -2,4 +2,5 @@
 
 pub mod application;
 pub mod command_center;
+pub mod data_management;
 pub mod search;

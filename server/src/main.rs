@@ -12,6 +12,7 @@ use ledgerspan_platform::{
 };
 use ledgerspan_server::application::{MIGRATOR, build_openapi_document, start_scheduler, start_server};
 use sqlx::{PgPool, postgres::PgConnectOptions};
+use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
 
 /// The Ledgerspan server. Settings come from the environment.
@@ -31,7 +32,13 @@ enum Command {
 #[tokio::main]
 async fn main() -> std::process::ExitCode {
     let filter = EnvFilter::try_from_default_env().unwrap_or_else(|_| "warn,ledgerspan=info".into());
-    tracing_subscriber::fmt().json().with_env_filter(filter).with_writer(std::io::stderr).init();
+    tracing_subscriber::fmt()
+        .json()
+        .flatten_event(true)
+        .with_span_list(false)
+        .with_env_filter(filter)
+        .with_writer(std::io::stderr)
+        .init();
     match run_command(Command::parse()).await {
         Ok(()) => std::process::ExitCode::SUCCESS,
         Err(error) => {
@@ -72,7 +79,21 @@ async fn serve_api(config: Config) -> Result<()> {
     let state = Arc::new(AppState { config, pool, clock: Arc::new(SystemClock), mailer });
 
     let scheduler = start_scheduler(&state).await?;
+    let shutdown_signal = listen_for_shutdown_signal()?;
     tracing::info!(address = %listener.local_addr()?, "listening");
-    start_server(state, listener, available_parallelism()?.get())?.await?;
-    scheduler.stop().await
+    start_server(state, listener, available_parallelism()?.get(), shutdown_signal)?.await?;
+    scheduler.stop().await?;
+    tracing::info!("stopped");
+    Ok(())
+}
+
+fn listen_for_shutdown_signal() -> Result<impl Future<Output = ()>> {
+    let (mut terminate, mut interrupt) = (signal(SignalKind::terminate())?, signal(SignalKind::interrupt())?);
+    Ok(async move {
+        tokio::select! {
+            _ = terminate.recv() => {}
+            _ = interrupt.recv() => {}
+        }
+        tracing::info!("stopping");
+    })
 }

@@ -10,19 +10,21 @@ const ORGANIZATION_PATH: &str = "/orgs/{orgId}";
 type RegisterRoutes = fn(&mut ServiceConfig);
 
 const ROOT_ROUTES: &[RegisterRoutes] = &[
-    register_health_route,
+    register_health_routes,
     ledgerspan_platform::auth::routes::register_routes,
     ledgerspan_administration::profile::routes::register_user_routes,
     ledgerspan_administration::organizations::routes::register_user_routes,
     ledgerspan_platform::progress::routes::register_user_routes,
     ledgerspan_platform::notifications::routes::register_user_routes,
     ledgerspan_administration::invitations::routes::register_user_routes,
+    crate::data_management::routes::register_user_routes,
 ];
 
 const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     ledgerspan_platform::live::routes::register_routes,
     ledgerspan_platform::notifications::routes::register_routes,
     ledgerspan_administration::organizations::routes::register_routes,
+    crate::data_management::routes::register_routes,
     ledgerspan_books::accounts::routes::register_routes,
     ledgerspan_books::ledger::routes::register_routes,
     ledgerspan_books::journals::routes::register_routes,
@@ -91,8 +93,8 @@ pub fn register_described_routes(config: &mut ServiceConfig) {
     );
 }
 
-fn register_health_route(config: &mut ServiceConfig) {
-    config.service(check_health);
+fn register_health_routes(config: &mut ServiceConfig) {
+    config.service(check_health).service(check_liveness);
 }
 
 /// Check that the server can reach its database.
@@ -101,4 +103,11 @@ fn register_health_route(config: &mut ServiceConfig) {
 async fn check_health(state: Data<AppState>) -> ApiResult<HttpResponse> {
     sqlx::query!("SELECT").execute(&state.pool).await?;
     Ok(HttpResponse::Ok().finish())
+}
+
+/// Check that the process answers, whatever the state of its database.
+#[utoipa::path(tag = "health", security(()), responses((status = 200, description = "The process answers")))]
+#[get("/health/live")]
+async fn check_liveness() -> HttpResponse {
+    HttpResponse::Ok().finish()
 }

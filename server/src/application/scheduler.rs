@@ -1,20 +1,17 @@
-//! Background tasks. Every instance runs every task, so each must claim its rows or be safe to repeat.
+//! Starts the background tasks on their schedules, and waits for them at shutdown.
 
 use std::{sync::Arc, time::Duration};
 
 use anyhow::{Context, Result};
 use futures_util::future::BoxFuture;
-use ledgerspan_administration::invitations;
-use ledgerspan_books::recurring_journals;
-use ledgerspan_close::periods;
-use ledgerspan_platform::{auth, mail::outbox, notifications, progress, state::AppState, transaction};
-use ledgerspan_spending::spend;
-use ledgerspan_trade::invoicing;
+use ledgerspan_platform::state::AppState;
 use tokio::{
     sync::{Mutex, RwLock},
     time::timeout,
 };
 use tokio_cron_scheduler::{Job, JobScheduler};
+
+use super::tasks::{run_frequent_tasks, run_hourly_tasks};
 
 const EVERY_TWO_SECONDS: &str = "*/2 * * * * *";
 const EVERY_HOUR: &str = "0 0 * * * *";
@@ -58,24 +55,6 @@ pub async fn start_scheduler(state: &Arc<AppState>) -> Result<Scheduler> {
     Ok(Scheduler { jobs, run_gate })
 }
 
-pub async fn run_frequent_tasks(state: Arc<AppState>) -> Result<()> {
-    outbox::send_due_mail(&state).await
-}
-
-pub async fn run_hourly_tasks(state: Arc<AppState>) -> Result<()> {
-    let now = state.clock.now();
-    auth::delete_expired_credentials(&state.pool, now).await?;
-    notifications::delete_expired_notifications(&state.pool, now).await?;
-    transaction::delete_expired_keys(&state.pool, now).await?;
-    invitations::expire_invitations(&state).await?;
-    invoicing::recurring::create_due_drafts(&state).await?;
-    recurring_journals::create_due_drafts(&state).await?;
-    spend::process_overdue_requests(&state).await?;
-    progress::delete_abandoned_progress(&state.pool, now).await?;
-    periods::verify_due_entities(&state).await?;
-    Ok(())
-}
-
 /// A tick is skipped while the previous one is still running.
 fn build_job(
     schedule: &'static str,
@@ -91,7 +70,7 @@ fn build_job(
             if let Ok(_guard) = running.try_lock()
                 && let Err(error) = run_gate.run_unless_closed(run_tasks(state)).await
             {
-                tracing::error!(schedule, %error, "scheduled task failed");
+                tracing::error!(schedule, %error, "scheduled run failed");
             }
         })
     })?)

@@ -3,8 +3,7 @@ use std::{net::TcpListener, sync::Arc};
 use actix_web::{
     App, HttpServer,
     dev::Server,
-    http::header,
-    middleware::{Compress, DefaultHeaders, from_fn},
+    middleware::{Compress, from_fn},
     web::{self, Data, PathConfig, QueryConfig},
 };
 use anyhow::{Context, Result};
@@ -15,29 +14,53 @@ use rustls::{
     ServerConfig,
     pki_types::{CertificateDer, PrivateKeyDer, pem::PemObject},
 };
-use tracing_actix_web::TracingLogger;
 
-use super::{routes::register_routes, web_client::serve_web_client};
+use super::{
+    request_log::log_request,
+    routes::register_routes,
+    security_headers::build_default_headers,
+    web_client::{check_web_root, serve_web_client},
+};
+use crate::data_management::ExportLimiter;
 
-/// The returned future serves until it is stopped or the process gets a termination signal.
-pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: usize) -> Result<Server> {
+const SHUTDOWN_TIMEOUT_SECONDS: u64 = 30;
+
+/// The returned future serves until `shutdown_signal` completes, and then finishes the requests in progress.
+pub fn start_server(
+    state: Arc<AppState>,
+    listener: TcpListener,
+    worker_count: usize,
+    shutdown_signal: impl Future<Output = ()> + Send + 'static,
+) -> Result<Server> {
+    state.config.web_root.as_deref().map(check_web_root).transpose()?;
     let tls = state.config.tls.as_ref().map(load_tls_config).transpose()?;
     let state = Data::from(state);
     let change_feed = Data::new(ChangeFeed::default());
+    let export_limiter = Data::new(ExportLimiter::default());
+    let shutdown_signal = {
+        let change_feed = change_feed.clone();
+        async move {
+            shutdown_signal.await;
+            change_feed.close_sockets();
+        }
+    };
     let server = HttpServer::new(move || {
         App::new()
             .app_data(state.clone())
             .app_data(change_feed.clone())
+            .app_data(export_limiter.clone())
             .app_data(PathConfig::default().error_handler(|_, _| ApiError::not_found().into()))
             .app_data(QueryConfig::default().error_handler(|error, _| ApiError::invalid(error.to_string()).into()))
             .configure(register_routes)
             .default_service(web::to(serve_web_client))
             .wrap(from_fn(add_fingerprint_header))
             .wrap(Compress::default())
-            .wrap(build_default_headers())
-            .wrap(TracingLogger::default())
+            .wrap(build_default_headers(&state.config))
+            .wrap(from_fn(log_request))
     })
     .workers(worker_count)
+    .shutdown_signal(shutdown_signal)
+    .shutdown_timeout(SHUTDOWN_TIMEOUT_SECONDS)
     .tcp_nodelay(true);
 
     let server = match tls {
@@ -45,14 +68,6 @@ pub fn start_server(state: Arc<AppState>, listener: TcpListener, worker_count: u
         None => server.listen(listener)?,
     };
     Ok(server.run())
-}
-
-fn build_default_headers() -> DefaultHeaders {
-    DefaultHeaders::new()
-        .add((header::CACHE_CONTROL, "no-store"))
-        .add((header::X_CONTENT_TYPE_OPTIONS, "nosniff"))
-        .add((header::X_FRAME_OPTIONS, "DENY"))
-        .add((header::REFERRER_POLICY, "same-origin"))
 }
 
 fn load_tls_config(paths: &TlsPaths) -> Result<ServerConfig> {

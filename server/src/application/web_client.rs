@@ -16,8 +16,14 @@ use ledgerspan_platform::{
     state::AppState,
 };
 
-/// The bundler puts a hash of the content in the name of each file in this directory.
+/// The bundler puts a hash of the content in the name of each file in this directory. Any other file, such as the
+/// service worker, is revalidated on every use.
 const HASHED_ASSET_PREFIX: &str = "/assets/";
+
+pub fn check_web_root(web_root: &Path) -> anyhow::Result<()> {
+    anyhow::ensure!(web_root.join("index.html").is_file(), "WEB_ROOT={} has no index.html", web_root.display());
+    Ok(())
+}
 
 pub async fn serve_web_client(state: Data<AppState>, request: HttpRequest) -> ApiResult<HttpResponse> {
     let is_read = matches!(*request.method(), Method::GET | Method::HEAD);

@@ -72,10 +72,17 @@ async fn socket_rejects_an_outsider() {
 #[tokio::test]
 async fn socket_announces_a_change_made_through_another_instance() {
     let (app, organization) = TestApp::start_with_organization().await;
-    let second_instance = app.start_second_instance();
-    let mut admin = organization.admin.clone();
-    admin.base_url = admin.base_url.replace(&app.base_url, &second_instance.base_url);
-    let mut socket = open_socket(&admin).await.unwrap();
+    let second_instance = app.start_second_instance().await;
+    let mut socket = open_socket(&second_instance.adopt_client(&organization.admin)).await.unwrap();
     rename_entity(&organization.admin, &organization.entity_id).await;
     assert_eq!(receive_message(&mut socket).await, Message::text(CHANGED));
+}
+
+#[tokio::test]
+async fn socket_closes_when_its_instance_stops() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let instance = app.start_second_instance().await;
+    let mut socket = open_socket(&instance.adopt_client(&organization.admin)).await.unwrap();
+    instance.begin_shutdown();
+    assert!(receive_message(&mut socket).await.is_close());
 }

@@ -125,13 +125,26 @@ async fn line_cannot_use_an_account_of_another_entity() {
 }
 
 #[tokio::test]
-async fn purge_may_delete_posted_entries() {
+async fn scheduled_deletion_does_not_make_lines_deletable() {
+    let sql = "UPDATE organizations SET deletion_due_at = '2026-01-01'; DELETE FROM journal_lines";
+    assert_sql_fails(&start_with_entry().await, sql, "row is immutable").await;
+}
+
+#[tokio::test]
+async fn purge_cannot_start_before_a_deletion_is_due() {
+    let sql = "UPDATE organizations SET purge_started_at = '2026-01-01'";
+    assert_sql_fails(&start_with_entry().await, sql, "organizations_purge_is_due").await;
+}
+
+#[tokio::test]
+async fn purge_of_another_organization_does_not_make_rows_deletable() {
     let app = start_with_entry().await;
-    sqlx::raw_sql("SET LOCAL ledgerspan.purging = 'on'; DELETE FROM journal_entries").execute(&app.pool).await.unwrap();
-    assert_eq!(
-        sqlx::query_scalar::<_, i64>("SELECT count(*) FROM journal_lines").fetch_one(&app.pool).await.unwrap(),
-        0
-    );
+    let other_id = app.create_organization("other@example.com").await.id;
+    let start_purge =
+        format!("UPDATE organizations SET deletion_due_at = now(), purge_started_at = now() WHERE id = '{other_id}'");
+    for table in ["journal_lines", "journal_entries", "audit_events"] {
+        assert_sql_fails(&app, &format!("{start_purge}; DELETE FROM {table}"), "row is immutable").await;
+    }
 }
 
 #[tokio::test]

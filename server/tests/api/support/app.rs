@@ -10,6 +10,7 @@ use ledgerspan_platform::{
 use ledgerspan_server::application::{run_frequent_tasks, run_hourly_tasks, start_server};
 use serde_json::{Value, json};
 use sqlx::PgPool;
+use tokio::sync::Notify;
 
 use super::{
     TestClient,
@@ -33,7 +34,8 @@ impl TestApp {
         tracing_subscriber::fmt().with_env_filter("ledgerspan=error").with_test_writer().try_init().ok();
         let database = TestDatabase::create().await;
         let (clock, mailer) = (Arc::new(TestClock::new()), Arc::new(TestMailer::default()));
-        let config = Config { database: database.get_options(), ..load_test_config() };
+        let config =
+            Config { database: database.get_options(), ..Config::load(&Environment(&get_test_setting)).unwrap() };
         let pool = connect_pool(config.database.clone()).await.unwrap();
         let state = Arc::new(AppState { config, pool: pool.clone(), clock: clock.clone(), mailer: mailer.clone() });
 
@@ -41,9 +43,16 @@ impl TestApp {
         Self { base_url: server.base_url.clone(), clock, mailer, pool, state, _server: server, _database: database }
     }
 
-    /// Another server on the same database.
-    pub fn start_second_instance(&self) -> TestServer {
-        TestServer::start(&self.state)
+    /// Another server that shares only the database, the clock and the mailer.
+    pub async fn start_second_instance(&self) -> TestServer {
+        self.start_instance_with(|_| {}).await
+    }
+
+    pub async fn start_instance_with(&self, change_config: impl FnOnce(&mut Config)) -> TestServer {
+        let mut config = self.state.config.clone();
+        change_config(&mut config);
+        let pool = connect_pool(config.database.clone()).await.unwrap();
+        TestServer::start(&Arc::new(AppState { config, pool, clock: self.clock.clone(), mailer: self.mailer.clone() }))
     }
 
     /// A client that is not signed in.
@@ -76,18 +85,35 @@ impl TestApp {
 
 pub struct TestServer {
     pub base_url: String,
+    pub state: Arc<AppState>,
     handle: ServerHandle,
+    shutdown_signal: Arc<Notify>,
 }
 
 impl TestServer {
     fn start(state: &Arc<AppState>) -> Self {
         let listener = TcpListener::bind("127.0.0.1:0").unwrap();
-        let base_url = format!("http://{}", listener.local_addr().unwrap());
-        let server = start_server(Arc::clone(state), listener, 1).unwrap();
+        let scheme = if state.config.tls.is_some() { "https" } else { "http" };
+        let base_url = format!("{scheme}://{}", listener.local_addr().unwrap());
+        let shutdown_signal = Arc::new(Notify::new());
+        let server =
+            start_server(Arc::clone(state), listener, 1, Arc::clone(&shutdown_signal).notified_owned()).unwrap();
         let handle = server.handle();
         // On its own thread, so that it can still stop its worker after the test's runtime has ended.
         std::thread::spawn(move || actix_web::rt::System::new().block_on(server));
-        Self { base_url, handle }
+        Self { base_url, state: Arc::clone(state), handle, shutdown_signal }
+    }
+
+    /// The same user and path as `client`, on this server.
+    pub fn adopt_client(&self, client: &TestClient) -> TestClient {
+        let mut adopted = client.clone();
+        adopted.base_url = client.base_url.replace(&client.with_root().base_url, &self.base_url);
+        adopted
+    }
+
+    /// Does what SIGTERM does to the binary.
+    pub fn begin_shutdown(&self) {
+        self.shutdown_signal.notify_one();
     }
 }
 
@@ -98,14 +124,13 @@ impl Drop for TestServer {
     }
 }
 
-fn load_test_config() -> Config {
-    let environment = Environment(&|name| match name {
+pub fn get_test_setting(name: &str) -> Option<String> {
+    match name {
         "DATABASE_URL" => Some("postgres://localhost".to_owned()),
         "JWT_SECRET" => Some("s".repeat(32)),
         "ENCRYPTION_KEY" => Some(BASE64_STANDARD.encode([7; 32])),
         "SMTP_URL" => Some("smtp://127.0.0.1".to_owned()),
         "MAIL_FROM" => Some("ledgerspan@example.com".to_owned()),
         _ => None,
-    });
-    Config::load(&environment).unwrap()
+    }
 }

@@ -6,5 +6,5 @@ mod receiving;
 pub mod routes;
 mod sending;
 
-pub use receiving::{ReceivedInvitation, list_received_invitations};
+pub use receiving::{ReceivedInvitation, decline_all_invitations, list_received_invitations};
 pub use sending::{expire_invitations, list_pending_grants};

@@ -6,7 +6,7 @@ use ledgerspan_platform::{
     audit::{AuditAction, NewEvent},
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
-    transaction::WriteTransaction,
+    transaction::{WriteTransaction, write_as_outsider},
 };
 use serde::Serialize;
 use sqlx::PgConnection;
@@ -117,4 +117,30 @@ async fn find_open_invitation(
     let sender = Access::find(db, organization_id, invitation.invited_by.user_id, now).await?;
     invitation.refresh_status(sender.as_ref(), &roles, now);
     Ok(sender.filter(|_| invitation.status == InvitationStatus::Pending).map(|sender| (invitation, sender)))
+}
+
+/// Declines whatever is addressed to a user who deletes their account, including what could only be resent.
+pub async fn decline_all_invitations(user: &AuthenticatedUser) -> ApiResult<()> {
+    let invitations = sqlx::query!(
+        "SELECT i.id, i.organization_id FROM invitations i
+         JOIN users u ON u.email = i.email
+         JOIN organizations o ON o.id = i.organization_id
+         WHERE u.id = $1 AND i.status IN ('pending', 'expired') AND o.purge_started_at IS NULL",
+        user.id,
+    )
+    .fetch_all(&user.state.pool)
+    .await?;
+    for invitation in invitations {
+        write_as_outsider(user, invitation.organization_id, async |db| {
+            sqlx::query!(
+                "UPDATE invitations SET status = 'declined', version = version + 1 WHERE id = $1",
+                invitation.id
+            )
+            .execute(db)
+            .await?;
+            Ok(build_event(AuditAction::Decline, invitation.id))
+        })
+        .await?;
+    }
+    Ok(())
 }

@@ -23,6 +23,8 @@ pub struct Membership {
     /// Absent until the organization has an entity.
     pub group_currency: Option<Currency>,
     pub group_fiscal_start_month: i32,
+    /// Present while the organization's deletion is scheduled: the day, in the time zone of its first entity.
+    pub deletion_date: Option<NaiveDate>,
     pub role: RoleId,
     pub role_name: String,
     pub is_owner: bool,
@@ -58,6 +60,7 @@ impl From<&Access> for Membership {
             organization_name: access.organization_name.clone(),
             group_currency: access.group_currency,
             group_fiscal_start_month: access.group_fiscal_start_month,
+            deletion_date: access.deletion_due_at.map(|due_at| access.get_group_today(due_at)),
             role: access.role,
             role_name: access.role_name.clone(),
             is_owner: access.owner_id == access.user_id,

@@ -12,6 +12,7 @@ mod service;
 pub use authority::Authority;
 pub use grant::{Grant, GrantDetails};
 pub use membership::{Membership, find_membership};
+pub use removal::remove_deleted_user;
 pub use service::{
     Member, insert_member, is_entity_member, list_all_members, list_member_options, list_members, record_own_membership,
 };

@@ -16,13 +16,20 @@ use super::{
 pub async fn revoke_member(tx: &mut WriteTransaction, user_id: Uuid) -> ApiResult<()> {
     let (members, roles) = list_all_members(tx).await?;
     let member = get_manageable_member(&members, user_id, &tx.access(), &roles)?;
-    delete_member(tx, &members, member, AuditAction::Delete).await
+    delete_member(tx, &members, member, AuditAction::Delete, None).await
 }
 
 pub async fn leave_organization(tx: &mut WriteTransaction) -> ApiResult<()> {
     let (members, _) = list_all_members(tx).await?;
     let member = find_member(&members, tx.user_id()).ok_or_else(ApiError::not_found)?;
-    delete_member(tx, &members, member, AuditAction::Leave).await
+    delete_member(tx, &members, member, AuditAction::Leave, None).await
+}
+
+/// Ends the membership of a user who deletes their account, unless it has ended meanwhile.
+pub async fn remove_deleted_user(tx: &mut WriteTransaction, user_id: Uuid) -> ApiResult<()> {
+    let (members, _) = list_all_members(tx).await?;
+    let Some(member) = find_member(&members, user_id) else { return Ok(()) };
+    delete_member(tx, &members, member, AuditAction::Delete, Some("The member deleted their account.")).await
 }
 
 /// The new owner becomes an Admin with no end date. The former owner stays an Admin.
@@ -53,6 +60,7 @@ async fn delete_member(
     members: &[Member],
     member: &Member,
     action: AuditAction,
+    reason: Option<&str>,
 ) -> ApiResult<()> {
     if member.is_owner {
         return Err(build_last_admin_error());
@@ -61,6 +69,8 @@ async fn delete_member(
         save_member(tx, direct_report, &direct_report.access.grant, None, None).await?;
     }
     queries::delete_member(tx, member.user_id).await?;
-    tx.record_event(NewEvent::new(action, RecordType::Member, member.user_id, "").with_before(member));
+    tx.record_event(
+        NewEvent::new(action, RecordType::Member, member.user_id, "").with_before(member).with_reason(reason),
+    );
     Ok(())
 }

@@ -75,6 +75,8 @@ pub struct Access {
     /// Absent until the organization has an entity.
     pub group_currency: Option<Currency>,
     pub group_fiscal_start_month: i32,
+    /// Present while the organization's deletion is scheduled.
+    pub deletion_due_at: Option<DateTime<Utc>>,
     pub user_id: Uuid,
     pub role: RoleId,
     pub role_name: String,
@@ -163,6 +165,7 @@ impl Access {
             owner_id: organization.owner_id,
             group_currency: organization.group_currency,
             group_fiscal_start_month: organization.fiscal_start_month,
+            deletion_due_at: organization.deletion_due_at,
             user_id: member.user_id,
             role: member.role,
             role_name,

@@ -13,6 +13,7 @@ pub struct OrganizationRow {
     pub owner_id: Uuid,
     pub group_currency: Option<Currency>,
     pub fiscal_start_month: i32,
+    pub deletion_due_at: Option<DateTime<Utc>>,
     pub members: Json<Vec<MemberRow>>,
     pub entities: Json<Vec<Entity>>,
     /// Whether `record_activity` has run for the selected member in the current hour.
@@ -44,7 +45,7 @@ pub async fn find_organization(
     // A range of user IDs lets one plan use the primary key for one member and for all.
     sqlx::query_as!(
         OrganizationRow,
-        r#"SELECT id, name, owner_id, group_currency AS "group_currency: Currency", fiscal_start_month,
+        r#"SELECT id, name, owner_id, group_currency AS "group_currency: Currency", fiscal_start_month, deletion_due_at,
                   to_json(array(
                       SELECT member FROM (
                           SELECT m.user_id, m.role, m.approval_limit::text, m.has_all_entities, m.end_date, m.manager_id,

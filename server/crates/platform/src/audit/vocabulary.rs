@@ -77,6 +77,8 @@ define_actions! {
     Transfer = "transferred";
     Preview = "previewed";
     SignOff = "signed off";
+    ScheduleDeletion = "scheduled the deletion of";
+    CancelDeletion = "canceled the deletion of";
 
     Submit = "submitted";
     Withdraw = "withdrew";

@@ -134,7 +134,7 @@ pub async fn clear_code(pool: &PgPool, email: &str, code_hash: &str) -> Result<b
 pub async fn upsert_user(db: &mut PgConnection, email: &str, now: DateTime<Utc>) -> Result<Uuid> {
     sqlx::query_scalar!(
         "INSERT INTO users (id, email, created_at) VALUES ($1, $2, $3)
-         ON CONFLICT (email) DO UPDATE SET name = users.name RETURNING id",
+         ON CONFLICT (email) WHERE deleted_at IS NULL DO UPDATE SET name = users.name RETURNING id",
         Uuid::now_v7(),
         email,
         now,

@@ -26,6 +26,8 @@ pub enum FeedItem {
     Change(Change),
     /// The listener reconnected, and notifications sent in between are lost.
     Gap,
+    /// This instance is stopping.
+    Shutdown,
 }
 
 #[derive(Default)]
@@ -35,6 +37,13 @@ impl ChangeFeed {
     /// Receives every change committed after it returns. The first subscriber starts the listener.
     pub async fn subscribe(&self, pool: &PgPool) -> sqlx::Result<broadcast::Receiver<FeedItem>> {
         Ok(self.0.get_or_try_init(|| start_listener(pool)).await?.subscribe())
+    }
+
+    /// Open sockets would otherwise hold a graceful shutdown until its timeout. Their apps reconnect to another instance.
+    pub fn close_sockets(&self) {
+        if let Some(sender) = self.0.get() {
+            sender.send(FeedItem::Shutdown).ok();
+        }
     }
 }
 

@@ -34,7 +34,7 @@ struct Subscription {
     access_check_deadline: Instant,
 }
 
-/// The stream ends when the caller is no longer a signed-in member.
+/// The stream ends when the caller is no longer a signed-in member, or the server stops.
 pub fn stream_messages(
     caller: Caller,
     access: Arc<Access>,
@@ -53,6 +53,7 @@ impl Subscription {
                 return Some(LiveMessage::Heartbeat);
             };
             match received {
+                Ok(FeedItem::Shutdown) => return None,
                 Ok(FeedItem::Change(change)) if !self.is_visible(&change) => continue,
                 Ok(FeedItem::Change(Change { entity_id: Some(_), .. })) => {}
                 // An organization-wide change, or a missed one, may have changed this member's access.

@@ -1,10 +1,11 @@
 use std::time::Duration;
 
-use anyhow::{Context, Result};
+use anyhow::{Context, Result, anyhow};
 use futures_util::future::BoxFuture;
 use lettre::{
     AsyncSmtpTransport, AsyncTransport, Message, Tokio1Executor,
     message::{Attachment, Mailbox, MultiPart, SinglePart, header::ContentType},
+    transport::smtp,
 };
 
 use super::{Mail, Mailer};
@@ -30,9 +31,20 @@ impl Mailer for SmtpMailer {
     fn send<'a>(&'a self, mail: &'a Mail) -> BoxFuture<'a, Result<()>> {
         Box::pin(async move {
             let message = build_message(self.sender.clone(), mail)?;
-            tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message)).await.context("SMTP send timed out")??;
+            let result = tokio::time::timeout(SEND_TIMEOUT, self.transport.send(message))
+                .await
+                .context("SMTP send timed out")?;
+            result.map_err(redact_error)?;
             Ok(())
         })
+    }
+}
+
+/// The text of a mail server's refusal often quotes the recipient, who must stay out of the log.
+fn redact_error(error: smtp::Error) -> anyhow::Error {
+    match error.status() {
+        Some(status) => anyhow!("SMTP server refused the message: status={status}"),
+        None => error.into(),
     }
 }
 

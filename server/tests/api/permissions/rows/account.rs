@@ -6,6 +6,8 @@ use crate::permissions::row::{Actor::*, *};
 pub fn list_rows() -> Vec<Row> {
     vec![
         Row::tested_in("check_health", "health.rs"),
+        Row::tested_in("check_liveness", "health.rs"),
+        Row::tested_in("delete_user_account", "data_management/account_deletion.rs"),
         Row::tested_in("send_sign_in_code", "sign_in.rs"),
         Row::tested_in("verify_sign_in_code", "sign_in.rs"),
         Row::tested_in("refresh_tokens", "sign_in.rs"),

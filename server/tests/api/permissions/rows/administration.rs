@@ -15,6 +15,11 @@ pub fn list_rows() -> Vec<Row> {
         Row::new("create_entity", ADMIN_ONLY).with_body(json!({"country": "US"})),
         Row::new("update_entity", ADMIN_ONLY).with_path(json!({"id": "{entity}"})).with_body(json!({"name": "Renamed"})),
 
+        Row::new("get_data_summary", ADMIN_ONLY),
+        Row::new("export_organization", ADMIN_ONLY),
+        Row::new("delete_organization", ADMIN_ONLY).with_body(json!({"name": "Northgate Group"})),
+        Row::new("cancel_organization_deletion", ADMIN_ONLY).after("delete_organization"),
+
         Row::new("list_members", &[Accountant]).organization_wide(),
         Row::new("list_member_options", ALL_ROLES),
         Row::new("get_member", &[Accountant]).organization_wide().with_path(employee()),

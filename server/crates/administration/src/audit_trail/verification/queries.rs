@@ -31,7 +31,7 @@ pub struct StoredVerification {
 }
 
 pub async fn list_organization_ids(pool: &PgPool) -> Result<Vec<Uuid>> {
-    sqlx::query_scalar!("SELECT id FROM organizations ORDER BY id").fetch_all(pool).await
+    sqlx::query_scalar!("SELECT id FROM organizations WHERE purge_started_at IS NULL ORDER BY id").fetch_all(pool).await
 }
 
 /// Every chain that the organization has or should have, its own first.

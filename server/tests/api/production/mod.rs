@@ -1,0 +1,4 @@
+mod process;
+mod scheduler;
+mod tls;
+mod web_client;
