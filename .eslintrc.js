@@ -28,6 +28,22 @@ module.exports = {
       },
     },
     {
+      files: ['App.tsx', 'src/**'],
+      rules: {
+        'no-restricted-syntax': [
+          'error',
+          {
+            selector: "MemberExpression[object.name='Intl'][property.name!=/^(Collator|DateTimeFormat)$/]",
+            message: 'Hermes lacks most of Intl. Use the formatters in src/utils.',
+          },
+          {
+            selector: 'MemberExpression[property.name=/^(toLocale(Date|Time)?String|localeCompare|formatToParts)$/]',
+            message: 'This is slow or differs on Hermes. Use the formatters in src/utils, or compareText.',
+          },
+        ],
+      },
+    },
+    {
       // Playwright's `test` and `expect` are not Jest's.
       files: ['e2e/**'],
       rules: { 'jest/valid-expect': 'off', 'react-hooks/rules-of-hooks': 'off' },

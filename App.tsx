@@ -8,6 +8,7 @@ import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
 import { startAccessTracking } from './src/store/accessTracking';
+import { restoreAppLock, startAppLock } from './src/store/appLock';
 import { restoreSession } from './src/store/sessionActions';
 
 export interface AppProps {
@@ -22,8 +23,11 @@ export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(startAccessTracking, []);
+  useEffect(startAppLock, []);
   useEffect(() => {
-    void restoreSession(apiBaseUrl, services.tokenStore).finally(() => setIsRestored(true));
+    void restoreSession(apiBaseUrl, services.tokenStore)
+      .then(restoreAppLock)
+      .finally(() => setIsRestored(true));
     return startConnectionMonitor();
   }, [apiBaseUrl, services.tokenStore]);
 

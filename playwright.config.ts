@@ -17,6 +17,8 @@ export default defineConfig({
     launchOptions: getLaunchOptions(),
     locale: 'en-US',
     contextOptions: { reducedMotion: 'reduce' },
+    // A worker downloads every screen. flows/offline.spec.ts allows it where it is the subject.
+    serviceWorkers: 'block',
     actionTimeout: 20_000,
     screenshot: 'only-on-failure',
   },

@@ -1,3 +1,6 @@
+import { registerServiceWorker } from './registerServiceWorker';
 import { renderApp } from './renderApp';
+import { browserServices } from './services/browserServices';
 
-renderApp();
+renderApp(browserServices);
+registerServiceWorker();

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { createRoot } from 'react-dom/client';
 import { App } from '../App';
+import type { Services } from '../src/services/types';
 import { SESSION_STORAGE_KEY, useSessionStore, type SessionState } from '../src/store/sessionStore';
 import './page.css';
-import { browserServices } from './services/browserServices';
 
 /** Tabs share the refresh cookie, so when one signs out or changes user, the others must follow. */
 function reloadOnUserChange({ key, newValue }: StorageEvent): void {
@@ -16,11 +16,11 @@ function reloadOnUserChange({ key, newValue }: StorageEvent): void {
   }
 }
 
-export function renderApp(signInFooter?: ReactNode): void {
+export function renderApp(services: Services, signInFooter?: ReactNode): void {
   const container = document.getElementById('root');
   if (!container) {
     throw new Error('The page has no element with the ID "root".');
   }
   window.addEventListener('storage', reloadOnUserChange);
-  createRoot(container).render(<App services={browserServices} apiBaseUrl="" signInFooter={signInFooter} />);
+  createRoot(container).render(<App services={services} apiBaseUrl="" signInFooter={signInFooter} />);
 }

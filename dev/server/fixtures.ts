@@ -46,6 +46,8 @@ export function createProfile(overrides: Partial<Profile> = {}): Profile {
     id: '00000000-0000-4000-8000-000000000021',
     email: 'maya@northgate.example',
     name: 'Maya Okafor',
+    dateFormat: 'day_month_name',
+    numberFormat: 'comma_point',
     memberships: [createMembership()],
     invitations: [],
     ...overrides,

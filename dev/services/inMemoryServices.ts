@@ -1,4 +1,5 @@
 import type { ExportedFile, PickedFile, Services, TokenStore } from '../../src/services/types';
+import { createFakeDeviceUnlock, type FakeDeviceUnlock } from './fakeDeviceUnlock';
 import { createFakeReceiptCamera, type FakeReceiptCamera } from './fakeReceiptCamera';
 import { createFakeReceiptReader, type FakeReceiptReader } from './fakeReceiptReader';
 import { createInMemoryFileStore, type InMemoryFileStore } from './inMemoryFileStore';
@@ -8,6 +9,7 @@ export interface InMemoryServices extends Services {
   /** The results of the next file or image picks, in order. With none left, the user cancels. */
   filesToPick: PickedFile[];
   exportedFiles: ExportedFile[];
+  deviceUnlock: FakeDeviceUnlock;
   fileStore: InMemoryFileStore;
   receiptCamera: FakeReceiptCamera;
   receiptReader: FakeReceiptReader;
@@ -42,6 +44,7 @@ export function createInMemoryServices(): InMemoryServices {
     filesToPick,
     exportedFiles,
     tokenStore: createInMemoryTokenStore(),
+    deviceUnlock: createFakeDeviceUnlock(),
     filePicker: { pickFile: takeNextFile },
     imagePicker: { pickImage: takeNextFile },
     fileStore: createInMemoryFileStore(),

@@ -1,5 +1,6 @@
 import axios, { type AxiosError, type AxiosRequestConfig, type AxiosResponse } from 'axios';
 import { Platform } from 'react-native';
+import { localizeText } from '../utils/localizeText';
 import { ApiError } from './ApiError';
 import { getConnectionStatus, setHasNetwork, setServerReachable } from './connectionStatus';
 import type { ErrorBody } from './generated/api.schemas';
@@ -59,11 +60,12 @@ async function convertToApiError({ code, response }: AxiosError): Promise<ApiErr
       : new ApiError({ status, code: 'unexpected_response', message: 'The server refused the request.' });
   }
   recordServerAnswer();
+  const fieldErrors = Object.entries(body.fieldErrors ?? {}).map(([path, message]) => [path, localizeText(message)]);
   return new ApiError({
     status,
     code: body.code,
-    message: body.message,
-    fieldErrors: body.fieldErrors,
+    message: localizeText(body.message),
+    fieldErrors: Object.fromEntries(fieldErrors),
     details: body.details,
     retryAfterSeconds: Number(response.headers['retry-after']) || undefined,
     body,

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useProfileQuery } from '../hooks/useProfileQuery';
 import { ProfileLoadingScreen } from '../screens/auth/ProfileLoadingScreen';
 import { SignInScreen } from '../screens/auth/SignInScreen';
+import { AppLockGate } from '../screens/lock/AppLockGate';
 import { QueryProvider } from '../store/QueryProvider';
 import { MembershipContext, ProfileContext } from '../store/SessionContext';
 import { selectMembership, useSessionStore } from '../store/sessionStore';
@@ -33,7 +34,7 @@ function SignedInRoot({ opensUrl }: { opensUrl: boolean }) {
   return (
     <ProfileContext.Provider value={profile}>
       <MembershipContext.Provider value={membership}>
-        {isSetUp ? <WorkspaceNavigator opensUrl={opensUrl} /> : <Onboarding />}
+        <AppLockGate>{isSetUp ? <WorkspaceNavigator opensUrl={opensUrl} /> : <Onboarding />}</AppLockGate>
       </MembershipContext.Provider>
     </ProfileContext.Provider>
   );

@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import type { RouteProp } from '@react-navigation/native';
 import { useContext } from 'react';
 import { EmptyState, ListSkeleton, Screen } from '../components';
+import { useDisplayFormats } from '../utils/displayFormats';
 import { ErrorBoundary } from './ErrorBoundary';
 import { LoadFailure } from './LoadFailure';
 import { useOrganizationSwitch } from './organizationLink';
@@ -16,6 +17,7 @@ interface RouteScreenProps {
 }
 
 function LoadedScreen(props: RouteScreenProps) {
+  useDisplayFormats();
   const { title, load } = ROUTES[props.route.name as RouteName];
   // `AreaRoutes` has checked each screen's props against its route.
   const { Component, hasFailed, retry } = useLoadedScreen(load as ScreenLoader<RouteScreenProps>);

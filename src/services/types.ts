@@ -12,6 +12,18 @@ export interface TokenStore {
   runExclusive<Result>(task: () => Promise<Result>): Promise<Result>;
 }
 
+/**
+ * - `cancelled`: the user closed the prompt.
+ * - `failed`: too many wrong attempts, or the system interrupted the prompt.
+ * - `unavailable`: the device has no screen lock that the app can use.
+ */
+export type UnlockResult = 'unlocked' | 'cancelled' | 'failed' | 'unavailable';
+
+export interface DeviceUnlock {
+  /** Shows the system's face, fingerprint or passcode prompt. It never rejects. */
+  authenticate(): Promise<UnlockResult>;
+}
+
 export interface PickedFile {
   name: string;
   mimeType: string;
@@ -83,6 +95,8 @@ export interface CaptureViewProps {
 export interface ReceiptCamera {
   /** Asks for the permission when mounted, and covers the screen with a viewfinder. */
   CaptureView: ComponentType<CaptureViewProps>;
+  /** Opens the settings that can unblock the camera. A browser's cannot be opened by a page. */
+  openSettings?: () => void;
 }
 
 export interface SocketListeners {
@@ -100,6 +114,8 @@ export interface SocketConnector {
 /** What an entry point hands to the app. */
 export interface Services {
   tokenStore: TokenStore;
+  /** Null in a browser, which has no app lock. */
+  deviceUnlock: DeviceUnlock | null;
   socketConnector: SocketConnector;
   filePicker: FilePicker;
   imagePicker: ImagePicker;

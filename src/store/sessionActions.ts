@@ -122,3 +122,10 @@ export function selectOrganization(orgId: string): void {
 export function selectEntity(orgId: string, selection: string): void {
   setState({ entitySelections: { ...getState().entitySelections, [orgId]: selection } });
 }
+
+export function recordReportDate(screenKey: string, date: string): void {
+  const { reportDates } = getState();
+  if (reportDates[screenKey] !== date) {
+    setState({ reportDates: { ...reportDates, [screenKey]: date } });
+  }
+}

@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { create } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
 import type { Profile } from '../api/generated/api.schemas';
+import { setDisplayFormats } from '../utils/displayFormats';
 
 export const SESSION_STORAGE_KEY = 'ledgerspan.session';
 
@@ -19,6 +20,8 @@ export interface SessionState {
   orgId: string | null;
   /** An entity ID or `CONSOLIDATED`, by organization ID. */
   entitySelections: Record<string, string>;
+  /** The day on which each report screen last loaded. See `useReportDate`. */
+  reportDates: Record<string, string | undefined>;
   /** The access preview that `/me` is asked for. The server ignores one that has ended. */
   previewId: string | null;
   /** Increases whenever cached data must no longer be shown. */
@@ -32,6 +35,7 @@ export const SIGNED_OUT_STATE: SessionState = {
   profile: null,
   orgId: null,
   entitySelections: {},
+  reportDates: {},
   previewId: null,
   cacheVersion: 0,
 };
@@ -43,6 +47,8 @@ export const useSessionStore = create<SessionState>()(
     skipHydration: true,
   }),
 );
+
+useSessionStore.subscribe(({ profile }) => setDisplayFormats(profile));
 
 /** The selected organization's membership, or the first one when none or a lost one is selected. */
 export function selectMembership({ profile, orgId }: SessionState) {

@@ -8,6 +8,7 @@ import {
   isValid,
   parseISO,
 } from 'date-fns';
+import { getDateStyle } from './displayFormats';
 
 /** An ISO date, month or timestamp, a Date, or epoch milliseconds. A date without a time is a local calendar day. */
 export type DateInput = string | number | Date;
@@ -33,14 +34,14 @@ export function isIsoDate(text: string): boolean {
   return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
 }
 
-/** "10 Dec 2026" */
+/** "10 Dec 2026". Like every function below that shows a day, it follows the user's date format. */
 export function formatDate(input: DateInput): string {
-  return format(toDate(input), 'd MMM yyyy');
+  return format(toDate(input), getDateStyle().pattern);
 }
 
 /** "10 Dec" in the current year, otherwise "10 Dec 2025". */
 export function formatShortDate(input: DateInput, now = new Date()): string {
-  return isSameYear(toDate(input), now) ? format(toDate(input), 'd MMM') : formatDate(input);
+  return isSameYear(toDate(input), now) ? format(toDate(input), getDateStyle().shortPattern) : formatDate(input);
 }
 
 /** "December 2026" */
@@ -74,10 +75,16 @@ export function formatDateRange({ from, to }: DateRange): string {
   if (isSameDay(start, end)) {
     return formatDate(end);
   }
-  if (isSameMonth(start, end)) {
-    return `${format(start, 'd')} – ${formatDate(end)}`;
+  const { hasMonthName, order, shortPattern } = getDateStyle();
+  if (!hasMonthName || !isSameYear(start, end)) {
+    return `${formatDate(start)} – ${formatDate(end)}`;
   }
-  return `${isSameYear(start, end) ? format(start, 'd MMM') : formatDate(start)} – ${formatDate(end)}`;
+  if (!isSameMonth(start, end)) {
+    return `${format(start, shortPattern)} – ${formatDate(end)}`;
+  }
+  return order === 'monthFirst'
+    ? `${format(start, shortPattern)} – ${format(end, 'd, yyyy')}`
+    : `${format(start, 'd')} – ${formatDate(end)}`;
 }
 
 /** "Today", "Yesterday", "Tomorrow", "4 days ago" or "In 4 days" within a week, otherwise the date. */

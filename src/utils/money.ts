@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { getSeparators } from './displayFormats';
 
 /** A decimal string from the API, or a Big. Amounts are never JavaScript numbers. */
 export type Decimal = string | Big;
@@ -56,8 +57,9 @@ function formatFixed(value: Decimal, decimals: number, showsPlus = false, prefix
   const rounded = Big(value).round(decimals, Big.roundHalfUp);
   const [integerPart = '', fractionPart] = rounded.abs().toFixed(decimals).split('.');
   const sign = rounded.lt(0) ? MINUS_SIGN : showsPlus && rounded.gt(0) ? '+' : '';
-  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${sign}${prefix}${groupedPart}${fractionPart ? `.${fractionPart}` : ''}`;
+  const { group, decimal } = getSeparators();
+  const groupedPart = integerPart.replace(/\B(?=(\d{3})+$)/g, group);
+  return `${sign}${prefix}${groupedPart}${fractionPart ? `${decimal}${fractionPart}` : ''}`;
 }
 
 export function countDecimals(value: Decimal): number {

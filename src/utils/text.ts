@@ -32,3 +32,6 @@ export function matchesSearch(text: string, search: string): boolean {
     .split(/\s+/)
     .every(word => lowerCaseText.includes(word));
 }
+
+/** Orders names for display. On Hermes, `localeCompare` sets up a collator on every call, which makes sorting slow. */
+export const compareText = new Intl.Collator().compare;

@@ -9,6 +9,7 @@ import { tesseractReceiptReader } from './tesseractReceiptReader';
 
 export const browserServices: Services = {
   tokenStore: cookieTokenStore,
+  deviceUnlock: null,
   socketConnector: createSocketConnector(window.location.origin),
   filePicker: inputFilePicker,
   imagePicker: inputImagePicker,

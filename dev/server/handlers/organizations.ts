@@ -6,6 +6,7 @@ import type {
   NewEntity,
   NewOrganization,
   Organization,
+  OrganizationChanges,
   Profile,
   ProfileChanges,
 } from '../../../src/api/generated/api.schemas';
@@ -20,11 +21,21 @@ export function registerOrganizationHandlers(server: InMemoryServer, profile: Pr
   server.on('GET /me', (): Profile => profile);
   server.on<ProfileChanges>('PATCH /me', ({ body }): Profile => Object.assign(profile, body));
 
+  function getOrganization(id: string): Organization {
+    const name = findMembership(id).organizationName;
+    return { id, name, ownerId: profile.id, fiscalStartMonth: 1, createdAt: new Date().toISOString(), version: 1 };
+  }
+
   server.on<NewOrganization>('POST /orgs', ({ body }): Organization => {
     const id = createUuid();
     profile.memberships.push(createMembership({ orgId: id, organizationName: body.name, entities: [] }));
-    const createdAt = new Date().toISOString();
-    return { id, name: body.name, ownerId: profile.id, fiscalStartMonth: 1, createdAt, version: 1 };
+    return getOrganization(id);
+  });
+
+  server.on('GET /orgs/:orgId', ({ params }) => getOrganization(params.orgId));
+  server.on<OrganizationChanges>('PATCH /orgs/:orgId', ({ params, body }): Organization => {
+    findMembership(params.orgId).organizationName = body.name;
+    return getOrganization(params.orgId);
   });
 
   server.on(

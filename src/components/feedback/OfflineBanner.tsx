@@ -8,7 +8,8 @@ export function OfflineBanner({ dataUpdatedAt }: { dataUpdatedAt?: number }) {
   if (status === 'online') {
     return null;
   }
-  const cause = status === 'offline' ? "You're offline." : "You're offline: the server can't be reached.";
+  const cause = status === 'offline' ? "You're offline." : "You're connected, but the server can't be reached.";
   const detail = dataUpdatedAt ? ` Showing data from ${formatRecentTime(dataUpdatedAt)}.` : '';
-  return <Banner tone="warning" icon="cloud-off-outline" message={`${cause}${detail}`} />;
+  const icon = status === 'offline' ? 'cloud-off-outline' : 'alert-outline';
+  return <Banner tone="warning" icon={icon} message={`${cause}${detail}`} />;
 }

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import { useContext } from 'react';
 import { Platform } from 'react-native';
+import { localizeSeparators } from '../../utils/displayFormats';
 import { countDecimals, formatNumber, getCurrencyDecimals, isDecimal } from '../../utils/money';
-import { parseAmount } from '../../utils/parseAmount';
+import { parseAmountInput } from '../../utils/parseAmount';
 import { tw } from '../tw';
 import { GridCellContext } from './GridCellContext';
 import { ParsedTextField, type ValueFieldProps } from './ParsedTextField';
@@ -32,7 +33,7 @@ export function AmountField({ currency, maxDecimals, allowsNegative, ...props }:
     // Grouping is left out where "1,234" would be ambiguous when edited.
     return maxDecimals === undefined
       ? formatNumber(value, { decimals })
-      : Big(value).toFixed(currency ? decimals : undefined);
+      : localizeSeparators(Big(value).toFixed(currency ? decimals : undefined));
   };
   return (
     <ParsedTextField
@@ -41,7 +42,7 @@ export function AmountField({ currency, maxDecimals, allowsNegative, ...props }:
       leading={isCell ? undefined : currency}
       inputStyle={tw`text-right`}
       {...props}
-      parseText={text => parseAmount(text, maxDecimals ?? currencyDecimals)}
+      parseText={text => parseAmountInput(text, maxDecimals ?? currencyDecimals)}
       formatValue={formatValue}
     />
   );

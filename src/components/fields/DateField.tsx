@@ -1,13 +1,16 @@
 import { Platform } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { formatDate, isIsoDate } from '../../utils/dates';
+import { getDateStyle } from '../../utils/displayFormats';
 import { parseDate } from '../../utils/parseDate';
 import { IconButton } from '../primitives/IconButton';
 import { DateSheet } from '../sheets/DateSheet';
 import { FieldTrigger } from './FieldTrigger';
 import { ParsedTextField, type ValueFieldProps } from './ParsedTextField';
 
-export const INVALID_DATE_MESSAGE = 'Enter a date like 10 Dec 2026.';
+export function getInvalidDateMessage(): string {
+  return `Enter a date like ${formatDate('2026-12-31')}.`;
+}
 
 function formatDateValue(value: string): string {
   return isIsoDate(value) ? formatDate(value) : value;
@@ -16,7 +19,12 @@ function formatDateValue(value: string): string {
 /** A typed date without a calendar. */
 export function DateInput(props: ValueFieldProps) {
   return (
-    <ParsedTextField placeholder="Day month year" {...props} parseText={parseDate} formatValue={formatDateValue} />
+    <ParsedTextField
+      placeholder={getDateStyle().placeholder}
+      {...props}
+      parseText={parseDate}
+      formatValue={formatDateValue}
+    />
   );
 }
 

@@ -1,5 +1,6 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
+import { useDisplayFormats } from '../../utils/displayFormats';
 import { GridCellContext, type Focusable, type GridCell } from '../fields/GridCellContext';
 import { isRightAligned, type ColumnLayout } from '../lists/columns';
 import { IconButton } from '../primitives/IconButton';
@@ -85,6 +86,7 @@ interface RowProps {
 }
 
 const Row = memo(function LineGridRow({ columns, rowIndex, navigation, canRemove, onRemove }: RowProps) {
+  useDisplayFormats();
   const removeLine = useCallback(() => onRemove(rowIndex), [onRemove, rowIndex]);
   return (
     <View style={tw`flex-row items-start gap-1.5 px-2 pt-1.5`}>

@@ -1,8 +1,9 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { isIsoDate } from '../../utils/dates';
+import { localizeSeparators } from '../../utils/displayFormats';
 import { countDecimals, isDecimal } from '../../utils/money';
-import { INVALID_DATE_MESSAGE } from '../fields/DateField';
+import { getInvalidDateMessage } from '../fields/DateField';
 import type { Option } from '../sheets/OptionRow';
 
 interface AmountRules {
@@ -21,7 +22,7 @@ export function findAmountError(value: string, rules: AmountRules = {}): string 
     return isOptional ? undefined : 'Enter an amount.';
   }
   if (!isDecimal(value)) {
-    return 'Enter a number like 1234.50.';
+    return `Enter a number like ${localizeSeparators('1234.50')}.`;
   }
   if (sign === 'positive' && Big(value).lte(0)) {
     return 'Enter more than zero.';
@@ -45,7 +46,7 @@ export function createAmountSchema(rules?: AmountRules) {
 }
 
 export function createDateSchema({ isOptional = false } = {}) {
-  return z.string().refine(value => isIsoDate(value) || (isOptional && value === ''), INVALID_DATE_MESSAGE);
+  return z.string().refine(value => isIsoDate(value) || (isOptional && value === ''), { error: getInvalidDateMessage });
 }
 
 /** A picker that may stay empty. Its value is the chosen option, or null. */

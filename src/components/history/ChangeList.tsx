@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import type { AuditChange, AuditEvent } from '../../api/generated/api.schemas';
+import { localizeText } from '../../utils/localizeText';
 import { formatCount } from '../../utils/text';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -27,7 +28,8 @@ function ChangedValue({ before, after }: AuditChange) {
 }
 
 function ChangeRow({ change, isChanged }: { change: AuditChange; isChanged: boolean }) {
-  const { label, before, after } = change;
+  const { label } = change;
+  const [before, after] = [change.before, change.after].map(value => value && localizeText(value));
   // A screen reader announces neither the strike-through nor the arrow.
   const spokenChange = `${label}: from ${before ?? 'nothing'} to ${after ?? 'nothing'}`;
   return (
@@ -39,7 +41,7 @@ function ChangeRow({ change, isChanged }: { change: AuditChange; isChanged: bool
         {label}
       </Text>
       {isChanged ? (
-        <ChangedValue {...change} />
+        <ChangedValue label={label} before={before} after={after} />
       ) : (
         <Text variant="secondary" color="text" align="right" style={tw`shrink`}>
           {after ?? before}

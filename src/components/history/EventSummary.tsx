@@ -2,6 +2,7 @@ import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { AuditEvent } from '../../api/generated/api.schemas';
 import { tones } from '../../constants/theme';
+import { localizeText } from '../../utils/localizeText';
 import { joinFacts, type Fact } from '../../utils/text';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -29,7 +30,7 @@ export function EventSummary({ event, facts, children }: PropsWithChildren<Event
             <Text weight="medium">{event.actorName}</Text> {event.predicate}
             {event.recordName ? (
               <Text weight="medium" color="primary">
-                {` ${event.recordName}`}
+                {` ${localizeText(event.recordName)}`}
               </Text>
             ) : null}
           </Text>
@@ -43,5 +44,5 @@ export function EventSummary({ event, facts, children }: PropsWithChildren<Event
 
 /** The member's reason in quotes, or the server's own words for a refusal or a failed verification. */
 export function formatReason({ action, reason }: AuditEvent): Fact {
-  return reason && (action === 'refuse' || action === 'verify' ? reason : `“${reason}”`);
+  return reason && (action === 'refuse' || action === 'verify' ? localizeText(reason) : `“${reason}”`);
 }

@@ -1,6 +1,7 @@
 import Big from 'big.js';
 import type { ReactNode } from 'react';
 import type { ViewStyle } from 'react-native';
+import { compareText } from '../../utils/text';
 
 export interface ColumnLayout {
   key: string;
@@ -57,7 +58,7 @@ export function getCellStyle(column: ColumnLayout & { slot?: string }): ViewStyl
 }
 
 function compareValues(first: string | number | Big, second: string | number | Big): number {
-  return typeof first === 'string' && typeof second === 'string' ? first.localeCompare(second) : Big(first).cmp(second);
+  return typeof first === 'string' && typeof second === 'string' ? compareText(first, second) : Big(first).cmp(second);
 }
 
 export function sortItems<TItem>(items: readonly TItem[], columns: readonly Column<TItem>[], sort: Sort | undefined) {

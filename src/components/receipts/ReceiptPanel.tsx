@@ -113,15 +113,17 @@ export function ReceiptPanel({
   children,
   ...scanOptions
 }: PropsWithChildren<ReceiptPanelProps>) {
-  const { CaptureView } = useServices().receiptCamera;
+  const { CaptureView, openSettings } = useServices().receiptCamera;
   const { control } = useFormContext<ReceiptValues>();
   const [receipt, reading] = useWatch({ control, name: ['receipt', 'ocrData'] });
   const scan = useReceiptScan(scanOptions);
+  const settingsAction =
+    scan.isCameraBlocked && openSettings ? { label: 'Open settings', onPress: openSettings } : undefined;
   const gap = useIsWide() ? 'gap-4' : 'gap-3';
   return (
     <>
       {!receipt && scan.cameraNotice && (
-        <Banner isInset tone="warning" icon="camera-outline" message={scan.cameraNotice} />
+        <Banner isInset tone="warning" icon="camera-outline" message={scan.cameraNotice} action={settingsAction} />
       )}
       {receipt && <ReadingBanner noun={noun} reading={reading} isReading={scan.isReading} />}
       {!receipt && showsPrompt && <ReceiptPrompt noun={noun} scan={scan} />}

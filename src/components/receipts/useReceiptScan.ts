@@ -96,6 +96,7 @@ export function useReceiptScan(options: ReceiptScanOptions) {
     ...reading,
     isCameraOpen: camera !== 'closed',
     cameraNotice: fallback && CAMERA_NOTICES[fallback.status],
+    isCameraBlocked: fallback?.status === 'blocked',
     openCamera: () => setCamera('open'),
     pickImage,
     finishCapture,

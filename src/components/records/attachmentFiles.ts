@@ -6,6 +6,7 @@ import type { Attachment, AttachmentRecordType } from '../../api/generated/api.s
 import { NOT_PERSISTED } from '../../api/queryClient';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { PickedFile } from '../../services/types';
+import { formatNumber } from '../../utils/money';
 import { showToast } from '../feedback/toast';
 
 const BYTES_PER_KILOBYTE = 1024;
@@ -28,7 +29,7 @@ export function isDisplayableImage(contentType: string): boolean {
 export function formatFileSize(byteCount: number): string {
   return byteCount < BYTES_PER_MEGABYTE
     ? `${Math.ceil(byteCount / BYTES_PER_KILOBYTE)} KB`
-    : `${(byteCount / BYTES_PER_MEGABYTE).toFixed(1)} MB`;
+    : `${formatNumber(byteCount / BYTES_PER_MEGABYTE, { decimals: 1 })} MB`;
 }
 
 export function getAttachmentUrl(orgId: string, attachmentId: string): string {

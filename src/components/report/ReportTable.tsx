@@ -4,6 +4,7 @@ import type { Report, ReportRow } from '../../api/generated/api.schemas';
 import { sizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
+import { localizeText } from '../../utils/localizeText';
 import { useRefreshControl } from '../layout/ScrollBody';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -60,7 +61,7 @@ function HeaderRow({ labelHeading, layout, onToggleAll, hasCollapsedSections }: 
           style={[tw`justify-center py-1`, { width, paddingHorizontal: CELL_PADDING }]}
         >
           <Text variant="secondary" weight="medium" color="text" align={isNumeric ? 'right' : 'left'}>
-            {column.label}
+            {localizeText(column.label)}
           </Text>
         </View>
       ))}
@@ -70,7 +71,7 @@ function HeaderRow({ labelHeading, layout, onToggleAll, hasCollapsedSections }: 
 
 function Footnotes({ report, maxWidth }: { report: Report; maxWidth: number }) {
   const hasAmounts = report.columns.some(column => column.type === 'amount');
-  const notes = report.notes.filter(note => note.kind === 'information').map(note => note.text);
+  const notes = report.notes.filter(note => note.kind === 'information').map(note => localizeText(note.text));
   const texts = hasAmounts ? [`Amounts are in ${report.currency}.`, ...notes] : notes;
   return (
     <View role="row" style={tw`flex-row`}>

@@ -3,6 +3,8 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import type { ReportColumn, ReportRow } from '../../api/generated/api.schemas';
 import { sizes, type ColorName } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useDisplayFormats } from '../../utils/displayFormats';
+import { localizeText } from '../../utils/localizeText';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -76,7 +78,7 @@ function RowLabel({ row, layout, isCollapsed, onToggle, onOpen }: ReportTableRow
         style={[tw`gap-1 pr-1`, { paddingLeft: sizes.gutter + indent }]}
       >
         <Text weight={isSection && row.level > 0 ? 'medium' : weight} color={color} style={tw`shrink`}>
-          {row.label}
+          {localizeText(row.label)}
         </Text>
         {isSection && <Icon name={isCollapsed ? 'chevron-down' : 'chevron-up'} size={18} color="primary" />}
       </CellBody>
@@ -85,6 +87,7 @@ function RowLabel({ row, layout, isCollapsed, onToggle, onOpen }: ReportTableRow
 }
 
 function Row(props: ReportTableRowProps) {
+  useDisplayFormats();
   const { row, currency, layout, onToggle, onOpen } = props;
   const { background, weight } = ROW_STYLES[row.kind];
   return (

@@ -1,5 +1,6 @@
 import type { ReportNote } from '../../api/generated/api.schemas';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { localizeText } from '../../utils/localizeText';
 import { Banner } from '../feedback/Banner';
 import { ActionRow } from '../layout/ActionBar';
 import { Text } from '../primitives/Text';
@@ -38,7 +39,7 @@ export function ReportWarnings({ notes, isInset }: { notes: readonly ReportNote[
       )}
       <Sheet title="Exchange rates" footer={footer} {...sheet.props}>
         {rateNotes.map(note => (
-          <Text key={note.text}>{note.text}</Text>
+          <Text key={note.text}>{localizeText(note.text)}</Text>
         ))}
       </Sheet>
     </>

@@ -1,5 +1,6 @@
 import type { Report, ReportColumn, ReportRow } from '../../api/generated/api.schemas';
 import { formatDate } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 import { formatAmount, formatNumber, formatPercent } from '../../utils/money';
 
 export const CELL_PADDING = 8;
@@ -45,7 +46,7 @@ export function formatCell(value: string | undefined, column: ReportColumn, curr
     case 'date':
       return formatDate(value);
     case 'text':
-      return value;
+      return localizeText(value);
   }
 }
 

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { isIsoDate, type DateRange } from '../../utils/dates';
 import { getPeriodPresets, type PeriodPreset } from '../../utils/periods';
-import { DateInput, INVALID_DATE_MESSAGE } from '../fields/DateField';
+import { DateInput, getInvalidDateMessage } from '../fields/DateField';
 import { ActionRow } from '../layout/ActionBar';
 import { BadgeRow } from '../primitives/Badge';
 import { Chip } from '../primitives/Chip';
@@ -24,10 +24,10 @@ export interface PeriodSheetProps extends SheetVisibility {
 
 function validatePeriod({ from, to }: DateRange): Partial<DateRange> {
   if (!isIsoDate(from)) {
-    return { from: INVALID_DATE_MESSAGE };
+    return { from: getInvalidDateMessage() };
   }
   if (!isIsoDate(to)) {
-    return { to: INVALID_DATE_MESSAGE };
+    return { to: getInvalidDateMessage() };
   }
   return to < from ? { to: 'Choose a date on or after From.' } : {};
 }

@@ -1,6 +1,7 @@
 import type { ApprovalSignOff, ApprovalStep, SpendRequest } from '../../api/generated/api.schemas';
 import { useProfile } from '../../hooks/useOrganization';
 import { formatDateTime } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 import { formatActorAndTime } from '../../utils/text';
 import { Text } from '../primitives/Text';
 import { Timeline, type TimelineStep } from '../primitives/Timeline';
@@ -18,7 +19,7 @@ function toTimelineStep(step: ApprovalStep, userId: string): TimelineStep {
   return {
     title: names ? names.replace(/^you\b/, 'You') : step.title,
     status: step.status === 'approved' ? 'done' : isBlocked ? 'warning' : openStatus,
-    description: step.reason,
+    description: step.reason && localizeText(step.reason),
     content: step.signOffs.map(signOff => (
       <Text key={signOff.member.userId} variant="secondary" color="success">
         {describeSignOff(signOff)}

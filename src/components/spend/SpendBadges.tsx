@@ -1,5 +1,6 @@
 import type { SpendFlag, SpendRequest, SpendType } from '../../api/generated/api.schemas';
 import { useProfile } from '../../hooks/useOrganization';
+import { localizeText } from '../../utils/localizeText';
 import { Badge } from '../primitives/Badge';
 import { SPEND_FLAG_BADGES, SPEND_STATUS_BADGES, SPEND_TYPES } from './spendLabels';
 
@@ -16,5 +17,7 @@ export function SpendStatusBadge({ request }: { request: Pick<SpendRequest, 'sta
 
 /** Render inside a BadgeRow. */
 export function SpendFlagBadges({ flags }: { flags: readonly SpendFlag[] }) {
-  return flags.map(({ kind, message }) => <Badge key={message} {...SPEND_FLAG_BADGES[kind]} label={message} />);
+  return flags.map(({ kind, message }) => (
+    <Badge key={message} {...SPEND_FLAG_BADGES[kind]} label={localizeText(message)} />
+  ));
 }

@@ -17,6 +17,7 @@ import { useReportExport } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
+import { useReportDate } from '../../hooks/useReportDate';
 import type { RouteProps } from '../../navigation/types';
 import { getYearToDate } from '../../utils/periods';
 import { parseDateRange } from '../../utils/routeParams';
@@ -63,10 +64,11 @@ function ClosingBalance({ ledger: { totals, currency } }: { ledger: AccountLedge
 export default function AccountLedgerScreen({ route, navigation }: RouteProps<'AccountLedger'>) {
   const { accountId, entityId, customerId, jobId, productId, classId } = route.params;
   const { orgId, entities } = useOrganization();
-  const { today, fiscalStartMonth, currency } = useEntityScope(entityId);
+  const { fiscalStartMonth, currency } = useEntityScope(entityId);
+  const reportDate = useReportDate(entityId);
   const isWide = useIsWide();
   const canViewAccounts = useHasPermission('accounts.view');
-  const period = parseDateRange(route.params) ?? getYearToDate(today, fiscalStartMonth);
+  const period = parseDateRange(route.params) ?? getYearToDate(reportDate, fiscalStartMonth);
   const filters = { customerId, jobId, productId, classId };
   const params = { ...period, ...filters };
   const query = useListQuery({

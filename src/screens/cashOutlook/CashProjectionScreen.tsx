@@ -21,6 +21,7 @@ import { isMissingRateError, MissingRateState, ReportWarnings, useReportExport }
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatShortDate } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 import { formatAmount, formatMoney, isNegative, isZero, sumAmounts } from '../../utils/money';
 
 const TITLE = 'Cash projection';
@@ -130,7 +131,7 @@ function Projection({ report }: { report: Report }) {
   const navigation = useAppNavigation();
   const weeks = report.rows.filter(row => row.kind === 'detail');
   const shortfallWeek = weeks.find(week => isNegative(week.values.cash));
-  const notes = report.notes.filter(note => note.kind === 'information').map(note => note.text);
+  const notes = report.notes.filter(note => note.kind === 'information').map(note => localizeText(note.text));
   const amounts = [...Object.values(report.totals), ...weeks.map(week => week.values.receipts)];
   if (amounts.every(isZero)) {
     return (

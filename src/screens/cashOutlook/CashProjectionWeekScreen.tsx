@@ -3,6 +3,7 @@ import { ContextItem } from '../../components';
 import { ReportScreen } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import type { RouteProps } from '../../navigation/types';
+import { localizeText } from '../../utils/localizeText';
 
 export default function CashProjectionWeekScreen({ route }: RouteProps<'CashProjectionWeek'>) {
   const { orgId, entityParam } = useEntityScope();
@@ -15,7 +16,13 @@ export default function CashProjectionWeekScreen({ route }: RouteProps<'CashProj
       subtitle="Cash projection"
       query={query}
       exportRequest={{ url: `/orgs/${orgId}/reports/cash-projection`, params }}
-      controls={<ContextItem icon="calendar-blank-outline" title="Period" label={query.data?.subtitle ?? title} />}
+      controls={
+        <ContextItem
+          icon="calendar-blank-outline"
+          title="Period"
+          label={query.data ? localizeText(query.data.subtitle) : title}
+        />
+      }
       empty={{
         icon: 'calendar-check-outline',
         title: 'A quiet week',

@@ -2,6 +2,7 @@ import { useGetUpcomingObligations } from '../../api/generated/cash-outlook';
 import { ContextItem } from '../../components';
 import { ReportScreen } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import { localizeText } from '../../utils/localizeText';
 
 export default function ObligationsScreen() {
   const { orgId, entityParam } = useEntityScope();
@@ -13,7 +14,11 @@ export default function ObligationsScreen() {
       query={query}
       exportRequest={{ url: `/orgs/${orgId}/reports/upcoming-obligations`, params }}
       controls={
-        <ContextItem icon="calendar-clock-outline" title="Period" label={query.data?.subtitle ?? 'Next 30 days'} />
+        <ContextItem
+          icon="calendar-clock-outline"
+          title="Period"
+          label={localizeText(query.data?.subtitle ?? 'Next 30 days')}
+        />
       }
       empty={{
         icon: 'calendar-check-outline',

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { ImportSection } from '../../api/generated/api.schemas';
 import { Badge, Button, Card, Icon, mergeClasses, Text, tw } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
+import { localizeText } from '../../utils/localizeText';
 import { formatNumber } from '../../utils/money';
 
 const COLLAPSED_ITEM_COUNT = 5;
@@ -43,10 +44,10 @@ export function PreviewSection({ section }: { section: ImportSection }) {
           )}
         >
           <Text weight="medium" style={tw`shrink`}>
-            {label}
+            {localizeText(label)}
           </Text>
           <Text variant="secondary" align={isWide ? 'right' : 'left'} style={tw`shrink`}>
-            {detail}
+            {detail && localizeText(detail)}
           </Text>
         </View>
       ))}

@@ -17,6 +17,7 @@ import {
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { formatDateRange, formatShortMonth, type DateRange } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 import { formatMoney, formatPercent, isZero } from '../../utils/money';
 import { getMonthRange } from '../../utils/periods';
 import { ExplanationsSection } from './ExplanationsSection';
@@ -57,7 +58,7 @@ function SummaryCard({ detail }: { detail: InsightDetailData }) {
         </BadgeRow>
       </View>
       <Text variant="title">{insight.headline}</Text>
-      <Text selectable>{insight.sentence}</Text>
+      <Text selectable>{localizeText(insight.sentence)}</Text>
       <Divider />
       <FactList
         facts={[

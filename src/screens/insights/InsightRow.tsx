@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import type { Insight } from '../../api/generated/api.schemas';
 import { Icon, mergeClasses, Text, Touchable, TrendBars, tw } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
+import { localizeText } from '../../utils/localizeText';
 import { formatWholeChange, getEffectBadge, getEffectColor } from './insightDisplay';
 
 /** The computed sentence, and the latest of the members' explanations. */
@@ -9,7 +10,7 @@ export function InsightCommentary({ insight }: { insight: Insight }) {
   const explanation = insight.explanations.at(-1);
   return (
     <View style={tw`gap-1`}>
-      <Text variant="secondary">{insight.sentence}</Text>
+      <Text variant="secondary">{localizeText(insight.sentence)}</Text>
       {explanation && (
         <View style={tw`flex-row gap-1.5`}>
           <View style={tw`pt-0.5`}>

@@ -13,6 +13,7 @@ import { useOrganization } from '../../hooks/useOrganization';
 import { getRouteForPath } from '../../navigation/linking';
 import type { RouteProps } from '../../navigation/types';
 import { formatRelativeDay, formatTime } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 import { NOTIFICATION_CATEGORIES } from './categories';
 import { MailSettingsSheet } from './MailSettingsSheet';
 
@@ -26,9 +27,9 @@ function NotificationRow({ notification, onPress }: { notification: MemberNotifi
     >
       <Avatar icon={icon} tone={isRead ? 'neutral' : tone} />
       <View style={tw`flex-1 gap-0.5`}>
-        <Text weight={isRead ? 'regular' : 'bold'}>{title}</Text>
+        <Text weight={isRead ? 'regular' : 'bold'}>{localizeText(title)}</Text>
         <Text variant="secondary" numberOfLines={3}>
-          {body}
+          {localizeText(body)}
         </Text>
       </View>
       <View style={tw`items-end gap-2`}>

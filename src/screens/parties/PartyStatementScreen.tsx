@@ -6,6 +6,7 @@ import { ReportScreen } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
+import { useReportDate } from '../../hooks/useReportDate';
 import type { RouteProps } from '../../navigation/types';
 import { formatDate, toDate } from '../../utils/dates';
 import { getMonthRange } from '../../utils/periods';
@@ -29,9 +30,10 @@ export default function PartyStatementScreen({ route, navigation }: RouteProps<'
   const { orgId } = useOrganization();
   const party = useGetParty(orgId, id).data;
   const currencies = useGetPartyAccount(orgId, id).data?.currencies ?? [];
-  const { today, fiscalStartMonth } = useEntityScope(party?.entityId);
-  const defaultStart = getMonthRange(subMonths(toDate(today), DEFAULT_PRIOR_MONTH_COUNT)).from;
-  const period = parseDateRange(route.params) ?? { from: defaultStart, to: today };
+  const { fiscalStartMonth } = useEntityScope(party?.entityId);
+  const reportDate = useReportDate(party?.entityId);
+  const defaultStart = getMonthRange(subMonths(toDate(reportDate), DEFAULT_PRIOR_MONTH_COUNT)).from;
+  const period = parseDateRange(route.params) ?? { from: defaultStart, to: reportDate };
   const params = { ...period, currency };
   const query = useGetPartyStatement(orgId, id, params, {
     query: { select: useIsWide() ? undefined : moveDatesToLabels },

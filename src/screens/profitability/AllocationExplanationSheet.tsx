@@ -1,5 +1,6 @@
 import type { AllocationExplanation } from '../../api/generated/api.schemas';
 import { FactList, ProgressBar, Sheet, Text } from '../../components';
+import { localizeText } from '../../utils/localizeText';
 import { formatMoney, formatPercent } from '../../utils/money';
 import { DRIVERS } from './vocabulary';
 
@@ -21,7 +22,7 @@ export function AllocationExplanationSheet({ allocation, currency, onClose }: Al
         ]}
       />
       <ProgressBar label="Share of the pool" percent={Number(allocation.percent)} />
-      <Text color="textSecondary">{allocation.text}</Text>
+      <Text color="textSecondary">{localizeText(allocation.text)}</Text>
     </Sheet>
   );
 }

@@ -4,6 +4,7 @@ import { ReportScreen, useReportPeriod } from '../../components/report';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { formatDateRange } from '../../utils/dates';
+import { localizeText } from '../../utils/localizeText';
 
 export default function EntityBreakdownScreen({ route }: RouteProps<'EntityBreakdown'>) {
   const { orgId } = useOrganization();
@@ -11,7 +12,7 @@ export default function EntityBreakdownScreen({ route }: RouteProps<'EntityBreak
   const { line, accountsOf } = route.params;
   const params = { line, accountsOf, ...period };
   const query = useGetEntityBreakdown(orgId, params);
-  const dates = query.data?.subtitle ?? formatDateRange(period);
+  const dates = query.data ? localizeText(query.data.subtitle) : formatDateRange(period);
   return (
     <ReportScreen
       title={query.data?.title ?? 'Consolidated figure'}

@@ -2,12 +2,16 @@ import { Avatar, ListRow } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
+import { useDisplayFormats } from '../../utils/displayFormats';
+import { joinFacts } from '../../utils/text';
 import { MailSettingsSheet } from '../notifications/MailSettingsSheet';
 import { SettingsGroup, SettingsRow } from './SettingsRow';
+import { formatDateExample, formatNumberExample } from './formatExamples';
 
 export function AccountSettings() {
   const navigation = useAppNavigation();
   const { name, email } = useProfile();
+  const { dateFormat, numberFormat } = useDisplayFormats();
   const mailSheet = useDisclosure();
   return (
     <SettingsGroup title="Your account">
@@ -19,6 +23,12 @@ export function AccountSettings() {
         onPress={() => navigation.navigate('Profile')}
       />
       <SettingsRow
+        icon="calendar-blank-outline"
+        label="Dates and numbers"
+        description={joinFacts([formatDateExample(dateFormat), formatNumberExample(numberFormat)])}
+        onPress={() => navigation.navigate('Formats')}
+      />
+      <SettingsRow
         icon="bell-outline"
         label="Notifications"
         description="Choose what is also sent by e-mail"
@@ -27,7 +37,7 @@ export function AccountSettings() {
       <SettingsRow
         icon="cellphone"
         label="Signed-in devices"
-        description="See where you're signed in, and sign out from here"
+        description="Review them, and sign any of them out"
         onPress={() => navigation.navigate('Devices')}
       />
       {mailSheet.isOpen && <MailSettingsSheet onClose={mailSheet.close} />}

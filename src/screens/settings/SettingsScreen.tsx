@@ -1,6 +1,7 @@
 import { Screen, ScrollBody } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { AccountSettings } from './AccountSettings';
+import { DeviceSettings } from './DeviceSettings';
 import { OrganizationSettings } from './OrganizationSettings';
 
 export default function SettingsScreen() {
@@ -8,6 +9,7 @@ export default function SettingsScreen() {
     <Screen title="Settings" subtitle={useOrganization().organizationName}>
       <ScrollBody isNarrow>
         <AccountSettings />
+        <DeviceSettings />
         <OrganizationSettings />
       </ScrollBody>
     </Screen>

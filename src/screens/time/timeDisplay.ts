@@ -1,5 +1,6 @@
 import { addDays, format, startOfISOWeek } from 'date-fns';
 import { toDate, toIsoDate } from '../../utils/dates';
+import { getDateStyle } from '../../utils/displayFormats';
 import {
   countDecimals,
   formatMoney,
@@ -42,5 +43,5 @@ export function formatShortDay(date: string): string {
 
 /** "Monday 22 June" */
 export function formatLongDay(date: string): string {
-  return format(toDate(date), 'EEEE d MMMM');
+  return format(toDate(date), getDateStyle().order === 'monthFirst' ? 'EEEE, MMMM d' : 'EEEE d MMMM');
 }

@@ -10,6 +10,7 @@ import { z } from 'zod';
 import type { Entity, NewEntity } from '../../api/generated/api.schemas';
 import type { Option } from '../../components';
 import { CURRENCY_OPTIONS } from '../../constants/currencies';
+import { compareText } from '../../utils/text';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 import { describeFiscalYear, getMonthName } from './fiscalYear';
 import { createNameSchema } from './nameSchema';
@@ -44,7 +45,7 @@ export type EntityValues = z.output<typeof entitySchema>;
 
 export const COUNTRY_OPTIONS: Option[] = Object.values(getAllCountries())
   .map(({ id, name }) => ({ value: id, label: name }))
-  .sort((first, second) => first.label.localeCompare(second.label));
+  .sort((first, second) => compareText(first.label, second.label));
 
 export const FISCAL_START_OPTIONS: Option[] = Array.from({ length: 12 }, (_, index) => ({
   value: String(index + 1),

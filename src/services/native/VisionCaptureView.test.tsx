@@ -5,6 +5,7 @@ import { VisionCaptureView } from './VisionCaptureView';
 let mockStatus: PermissionStatus;
 let mockDevice: Pick<CameraDevice, 'hasTorch'> | undefined;
 let mockCameraProps: CameraViewProps;
+const mockUsePhotoOutput = jest.fn((_options: object) => ({ capturePhotoToFile: mockCapturePhoto }));
 const mockRequestPermission = jest.fn<Promise<boolean>, []>();
 const mockCapturePhoto: jest.MockedFunction<CameraPhotoOutput['capturePhotoToFile']> = jest.fn();
 
@@ -16,7 +17,7 @@ jest.mock('react-native-vision-camera', () => ({
     requestCameraPermission: () => mockRequestPermission(),
     createDeviceFactory: async () => ({ getDefaultCamera: () => mockDevice }),
   },
-  usePhotoOutput: () => ({ capturePhotoToFile: mockCapturePhoto }),
+  usePhotoOutput: (options: object) => mockUsePhotoOutput(options),
   Camera: (props: CameraViewProps) => {
     mockCameraProps = props;
     return null;
@@ -99,6 +100,11 @@ it('returns the photo as a file URI', async () => {
   const uri = 'file:///cache/photo.jpg';
   const image = { name: 'Receipt.jpg', mimeType: 'image/jpeg', size: null, uri, body: { uri } };
   await waitFor(() => expect(onFinish).toHaveBeenCalledWith({ status: 'captured', image }));
+});
+
+it('captures JPEG instead of HEIC', async () => {
+  await renderView();
+  expect(mockUsePhotoOutput).toHaveBeenLastCalledWith({ containerFormat: 'jpeg' });
 });
 
 it('offers another attempt after a failed capture', async () => {

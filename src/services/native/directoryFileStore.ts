@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { DurableFileStore, StoredFile } from '../types';
 
@@ -15,6 +16,10 @@ export const directoryFileStore: DurableFileStore = {
   async saveFile(storedFile, { uri }) {
     if (!(await fs.exists(getDirectory()))) {
       await fs.mkdir(getDirectory());
+    }
+    // Android's manifest excludes all of the app's files.
+    if (Platform.OS === 'ios') {
+      await BlobUtil.ios.excludeFromBackupKey(getDirectory());
     }
     const source = uri.startsWith('file://') ? decodeURIComponent(uri.slice('file://'.length)) : uri;
     await fs.cp(source, getPath(storedFile));

@@ -44,3 +44,22 @@ it('rejects when the document cannot be copied', async () => {
   nativeModule.keepLocalCopy.mockResolvedValue([{ status: 'error', copyError: 'disk full' }]);
   await expect(documentFilePicker.pickFile()).rejects.toThrow('disk full');
 });
+
+it('returns null for a second tap while the picker opens', async () => {
+  nativeModule.pick.mockRejectedValue({ code: 'ASYNC_OP_IN_PROGRESS' });
+  expect(await documentFilePicker.pickFile()).toBeNull();
+});
+
+it('copies a document whose name has a path separator', async () => {
+  nativeModule.pick.mockResolvedValue([{ ...DOCUMENT, name: 'Statement 3/2026.csv' }]);
+  await documentFilePicker.pickFile();
+  expect(nativeModule.keepLocalCopy).toHaveBeenLastCalledWith(
+    expect.objectContaining({ files: [{ uri: 'content://drive/42', fileName: 'Statement 3_2026.csv' }] }),
+  );
+});
+
+it('accepts a document whose provider reports no name, type or size', async () => {
+  nativeModule.pick.mockResolvedValue([{ uri: 'content://drive/42', name: null, type: null, size: null }]);
+  const expected = { name: 'Document', mimeType: 'application/octet-stream', size: null };
+  expect(await documentFilePicker.pickFile()).toMatchObject(expected);
+});

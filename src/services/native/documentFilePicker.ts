@@ -1,5 +1,6 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
 import type { FileKind, FilePicker } from '../types';
+import { toSafeFileName } from './fileNames';
 
 /** Android providers also label CSV files as plain text or as Excel files. */
 const PICKER_TYPES: Record<FileKind, string[]> = {
@@ -9,12 +10,15 @@ const PICKER_TYPES: Record<FileKind, string[]> = {
   image: [types.images],
 };
 
+/** The user closed the picker, or tapped again while it was opening. */
+const NO_PICK_CODES: string[] = [errorCodes.OPERATION_CANCELED, errorCodes.IN_PROGRESS];
+
 async function pickDocument(kinds: readonly FileKind[] | undefined) {
   try {
     const [document] = await pick({ mode: 'import', type: kinds?.flatMap(kind => PICKER_TYPES[kind]) });
     return document;
   } catch (error) {
-    if (isErrorWithCode(error) && error.code === errorCodes.OPERATION_CANCELED) {
+    if (isErrorWithCode(error) && NO_PICK_CODES.includes(error.code)) {
       return null;
     }
     throw error;
@@ -30,7 +34,7 @@ export const documentFilePicker: FilePicker = {
     const name = document.name ?? 'Document';
     // Access to a content:// URI is temporary, and a cloud provider's stream has no length to upload with.
     const [copy] = await keepLocalCopy({
-      files: [{ uri: document.uri, fileName: name }],
+      files: [{ uri: document.uri, fileName: toSafeFileName(name) }],
       destination: 'cachesDirectory',
     });
     if (copy.status === 'error') {

@@ -26,3 +26,19 @@ it('rejects when the gallery reports an error', async () => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ errorCode: 'permission' });
   await expect(galleryImagePicker.pickImage()).rejects.toThrow('errorCode=permission');
 });
+
+it.each([
+  ['a HEIC photo that Android encoded', 'IMG_0042.HEIC', 'image/heic'],
+  ['a photo that iOS encoded', 'IMG_0042.jpg', 'image/jpg'],
+])('describes %s as a JPEG', async (_description, fileName, type) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ uri: 'file:///cache/photo', fileName, type }] });
+  expect(await galleryImagePicker.pickImage()).toMatchObject({ name: 'IMG_0042.jpg', mimeType: 'image/jpeg' });
+});
+
+it('has a large photo scaled down and compressed', async () => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ didCancel: true });
+  await galleryImagePicker.pickImage();
+  expect(launchImageLibrary).toHaveBeenLastCalledWith(
+    expect.objectContaining({ maxWidth: 3000, maxHeight: 3000, quality: 0.9 }),
+  );
+});

@@ -4,6 +4,17 @@ import type { ImagePicker } from '../types';
 /** Keeps a photo legible and well below the attachment limit of 15 MB. */
 const MAX_IMAGE_DIMENSION_PX = 3000;
 
+/**
+ * The library encodes every photo that is not a PNG or GIF as JPEG. It reports `image/jpg` on iOS, and on Android the
+ * name and type of the original, such as HEIC.
+ */
+function describeEncodedImage(fileName: string, reportedType: string | undefined) {
+  if (reportedType === 'image/png' || reportedType === 'image/gif') {
+    return { name: fileName, mimeType: reportedType };
+  }
+  return { name: `${fileName.replace(/\.\w+$/, '')}.jpg`, mimeType: 'image/jpeg' };
+}
+
 export const galleryImagePicker: ImagePicker = {
   async pickImage() {
     const response = await launchImageLibrary({
@@ -11,8 +22,8 @@ export const galleryImagePicker: ImagePicker = {
       selectionLimit: 1,
       maxWidth: MAX_IMAGE_DIMENSION_PX,
       maxHeight: MAX_IMAGE_DIMENSION_PX,
+      // Below 1, so that both platforms encode HEIC as JPEG, which browsers can display.
       quality: 0.9,
-      // Converts HEIC to JPEG, which browsers can display.
       assetRepresentationMode: 'compatible',
     });
     if (response.didCancel) {
@@ -22,7 +33,7 @@ export const galleryImagePicker: ImagePicker = {
     if (!asset?.uri) {
       throw new Error(`The gallery returned no image: errorCode=${response.errorCode} cause=${response.errorMessage}`);
     }
-    const { uri, fileName = 'Photo.jpg', type = 'image/jpeg', fileSize = null } = asset;
-    return { name: fileName, mimeType: type, size: fileSize, uri, body: { uri } };
+    const { uri, fileName = 'Photo', type, fileSize = null } = asset;
+    return { ...describeEncodedImage(fileName, type), size: fileSize, uri, body: { uri } };
   },
 };

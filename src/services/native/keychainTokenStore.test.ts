@@ -38,3 +38,9 @@ it('removes only its own keychain item', async () => {
   await keychainTokenStore.clearRefreshToken();
   expect(resetGenericPassword).toHaveBeenCalledWith({ service });
 });
+
+it('returns null when the item can no longer be decrypted', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  (getGenericPassword as jest.Mock).mockRejectedValue({ code: 'E_STORAGE_ACCESS_ERROR' });
+  expect(await keychainTokenStore.getRefreshToken()).toBeNull();
+});

@@ -7,8 +7,14 @@ export const keychainTokenStore: TokenStore = {
   usesCookie: false,
 
   async getRefreshToken() {
-    const credentials = await getGenericPassword({ service });
-    return credentials ? credentials.password : null;
+    try {
+      const credentials = await getGenericPassword({ service });
+      return credentials ? credentials.password : null;
+    } catch (error) {
+      // Android can lose the key that encrypts the item. Without a token the user signs in again, which replaces both.
+      console.warn(`Reading the refresh token failed: service=${service}`, error);
+      return null;
+    }
   },
 
   async setRefreshToken(refreshToken) {

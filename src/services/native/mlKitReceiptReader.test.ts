@@ -1,4 +1,5 @@
 import TextRecognition, { type TextLine } from '@react-native-ml-kit/text-recognition';
+import { Image } from 'react-native';
 import { createPickedFile } from '../../../dev/services/inMemoryServices';
 import { mlKitReceiptReader } from './mlKitReceiptReader';
 
@@ -36,6 +37,13 @@ function mockBlocks(...columns: TextLine[][]) {
 const LABELS = [createLine('Subtotal', 0, 100), createLine('Tax', 0, 130), createLine('Total', 0, 160)];
 const AMOUNTS = [createLine('20.00', 400, 97), createLine('1.65', 400, 133), createLine('21.65', 400, 158)];
 
+const getImageSize = jest.spyOn(Image, 'getSize') as jest.Mock;
+
+beforeEach(() => {
+  jest.clearAllMocks();
+  getImageSize.mockResolvedValue({ width: 3000, height: 4000 });
+});
+
 it("recognizes the image's file", async () => {
   mockBlocks();
   await mlKitReceiptReader.readReceipt(IMAGE);
@@ -55,4 +63,11 @@ it.each([5, -8, 90, 180])('rebuilds the rows of a photo rotated by %d degrees', 
 it('returns blank fields for a photo without text', async () => {
   mockBlocks();
   expect(await mlKitReceiptReader.readReceipt(IMAGE)).toEqual({ vendor: null, date: null, total: null });
+});
+
+it('does not pass an undecodable file to ML Kit', async () => {
+  jest.spyOn(console, 'warn').mockImplementation(() => {});
+  getImageSize.mockRejectedValue(new Error('Unknown image format'));
+  await mlKitReceiptReader.readReceipt(IMAGE);
+  expect(TextRecognition.recognize).not.toHaveBeenCalled();
 });

@@ -1,4 +1,5 @@
 import TextRecognition, { type Frame, type Point, type TextLine } from '@react-native-ml-kit/text-recognition';
+import { Image } from 'react-native';
 import { createReceiptReader } from '../createReceiptReader';
 
 /** A line's center and height, on axes that follow the print's direction. */
@@ -61,6 +62,8 @@ function joinRows(lines: readonly TextLine[]): string {
 }
 
 export const mlKitReceiptReader = createReceiptReader(async imageUri => {
+  // Rejects for a file that is not a picture. On iOS the library would pass ML Kit a nil image.
+  await Image.getSize(imageUri);
   const { blocks } = await TextRecognition.recognize(imageUri);
   return joinRows(blocks.flatMap(block => block.lines));
 });

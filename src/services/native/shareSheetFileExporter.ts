@@ -1,9 +1,10 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
 import type { FileExporter } from '../types';
+import { toSafeFileName } from './fileNames';
 
-/** Path separators, and characters that would end the path of a file:// URL or that Android's storage refuses. */
-const UNSAFE_FILE_NAME_CHARACTERS = /[/\\:*?"<>|#%]/g;
+/** Bounds the base64 text in memory. An organization's archive can be hundreds of megabytes. */
+const CHUNK_BYTE_COUNT = 3 * 1024 * 1024;
 
 function readAsBase64(content: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
@@ -17,6 +18,14 @@ function readAsBase64(content: Blob): Promise<string> {
   });
 }
 
+async function writeBlob(path: string, content: Blob): Promise<void> {
+  const readChunk = (offset: number) => readAsBase64(content.slice(offset, offset + CHUNK_BYTE_COUNT));
+  await BlobUtil.fs.writeFile(path, await readChunk(0), 'base64');
+  for (let offset = CHUNK_BYTE_COUNT; offset < content.size; offset += CHUNK_BYTE_COUNT) {
+    await BlobUtil.fs.appendFile(path, await readChunk(offset), 'base64');
+  }
+}
+
 export const shareSheetFileExporter: FileExporter = {
   async exportFile({ name, mimeType, content }) {
     const { fs } = BlobUtil;
@@ -26,8 +35,8 @@ export const shareSheetFileExporter: FileExporter = {
       await fs.unlink(exportDirectory);
     }
     await fs.mkdir(exportDirectory);
-    const path = `${exportDirectory}/${name.replace(UNSAFE_FILE_NAME_CHARACTERS, '_')}`;
-    await fs.writeFile(path, await readAsBase64(content), 'base64');
+    const path = `${exportDirectory}/${toSafeFileName(name)}`;
+    await writeBlob(path, content);
     await Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false });
   },
 };

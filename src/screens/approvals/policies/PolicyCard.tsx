@@ -22,6 +22,7 @@ import { useConnectionStatus } from '../../../hooks/useConnectionStatus';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
+import { localizeText } from '../../../utils/localizeText';
 import { toPolicyInput, toPolicyValues } from './policyForm';
 import { StepNumber } from './StepNumber';
 import { describeStep } from './stepText';
@@ -97,7 +98,7 @@ export function PolicyCard({ policy, isLast }: PolicyCardProps) {
             {policy.name}
           </Text>
           <Text color="textSecondary">
-            For <Text color={emphasisColor}>{policy.coverage}</Text>
+            For <Text color={emphasisColor}>{localizeText(policy.coverage)}</Text>
             {policy.steps.map((step, index) => (
               <Text key={index}>
                 {index === 0 ? ', ask ' : ', then '}

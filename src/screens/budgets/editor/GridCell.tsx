@@ -4,7 +4,7 @@ import { mergeClasses } from '../../../components';
 import type { Focusable } from '../../../components/fields/GridCellContext';
 import { colors, fontFamily, fontSizes } from '../../../constants/theme';
 import { formatAmount, getCurrencyDecimals } from '../../../utils/money';
-import { parseAmount } from '../../../utils/parseAmount';
+import { parseAmountInput } from '../../../utils/parseAmount';
 import { findValueError } from './budgetDraft';
 import type { CellPosition } from './planPaste';
 
@@ -66,7 +66,7 @@ export function GridCell({
   };
 
   function changeText(text: string) {
-    const nextValue = parseAmount(text, getCurrencyDecimals(currency)) ?? text.trim();
+    const nextValue = parseAmountInput(text, getCurrencyDecimals(currency));
     setTyping({ text, value: nextValue, initialValue: isTyping ? typing.initialValue : value });
     onChange(nextValue);
   }

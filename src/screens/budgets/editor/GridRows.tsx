@@ -4,6 +4,7 @@ import type { BudgetRow } from '../../../api/generated/api.schemas';
 import { IconButton, mergeClasses, Text, tw } from '../../../components';
 import { FrozenCell } from '../../../components/report/FrozenColumnList';
 import { formatMonth } from '../../../utils/dates';
+import { useDisplayFormats } from '../../../utils/displayFormats';
 import { formatAmount, sumAmounts } from '../../../utils/money';
 import { formatAccount } from '../budgetFigures';
 import { listValues, type CellUpdate, type RowEdits } from './budgetDraft';
@@ -84,6 +85,7 @@ interface AccountRowProps {
 }
 
 function EditableRow(props: AccountRowProps) {
+  useDisplayFormats();
   const { row, rowIndex, edits, months, currency, cellWidth, navigation, onChange, onSpread } = props;
   const label = formatAccount(row);
   const values = listValues(row, edits);

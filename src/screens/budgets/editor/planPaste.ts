@@ -1,6 +1,7 @@
 import type { Budget } from '../../../api/generated/api.schemas';
+import { localizeSeparators } from '../../../utils/displayFormats';
 import { getCurrencyDecimals } from '../../../utils/money';
-import { parseAmount } from '../../../utils/parseAmount';
+import { convertToDecimalPoint, parseAmount } from '../../../utils/parseAmount';
 import { formatCount } from '../../../utils/text';
 import type { CellUpdate } from './budgetDraft';
 
@@ -18,7 +19,9 @@ function parseCell(text: string, decimalCount: number): string | null {
   if (text === '' || ZERO_DASH.test(text)) {
     return text && '0';
   }
-  return decimalCount < 3 && AMBIGUOUS_NUMBER.test(text) ? null : parseAmount(text, decimalCount);
+  return decimalCount < 3 && AMBIGUOUS_NUMBER.test(convertToDecimalPoint(text))
+    ? null
+    : parseAmount(text, decimalCount);
 }
 
 /** Lays spreadsheet cells over the grid from `start`. A block that does not fit or is not all amounts changes nothing. */
@@ -40,7 +43,8 @@ export function planPaste(
     for (const [monthOffset, cell] of cells.entries()) {
       const value = parseCell(cell, getCurrencyDecimals(budget.currency));
       if (value === null) {
-        return { error: `Nothing was pasted. “${cell.slice(0, 40)}” is not a clear amount like 1250.00.` };
+        const example = localizeSeparators('1250.00');
+        return { error: `Nothing was pasted. “${cell.slice(0, 40)}” is not a clear amount like ${example}.` };
       }
       updates.push({ row: budget.rows[start.rowIndex + rowOffset], monthIndex: start.monthIndex + monthOffset, value });
     }

@@ -4,6 +4,7 @@ import type { CustomReportDefinition } from '../../../api/generated/api.schemas'
 import { EmptyState, ListSkeleton, mergeClasses, QueryBoundary, Text, tw } from '../../../components';
 import { isMissingRateError, MissingRateState, ReportTable, ReportWarnings } from '../../../components/report';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { localizeText } from '../../../utils/localizeText';
 import { joinFacts } from '../../../utils/text';
 import { findFault, type Fault, type usePreview } from './preview';
 
@@ -44,7 +45,7 @@ export function PreviewPane({ definition, query, onOpenFault }: PreviewPaneProps
             {joinFacts([
               isWide && 'Live preview',
               report.scope,
-              report.subtitle,
+              localizeText(report.subtitle),
               query.isPlaceholderData && 'Updating…',
             ])}
           </Text>

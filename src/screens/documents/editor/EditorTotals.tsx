@@ -7,6 +7,7 @@ import { NOT_PERSISTED } from '../../../api/queryClient';
 import { Banner, TotalBar } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOrganization } from '../../../hooks/useOrganization';
+import { localizeText } from '../../../utils/localizeText';
 import { formatMoney, sumAmounts } from '../../../utils/money';
 import { listTaxFacts } from '../documentDisplay';
 import { DOCUMENT_SIDES } from '../documentSides';
@@ -72,7 +73,9 @@ export function EditorTotals(props: EditorTotalsProps) {
   const tax = sumAmounts(preview.taxes.map(({ amount }) => amount));
   return (
     <>
-      {preview.approval && isUnsubmitted && <Banner message={`This bill needs approval. ${preview.approval.reason}`} />}
+      {preview.approval && isUnsubmitted && (
+        <Banner message={`This bill needs approval. ${localizeText(preview.approval.reason)}`} />
+      )}
       {preview.possibleDuplicate && <DuplicateBanner duplicate={preview.possibleDuplicate} />}
       {ocrData?.total && !Big(ocrData.total).eq(preview.total) ? (
         <Banner tone="warning" message={`The picture's total reads ${formatMoney(ocrData.total, currency)}.`} />

@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { formatDate, formatDateTime } from '../../../utils/dates';
+import { localizeText } from '../../../utils/localizeText';
 import { formatNumber } from '../../../utils/money';
 
 const COLLAPSED_RECORD_COUNT = 3;
@@ -58,7 +59,7 @@ function FailureDetails({ check: { records, failureCount }, action, findRecordHa
                 <ListRow
                   key={index}
                   title={<Text variant="body">{record.title}</Text>}
-                  facts={[record.detail, record.date && formatDate(record.date)]}
+                  facts={[record.detail && localizeText(record.detail), record.date && formatDate(record.date)]}
                   amount={
                     record.amount && (
                       <Text variant="body">
@@ -90,7 +91,8 @@ function FailureDetails({ check: { records, failureCount }, action, findRecordHa
 }
 
 export function CheckRow(props: CheckRowProps) {
-  const { label, message, status, verifiedAt } = props.check;
+  const { label, status, verifiedAt } = props.check;
+  const message = localizeText(props.check.message);
   const { icon, tone, label: statusLabel } = getStatusStyle(props.check);
   return (
     <View style={tw`border-b border-border`}>

@@ -4,6 +4,7 @@ import { closePeriod, reopenPeriod } from '../../../api/generated/periods';
 import { Banner, Checkbox, ConfirmDialog, showSuccess, showToast } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { formatDate, formatMonth } from '../../../utils/dates';
+import { localizeText } from '../../../utils/localizeText';
 import { getMonthRange } from '../../../utils/periods';
 import { formatCount } from '../../../utils/text';
 import { formatPassedCount } from '../closeDisplay';
@@ -61,7 +62,7 @@ export function ClosePeriodDialog(props: PeriodDialogProps & { readiness: Period
         />
       )}
       {failedChecks.map(check => (
-        <Banner key={check.key} isInset tone="danger" message={check.message} />
+        <Banner key={check.key} isInset tone="danger" message={localizeText(check.message)} />
       ))}
       {!readiness.isReady && (
         <Checkbox

@@ -18,6 +18,7 @@ import { ColumnRow, TableHeader, TableTotalRow } from '../../../components/lists
 import { sizes } from '../../../constants/theme';
 import { useGutter, useIsWide } from '../../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
+import { localizeText } from '../../../utils/localizeText';
 import { isZero } from '../../../utils/money';
 import { matchesSearch } from '../../../utils/text';
 import { findLargestMagnitude, findRow, isLoss, listAssignedRows } from '../rows';
@@ -81,7 +82,7 @@ function ListHeader({ report, settings, onChange, search, isEmpty }: LayoutProps
 }
 
 function Footnotes({ report }: { report: ProfitabilityReport }) {
-  const notes = report.notes.filter(note => note.kind === 'information').map(note => note.text);
+  const notes = report.notes.filter(note => note.kind === 'information').map(note => localizeText(note.text));
   const isWide = useIsWide();
   return (
     <View style={[tw`items-start gap-2 py-3`, { paddingHorizontal: useGutter() }]}>

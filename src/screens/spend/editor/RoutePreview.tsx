@@ -7,6 +7,7 @@ import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useGutter } from '../../../hooks/useIsWide';
 import { useProfile } from '../../../hooks/useOrganization';
 import { formatDate } from '../../../utils/dates';
+import { localizeText } from '../../../utils/localizeText';
 import { formatMoney, formatRate } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { useSpendOptions } from '../spendOptions';
@@ -68,7 +69,7 @@ export function SubmissionBar({ isFullWidth, ...context }: PreviewContext & { is
   const total = calculateTotal({ date, currency, lines }, useSpendOptions(context.entityId));
   const approvers = formatApprovers(request?.approval?.waitingFor ?? [], useProfile().id);
   const laterStepCount = (request?.approval?.steps.length ?? 1) - 1;
-  const warnings = flags.filter(flag => flag.kind !== 'receipt_matches').map(flag => flag.message);
+  const warnings = flags.filter(flag => flag.kind !== 'receipt_matches').map(flag => localizeText(flag.message));
   const route = approvers
     ? `Goes to ${approvers}${laterStepCount > 0 ? `, then ${formatCount(laterStepCount, 'more step')}` : ''}`
     : 'Nobody can approve it yet';

@@ -66,6 +66,24 @@ describe('receipt capture', () => {
     expect(await screen.findByDisplayValue('Harbor Office Supply')).toBeOnTheScreen();
   });
 
+  it("opens the device's settings when the camera is blocked", async () => {
+    const openSettings = jest.fn();
+    const options = asEmployee({}, services =>
+      Object.assign(services.receiptCamera, { access: 'blocked', openSettings }),
+    );
+    await renderScreen('NewSpendRequest', { type: 'receipt' }, options);
+    fireEvent.press(await screen.findByRole('button', { name: 'Open settings' }));
+    expect(openSettings).toHaveBeenCalled();
+  });
+
+  it('refuses a picture above the attachment limit', async () => {
+    const picture = createPickedFile('Panorama.png', 'image/png', 16 * 1024 * 1024);
+    const options = asEmployee({}, services => services.filesToPick.push(picture));
+    await renderScreen('NewSpendRequest', { type: 'expense' }, options);
+    pressButton('Choose picture');
+    expect(await screen.findByText(/Panorama.png is larger than 15 MB/)).toBeOnTheScreen();
+  });
+
   it('leaves the fields blank after a failed read', async () => {
     const options = asEmployee({}, services => (services.receiptReader.fields = BLANK_RECEIPT_FIELDS));
     await scanReceipt(options);

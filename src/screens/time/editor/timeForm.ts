@@ -2,6 +2,7 @@ import Big from 'big.js';
 import { z } from 'zod';
 import type { TimeJobOption, TimeRateRule } from '../../../api/generated/api.schemas';
 import { createDateSchema, createOptionSchema, findAmountError, type Option } from '../../../components';
+import { localizeSeparators } from '../../../utils/displayFormats';
 import { isDecimal } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 
@@ -17,7 +18,9 @@ export type RateRuleLookup = (entityId: string | undefined) => TimeRateRule | un
 
 const hoursSchema = z
   .string()
-  .refine(hours => isDecimal(hours) && Big(hours).gte(MIN_HOURS), 'Enter hours like 7.5.')
+  .refine(hours => isDecimal(hours) && Big(hours).gte(MIN_HOURS), {
+    error: () => `Enter hours like ${localizeSeparators('7.5')}.`,
+  })
   .refine(hours => !isDecimal(hours) || Big(hours).lte(MAX_DAILY_HOURS), `A day has at most ${MAX_DAILY_HOURS} hours.`);
 
 const fieldsSchema = z.object({

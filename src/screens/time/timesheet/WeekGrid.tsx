@@ -4,6 +4,7 @@ import { Card, Icon, mergeClasses, Text, Touchable, tw } from '../../../componen
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatNumber } from '../../../utils/money';
+import { compareText } from '../../../utils/text';
 import { formatHours, formatLongDay, formatShortDay, listWeekDates, sumHours } from '../timeDisplay';
 
 const NAME_CELL = 'flex-3 justify-center px-4 py-2';
@@ -18,7 +19,7 @@ export interface JobWeek {
 export function groupByJob(entries: readonly TimeEntry[]): JobWeek[] {
   const jobs = new Map(entries.map(({ job }) => [job.id, job]));
   return [...jobs.values()]
-    .sort((first, second) => first.name.localeCompare(second.name))
+    .sort((first, second) => compareText(first.name, second.name))
     .map(job => ({ job, entries: entries.filter(entry => entry.jobId === job.id) }));
 }
 

@@ -1,0 +1,36 @@
+import { isValid, parse } from 'date-fns';
+import { formatDate, formatDateRange, toIsoDate } from './dates';
+import { DEFAULT_FORMATS, localizeSeparators, useDisplayFormats } from './displayFormats';
+
+const NUMBER = String.raw`-?\d{1,3}(?:,\d{3})*(?:\.\d+)?`;
+/** A number after a currency, before a percent sign, or alone. Any other may be part of a name or reference. */
+const FIGURE_PATTERN = new RegExp(String.raw`(?:\b[A-Z]{3} |[$€£¥])${NUMBER}(?![.,]?\d)|\b${NUMBER}%|^${NUMBER}$`, 'g');
+
+const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
+/** "10 Dec 2026", optionally as the end of "1–10 Dec 2026" or "1 Jan – 10 Dec 2026". */
+const DATE_PATTERN = new RegExp(String.raw`\b(?:(\d{1,2})–|(\d{1,2} ${MONTH}) – )?(\d{1,2}) (${MONTH}) (\d{4})\b`, 'g');
+
+function localizeDates(text: string): string {
+  return text.replace(DATE_PATTERN, (match, startDay, startDayAndMonth, day, month, year) => {
+    const [start, end] = [startDayAndMonth ?? `${startDay ?? day} ${month}`, `${day} ${month}`].map(dayAndMonth =>
+      parse(`${dayAndMonth} ${year}`, 'd MMM yyyy', new Date()),
+    );
+    if (!isValid(start) || !isValid(end)) {
+      return match;
+    }
+    return startDay || startDayAndMonth
+      ? formatDateRange({ from: toIsoDate(start), to: toIsoDate(end) })
+      : formatDate(end);
+  });
+}
+
+/** Puts the amounts and dates of text that the server wrote into the user's formats. Apply it once, for display only. */
+export function localizeText(text: string): string {
+  const { dateFormat, numberFormat } = useDisplayFormats.getState();
+  // Figures go first, because a converted date can contain points.
+  const withFigures =
+    numberFormat === DEFAULT_FORMATS.numberFormat
+      ? text
+      : text.replace(FIGURE_PATTERN, figure => localizeSeparators(figure));
+  return dateFormat === DEFAULT_FORMATS.dateFormat ? withFigures : localizeDates(withFigures);
+}
