@@ -2,12 +2,19 @@
 
 use std::{fmt, ops::RangeInclusive, str::FromStr};
 
-use chrono::{Datelike, Days, Months, NaiveDate};
+use chrono::{
+    Datelike, Days, Months, NaiveDate,
+    format::{Fixed, Item, Numeric, Pad},
+};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 /// Input dates are limited to these years, which keeps month arithmetic far from overflow.
 pub const SUPPORTED_YEARS: RangeInclusive<i32> = 1900..=2199;
+
+/// `%B %Y`, already parsed: a page of budget changes names thousands of months.
+const NAME_FORMAT: &[Item] =
+    &[Item::Fixed(Fixed::LongMonthName), Item::Space(" "), Item::Numeric(Numeric::Year, Pad::Zero)];
 
 /// A calendar month, written `YYYY-MM`. The database stores its first day.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, PartialOrd, Ord, Hash, Serialize, Deserialize, ToSchema, sqlx::Type)]
@@ -44,7 +51,7 @@ impl Month {
 
     /// The name that users read, as in `March 2026`.
     pub fn format_name(self) -> String {
-        self.0.format("%B %Y").to_string()
+        self.0.format_with_items(NAME_FORMAT.iter()).to_string()
     }
 }
 
@@ -52,7 +59,7 @@ impl FromStr for Month {
     type Err = InvalidMonth;
 
     fn from_str(text: &str) -> Result<Self, InvalidMonth> {
-        let first_day: NaiveDate = format!("{text}-01").parse().map_err(|_| InvalidMonth)?;
+        let first_day: NaiveDate = [text, "-01"].concat().parse().map_err(|_| InvalidMonth)?;
         SUPPORTED_YEARS.contains(&first_day.year()).then_some(Self(first_day)).ok_or(InvalidMonth)
     }
 }

@@ -59,7 +59,7 @@ pub fn list_shown_keys<'a>(sides: &[&'a Fields], context: &Context) -> Vec<&'a s
         .filter(|key| !HIDDEN_KEYS.contains(key) && !has_named_sibling(key, has_key) && !repeats_event(key))
         .filter(|key| !(is_unconverted && CONVERSION_KEYS.contains(key)))
         .collect();
-    keys.sort_by_key(|key| {
+    keys.sort_by_cached_key(|key| {
         let is_list = sides.iter().any(|fields| fields.get(*key).is_some_and(Value::is_array));
         let find_index = |keys: &[&str]| keys.iter().position(|listed_key| listed_key == key);
         (find_index(TRAILING_KEYS), is_list, find_index(LEADING_KEYS).unwrap_or(LEADING_KEYS.len()))
@@ -70,9 +70,9 @@ pub fn list_shown_keys<'a>(sides: &[&'a Fields], context: &Context) -> Vec<&'a s
 /// Whether another field gives this one in users' words: `account` for `accountId`, or `roleName` for `role`.
 fn has_named_sibling(key: &str, has_key: impl Fn(&str) -> bool) -> bool {
     match (key.strip_suffix("Id"), key.strip_suffix("Ids")) {
-        (Some(stem), _) => has_key(stem) || has_key(&format!("{stem}Name")),
-        (_, Some(stem)) => has_key(&format!("{stem}Names")) || has_key(&pluralize(stem)),
-        _ => has_key(&format!("{key}Name")),
+        (Some(stem), _) => has_key(stem) || has_key(&[stem, "Name"].concat()),
+        (_, Some(stem)) => has_key(&[stem, "Names"].concat()) || has_key(&pluralize(stem)),
+        _ => has_key(&[key, "Name"].concat()),
     }
 }
 
@@ -83,16 +83,16 @@ fn repeats_event(key: &str, value: &Value, context: &Context) -> bool {
     id == Some(context.record_id) || is_event_time || (key.ends_with("By") && id.is_some() && id == context.user_id)
 }
 
-/// The IDs in `value` that are shown only if a lookup names them.
-pub fn list_unnamed_ids(value: &Value) -> Vec<Uuid> {
+/// Adds to `ids` those in `value` that are shown only if a lookup names them.
+pub fn collect_unnamed_ids(value: &Value, ids: &mut BTreeSet<Uuid>) {
     match value {
         Value::Object(fields) => (fields.iter())
+            .filter(|(_, value)| value.is_object() || value.is_array() || parse_id(value).is_some())
             .filter(|(key, _)| !HIDDEN_KEYS.contains(&key.as_str()))
             .filter(|(key, _)| !has_named_sibling(key, |sibling| fields.contains_key(sibling)))
-            .flat_map(|(_, value)| list_unnamed_ids(value))
-            .collect(),
-        Value::Array(items) => items.iter().flat_map(list_unnamed_ids).collect(),
-        _ => parse_id(value).into_iter().collect(),
+            .for_each(|(_, value)| collect_unnamed_ids(value, ids)),
+        Value::Array(items) => items.iter().for_each(|item| collect_unnamed_ids(item, ids)),
+        _ => ids.extend(parse_id(value)),
     }
 }
 
@@ -131,7 +131,7 @@ pub fn format_key(key: &str, sides: &[&Fields]) -> String {
 
 /// "Line 2" and "quantity" give "Line 2 quantity".
 pub fn join_label(prefix: &str, label: &str) -> String {
-    capitalize(format!("{prefix} {label}").trim())
+    capitalize([prefix, " ", label].concat().trim())
 }
 
 fn pluralize(noun: &str) -> String {

@@ -24,7 +24,7 @@ use uuid::Uuid;
 pub use changes::AuditChange;
 pub use values::{capitalize, format_time, humanize_value};
 
-use self::{changes::list_changes, fields::list_unnamed_ids, sentence::build_predicate, values::Context};
+use self::{changes::list_changes, fields::collect_unnamed_ids, sentence::build_predicate, values::Context};
 use super::{
     queries::{self, StoredEvent},
     selection::EventKey,
@@ -80,7 +80,7 @@ pub async fn describe_events(tx: &mut ReadTransaction, keys: &[EventKey], time_z
         ids.extend(event.record_label.is_empty().then_some(event.record_id));
         for snapshot in event.before.iter_mut().chain(&mut event.after) {
             remove_restricted_fields(snapshot, &access);
-            ids.extend(list_unnamed_ids(snapshot));
+            collect_unnamed_ids(snapshot, &mut ids);
         }
     }
     let mut names: HashMap<_, _> =

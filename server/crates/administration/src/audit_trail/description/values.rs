@@ -65,7 +65,7 @@ pub fn is_reference(value: &Value) -> bool {
 
 /// Formats a scalar or a reference. Returns `None` for an empty value and for an ID that has no name.
 pub fn format_value(key: &str, value: &Value, context: &Context) -> Option<String> {
-    let last_word = split_key(key).pop().unwrap_or_default();
+    let last_word = separate_words(key).split_whitespace().next_back().map(spell_word).unwrap_or_default();
     match value {
         Value::Bool(is_set) => Some(if *is_set { "Yes" } else { "No" }.to_owned()),
         Value::Number(number) => Some(format_number(&last_word, number)),
@@ -149,7 +149,11 @@ pub fn humanize_value(text: &str) -> String {
 
 /// Splits a camelCase or snake_case name into lower-case words and upper-case acronyms.
 pub fn split_key(key: &str) -> Vec<String> {
-    let mut text = String::new();
+    separate_words(key).split_whitespace().map(spell_word).collect()
+}
+
+fn separate_words(key: &str) -> String {
+    let mut text = String::with_capacity(key.len() * 2);
     for character in key.chars() {
         let starts_number = character.is_ascii_digit() && !text.ends_with(|last: char| last.is_ascii_digit());
         if character.is_ascii_uppercase() || starts_number {
@@ -157,13 +161,18 @@ pub fn split_key(key: &str) -> Vec<String> {
         }
         text.push(if character == '_' { ' ' } else { character.to_ascii_lowercase() });
     }
-    let spell_word = |word: &str| if ACRONYMS.contains(&word) { word.to_uppercase() } else { word.to_owned() };
-    text.split_whitespace().map(spell_word).collect()
+    text
+}
+
+fn spell_word(word: &str) -> String {
+    if ACRONYMS.contains(&word) { word.to_uppercase() } else { word.to_owned() }
 }
 
 pub fn capitalize(text: &str) -> String {
     let mut characters = text.chars();
-    characters.next().map(|first| first.to_uppercase().chain(characters).collect()).unwrap_or_default()
+    let mut capitalized = String::with_capacity(text.len());
+    capitalized.extend(characters.next().into_iter().flat_map(char::to_uppercase));
+    capitalized + characters.as_str()
 }
 
 pub fn parse_id(value: &Value) -> Option<Uuid> {
