@@ -6,7 +6,9 @@ mod route;
 #[cfg(test)]
 mod tests;
 
-pub use eligibility::{Approver, Candidate, Delegation, Roster, Standing, Subject, creates_delegation_loop};
+pub use eligibility::{
+    Approver, Candidate, Delegation, EligibilityKey, Roster, Standing, Subject, creates_delegation_loop,
+};
 pub use policy::{
     ApproverRule, PolicyConditions, PolicyRule, PolicyStep, Quorum, RequestFacts, SpendType, find_policy,
 };

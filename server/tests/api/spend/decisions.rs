@@ -160,6 +160,15 @@ async fn inbox_holds_only_what_the_approver_can_settle() {
 }
 
 #[tokio::test]
+async fn inbox_leaves_out_a_request_that_pays_the_approver() {
+    let fixture = SpendFixture::start().await;
+    let other = fixture.submit_as(&fixture.admin, json!({})).await;
+    fixture.submit_as(&fixture.admin, json!({"payeeId": fixture.approver.get_user_id().await})).await;
+    let inbox = fixture.approver.get("/spend?view=inbox").await.expect_status(200);
+    assert_eq!(collect_field(&inbox["items"], "id"), json!([other["id"]]));
+}
+
+#[tokio::test]
 async fn submission_mails_the_approver_a_link() {
     let fixture = SpendFixture::start().await;
     let request = fixture.submit_request(json!({})).await;

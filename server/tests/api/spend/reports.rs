@@ -88,6 +88,28 @@ async fn approvals_are_listed_slowest_first() {
     assert_eq!(collect_field(&values, "hours"), json!(["2.5", "1.0"]));
 }
 
+/// The amount is above the approver's limit, so the request stays pending.
+async fn create_signed_off_request(fixture: &SpendFixture) -> Value {
+    let request = fixture.submit_request(json!({"amount": "900"})).await;
+    decide_request(&fixture.approver, &request, "approve").await.expect_status(200)
+}
+
+#[tokio::test]
+async fn sign_off_moves_with_the_date_of_its_request() {
+    let fixture = SpendFixture::start().await;
+    fixture.edit_request(&create_signed_off_request(&fixture).await, json!({"date": "2026-05-15"})).await;
+    let report = get_report(&fixture, "approval-times?from=2026-05-01&to=2026-05-31").await;
+    assert_eq!(report["rows"][0]["values"]["count"], "1");
+}
+
+#[tokio::test]
+async fn sign_off_of_a_withdrawn_request_is_not_timed() {
+    let fixture = SpendFixture::start().await;
+    let request = create_signed_off_request(&fixture).await;
+    fixture.employee.post(&get_path(&request, "/withdraw"), json!({})).await.expect_status(200);
+    assert_eq!(get_report(&fixture, "approval-times").await["rows"], json!([]));
+}
+
 #[tokio::test]
 async fn flagged_request_is_an_exception_once_approved() {
     let fixture = SpendFixture::start().await;

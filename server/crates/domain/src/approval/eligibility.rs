@@ -37,6 +37,14 @@ pub struct Subject {
     pub excluded_user_ids: Vec<Uuid>,
 }
 
+/// All that a roster's candidates depend on in a subject. On one route, subjects with equal keys have equal candidates.
+#[derive(Debug, PartialEq, Eq, Hash)]
+pub struct EligibilityKey {
+    excluded_approver_ids: Vec<Uuid>,
+    /// Authority only shrinks as the amount grows, so the count identifies the approvers who have it.
+    authorized_count: usize,
+}
+
 /// A member who may decide a step.
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub struct Candidate {
@@ -100,6 +108,15 @@ impl Roster {
         candidates.sort_by_key(|candidate| (candidate.user_id, candidate.standing, candidate.on_behalf_of.is_some()));
         candidates.dedup_by_key(|candidate| candidate.user_id);
         candidates
+    }
+
+    pub fn build_eligibility_key(&self, subject: &Subject) -> EligibilityKey {
+        let approver_ids = self.approvers.iter().map(|approver| approver.user_id);
+        let authorized = self.approvers.iter().filter(|approver| approver.has_authority(subject.group_amount));
+        EligibilityKey {
+            excluded_approver_ids: approver_ids.filter(|user_id| subject.excluded_user_ids.contains(user_id)).collect(),
+            authorized_count: authorized.count(),
+        }
     }
 
     pub(super) fn list_role_holders(&self, role: &str, subject: &Subject) -> Vec<Uuid> {

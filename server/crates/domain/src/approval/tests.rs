@@ -236,6 +236,20 @@ proptest! {
     }
 
     #[test]
+    fn subjects_with_equal_keys_have_equal_candidates(
+        (roster, _, route) in generate_scenario(),
+        subjects in vec((1..1000i64, vec(generate_user_id(), 0..2)), 20),
+    ) {
+        let mut candidates_by_key = std::collections::HashMap::new();
+        for (amount, excluded_user_ids) in subjects {
+            let subject = Subject { group_amount: amount.into(), excluded_user_ids };
+            let candidates = roster.list_candidates(&route, &subject);
+            let expected = candidates_by_key.entry(roster.build_eligibility_key(&subject)).or_insert(candidates.clone());
+            prop_assert_eq!(&candidates, &*expected);
+        }
+    }
+
+    #[test]
     fn nobody_signs_twice((_, _, route) in generate_scenario()) {
         let signers: Vec<Uuid> =
             route.list_sign_offs().flat_map(|sign_off| [Some(sign_off.user_id), sign_off.on_behalf_of]).flatten().collect();

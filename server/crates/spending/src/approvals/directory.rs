@@ -1,5 +1,3 @@
-use std::collections::HashMap;
-
 use chrono::{DateTime, Utc};
 use ledgerspan_domain::{
     approval::{Approver, Delegation, Roster},
@@ -16,21 +14,18 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::delegations::queries::{StoredDelegation, list_delegations};
+use super::{
+    People,
+    delegations::queries::{StoredDelegation, list_delegations},
+};
 
 /// The organization's people as they stand now: their access, their names and their delegations.
 pub struct Directory {
     members: Vec<Access>,
-    /// Also holds former members, whom old requests still name.
-    people: HashMap<Uuid, Person>,
+    pub people: People,
     roles: RoleDirectory,
     delegations: Vec<(Delegation, DateRange)>,
     now: DateTime<Utc>,
-}
-
-struct Person {
-    name: String,
-    email: String,
 }
 
 #[derive(Serialize, ToSchema)]
@@ -56,17 +51,9 @@ pub struct ApprovingRole {
 impl Directory {
     pub async fn load(tx: &mut ReadTransaction) -> ApiResult<Self> {
         let (organization_id, now) = (tx.organization_id(), tx.now());
-        // The trail has an event for everyone who was ever a member.
-        let people = sqlx::query!(
-            r#"SELECT id, coalesce(name, email) AS "name!", email FROM users
-               WHERE id IN (SELECT record_id FROM audit_events WHERE organization_id = $1 AND record_type = 'member')"#,
-            organization_id,
-        )
-        .fetch_all(tx.db())
-        .await?;
         Ok(Self {
             members: Access::load_all(tx.db(), organization_id, now).await?,
-            people: people.into_iter().map(|row| (row.id, Person { name: row.name, email: row.email })).collect(),
+            people: People::load(tx).await?,
             roles: RoleDirectory::load(tx.db(), organization_id).await?,
             delegations: list_delegations(tx).await?.iter().map(StoredDelegation::to_link).collect(),
             now,
@@ -77,20 +64,8 @@ impl Directory {
         self.members.iter().find(|member| member.user_id == user_id)
     }
 
-    /// The people whose name contains `search`, in any case.
-    pub fn search_user_ids(&self, search: &str) -> Vec<Uuid> {
-        let search = search.trim().to_lowercase();
-        let matches = self.people.iter().filter(|(_, person)| person.name.to_lowercase().contains(&search));
-        matches.map(|(user_id, _)| *user_id).collect()
-    }
-
     pub fn get_reference(&self, user_id: Uuid) -> MemberReference {
-        let name = self.people.get(&user_id).map_or("Former member", |person| &person.name);
-        MemberReference { user_id, name: name.to_owned() }
-    }
-
-    pub fn get_email(&self, user_id: Uuid) -> &str {
-        self.people.get(&user_id).map_or("", |person| &person.email)
+        self.people.get_reference(user_id)
     }
 
     pub fn can_approve(&self, user_id: Uuid) -> bool {

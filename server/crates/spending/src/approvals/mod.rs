@@ -2,8 +2,10 @@
 
 pub mod delegations;
 mod directory;
+mod people;
 pub mod policies;
 mod progress;
 
 pub use directory::Directory;
+pub use people::People;
 pub use progress::{ApprovalProgress, describe_progress, join_names};

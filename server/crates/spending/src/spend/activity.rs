@@ -67,8 +67,8 @@ pub async fn insert_activity(
     let is_automatic = matches!(activity.kind, SpendActivityKind::Reminded | SpendActivityKind::Escalated);
     sqlx::query!(
         "INSERT INTO spend_activities (id, organization_id, entity_id, request_id, kind, user_id, on_behalf_of, comment, at,
-                                       wait_time)
-         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, (
+                                       request_date, wait_time)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, (
              SELECT $9 - at FROM spend_activities
              WHERE $5 IN ('signed_off', 'approved') AND request_id = $4 AND kind IN ('submitted', 'restarted', 'signed_off')
              ORDER BY id DESC LIMIT 1))",
@@ -81,6 +81,7 @@ pub async fn insert_activity(
         activity.on_behalf_of,
         activity.comment,
         tx.now(),
+        request.content.date,
     )
     .execute(tx.db())
     .await?;

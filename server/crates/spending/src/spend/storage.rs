@@ -80,7 +80,7 @@ async fn load_lines(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> ApiResult
     let rows = sqlx::query!(
         r#"SELECT request_id, description, account_id, customer_id, job_id, class_id,
                   allowance AS "allowance: Json<Allowance>", amount, received_base_amount
-           FROM spend_lines WHERE request_id = ANY($1) ORDER BY request_id, line_number"#,
+           FROM spend_lines WHERE request_id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY request_id, line_number"#,
         request_ids,
     )
     .fetch_all(tx.db())
@@ -161,9 +161,9 @@ pub async fn store_lines(tx: &mut WriteTransaction, request: &Request) -> ApiRes
     sqlx::query!("DELETE FROM spend_lines WHERE request_id = $1", request.id).execute(tx.db()).await?;
     sqlx::query!(
         "INSERT INTO spend_lines (organization_id, entity_id, request_id, line_number, description, account_id, customer_id,
-                                  job_id, class_id, allowance, amount, base_amount, received_base_amount)
+                                  job_id, class_id, allowance, amount, base_amount, received_base_amount, request_date)
          SELECT $1, $2, $3, line_number, description, account_id, customer_id, job_id, class_id, allowance, amount,
-                coalesce(base_amount, 0), received_base_amount
+                coalesce(base_amount, 0), received_base_amount, $13
          FROM unnest($4::text[], $5::uuid[], $6::uuid[], $7::uuid[], $8::uuid[], $9::jsonb[], $10::numeric[], $11::numeric[],
                      $12::numeric[]) WITH ORDINALITY
              AS line (description, account_id, customer_id, job_id, class_id, allowance, amount, base_amount,
@@ -180,6 +180,7 @@ pub async fn store_lines(tx: &mut WriteTransaction, request: &Request) -> ApiRes
         &collect_column(lines, |line| line.amount),
         base_amounts,
         &collect_column(lines, |line| line.received_base_amount),
+        request.content.date,
     )
     .execute(tx.db())
     .await?;

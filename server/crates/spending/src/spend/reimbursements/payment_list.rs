@@ -16,7 +16,7 @@ use super::{
     service::get_batch,
     types::{BatchStatus, ReimbursementItem},
 };
-use crate::approvals::Directory;
+use crate::approvals::People;
 
 pub async fn build_payment_list(tx: &mut ReadTransaction, batch_id: Uuid) -> ApiResult<Report> {
     let batch = get_batch(tx, batch_id).await?;
@@ -26,7 +26,7 @@ pub async fn build_payment_list(tx: &mut ReadTransaction, batch_id: Uuid) -> Api
             format!("{} is void, so there is nothing to pay.", batch.number),
         ));
     }
-    let directory = Directory::load(tx).await?;
+    let people = People::load(tx).await?;
     let mut items_by_payee: BTreeMap<_, Vec<&ReimbursementItem>> = BTreeMap::new();
     for item in &batch.items {
         items_by_payee.entry((&item.payee.name, item.payee.user_id)).or_default().push(item);
@@ -44,7 +44,7 @@ pub async fn build_payment_list(tx: &mut ReadTransaction, batch_id: Uuid) -> Api
     for ((name, user_id), items) in items_by_payee {
         let numbers: Vec<&str> = items.iter().filter_map(|item| item.request.code.as_deref()).collect();
         let row = Row::new(RowKind::Detail, user_id.to_string(), name)
-            .with_value("email", directory.get_email(user_id).to_owned())
+            .with_value("email", people.get_email(user_id).to_owned())
             .with_value("reference", numbers.join(", "))
             .with_value("amount", items.iter().map(|item| item.amount).sum::<Decimal>());
         report.rows.push(row);

@@ -7,7 +7,7 @@ use rust_decimal::{Decimal, dec};
 use uuid::Uuid;
 
 use super::selection::{Selection, build_request_row};
-use crate::approvals::Directory;
+use crate::approvals::People;
 
 const WAIT_NOTE: &str = "An approver's time runs from the submission, or from the previous sign-off, to their approval. \
                          Nights and weekends count.";
@@ -38,13 +38,13 @@ pub async fn get_approval_times(tx: &mut ReadTransaction, selection: &Selection)
     .fetch_one(tx.db())
     .await?;
 
-    let directory = Directory::load(tx).await?;
+    let people = People::load(tx).await?;
     let mut report = selection.create_report("Time to approve", "Approver", &[WAIT_NOTE, TOTAL_NOTE]);
     report.columns = [("median", "Median hours"), ("slowest", "Slowest hours"), ("count", "Approvals")]
         .map(|(key, label)| Column::new(key, label, ColumnType::Number).with_range(range))
         .into();
     for approver in approvers {
-        let row = Row::new(RowKind::Detail, approver.user_id, directory.get_reference(approver.user_id).name)
+        let row = Row::new(RowKind::Detail, approver.user_id, people.get_reference(approver.user_id).name)
             .with_drill_down(DrillDown::ApproverTimes { approver_id: approver.user_id });
         report.rows.push(fill_row(row, approver.count, approver.median_seconds, approver.slowest_seconds));
     }
@@ -88,7 +88,7 @@ pub async fn get_approver_times(
         report.rows.push(row.with_optional_value("hours", hours).with_value("date", approval.date));
     }
     if let Some(approval) = approvals.first() {
-        report.title = format!("Approvals by {}", Directory::load(tx).await?.get_reference(approver_id).name);
+        report.title = format!("Approvals by {}", People::load(tx).await?.get_reference(approver_id).name);
         report.rows.extend(selection.build_overflow_row("approvals", approval.row_count)?);
     }
     Ok(report)

@@ -9,7 +9,7 @@ use uuid::Uuid;
 
 use super::selection::{Selection, build_request_row};
 use crate::{
-    approvals::Directory,
+    approvals::People,
     spend::model::{SpendFlagKind, SpendStatus},
 };
 
@@ -41,7 +41,7 @@ struct Exception {
 
 pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> ApiResult<Report> {
     let exceptions = list_exceptions(tx, selection).await?;
-    let directory = Directory::load(tx).await?;
+    let people = People::load(tx).await?;
     let note = "A request can be in several sections, so the sections have no common total.";
     let mut report = selection.create_report("Spend exceptions", "Request", &[note]);
     selection.add_conversion_note(&mut report);
@@ -56,7 +56,7 @@ pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> 
         report.add_total(kind, heading, section.first().map_or(Decimal::ZERO, |first| first.section_amount));
         let Some(first) = section.first() else { continue };
         report.rows.push(Row::new(RowKind::Section, kind, heading));
-        let rows = section.iter().map(|exception| build_row(exception, &directory));
+        let rows = section.iter().map(|exception| build_row(exception, &people));
         let overflow_row = selection.build_overflow_row(kind, first.section_row_count)?;
         report.rows.extend(rows.chain(overflow_row).map(|row| row.with_level(1)));
         let subtotal =
@@ -66,59 +66,63 @@ pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> 
     Ok(report)
 }
 
+/// Each section reads its own branch of `exception` twice, for its totals and for its newest rows, which is faster than
+/// numbering all of them.
 async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> sqlx::Result<Vec<Exception>> {
     sqlx::query_as!(
         Exception,
-        r#"WITH exception (kind, request_id, delegate_id, delegator_id) AS (
-               SELECT 'flagged', id, NULL::uuid, NULL::uuid FROM spend_requests
-               WHERE entity_id = ANY($1) AND date BETWEEN $2 AND $3 AND status IN ('approved', 'paid', 'closed')
-                   AND submission @? '$.flags[*] ? (@.kind != "receipt_matches" && @.kind != "near_budget")'
-               UNION ALL
+        r#"WITH activity (kind, request_id, delegate_id, delegator_id) AS (
                SELECT DISTINCT 'escalated', request_id, NULL::uuid, NULL::uuid FROM spend_activities
-               WHERE entity_id = ANY($1) AND kind = 'escalated'
+               WHERE entity_id = ANY($1) AND request_date BETWEEN $2 AND $3 AND kind = 'escalated'
                UNION ALL
                (SELECT DISTINCT ON (request_id) 'delegated', request_id, user_id, on_behalf_of FROM spend_activities
-                WHERE entity_id = ANY($1) AND on_behalf_of IS NOT NULL AND kind IN ('signed_off', 'approved')
+                WHERE entity_id = ANY($1) AND request_date BETWEEN $2 AND $3 AND on_behalf_of IS NOT NULL
+                    AND kind IN ('signed_off', 'approved')
                 ORDER BY request_id, id DESC)
+           ), request AS NOT MATERIALIZED (
+               SELECT id, date, status, type, submission, CASE WHEN $4 THEN group_amount ELSE base_amount END AS amount
+               FROM spend_requests WHERE entity_id = ANY($1) AND date BETWEEN $2 AND $3
+           ), exception (kind, request_id, date, amount, delegate_id, delegator_id) AS NOT MATERIALIZED (
+               SELECT 'flagged', id, date, amount, NULL::uuid, NULL::uuid FROM request
+               WHERE status IN ('approved', 'paid', 'closed')
+                   AND submission @? '$.flags[*] ? (@.kind != "receipt_matches" && @.kind != "near_budget")'
                UNION ALL
-               SELECT 'rejected', id, NULL, NULL FROM spend_requests
-               WHERE entity_id = ANY($1) AND date BETWEEN $2 AND $3 AND status = 'rejected' AND type = 'expense'
-           ), dated AS (
-               SELECT exception.*, request.date, CASE WHEN $4 THEN group_amount ELSE base_amount END AS amount
-               FROM exception JOIN spend_requests request ON request.id = exception.request_id
-               WHERE request.entity_id = ANY($1) AND request.date BETWEEN $2 AND $3 AND request.status <> 'draft'
-           ), ranked AS (
-               SELECT *, row_number() OVER (section ORDER BY date DESC, request_id DESC) AS position,
-                   sum(amount) OVER section AS section_amount, count(*) OVER section AS section_row_count
-               FROM dated WINDOW section AS (PARTITION BY kind)
+               SELECT 'rejected', id, date, amount, NULL, NULL FROM request WHERE status = 'rejected' AND type = 'expense'
+               UNION ALL
+               SELECT kind, id, date, amount, delegate_id, delegator_id FROM activity JOIN request ON id = request_id
+               WHERE status <> 'draft'
            )
-           SELECT kind AS "kind!", request.id, number, description, request.date, status AS "status: SpendStatus",
+           SELECT section.kind AS "kind!", id, number, description, spend_requests.date, status AS "status: SpendStatus",
                payee_id, approver_id, delegate_id, delegator_id, entry_id IS NOT NULL AS "is_posted!",
                jsonb_path_query_array(submission, '$.flags[*].kind') AS "flag_kinds: Json<Vec<SpendFlagKind>>",
-               ranked.amount AS "amount!", section_amount AS "section_amount!", section_row_count AS "section_row_count!"
-           FROM ranked JOIN spend_requests request ON request.id = ranked.request_id
-           WHERE position <= $5 ORDER BY position"#,
+               newest.amount AS "amount!", total.amount AS "section_amount!", total.row_count AS "section_row_count!"
+           FROM unnest($6::text[]) section (kind),
+               LATERAL (SELECT sum(amount) AS amount, count(*) AS row_count FROM exception WHERE kind = section.kind) total,
+               LATERAL (SELECT * FROM exception WHERE kind = section.kind ORDER BY date DESC, request_id DESC LIMIT $5) newest
+               JOIN spend_requests ON id = newest.request_id
+           ORDER BY newest.date DESC, id DESC"#,
         &selection.scope.list_entity_ids(),
         selection.range.from,
         selection.range.to,
         selection.scope.is_consolidated,
         selection.get_row_limit(),
+        &SECTIONS.map(|(kind, _)| kind)[..] as _,
     )
     .fetch_all(tx.db())
     .await
 }
 
-fn build_row(exception: &Exception, directory: &Directory) -> Row {
+fn build_row(exception: &Exception, people: &People) -> Row {
     let Exception { kind, id, number, description, .. } = exception;
     build_request_row(format!("{kind}:{id}"), *id, number, description)
         .with_value("amount", exception.amount)
         .with_value("date", exception.date)
-        .with_value("member", directory.get_reference(exception.payee_id).name)
-        .with_value("detail", describe_exception(exception, directory))
+        .with_value("member", people.get_reference(exception.payee_id).name)
+        .with_value("detail", describe_exception(exception, people))
 }
 
-fn describe_exception(exception: &Exception, directory: &Directory) -> String {
-    let get_name = |user_id: Option<Uuid>| user_id.map(|id| directory.get_reference(id).name).unwrap_or_default();
+fn describe_exception(exception: &Exception, people: &People) -> String {
+    let get_name = |user_id: Option<Uuid>| user_id.map(|id| people.get_reference(id).name).unwrap_or_default();
     let approver = get_name(exception.approver_id);
     match exception.kind.as_str() {
         "flagged" => {

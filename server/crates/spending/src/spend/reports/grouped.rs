@@ -54,12 +54,12 @@ pub async fn get_grouped_spend(
     grouping: SpendGrouping,
 ) -> ApiResult<Report> {
     let groups = sqlx::query!(
-        r#"SELECT group_key AS "key!", min(group_label COLLATE "C") AS label,
+        r#"SELECT group_key COLLATE "C" AS "key!", min(group_label COLLATE "C") AS label,
                   sum(amount) FILTER (WHERE stage = 'approved') AS approved,
                   sum(amount) FILTER (WHERE stage = 'committed') AS committed,
                   sum(amount) FILTER (WHERE stage = 'pending') AS pending
            FROM list_spend_report_lines($1, $2, $3, $4, $5)
-           GROUP BY group_key ORDER BY sum(amount) DESC, group_key"#,
+           GROUP BY 1 ORDER BY sum(amount) DESC, 1"#,
         &selection.scope.list_entity_ids(),
         selection.range.from,
         selection.range.to,

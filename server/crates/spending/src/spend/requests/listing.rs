@@ -2,7 +2,7 @@ use chrono::NaiveDate;
 use ledgerspan_domain::approval::SpendType;
 use ledgerspan_platform::{
     access::Access,
-    database::build_search_pattern,
+    database::{build_search_pattern, collect_column},
     error::ApiResult,
     http::{AccountingDate, EntityScope, PageQuery, define_page, split_page},
     transaction::ReadTransaction,
@@ -100,7 +100,9 @@ pub async fn list_requests(
     let view = filter.view.unwrap_or_default();
     if view == SpendView::Inbox {
         let inbox = list_inbox(tx, &access.resolve_entities(scope)?, &directory).await?;
-        query.push(" AND id = ANY(").push_bind(inbox.iter().map(|item| item.request_id).collect::<Vec<_>>()).push(")");
+        // `IS TRUE` makes it a hashed filter on the pending requests, rather than an index lookup for each ID.
+        query.push(" AND (id IN (SELECT unnest(").push_bind(collect_column(&inbox, |item| item.request_id));
+        query.push("))) IS TRUE");
     }
     push_view(&mut query, &access, view);
     push_filter(&mut query, filter);
@@ -126,7 +128,8 @@ fn push_view(query: &mut QueryBuilder<Postgres>, access: &Access, view: SpendVie
     query.push(match view {
         SpendView::Approved => ") AND status IN ('approved', 'paid', 'closed')",
         SpendView::Payable => ") AND status = 'approved' AND type = 'reimbursement'",
-        SpendView::All | SpendView::Mine | SpendView::Inbox => ")",
+        SpendView::Inbox => ") AND status = 'submitted'",
+        SpendView::All | SpendView::Mine => ")",
     });
 }
 
@@ -162,7 +165,7 @@ fn push_filter(query: &mut QueryBuilder<Postgres>, filter: &SpendFilter) {
 fn push_search(query: &mut QueryBuilder<Postgres>, search: &str, directory: &Directory) {
     query.push(" AND ((number || ' ' || description || ' ' || coalesce(vendor_name, '')) ILIKE ");
     query.push_bind(build_search_pattern(search));
-    query.push(" OR requester_id = ANY(").push_bind(directory.search_user_ids(search)).push("))");
+    query.push(" OR requester_id = ANY(").push_bind(directory.people.search_user_ids(search)).push("))");
 }
 
 fn push_order(query: &mut QueryBuilder<Postgres>, sort: SpendSort, cursor: Option<SortKey>) {
