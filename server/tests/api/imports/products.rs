@@ -40,3 +40,10 @@ async fn opening_stock_without_a_cost_is_refused() {
         "The unit cost is missing."
     );
 }
+
+#[tokio::test]
+async fn ruled_line_is_not_a_product() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let result = import(&organization, "products", "name,sku\n-----,-----\nInstallation,SV-1\n```\n").await;
+    assert_eq!(result.expect_status(200)["importedCount"], 1);
+}

@@ -32,7 +32,9 @@ pub fn select_rows(
     (start..grid.row_count()).partition(|index| {
         let row = grid.get_row(*index);
         let is_repeated_header = header.is_some_and(|header| header.list_cells().eq(row.list_cells()));
-        *index < footer_start && !is_repeated_header && !is_total_row(row, columns, is_name_enough)
+        // A line such as `-----` would otherwise be a record where a name alone is one.
+        let is_ruled_line = !row.list_cells().any(|cell| cell.text.contains(char::is_alphanumeric));
+        *index < footer_start && !is_repeated_header && !is_ruled_line && !is_total_row(row, columns, is_name_enough)
     })
 }
 

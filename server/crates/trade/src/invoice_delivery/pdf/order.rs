@@ -72,6 +72,7 @@ impl PrintedOrder {
                 }),
             ),
             ("QUANTITY", collect_column(lines, |line| group_digits(line.qty))),
+            ("UNIT", collect_column(lines, |line| line.unit.clone().unwrap_or_default())),
             ("PRICE", collect_column(lines, |line| group_digits(line.unit_cost))),
             ("AMOUNT", collect_column(lines, |line| group_digits(line.amount))),
         ];
