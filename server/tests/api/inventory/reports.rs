@@ -67,3 +67,33 @@ async fn product_margin_is_revenue_less_fifo_cost() {
     fixture.sell_stock("7").await;
     assert_eq!(fixture.get_product("").await["margin"]["margin"], "66.00");
 }
+
+#[tokio::test]
+async fn movements_of_a_past_period_leave_out_later_ones() {
+    let fixture = InventoryFixture::start_with_two_layers().await;
+    for date in ["2026-04-10", "2026-04-20", "2026-05-10"] {
+        fixture.try_sell("2", json!({"date": date})).await.expect_status(200);
+    }
+    let report = fixture.invoicing.get_report("stock-movements", "from=2026-04-01&to=2026-04-15").await;
+    let values = ["opening", "closing", "openingValue", "closingValue"].map(|key| &report["rows"][0]["values"][key]);
+    assert_eq!(values, ["10", "8", "110.00", "90.00"]);
+}
+
+#[tokio::test]
+async fn product_months_sum_all_warehouses_without_their_transfers() {
+    let fixture = InventoryFixture::start_with_two_layers().await;
+    let depot_id = fixture.books.create("/warehouses", json!({"name": "Depot"})).await;
+    fixture.post_operation("transfer", "5", json!({"destinationWarehouseId": depot_id})).await.expect_status(201);
+    fixture.try_sell("2", json!({"date": "2026-05-10", "warehouseId": depot_id})).await.expect_status(200);
+    let product = fixture.get_product("").await;
+    let months: Vec<_> = (product["months"].as_array().unwrap()[7..11].iter())
+        .map(|month| ["month", "quantityIn", "quantityOut", "closingQuantity", "closingValue"].map(|key| &month[key]))
+        .collect();
+    let expected = [
+        ["2026-02", "0", "0", "0", "0.00"],
+        ["2026-03", "10", "0", "10", "110.00"],
+        ["2026-04", "0", "0", "10", "110.00"],
+        ["2026-05", "0", "2", "8", "90.00"],
+    ];
+    assert_eq!(months, expected);
+}

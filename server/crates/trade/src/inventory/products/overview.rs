@@ -147,33 +147,32 @@ async fn list_layers(tx: &mut ReadTransaction, product: &Product) -> ApiResult<V
 }
 
 async fn list_months(tx: &mut ReadTransaction, product: &Product, range: DateRange) -> ApiResult<Vec<StockMonth>> {
-    // Everything before the range is one row with no month.
-    let rows = sqlx::query!(
-        r#"SELECT CASE WHEN date >= $2 THEN date - extract(day FROM date)::integer + 1 END AS month,
-                  sum(greatest(quantity, 0)) FILTER (WHERE state = 'posted') AS quantity_in,
-                  sum(greatest(-quantity, 0)) FILTER (WHERE state = 'posted') AS quantity_out,
-                  sum(quantity) AS "quantity!", sum(value) AS "value!"
-           FROM stock_movements WHERE product_id = $1 AND date <= $3 AND kind <> 'transfer' GROUP BY 1"#,
+    let query = sqlx::query!(
+        r#"SELECT first_day AS "month!: Month", quantity_in, quantity_out, closing.quantity, closing.value
+           FROM unnest($2::date[]) AS months (first_day), LATERAL (
+               SELECT sum(quantity) FILTER (WHERE quantity > 0) AS quantity_in,
+                      -sum(quantity) FILTER (WHERE quantity < 0) AS quantity_out
+               FROM stock_movements
+               WHERE product_id = $1 AND date >= first_day AND date < (first_day + interval '1 month')::date
+                   AND state = 'posted' AND kind <> 'transfer'
+           ) moved, LATERAL (
+               SELECT sum(quantity) AS quantity, sum(value) AS value FROM (
+                   SELECT DISTINCT ON (warehouse_id) quantity, value FROM stock_month_balances
+                   WHERE product_id = $1 AND month <= first_day ORDER BY warehouse_id, month DESC
+               ) latest
+           ) closing
+           ORDER BY first_day"#,
         product.id,
-        range.from,
-        range.to,
-    )
-    .fetch_all(tx.db())
-    .await?;
-    let describe_month = |month: Month| {
-        let first_day = Some(month.first_day());
-        let own = rows.iter().find(|row| row.month == first_day);
-        let earlier_rows = rows.iter().filter(|row| row.month <= first_day);
-        let closing: Holding = earlier_rows.map(|row| Holding::new(row.quantity, row.value)).sum();
-        StockMonth {
-            month,
-            quantity_in: own.and_then(|row| row.quantity_in).unwrap_or_default().normalize(),
-            quantity_out: own.and_then(|row| row.quantity_out).unwrap_or_default().normalize(),
-            closing_quantity: closing.quantity.normalize(),
-            closing_value: product.currency.round(closing.value),
-        }
-    };
-    Ok(range.list_months().map(describe_month).collect())
+        &range.list_months().map(|month| month.first_day()).collect::<Vec<_>>(),
+    );
+    let months = query.fetch_all(tx.db()).await?.into_iter().map(|row| StockMonth {
+        month: row.month,
+        quantity_in: row.quantity_in.unwrap_or_default().normalize(),
+        quantity_out: row.quantity_out.unwrap_or_default().normalize(),
+        closing_quantity: row.quantity.unwrap_or_default().normalize(),
+        closing_value: product.currency.round(row.value.unwrap_or_default()),
+    });
+    Ok(months.collect())
 }
 
 async fn load_margin(tx: &mut ReadTransaction, product: &Product, range: DateRange) -> ApiResult<ProductMargin> {

@@ -37,22 +37,24 @@ pub async fn build_movement_summary(
     let mut table = ReportTable::new(scope, TITLE, format_range(range), &columns);
     table.name_warehouse(tx, warehouse_id).await?;
     let products = sqlx::query!(
-        r#"SELECT id, entity_id, name, code, opening AS "opening!", received AS "received!", issued AS "issued!",
-                  closing AS "closing!", opening_value AS "opening_value!", closing_value AS "closing_value!"
+        r#"SELECT id, entity_id, name, code, closing - change AS "opening!", received AS "received!", issued AS "issued!",
+                  closing AS "closing!", closing_value - value_change AS "opening_value!", closing_value AS "closing_value!"
            FROM products JOIN (
-               SELECT product_id, sum(quantity) AS closing, sum(value) AS closing_value, count(kind) AS movement_count,
-                      coalesce(sum(quantity) FILTER (WHERE kind IS NULL), 0) AS opening,
-                      coalesce(sum(value) FILTER (WHERE kind IS NULL), 0) AS opening_value,
+               SELECT product_id, count(kind) AS movement_count,
+                      coalesce(sum(quantity) FILTER (WHERE kind IS NULL), 0) AS closing,
+                      coalesce(sum(value) FILTER (WHERE kind IS NULL), 0) AS closing_value,
+                      coalesce(sum(quantity) FILTER (WHERE kind IS NOT NULL), 0) AS change,
+                      coalesce(sum(value) FILTER (WHERE kind IS NOT NULL), 0) AS value_change,
                       coalesce(sum(quantity) FILTER (WHERE kind IN ('opening', 'receipt', 'vendor_return')), 0) AS received,
                       coalesce(-sum(quantity) FILTER (WHERE kind IN ('sale', 'customer_return', 'job_issue')), 0) AS issued
                FROM (
-                   SELECT product_id, warehouse_id, NULL AS kind, quantity, value FROM list_stock_balances($1, $2::date - 1)
+                   SELECT product_id, warehouse_id, NULL AS kind, quantity, value FROM list_stock_balance_parts($1, $3)
                    UNION ALL
                    SELECT product_id, warehouse_id, kind, quantity, value FROM stock_movements
                    WHERE entity_id = ANY($1) AND date BETWEEN $2 AND $3
                ) parts WHERE $4::uuid IS NULL OR warehouse_id = $4 GROUP BY product_id
            ) sums ON product_id = id
-           WHERE entity_id = ANY($1) AND (movement_count > 0 OR opening <> 0) ORDER BY lower(name), id"#,
+           WHERE entity_id = ANY($1) AND (movement_count > 0 OR closing <> 0) ORDER BY lower(name), id"#,
         &scope.list_entity_ids(),
         range.from,
         range.to,

@@ -24,7 +24,7 @@ pub async fn build_valuation(
     let products = sqlx::query!(
         r#"SELECT id, entity_id, name, code, quantity AS "quantity!", value AS "value!"
            FROM products JOIN (
-               SELECT product_id, sum(quantity) AS quantity, sum(value) AS value FROM list_stock_balances($1, $2)
+               SELECT product_id, sum(quantity) AS quantity, sum(value) AS value FROM list_stock_balance_parts($1, $2)
                WHERE $3::uuid IS NULL OR warehouse_id = $3 GROUP BY product_id
            ) balance ON product_id = id
            WHERE entity_id = ANY($1) AND (quantity <> 0 OR value <> 0) ORDER BY lower(name), id"#,
