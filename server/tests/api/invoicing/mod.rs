@@ -1,4 +1,5 @@
 mod aging;
+mod aging_revaluation;
 mod bill_approval;
 mod billable;
 mod credits;
@@ -8,3 +9,4 @@ mod payments;
 mod recurring;
 mod simulation;
 mod tax;
+mod totals;

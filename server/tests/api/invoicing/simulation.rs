@@ -1,4 +1,4 @@
-//! Random documents, payments, credits and voids at random rates, through the API.
+//! Random documents, payments, credits, voids and revaluations at random rates, through the API.
 
 use chrono::{Days, NaiveDate};
 use rand::{RngExt, SeedableRng, rngs::StdRng, seq::IndexedRandom};
@@ -10,6 +10,8 @@ use crate::support::{TestResponse, books::RECEIVABLE};
 
 const SEED: u64 = 4217;
 const ACTION_COUNT: usize = 120;
+/// March is revalued before these actions, and later ones change what was open at its end.
+const REVALUATION_INDEXES: [usize; 2] = [40, 80];
 const FIRST_DATE: NaiveDate = NaiveDate::from_ymd_opt(2026, 3, 25).unwrap();
 const DAY_COUNT: u64 = 14;
 
@@ -25,6 +27,9 @@ impl Simulation {
         let (fixture, random) = (InvoicingFixture::start().await, StdRng::seed_from_u64(SEED));
         let mut simulation = Self { fixture, random, documents: Vec::new(), payments: Vec::new() };
         for index in 0..ACTION_COUNT {
+            if REVALUATION_INDEXES.contains(&index) {
+                simulation.revalue_march().await;
+            }
             if index < 4 || index % 5 == 0 {
                 simulation.add_document().await;
             } else {
@@ -51,6 +56,12 @@ impl Simulation {
         let fields = json!({"date": date, "currency": "EUR", "fxRate": self.generate_rate(), "isCredit": self.random.random_bool(0.25)});
         let amount = self.generate_amount().to_string();
         self.documents.push(self.fixture.post_document(collection, &amount, fields).await);
+    }
+
+    async fn revalue_march(&mut self) {
+        let rate = self.generate_rate().to_string();
+        self.fixture.books.save_rate("2026-03-31", "EUR", "USD", &rate).await;
+        self.fixture.books.try_create("/revaluations/2026-03", json!({})).await.expect_status(201);
     }
 
     /// Many of these are refused, which must leave the books as they were.
@@ -117,4 +128,21 @@ async fn settled_documents_leave_nothing_in_either_currency() {
         sums.len() > 3 && sums.iter().all(|(amount, base_amount)| amount.is_zero() && base_amount.is_zero()),
         "sums={sums:?}"
     );
+}
+
+#[tokio::test]
+async fn document_totals_equal_the_documents() {
+    let Simulation { fixture, .. } = Simulation::run().await;
+    let list_sums = async |sql: &'static str| -> Vec<(String, String, String, i64, Decimal, Decimal)> {
+        sqlx::query_as(sql).fetch_all(&fixture.app.pool).await.unwrap()
+    };
+    let stored_sums = list_sums(
+        "SELECT side, status, kind, document_count, base_total, base_balance FROM document_totals
+         WHERE (document_count, base_total, base_balance) <> (0, 0, 0) ORDER BY 1, 2, 3",
+    );
+    let expected_sums = list_sums(
+        "SELECT side, status, kind, count(*), sum(base_total), sum(base_balance) FROM documents
+         GROUP BY 1, 2, 3 ORDER BY 1, 2, 3",
+    );
+    assert_eq!(stored_sums.await, expected_sums.await);
 }

@@ -66,3 +66,31 @@ async fn statement_keeps_currencies_apart() {
     assert_eq!(statement["totals"]["closingBalance"], "200.00");
     assert_eq!(statement["notes"][0]["text"], "A further balance of USD 1,000.00 has its own statement.");
 }
+
+#[tokio::test]
+async fn list_of_customers_and_vendors_gives_each_its_own_balance() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.create("/parties", json!({"kind": "customer", "name": "Birch Hotels"})).await;
+    fixture.post_invoice("1000", json!({})).await;
+    fixture.post_document("bills", "70", json!({})).await;
+
+    let page = get_for_entity(&fixture, "/party-balances?").await;
+
+    assert_eq!(collect_field(&collect_field(&page["items"], "balance"), "total"), json!(["1000.00", "0.00", "70.00"]));
+}
+
+#[tokio::test]
+async fn statement_shows_an_invoice_voided_after_the_close_on_both_dates() {
+    let fixture = InvoicingFixture::start().await;
+    let invoice = fixture.post_invoice("500", json!({})).await;
+    fixture.books.close_month("2026-03").await;
+    fixture.act_on(&invoice, "/void").await.expect_status(200);
+
+    let expected = json!([
+        ["Opening balance", null],
+        ["Invoice INV-0001", "500.00"],
+        ["Invoice INV-0001 voided", "-500.00"],
+        ["Closing balance", null]
+    ]);
+    assert_eq!(list_cells(&get_statement(&fixture, "").await, "amount"), expected);
+}

@@ -1,15 +1,14 @@
 //! The receipts and payments that open items are expected to become.
 
-use std::collections::HashMap;
+use std::{collections::HashMap, sync::Arc};
 
 use chrono::NaiveDate;
-use ledgerspan_books::fx::require_rate;
 use ledgerspan_domain::fx::convert_amount;
 use ledgerspan_platform::{access::Permission, error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind};
 use ledgerspan_trade::invoicing::{
     DocumentSide,
-    aging::{OpenItem, OpenItems, load_open_items},
+    aging::{ClosingRates, OpenItem, OpenItems, load_open_items},
 };
 use rust_decimal::Decimal;
 use uuid::Uuid;
@@ -26,7 +25,8 @@ pub enum FlowKind {
 pub struct Flow {
     pub kind: FlowKind,
     pub record_id: Uuid,
-    pub label: String,
+    party_name: Arc<str>,
+    number: String,
     /// The due date, or the date that a customer promised. It may have passed.
     pub date: NaiveDate,
     /// Positive, in the currency of the scope.
@@ -43,7 +43,8 @@ impl Flow {
             FlowKind::Reimbursement => DrillDown::SpendRequest { request_id: self.record_id },
             kind => DrillDown::Document { document_id: self.record_id, is_bill: kind == FlowKind::Bill },
         };
-        Row::new(RowKind::Detail, self.record_id.to_string(), &self.label)
+        let prefix = if self.kind == FlowKind::Reimbursement { "Reimbursement " } else { "" };
+        Row::new(RowKind::Detail, self.record_id.to_string(), format!("{} · {prefix}{}", self.party_name, self.number))
             .with_value("date", self.date)
             .with_value("amount", amount)
             .with_drill_down(drill_down)
@@ -62,11 +63,16 @@ pub fn add_information(report: &mut Report, text: impl Into<String>) {
 }
 
 /// Open bills and approved reimbursements. Notes on their preparation go to `report`.
-pub async fn load_outflows(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Vec<Flow>> {
-    let bills = load_net_items(tx, scope, DocumentSide::Purchases, report).await?;
-    let mut flows: Vec<Flow> = bills.iter().map(|bill| build_flow(FlowKind::Bill, bill, bill.due_date)).collect();
+pub async fn load_outflows(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    rates: &ClosingRates,
+    report: &mut Report,
+) -> ApiResult<Vec<Flow>> {
+    let bills = load_net_items(tx, scope, DocumentSide::Purchases, rates, report).await?;
+    let mut flows: Vec<Flow> = bills.into_iter().map(|bill| build_flow(FlowKind::Bill, bill.due_date, bill)).collect();
     if tx.access().has_permission(Permission::SpendView) {
-        flows.extend(load_reimbursements(tx, scope).await?);
+        flows.extend(load_reimbursements(tx, scope, rates).await?);
     } else {
         let text = "Reimbursements are left out, because your role can't see everyone's spend.".to_owned();
         add_note(report, Note { kind: NoteKind::PartialScope, text });
@@ -75,18 +81,23 @@ pub async fn load_outflows(tx: &mut ReadTransaction, scope: &ReportScope, report
 }
 
 /// Open invoices, each on its promised date if it has one.
-pub async fn load_receipts(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Vec<Flow>> {
+pub async fn load_receipts(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    rates: &ClosingRates,
+    report: &mut Report,
+) -> ApiResult<Vec<Flow>> {
     let promises = load_promises(tx, &scope.list_entity_ids()).await?;
-    let build_receipt = |invoice: &OpenItem| {
-        let promise = promises.get(&invoice.party_id).filter(|promise| promise.covers(invoice));
-        build_flow(FlowKind::Receipt, invoice, promise.map_or(invoice.due_date, |promise| promise.promised_date))
+    let build_receipt = |invoice: OpenItem| {
+        let promise = promises.get(&invoice.party_id).filter(|promise| promise.covers(&invoice));
+        build_flow(FlowKind::Receipt, promise.map_or(invoice.due_date, |promise| promise.promised_date), invoice)
     };
-    Ok(load_net_items(tx, scope, DocumentSide::Sales, report).await?.iter().map(build_receipt).collect())
+    Ok(load_net_items(tx, scope, DocumentSide::Sales, rates, report).await?.into_iter().map(build_receipt).collect())
 }
 
-fn build_flow(kind: FlowKind, item: &OpenItem, date: NaiveDate) -> Flow {
-    let label = format!("{} · {}", item.party_name, item.number);
-    Flow { kind, record_id: item.document_id, label, date, amount: item.report_amount }
+fn build_flow(kind: FlowKind, date: NaiveDate, item: OpenItem) -> Flow {
+    let OpenItem { document_id: record_id, party_name, number, report_amount: amount, .. } = item;
+    Flow { kind, record_id, party_name, number, date, amount }
 }
 
 /// Invoices or bills, less each party's unused credits, which are set against its earliest documents.
@@ -94,9 +105,10 @@ async fn load_net_items(
     tx: &mut ReadTransaction,
     scope: &ReportScope,
     side: DocumentSide,
+    rates: &ClosingRates,
     report: &mut Report,
 ) -> ApiResult<Vec<OpenItem>> {
-    let OpenItems { items, notes } = load_open_items(tx, scope, side, scope.today).await?;
+    let OpenItems { items, notes } = load_open_items(tx, scope, side, rates).await?;
     notes.into_iter().for_each(|note| add_note(report, note));
     let (credits, mut items): (Vec<_>, Vec<_>) = items.into_iter().partition(|item| item.amount < Decimal::ZERO);
     let mut unused_credits: HashMap<Uuid, Decimal> = HashMap::new();
@@ -116,25 +128,28 @@ async fn load_net_items(
 }
 
 /// A reimbursement has no terms, so it is due today.
-async fn load_reimbursements(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Flow>> {
-    let mut flows = Vec::new();
-    for entity in &scope.entities {
-        let rows = sqlx::query!(
-            r#"SELECT request.id, number, base_amount, coalesce(users.name, users.email) AS "payee_name!"
-               FROM spend_requests request JOIN users ON users.id = payee_id
-               WHERE entity_id = $1 AND type = 'reimbursement' AND status = 'approved' ORDER BY request.id"#,
-            entity.id,
-        )
-        .fetch_all(tx.db())
-        .await?;
-        if rows.is_empty() {
-            continue;
-        }
-        let rate = require_rate(tx, entity.base_currency, scope.currency, scope.today).await?.rate;
-        flows.extend(rows.into_iter().map(|row| Flow {
+async fn load_reimbursements(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    rates: &ClosingRates,
+) -> ApiResult<Vec<Flow>> {
+    let rows = sqlx::query!(
+        r#"SELECT request.id, entity_id, number, base_amount, coalesce(users.name, users.email) AS "payee_name!"
+           FROM spend_requests request JOIN users ON users.id = payee_id
+           WHERE entity_id = ANY($1) AND type = 'reimbursement' AND status = 'approved'
+           ORDER BY array_position($1, entity_id), request.id"#,
+        &scope.list_entity_ids(),
+    )
+    .fetch_all(tx.db())
+    .await?;
+    let mut flows = Vec::with_capacity(rows.len());
+    for entity_rows in rows.chunk_by(|first, second| first.entity_id == second.entity_id) {
+        let rate = rates.get_rate(&tx.get_entity(entity_rows[0].entity_id)?)?;
+        flows.extend(entity_rows.iter().map(|row| Flow {
             kind: FlowKind::Reimbursement,
             record_id: row.id,
-            label: format!("{} · Reimbursement {}", row.payee_name, row.number),
+            party_name: row.payee_name.as_str().into(),
+            number: row.number.clone(),
             date: scope.today,
             amount: convert_amount(row.base_amount, rate, scope.currency),
         }));

@@ -4,6 +4,7 @@ use chrono::Days;
 use ledgerspan_domain::calendar::format_date;
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Column, ColumnType, Report, ReportScope, Row, RowKind, check_row_count};
+use ledgerspan_trade::invoicing::aging::ClosingRates;
 use rust_decimal::Decimal;
 
 use super::flows::{Flow, add_information, load_outflows};
@@ -25,7 +26,8 @@ pub async fn build_obligations(tx: &mut ReadTransaction, scope: &ReportScope) ->
     report.columns =
         vec![Column::new("date", "Due", ColumnType::Date), Column::new("amount", "Amount", ColumnType::Amount)];
 
-    let mut flows = load_outflows(tx, scope, &mut report).await?;
+    let rates = ClosingRates::load(tx, scope, scope.today).await?;
+    let mut flows = load_outflows(tx, scope, &rates, &mut report).await?;
     flows.retain(|flow| flow.date <= last_date);
     flows.sort_by_key(|flow| flow.date);
     check_row_count(flows.len())?;
@@ -56,7 +58,8 @@ pub async fn build_obligations(tx: &mut ReadTransaction, scope: &ReportScope) ->
 
 /// The amounts of the report's "Within 7 days" section.
 pub async fn list_payments_due_soon(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Vec<Decimal>> {
-    let flows = load_outflows(tx, scope, &mut scope.create_report("")).await?;
+    let rates = ClosingRates::load(tx, scope, scope.today).await?;
+    let flows = load_outflows(tx, scope, &rates, &mut scope.create_report("")).await?;
     let is_due_soon = |flow: &&Flow| (0..=DUE_SOON_DAYS).contains(&(flow.date - scope.today).num_days());
     Ok(flows.iter().filter(is_due_soon).map(|flow| flow.amount).collect())
 }

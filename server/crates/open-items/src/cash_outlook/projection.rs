@@ -8,6 +8,7 @@ use ledgerspan_platform::{
     transaction::ReadTransaction,
 };
 use ledgerspan_rendering::report::{Column, ColumnType, NoteKind, Report, ReportScope, Row, RowKind, check_row_count};
+use ledgerspan_trade::invoicing::aging::ClosingRates;
 use rust_decimal::Decimal;
 
 use super::flows::{Flow, FlowKind, add_information, add_note, load_outflows, load_receipts};
@@ -101,9 +102,10 @@ async fn load_expected_flows(
     scope: &ReportScope,
     report: &mut Report,
 ) -> ApiResult<(Vec<Flow>, Decimal)> {
-    let receipts = load_receipts(tx, scope, report).await?;
+    let rates = ClosingRates::load(tx, scope, scope.today).await?;
+    let receipts = load_receipts(tx, scope, &rates, report).await?;
     let (late_receipts, mut flows): (Vec<_>, Vec<_>) = receipts.into_iter().partition(|flow| flow.date < scope.today);
-    flows.extend(load_outflows(tx, scope, report).await?);
+    flows.extend(load_outflows(tx, scope, &rates, report).await?);
     Ok((flows, late_receipts.iter().map(|flow| flow.amount).sum()))
 }
 

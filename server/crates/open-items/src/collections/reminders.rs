@@ -4,16 +4,17 @@ use ledgerspan_domain::currency::Currency;
 use ledgerspan_platform::{
     audit::{AuditAction, NewEvent, RecordType},
     error::{ApiError, ApiResult},
-    http::{AccountingDate, MemberReference, Memo, RecordReference},
+    http::{AccountingDate, EntityScope, MemberReference, Memo, RecordReference},
     transaction::{ReadTransaction, WriteTransaction},
 };
+use ledgerspan_rendering::report::ReportScope;
 use rust_decimal::Decimal;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::reminder_mail::build_reminder_mail;
-use crate::party_accounts::{load_party_items, sum_overdue};
+use crate::party_accounts::{load_account_items, sum_overdue};
 
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -47,7 +48,8 @@ pub struct Reminder {
 
 pub async fn create_reminder(tx: &mut WriteTransaction, party_id: Uuid, input: &NewReminder) -> ApiResult<Reminder> {
     let party = get_party(tx, party_id).await?;
-    let (scope, items) = load_party_items(tx, &party).await?;
+    let scope = ReportScope::resolve(tx, EntityScope::Entity(party.entity_id))?;
+    let items = load_account_items(tx, &party, scope.today).await?;
     let overdue_amount = sum_overdue(&items, scope.today);
     if party.kind != PartyKind::Customer || overdue_amount.is_zero() {
         return Err(ApiError::conflict("nothing_overdue", format!("{} has no overdue invoices.", party.name)));

@@ -3,13 +3,12 @@
 use std::{cmp::Reverse, collections::HashMap};
 
 use chrono::{Days, NaiveDate};
-use ledgerspan_books::fx::require_rate;
 use ledgerspan_domain::currency::{Currency, round_decimal};
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Note, ReportScope};
 use ledgerspan_trade::invoicing::{
     DocumentSide,
-    aging::{OpenItem, OpenItems, load_open_items},
+    aging::{ClosingRates, OpenItem, OpenItems, load_open_items},
 };
 use rust_decimal::Decimal;
 use serde::Serialize;
@@ -71,7 +70,8 @@ pub struct Collections {
 
 pub async fn build_worklist(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Collections> {
     let (today, entity_ids) = (scope.today, scope.list_entity_ids());
-    let OpenItems { items, mut notes } = load_open_items(tx, scope, DocumentSide::Sales, today).await?;
+    let rates = ClosingRates::load(tx, scope, today).await?;
+    let OpenItems { items, mut notes } = load_open_items(tx, scope, DocumentSide::Sales, &rates).await?;
     notes.extend(scope.get_partial_scope_note());
     let promises = load_promises(tx, &entity_ids).await?;
     let reminder_dates = load_last_reminder_dates(tx, &entity_ids).await?;
@@ -88,7 +88,7 @@ pub async fn build_worklist(tx: &mut ReadTransaction, scope: &ReportScope) -> Ap
         promises.get(&item.party_id).is_some_and(|promise| promise.covers(item) && promise.promised_date >= today)
     };
     let receivables: Decimal = items.iter().map(|item| item.report_amount).sum();
-    let sales = sum_recent_sales(tx, scope).await?;
+    let sales = sum_recent_sales(tx, scope, &rates).await?;
     Ok(Collections {
         currency: scope.currency,
         receivables: scope.currency.round(receivables),
@@ -123,7 +123,7 @@ fn describe_customer(
     Some(OverdueCustomer {
         party_id: oldest.party_id,
         entity_id: oldest.entity_id,
-        name: oldest.party_name.clone(),
+        name: oldest.party_name.to_string(),
         priority,
         overdue: scope.currency.round(sum_overdue(items, scope.today)),
         invoice_count: overdue_items.len(),
@@ -145,7 +145,7 @@ async fn load_last_reminder_dates(
 }
 
 /// Invoices less credit notes, with tax and at today's rate, as the receivables that they are compared with.
-async fn sum_recent_sales(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<Decimal> {
+async fn sum_recent_sales(tx: &mut ReadTransaction, scope: &ReportScope, rates: &ClosingRates) -> ApiResult<Decimal> {
     let rows = sqlx::query!(
         r#"SELECT entity_id, sum(CASE kind WHEN 'standard' THEN base_total ELSE -base_total END) AS "amount!"
            FROM documents
@@ -161,8 +161,7 @@ async fn sum_recent_sales(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiR
     .await?;
     let mut sales = Decimal::ZERO;
     for row in rows {
-        let base_currency = tx.get_entity(row.entity_id)?.base_currency;
-        sales += row.amount * require_rate(tx, base_currency, scope.currency, scope.today).await?.rate;
+        sales += row.amount * rates.get_rate(&tx.get_entity(row.entity_id)?)?;
     }
     Ok(sales)
 }

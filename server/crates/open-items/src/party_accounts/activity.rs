@@ -1,5 +1,10 @@
 //! The changes to a party's balance, one for each journal entry.
 
+use std::{
+    cmp::Reverse,
+    collections::{HashMap, HashSet},
+};
+
 use chrono::{Days, NaiveDate};
 use ledgerspan_books::parties::Party;
 use ledgerspan_domain::currency::Currency;
@@ -28,6 +33,19 @@ pub struct PartyActivity {
     pub amount: Decimal,
 }
 
+struct MovementRow {
+    document_id: Uuid,
+    number: String,
+    kind: DocumentKind,
+    currency: Currency,
+    date: NaiveDate,
+    entry_id: Uuid,
+    entry_number: i64,
+    reversed_entry_id: Option<Uuid>,
+    payment_id: Option<Uuid>,
+    amount: Decimal,
+}
+
 /// Newest first. Leaves out what nets to nothing within a day: an applied credit, and a posting with its reversal.
 pub async fn load_activity(
     tx: &mut ReadTransaction,
@@ -35,54 +53,85 @@ pub async fn load_activity(
     from: Option<NaiveDate>,
     to: NaiveDate,
 ) -> ApiResult<Vec<PartyActivity>> {
-    // OFFSET 0 keeps each LATERAL an index lookup; as a join, the planner scans the whole table for a large party.
-    let rows = sqlx::query!(
-        r#"SELECT entry.id AS "entry_id!", entry.date AS "date!", entry.reversed_entry_id IS NOT NULL AS "is_reversal!",
-                  document_id AS "document_id!", change.number AS "number!", change.kind AS "kind!: DocumentKind",
-                  currency AS "currency!: Currency", amount AS "amount!", payment_id AS "payment_id?",
-                  payment.number AS "payment_number?", payment.kind AS "payment_kind?: PaymentKind"
-           FROM (
-               SELECT movement.date, movement.entry_id, payment_id, (array_agg(id))[1] AS document_id, min(number) AS number,
-                      min(kind) AS kind, min(currency) AS currency,
-                      sum(CASE kind WHEN 'standard' THEN amount ELSE -amount END) AS amount
-               FROM documents document, LATERAL (
-                   SELECT date, entry_id, payment_id, amount FROM document_movements
-                   WHERE document_id = document.id AND date BETWEEN coalesce($2, '-infinity'::date) AND $3 OFFSET 0
-               ) movement
-               WHERE party_id = $1 AND last_movement_date >= coalesce($2, '-infinity'::date)
-               GROUP BY 1, 2, 3
-           ) change
-           CROSS JOIN LATERAL (
-               SELECT id, date, number, reversed_entry_id FROM journal_entries WHERE id = change.entry_id OFFSET 0
-           ) entry
-           LEFT JOIN LATERAL (SELECT number, kind FROM payments WHERE id = payment_id OFFSET 0) payment ON true
-           WHERE amount <> 0
-               AND NOT EXISTS (SELECT FROM journal_entries WHERE reversed_entry_id = entry.id AND date = entry.date)
-               AND NOT EXISTS (SELECT FROM journal_entries WHERE id = entry.reversed_entry_id AND date = entry.date OFFSET 0)
-           ORDER BY change.date DESC, entry.number DESC"#,
-        party.id,
+    let mut movements = list_movements(tx, party.id, from, to).await?;
+    remove_same_day_reversals(&mut movements);
+    movements.sort_by_key(|movement| Reverse((movement.date, movement.entry_number)));
+    let payment_labels = load_payment_labels(tx, &movements).await?;
+
+    let side = DocumentSide::of_party(party.kind);
+    let describe_entry = |entry_movements: &[MovementRow]| {
+        let first = &entry_movements[0];
+        let label = match first.payment_id.and_then(|id| payment_labels.get(&id)) {
+            Some(label) => label.clone(),
+            None => format!("{} {}", first.kind.get_name(side), first.number),
+        };
+        let amount = entry_movements.iter().map(|movement| movement.amount * movement.kind.get_sign()).sum();
+        PartyActivity {
+            entry_id: first.entry_id,
+            date: first.date,
+            label: if first.reversed_entry_id.is_some() { label + " voided" } else { label },
+            document_id: first.document_id,
+            payment_id: first.payment_id,
+            currency: first.currency,
+            amount: first.currency.round(amount),
+        }
+    };
+    let activity = movements.chunk_by(|first, second| first.entry_id == second.entry_id).map(describe_entry);
+    Ok(activity.filter(|change| !change.amount.is_zero()).collect())
+}
+
+async fn list_movements(
+    tx: &mut ReadTransaction,
+    party_id: Uuid,
+    from: Option<NaiveDate>,
+    to: NaiveDate,
+) -> sqlx::Result<Vec<MovementRow>> {
+    // OFFSET 0 keeps the LATERAL an index lookup; as a join, the planner scans the whole table for a large party.
+    sqlx::query_as!(
+        MovementRow,
+        r#"SELECT id AS document_id, number AS "number!", kind AS "kind: DocumentKind", currency AS "currency: Currency",
+                  movement.date AS "date!", movement.entry_id AS "entry_id!", entry_number AS "entry_number!",
+                  reversed_entry_id AS "reversed_entry_id?", payment_id AS "payment_id?", amount AS "amount!"
+           FROM documents document, LATERAL (
+               SELECT date, entry_id, entry_number, reversed_entry_id, payment_id, amount FROM document_movements
+               WHERE document_id = document.id AND date BETWEEN coalesce($2, '-infinity'::date) AND $3 OFFSET 0
+           ) movement
+           WHERE party_id = $1 AND last_movement_date >= coalesce($2, '-infinity'::date)"#,
+        party_id,
         from,
         to,
     )
     .fetch_all(tx.db())
-    .await?;
+    .await
+}
 
-    let activity = rows.into_iter().map(|row| {
-        let (name, number) = match row.payment_kind.zip(row.payment_number) {
-            Some((kind, number)) => (get_payment_name(kind), number),
-            None => (row.kind.get_name(DocumentSide::of_party(party.kind)), row.number),
-        };
-        PartyActivity {
-            entry_id: row.entry_id,
-            date: row.date,
-            label: format!("{name} {number}{}", if row.is_reversal { " voided" } else { "" }),
-            document_id: row.document_id,
-            payment_id: row.payment_id,
-            currency: row.currency,
-            amount: row.currency.round(row.amount),
+/// Removes the movements of each entry that was reversed on its own date, and those of its reversal.
+fn remove_same_day_reversals(movements: &mut Vec<MovementRow>) {
+    let reversals: HashMap<(Uuid, NaiveDate), Uuid> = movements
+        .iter()
+        .filter_map(|movement| Some(((movement.reversed_entry_id?, movement.date), movement.entry_id)))
+        .collect();
+    let mut cancelled_entry_ids = HashSet::new();
+    for movement in movements.iter() {
+        if let Some(reversal_id) = reversals.get(&(movement.entry_id, movement.date)) {
+            cancelled_entry_ids.extend([movement.entry_id, *reversal_id]);
         }
-    });
-    Ok(activity.collect())
+    }
+    movements.retain(|movement| !cancelled_entry_ids.contains(&movement.entry_id));
+}
+
+/// As in "Payment RCP-0007", by payment ID.
+async fn load_payment_labels(
+    tx: &mut ReadTransaction,
+    movements: &[MovementRow],
+) -> sqlx::Result<HashMap<Uuid, String>> {
+    let payment_ids: Vec<Uuid> = movements.iter().filter_map(|movement| movement.payment_id).collect();
+    let query = sqlx::query!(
+        r#"SELECT id, number, kind AS "kind: PaymentKind" FROM payments WHERE id = ANY(array(SELECT unnest($1::uuid[])))"#,
+        &payment_ids,
+    );
+    let payments = query.fetch_all(tx.db()).await?.into_iter();
+    Ok(payments.map(|payment| (payment.id, format!("{} {}", get_payment_name(payment.kind), payment.number))).collect())
 }
 
 /// The last 10 changes, newest first. A busy party has them within `RECENT_PERIOD`, so its history is not read.

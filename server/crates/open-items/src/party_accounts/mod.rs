@@ -5,4 +5,4 @@ mod balances;
 pub mod routes;
 mod statement;
 
-pub use balances::{is_overdue, load_party_items, sum_overdue};
+pub use balances::{is_overdue, load_account_items, sum_overdue};

@@ -9,10 +9,13 @@ use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{
     Column, ColumnType, DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind, check_row_count,
 };
-use ledgerspan_trade::invoicing::{DocumentSide, aging::load_open_items};
+use ledgerspan_trade::invoicing::DocumentSide;
 use rust_decimal::Decimal;
 
-use super::activity::{PartyActivity, list_currencies, load_activity};
+use super::{
+    activity::{PartyActivity, list_currencies, load_activity},
+    load_account_items,
+};
 
 pub async fn build_statement(
     tx: &mut ReadTransaction,
@@ -28,10 +31,9 @@ pub async fn build_statement(
     check_row_count(changes.len())?;
 
     let side = DocumentSide::of_party(party.kind);
-    let open_items = load_open_items(tx, scope, side, range.to).await?.items;
+    let open_items = load_account_items(tx, party, range.to).await?;
     let sum_closing_balance = |currency: Currency| -> Decimal {
-        let items = open_items.iter().filter(|item| (item.party_id, item.currency) == (party.id, currency));
-        items.map(|item| item.amount).sum()
+        open_items.iter().filter(|item| item.currency == currency).map(|item| item.amount).sum()
     };
 
     let mut report = scope.create_report("Statement of account");

@@ -3,7 +3,10 @@
 use std::collections::BTreeMap;
 
 use chrono::NaiveDate;
-use ledgerspan_domain::{calendar::DateRange, spend::SpendGrouping};
+use ledgerspan_domain::{
+    calendar::{DateRange, Month},
+    spend::SpendGrouping,
+};
 use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
@@ -62,6 +65,11 @@ pub enum DrillDown {
         party_id: Uuid,
         is_vendor: bool,
         as_of: NaiveDate,
+    },
+    #[serde(rename_all = "camelCase")]
+    Revaluation {
+        entity_id: Uuid,
+        month: Month,
     },
     #[serde(rename_all = "camelCase")]
     Payment {

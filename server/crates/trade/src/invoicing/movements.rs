@@ -30,8 +30,10 @@ pub async fn apply_movements(
              FROM movement WHERE documents.id = document_id
              RETURNING organization_id, entity_id, movement.*
          )
-         INSERT INTO document_movements (organization_id, entity_id, id, document_id, amount, base_amount, entry_id, payment_id, date)
-         SELECT *, $1, $2, $3 FROM changed",
+         INSERT INTO document_movements (organization_id, entity_id, id, document_id, amount, base_amount, entry_id,
+                                         payment_id, date, entry_number, reversed_entry_id)
+         SELECT changed.*, $1, $2, $3, entry.number, entry.reversed_entry_id
+         FROM changed LEFT JOIN journal_entries entry ON entry.id = $1",
         entry.id,
         payment_id,
         entry.date,

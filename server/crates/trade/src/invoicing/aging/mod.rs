@@ -1,7 +1,10 @@
 //! What was open on a date, and the aging reports built from it.
 
+mod closing_rates;
 mod open_items;
 mod report;
+mod revaluations;
 pub mod routes;
 
-pub use open_items::{OpenItem, OpenItems, load_open_items};
+pub use closing_rates::ClosingRates;
+pub use open_items::{OpenItem, OpenItems, load_open_items, load_party_items};

@@ -1,11 +1,17 @@
 use chrono::NaiveDate;
-use ledgerspan_domain::{aging::AgingBucket, calendar::format_date};
-use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
-use ledgerspan_rendering::report::{Column, ColumnType, DrillDown, Report, ReportScope, Row, RowKind};
+use ledgerspan_domain::{
+    aging::AgingBucket,
+    calendar::{Month, format_date},
+};
+use ledgerspan_platform::{access::Entity, error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::{Column, ColumnType, DrillDown, Note, NoteKind, Report, ReportScope, Row, RowKind};
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{OpenItem, OpenItems, load_open_items};
+use super::{
+    ClosingRates, OpenItem, OpenItems, load_open_items,
+    revaluations::{EntityRevaluation, load_revaluations},
+};
 use crate::invoicing::DocumentSide;
 
 /// The key and label of each of `AgingBucket::ALL`.
@@ -17,7 +23,10 @@ const BUCKET_COLUMNS: [(&str, &str); 5] = [
     ("daysOver90", "90+ days"),
 ];
 
-/// One row per party, or with `party_id`, one per document of that party.
+const REVALUATION_NOTE: &str = "Documents are at their booked exchange rates. The revaluation brings those in other \
+                                currencies to the month-end rate, and reverses the next day.";
+
+/// One row per party and the date's revaluation, or with `party_id`, one row per document of that party.
 pub async fn build_aging(
     tx: &mut ReadTransaction,
     scope: &ReportScope,
@@ -25,7 +34,12 @@ pub async fn build_aging(
     as_of: NaiveDate,
     party_id: Option<Uuid>,
 ) -> ApiResult<Report> {
-    let OpenItems { mut items, notes } = load_open_items(tx, scope, side, as_of).await?;
+    let rates = ClosingRates::load(tx, scope, as_of).await?;
+    let OpenItems { mut items, notes } = load_open_items(tx, scope, side, &rates).await?;
+    let revaluations = match party_id {
+        Some(_) => Vec::new(),
+        None => load_revaluations(tx, scope, side, &rates, &items).await?,
+    };
     items.retain(|item| party_id.is_none_or(|id| id == item.party_id));
 
     let (title, party_heading) = match side {
@@ -34,6 +48,12 @@ pub async fn build_aging(
     };
     let mut report = scope.create_report(title);
     report.notes.extend(notes);
+    // `notes` covers only the entities that have an open item.
+    for EntityRevaluation { entity, .. } in &revaluations {
+        if items.iter().all(|item| item.entity_id != entity.id) {
+            report.notes.extend(rates.describe_prior_rate(entity));
+        }
+    }
     report.subtitle = format!("As of {}", format_date(as_of));
     report.columns.push(Column::new("total", "Total", ColumnType::Amount));
     report.columns.extend(BUCKET_COLUMNS.map(|(key, label)| Column::new(key, label, ColumnType::Amount)));
@@ -53,16 +73,36 @@ pub async fn build_aging(
             ));
         }
     }
-    if !items.is_empty() {
-        report.rows.push(add_amounts(Row::new(RowKind::Total, "total", "Total"), &items, as_of));
-    }
+    add_totals(&mut report, &items, &revaluations, scope, as_of);
+    Ok(report)
+}
 
-    let sums = sum_by_bucket(&items, as_of);
-    report.add_total("total", "Total", sums.iter().sum());
+/// A revaluation has no due date, so it is in the total and in no bucket.
+fn add_totals(
+    report: &mut Report,
+    items: &[OpenItem],
+    revaluations: &[EntityRevaluation],
+    scope: &ReportScope,
+    as_of: NaiveDate,
+) {
+    let sums = sum_by_bucket(items, as_of);
+    let revaluation_total: Decimal = revaluations.iter().map(|revaluation| revaluation.amount).sum();
+    let total = sums.iter().sum::<Decimal>() + revaluation_total;
+    report.add_total("total", "Total", total);
     for ((key, label), sum) in BUCKET_COLUMNS.into_iter().zip(sums) {
         report.add_total(key, label, sum);
     }
-    Ok(report)
+
+    let total_row = Row::new(RowKind::Total, "total", "Total");
+    if !revaluations.is_empty() {
+        report.add_total("revaluation", "Revaluation", revaluation_total);
+        report.rows.push(add_amounts(Row::new(RowKind::Subtotal, "booked", "Open documents"), items, as_of));
+        report.rows.extend(revaluations.iter().map(|revaluation| build_revaluation_row(revaluation, scope, as_of)));
+        report.rows.push(total_row.with_value("total", total));
+        report.notes.push(Note { kind: NoteKind::Information, text: REVALUATION_NOTE.to_owned() });
+    } else if !items.is_empty() {
+        report.rows.push(add_amounts(total_row, items, as_of));
+    }
 }
 
 fn build_party_row(
@@ -72,13 +112,22 @@ fn build_party_row(
     scope: &ReportScope,
     as_of: NaiveDate,
 ) -> ApiResult<Row> {
-    let label = match scope.entities.len() {
-        1 => item.party_name.clone(),
-        _ => format!("{} ({})", item.party_name, tx.get_entity(item.entity_id)?.name),
-    };
+    let label = format_label(&item.party_name, &tx.get_entity(item.entity_id)?, scope);
     let drill_down =
         DrillDown::PartyAging { is_vendor: side == DocumentSide::Purchases, party_id: item.party_id, as_of };
     Ok(Row::new(RowKind::Detail, item.party_id.to_string(), label).with_drill_down(drill_down))
+}
+
+/// Names `entity` when the scope has several.
+fn format_label(name: &str, entity: &Entity, scope: &ReportScope) -> String {
+    if scope.entities.len() == 1 { name.to_owned() } else { format!("{name} ({})", entity.name) }
+}
+
+fn build_revaluation_row(revaluation: &EntityRevaluation, scope: &ReportScope, as_of: NaiveDate) -> Row {
+    let EntityRevaluation { entity, amount } = *revaluation;
+    Row::new(RowKind::Detail, format!("revaluation-{}", entity.id), format_label("Revaluation", entity, scope))
+        .with_value("total", amount)
+        .with_drill_down(DrillDown::Revaluation { entity_id: entity.id, month: Month::containing(as_of) })
 }
 
 fn build_document_row(item: &OpenItem, side: DocumentSide, scope: &ReportScope) -> Row {

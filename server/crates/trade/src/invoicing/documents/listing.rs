@@ -77,6 +77,19 @@ pub struct DocumentFilter {
     sort: Option<DocumentSort>,
 }
 
+impl DocumentFilter {
+    /// Whether the filter's conditions use only the columns that `document_totals` is keyed by.
+    fn can_use_stored_totals(&self) -> bool {
+        let Self { status, is_credit: _, party_id, currency, from, to, search, sort: _ } = self;
+        !matches!(status, Some(DocumentStatusFilter::Open | DocumentStatusFilter::Overdue))
+            && party_id.is_none()
+            && currency.is_none()
+            && from.is_none()
+            && to.is_none()
+            && search.is_none()
+    }
+}
+
 #[derive(Clone, Serialize, Deserialize, sqlx::FromRow)]
 struct SortKey {
     id: Uuid,
@@ -93,8 +106,8 @@ pub async fn list_documents(
     page: &PageQuery,
 ) -> ApiResult<DocumentPage> {
     let search = Search::resolve(tx, filter.search.as_deref()).await?;
-    let mut query = QueryBuilder::new("SELECT id, date, due_date, base_total");
-    push_source(&mut query, tx, side, scope, filter, search.as_ref())?;
+    let mut query = QueryBuilder::new("SELECT id, date, due_date, base_total FROM documents");
+    push_conditions(&mut query, tx, side, scope, filter, search.as_ref())?;
     push_order(&mut query, filter.sort.unwrap_or_default(), page.decode_cursor()?);
     query.push(" LIMIT ").push_bind(page.get_fetch_limit());
     // The best plan depends on the values, so the statement is planned anew each time.
@@ -119,10 +132,14 @@ async fn sum_documents(
                 sum(CASE WHEN status = 'void' THEN 0 WHEN kind = 'standard' THEN total ELSE -total END) AS total,
                 sum(CASE WHEN kind = 'standard' THEN balance ELSE -balance END) AS balance
          FROM entities JOIN (
-             SELECT entity_id, status, kind, count(*), sum(base_total) AS total, sum(base_balance) AS balance",
+             SELECT entity_id, status, kind, sum(base_total) AS total, sum(base_balance) AS balance, ",
     );
-    push_source(&mut query, tx, side, scope, filter, search)?;
-    query.push(" GROUP BY entity_id, status, kind) sums ON entity_id = id GROUP BY 1 ORDER BY 1");
+    query.push(match filter.can_use_stored_totals() {
+        true => "sum(document_count) AS count FROM document_totals",
+        false => "count(*) FROM documents",
+    });
+    push_conditions(&mut query, tx, side, scope, filter, search)?;
+    query.push(" GROUP BY entity_id, status, kind) sums ON entity_id = id GROUP BY 1 HAVING sum(count) > 0 ORDER BY 1");
     let mut totals: Vec<DocumentTotals> = query.build_query_as().persistent(false).fetch_all(tx.db()).await?;
     for sums in &mut totals {
         (sums.total, sums.balance) = (sums.currency.round(sums.total), sums.currency.round(sums.balance));
@@ -130,7 +147,7 @@ async fn sum_documents(
     Ok(totals)
 }
 
-fn push_source(
+fn push_conditions(
     query: &mut QueryBuilder<Postgres>,
     tx: &ReadTransaction,
     side: DocumentSide,
@@ -140,11 +157,7 @@ fn push_source(
 ) -> ApiResult<()> {
     let entities = tx.access().resolve_entities(scope)?;
     let entity_ids = collect_column(&entities, |entity| entity.id);
-    query
-        .push(" FROM documents WHERE organization_id = ")
-        .push_bind(tx.organization_id())
-        .push(" AND side = ")
-        .push_bind(side);
+    query.push(" WHERE organization_id = ").push_bind(tx.organization_id()).push(" AND side = ").push_bind(side);
     query.push(" AND entity_id = ANY(").push_bind(entity_ids.clone()).push(")");
     match filter.status {
         None => query.push(""),
