@@ -2,12 +2,12 @@ use actix_web::{
     HttpResponse, get,
     web::{self, Data},
 };
-use ledgerspan_platform::{error::ApiResult, state::AppState};
+use ledgerspan_platform::{error::ApiResult, http::RouteRegistry, state::AppState};
 use utoipa_actix_web::{scope, service_config::ServiceConfig};
 
 const ORGANIZATION_PATH: &str = "/orgs/{orgId}";
 
-type RegisterRoutes = fn(&mut ServiceConfig);
+type RegisterRoutes = fn(&mut RouteRegistry);
 
 const ROOT_ROUTES: &[RegisterRoutes] = &[
     register_health_routes,
@@ -76,24 +76,28 @@ const ORGANIZATION_ROUTES: &[RegisterRoutes] = &[
     ledgerspan_administration::access_reviews::routes::register_routes,
 ];
 
-/// Drops each feature's OpenAPI description at once. Collecting them all would cost every worker over 10 MB.
 pub fn register_routes(config: &mut web::ServiceConfig) {
-    let register_features = |config: &mut web::ServiceConfig, features: &[RegisterRoutes]| {
-        features.iter().for_each(|register| register(&mut ServiceConfig::new(config)));
-    };
-    register_features(config, ROOT_ROUTES);
-    config.service(web::scope(ORGANIZATION_PATH).configure(|config| register_features(config, ORGANIZATION_ROUTES)));
+    register_features(RouteRegistry::Served(config), ROOT_ROUTES);
+    config.service(
+        web::scope(ORGANIZATION_PATH)
+            .configure(|config| register_features(RouteRegistry::Served(config), ORGANIZATION_ROUTES)),
+    );
 }
 
 /// The same routes with their OpenAPI descriptions.
 pub fn register_described_routes(config: &mut ServiceConfig) {
-    ROOT_ROUTES.iter().for_each(|register| register(config));
+    register_features(RouteRegistry::Described(config), ROOT_ROUTES);
     config.service(
-        ORGANIZATION_ROUTES.iter().fold(scope(ORGANIZATION_PATH), |scope, register| scope.configure(register)),
+        scope(ORGANIZATION_PATH)
+            .configure(|config| register_features(RouteRegistry::Described(config), ORGANIZATION_ROUTES)),
     );
 }
 
-fn register_health_routes(config: &mut ServiceConfig) {
+fn register_features(mut registry: RouteRegistry, features: &[RegisterRoutes]) {
+    features.iter().for_each(|register| register(&mut registry));
+}
+
+fn register_health_routes(config: &mut RouteRegistry) {
     config.service(check_health).service(check_liveness);
 }
 

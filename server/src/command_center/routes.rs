@@ -3,11 +3,10 @@ use ledgerspan_close::periods::CloseHealth;
 use ledgerspan_platform::{
     access::{Permission, Requirement},
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath},
+    http::{EntityQuery, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::ReportScope;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     attention::{self, Attention},
@@ -15,7 +14,7 @@ use super::{
     service::{self, CommandCenter},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_command_center).service(get_attention).service(get_close_health);
 }
 

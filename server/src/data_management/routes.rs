@@ -4,11 +4,10 @@ use ledgerspan_platform::{
     audit::{AuditAction, NewEvent, RecordType},
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
-    http::{Json, OrganizationPath},
+    http::{Json, OrganizationPath, RouteRegistry},
     progress::Progress,
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     account_deletion::{self, AccountDeletionRequest},
@@ -17,11 +16,11 @@ use super::{
     summary::{self, DataSummary},
 };
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config.service(delete_user_account);
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_data_summary)
         .service(export_organization)

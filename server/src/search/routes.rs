@@ -2,16 +2,15 @@ use actix_web::{Responder, get, web};
 use ledgerspan_platform::{
     access::Requirement,
     error::ApiResult,
-    http::{EntityQuery, Name, OrganizationPath},
+    http::{EntityQuery, Name, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::service::{self, SearchResults};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(search_records);
 }
 

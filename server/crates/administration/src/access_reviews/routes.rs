@@ -3,13 +3,12 @@ use chrono::NaiveDate;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{AccountingDate, EntityQuery, EntityScope, Json, OrganizationPath},
+    http::{AccountingDate, EntityQuery, EntityScope, Json, OrganizationPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     conflicts::{DutyConflictReport, build_conflict_report},
@@ -25,7 +24,7 @@ struct ReviewQuery {
     date: Option<AccountingDate>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_access_review)
         .service(export_access_review)

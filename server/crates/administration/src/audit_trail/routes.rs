@@ -3,14 +3,13 @@ use ledgerspan_platform::{
     access::{Permission, Requirement},
     audit::RecordType,
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     progress::Progress,
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     date_filter::DateFilter,
@@ -20,7 +19,7 @@ use super::{
     verification::{self, AuditVerification, AuditVerificationStatus},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_audit_events)
         .service(get_audit_filter_options)

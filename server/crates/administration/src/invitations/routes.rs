@@ -3,10 +3,9 @@ use ledgerspan_platform::{
     access::Permission,
     auth::AuthenticatedUser,
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath, define_page},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply, join_organization, write_as_outsider},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -18,11 +17,11 @@ use crate::members::{Membership, routes::VIEW_MEMBERS};
 
 define_page!(InvitationPage, Invitation);
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config.service(accept_invitation).service(decline_invitation);
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_invitations).service(create_invitation).service(resend_invitation).service(cancel_invitation);
 }
 

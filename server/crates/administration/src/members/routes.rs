@@ -2,12 +2,11 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::{Permission, Requirement},
     error::ApiResult,
-    http::{EntityQuery, Json, MemberReference, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, MemberReference, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -43,7 +42,7 @@ struct OwnershipTransfer {
     version: i32,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_members)
         .service(list_member_options)

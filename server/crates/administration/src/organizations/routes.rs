@@ -3,10 +3,9 @@ use ledgerspan_platform::{
     access::{Entity, Permission, Requirement},
     auth::AuthenticatedUser,
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath, define_page},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply, join_organization},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -17,11 +16,11 @@ use super::{
 
 define_page!(EntityPage, Entity);
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config.service(create_organization);
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_organization)
         .service(rename_organization)

@@ -2,12 +2,11 @@ use actix_web::{Responder, get, web};
 use ledgerspan_platform::{
     access::Requirement,
     error::ApiResult,
-    http::{EntityQuery, PageQuery, RecordReference, define_page, split_page},
+    http::{EntityQuery, PageQuery, RecordReference, RouteRegistry, define_page, split_page},
     transaction::Caller,
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::queries::{self, PickerFilter, PickerKind};
@@ -23,7 +22,7 @@ pub struct PickerPath {
     pub kind: PickerKind,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(search_picker_options);
 }
 

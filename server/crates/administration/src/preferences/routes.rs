@@ -2,14 +2,13 @@ use actix_web::{Responder, get, patch, web};
 use ledgerspan_platform::{
     access::Requirement,
     error::ApiResult,
-    http::{Json, OrganizationPath},
+    http::{Json, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::service::{self, PreferenceChanges, Preferences};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_preferences).service(update_preferences);
 }
 

@@ -2,9 +2,8 @@ use actix_web::{HttpResponse, Responder, delete, get, patch, web};
 use ledgerspan_platform::{
     auth::AuthenticatedUser,
     error::ApiResult,
-    http::{Json, define_page},
+    http::{Json, RouteRegistry, define_page},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -14,7 +13,7 @@ use super::{
 
 define_page!(DevicePage, Device);
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config
         .service(get_profile)
         .service(update_profile)

@@ -2,12 +2,11 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::{Permission, Requirement, RoleId},
     error::ApiResult,
-    http::{Json, OrganizationPath, define_page},
+    http::{Json, OrganizationPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -29,7 +28,7 @@ pub struct RolePath {
     pub id: RoleId,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_permission_catalogue)
         .service(list_roles)

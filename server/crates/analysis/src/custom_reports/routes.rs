@@ -7,13 +7,12 @@ use ledgerspan_financials::statements::load_lines;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, ReportFormat, ReportScope, respond_with_report};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     definition::Definition,
@@ -24,7 +23,7 @@ use super::{
 define_page!(CustomReportPage, CustomReport);
 define_page!(CustomReportAccountPage, CustomReportAccount);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_custom_reports)
         .service(list_custom_report_accounts)

@@ -2,13 +2,12 @@ use actix_web::{HttpResponse, Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -20,7 +19,7 @@ use super::{
     settings::{self, InsightSettings, InsightSettingsChanges},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_insights)
         .service(get_insight)

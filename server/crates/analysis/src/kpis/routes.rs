@@ -2,17 +2,16 @@ use actix_web::{HttpResponse, Responder, get, patch, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath},
+    http::{EntityQuery, Json, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     selection::{self, KpiSelection},
     service::{self, KpiList},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_kpis).service(update_kpis);
 }
 

@@ -2,10 +2,9 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     model::{NewOverheadPool, OverheadPool, OverheadPoolChanges},
@@ -14,7 +13,7 @@ use super::{
 
 define_page!(OverheadPoolPage, OverheadPool);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_overhead_pools)
         .service(get_overhead_pool)

@@ -6,13 +6,12 @@ use ledgerspan_domain::report_period::Comparison;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     dimension::{ProfitDimension, RowKey},
@@ -26,7 +25,7 @@ use super::{
 define_page!(ProfitLinePage, ProfitLine);
 define_page!(ProfitViewPage, ProfitView);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_profitability)
         .service(get_profitability_trend)

@@ -2,17 +2,16 @@ use actix_web::{HttpResponse, get, web::Query};
 use ledgerspan_platform::{
     access::Permission::AssetsView,
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath},
+    http::{EntityQuery, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{register, roll_forward};
 
 type AssetReportQuery = (Query<EntityQuery>, Query<DateRangeQuery>, Query<FormatQuery>);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_fixed_asset_register).service(get_fixed_asset_roll_forward);
 }
 

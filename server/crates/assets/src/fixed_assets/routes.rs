@@ -5,12 +5,13 @@ use actix_web::{
 use ledgerspan_platform::{
     access::Permission::{AssetsDepreciate, AssetsManage, AssetsView},
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason, define_page, split_page},
+    http::{
+        EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason, define_page, split_page,
+    },
     transaction::{Caller, Lock, Reply},
 };
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -27,7 +28,7 @@ use super::{
 define_page!(FixedAssetPage, FixedAsset);
 define_page!(DepreciationRunPage, DepreciationRun);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_fixed_assets).service(count_fixed_assets).service(list_asset_bill_lines);
     config.service(create_fixed_asset).service(get_fixed_asset).service(get_fixed_asset_schedule);
     config.service(update_fixed_asset).service(void_fixed_asset);

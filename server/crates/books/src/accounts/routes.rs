@@ -2,10 +2,9 @@ use actix_web::{Responder, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     Account, AccountChanges, NewAccount,
@@ -13,7 +12,7 @@ use super::{
     service,
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_accounts).service(create_account).service(get_account).service(update_account);
 }
 

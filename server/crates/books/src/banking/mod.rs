@@ -16,9 +16,10 @@ pub use overview::count_unmatched_lines;
 pub use reconciliations::{
     ReconciliationState, build_reconciliation_report, find_reconciled_date, list_reconciliation_states,
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+use ledgerspan_platform::http::RouteRegistry;
+
+pub fn register_routes(config: &mut RouteRegistry) {
     routes::register_routes(config);
     reconciliations::routes::register_routes(config);
 }

@@ -2,10 +2,11 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, EntityScope, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{
+        EntityQuery, EntityScope, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page,
+    },
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     bank_accounts::{self, BankAccount, BankAccountChanges, NewBankAccount},
@@ -18,7 +19,7 @@ define_page!(BankAccountPage, BankAccount);
 define_page!(BankAccountOverviewPage, BankAccountOverview);
 define_page!(BankStatementPage, BankStatement);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_bank_accounts)
         .service(create_bank_account)

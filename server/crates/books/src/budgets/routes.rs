@@ -8,13 +8,12 @@ use ledgerspan_platform::{
         Permission::{BudgetsEdit, BudgetsView},
     },
     error::ApiResult,
-    http::{Json, OrganizationPath},
+    http::{Json, OrganizationPath, RouteRegistry},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -25,7 +24,7 @@ use super::{
     suggestions::{self, BudgetCopy, BudgetCopyInput, BudgetSpread, BudgetSpreadInput},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_budget)
         .service(update_budget)

@@ -2,10 +2,9 @@ use actix_web::{Responder, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     NewDimensionValue,
@@ -14,7 +13,7 @@ use super::{
 
 define_page!(ClassPage, NamedRecord);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_classes).service(create_class).service(update_class);
 }
 

@@ -3,12 +3,11 @@ use ledgerspan_domain::{calendar::DateRange, currency::Currency, translation::Mi
 use ledgerspan_platform::{
     access::{Permission, Requirement},
     error::{ApiError, ApiResult},
-    http::{AccountingDate, Json, OrganizationPath, PageQuery, RecordPath, define_page},
+    http::{AccountingDate, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     RateQuote, find_rate,
@@ -44,7 +43,7 @@ struct RangeQuery {
     to: AccountingDate,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(look_up_rate)
         .service(save_rate)

@@ -2,10 +2,9 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::{Permission, Requirement},
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     JournalEntry,
@@ -15,7 +14,7 @@ use super::{
     service::{self, JournalPreview},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_journal_entries)
         .service(create_journal_entry)

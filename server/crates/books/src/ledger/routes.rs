@@ -3,12 +3,11 @@ use ledgerspan_domain::currency::Currency;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{PageQuery, RecordPath, split_page},
+    http::{PageQuery, RecordPath, RouteRegistry, split_page},
     transaction::Caller,
 };
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{AccountLedger, LedgerFilter, LedgerLine, LedgerTotals};
 use crate::accounts::Account;
@@ -28,7 +27,7 @@ pub struct AccountLedgerPage {
     pub next_cursor: Option<String>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_account_ledger);
 }
 

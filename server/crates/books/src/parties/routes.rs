@@ -3,12 +3,11 @@ use ledgerspan_platform::{
     access::Permission,
     audit::AuditAction,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     model::{NewParty, Party, PartyChanges, PartyFilter},
@@ -23,7 +22,7 @@ struct RevealedTaxId {
     tax_id: String,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_parties).service(create_party).service(get_party).service(update_party).service(reveal_tax_id);
 }
 

@@ -2,14 +2,13 @@ use actix_web::post;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{Json, OrganizationPath},
+    http::{Json, OrganizationPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::service::{self, Reclassification, ReclassificationRequest};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(create_reclassification);
 }
 

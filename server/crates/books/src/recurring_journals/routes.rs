@@ -2,10 +2,9 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission::{JournalsCreate, JournalsView},
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     model::{self, RecurringJournal},
@@ -14,7 +13,7 @@ use super::{
 
 define_page!(RecurringJournalPage, RecurringJournal);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_recurring_journals)
         .service(create_recurring_journal)

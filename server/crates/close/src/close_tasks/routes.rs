@@ -3,12 +3,11 @@ use ledgerspan_domain::calendar::Month;
 use ledgerspan_platform::{
     access::Permission::{CloseTasksManage, PeriodsView},
     error::ApiResult,
-    http::{Json, MemberReference, OrganizationPath, RecordPath, SingleEntityQuery},
+    http::{Json, MemberReference, OrganizationPath, RecordPath, RouteRegistry, SingleEntityQuery},
     transaction::{Caller, Lock, Reply},
 };
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     listing::{self, CloseTask},
@@ -29,7 +28,7 @@ struct CloseTaskList {
     owners: Vec<MemberReference>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_close_tasks)
         .service(create_close_task)

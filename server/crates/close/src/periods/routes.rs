@@ -3,13 +3,12 @@ use ledgerspan_domain::calendar::Month;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, SingleEntityQuery},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RouteRegistry, SingleEntityQuery},
     progress::Progress,
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -45,7 +44,7 @@ struct LedgerSelection {
     entity_id: Uuid,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_periods)
         .service(get_period)

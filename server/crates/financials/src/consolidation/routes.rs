@@ -2,10 +2,9 @@ use actix_web::{Responder, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{Json, OrganizationPath, PageQuery, RecordPath, SingleEntityQuery, VoidReason},
+    http::{Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, SingleEntityQuery, VoidReason},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     adjustment_queries::{self, ConsolidationAdjustmentPage},
@@ -13,7 +12,7 @@ use super::{
     mapping::{self, AccountMapping, AccountMappingChange},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_account_mapping)
         .service(map_account_to_group)

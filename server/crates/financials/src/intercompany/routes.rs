@@ -3,13 +3,12 @@ use chrono::NaiveDate;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
+    http::{AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     matching::{self, IntercompanyMatching, NewIntercompanyCorrection},
@@ -19,7 +18,7 @@ use super::{
     },
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_intercompany_transactions)
         .service(post_intercompany_transaction)

@@ -3,17 +3,16 @@ use ledgerspan_domain::calendar::Month;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{Json, SingleEntityQuery},
+    http::{Json, RouteRegistry, SingleEntityQuery},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::service::{self, Revaluation};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_revaluation).service(post_revaluation);
 }
 

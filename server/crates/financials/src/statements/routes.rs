@@ -4,13 +4,12 @@ use ledgerspan_domain::report_period::{Comparison, Interval};
 use ledgerspan_platform::{
     access::Permission,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, EntityScope, OrganizationPath},
+    http::{EntityQuery, EntityScope, OrganizationPath, RouteRegistry},
     transaction::{Caller, ReadTransaction},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -22,7 +21,7 @@ use super::{
 
 const MAX_INTERVAL_COUNT: usize = 60;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_trial_balance)
         .service(get_profit_and_loss)

@@ -1,12 +1,11 @@
 use actix_web::{HttpResponse, Responder, delete, get, post, web};
 use ledgerspan_platform::{
     error::ApiResult,
-    http::{Name, OrganizationPath, RecordPath, Upload, define_page, respond_with_file},
+    http::{Name, OrganizationPath, RecordPath, RouteRegistry, Upload, define_page, respond_with_file},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -34,7 +33,7 @@ struct FileQuery {
     file_name: Name,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_attachments).service(add_attachment).service(download_attachment).service(delete_attachment);
 }
 

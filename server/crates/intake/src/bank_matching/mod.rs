@@ -12,9 +12,9 @@ mod settlements;
 mod storage;
 mod suggestions;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use ledgerspan_platform::http::RouteRegistry;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     routes::register_routes(config);
     rule_routes::register_routes(config);
 }

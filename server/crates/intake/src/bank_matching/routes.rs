@@ -4,12 +4,11 @@ use ledgerspan_platform::{
     access::Permission::{ReconciliationsEdit, ReconciliationsView},
     audit::AuditAction,
     error::ApiResult,
-    http::{Json, PageQuery, RecordPath, define_page},
+    http::{Json, PageQuery, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply, WriteTransaction},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     acceptance::{AcceptedMatches, MatchAcceptance, accept_matches},
@@ -29,7 +28,7 @@ struct CandidateQuery {
     search: Option<String>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_bank_lines)
         .service(accept_bank_matches)

@@ -2,16 +2,15 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission::{ReconciliationsEdit, ReconciliationsView},
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::rules::{self, BankRule, BankRuleInput};
 
 define_page!(BankRulePage, BankRule);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_bank_rules).service(create_bank_rule).service(update_bank_rule).service(delete_bank_rule);
 }
 

@@ -2,13 +2,12 @@ use actix_web::{HttpResponse, Responder, get, http::header::ContentDisposition, 
 use ledgerspan_platform::{
     access::Requirement,
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath, PageQuery, Upload, define_page},
+    http::{EntityQuery, OrganizationPath, PageQuery, RouteRegistry, Upload, define_page},
     progress::Progress,
     transaction::Caller,
 };
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -40,7 +39,7 @@ pub struct ImportRefusal {
     pub details: Option<ImportRefusalDetails>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_import_kinds).service(list_imports).service(get_import_template).service(import_file);
 }
 

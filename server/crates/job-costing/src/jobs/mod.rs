@@ -8,9 +8,9 @@ mod routes;
 mod service;
 mod transactions;
 
-use utoipa_actix_web::service_config::ServiceConfig;
+use ledgerspan_platform::http::RouteRegistry;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     routes::register_routes(config);
     projects::register_routes(config);
 }

@@ -10,13 +10,12 @@ use ledgerspan_platform::{
     access::Permission,
     database::collect_column,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::model::JobActuals;
 
@@ -36,7 +35,7 @@ pub struct Project {
 
 define_page!(ProjectPage, Project);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_projects).service(create_project).service(get_project).service(update_project);
 }
 

@@ -2,10 +2,9 @@ use actix_web::{Responder, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     model::{Job, JobChanges, JobCounts, JobFilter, NewJob},
@@ -16,7 +15,7 @@ use super::{
 
 define_page!(JobPage, Job);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_jobs).service(count_jobs).service(create_job).service(get_job).service(update_job);
     config.service(get_job_performance).service(list_job_transactions);
 }

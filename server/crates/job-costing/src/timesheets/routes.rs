@@ -2,10 +2,9 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     cost_rates::{self, CostRate, CostRateInput},
@@ -20,7 +19,7 @@ use super::{
 define_page!(TimeEntryPage, TimeEntry);
 define_page!(CostRatePage, CostRate);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_time_entries).service(create_time_entry).service(get_time_entry);
     config.service(update_time_entry).service(delete_time_entry);
     config.service(get_timesheet).service(get_time_options).service(copy_previous_week);

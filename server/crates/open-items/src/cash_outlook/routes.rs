@@ -2,13 +2,12 @@ use actix_web::{HttpResponse, get, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath},
+    http::{EntityQuery, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     obligations::build_obligations,
@@ -22,7 +21,7 @@ struct ProjectionQuery {
     week: Option<u64>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_upcoming_obligations).service(get_cash_projection);
 }
 

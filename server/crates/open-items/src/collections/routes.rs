@@ -2,13 +2,12 @@ use actix_web::{Responder, get, post, web};
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::ReportScope;
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -25,7 +24,7 @@ struct ReminderFilter {
     party_id: Option<Uuid>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_collections).service(list_reminders).service(create_reminder);
 }
 

@@ -3,13 +3,12 @@ use chrono::Datelike;
 use ledgerspan_platform::{
     access::Permission,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, Json, OrganizationPath},
+    http::{EntityQuery, Json, OrganizationPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, ReportFormat, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     filing::build_filing,
@@ -24,7 +23,7 @@ struct YearQuery {
     year: Option<i32>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_form_1099_readiness).service(export_form_1099_filing).service(save_form_1099_threshold);
 }
 

@@ -4,14 +4,13 @@ use ledgerspan_domain::currency::Currency;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, EntityScope, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{EntityQuery, EntityScope, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, ReadTransaction},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
 use ledgerspan_trade::invoicing::DocumentSide;
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -29,7 +28,7 @@ struct StatementQuery {
     currency: Option<Currency>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_party_balances).service(get_party_account).service(get_party_statement);
 }
 

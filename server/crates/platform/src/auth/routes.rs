@@ -1,16 +1,15 @@
 use actix_web::{HttpRequest, HttpResponse, post, web::Data};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{codes, cookie, sessions, sessions::TokenPair};
 use crate::{
     error::{ApiError, ApiResult},
-    http::{Client, ClientKind, Code, EmailAddress, Json},
+    http::{Client, ClientKind, Code, EmailAddress, Json, RouteRegistry},
     state::AppState,
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(send_sign_in_code).service(verify_sign_in_code).service(refresh_tokens).service(sign_out);
 }
 

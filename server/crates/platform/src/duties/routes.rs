@@ -1,17 +1,16 @@
 use actix_web::{Responder, get, patch, web};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::posting_rules::{self, PostingRule, PostingRuleChanges};
 use crate::{
     access::{Permission, Requirement},
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath, define_page},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 
 define_page!(PostingRulePage, PostingRule);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_posting_rules).service(update_posting_rule);
 }
 

@@ -7,6 +7,7 @@ mod input;
 mod page;
 mod parameters;
 mod reference;
+mod route_registry;
 mod void_reason;
 
 pub use crate::define_page;
@@ -19,4 +20,5 @@ pub use input::{
 pub use page::{PageQuery, split_page};
 pub use parameters::{EntityQuery, EntityScope, OrganizationPath, RecordPath, SingleEntityQuery};
 pub use reference::{MemberReference, RecordReference};
+pub use route_registry::RouteRegistry;
 pub use void_reason::VoidReason;

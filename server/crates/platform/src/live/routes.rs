@@ -7,16 +7,20 @@ use actix_web::{
     middleware::{Next, from_fn},
     web::{Data, Payload},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     ChangeFeed,
     messages::stream_messages,
     socket::{PROTOCOL, open_socket},
 };
-use crate::{access::Requirement, error::ApiResult, http::OrganizationPath, transaction::Caller};
+use crate::{
+    access::Requirement,
+    error::ApiResult,
+    http::{OrganizationPath, RouteRegistry},
+    transaction::Caller,
+};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(watch_changes);
 }
 

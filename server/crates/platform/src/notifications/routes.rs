@@ -1,7 +1,6 @@
 use actix_web::{HttpResponse, Responder, get, patch, post, web};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -12,15 +11,15 @@ use crate::{
     access::Requirement,
     auth::AuthenticatedUser,
     error::ApiResult,
-    http::{Json, OrganizationPath, PageQuery},
+    http::{Json, OrganizationPath, PageQuery, RouteRegistry},
     transaction::Caller,
 };
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config.service(get_notification_settings).service(update_notification_settings);
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_notifications).service(mark_notifications_read);
 }
 

@@ -1,13 +1,13 @@
 use actix_web::{Responder, get, web};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{queries, reporter::RequestProgress};
 use crate::{
     auth::AuthenticatedUser,
     error::{ApiError, ApiResult},
+    http::RouteRegistry,
 };
 
 #[derive(Deserialize, IntoParams)]
@@ -18,7 +18,7 @@ struct ProgressPath {
     request_id: Uuid,
 }
 
-pub fn register_user_routes(config: &mut ServiceConfig) {
+pub fn register_user_routes(config: &mut RouteRegistry) {
     config.service(get_request_progress);
 }
 

@@ -21,10 +21,11 @@ pub use model::{Line as BillLine, SpendStatus};
 pub use reimbursements::{NewReimbursementBatch, pay_batch};
 pub use requests::{SpendAction, check_action};
 pub use storage::load_request;
-use utoipa_actix_web::service_config::ServiceConfig;
 pub use workflow::process_overdue_requests;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+use ledgerspan_platform::http::RouteRegistry;
+
+pub fn register_routes(config: &mut RouteRegistry) {
     workflow::routes::register_routes(config);
     requests::routes::register_routes(config);
     reimbursements::routes::register_routes(config);

@@ -10,9 +10,10 @@ mod stock;
 pub mod warehouses;
 
 pub use stock::StockSourceType;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+use ledgerspan_platform::http::RouteRegistry;
+
+pub fn register_routes(config: &mut RouteRegistry) {
     products::routes::register_routes(config);
     warehouses::register_routes(config);
     operations::routes::register_routes(config);

@@ -10,13 +10,12 @@ use ledgerspan_platform::{
     access::Permission::{InventoryView, WarehousesManage},
     database::collect_column,
     error::{ApiError, ApiResult},
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, ReadTransaction, Reply},
 };
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 #[derive(Serialize, ToSchema)]
@@ -32,7 +31,7 @@ pub struct Warehouse {
 
 define_page!(WarehousePage, Warehouse);
 
-pub(super) fn register_routes(config: &mut ServiceConfig) {
+pub(super) fn register_routes(config: &mut RouteRegistry) {
     config.service(list_warehouses).service(create_warehouse).service(update_warehouse);
 }
 

@@ -3,13 +3,12 @@ use ledgerspan_platform::{
     access::Permission::{InvoicesPost, InvoicesView, OrganizationManage},
     audit::AuditAction,
     error::{ApiError, ApiResult},
-    http::{Json, Name, RecordPath, Upload, respond_with_file},
+    http::{Json, Name, RecordPath, RouteRegistry, Upload, respond_with_file},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use serde_json::json;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     details::{self, InvoiceDetails, InvoiceDetailsInput},
@@ -28,7 +27,7 @@ struct LogoQuery {
     file_name: Name,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_invoice_details)
         .service(update_invoice_details)

@@ -10,9 +10,10 @@ mod side;
 pub mod tax;
 
 pub use side::DocumentSide;
-use utoipa_actix_web::service_config::ServiceConfig;
 
-pub fn register_routes(config: &mut ServiceConfig) {
+use ledgerspan_platform::http::RouteRegistry;
+
+pub fn register_routes(config: &mut RouteRegistry) {
     documents::routes::register_routes(config);
     payments::routes::register_routes(config);
     recurring::routes::register_routes(config);

@@ -2,13 +2,12 @@ use actix_web::{HttpResponse, Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission::{ReconciliationsEdit, ReconciliationsUndo, ReconciliationsView},
     error::ApiResult,
-    http::{Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page, split_page},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     build_reconciliation_report,
@@ -31,7 +30,7 @@ struct ClearedQuery {
     is_cleared: Option<bool>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_reconciliations)
         .service(start_reconciliation)

@@ -8,13 +8,12 @@ use ledgerspan_domain::calendar::{DateRange, Month};
 use ledgerspan_platform::{
     access::Permission::BudgetsView,
     error::ApiResult,
-    http::{EntityQuery, OrganizationPath},
+    http::{EntityQuery, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     figures::load_budget_year,
@@ -22,7 +21,7 @@ use super::{
     trend::{BudgetTrend, build_trend},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_budget_variance).service(get_forecast).service(get_budget_trend);
 }
 

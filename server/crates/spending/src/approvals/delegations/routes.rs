@@ -2,10 +2,9 @@ use actix_web::{Responder, delete, get, post, web};
 use ledgerspan_platform::{
     access::{Permission, Requirement},
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath, define_page},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::service::{self, ApprovalDelegation, NewApprovalDelegation};
 use crate::approvals::{Directory, directory::ApproverOptions};
@@ -14,7 +13,7 @@ const DELEGATE: Requirement = Requirement::AnyOf(&[Permission::SpendApprove, Per
 
 define_page!(ApprovalDelegationPage, ApprovalDelegation);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_approvers).service(list_delegations).service(create_delegation).service(delete_delegation);
 }
 

@@ -2,12 +2,11 @@ use actix_web::{Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission::PoliciesManage,
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath, define_page},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::ToSchema;
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     ApprovalPolicyInput,
@@ -23,7 +22,7 @@ struct ApprovalPolicyMove {
     position: usize,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_approval_policies)
         .service(get_approval_policy)

@@ -5,11 +5,10 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, respond_with_report};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     payment_list::build_payment_list,
@@ -19,7 +18,7 @@ use super::{
 
 const READ: Requirement = Requirement::AnyOf(&[SpendView, SpendPay]);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_reimbursement_batches)
         .service(get_reimbursement_batch)

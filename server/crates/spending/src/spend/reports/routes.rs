@@ -3,18 +3,17 @@ use ledgerspan_domain::spend::SpendGrouping;
 use ledgerspan_platform::{
     access::Permission,
     error::ApiResult,
-    http::{EntityQuery, Memo, OrganizationPath},
+    http::{EntityQuery, Memo, OrganizationPath, RouteRegistry},
     transaction::{Caller, ReadTransaction},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{approval_times, exceptions, grouped, selection::Selection};
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_spend_report)
         .service(get_spend_group_report)

@@ -5,10 +5,9 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -20,7 +19,7 @@ use super::{
 
 const READ: Requirement = Requirement::AnyOf(&[SpendView, SpendCreate, SpendApprove, SpendPay]);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_spend_requests)
         .service(get_spend_summary)

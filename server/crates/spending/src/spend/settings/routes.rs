@@ -5,12 +5,11 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{Json, OrganizationPath, RecordPath},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -19,7 +18,7 @@ use super::{
     options::{self, SpendOptions, VendorSuggestion},
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_spend_options)
         .service(get_vendor_suggestion)

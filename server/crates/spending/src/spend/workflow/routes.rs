@@ -6,10 +6,9 @@ use ledgerspan_platform::{
     },
     database::collect_column,
     error::{ApiError, ApiResult},
-    http::{Json, OrganizationPath, RecordPath},
+    http::{Json, OrganizationPath, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -23,7 +22,7 @@ use crate::spend::requests::{NewSpendRequest, SpendRequestDetail, routes::lock_r
 const COMMENT: Requirement = Requirement::AnyOf(&[SpendCreate, SpendApprove, SpendPay]);
 const CANCEL: Requirement = Requirement::AnyOf(&[SpendVoid, SpendCreate]);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(preview_spend_request)
         .service(submit_spend_request)

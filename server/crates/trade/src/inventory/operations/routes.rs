@@ -6,11 +6,11 @@ use ledgerspan_platform::{
     },
     error::ApiResult,
     http::{
-        AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason, define_page, split_page,
+        AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason,
+        define_page, split_page,
     },
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -20,7 +20,7 @@ use super::{
 
 define_page!(StockOperationPage, StockOperationSummary);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_stock_operations)
         .service(get_stock_operation)

@@ -2,10 +2,9 @@ use actix_web::{HttpResponse, Responder, delete, get, patch, post, web};
 use ledgerspan_platform::{
     access::Permission::{BillsCreate, BillsView, OrdersManage, OrdersMatch, OrdersReceive, OrdersView},
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -30,7 +29,7 @@ use crate::{
     },
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_purchase_orders)
         .service(get_purchase_order)

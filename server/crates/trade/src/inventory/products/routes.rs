@@ -4,10 +4,12 @@ use ledgerspan_domain::calendar::{DateRange, SUPPORTED_YEARS};
 use ledgerspan_platform::{
     access::Permission::{InventoryView, ProductsCreate, ProductsEdit},
     error::ApiResult,
-    http::{AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, define_page, split_page},
+    http::{
+        AccountingDate, EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, define_page,
+        split_page,
+    },
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -26,7 +28,7 @@ const ALL_DATES: DateRange = DateRange {
 
 define_page!(StockMovementPage, StockMovement);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_products)
         .service(get_product)

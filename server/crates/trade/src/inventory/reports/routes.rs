@@ -3,13 +3,12 @@ use chrono::NaiveDate;
 use ledgerspan_platform::{
     access::Permission::{InventoryView, OrdersView},
     error::ApiResult,
-    http::{AccountingDate, EntityQuery, OrganizationPath},
+    http::{AccountingDate, EntityQuery, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -43,7 +42,7 @@ struct ProductQuery {
     product_id: Option<Uuid>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(get_inventory_valuation)
         .service(get_stock_movements)

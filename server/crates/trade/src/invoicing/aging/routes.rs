@@ -2,13 +2,12 @@ use actix_web::{HttpResponse, get, web};
 use chrono::NaiveDate;
 use ledgerspan_platform::{
     error::ApiResult,
-    http::{AccountingDate, EntityQuery, EntityScope, OrganizationPath},
+    http::{AccountingDate, EntityQuery, EntityScope, OrganizationPath, RouteRegistry},
     transaction::Caller,
 };
 use ledgerspan_rendering::report::{FormatQuery, Report, ReportFormat, ReportScope, respond_with_report};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::report::build_aging;
@@ -25,7 +24,7 @@ struct AgingQuery {
     party_id: Option<Uuid>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(get_receivables_aging).service(get_payables_aging);
 }
 

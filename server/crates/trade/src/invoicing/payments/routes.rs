@@ -8,10 +8,9 @@ use ledgerspan_platform::{
     },
     database::collect_column,
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     NewPayment, Payment,
@@ -25,7 +24,7 @@ const VIEW: Requirement = Requirement::AnyOf(&[InvoicesView, BillsView]);
 const PAY: Requirement = Requirement::AnyOf(&[InvoicesPay, BillsPay]);
 const VOID: Requirement = Requirement::AnyOf(&[InvoicesVoid, BillsVoid]);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_payments)
         .service(get_payment)

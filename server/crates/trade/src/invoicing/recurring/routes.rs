@@ -5,12 +5,11 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 use super::{
@@ -31,7 +30,7 @@ struct SideQuery {
     side: DocumentSide,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_schedules).service(create_schedule).service(update_schedule).service(delete_schedule);
 }
 

@@ -5,11 +5,10 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, RecordPath, define_page},
+    http::{EntityQuery, Json, OrganizationPath, RecordPath, RouteRegistry, define_page},
     transaction::{Caller, Lock, Reply},
 };
 use ledgerspan_rendering::report::{DateRangeQuery, FormatQuery, Report, ReportScope, respond_with_report};
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{
     codes::{self, NewTaxCode, TaxCode, TaxCodeChanges},
@@ -20,7 +19,7 @@ const READ: Requirement = Requirement::AnyOf(&[InvoicesView, InvoicesCreate, Bil
 
 define_page!(TaxCodePage, TaxCode);
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config.service(list_tax_codes).service(create_tax_code).service(update_tax_code).service(get_tax_summary);
 }
 

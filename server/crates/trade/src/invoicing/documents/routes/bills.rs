@@ -5,10 +5,9 @@ use ledgerspan_platform::{
         Requirement,
     },
     error::ApiResult,
-    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, VoidReason},
+    http::{EntityQuery, Json, OrganizationPath, PageQuery, RecordPath, RouteRegistry, VoidReason},
     transaction::{Caller, Lock, Reply},
 };
-use utoipa_actix_web::service_config::ServiceConfig;
 
 use super::{PreviewQuery, lock_document};
 use crate::invoicing::{
@@ -20,7 +19,7 @@ use crate::invoicing::{
     },
 };
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     config
         .service(list_bills)
         .service(get_bill)

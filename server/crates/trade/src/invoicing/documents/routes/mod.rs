@@ -3,10 +3,9 @@
 mod bills;
 mod invoices;
 
-use ledgerspan_platform::transaction::Lock;
+use ledgerspan_platform::{http::RouteRegistry, transaction::Lock};
 use serde::Deserialize;
 use utoipa::IntoParams;
-use utoipa_actix_web::service_config::ServiceConfig;
 use uuid::Uuid;
 
 #[derive(Deserialize, IntoParams)]
@@ -17,7 +16,7 @@ struct PreviewQuery {
     document_id: Option<Uuid>,
 }
 
-pub fn register_routes(config: &mut ServiceConfig) {
+pub fn register_routes(config: &mut RouteRegistry) {
     invoices::register_routes(config);
     bills::register_routes(config);
 }
