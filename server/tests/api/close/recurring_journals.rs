@@ -94,8 +94,6 @@ async fn author_of_a_schedule_counts_as_the_preparer_of_its_drafts() {
 async fn archived_entity_gets_no_drafts() {
     let (app, organization, books) = start_books().await;
     repeat_monthly(&books, &post_template(&books).await, "2026-07-15").await.expect_status(201);
-    organization.create_entity("Northgate West", "USD").await;
-    let changes = json!({"version": 1, "isArchived": true});
-    books.client.patch(&format!("/entities/{}", books.entity_id), changes).await.expect_status(200);
+    organization.archive_entity().await;
     assert_eq!(list_drafts(&advance_to_september(&app, &organization).await, "date").await, json!([]));
 }

@@ -1,6 +1,7 @@
 //! Entities, intercompany activity, revaluation and eliminations.
 
 mod adjustments;
+mod archiving;
 mod eliminations;
 mod entities;
 mod mapping;

@@ -41,6 +41,14 @@ async fn paused_schedule_creates_nothing() {
 }
 
 #[tokio::test]
+async fn schedule_of_an_archived_entity_creates_nothing() {
+    let fixture = InvoicingFixture::start().await;
+    create_schedule(&fixture, json!({})).await;
+    fixture.organization.archive_entity().await;
+    assert_eq!(list_draft_dates_in_october(&fixture).await, json!([]));
+}
+
+#[tokio::test]
 async fn draft_that_repeats_cannot_be_deleted() {
     let fixture = InvoicingFixture::start().await;
     let draft = fixture.create_draft("bills", "40", json!({})).await;

@@ -23,6 +23,13 @@ impl TestOrganization {
         TestBooks { client: self.admin.clone(), entity_id: self.entity_id.clone() }
     }
 
+    /// Archives the first entity. It adds a second, because the last active entity cannot be archived.
+    pub async fn archive_entity(&self) {
+        self.create_entity("Northgate West", "USD").await;
+        let changes = json!({"version": 1, "isArchived": true});
+        self.admin.patch(&format!("/entities/{}", self.entity_id), changes).await.expect_status(200);
+    }
+
     pub async fn create_books(&self, entity_name: &str, currency: &str) -> TestBooks {
         TestBooks { client: self.admin.clone(), entity_id: self.create_entity(entity_name, currency).await }
     }

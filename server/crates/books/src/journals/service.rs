@@ -165,6 +165,7 @@ async fn post_manual_entry(tx: &mut WriteTransaction, draft: &Draft, is_edited: 
 }
 
 async fn create_draft(tx: &mut WriteTransaction, draft: &Draft, created_by: Uuid) -> ApiResult<JournalEntry> {
+    ledger::check_entity_active(&tx.get_entity(draft.entity_id)?)?;
     let draft = save_draft(tx, draft, created_by).await?;
     tx.record_event(build_event(AuditAction::Create, &draft).with_after(&draft));
     Ok(draft)

@@ -21,7 +21,7 @@ pub use account_ledger::{AccountLedger, DimensionFilter, LedgerFilter, LedgerLin
 pub use conversion::{ConvertedEntry, convert_entry};
 pub use digest::compute_entry_digests;
 pub use line::{JournalLine, References, describe_lines, load_lines};
-pub use open_period::{check_period_open, get_first_open_date, is_date_closed};
+pub use open_period::{check_entity_active, check_period_open, get_first_open_date, is_date_closed};
 pub use opening_balances::load_opening_balances;
 pub use posting::{post_draft, post_entries, post_entry};
 pub use refusal::{EntryRefusal, PostingError};

@@ -16,11 +16,17 @@ pub fn get_first_open_date(entity: &Entity, date: NaiveDate) -> NaiveDate {
     entity.closed_through.map_or(date, |closed_through| date.max(closed_through + Days::new(1)))
 }
 
-pub fn check_period_open(entity: &Entity, date: NaiveDate) -> ApiResult<()> {
-    if entity.archived_on.is_some() {
-        let message = format!("{} is archived. Restore it before posting to its books.", entity.name);
-        return Err(ApiError::conflict("entity_archived", message));
+/// An archived entity takes no postings, and no new drafts, since it could not post them.
+pub fn check_entity_active(entity: &Entity) -> ApiResult<()> {
+    if entity.archived_on.is_none() {
+        return Ok(());
     }
+    let message = format!("{} is archived. Restore it before adding to its books.", entity.name);
+    Err(ApiError::conflict("entity_archived", message))
+}
+
+pub fn check_period_open(entity: &Entity, date: NaiveDate) -> ApiResult<()> {
+    check_entity_active(entity)?;
     if !is_date_closed(entity, date) {
         return Ok(());
     }

@@ -1,4 +1,4 @@
-use ledgerspan_books::numbering::take_record_number;
+use ledgerspan_books::{ledger::check_entity_active, numbering::take_record_number};
 use ledgerspan_platform::{
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
@@ -105,6 +105,7 @@ pub async fn store_draft(
     content: Content,
     directory: &Directory,
 ) -> ApiResult<Request> {
+    check_entity_active(&tx.get_entity(entity_id)?)?;
     let request = Request {
         id: Uuid::now_v7(),
         entity_id,

@@ -1,4 +1,4 @@
-use ledgerspan_books::numbering::take_record_number;
+use ledgerspan_books::{ledger::check_entity_active, numbering::take_record_number};
 use ledgerspan_platform::{
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
@@ -35,6 +35,7 @@ pub struct OrderDispatch {
 }
 
 pub async fn create_order(tx: &mut WriteTransaction, input: &PurchaseOrderInput) -> ApiResult<PurchaseOrder> {
+    check_entity_active(&tx.get_entity(input.entity_id)?)?;
     let order = StoredOrder {
         id: Uuid::now_v7(),
         entity_id: input.entity_id,

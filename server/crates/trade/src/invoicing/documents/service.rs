@@ -1,5 +1,5 @@
 use chrono::NaiveDate;
-use ledgerspan_books::fx::find_rate;
+use ledgerspan_books::{fx::find_rate, ledger::check_entity_active};
 use ledgerspan_platform::{
     access::Permission,
     audit::AuditAction,
@@ -51,6 +51,7 @@ pub async fn create_document(
 }
 
 pub async fn insert_draft(tx: &mut WriteTransaction, draft: &StoredDocument) -> ApiResult<Document> {
+    check_entity_active(&tx.get_entity(draft.entity_id)?)?;
     store_document(tx, draft).await?;
     record_change(tx, draft, AuditAction::Create, None, None).await
 }

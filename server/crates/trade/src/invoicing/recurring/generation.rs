@@ -34,9 +34,9 @@ pub async fn create_due_drafts(state: &Arc<AppState>) -> ApiResult<()> {
 
 async fn run_schedule(tx: &mut WriteTransaction, id: Uuid) -> ApiResult<()> {
     let mut schedule = queries::get_schedule(tx, id).await?;
-    let today = tx.get_entity(schedule.entity_id)?.get_today(tx.now());
+    let entity = tx.get_entity(schedule.entity_id)?;
     let template = load_document(tx, schedule.side, schedule.template_id).await?;
-    while schedule.is_due(today) {
+    while entity.archived_on.is_none() && schedule.is_due(entity.get_today(tx.now())) {
         copy_document(tx, &template, schedule.next_date, template.created_by).await?;
         schedule.next_date = schedule.frequency.find_occurrence(schedule.start_date, schedule.next_date + Days::new(1));
     }
