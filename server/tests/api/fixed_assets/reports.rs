@@ -70,3 +70,20 @@ async fn register_lists_the_assets_held_at_its_date() {
     let expected = json!(["1500 Equipment", "FA-0001 Laser cutter", "Total Equipment", "Total fixed assets"]);
     assert_eq!(collect_field(&report["rows"], "label"), expected);
 }
+
+#[tokio::test]
+async fn register_totals_equal_the_movements() {
+    let (app, books) = start_books().await;
+    let sold = books.create_asset(json!({})).await;
+    books.create_asset(json!({"cost": "2400"})).await;
+    let run = books.depreciate("2026-02").await;
+    books.client.post(&format!("/depreciation-runs/{}/void", get_id(&run)), json!({})).await.expect_status(200);
+    books.sell_asset(&sold, "2026-04-10", "450").await.expect_status(200);
+    books.depreciate("2026-04").await;
+
+    let list_rows = async |sql| sqlx::query_scalar::<_, Value>(sql).fetch_all(&app.pool).await.unwrap();
+    let totals = "SELECT jsonb_build_array(date, kind, cost, accumulated) FROM fixed_asset_totals ORDER BY date, kind";
+    let movements = "SELECT jsonb_build_array(date, kind, sum(cost), sum(accumulated)) FROM fixed_asset_movements
+                     GROUP BY date, kind ORDER BY date, kind";
+    assert_eq!(list_rows(totals).await, list_rows(movements).await);
+}

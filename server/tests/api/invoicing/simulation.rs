@@ -119,6 +119,18 @@ async fn aging_equals_the_control_account_on_every_date() {
 }
 
 #[tokio::test]
+async fn monthly_document_totals_equal_the_movements() {
+    let Simulation { fixture, .. } = Simulation::run().await;
+    let list_rows = async |sql| sqlx::query_scalar::<_, Value>(sql).fetch_all(&fixture.app.pool).await.unwrap();
+    let totals = "SELECT jsonb_build_array(month, side, net_debit) FROM document_period_totals ORDER BY month, side";
+    let movements = "SELECT jsonb_build_array(month, side, sum(to_net_debit(side, kind, base_amount)))
+                     FROM document_movements movement JOIN documents document ON document.id = document_id,
+                         LATERAL (SELECT date_trunc('month', movement.date)::date AS month) period
+                     GROUP BY month, side ORDER BY month, side";
+    assert_eq!(list_rows(totals).await, list_rows(movements).await);
+}
+
+#[tokio::test]
 async fn settled_documents_leave_nothing_in_either_currency() {
     let Simulation { fixture, .. } = Simulation::run().await;
     let sql = "SELECT sum(amount), sum(base_amount) FROM document_movements JOIN documents document ON document.id = document_id

@@ -5,6 +5,7 @@
 
 mod analysis;
 mod budget;
+mod entries;
 mod explanations;
 mod export;
 mod figures;

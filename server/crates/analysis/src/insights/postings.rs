@@ -15,7 +15,11 @@ use ledgerspan_platform::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{figures::Figures, subjects::load_subjects};
+use super::{
+    entries::{EntryFacts, load_entry_facts},
+    figures::Figures,
+    subjects::load_subjects,
+};
 
 const LABOR_MEMO: &str = "Labor for the month";
 
@@ -30,11 +34,11 @@ pub struct LineRow {
     currency: Currency,
     amount: Decimal,
     base_amount: Decimal,
+    /// Set by `apply_entry_facts`.
     party_id: Option<Uuid>,
     customer_id: Option<Uuid>,
     job_id: Option<Uuid>,
     product_id: Option<Uuid>,
-    is_masked: bool,
 }
 
 /// The three lists are parallel.
@@ -55,7 +59,8 @@ pub async fn load_postings(
         .flat_map(|(index, line_index)| figures.lines[*line_index].accounts.iter().map(move |account| (index, account)))
         .collect();
     let mut rows = list_rows(tx, figures, &collect_column(&accounts, |(_, account)| account.account_id)).await?;
-    rows.iter_mut().filter(|row| row.is_masked).for_each(LineRow::mask_labor);
+    let entry_facts = load_entry_facts(tx, figures).await?;
+    rows.iter_mut().for_each(|row| row.apply_entry_facts(&entry_facts));
     let records = load_subjects(tx, rows.iter().flat_map(LineRow::list_record_ids).collect()).await?;
     let can_read_memos = tx.access().has_permission(Permission::JournalsView);
 
@@ -82,6 +87,13 @@ pub async fn load_postings(
 }
 
 impl LineRow {
+    fn apply_entry_facts(&mut self, facts: &EntryFacts) {
+        self.party_id = self.entry_id.and_then(|id| facts.party_ids.get(&id).copied());
+        if self.entry_id.is_some_and(|id| facts.masked_entry_ids.contains(&id)) {
+            self.mask_labor();
+        }
+    }
+
     fn mask_labor(&mut self) {
         (self.entry_id, self.party_id, self.customer_id, self.product_id) = (None, None, None, None);
         self.date = Month::containing(self.date).first_day();
@@ -109,21 +121,20 @@ async fn list_rows(tx: &mut ReadTransaction, figures: &Figures<'_>, account_ids:
     let query = sqlx::query_as!(
         LineRow,
         r#"SELECT selected.number::integer - 1 AS "account_index!", entry_id AS "entry_id?", entry_number, line.date,
-                  coalesce(line.memo, entry.memo) AS memo, line.currency AS "currency: Currency", amount, base_amount,
-                  party_id, customer_id, job_id, product_id, $4 AND source = 'time' AS "is_masked!"
+                  coalesce(line.memo, (SELECT memo FROM journal_entries WHERE id = entry_id)) AS memo,
+                  line.currency AS "currency: Currency", amount, base_amount, NULL::uuid AS party_id, customer_id,
+                  job_id, product_id
            FROM unnest($1::uuid[]) WITH ORDINALITY selected (account_id, number)
            CROSS JOIN unnest($2::date[], $3::date[]) AS part (start_date, end_date)
            CROSS JOIN LATERAL (
                SELECT * FROM journal_lines
                WHERE account_id = selected.account_id AND date BETWEEN start_date AND end_date
-                   AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL($5))
+                   AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL($4))
                OFFSET 0
-           ) line
-           CROSS JOIN LATERAL (SELECT memo, party_id, source FROM journal_entries WHERE id = line.entry_id LIMIT 1) entry"#,
+           ) line"#,
         account_ids,
         &collect_column(&ranges, |range| range.from),
         &collect_column(&ranges, |range| range.to),
-        !tx.access().has_permission(Permission::CostRatesView),
         &figures.scope.list_entity_ids(),
     );
     Ok(query.fetch_all(tx.db()).await?)

@@ -16,7 +16,7 @@ pub async fn load_subjects(tx: &mut ReadTransaction, ids: HashSet<Uuid>) -> ApiR
                SELECT id, kind, code, name FROM parties
                UNION ALL SELECT id, 'job', code, name FROM jobs
                UNION ALL SELECT id, 'product', code, name FROM products
-           ) record WHERE id = ANY($1) ORDER BY id"#,
+           ) record WHERE id IN (SELECT unnest($1::uuid[])) ORDER BY id"#,
         &Vec::from_iter(ids),
     )
     .fetch_all(tx.db())

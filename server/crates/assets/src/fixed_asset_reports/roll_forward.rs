@@ -184,9 +184,8 @@ async fn sum_movements(
            FROM (
                SELECT asset_account_id, kind,
                    CASE WHEN date >= $2 THEN date - extract(day FROM date)::integer + 1 END AS month,
-                   sum(movement.cost) AS cost, sum(movement.accumulated) AS accumulated
-               FROM fixed_asset_movements movement JOIN fixed_assets asset ON asset.id = asset_id
-               WHERE movement.entity_id = ANY($1) AND asset.entity_id = ANY($1) AND date <= $3 GROUP BY 1, 2, 3
+                   sum(cost) AS cost, sum(accumulated) AS accumulated
+               FROM fixed_asset_totals WHERE entity_id = ANY($1) AND date <= $3 GROUP BY 1, 2, 3
            ) sums
            JOIN accounts account ON account.id = asset_account_id
            JOIN entities entity ON entity.id = account.entity_id

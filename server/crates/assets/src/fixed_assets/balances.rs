@@ -1,7 +1,7 @@
 //! The register's totals beside the ledger's.
 
 use chrono::NaiveDate;
-use ledgerspan_domain::account::AccountSubtype;
+use ledgerspan_domain::{account::AccountSubtype, calendar::Month};
 use ledgerspan_platform::transaction::ReadTransaction;
 use rust_decimal::Decimal;
 use uuid::Uuid;
@@ -27,15 +27,9 @@ pub async fn list_register_balances(
 ) -> sqlx::Result<Vec<RegisterBalance>> {
     sqlx::query_as!(
         RegisterBalance,
-        r#"WITH sums AS (
-               SELECT asset_account_id, accumulated_account_id, sum(movement.cost) AS cost,
-                   sum(movement.accumulated) AS accumulated
-               FROM fixed_asset_movements movement JOIN fixed_assets asset ON asset.id = asset_id
-               WHERE movement.entity_id = ANY($1) AND asset.entity_id = ANY($1) AND date <= $2 GROUP BY 1, 2
-           ), register AS (
-               SELECT account_id, sum(amount) AS amount FROM sums,
-                   LATERAL (VALUES (asset_account_id, cost), (accumulated_account_id, -accumulated)) side (account_id, amount)
-               GROUP BY account_id
+        r#"WITH register AS (
+               SELECT account_id, sum(net_debit) AS amount FROM fixed_asset_account_totals
+               WHERE entity_id = ANY($1) AND date <= $2 GROUP BY account_id
            )
            SELECT entity_id AS "entity_id!", id AS "account_id!", code AS "code!", name AS "name!",
                subtype AS "subtype!: AccountSubtype",
@@ -49,6 +43,33 @@ pub async fn list_register_balances(
            ORDER BY entity_id, code"#,
         entity_ids,
         date,
+    )
+    .fetch_all(tx.db())
+    .await
+}
+
+/// What the register adds to an account in a month, as debits less credits.
+pub struct RegisterChange {
+    pub account_id: Uuid,
+    pub month: Month,
+    pub net_debit: Decimal,
+}
+
+/// The changes through `last_month`. Those before `first_month` count toward it.
+pub async fn list_register_changes(
+    tx: &mut ReadTransaction,
+    entity_ids: &[Uuid],
+    first_month: Month,
+    last_month: Month,
+) -> sqlx::Result<Vec<RegisterChange>> {
+    sqlx::query_as!(
+        RegisterChange,
+        r#"SELECT account_id AS "account_id!", greatest(date - extract(day FROM date)::integer + 1, $2) AS "month!: Month",
+                  sum(net_debit) AS "net_debit!"
+           FROM fixed_asset_account_totals WHERE entity_id = ANY($1) AND date <= $3 GROUP BY 1, 2"#,
+        entity_ids,
+        first_month.first_day(),
+        last_month.last_day(),
     )
     .fetch_all(tx.db())
     .await

@@ -58,9 +58,10 @@ pub async fn list_bill_lines(
         BillLineSelection::Bill(id) => (Some(id), None),
         BillLineSelection::Line(id) => (None, Some(id)),
     };
+    // Each OFFSET 0 keeps an index lookup. The planner expects average accounts, and would read every line and entry.
     let rows = sqlx::query!(
         r#"WITH selected AS (
-               SELECT line.* FROM accounts JOIN journal_lines line ON line.account_id = accounts.id
+               SELECT line.* FROM accounts, LATERAL (SELECT * FROM journal_lines WHERE account_id = accounts.id OFFSET 0) line
                WHERE $2::uuid IS NULL AND $3::uuid IS NULL AND accounts.entity_id = ANY($1) AND subtype = 'fixed_asset'
                UNION ALL SELECT line.* FROM documents JOIN journal_lines line USING (entry_id) WHERE documents.id = $2
                UNION ALL SELECT * FROM journal_lines WHERE id = $3
@@ -76,7 +77,11 @@ pub async fn list_bill_lines(
                ) AS "is_assigned!"
            FROM selected line
            JOIN accounts account ON account.id = line.account_id
-           JOIN journal_entries entry ON entry.id = line.entry_id AND entry.status = 'posted' AND reversed_entry_id IS NULL
+           CROSS JOIN LATERAL (
+               SELECT * FROM journal_entries
+               WHERE id = line.entry_id AND status = 'posted' AND reversed_entry_id IS NULL AND party_id IS NOT NULL
+               OFFSET 0
+           ) entry
            LEFT JOIN documents bill ON bill.id = entry.source_id AND bill.side = 'purchases' AND bill.kind = 'standard'
            JOIN parties vendor ON vendor.id = entry.party_id
            JOIN entities entity ON entity.id = entry.entity_id

@@ -15,7 +15,7 @@ mod service;
 mod storage;
 
 pub use acquisition::{NewFixedAsset, OpeningPosition, PreparedAsset, prepare_asset, register_assets};
-pub use balances::{RegisterBalance, list_opened_account_ids, list_register_balances};
+pub use balances::{RegisterBalance, list_opened_account_ids, list_register_balances, list_register_changes};
 pub use depreciation::{DueAsset, list_due_assets};
 pub use model::{FixedAssetStatus, StoredAsset};
 pub use movements::MovementKind;

@@ -10,4 +10,4 @@ mod positions;
 pub mod routes;
 mod transactions;
 
-pub use balances::{Balance, UnmatchedPair, list_balances, list_unmatched_pairs};
+pub use balances::{Balance, BalanceHistory, UnmatchedPair, list_balances, list_unmatched_pairs};

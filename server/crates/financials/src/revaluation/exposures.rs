@@ -70,13 +70,18 @@ struct ExposureRow {
 }
 
 /// Includes what an earlier run revalued and a backdated entry has closed since, so that the next run takes it back.
-pub async fn load_exposures(tx: &mut ReadTransaction, entities: &[Entity], month: Month) -> ApiResult<Exposures> {
+pub async fn load_exposures(
+    tx: &mut ReadTransaction,
+    entities: &[Entity],
+    month: Month,
+    intercompany_balances: &[intercompany::Balance],
+) -> ApiResult<Exposures> {
     let entity_ids: Vec<Uuid> = entities.iter().map(|entity| entity.id).collect();
     let mut rows = list_rows(tx, &entity_ids, month).await?;
-    for balance in intercompany::list_balances(tx, month.last_day()).await? {
+    for balance in intercompany_balances {
         let is_foreign = |entity: &Entity| entity.id == balance.entity_id && entity.base_currency != balance.currency;
         if let Some(record_id) = balance.counterparty_id.filter(|_| entities.iter().any(is_foreign)) {
-            let intercompany::Balance { entity_id, account_id, currency, amount, base_amount: booked, .. } = balance;
+            let intercompany::Balance { entity_id, account_id, currency, amount, base_amount: booked, .. } = *balance;
             let (kind, revalued) = (ExposureKind::Intercompany, Decimal::ZERO);
             rows.push(ExposureRow { entity_id, kind, record_id, account_id, currency, amount, booked, revalued });
         }

@@ -26,6 +26,7 @@ use super::{
     exposures::{ExposureKey, ExposureKind, load_exposures},
     runs::{RevaluationRun, insert_run, list_runs},
 };
+use crate::intercompany;
 
 #[derive(Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -80,7 +81,8 @@ pub struct RevaluationItem {
 pub async fn get_revaluation(tx: &mut ReadTransaction, entity_id: Uuid, month: Month) -> ApiResult<Revaluation> {
     let entity = tx.get_entity(entity_id)?;
     let (currency, date) = (entity.base_currency, month.last_day());
-    let exposures = load_exposures(tx, std::slice::from_ref(&entity), month).await?;
+    let intercompany_balances = intercompany::list_balances(tx, date).await?;
+    let exposures = load_exposures(tx, std::slice::from_ref(&entity), month, &intercompany_balances).await?;
     let names = load_names(tx, exposures.items.keys()).await?;
 
     let (mut items, mut rates) = (Vec::new(), BTreeMap::new());

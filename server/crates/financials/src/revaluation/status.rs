@@ -11,6 +11,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::exposures::{Exposures, load_exposures};
+use crate::intercompany;
 
 #[derive(Clone, Copy, Debug, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -42,8 +43,9 @@ pub async fn get_revaluation_statuses(
     tx: &mut ReadTransaction,
     entities: &[Entity],
     month: Month,
+    intercompany_balances: &[intercompany::Balance],
 ) -> ApiResult<HashMap<Uuid, RevaluationStatus>> {
-    let exposures = load_exposures(tx, entities, month).await?;
+    let exposures = load_exposures(tx, entities, month, intercompany_balances).await?;
     Ok(entities.iter().map(|entity| (entity.id, exposures.get_status(entity, month))).collect())
 }
 

@@ -78,15 +78,12 @@ async fn list_document_rows(tx: &mut ReadTransaction, span: &Span) -> sqlx::Resu
         r#"SELECT (SELECT id FROM accounts WHERE entity_id = change.entity_id
                        AND system_role = CASE side WHEN 'sales' THEN 'accounts_receivable' ELSE 'accounts_payable' END)
                       AS "account_id!", month AS "month: Month",
-                  sum(CASE WHEN (side = 'sales') = (kind = 'standard') THEN amount ELSE -amount END) AS "net_debit!"
+                  sum(net_debit) AS "net_debit!"
            FROM (
-               SELECT entity_id, side, kind, NULL::date AS month, base_balance AS amount FROM documents
-               WHERE entity_id = ANY($1) AND balance > 0
+               SELECT entity_id, side, NULL::date AS month, to_net_debit(side, kind, base_balance) AS net_debit
+               FROM documents WHERE entity_id = ANY($1) AND balance > 0
                UNION ALL
-               SELECT movement.entity_id, side, kind, movement.date - extract(day FROM movement.date)::integer + 1, base_amount
-               FROM document_movements movement JOIN documents document ON document.id = document_id
-               WHERE movement.entity_id = ANY($1) AND movement.date > $2
-                   AND document.entity_id = ANY($1) AND side IN ('sales', 'purchases') AND last_movement_date > $2
+               SELECT entity_id, side, month, net_debit FROM document_period_totals WHERE entity_id = ANY($1) AND month > $2
            ) change GROUP BY entity_id, month, side"#,
         &span.entity_ids,
         span.first_month.last_day(),

@@ -4,7 +4,7 @@ use std::collections::HashMap;
 
 use ledgerspan_domain::{calendar::Month, close::CloseCheckStatus};
 use ledgerspan_financials::{
-    intercompany::{UnmatchedPair, list_unmatched_pairs},
+    intercompany::{BalanceHistory, UnmatchedPair, list_unmatched_pairs},
     revaluation::{RevaluationStatus, get_revaluation_statuses},
 };
 use ledgerspan_platform::{
@@ -29,11 +29,13 @@ pub struct GroupFacts {
 impl GroupFacts {
     pub async fn load(tx: &mut ReadTransaction, span: &Span) -> ApiResult<Self> {
         let (access, mut facts) = (tx.access(), Self::default());
+        let history = BalanceHistory::load(tx, span.first_month, span.last_month.last_day()).await?;
         for (&month, entities) in &span.entities_by_month {
-            for pair in list_unmatched_pairs(tx, &span.entity_ids, month.last_day()).await? {
+            let balances = history.list_balances(month);
+            for pair in list_unmatched_pairs(&balances, &span.entity_ids) {
                 facts.unmatched_pairs.entry((pair.entity_id, month)).or_default().push(describe_pair(&access, &pair));
             }
-            let statuses = get_revaluation_statuses(tx, entities, month).await?;
+            let statuses = get_revaluation_statuses(tx, entities, month, &balances).await?;
             facts.revaluations.extend(statuses.into_iter().map(|(entity_id, status)| ((entity_id, month), status)));
         }
         Ok(facts)

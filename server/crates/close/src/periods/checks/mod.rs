@@ -82,7 +82,7 @@ impl Facts {
             self.subledgers.check_control_accounts(&self.balances, entity, month),
             self.group.check_intercompany(&self.balances, entity, month),
             self.group.check_revaluation(entity, month),
-            self.asset_register.check_depreciation(entity, month),
+            self.asset_register.check_depreciation(&self.balances, entity, month),
             self.balances.check_suspense(entity, month),
             self.balances.check_signs(entity, month),
             self.integrity.check_summaries(entity, month),

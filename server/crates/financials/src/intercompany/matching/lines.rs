@@ -14,7 +14,7 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::intercompany::list_unmatched_pairs;
+use crate::intercompany::{list_balances, list_unmatched_pairs};
 
 const MAX_LISTED_LINE_COUNT: usize = 200;
 
@@ -92,7 +92,7 @@ pub async fn get_matching(
     date: NaiveDate,
 ) -> ApiResult<IntercompanyMatching> {
     let access = tx.access();
-    let unmatched_pairs = list_unmatched_pairs(tx, entity_ids, date).await?;
+    let unmatched_pairs = list_unmatched_pairs(&list_balances(tx, date).await?, entity_ids);
     let involved_ids: Vec<Uuid> =
         unmatched_pairs.iter().flat_map(|pair| [Some(pair.entity_id), pair.counterparty_id]).flatten().collect();
     let lines = list_open_lines(tx, &involved_ids).await?;
