@@ -48,12 +48,22 @@ struct SearchRow {
     currency: Option<Currency>,
 }
 
+struct Criteria {
+    entity_ids: Vec<Uuid>,
+    pattern: String,
+    /// Absent when the text is too short for a trigram index.
+    trigram_pattern: Option<String>,
+    amount: Option<Decimal>,
+    entry_number: Option<i64>,
+    party_ids: Vec<Uuid>,
+}
+
 pub async fn search_records(tx: &mut ReadTransaction, scope: EntityScope, text: &str) -> ApiResult<SearchResults> {
     let access = tx.access();
-    let entity_ids = access.resolve_entity_ids(scope)?;
+    let criteria = build_criteria(tx, scope, text).await?;
     let mut items = Vec::new();
     for source in SOURCES.iter().filter(|source| access.require(source.requirement).is_ok()) {
-        for row in query_source(tx, source, &entity_ids, text).await? {
+        for row in query_source(tx, source, &criteria).await? {
             let SearchRow { id, entity_id, title, detail, date, amount, currency } = row;
             let currency = currency.unwrap_or(access.get_entity(entity_id)?.base_currency);
             let amount = amount.map(|amount| currency.round(amount));
@@ -63,23 +73,45 @@ pub async fn search_records(tx: &mut ReadTransaction, scope: EntityScope, text: 
     Ok(SearchResults { items })
 }
 
+async fn build_criteria(tx: &mut ReadTransaction, scope: EntityScope, text: &str) -> ApiResult<Criteria> {
+    let entity_ids = tx.access().resolve_entity_ids(scope)?;
+    let pattern = build_search_pattern(text);
+    let trigram_pattern = (text.chars().count() >= MIN_TRIGRAM_LENGTH).then(|| pattern.clone());
+    // As a list of IDs, and not a subquery, the parties tell the planner how many documents will match.
+    let party_query = sqlx::query_scalar!(
+        "SELECT id FROM parties WHERE entity_id = ANY($1) AND name ILIKE $2",
+        &entity_ids,
+        trigram_pattern,
+    );
+    Ok(Criteria {
+        party_ids: party_query.fetch_all(tx.db()).await?,
+        entity_ids,
+        pattern,
+        trigram_pattern,
+        amount: parse_amount(text),
+        entry_number: text.to_uppercase().trim_start_matches("JE-").parse().ok(),
+    })
+}
+
 async fn query_source(
     tx: &mut ReadTransaction,
     Source { sql, order, .. }: &Source,
-    entity_ids: &[Uuid],
-    text: &str,
+    criteria: &Criteria,
 ) -> ApiResult<Vec<SearchRow>> {
     let access = tx.access();
-    let pattern = build_search_pattern(text);
-    let sql = format!("{sql} AND record.entity_id = ANY($1) ORDER BY {order} LIMIT {MAX_COUNT_PER_KIND}");
+    let sql = format!(
+        "{sql} AND record.organization_id = $8 AND record.entity_id = ANY($1) ORDER BY {order} LIMIT {MAX_COUNT_PER_KIND}"
+    );
     let query = sqlx::query_as(AssertSqlSafe(sql))
-        .bind(entity_ids)
-        .bind(&pattern)
-        .bind((text.chars().count() >= MIN_TRIGRAM_LENGTH).then_some(&pattern))
-        .bind(parse_amount(text))
-        .bind(text.to_uppercase().trim_start_matches("JE-").parse::<i64>().ok())
+        .bind(&criteria.entity_ids)
+        .bind(&criteria.pattern)
+        .bind(&criteria.trigram_pattern)
+        .bind(criteria.amount)
+        .bind(criteria.entry_number)
         .bind(access.user_id)
-        .bind(collect_column(access.list_permissions(), |permission| permission.get_key()));
+        .bind(collect_column(access.list_permissions(), |permission| permission.get_key()))
+        .bind(access.organization_id)
+        .bind(&criteria.party_ids);
     // The best plan depends on the values, so the statement is planned anew each time.
     Ok(query.persistent(false).fetch_all(tx.db()).await?)
 }

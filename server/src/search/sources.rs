@@ -33,6 +33,8 @@ pub enum SearchKind {
 /// | `$4`, `$5` | The text as an amount and as an entry number, or NULL |
 /// | `$6` | The member's user ID |
 /// | `$7` | The keys of the member's permissions |
+/// | `$8` | The organization ID |
+/// | `$9` | The IDs of the parties whose name matches `$3` |
 pub struct Source {
     pub kind: SearchKind,
     pub requirement: Requirement,
@@ -42,8 +44,7 @@ pub struct Source {
 
 /// A shorter name is the closer match.
 const BY_NAME: &str = "length(record.name), record.name, record.id";
-const NEWEST_FIRST: &str = "record.id DESC";
-/// By ID, the planner walks the whole primary key of `documents` when few match, because it overestimates the parties.
+/// The planner walks a list's index by organization and date for a common word, and uses its text index for a rare one.
 const LATEST_DATE_FIRST: &str = "record.date DESC, record.id DESC";
 
 macro_rules! select_named {
@@ -68,8 +69,7 @@ macro_rules! select_documents {
              FROM documents record JOIN parties party ON party.id = party_id
              WHERE side = '",
             $side,
-            "' AND ((coalesce(number, '') || ' ' || coalesce(reference, '')) ILIKE $3 OR total = $4
-                 OR party_id = ANY(ARRAY(SELECT id FROM parties WHERE entity_id = ANY($1) AND name ILIKE $3)))"
+            "' AND ((coalesce(number, '') || ' ' || coalesce(reference, '')) ILIKE $3 OR total = $4 OR party_id = ANY($9))"
         )
     };
 }
@@ -150,8 +150,8 @@ pub const SOURCES: &[Source] = &[
         sql: "SELECT record.id, record.entity_id, number AS title, party.name AS detail, date, total AS amount,
                      record.currency
               FROM purchase_orders record JOIN parties party ON party.id = vendor_id
-              WHERE (number ILIKE $3 OR party.name ILIKE $3 OR total = $4)",
-        order: NEWEST_FIRST,
+              WHERE (number ILIKE $3 OR vendor_id = ANY($9) OR total = $4)",
+        order: LATEST_DATE_FIRST,
     },
     Source {
         kind: SearchKind::Payment,
@@ -162,7 +162,7 @@ pub const SOURCES: &[Source] = &[
               FROM payments record JOIN parties party ON party.id = party_id
               WHERE CASE side WHEN 'sales' THEN 'invoices.view' ELSE 'bills.view' END = ANY($7)
                   AND ((number || ' ' || coalesce(reference, '')) ILIKE $3 OR amount = $4)",
-        order: NEWEST_FIRST,
+        order: LATEST_DATE_FIRST,
     },
     Source {
         kind: SearchKind::SpendRequest,
@@ -175,7 +175,7 @@ pub const SOURCES: &[Source] = &[
               WHERE (requester_id = $6
                       OR status <> 'draft' AND (payee_id = $6 OR $7 && '{spend.view,spend.approve,spend.pay}'))
                   AND ((number || ' ' || description || ' ' || coalesce(vendor_name, '')) ILIKE $3 OR amount = $4)",
-        order: NEWEST_FIRST,
+        order: LATEST_DATE_FIRST,
     },
     Source {
         kind: SearchKind::JournalEntry,
@@ -186,6 +186,6 @@ pub const SOURCES: &[Source] = &[
               FROM journal_entries record
               WHERE (source <> 'time' OR 'cost_rates.view' = ANY($7))
                   AND (memo ILIKE $3 OR reference ILIKE $3 OR total = $4 OR number = $5)",
-        order: NEWEST_FIRST,
+        order: LATEST_DATE_FIRST,
     },
 ];

@@ -22,6 +22,15 @@ async fn an_amount_is_found_as_the_app_shows_it() {
 }
 
 #[tokio::test]
+async fn the_four_matches_with_the_latest_dates_are_listed() {
+    let (_app, _, books) = start_books().await;
+    for date in ["2026-06-03", "2026-06-05", "2026-06-01", "2026-06-04", "2026-06-02"] {
+        books.post_amount(date, RENT, BANK, "75").await;
+    }
+    assert_eq!(search_titles(&books.client, "75").await, json!(["JE-0002", "JE-0004", "JE-0001", "JE-0005"]));
+}
+
+#[tokio::test]
 async fn a_percent_sign_is_plain_text() {
     let fixture = InvoicingFixture::start().await;
     assert_eq!(search_titles(&fixture.books.client, "%25%25%25").await, json!([]));
