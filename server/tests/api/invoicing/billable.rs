@@ -6,7 +6,9 @@ use crate::support::books::{SALES, collect_field};
 /// Returns the ID of 3 billable hours on a job of the customer.
 async fn log_billable_time(fixture: &InvoicingFixture) -> String {
     let job_id = fixture.books.create("/jobs", json!({"name": "East wing", "customerId": fixture.customer_id})).await;
-    let entry = json!({"jobId": job_id, "date": "2026-03-01", "hours": "3", "costRate": "40", "billable": true});
+    let entry = json!({
+        "jobId": job_id, "date": "2026-03-01", "hours": "3", "costRate": "40", "billable": true, "note": "Wiring",
+    });
     fixture.books.create("/time", entry).await
 }
 
@@ -66,11 +68,28 @@ async fn invoice_and_bill_show_in_profitability_by_job() {
     assert_eq!([&report["rows"][0]["label"], &report["rows"][0]["values"]["margin"]], ["East wing", "550.00"]);
 }
 
+async fn list_items_as(fixture: &InvoicingFixture, role: &str) -> Value {
+    let member = fixture.app.add_member(&fixture.organization, role).await;
+    member.get(&format!("/billable-items?customerId={}", fixture.customer_id)).await.expect_status(200)["items"].take()
+}
+
 #[tokio::test]
 async fn time_names_no_person_without_the_cost_rate_permission() {
     let fixture = InvoicingFixture::start().await;
     log_billable_time(&fixture).await;
-    let staff = fixture.app.add_member(&fixture.organization, "staff").await;
-    let page = staff.get(&format!("/billable-items?customerId={}", fixture.customer_id)).await.expect_status(200);
-    assert_eq!(collect_field(&page["items"], "memberName"), json!(["Labor"]));
+    assert_eq!(collect_field(&list_items_as(&fixture, "staff").await, "memberName"), json!(["Labor"]));
+}
+
+#[tokio::test]
+async fn time_has_no_note_without_the_cost_rate_permission() {
+    let fixture = InvoicingFixture::start().await;
+    log_billable_time(&fixture).await;
+    assert_eq!(collect_field(&list_items_as(&fixture, "staff").await, "description"), json!([""]));
+}
+
+#[tokio::test]
+async fn accountant_sees_the_note_of_time() {
+    let fixture = InvoicingFixture::start().await;
+    log_billable_time(&fixture).await;
+    assert_eq!(collect_field(&list_items_as(&fixture, "accountant").await, "description"), json!(["Wiring"]));
 }

@@ -166,3 +166,21 @@ async fn admins_statement_counts_labor_on_its_own_day() {
     let query = "profit-and-loss?from=2026-06-01&to=2026-06-05";
     assert_eq!(get_report_value(&fixture.books.client, query, "Job labor", "amount").await, "320.00");
 }
+
+async fn get_labor_balance(client: &TestClient, date: &str) -> Value {
+    client.get(&format!("/accounts?search=5110&asOf={date}")).await.expect_status(200)["items"][0]["balance"].take()
+}
+
+#[tokio::test]
+async fn viewers_chart_of_accounts_counts_labor_on_the_first_of_its_month() {
+    let fixture = Fixture::create().await;
+    let viewer = enter_two_days(&fixture).await;
+    assert_eq!(get_labor_balance(&viewer, "2026-06-05").await, "360.00");
+}
+
+#[tokio::test]
+async fn admins_chart_of_accounts_counts_labor_on_its_own_day() {
+    let fixture = Fixture::create().await;
+    enter_two_days(&fixture).await;
+    assert_eq!(get_labor_balance(&fixture.books.client, "2026-06-05").await, "320.00");
+}

@@ -101,7 +101,7 @@ function BillableItemsSheet({ items, entity, currency, onAdd, onClose }: Billabl
         filter={{ accountType: 'income' }}
       />
       <Text variant="secondary">
-        Each person's time on a job becomes one line.{' '}
+        The time on each job becomes one line.{' '}
         {isBaseCurrency ? 'Expenses are added at cost.' : `Enter each expense's price in ${currency} afterwards.`}
       </Text>
     </FormSheet>

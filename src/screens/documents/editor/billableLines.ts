@@ -13,17 +13,20 @@ interface BillingTerms {
 }
 
 function describeItems(items: BillableItem[]): string {
-  const [{ date: from, hours, job, memberName, description }] = items;
+  const [{ date: from, hours, job, description }] = items;
   const to = items[items.length - 1].date;
-  const parts = hours ? [job?.name, memberName] : [description];
-  return [...parts, from === to ? formatDate(from) : formatDateRange({ from, to })].filter(Boolean).join(', ');
+  const subject = hours ? `Time on ${job?.name}` : description;
+  return [subject, from === to ? formatDate(from) : formatDateRange({ from, to })].filter(Boolean).join(', ');
 }
 
-/** One line for each person's time on each job, and one for each expense. `items` are oldest first. */
+/**
+ * One line for each job's time, and one for each expense. `items` are oldest first. A line names no person, because
+ * whoever reads the invoice could divide the job's labor cost by that person's hours.
+ */
 export function createBillableLines(items: readonly BillableItem[], terms: BillingTerms): LineValues[] {
   const groups = new Map<string, BillableItem[]>();
   for (const item of items) {
-    const key = item.hours ? `${item.job?.id} ${item.memberName}` : item.id;
+    const key = item.hours ? `time:${item.job?.id}` : item.id;
     groups.set(key, [...(groups.get(key) ?? []), item]);
   }
   return [...groups.values()].map(group => {

@@ -186,7 +186,8 @@ pub struct AccountBalance {
     pub year_to_date: Decimal,
 }
 
-/// Debits less credits at the end of `date`, for the entity's accounts that have postings.
+/// Debits less credits at the end of `date`, for the entity's accounts that have postings. Without `cost_rates.view`,
+/// time postings count on the first of their month, because one day's labor can be one person's cost.
 pub async fn list_balances(tx: &mut ReadTransaction, entity: &Entity, date: NaiveDate) -> Result<Vec<AccountBalance>> {
     sqlx::query_as!(
         AccountBalance,
@@ -197,11 +198,18 @@ pub async fn list_balances(tx: &mut ReadTransaction, entity: &Entity, date: Naiv
                WHERE entity_id = $1 AND month < $2
                UNION ALL
                SELECT account_id, date, base_amount FROM journal_lines WHERE entity_id = $1 AND date BETWEEN $2 AND $3
+               UNION ALL
+               SELECT account_id, line.date, base_amount FROM accounts account
+               JOIN journal_lines line ON line.account_id = account.id AND line.date > $3 AND line.date <= $5
+               JOIN journal_entries entry ON entry.id = line.entry_id AND entry.source = 'time'
+               WHERE $6 AND account.entity_id = $1 AND system_role IN ('job_labor', 'labor_absorbed')
            ) amounts GROUP BY account_id"#,
         entity.id,
         Month::containing(date).first_day(),
         date,
         get_fiscal_year_start(date, entity.fiscal_start_month),
+        Month::containing(date).last_day(),
+        !tx.access().has_permission(Permission::CostRatesView),
     )
     .fetch_all(tx.db())
     .await

@@ -26,7 +26,7 @@ const ANONYMOUS_WORKER: &str = "Labor";
 pub struct BillableItem {
     pub id: Uuid,
     pub date: NaiveDate,
-    /// Time names its person only to a member with `cost_rates.view`.
+    /// Time names its person, and has its note as `description`, only for a member with `cost_rates.view`.
     pub member_name: String,
     pub description: String,
     pub job: Option<RecordReference>,
@@ -51,16 +51,22 @@ pub async fn list_unbilled_items(tx: &mut ReadTransaction, customer_id: Uuid) ->
     )
     .fetch_all(tx.db())
     .await?;
-    // A person's hours beside the job's labor cost can give their cost rate.
+    // A person's hours beside the job's labor cost can give their cost rate, and a note can identify them.
     let shows_workers = tx.access().has_permission(Permission::CostRatesView);
-    let items = rows.into_iter().map(|row| BillableItem {
-        id: row.id,
-        date: row.date,
-        member_name: if shows_workers || row.hours.is_none() { row.member_name } else { ANONYMOUS_WORKER.to_owned() },
-        description: row.description,
-        job: row.job_id.zip(row.job_name).map(|(id, name)| RecordReference { id, code: row.job_code, name }),
-        hours: row.hours.map(|hours| hours.normalize()),
-        amount: row.base_amount.map(|amount| currency.round(amount)),
+    let items = rows.into_iter().map(|row| {
+        let (member_name, description) = match shows_workers || row.hours.is_none() {
+            true => (row.member_name, row.description),
+            false => (ANONYMOUS_WORKER.to_owned(), String::new()),
+        };
+        BillableItem {
+            id: row.id,
+            date: row.date,
+            member_name,
+            description,
+            job: row.job_id.zip(row.job_name).map(|(id, name)| RecordReference { id, code: row.job_code, name }),
+            hours: row.hours.map(|hours| hours.normalize()),
+            amount: row.base_amount.map(|amount| currency.round(amount)),
+        }
     });
     Ok(items.collect())
 }
