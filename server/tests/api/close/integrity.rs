@@ -42,6 +42,17 @@ async fn scheduler_verifies_again_after_a_day() {
 }
 
 #[tokio::test]
+async fn verification_finds_altered_dimension_flags() {
+    let (app, books) = start_with_entry().await;
+    run_sql(&app, "UPDATE account_period_totals SET dimension_flags = 1").await;
+    verify_ledger(&books).await;
+    assert_eq!(
+        collect_field(&get_check(&books, "2026-03", "summaries").await["records"], "title"),
+        json!(["March 2026"])
+    );
+}
+
+#[tokio::test]
 async fn verification_names_the_month_whose_summary_differs() {
     let (app, books) = start_with_entry().await;
     run_sql(&app, ALTER_SUMMARY).await;

@@ -53,6 +53,20 @@ async fn dimension_filter_applies_to_the_opening_balance() {
 }
 
 #[tokio::test]
+async fn dimension_filter_splits_a_month_whose_last_line_has_no_value() {
+    let (_app, _, books) = start_books().await;
+    let class_id = books.create("/classes", json!({"name": "Retail"})).await;
+    let mut lines = build_lines(RENT, BANK, "7");
+    lines[0]["classId"] = json!(class_id);
+    books.post_journal("2026-02-28", lines).await;
+    post_rent_payments(&books).await;
+    for (class, expected) in [(class_id.as_str(), "7.00"), ("unassigned", "100.00")] {
+        let ledger = books.get_ledger(RENT, &format!("from=2026-01-01&to=2026-04-30&classId={class}")).await;
+        assert_eq!(ledger["totals"]["debit"], expected, "class={class}");
+    }
+}
+
+#[tokio::test]
 async fn labor_shows_as_monthly_job_totals_without_the_cost_rate_permission() {
     let (app, organization, books) = start_books().await;
     let mut lines = build_lines("5110", "5190", "40");

@@ -7,7 +7,7 @@ use rust_decimal::Decimal;
 use sqlx::Result;
 use uuid::Uuid;
 
-use super::{Dimensions, EntrySource, EntryStatus, LedgerPosition, account_ledger::LedgerQuery};
+use super::{EntrySource, EntryStatus, LedgerPosition, account_ledger::LedgerQuery};
 
 pub struct Turnover {
     pub debit: Decimal,
@@ -59,19 +59,25 @@ pub async fn sum_through(
     first_date: NaiveDate,
     position: LedgerPosition,
 ) -> Result<Turnover> {
-    // Whole months come from the summary. It has no dimensions, so a filtered sum reads only the covering index.
-    let (summary_start, summary_end) = if query.dimensions == Dimensions::default() {
-        let start = Month::containing(first_date - Days::new(1)).add_months(1).first_day();
-        (start, start.max(Month::containing(position.date).first_day()))
-    } else {
-        (first_date, first_date)
-    };
+    // A whole month comes from the summary if none of its lines has a filtered dimension: all of them match, or none.
+    let summary_start = Month::containing(first_date - Days::new(1)).add_months(1).first_day();
+    let summary_end = summary_start.max(Month::containing(position.date).first_day());
     sqlx::query_as!(
         Turnover,
-        r#"SELECT coalesce(sum(debit), 0) AS "debit!", coalesce(sum(credit), 0) AS "credit!" FROM (
-               SELECT debit, credit FROM account_period_totals WHERE account_id = $1 AND month >= $10 AND month < $11
+        r#"WITH months AS (
+               SELECT month, sum(debit) AS debit, sum(credit) AS credit,
+                   bit_or(dimension_flags) & get_dimension_flags($6, $7, $8, $9) <> 0 AS needs_lines
+               FROM account_period_totals WHERE account_id = $1 AND month >= $10 AND month < $11 GROUP BY month
+           ), part (first_date, last_date) AS (
+               VALUES ($2::date, $10 - 1), ($11, $3::date)
+               UNION ALL SELECT month, (month + interval '1 month -1 day')::date FROM months WHERE needs_lines
+           )
+           SELECT coalesce(sum(debit), 0) AS "debit!", coalesce(sum(credit), 0) AS "credit!" FROM (
+               SELECT debit, credit FROM months
+               WHERE NOT needs_lines AND matches_dimension(NULL, $6) AND matches_dimension(NULL, $7)
+                   AND matches_dimension(NULL, $8) AND matches_dimension(NULL, $9)
                UNION ALL
-               SELECT debit, credit FROM (VALUES ($2::date, $10 - 1), ($11, $3::date)) part (first_date, last_date), LATERAL (
+               SELECT debit, credit FROM part, LATERAL (
                    SELECT sum(greatest(base_amount, 0)) AS debit, sum(greatest(-base_amount, 0)) AS credit
                    FROM journal_lines
                    WHERE account_id = $1 AND date BETWEEN part.first_date AND part.last_date

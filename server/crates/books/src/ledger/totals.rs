@@ -9,11 +9,13 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
     sqlx::query!(
         "WITH account_totals AS (
              INSERT INTO account_period_totals AS total
-             SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, sum(debit), sum(credit)
+             SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, sum(debit), sum(credit),
+                 bit_or(dimension_flags)
              FROM unnest((SELECT $1::uuid[])) entry (id) JOIN account_lines ON entry_id = entry.id
              GROUP BY 1, 2, 3, 4, 5
              ON CONFLICT (entity_id, month, account_id, counterparty_entity_id)
-             DO UPDATE SET debit = total.debit + excluded.debit, credit = total.credit + excluded.credit
+             DO UPDATE SET debit = total.debit + excluded.debit, credit = total.credit + excluded.credit,
+                 dimension_flags = total.dimension_flags | excluded.dimension_flags
          )
          INSERT INTO dimension_period_totals AS total
          SELECT organization_id, entity_id, dimension, month, value_id, counterparty_entity_id,

@@ -110,12 +110,16 @@ pub async fn list_mismatched_months(
 ) -> sqlx::Result<Vec<Month>> {
     sqlx::query_scalar!(
         r#"SELECT month AS "month!: Month" FROM (
-               SELECT month, account_id, counterparty_entity_id, debit, credit FROM account_lines
+               SELECT month, account_id, counterparty_entity_id, debit, credit, dimension_flags AS line_flags,
+                   0 AS total_flags
+               FROM account_lines
                WHERE entity_id = $1 AND date > coalesce($2::date, '-infinity') AND date <= coalesce($3::date, 'infinity')
                UNION ALL
-               SELECT month, account_id, counterparty_entity_id, -debit, -credit FROM account_period_totals
+               SELECT month, account_id, counterparty_entity_id, -debit, -credit, 0, dimension_flags
+               FROM account_period_totals
                WHERE entity_id = $1 AND month > coalesce($2, '-infinity') AND month <= coalesce($3, 'infinity')
-           ) account GROUP BY month, account_id, counterparty_entity_id HAVING sum(debit) <> 0 OR sum(credit) <> 0
+           ) account GROUP BY month, account_id, counterparty_entity_id
+           HAVING sum(debit) <> 0 OR sum(credit) <> 0 OR bit_or(line_flags) <> bit_or(total_flags)
            UNION
            SELECT month FROM (
                SELECT month, dimension, value_id, counterparty_entity_id, revenue, cost_of_sales, labor, other_costs,
