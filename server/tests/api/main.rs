@@ -6,6 +6,7 @@ mod access;
 mod audit;
 mod banking;
 mod budgets;
+mod bulk_decimal;
 mod close;
 mod custom_reports;
 mod data_management;

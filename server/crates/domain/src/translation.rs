@@ -3,7 +3,7 @@
 //! Amounts are debits less credits unless stated. Consolidation sums the results of every entity, and takes out the
 //! translation of their intercompany movements.
 
-use std::collections::{BTreeMap, BTreeSet, HashMap, HashSet};
+use std::collections::{BTreeMap, BTreeSet, HashMap};
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
@@ -122,13 +122,17 @@ impl<'a> Translator<'a> {
         let selected = movements.iter().filter(|movement| {
             movement.account_type.is_profit_and_loss() && range.contains(movement.date) && !movement.amount.is_zero()
         });
+        let mut translated: BTreeMap<K, Decimal> = BTreeMap::new();
+        if currency == self.target {
+            selected.for_each(|movement| *translated.entry(movement.key).or_default() += movement.amount);
+            translated.values_mut().for_each(|amount| *amount = currency.round(*amount));
+            return Ok(translated);
+        }
         let mut groups: BTreeMap<(Month, AccountType, bool), BTreeMap<K, Decimal>> = BTreeMap::new();
         for movement in selected {
             let group_key = (Month::containing(movement.date), movement.account_type, movement.is_intercompany);
             *groups.entry(group_key).or_default().entry(movement.key).or_default() += movement.amount;
         }
-
-        let mut translated: BTreeMap<K, Decimal> = BTreeMap::new();
         for ((month, ..), group) in groups {
             let rate = self.find_rate(currency, RateTime::MonthlyAverage(month))?;
             let amounts: Vec<Decimal> = group.values().copied().collect();
@@ -260,25 +264,24 @@ fn is_net_asset(account_type: AccountType) -> bool {
 /// Converts `amounts` so that the results sum to their converted total. The parts that rounding moved furthest
 /// give or take one minor unit each, except that two opposite parts, such as labor and labor absorbed, stay opposite.
 fn convert_parts(amounts: &[Decimal], rate: Decimal, target: Currency) -> Vec<Decimal> {
-    let mut parts: Vec<Decimal> = amounts.iter().map(|amount| convert_amount(*amount, rate, target)).collect();
+    let exact_parts: Vec<Decimal> = amounts.iter().map(|amount| amount * rate).collect();
+    let mut parts: Vec<Decimal> = exact_parts.iter().map(|part| target.round(*part)).collect();
     let mut residue = convert_amount(amounts.iter().sum(), rate, target) - parts.iter().sum::<Decimal>();
     if residue.is_zero() {
         return parts;
     }
     let step = Decimal::new(if residue > Decimal::ZERO { 1 } else { -1 }, target.decimal_count());
     let mut indexes: Vec<usize> = (0..parts.len()).collect();
-    let distinct_amounts: HashSet<Decimal> = amounts.iter().copied().collect();
     indexes.sort_by_cached_key(|index| {
-        let rounding_error = parts[*index] - amounts[*index] * rate;
-        (
-            distinct_amounts.contains(&-amounts[*index]),
-            if step.is_sign_positive() { rounding_error } else { -rounding_error },
-        )
+        let rounding_error = parts[*index] - exact_parts[*index];
+        if step.is_sign_positive() { rounding_error } else { -rounding_error }
     });
-    for index in indexes {
-        if !residue.is_zero() {
-            parts[index] += step;
-            residue -= step;
+    let has_opposite = |index: &&usize| amounts.contains(&-amounts[**index]);
+    for index in indexes.iter().filter(|index| !has_opposite(index)).chain(indexes.iter().filter(has_opposite)) {
+        parts[*index] += step;
+        residue -= step;
+        if residue.is_zero() {
+            break;
         }
     }
     parts

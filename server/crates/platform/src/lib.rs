@@ -3,6 +3,7 @@
 pub mod access;
 pub mod audit;
 pub mod auth;
+pub mod bulk_decimal;
 pub mod clock;
 pub mod config;
 pub mod database;

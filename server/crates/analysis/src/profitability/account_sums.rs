@@ -4,6 +4,7 @@
 //! of the balance sheet, needs no join for each line, and keeps one sum for each group where `profit_lines` needs three.
 
 use ledgerspan_domain::profitability::Figures;
+use ledgerspan_platform::bulk_decimal::BulkDecimal;
 use rust_decimal::Decimal;
 use sqlx::{PgConnection, Postgres, QueryBuilder, Row, postgres::PgRow};
 
@@ -79,7 +80,7 @@ fn push_group_amounts(sql: &mut QueryBuilder<Postgres>, lines: &LineSet, groupin
 }
 
 fn read_sum(row: &PgRow) -> sqlx::Result<Sum> {
-    let amount: Decimal = row.try_get(6)?;
+    let BulkDecimal(amount) = row.try_get(6)?;
     let figures = match row.try_get::<i32, _>(5)? {
         0 => Figures { revenue: Decimal::ZERO - amount, ..Figures::default() },
         1 => Figures { cost_of_sales: amount, ..Figures::default() },

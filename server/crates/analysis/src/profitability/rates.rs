@@ -9,7 +9,7 @@ use ledgerspan_domain::{
     translation::{RateTime, Translator},
 };
 use ledgerspan_financials::statements::{
-    ConsolidationAmount, Timeline, list_consolidation_amounts, list_translation_notes,
+    ConsolidationAmount, IncomeSummary, Timeline, list_consolidation_amounts, list_translation_notes,
 };
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Note, ReportScope};
@@ -54,6 +54,17 @@ pub async fn load_periods(
     conditions: &[Condition],
     ranges: &[DateRange],
 ) -> ApiResult<(Vec<Period>, Vec<Note>)> {
+    load_periods_with_summary(tx, scope, conditions, ranges, None).await
+}
+
+/// Like `load_periods`, for a caller that may already have the `summary` of the first range.
+pub async fn load_periods_with_summary(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    conditions: &[Condition],
+    ranges: &[DateRange],
+    mut summary: Option<IncomeSummary>,
+) -> ApiResult<(Vec<Period>, Vec<Note>)> {
     let foreign_entities: Vec<_> =
         scope.entities.iter().filter(|entity| entity.base_currency != scope.currency).collect();
     let currencies: Vec<_> =
@@ -78,7 +89,10 @@ pub async fn load_periods(
                 rates.push(build_monthly_rate(&sum, month, average_rate, scope.currency));
             }
         }
-        let consolidation_amounts = list_consolidation_amounts(tx, scope, *range).await?;
+        let consolidation_amounts = match summary.take() {
+            Some(summary) => summary.consolidation_amounts,
+            None => list_consolidation_amounts(tx, scope, *range).await?,
+        };
         periods.push(Period { lines, rates, currency: scope.currency, consolidation_amounts });
     }
     Ok((periods, list_translation_notes(scope, &translator)))

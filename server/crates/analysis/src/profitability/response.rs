@@ -1,7 +1,6 @@
 //! A profitability view: the common report structure, with what only the screen needs beside it.
 
 use actix_web::HttpResponse;
-use ledgerspan_financials::statements;
 use ledgerspan_platform::{
     error::ApiResult,
     transaction::{Caller, ReadTransaction},
@@ -74,25 +73,15 @@ impl ProfitabilityReport {
         self.report.notes.push(Note { kind: NoteKind::Information, text: text.into() });
     }
 
-    /// Compares `margin`, the sum of all rows, with the net income of Profit & Loss.
-    pub async fn reconcile(
-        &mut self,
-        tx: &mut ReadTransaction,
-        selection: &Selection,
-        margin: Decimal,
-    ) -> ApiResult<()> {
-        let Selection { scope, range, .. } = selection;
-        let lines = statements::load_lines(tx, scope).await?;
-        let income_lines = statements::Selection::for_net_income(&lines, vec![*range]);
-        let books = statements::load_books(tx, scope, lines, &[income_lines]).await?;
-        let net_income = books.sum_net_income(&books.sum_income(&mut books.create_translator(), *range)?);
-        let difference = scope.currency.round(margin - net_income);
+    /// Compares `margin`, the sum of all rows, with the `net_income` of Profit & Loss.
+    pub fn reconcile(&mut self, margin: Decimal, net_income: Decimal) {
+        let currency = self.report.currency;
+        let difference = currency.round(margin - net_income);
         self.add_note(match difference.is_zero() {
             true => "The total agrees with net income in Profit & Loss.".to_owned(),
-            false => format!("The total differs from Profit & Loss by {}.", scope.currency.format_amount(difference)),
+            false => format!("The total differs from Profit & Loss by {}.", currency.format_amount(difference)),
         });
-        self.reconciliation = Some(ProfitReconciliation { net_income: scope.currency.round(net_income), difference });
-        Ok(())
+        self.reconciliation = Some(ProfitReconciliation { net_income: currency.round(net_income), difference });
     }
 
     pub async fn respond(

@@ -10,7 +10,7 @@ use ledgerspan_domain::{
     profitability::Figures,
 };
 use ledgerspan_financials::statements::Timeline;
-use ledgerspan_platform::database::collect_column;
+use ledgerspan_platform::{bulk_decimal::BulkDecimal, database::collect_column};
 use rust_decimal::Decimal;
 use sqlx::{PgConnection, Postgres, QueryBuilder, Row, postgres::PgRow};
 use uuid::Uuid;
@@ -173,10 +173,11 @@ pub fn push_rates(sql: &mut QueryBuilder<Postgres>, rates: &[MonthlyRate]) {
 }
 
 fn read_sum(row: &PgRow, grouping: Grouping) -> sqlx::Result<Sum> {
-    let (revenue, cost_of_sales, other_costs) = (row.try_get(5)?, row.try_get(6)?, row.try_get(7)?);
+    let get_amount = |index: usize| row.try_get(index).map(|BulkDecimal(amount)| amount);
+    let (revenue, cost_of_sales, other_costs) = (get_amount(5)?, get_amount(6)?, get_amount(7)?);
     let mut sum = Sum::from_keys(row, Figures { revenue, cost_of_sales, other_costs, overhead: Decimal::ZERO })?;
     if grouping.has_quantities {
-        (sum.quantity, sum.priced_revenue) = (row.try_get(8)?, row.try_get(9)?);
+        (sum.quantity, sum.priced_revenue) = (get_amount(8)?, get_amount(9)?);
     }
     Ok(sum)
 }

@@ -7,7 +7,9 @@ use ledgerspan_domain::{
     fx::{RateSource, RateTable, ResolvedRate, StoredRate, round_rate},
     translation::MissingRate,
 };
-use ledgerspan_platform::{database::collect_column, error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{
+    bulk_decimal::BulkDecimal, database::collect_column, error::ApiResult, transaction::ReadTransaction,
+};
 use rust_decimal::Decimal;
 use serde::Serialize;
 use utoipa::ToSchema;
@@ -47,23 +49,23 @@ pub async fn load_rate_table(
         return Ok(RateTable::default());
     }
     // A pair matters if it joins two of the currencies, or if its other side could be the middle of a cross rate.
-    let rates = sqlx::query_as!(
-        StoredRate,
+    // Arrays decode several times faster than a row for each day.
+    let pairs = sqlx::query!(
         r#"WITH pairs AS (
                SELECT base, quote, other, count(*) OVER (PARTITION BY other) AS link_count
                FROM fx_pairs, LATERAL (SELECT CASE WHEN base = ANY($2) THEN quote ELSE base END AS other) side
                WHERE organization_id = $1 AND (base = ANY($2) OR quote = ANY($2))
            )
-           SELECT rate.date, pair.base AS "base: Currency", pair.quote AS "quote: Currency", rate.rate,
-                  rate.source AS "source: RateSource"
-           FROM pairs pair CROSS JOIN LATERAL (
-               SELECT date, rate, source FROM fx_rates
+           SELECT pair.base AS "base!: Currency", pair.quote AS "quote!: Currency", dates AS "dates!: Vec<NaiveDate>",
+                  rates AS "rates!: Vec<BulkDecimal>", manual_flags AS "manual_flags!: Vec<bool>"
+           FROM pairs pair JOIN LATERAL (
+               SELECT array_agg(date) AS dates, array_agg(rate) AS rates, array_agg(source = 'manual') AS manual_flags
+               FROM fx_rates
                WHERE organization_id = $1 AND base = pair.base AND quote = pair.quote AND date <= $4 AND date >= (
                    SELECT coalesce(max(date), $3) FROM fx_rates
                    WHERE organization_id = $1 AND base = pair.base AND quote = pair.quote AND date <= $3
                )
-               ORDER BY date
-           ) rate
+           ) series ON dates IS NOT NULL
            WHERE pair.other = ANY($2) OR pair.link_count > 1"#,
         tx.organization_id(),
         collect_column(currencies, |currency| currency.code()) as _,
@@ -72,7 +74,14 @@ pub async fn load_rate_table(
     )
     .fetch_all(tx.db())
     .await?;
-    Ok(RateTable::new(rates))
+    Ok(RateTable::new(pairs.into_iter().flat_map(|pair| {
+        let (base, quote) = (pair.base, pair.quote);
+        let days = pair.dates.into_iter().zip(pair.rates).zip(pair.manual_flags);
+        days.map(move |((date, BulkDecimal(rate)), is_manual)| {
+            let source = if is_manual { RateSource::Manual } else { RateSource::Fetched };
+            StoredRate { date, base, quote, rate, source }
+        })
+    })))
 }
 
 /// The unrounded units of `quote` that one `base` buys on `date`.

@@ -2,7 +2,7 @@
 
 use chrono::{Days, NaiveDate};
 use ledgerspan_domain::{
-    calendar::DateRange,
+    calendar::{DateRange, Month},
     currency::Currency,
     fx::RateTable,
     translation::{MissingRate, Movement, Translator},
@@ -13,6 +13,7 @@ use rust_decimal::Decimal;
 use super::{
     chart::{CalculatedLine, Line, LineAccount, Section},
     eliminations::IntercompanySum,
+    timeline::Timeline,
 };
 
 /// One entity is consolidated like several: its amounts translate at a rate of 1.
@@ -26,6 +27,8 @@ pub struct Books<'a> {
     /// The consolidation's own entries, in the scope's currency.
     pub adjustments: Vec<Movement<usize>>,
     pub rate_table: RateTable,
+    /// A date after which its month has no entry, as is usual for today.
+    pub(super) last_posting_limit: Option<NaiveDate>,
 }
 
 /// A translated trial balance: of one entity, of the eliminations, of the adjustments, or of their sum.
@@ -42,6 +45,15 @@ pub struct GroupPosition {
 impl Books<'_> {
     pub fn create_translator(&self) -> Translator<'_> {
         Translator::new(&self.rate_table, self.scope.currency)
+    }
+
+    /// A range that ends on `last_posting_limit` is read to the end of that month, whose summaries then replace its lines.
+    pub(super) fn create_timeline(&self, ranges: &[DateRange]) -> Timeline {
+        let extend_range = |range: &DateRange| match self.last_posting_limit == Some(range.to) {
+            true => DateRange { to: Month::containing(range.to).last_day(), ..*range },
+            false => *range,
+        };
+        Timeline::new(&ranges.iter().map(extend_range).collect::<Vec<_>>())
     }
 
     /// Debits less credits of each income and expense line within `range`, by line index.

@@ -13,6 +13,7 @@ use uuid::Uuid;
 
 use super::{
     adjustments::list_adjustment_sums,
+    books::Books,
     chart::{CalculatedLine, Section, index_accounts},
     loader::{Selection, load_books, load_lines},
 };
@@ -39,16 +40,48 @@ pub async fn list_consolidation_amounts(
     scope: &ReportScope,
     range: DateRange,
 ) -> ApiResult<Vec<ConsolidationAmount>> {
-    let adjustments = list_adjustment_sums(tx, scope).await?;
-    let has_eliminations = has_intercompany_lines(tx, scope).await?;
-    if adjustments.is_empty() && !has_eliminations {
+    if !has_intercompany_lines(tx, scope).await? && list_adjustment_sums(tx, scope).await?.is_empty() {
         return Ok(Vec::new());
     }
     let lines = load_lines(tx, scope).await?;
-    let line_indexes = index_accounts(&lines);
+    let selection = Selection::new(&lines, split_into_months(scope, range), |_| false);
+    let books = load_books(tx, scope, lines, &[selection]).await?;
+    collect_amounts(tx, &books, range).await
+}
+
+pub struct IncomeSummary {
+    /// As in Profit & Loss, from the summary by account.
+    pub net_income: Decimal,
+    /// The result of `list_consolidation_amounts`, which needs most of the same queries.
+    pub consolidation_amounts: Vec<ConsolidationAmount>,
+}
+
+pub async fn load_income_summary(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    range: DateRange,
+) -> ApiResult<IncomeSummary> {
+    let lines = load_lines(tx, scope).await?;
+    let selection = Selection::for_net_income(&lines, split_into_months(scope, range));
+    let books = load_books(tx, scope, lines, &[selection]).await?;
+    let net_income = books.sum_net_income(&books.sum_income(&mut books.create_translator(), range)?);
+    Ok(IncomeSummary { net_income, consolidation_amounts: collect_amounts(tx, &books, range).await? })
+}
+
+fn split_into_months(scope: &ReportScope, range: DateRange) -> Vec<DateRange> {
+    split_range(range, Interval::Month, scope.fiscal_start_month)
+}
+
+/// `books` must be loaded for each month of `range`.
+async fn collect_amounts(
+    tx: &mut ReadTransaction,
+    books: &Books<'_>,
+    range: DateRange,
+) -> ApiResult<Vec<ConsolidationAmount>> {
+    let (scope, line_indexes) = (books.scope, index_accounts(&books.lines));
     let mut amounts = Vec::new();
-    for sum in adjustments.iter().filter(|sum| range.contains(sum.date)) {
-        let line = &lines[line_indexes[&sum.account_id]];
+    for sum in list_adjustment_sums(tx, scope).await?.iter().filter(|sum| range.contains(sum.date)) {
+        let line = &books.lines[line_indexes[&sum.account_id]];
         amounts.extend(line.account_type.is_profit_and_loss().then(|| ConsolidationAmount {
             entity_id: sum.entity_id,
             account_id: sum.account_id,
@@ -57,13 +90,11 @@ pub async fn list_consolidation_amounts(
             amount: sum.amount,
         }));
     }
-    if !has_eliminations {
+    if books.intercompany_sums.is_empty() {
         return Ok(amounts);
     }
 
-    let month_ranges = split_range(range, Interval::Month, scope.fiscal_start_month);
-    let selection = Selection::new(&lines, month_ranges.clone(), |_| false);
-    let books = load_books(tx, scope, lines, &[selection]).await?;
+    let month_ranges = split_into_months(scope, range);
     let mut translator = books.create_translator();
     let eliminations: Vec<_> =
         month_ranges.iter().map(|part| books.eliminate_income(&mut translator, *part)).collect::<Result<_, _>>()?;

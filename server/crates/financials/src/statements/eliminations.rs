@@ -12,7 +12,7 @@ use ledgerspan_domain::{
     currency::Currency,
     translation::{MissingRate, Movement, RateTime, Translator},
 };
-use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{bulk_decimal::BulkDecimal, error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::ReportScope;
 use rust_decimal::Decimal;
 
@@ -36,12 +36,13 @@ pub struct IntercompanySum {
     pub movement: Movement<usize>,
 }
 
-/// Balances are summed over each segment of `timeline`, and income and expenses also by month.
+/// Balances are summed over each segment of `timeline`, and income and expenses also by month, from `income_start`.
 pub async fn load_intercompany_sums(
     tx: &mut ReadTransaction,
     scope: &ReportScope,
     lines: &[Line],
     timeline: &Timeline,
+    income_start: NaiveDate,
 ) -> ApiResult<Vec<IntercompanySum>> {
     let entity_ids = scope.list_entity_ids();
     if entity_ids.len() < 2 {
@@ -51,17 +52,21 @@ pub async fn load_intercompany_sums(
     let query = sqlx::query!(
         r#"SELECT array_position($1, line.entity_id) - 1 AS "entity_index!", account_id AS "account_id!",
                   array_position($1, counterparty_entity_id) - 1 AS "counterparty_index!", line.currency AS "currency!: Currency",
-                  min(date) AS "date!", sum(amount) AS "amount!", sum(base_amount) AS "base_amount!"
+                  min(date) AS "date!", sum(amount) AS "amount!: BulkDecimal", sum(base_amount) AS "base_amount!: BulkDecimal"
            FROM (
                SELECT entity_id, account_id, counterparty_entity_id, currency, month AS date, amount, base_amount
                FROM intercompany_period_totals WHERE entity_id = ANY($1) AND month <= $2 AND month <> ALL($3)
                UNION ALL
                SELECT entity_id, account_id, counterparty_entity_id, currency, start_date, amount, base_amount
                FROM unnest($4::date[], $5::date[]) AS part (start_date, end_date)
-               JOIN intercompany_lines ON entity_id = ANY($1) AND date BETWEEN start_date AND end_date
+               CROSS JOIN LATERAL (
+                   -- OFFSET keeps the dates in the index condition; a plain join reads all of the lines.
+                   SELECT * FROM intercompany_lines WHERE entity_id = ANY($1) AND date BETWEEN start_date AND end_date OFFSET 0
+               ) partial_line
            ) line
            JOIN accounts account ON account.id = account_id
-           WHERE counterparty_entity_id = ANY($1) AND (type IN ('income', 'expense') OR (is_intercompany AND type <> 'equity'))
+           WHERE counterparty_entity_id = ANY($1)
+               AND CASE WHEN type IN ('income', 'expense') THEN date >= $7 ELSE is_intercompany AND type <> 'equity' END
            GROUP BY line.entity_id, account_id, counterparty_entity_id, line.currency, width_bucket(date, $6::date[]),
                CASE WHEN type IN ('income', 'expense') THEN date END"#,
         &entity_ids,
@@ -70,6 +75,7 @@ pub async fn load_intercompany_sums(
         &starts,
         &ends,
         &timeline.boundaries,
+        income_start,
     );
     let line_indexes = index_accounts(lines);
     let sums = query.fetch_all(tx.db()).await?.into_iter().map(|row| {
@@ -80,8 +86,8 @@ pub async fn load_intercompany_sums(
             entity_index,
             pair: (entity_index.min(counterparty_index), entity_index.max(counterparty_index)),
             currency: row.currency,
-            amount: row.amount,
-            movement: Movement { key, account_type, date: row.date, amount: row.base_amount, is_intercompany: true },
+            amount: row.amount.0,
+            movement: Movement { key, account_type, date: row.date, amount: row.base_amount.0, is_intercompany: true },
         }
     });
     Ok(sums.collect())

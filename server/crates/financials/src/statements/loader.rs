@@ -19,7 +19,7 @@ use super::{
     chart::{CalculatedLine, Line, LineAccount, merge_accounts},
     eliminations::{IntercompanySum, load_intercompany_sums},
     queries::{self, AccountGroups, GroupSum},
-    timeline::{Timeline, get_span},
+    timeline::get_span,
 };
 
 /// Earlier than any entry and any comparison with a prior period.
@@ -102,30 +102,22 @@ pub async fn load_books<'a>(
     selections: &[Selection],
 ) -> ApiResult<Books<'a>> {
     let ranges: Vec<DateRange> = selections.iter().flat_map(|selection| selection.ranges.clone()).collect();
-    let last_date = get_span(&ranges).to;
-    let month_end = Month::containing(last_date).last_day();
-    // A statement up to today usually has nothing after it in its month, whose summaries then replace the lines.
-    let reads_whole_month = last_date < month_end
-        && !queries::has_later_entries(tx.db(), &scope.list_entity_ids(), last_date, month_end).await?;
-    let create_timeline = |ranges: &[DateRange]| {
-        let extend_range = |range: &DateRange| DateRange {
-            to: if reads_whole_month && range.to == last_date { month_end } else { range.to },
-            ..*range
-        };
-        Timeline::new(&ranges.iter().map(extend_range).collect::<Vec<_>>())
-    };
-    // Remeasuring the intercompany balances, which is part of income, needs all of their history.
-    let timeline = create_timeline(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..get_span(&ranges) }]].concat());
+    let span = get_span(&ranges);
     let mut books = Books {
         scope,
-        movements: vec![Vec::new(); scope.entities.len()],
-        intercompany_sums: load_intercompany_sums(tx, scope, &lines, &timeline).await?,
-        adjustments: load_adjustments(tx, scope, &lines).await?,
         lines,
+        movements: vec![Vec::new(); scope.entities.len()],
+        intercompany_sums: Vec::new(),
+        adjustments: Vec::new(),
         rate_table: RateTable::default(),
+        last_posting_limit: find_last_posting_limit(tx, scope, span.to).await?,
     };
+    // Remeasuring the intercompany balances, which is part of income, needs all of their history.
+    let history = books.create_timeline(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..span }]].concat());
+    books.intercompany_sums = load_intercompany_sums(tx, scope, &books.lines, &history, span.from).await?;
+    books.adjustments = load_adjustments(tx, scope, &books.lines).await?;
     for selection in selections {
-        load_movements(tx, &mut books, selection, &create_timeline(&selection.ranges)).await?;
+        load_movements(tx, &mut books, selection).await?;
     }
     let is_selected =
         |movement: &Movement<usize>| selections.iter().any(|item| item.covers(movement.key, movement.date));
@@ -139,6 +131,18 @@ pub async fn load_books<'a>(
     }
     books.rate_table = load_rates(tx, &books, &ranges).await?;
     Ok(books)
+}
+
+/// `date`, if it is not the end of its month and no entry follows it in that month.
+async fn find_last_posting_limit(
+    tx: &mut ReadTransaction,
+    scope: &ReportScope,
+    date: NaiveDate,
+) -> ApiResult<Option<NaiveDate>> {
+    let month_end = Month::containing(date).last_day();
+    let is_limit =
+        date < month_end && !queries::has_later_entries(tx.db(), &scope.list_entity_ids(), date, month_end).await?;
+    Ok(is_limit.then_some(date))
 }
 
 async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateRange]) -> ApiResult<RateTable> {
@@ -161,19 +165,16 @@ async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateR
     fx::load_rate_table(tx, &Vec::from_iter(currencies), range).await
 }
 
-async fn load_movements(
-    tx: &mut ReadTransaction,
-    books: &mut Books<'_>,
-    selection: &Selection,
-    timeline: &Timeline,
-) -> ApiResult<()> {
-    let (scope, lines) = (books.scope, &books.lines);
+async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selection: &Selection) -> ApiResult<()> {
+    let (scope, lines, entity_ids) = (books.scope, &books.lines, books.scope.list_entity_ids());
+    let timeline = &books.create_timeline(&selection.ranges);
+    let is_foreign = |entity_index: usize| scope.entities[entity_index].base_currency != scope.currency;
     // Every chart has both, since system accounts cannot be removed.
     let [income_index, expense_index] = [AccountType::Income, AccountType::Expense]
         .map(|account_type| lines.iter().position(|line| line.account_type == account_type).unwrap_or_default());
     let get_group_index = |entity_index: usize, line_index: usize| (entity_index * lines.len() + line_index) as i32;
 
-    let [mut segments, mut whole_months, mut partial_months, mut days]: [AccountGroups; 4] = Default::default();
+    let [mut balances, mut income, mut partial_months, mut days]: [AccountGroups; 4] = Default::default();
     for line_index in &selection.line_indexes {
         let line = &lines[*line_index];
         let merged_index = match line.account_type {
@@ -183,23 +184,25 @@ async fn load_movements(
         };
         for LineAccount { entity_index, account_id } in line.accounts.iter().copied() {
             let group_index = get_group_index(entity_index, merged_index.unwrap_or(*line_index));
-            // A foreign entity's capital translates day by day, and its income month by month.
-            let is_foreign = scope.entities[entity_index].base_currency != scope.currency;
-            let is_monthly = is_foreign && line.account_type.is_profit_and_loss();
-            if is_foreign && line.account_type == AccountType::Equity {
+            // A foreign entity's capital translates day by day.
+            if is_foreign(entity_index) && line.account_type == AccountType::Equity {
                 days.add_account(account_id, group_index);
                 continue;
             }
             partial_months.add_account(account_id, group_index);
             if merged_index.is_none() || selection.reads_accounts {
-                let groups = if is_monthly { &mut whole_months } else { &mut segments };
+                let groups = if line.account_type.is_profit_and_loss() { &mut income } else { &mut balances };
                 groups.add_account(account_id, group_index);
             }
         }
     }
 
-    let mut sums = queries::sum_whole_months(tx.db(), &segments, timeline).await?;
-    sums.extend(queries::list_whole_months(tx.db(), &whole_months, timeline).await?);
+    // A foreign entity's income translates month by month.
+    let income_months = queries::list_whole_months(tx.db(), &entity_ids, &income, timeline).await?;
+    let (mut sums, domestic_income): (Vec<_>, Vec<_>) =
+        income_months.into_iter().partition(|sum| is_foreign(sum.group_index as usize / lines.len()));
+    sums.extend(queries::merge_segments(domestic_income, timeline));
+    sums.extend(queries::sum_whole_months(tx.db(), &balances, timeline).await?);
     sums.extend(queries::sum_partial_months(tx.db(), &partial_months, timeline).await?);
     // One day's labor can be one person's cost.
     if !tx.access().has_permission(Permission::CostRatesView) {
@@ -207,7 +210,6 @@ async fn load_movements(
     }
     sums.extend(queries::sum_by_day(tx.db(), &days, timeline.span.to).await?);
     if selection.merges_earnings && !selection.reads_accounts {
-        let entity_ids = scope.list_entity_ids();
         for earnings in queries::sum_earnings_by_whole_month(tx.db(), &entity_ids, timeline).await? {
             let entity_index = entity_ids.iter().position(|id| *id == earnings.entity_id).unwrap_or_default();
             sums.extend([(income_index, earnings.income), (expense_index, earnings.expenses)].map(

@@ -1,6 +1,9 @@
 //! The SQL behind the statements.
 
+use std::collections::HashMap;
+
 use chrono::NaiveDate;
+use ledgerspan_platform::bulk_decimal::BulkDecimal;
 use rust_decimal::Decimal;
 use sqlx::PgConnection;
 use uuid::Uuid;
@@ -45,38 +48,9 @@ pub struct GroupSum {
     pub amount: Decimal,
 }
 
-/// Sums each group over the whole months of each segment of `timeline`.
+/// Sums each group over the whole months of each segment of `timeline`. It reads account by account, which suits a
+/// small part of the chart. PostgreSQL collects arrays faster than it groups, so the months are added up here.
 pub async fn sum_whole_months(
-    db: &mut PgConnection,
-    groups: &AccountGroups,
-    timeline: &Timeline,
-) -> sqlx::Result<Vec<GroupSum>> {
-    if groups.account_ids.is_empty() {
-        return Ok(Vec::new());
-    }
-    sqlx::query_as!(
-        GroupSum,
-        r#"
-        SELECT group_index AS "group_index!", min(month) AS "date!", sum(debit - credit) AS "amount!"
-        FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
-        JOIN account_period_totals USING (account_id)
-        WHERE month BETWEEN $3 AND $4 AND month <> ALL($5)
-        GROUP BY group_index, width_bucket(month, $6::date[])
-        "#,
-        &groups.account_ids,
-        &groups.group_indexes,
-        timeline.span.from,
-        timeline.span.to,
-        &timeline.partial_months as _,
-        &timeline.boundaries,
-    )
-    .fetch_all(db)
-    .await
-}
-
-/// Each whole month of `timeline` for each account. There is little to add up, so a row with arrays for each account
-/// is faster than grouping.
-pub async fn list_whole_months(
     db: &mut PgConnection,
     groups: &AccountGroups,
     timeline: &Timeline,
@@ -86,7 +60,7 @@ pub async fn list_whole_months(
     }
     let query = sqlx::query!(
         r#"
-        SELECT group_index AS "group_index!", months AS "months!: Vec<NaiveDate>", amounts AS "amounts!: Vec<Decimal>"
+        SELECT group_index AS "group_index!", months AS "months!: Vec<NaiveDate>", amounts AS "amounts!: Vec<BulkDecimal>"
         FROM unnest($1::uuid[], $2::integer[]) AS selected (account_id, group_index)
         JOIN LATERAL (
             SELECT array_agg(month) AS months, array_agg(debit - credit) AS amounts FROM account_period_totals
@@ -101,9 +75,56 @@ pub async fn list_whole_months(
     );
     let sums = query.fetch_all(db).await?.into_iter().flat_map(|row| {
         let group_index = row.group_index;
-        row.months.into_iter().zip(row.amounts).map(move |(date, amount)| GroupSum { group_index, date, amount })
+        let months = row.months.into_iter().zip(row.amounts);
+        months.map(move |(date, BulkDecimal(amount))| GroupSum { group_index, date, amount })
     });
-    Ok(sums.collect())
+    Ok(merge_segments(sums.collect(), timeline))
+}
+
+/// Each whole month of `timeline` for each account. It reads the entities' summaries month by month, the order in which
+/// they were written, which suits most of the chart.
+pub async fn list_whole_months(
+    db: &mut PgConnection,
+    entity_ids: &[Uuid],
+    groups: &AccountGroups,
+    timeline: &Timeline,
+) -> sqlx::Result<Vec<GroupSum>> {
+    if groups.account_ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    let query = sqlx::query!(
+        r#"
+        SELECT month AS "month!", array_agg(account_id) AS "account_ids!", array_agg(debit - credit) AS "amounts!: Vec<BulkDecimal>"
+        FROM account_period_totals WHERE entity_id = ANY($1) AND month BETWEEN $2 AND $3 AND month <> ALL($4)
+        GROUP BY entity_id, month
+        "#,
+        entity_ids,
+        timeline.span.from,
+        timeline.span.to,
+        &timeline.partial_months as _,
+    );
+    let group_indexes: HashMap<&Uuid, &i32> = groups.account_ids.iter().zip(&groups.group_indexes).collect();
+    let mut sums = Vec::new();
+    for row in query.fetch_all(db).await? {
+        sums.extend(row.account_ids.iter().zip(row.amounts).filter_map(|(account_id, BulkDecimal(amount))| {
+            Some(GroupSum { group_index: **group_indexes.get(account_id)?, date: row.month, amount })
+        }));
+    }
+    Ok(sums)
+}
+
+/// Adds up the sums of each group within each segment of `timeline`, under the earliest of their dates.
+pub fn merge_segments(mut sums: Vec<GroupSum>, timeline: &Timeline) -> Vec<GroupSum> {
+    let get_key = |sum: &GroupSum| (sum.group_index, timeline.boundaries.partition_point(|start| *start <= sum.date));
+    sums.sort_by_key(|sum| (sum.group_index, sum.date));
+    sums.dedup_by(|sum, kept| {
+        let is_duplicate = get_key(sum) == get_key(kept);
+        if is_duplicate {
+            kept.amount += sum.amount;
+        }
+        is_duplicate
+    });
+    sums
 }
 
 /// Sums each group over each needed part of the months that `timeline` divides.
@@ -112,7 +133,7 @@ pub async fn sum_partial_months(
     groups: &AccountGroups,
     timeline: &Timeline,
 ) -> sqlx::Result<Vec<GroupSum>> {
-    if timeline.partial_ranges.is_empty() {
+    if timeline.partial_ranges.is_empty() || groups.account_ids.is_empty() {
         return Ok(Vec::new());
     }
     let (starts, ends): (Vec<_>, Vec<_>) = timeline.partial_ranges.iter().map(|part| (part.from, part.to)).unzip();

@@ -21,7 +21,7 @@ use crate::statements::{
     books::Books,
     loader::START_OF_BOOKS,
     queries::{AccountGroups, GroupSum, sum_partial_months, sum_whole_months},
-    timeline::{Timeline, get_span},
+    timeline::get_span,
 };
 
 /// Keyed by line index.
@@ -72,16 +72,18 @@ pub async fn load_flows(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[D
         adjustments: PartFlows::default(),
         role_lines: accounts.iter().filter_map(|account| Some((account.facts.role?, account.facts.key))).collect(),
     };
-    for GroupSum { group_index, date, amount } in sum_accounts(tx, &accounts, ranges).await? {
+    for GroupSum { group_index, date, amount } in sum_accounts(tx, books, &accounts, ranges).await? {
         let account = &accounts[group_index as usize];
         flows.entities[account.entity_index].add_sum(account.facts, date, amount);
     }
     move_special_entries(tx, &mut flows, &accounts, get_span(ranges)).await?;
 
+    // Reversed, so that the first of an entity's accounts stands for a line that merges several.
+    let accounts_by_line: HashMap<_, _> =
+        accounts.iter().rev().map(|account| ((account.entity_index, account.facts.key), account)).collect();
     for sum in books.intercompany_sums.iter().filter(|sum| !sum.movement.account_type.is_profit_and_loss()) {
         let Movement { key, date, amount, .. } = sum.movement;
-        let account =
-            accounts.iter().find(|account| (account.entity_index, account.facts.key) == (sum.entity_index, key));
+        let account = accounts_by_line.get(&(sum.entity_index, key));
         if let Some(account) = account.filter(|account| !account.facts.is_cash()) {
             let entity_flows = &mut flows.entities[sum.entity_index];
             entity_flows.add_line(account.facts, EntryKind::Ordinary, date, -amount);
@@ -120,6 +122,7 @@ async fn list_accounts(tx: &mut ReadTransaction, books: &Books<'_>) -> sqlx::Res
 /// Cash from the first entry on, and the other accounts within `ranges`. The group index is that in `accounts`.
 async fn sum_accounts(
     tx: &mut ReadTransaction,
+    books: &Books<'_>,
     accounts: &[ScopeAccount],
     ranges: &[DateRange],
 ) -> sqlx::Result<Vec<GroupSum>> {
@@ -133,7 +136,9 @@ async fn sum_accounts(
     }
     let history = [ranges, &[DateRange { from: START_OF_BOOKS, ..get_span(ranges) }]].concat();
     let mut sums = Vec::new();
-    for (groups, timeline) in [(cash_groups, Timeline::new(&history)), (other_groups, Timeline::new(ranges))] {
+    for (groups, timeline) in
+        [(cash_groups, books.create_timeline(&history)), (other_groups, books.create_timeline(ranges))]
+    {
         sums.extend(sum_whole_months(tx.db(), &groups, &timeline).await?);
         sums.extend(sum_partial_months(tx.db(), &groups, &timeline).await?);
     }
