@@ -46,3 +46,6 @@ export function listTaxFacts({ subtotal, taxes, currency }: Document): FactRowPr
   const rows = taxes.length > 0 ? [{ name: 'Subtotal', amount: subtotal }, ...taxes] : [];
   return rows.map(({ name, amount }) => ({ label: name, value: formatMoney(amount, currency) }));
 }
+
+/** Shown in place of the account on a line of an order, which clears its receipts and does not post to that account. */
+export const ORDER_LINE_CODING = 'Goods received';

@@ -46,6 +46,12 @@ describe('a receipt', () => {
     expect(screen.getByLabelText('Quantity received, Bracket')).toHaveDisplayValue('6');
   });
 
+  it('counts the lines that have a quantity', async () => {
+    await renderReceiptForm();
+    enterText('Quantity received, Bracket', '0');
+    expect(await screen.findByText('1 of 2 lines')).toBeOnTheScreen();
+  });
+
   it('leaves out a cleared line', async () => {
     const { server } = await renderReceiptForm();
     enterText('Quantity received, Bracket', '');

@@ -6,8 +6,16 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 import { listDimensionNames } from '../../journals/entryDisplay';
-import { listTaxFacts } from '../documentDisplay';
+import { listTaxFacts, ORDER_LINE_CODING } from '../documentDisplay';
 import { describePricing } from '../linePricing';
+
+function describeCoding(line: DocumentLine): string {
+  return joinFacts([
+    line.orderLineId ? ORDER_LINE_CODING : formatAccountName(line.account),
+    ...listDimensionNames(line).filter(name => name !== line.description),
+    line.taxCode?.name,
+  ]);
+}
 
 export function DocumentLines({ document }: { document: Document }) {
   const { lines, currency } = document;
@@ -28,7 +36,7 @@ export function DocumentLines({ document }: { document: Document }) {
       title: 'Account',
       flex: 2,
       isUntruncated: true,
-      render: line => joinFacts([formatAccountName(line.account), ...listDimensionNames(line), line.taxCode?.name]),
+      render: describeCoding,
     },
     {
       key: 'amount',

@@ -13,6 +13,7 @@ import {
 } from '../../../components';
 import { RECORD_KINDS } from '../../../components/records';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { ORDER_LINE_CODING } from '../documentDisplay';
 import { calculateLineAmount, describePricing } from '../linePricing';
 import { createLine, PRICING_DECIMAL_COUNT, type DocumentValues, type LineValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
@@ -96,9 +97,9 @@ function describeLine(line: LineValues, currency: string, taxCodes: readonly Tax
     amount: amount && <Amount value={amount} currency={currency} />,
     facts: [
       describePricing(line, currency) ?? 'Description, account and price',
-      line.description && line.account?.label,
+      line.orderLineId ? ORDER_LINE_CODING : line.description && line.account?.label,
       taxCodes.find(code => code.id === line.taxCodeId)?.name,
-      ...DIMENSIONS.purchases.map(kind => line[kind]?.label),
+      ...DIMENSIONS.purchases.map(kind => line[kind]?.label).filter(label => label !== title),
     ],
   };
 }

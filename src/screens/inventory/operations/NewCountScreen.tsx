@@ -93,6 +93,7 @@ function CountSheet({ entityId }: { entityId: string }) {
   const { orgId } = useOrganization();
   const search = useSearch();
   const getBookQuantity = useBookQuantities(entityId);
+  const warehouse = useWatch<CountValues, 'warehouse'>({ name: 'warehouse' });
   const params = { entity: entityId, kind: 'stocked', active: true, search: search.term } as const;
   const query = useListQuery({
     queryKey: getListProductsQueryKey(orgId, params),
@@ -102,7 +103,11 @@ function CountSheet({ entityId }: { entityId: string }) {
     <FormSection
       title="Counted quantities"
       icon="clipboard-check-outline"
-      description="Leave a product empty if you did not count it. Differences post to Inventory adjustments."
+      description={
+        warehouse
+          ? 'Leave a product empty if you did not count it. Differences post to Inventory adjustments.'
+          : 'Choose a warehouse to see what the books hold of each product.'
+      }
     >
       <SearchField placeholder="Search name or SKU" value={search.text} onChangeText={search.setText} />
       <QueryBoundary

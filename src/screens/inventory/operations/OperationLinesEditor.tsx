@@ -77,7 +77,7 @@ export function OperationLinesEditor({ entity, hasCosts }: { entity: Entity; has
         const onHand = getBookQuantity(product?.value);
         return {
           title: product?.label ?? <Text color="primary">Choose a product</Text>,
-          amount: isDecimal(qty) && formatNumber(qty),
+          amount: isDecimal(qty) ? formatNumber(qty) : product && <Text color="primary">Enter quantity</Text>,
           facts: [
             product?.description,
             hasCosts

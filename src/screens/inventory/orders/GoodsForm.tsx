@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { mapFieldErrors } from '../../../api/ApiError';
 import type { RecordReference } from '../../../api/generated/api.schemas';
@@ -10,11 +11,13 @@ import {
   FormScreen,
   FormSection,
   FormTextField,
+  TotalBar,
   useZodForm,
 } from '../../../components';
 import { toOptionalRecordOption } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
-import { isZero } from '../../../utils/money';
+import { isDecimal, isZero } from '../../../utils/money';
+import { formatCount } from '../../../utils/text';
 import { noteSchema, optionalNumberSchema } from '../fieldSchemas';
 import { QuantityRow } from '../QuantityRow';
 import { WarehouseField } from '../WarehouseControls';
@@ -41,8 +44,19 @@ interface GoodsFormProps {
   /** Absent when no line is stocked. */
   warehouse: RecordReference | null | undefined;
   lines: { id: string; title: string; caption: string; qty: string }[];
-  wording: { quantity: string; description: string; note: string; submit: string };
+  wording: { quantity: string; description: string; note: string; total: string; submit: string };
   onSubmit: (goods: Goods) => Promise<unknown>;
+}
+
+function hasQuantity({ qty }: { qty: string }): boolean {
+  return isDecimal(qty) && !isZero(qty);
+}
+
+function GoodsTotal({ label }: { label: string }) {
+  const lines = useWatch<z.input<typeof goodsSchema>, 'lines'>({ name: 'lines' });
+  return (
+    <TotalBar label={label} value={`${lines.filter(hasQuantity).length} of ${formatCount(lines.length, 'line')}`} />
+  );
 }
 
 /** The quantities of a receipt or of a return. */
@@ -57,7 +71,7 @@ export function GoodsForm({ title, subtitle, entityId, warehouse, wording, onSub
   });
 
   function submitGoods(values: z.output<typeof goodsSchema>) {
-    const filledLines = values.lines.filter(({ qty }) => qty !== '' && !isZero(qty));
+    const filledLines = values.lines.filter(hasQuantity);
     const toFormPath = (path: string) =>
       path.replace(/^lines\.(\d+)/, (_, index: string) => `lines.${values.lines.indexOf(filledLines[Number(index)])}`);
     const goods = {
@@ -70,7 +84,11 @@ export function GoodsForm({ title, subtitle, entityId, warehouse, wording, onSub
   }
 
   return (
-    <FormScreen {...{ title, subtitle, form }} submitActions={[{ label: wording.submit, onSubmit: submitGoods }]}>
+    <FormScreen
+      {...{ title, subtitle, form }}
+      footer={<GoodsTotal label={wording.total} />}
+      submitActions={[{ label: wording.submit, onSubmit: submitGoods }]}
+    >
       <FormSection>
         {warehouse && <WarehouseField entityId={entityId} />}
         <FormRow>

@@ -17,6 +17,7 @@ const WORDING = {
   description:
     "Goods leave at this receipt's cost, and those that were billed get a vendor credit. A return can't be undone.",
   note: 'Reason',
+  total: 'Returning',
   submit: 'Post return',
 };
 

@@ -16,10 +16,11 @@ const WORDING = {
   quantity: 'Quantity received',
   description: 'Lower or clear what did not arrive. The rest stays on order.',
   note: 'Delivery note',
+  total: 'Receiving',
   submit: 'Post receipt',
 };
 
-function describeLine({ id, description, product, qty, receivedQty, unit }: PurchaseOrderLine) {
+function describeLine({ id, description, product, qty, receivedQty, returnedQty, unit }: PurchaseOrderLine) {
   const outstanding = Big(qty).minus(receivedQty);
   return {
     id,
@@ -27,7 +28,8 @@ function describeLine({ id, description, product, qty, receivedQty, unit }: Purc
     caption: joinFacts([
       product?.code,
       `${formatQuantity(qty, unit)} ordered`,
-      !isZero(receivedQty) && `${formatNumber(receivedQty)} received before`,
+      !isZero(receivedQty) && `${formatNumber(receivedQty)} received`,
+      !isZero(returnedQty) && `${formatNumber(returnedQty)} returned`,
     ]),
     qty: outstanding.gt(0) ? outstanding.toFixed() : '',
   };
