@@ -166,3 +166,13 @@ async fn waiting_bill_is_pending_only_with_its_excess_over_the_receipts() {
     let other_bill = fixture.invoicing.create_draft("bills", "5", json!({})).await;
     assert_eq!(submit_for_budget_effect(&fixture, &other_bill).await["pending"], "12.00");
 }
+
+#[tokio::test]
+async fn bill_requests_no_tax_that_is_claimed_back() {
+    let fixture = InventoryFixture::start().await;
+    let order = receive_budgeted_rent(&fixture).await;
+    let tax_code_id =
+        fixture.books.create("/tax-codes", json!({"name": "VAT", "percent": "20", "isRecoverable": true})).await;
+    let bill = fixture.draft_bill(&order, "2026-03-15", json!({"unitPrice": "56", "taxCodeId": tax_code_id})).await;
+    assert_eq!(submit_for_budget_effect(&fixture, &bill).await["requested"], "12.00");
+}

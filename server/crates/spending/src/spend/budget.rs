@@ -22,7 +22,7 @@ pub struct BudgetEffect {
 }
 
 /// One effect per account that has a budget for the month. `line_base_amounts` has the amount of each line, which
-/// counts only as far as it exceeds the line's receipts.
+/// counts only as far as it exceeds the line's `excluded_base_amount`.
 pub async fn list_budget_effects(
     tx: &mut ReadTransaction,
     request: &Request,
@@ -35,12 +35,12 @@ pub async fn list_budget_effects(
                   (SELECT sum(debit - credit) FROM account_period_totals WHERE account_id = account.id AND month = $2) AS spent,
                   (SELECT sum(amount) FROM commitments
                    WHERE entity_id = $1 AND account_id = account.id AND date BETWEEN $2 AND $3) AS committed,
-                  (SELECT sum(greatest(line.base_amount - line.received_base_amount, 0))
+                  (SELECT sum(greatest(line.base_amount - line.excluded_base_amount, 0))
                    FROM spend_requests other JOIN spend_lines line ON line.request_id = other.id
                    WHERE other.entity_id = $1 AND other.status = 'submitted' AND other.date BETWEEN $2 AND $3
                      AND other.id <> $4 AND line.account_id = account.id) AS pending
-           FROM (SELECT account_id, sum(greatest(amount - received_amount, 0)) AS amount
-                 FROM unnest($5::uuid[], $6::numeric[], $7::numeric[]) AS line (account_id, amount, received_amount)
+           FROM (SELECT account_id, sum(greatest(amount - excluded_amount, 0)) AS amount
+                 FROM unnest($5::uuid[], $6::numeric[], $7::numeric[]) AS line (account_id, amount, excluded_amount)
                  GROUP BY account_id) requested
            JOIN accounts account ON account.id = requested.account_id
            JOIN budget_cells budget ON budget.entity_id = $1 AND budget.month = $2 AND budget.account_id = account.id
@@ -51,7 +51,7 @@ pub async fn list_budget_effects(
         request.id,
         &collect_column(&request.content.lines, |line| line.account_id),
         line_base_amounts,
-        &collect_column(&request.content.lines, |line| line.received_base_amount),
+        &collect_column(&request.content.lines, |line| line.excluded_base_amount),
     )
     .fetch_all(tx.db())
     .await?;

@@ -90,8 +90,8 @@ pub struct Line {
     pub class_id: Option<Uuid>,
     pub allowance: Option<Allowance>,
     pub amount: Decimal,
-    /// On a bill for an order: the value of the receipts that the line clears, which budgets do not count again.
-    pub received_base_amount: Decimal,
+    /// The part of a bill's line that budgets do not count: the receipts that it clears, and tax that is claimed back.
+    pub excluded_base_amount: Decimal,
 }
 
 /// What the requester entered.

@@ -79,7 +79,7 @@ pub async fn load_requests(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> Ap
 async fn load_lines(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> ApiResult<HashMap<Uuid, Vec<Line>>> {
     let rows = sqlx::query!(
         r#"SELECT request_id, description, account_id, customer_id, job_id, class_id,
-                  allowance AS "allowance: Json<Allowance>", amount, received_base_amount
+                  allowance AS "allowance: Json<Allowance>", amount, excluded_base_amount
            FROM spend_lines WHERE request_id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY request_id, line_number"#,
         request_ids,
     )
@@ -95,7 +95,7 @@ async fn load_lines(tx: &mut ReadTransaction, request_ids: &[Uuid]) -> ApiResult
             class_id: row.class_id,
             allowance: row.allowance.map(|json| json.0),
             amount: row.amount,
-            received_base_amount: row.received_base_amount,
+            excluded_base_amount: row.excluded_base_amount,
         });
     }
     Ok(lines_by_request)
@@ -161,13 +161,13 @@ pub async fn store_lines(tx: &mut WriteTransaction, request: &Request) -> ApiRes
     sqlx::query!("DELETE FROM spend_lines WHERE request_id = $1", request.id).execute(tx.db()).await?;
     sqlx::query!(
         "INSERT INTO spend_lines (organization_id, entity_id, request_id, line_number, description, account_id, customer_id,
-                                  job_id, class_id, allowance, amount, base_amount, received_base_amount, request_date)
+                                  job_id, class_id, allowance, amount, base_amount, excluded_base_amount, request_date)
          SELECT $1, $2, $3, line_number, description, account_id, customer_id, job_id, class_id, allowance, amount,
-                coalesce(base_amount, 0), received_base_amount, $13
+                coalesce(base_amount, 0), excluded_base_amount, $13
          FROM unnest($4::text[], $5::uuid[], $6::uuid[], $7::uuid[], $8::uuid[], $9::jsonb[], $10::numeric[], $11::numeric[],
                      $12::numeric[]) WITH ORDINALITY
              AS line (description, account_id, customer_id, job_id, class_id, allowance, amount, base_amount,
-                      received_base_amount, line_number)",
+                      excluded_base_amount, line_number)",
         tx.organization_id(),
         request.entity_id,
         request.id,
@@ -179,7 +179,7 @@ pub async fn store_lines(tx: &mut WriteTransaction, request: &Request) -> ApiRes
         &collect_column(lines, |line| line.allowance.as_ref().map(Json)) as _,
         &collect_column(lines, |line| line.amount),
         base_amounts,
-        &collect_column(lines, |line| line.received_base_amount),
+        &collect_column(lines, |line| line.excluded_base_amount),
         request.content.date,
     )
     .execute(tx.db())

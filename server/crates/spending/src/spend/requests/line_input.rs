@@ -74,7 +74,7 @@ pub async fn build_line(
         class_id: input.class_id,
         allowance,
         amount,
-        received_base_amount: Decimal::ZERO,
+        excluded_base_amount: Decimal::ZERO,
     })
 }
 

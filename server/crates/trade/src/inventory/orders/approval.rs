@@ -71,7 +71,7 @@ async fn build_request_content(tx: &mut ReadTransaction, order: &StoredOrder) ->
         class_id: line.class_id,
         allowance: None,
         amount: line.get_amount(content.currency),
-        received_base_amount: Decimal::ZERO,
+        excluded_base_amount: Decimal::ZERO,
     });
     Ok(BillContent {
         spend_type: SpendType::Order,

@@ -1,7 +1,7 @@
 //! A bill needs approval when a policy covers it, or when it goes beyond its purchase request or its order.
 
 use ledgerspan_books::parties::get_party;
-use ledgerspan_domain::approval::SpendType;
+use ledgerspan_domain::{approval::SpendType, fx::convert_amount};
 use ledgerspan_platform::{
     access::Permission,
     error::{ApiError, ApiResult},
@@ -16,7 +16,7 @@ use uuid::Uuid;
 use super::{DocumentKind, DocumentStatus, StoredDocument};
 use crate::{
     inventory::orders::{has_match_differences, list_received_values},
-    invoicing::DocumentSide,
+    invoicing::{DocumentSide, tax::list_tax_codes},
 };
 
 #[derive(Serialize, ToSchema)]
@@ -132,11 +132,25 @@ pub async fn find_request_reason(
     Ok(spend::find_bill_policy(tx, bill).await?.map(|name| format!("The policy “{name}” covers it.")))
 }
 
+/// For each line, the base amount that posting would not charge to its account.
+async fn list_excluded_amounts(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<Vec<Decimal>> {
+    let (content, base_currency) = (&document.content, tx.get_entity(document.entity_id)?.base_currency);
+    let mut amounts = list_received_values(tx, &content.lines, base_currency).await?;
+    if content.lines.iter().any(|line| !line.tax_amount.is_zero()) {
+        let tax_codes = list_tax_codes(tx, &[document.entity_id]).await?;
+        for (line, amount) in content.lines.iter().zip(&mut amounts) {
+            if tax_codes.iter().any(|code| Some(code.id) == line.tax_code_id && code.is_recoverable) {
+                *amount += convert_amount(line.tax_amount, content.fx_rate, base_currency);
+            }
+        }
+    }
+    Ok(amounts)
+}
+
 async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<BillContent> {
     let content = &document.content;
-    let base_currency = tx.get_entity(document.entity_id)?.base_currency;
-    let received_values = list_received_values(tx, &content.lines, base_currency).await?;
-    let lines = content.lines.iter().zip(received_values).map(|(line, received_base_amount)| BillLine {
+    let excluded_amounts = list_excluded_amounts(tx, document).await?;
+    let lines = content.lines.iter().zip(excluded_amounts).map(|(line, excluded_base_amount)| BillLine {
         description: Some(line.description.clone()).filter(|description| !description.is_empty()),
         account_id: line.account_id,
         customer_id: line.dimensions.customer_id,
@@ -144,7 +158,7 @@ async fn build_bill_content(tx: &mut ReadTransaction, document: &StoredDocument)
         class_id: line.dimensions.class_id,
         allowance: None,
         amount: line.net_amount + line.tax_amount,
-        received_base_amount,
+        excluded_base_amount,
     });
     Ok(BillContent {
         spend_type: SpendType::Bill,
