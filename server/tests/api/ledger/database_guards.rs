@@ -51,6 +51,7 @@ async fn posted_rows_are_immutable() {
         "UPDATE journal_entries SET date = '2026-04-01'",
         "UPDATE journal_entries SET status = 'void', memo = 'edited'",
         "DELETE FROM journal_entries",
+        "TRUNCATE journal_entries CASCADE",
     ] {
         assert_sql_fails(&app, sql, "row is immutable").await;
     }
@@ -87,6 +88,23 @@ async fn line_cannot_use_a_dimension_value_of_another_entity() {
         let sql = format!("WITH entry AS ({INSERT_SECOND_ENTRY}) {insert_lines} {values}");
         assert_sql_fails(&app, &sql, &format!("{column}={id}")).await;
     }
+}
+
+#[tokio::test]
+async fn lines_without_an_entry_are_rejected() {
+    let sql = format!("{INSERT_LINES} '{}', 2, line_number, account_id, base_amount FROM journal_lines", Uuid::max());
+    assert_sql_fails(&start_with_entry().await, &sql, "do not match their entry").await;
+}
+
+#[tokio::test]
+async fn lines_cannot_belong_to_an_entry_of_another_entity() {
+    let (app, organization, books) = start_books().await;
+    books.post_amount("2026-03-05", RENT, BANK, "100").await;
+    let other_entity_id = organization.create_entity("GmbH", "EUR").await;
+    let insert_entry = INSERT_SECOND_ENTRY.replace("entity_id, 2,", &format!("'{other_entity_id}', 2,"));
+    let values = "entry.id, 2, line_number, account_id, base_amount FROM journal_lines, entry";
+    let sql = format!("WITH entry AS ({insert_entry}) {INSERT_LINES} {values}");
+    assert_sql_fails(&app, &sql, "do not match their entry").await;
 }
 
 #[tokio::test]
