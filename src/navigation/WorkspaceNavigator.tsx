@@ -9,7 +9,7 @@ import { createLinking, getSectionState, getStateForPath } from './linking';
 import { MainNavigator } from './MainNavigator';
 import { usePendingPath } from './organizationLink';
 import { ROUTE_NAMES, ROUTES } from './routes';
-import { loadScreen } from './screenLoader';
+import { preloadScreens } from './screenLoader';
 import { canOpenRoute, useVisibleMenu } from './visibleMenu';
 
 const PRELOAD_DELAY_MS = 5000;
@@ -24,7 +24,7 @@ function useScreenPreloading(): void {
     }
     const timer = setTimeout(() => {
       const names = ROUTE_NAMES.filter(name => canOpenRoute(name, permissions));
-      void Promise.allSettled(names.map(name => loadScreen(ROUTES[name].load)));
+      void preloadScreens(names.map(name => ROUTES[name].load));
     }, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [permissions, isOnline]);

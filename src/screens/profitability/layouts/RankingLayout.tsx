@@ -15,6 +15,7 @@ import {
 } from '../../../components';
 import { sortItems } from '../../../components/lists/columns';
 import { ColumnRow, TableHeader, TableTotalRow } from '../../../components/lists/Table';
+import { useStagedItems } from '../../../components/lists/useStagedItems';
 import { sizes } from '../../../constants/theme';
 import { useGutter, useIsWide } from '../../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../../hooks/useMeasuredWidth';
@@ -128,6 +129,7 @@ export function RankingLayout(props: LayoutProps) {
     ...rows,
     ...unassignedRows,
   ];
+  const stagedItems = useStagedItems(items);
 
   function renderItem(item: (typeof items)[number]) {
     if (item === HEADER_ITEM) {
@@ -148,7 +150,7 @@ export function RankingLayout(props: LayoutProps) {
   return (
     <View onLayout={onLayout} style={tw`flex-1`}>
       <FlashList
-        data={items}
+        {...stagedItems}
         keyExtractor={item => (item === HEADER_ITEM ? item : item.key)}
         getItemType={item => (item === HEADER_ITEM ? item : 'row')}
         renderItem={({ item }) => renderItem(item)}
