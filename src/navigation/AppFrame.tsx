@@ -8,6 +8,7 @@ import { useEntityScope } from '../hooks/useEntityScope';
 import { useIsWide } from '../hooks/useIsWide';
 import { useLiveUpdates } from '../hooks/useLiveUpdates';
 import { PreviewBanner } from '../screens/access/PreviewBanner';
+import { DeletionBanner } from '../screens/dataManagement/DeletionBanner';
 import { NotificationBell } from '../screens/notifications/NotificationBell';
 import { SearchButton } from '../screens/search/SearchButton';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
@@ -48,7 +49,12 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
   const chrome = useMemo(
     () => ({
       openDrawer: drawer.open,
-      banner: <PreviewBanner />,
+      banner: (
+        <>
+          <PreviewBanner />
+          <DeletionBanner />
+        </>
+      ),
       trailing: (
         <>
           <SearchButton onPress={openSearch} />

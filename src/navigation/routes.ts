@@ -21,6 +21,7 @@ import { importRoutes, type ImportParams } from '../screens/imports/routes';
 import { profitabilityRoutes, type ProfitabilityParams } from '../screens/profitability/routes';
 import { insightRoutes, type InsightParams } from '../screens/insights/routes';
 import { customReportRoutes, type CustomReportParams } from '../screens/customReports/routes';
+import { dataManagementRoutes, type DataManagementParams } from '../screens/dataManagement/routes';
 import { reportRoutes, type ReportParams } from '../screens/reports/routes';
 import { auditRoutes, type AuditParams } from '../screens/audit/routes';
 import { draftRoutes, type DraftParams } from '../screens/drafts/routes';
@@ -61,6 +62,7 @@ export type RouteParams =
   & InsightParams
   & ProfitabilityParams
   & CustomReportParams
+  & DataManagementParams
   & AuditParams
   & DraftParams
   & SpendParams
@@ -99,6 +101,7 @@ export const ROUTES: Record<RouteName, RouteDefinition> = {
   ...insightRoutes,
   ...profitabilityRoutes,
   ...customReportRoutes,
+  ...dataManagementRoutes,
   ...auditRoutes,
   ...draftRoutes,
   ...spendRoutes,

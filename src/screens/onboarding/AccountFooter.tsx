@@ -1,15 +1,18 @@
 import { useContext } from 'react';
 import { View } from 'react-native';
 import { Button, Text, tw } from '../../components';
+import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
 import { selectOrganization, signOut } from '../../store/sessionActions';
 import { MembershipContext } from '../../store/SessionContext';
+import { DeleteAccountSheet } from '../dataManagement/DeleteAccountSheet';
 import { InvitationCard } from '../workspace/InvitationCard';
 
-/** The ways out of an onboarding step: an invitation, another organization, or signing out. */
+/** The ways out of an onboarding step: an invitation, another organization, signing out or deleting the account. */
 export function AccountFooter() {
   const { email, memberships, invitations } = useProfile();
   const current = useContext(MembershipContext);
+  const deletionSheet = useDisclosure();
   return (
     <View style={tw`gap-2`}>
       {current && invitations.map(invitation => <InvitationCard key={invitation.id} invitation={invitation} />)}
@@ -29,6 +32,10 @@ export function AccountFooter() {
         </Text>
         <Button label="Sign out" variant="text" size="small" onPress={signOut} />
       </View>
+      {!current && (
+        <Button label="Delete account" variant="text" size="small" style={tw`self-end`} onPress={deletionSheet.open} />
+      )}
+      {deletionSheet.isOpen && <DeleteAccountSheet onClose={deletionSheet.close} />}
     </View>
   );
 }

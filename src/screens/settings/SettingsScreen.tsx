@@ -1,5 +1,6 @@
 import { Screen, ScrollBody } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
+import { DataSettings } from '../dataManagement/DataSettings';
 import { AccountSettings } from './AccountSettings';
 import { DeviceSettings } from './DeviceSettings';
 import { OrganizationSettings } from './OrganizationSettings';
@@ -11,6 +12,7 @@ export default function SettingsScreen() {
         <AccountSettings />
         <DeviceSettings />
         <OrganizationSettings />
+        <DataSettings />
       </ScrollBody>
     </Screen>
   );
