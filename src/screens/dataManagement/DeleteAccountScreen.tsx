@@ -25,7 +25,7 @@ function OwnedOrganizationCard({ membership }: { membership: Membership }) {
     ? [
         { label: 'Open members', variant: 'secondary', onPress: () => navigation.navigate('Members') },
         !deletionDate && {
-          label: 'Delete organization',
+          label: 'Delete it',
           variant: 'secondary',
           onPress: () => navigation.navigate('DeleteOrganization'),
         },
@@ -51,7 +51,7 @@ export default function DeleteAccountScreen() {
   const isPreviewing = Boolean(useOrganization().preview);
   const confirmation = useDisclosure();
   const ownedMemberships = memberships.filter(({ isOwner }) => isOwner);
-  const ownershipReason = ownedMemberships.length > 0 ? "You can't while you own an organization" : undefined;
+  const ownershipReason = ownedMemberships.length > 0 ? 'Not while you own an organization' : undefined;
   const deleteAction = {
     label: 'Delete account…',
     variant: 'danger',
@@ -73,7 +73,7 @@ export default function DeleteAccountScreen() {
           message="This takes effect at once and can't be undone. Signing in again later starts a new, empty account."
         />
         {ownedMemberships.length > 0 && (
-          <Section title="Before you can">
+          <Section title="Do this first">
             {ownedMemberships.map(membership => (
               <OwnedOrganizationCard key={membership.orgId} membership={membership} />
             ))}
