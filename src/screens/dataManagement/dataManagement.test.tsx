@@ -174,6 +174,7 @@ describe('Delete account', () => {
       setUp: (backend, { profile }) => registerDataManagementHandlers(backend, profile),
     });
     await confirmWithText('Delete account', PROFILE.email, 'Delete my account');
-    await waitFor(() => expect(server.getRequests('DELETE /me').map(({ body }) => body)).toEqual([PROFILE]));
+    await screen.findByText('Your account was deleted.');
+    expect(server.getRequests('DELETE /me').map(({ body }) => body)).toEqual([PROFILE]);
   });
 });
