@@ -2,9 +2,12 @@ import { isValid, parse } from 'date-fns';
 import { formatDate, formatDateRange, toIsoDate } from './dates';
 import { DEFAULT_FORMATS, localizeSeparators, useDisplayFormats } from './displayFormats';
 
-const NUMBER = String.raw`-?\d{1,3}(?:,\d{3})*(?:\.\d+)?`;
-/** A number after a currency, before a percent sign, or alone. Any other may be part of a name or reference. */
-const FIGURE_PATTERN = new RegExp(String.raw`(?:\b[A-Z]{3} |[$€£¥])${NUMBER}(?![.,]?\d)|\b${NUMBER}%|^${NUMBER}$`, 'g');
+const INTEGER = String.raw`-?\d{1,3}(?:,\d{3})*`;
+const AMOUNT = String.raw`(?:\b[A-Z]{3} |[$€£¥])${INTEGER}(?:\.\d{2,4})?(?![.,]?\d)`;
+const NUMBER = String.raw`${INTEGER}(?:\.\d+)?`;
+/** An amount or a percentage. Any other number may be part of a name or a code. */
+const FIGURE_PATTERN = new RegExp(String.raw`${AMOUNT}|\b${NUMBER}%`, 'g');
+const LONE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
 
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 /** "10 Dec 2026", optionally as the end of "1–10 Dec 2026" or "1 Jan – 10 Dec 2026". */
@@ -33,4 +36,9 @@ export function localizeText(text: string): string {
       ? text
       : text.replace(FIGURE_PATTERN, figure => localizeSeparators(figure));
   return dateFormat === DEFAULT_FORMATS.dateFormat ? withFigures : localizeDates(withFigures);
+}
+
+/** Like `localizeText`, for a field's value, which can also be a number without a currency. */
+export function localizeValue(value: string): string {
+  return LONE_NUMBER_PATTERN.test(value) ? localizeSeparators(value) : localizeText(value);
 }

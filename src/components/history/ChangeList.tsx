@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { AuditChange, AuditEvent } from '../../api/generated/api.schemas';
-import { localizeText } from '../../utils/localizeText';
+import { localizeValue } from '../../utils/localizeText';
 import { formatCount } from '../../utils/text';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
@@ -29,7 +29,7 @@ function ChangedValue({ before, after }: AuditChange) {
 
 function ChangeRow({ change, isChanged }: { change: AuditChange; isChanged: boolean }) {
   const { label } = change;
-  const [before, after] = [change.before, change.after].map(value => value && localizeText(value));
+  const [before, after] = [change.before, change.after].map(value => value && localizeValue(value));
   // A screen reader announces neither the strike-through nor the arrow.
   const spokenChange = `${label}: from ${before ?? 'nothing'} to ${after ?? 'nothing'}`;
   return (

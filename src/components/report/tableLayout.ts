@@ -9,7 +9,7 @@ const DIGIT_WIDTH = 8.2;
 const HEADING_CHARACTER_WIDTH = 7.5;
 const MAX_HEADING_WIDTH = 132;
 const TEXT_COLUMN_WIDTH = 220;
-const DATE_COLUMN_WIDTH = 84;
+const DATE_COLUMN_WIDTH = 88;
 
 export interface ColumnLayout {
   column: ReportColumn;

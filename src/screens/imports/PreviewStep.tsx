@@ -2,7 +2,7 @@ import type { ImportKindDescription, ImportPreview, ImportResult } from '../../a
 import { Card, CardGrid, ConfirmDialog, Section, StatTile, Switch } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
-import { localizeText } from '../../utils/localizeText';
+import { localizeValue } from '../../utils/localizeText';
 import { formatNumber } from '../../utils/money';
 import { formatRecordCount, KIND_PRESENTATIONS } from './kinds';
 import { PreviewSection } from './PreviewSection';
@@ -50,7 +50,7 @@ export function PreviewStep({ kind, flow, result: { importedCount, skippedCount 
         <StatTile label={`New ${kind.pluralRecordName}`} value={formatNumber(importedCount)} />
         <StatTile label="Skipped" value={formatNumber(skippedCount)} />
         {preview.totals.map(({ label, value }) => (
-          <StatTile key={label} label={label} value={localizeText(value)} />
+          <StatTile key={label} label={label} value={localizeValue(value)} />
         ))}
       </CardGrid>
       {renderSections(true)}

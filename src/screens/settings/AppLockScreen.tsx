@@ -59,8 +59,8 @@ function LockSettings({ deviceUnlock }: { deviceUnlock: DeviceUnlock }) {
         </SettingsGroup>
       )}
       <Text variant="secondary">
-        The lock applies to this device, and always after the app has been closed. Anyone who can unlock the device can
-        unlock Ledgerspan. Your books are hidden in the app switcher whether or not the lock is on.
+        The app always locks when it has been closed. Anyone who can unlock the device can unlock Ledgerspan. Your books
+        are hidden in the app switcher whether or not the lock is on.
       </Text>
     </ScrollBody>
   );

@@ -8,7 +8,7 @@ import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 // prettier-ignore
 const LINKS: { route: SectionName; icon: IconName; label: string; description: string }[] = [
-  { route: 'Entities', icon: 'office-building-outline', label: 'Entities', description: 'Companies, their currencies and time zones' },
+  { route: 'Entities', icon: 'office-building-outline', label: 'Entities', description: 'Your companies and their currencies' },
   { route: 'GroupSettings', icon: 'sitemap-outline', label: 'Group settings', description: 'The consolidated currency and fiscal year' },
   { route: 'Members', icon: 'account-group-outline', label: 'Members and roles', description: 'Who has access, and to what' },
   { route: 'ApprovalPolicies', icon: 'source-branch', label: 'Approval policies', description: 'Who approves which spend' },
