@@ -7,6 +7,7 @@ mod values;
 
 use std::collections::{BTreeSet, HashMap};
 
+use actix_web::web;
 use chrono::{DateTime, Utc};
 use chrono_tz::Tz;
 use ledgerspan_platform::{
@@ -16,6 +17,7 @@ use ledgerspan_platform::{
     http::{ClientKind, EntityScope},
     transaction::ReadTransaction,
 };
+use rayon::prelude::*;
 use serde::Serialize;
 use serde_json::Value;
 use utoipa::ToSchema;
@@ -88,7 +90,9 @@ pub async fn describe_events(tx: &mut ReadTransaction, keys: &[EventKey], time_z
     let ids: Vec<Uuid> = ids.into_iter().filter(|id| !names.contains_key(id)).collect();
     let chain_ids = list_chain_ids(&access, EntityScope::Consolidated)?;
     names.extend(queries::load_names(tx.db(), access.organization_id, &chain_ids, &ids).await?);
-    Ok(events.into_iter().map(|event| describe_event(event, &access, &names, time_zone)).collect())
+    // An event such as a saved budget has hundreds of changes, so a page is too much work for the async worker's thread.
+    let describe = move |event| describe_event(event, &access, &names, time_zone);
+    Ok(web::block(move || events.into_par_iter().map(describe).collect()).await?)
 }
 
 fn describe_event(event: StoredEvent, access: &Access, names: &HashMap<Uuid, String>, time_zone: Tz) -> AuditEvent {

@@ -1,11 +1,11 @@
 //! The requests that the caller can decide now.
 
-use std::collections::{HashMap, hash_map::Entry};
+use std::collections::HashMap;
 
 use ledgerspan_domain::approval::{Roster, Route, Standing, Subject};
 use ledgerspan_platform::{
     access::{Entity, Permission},
-    error::{ApiError, ApiResult},
+    error::ApiResult,
     transaction::ReadTransaction,
 };
 use rust_decimal::Decimal;
@@ -20,7 +20,7 @@ pub struct InboxItem {
 }
 
 /// Eligibility depends on today's members and delegations, so it is computed on each read: once for all the pending
-/// requests that share an entity, a route and an eligibility key.
+/// requests that share an entity, a route, the users whom they exclude and the limits that cover them.
 pub async fn list_inbox(
     tx: &mut ReadTransaction,
     entities: &[Entity],
@@ -31,36 +31,31 @@ pub async fn list_inbox(
     }
     let rosters: HashMap<Uuid, _> = entities.iter().map(|entity| (entity.id, directory.build_roster(entity))).collect();
     let user_id = tx.user_id();
-    let rows = sqlx::query!(
-        r#"SELECT id AS "id!", entity_id AS "entity_id!", group_amount AS "group_amount!",
-                  route::text AS "route_json!", vendor_users.user_id AS "vendor_user_id?",
-                  submission -> 'excluded_user_ids' AS "excluded_user_ids!: Json<Vec<Uuid>>"
+    let groups = sqlx::query!(
+        r#"SELECT entity_id AS "entity_id!", route AS "route!: Json<Route>", vendor_users.user_id AS "vendor_user_id?",
+                  submission -> 'excluded_user_ids' AS "excluded_user_ids!: Json<Vec<Uuid>>",
+                  array_agg(id) AS "request_ids!", array_agg(group_amount) AS "group_amounts!: Vec<Decimal>"
            FROM spend_requests LEFT JOIN vendor_users USING (vendor_id)
-           WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2"#,
+           WHERE entity_id = ANY($1) AND status = 'submitted' AND requester_id <> $2
+           GROUP BY 1, 2, 3, 4"#,
         &rosters.keys().copied().collect::<Vec<_>>(),
         user_id,
     )
     .fetch_all(tx.db())
     .await?;
 
-    let mut results = HashMap::new();
     let mut items = Vec::new();
-    for row in rows {
-        let roster = &rosters[&row.entity_id];
-        let mut subject = Subject { group_amount: row.group_amount, excluded_user_ids: row.excluded_user_ids.0 };
-        subject.excluded_user_ids.extend(row.vendor_user_id);
-        let is_included = match results.entry((row.entity_id, row.route_json, roster.build_eligibility_key(&subject))) {
-            Entry::Occupied(entry) => *entry.get(),
-            Entry::Vacant(entry) => {
-                let (_, route_json, _) = entry.key();
-                let route = serde_json::from_str(route_json).map_err(|error| {
-                    ApiError::internal(format!("route is not valid: request_id={} error={error}", row.id))
-                })?;
-                *entry.insert(is_in_inbox(roster, &route, &subject, user_id))
+    for group in groups {
+        let roster = &rosters[&group.entity_id];
+        let mut excluded_user_ids = group.excluded_user_ids.0;
+        excluded_user_ids.extend(group.vendor_user_id);
+        let mut results_by_key = HashMap::new();
+        for (request_id, group_amount) in group.request_ids.into_iter().zip(group.group_amounts) {
+            let subject = Subject { group_amount, excluded_user_ids: excluded_user_ids.clone() };
+            let result = results_by_key.entry(roster.build_eligibility_key(&subject));
+            if *result.or_insert_with(|| is_in_inbox(roster, &group.route, &subject, user_id)) {
+                items.push(InboxItem { request_id, group_amount });
             }
-        };
-        if is_included {
-            items.push(InboxItem { request_id: row.id, group_amount: row.group_amount });
         }
     }
     Ok(items)
