@@ -18,6 +18,7 @@ const TARGET_ROUTES: Partial<Record<ReportDrillDown['type'], RouteName>> = {
   profitAndLoss: 'ProfitAndLoss',
   profitRow: 'ProfitStatement',
   partyAging: 'Aging',
+  revaluation: 'Revaluation',
   product: 'Product',
   productMovements: 'StockMovements',
   stockOperation: 'StockOperation',
@@ -60,6 +61,8 @@ export function useDrillDown({ columns }: Report) {
             partyId: drillDown.partyId,
             to: drillDown.asOf,
           });
+        case 'revaluation':
+          return navigation.push('Revaluation', { entityId: drillDown.entityId, month: drillDown.month });
         case 'product':
           return navigation.push('Product', { id: drillDown.productId });
         case 'productMovements':

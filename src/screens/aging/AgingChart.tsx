@@ -10,7 +10,9 @@ const WIDE_CHART_HEIGHT = 150;
 /** The balance in each bucket. A wide screen also shows the total and its overdue part. */
 export function AgingChart({ report: { summary, currency } }: { report: Report }) {
   const isWide = useIsWide();
-  const buckets = summary.filter(({ key }) => key !== 'total');
+  const parts = summary.filter(({ key }) => key !== 'total');
+  const buckets = parts.filter(({ key }) => key !== 'revaluation');
+  const isRevalued = parts.length > buckets.length;
   const overdueBuckets = buckets.filter(({ key }) => key !== 'notYetDue');
   const formatSum = (items: Report['summary']) => formatMoney(sumAmounts(items.map(({ amount }) => amount)), currency);
   const chart = (
@@ -28,7 +30,12 @@ export function AgingChart({ report: { summary, currency } }: { report: Report }
   return (
     <View style={tw`flex-row gap-4`}>
       <View style={tw`w-64 justify-between gap-4`}>
-        <KpiTile label="Total" caption="After unused credits" value={formatSum(buckets)} color="navy" />
+        <KpiTile
+          label="Total"
+          caption={isRevalued ? 'After credits and revaluation' : 'After unused credits'}
+          value={formatSum(parts)}
+          color="navy"
+        />
         <KpiTile
           label="Past due"
           caption="Due on this date or earlier"
