@@ -33,13 +33,15 @@ pub struct Selection {
     merges_earnings: bool,
     /// Reads merged earnings from the summary by account in place of the smaller one by class.
     reads_accounts: bool,
+    /// Everything translates at the rate of the last date, so earlier rates are not read.
+    uses_closing_rate_only: bool,
 }
 
 impl Selection {
     /// The movement of the selected lines within each of `ranges`.
     pub fn new(lines: &[Line], ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
         let line_indexes = (0..lines.len()).filter(|index| is_selected(&lines[*index])).collect();
-        Self { ranges, line_indexes, merges_earnings: false, reads_accounts: false }
+        Self { ranges, line_indexes, merges_earnings: false, reads_accounts: false, uses_closing_rate_only: false }
     }
 
     /// Income and expenses within each of `ranges`.
@@ -56,6 +58,12 @@ impl Selection {
     pub fn for_balances(lines: &[Line], mut ranges: Vec<DateRange>, is_selected: impl Fn(&Line) -> bool) -> Self {
         ranges.push(DateRange { from: START_OF_BOOKS, ..get_span(&ranges) });
         Self::new(lines, ranges, is_selected)
+    }
+
+    /// The selected assets and liabilities, only for `Books::sum_net_assets` at `date`.
+    pub fn for_net_assets(lines: &[Line], date: NaiveDate, is_selected: impl Fn(&Line) -> bool) -> Self {
+        let ranges = vec![DateRange { from: date, to: date }];
+        Self { uses_closing_rate_only: true, ..Self::for_balances(lines, ranges, is_selected) }
     }
 
     /// Total income and total expenses, from the accounts' own summary, so that the dimensions' can be checked against it.
@@ -129,7 +137,7 @@ pub async fn load_books<'a>(
         let deduction = Movement { amount: -movement.amount, is_intercompany: false, ..*movement };
         books.movements[*entity_index].extend([deduction, *movement]);
     }
-    books.rate_table = load_rates(tx, &books, &ranges).await?;
+    books.rate_table = load_rates(tx, &books, selections, &ranges).await?;
     Ok(books)
 }
 
@@ -145,7 +153,12 @@ async fn find_last_posting_limit(
     Ok(is_limit.then_some(date))
 }
 
-async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateRange]) -> ApiResult<RateTable> {
+async fn load_rates(
+    tx: &mut ReadTransaction,
+    books: &Books<'_>,
+    selections: &[Selection],
+    ranges: &[DateRange],
+) -> ApiResult<RateTable> {
     let scope = books.scope;
     let foreign_entities =
         || scope.entities.iter().zip(&books.movements).filter(|(entity, _)| entity.base_currency != scope.currency);
@@ -154,9 +167,12 @@ async fn load_rates(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[DateR
         (ranges.iter().filter(|range| range.from > START_OF_BOOKS && !books.intercompany_sums.is_empty()))
             .map(|range| range.from - Days::new(1));
     let Some(first_date) = movement_dates.chain(opening_dates).min() else { return Ok(RateTable::default()) };
-    let range = DateRange {
-        from: Month::containing(first_date).first_day(),
-        to: Month::containing(get_span(ranges).to).last_day(),
+    let last_date = get_span(ranges).to;
+    let range = match selections.iter().all(|selection| selection.uses_closing_rate_only) {
+        true => DateRange { from: last_date, to: last_date },
+        false => {
+            DateRange { from: Month::containing(first_date).first_day(), to: Month::containing(last_date).last_day() }
+        }
     };
     let currencies: BTreeSet<_> = (foreign_entities().map(|(entity, _)| entity.base_currency))
         .chain(books.intercompany_sums.iter().map(|sum| sum.currency))

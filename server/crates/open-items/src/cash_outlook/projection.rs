@@ -112,8 +112,7 @@ async fn load_expected_flows(
 /// The Balance Sheet's cash today.
 async fn load_cash(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Decimal> {
     let lines = load_lines(tx, scope).await?;
-    let range = DateRange { from: scope.today, to: scope.today };
-    let selection = Selection::for_balances(&lines, vec![range], |line| line.section == Section::Cash);
+    let selection = Selection::for_net_assets(&lines, scope.today, |line| line.section == Section::Cash);
     let books = load_books(tx, scope, lines, &[selection]).await?;
     let mut translator = books.create_translator();
     let cash = books.sum_section(&books.sum_net_assets(&mut translator, scope.today)?, Section::Cash);

@@ -8,7 +8,7 @@ use std::{
 use chrono::{Days, NaiveDate};
 use ledgerspan_books::parties::Party;
 use ledgerspan_domain::currency::Currency;
-use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{bulk_decimal::BulkDecimal, error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_trade::invoicing::{DocumentSide, documents::DocumentKind, payments::PaymentKind};
 use rust_decimal::Decimal;
 use serde::Serialize;
@@ -43,7 +43,7 @@ struct MovementRow {
     entry_number: i64,
     reversed_entry_id: Option<Uuid>,
     payment_id: Option<Uuid>,
-    amount: Decimal,
+    amount: BulkDecimal,
 }
 
 /// Newest first. Leaves out what nets to nothing within a day: an applied credit, and a posting with its reversal.
@@ -65,7 +65,7 @@ pub async fn load_activity(
             Some(label) => label.clone(),
             None => format!("{} {}", first.kind.get_name(side), first.number),
         };
-        let amount = entry_movements.iter().map(|movement| movement.amount * movement.kind.get_sign()).sum();
+        let amount = entry_movements.iter().map(|movement| movement.amount.0 * movement.kind.get_sign()).sum();
         PartyActivity {
             entry_id: first.entry_id,
             date: first.date,
@@ -91,7 +91,8 @@ async fn list_movements(
         MovementRow,
         r#"SELECT id AS document_id, number AS "number!", kind AS "kind: DocumentKind", currency AS "currency: Currency",
                   movement.date AS "date!", movement.entry_id AS "entry_id!", entry_number AS "entry_number!",
-                  reversed_entry_id AS "reversed_entry_id?", payment_id AS "payment_id?", amount AS "amount!"
+                  reversed_entry_id AS "reversed_entry_id?", payment_id AS "payment_id?",
+                  amount AS "amount!: BulkDecimal"
            FROM documents document, LATERAL (
                SELECT date, entry_id, entry_number, reversed_entry_id, payment_id, amount FROM document_movements
                WHERE document_id = document.id AND date BETWEEN coalesce($2, '-infinity'::date) AND $3 OFFSET 0

@@ -2,7 +2,9 @@ use std::{collections::HashMap, sync::Arc};
 
 use chrono::NaiveDate;
 use ledgerspan_domain::{currency::Currency, fx::convert_amount, split::split_amount};
-use ledgerspan_platform::{database::collect_column, error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{
+    bulk_decimal::BulkDecimal, database::collect_column, error::ApiResult, transaction::ReadTransaction,
+};
 use ledgerspan_rendering::report::{Note, ReportScope};
 use rust_decimal::Decimal;
 use uuid::Uuid;
@@ -44,8 +46,8 @@ struct OpenDocumentRow {
     date: NaiveDate,
     due_date: NaiveDate,
     currency: Currency,
-    amount: Decimal,
-    base_amount: Decimal,
+    amount: BulkDecimal,
+    base_amount: BulkDecimal,
 }
 
 /// What was open at the end of the date of `rates`. The items sum to the control account's balance before revaluation.
@@ -93,7 +95,7 @@ async fn list_open_documents(
         OpenDocumentRow,
         r#"SELECT id AS "id!", entity_id AS "entity_id!", number AS "number!", kind AS "kind!: DocumentKind",
                   party_id AS "party_id!", date AS "date!", due_date AS "due_date!", currency AS "currency!: Currency",
-                  amount AS "amount!", base_amount AS "base_amount!"
+                  amount AS "amount!: BulkDecimal", base_amount AS "base_amount!: BulkDecimal"
            FROM (
                SELECT id, entity_id, side, number, kind, party_id, date, due_date, currency, balance AS amount,
                    base_balance AS base_amount
@@ -137,7 +139,7 @@ async fn build_items(tx: &mut ReadTransaction, rows: Vec<OpenDocumentRow>) -> sq
 }
 
 fn build_item(row: OpenDocumentRow, party_name: Arc<str>) -> OpenItem {
-    let base_amount = row.base_amount * row.kind.get_sign();
+    let base_amount = row.base_amount.0 * row.kind.get_sign();
     OpenItem {
         document_id: row.id,
         entity_id: row.entity_id,
@@ -148,7 +150,7 @@ fn build_item(row: OpenDocumentRow, party_name: Arc<str>) -> OpenItem {
         date: row.date,
         due_date: row.due_date,
         currency: row.currency,
-        amount: row.currency.round(row.amount * row.kind.get_sign()),
+        amount: row.currency.round(row.amount.0 * row.kind.get_sign()),
         base_amount,
         report_amount: base_amount,
     }
