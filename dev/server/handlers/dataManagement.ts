@@ -18,7 +18,11 @@ export function registerDataManagementHandlers(server: InMemoryServer, profile: 
   server.on('GET /orgs/:orgId/data-summary', (): DataSummary => SUMMARY);
   server.on(
     'GET /orgs/:orgId/export',
-    () => new FileResponse('ledgerspan-export-2027-01-10.zip', new Blob(['PK'], { type: 'application/zip', lastModified: 0 })),
+    () =>
+      new FileResponse(
+        'ledgerspan-export-2027-01-10.zip',
+        new Blob(['PK'], { type: 'application/zip', lastModified: 0 }),
+      ),
   );
   server.on('DELETE /orgs/:orgId', ({ params }): OrganizationDeletion => {
     findMembership(params.orgId).deletionDate = DELETION_DATE;

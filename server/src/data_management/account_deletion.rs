@@ -121,13 +121,12 @@ async fn erase_from_messages(db: &mut PgConnection, account: &Account) -> sqlx::
 /// Colleagues' idempotency keys are edited rather than removed, since a retry without its key would post twice.
 async fn erase_from_stored_responses(db: &mut PgConnection, account: &Account) -> ApiResult<()> {
     let quoted_email = serde_json::to_string(&account.email)?;
-    // A `MemberReference` or a `Member`, up to the end of its name.
-    let name_pattern = format!(r#"("userId":"{}",(?:"email":"",)?"name":)"(?:[^"\\]|\\.)*""#, account.id);
+    let name_pattern = build_name_pattern(account)?;
     sqlx::query!(
         r#"WITH own_keys AS (DELETE FROM idempotency_keys WHERE user_id = $1)
            UPDATE idempotency_keys SET response_body = regexp_replace(replace(response_body, $3, '""'), $4, $5, 'g')
            WHERE organization_id = ANY($2) AND user_id <> $1
-             AND (strpos(response_body, $1::uuid::text) > 0 OR strpos(response_body, $3) > 0)"#,
+             AND (response_body ~ $4 OR strpos(response_body, $3) > 0)"#,
         account.id,
         &account.organization_ids,
         quoted_email,
@@ -137,6 +136,19 @@ async fn erase_from_stored_responses(db: &mut PgConnection, account: &Account) -
     .execute(db)
     .await?;
     Ok(())
+}
+
+/// A regular expression for a JSON string that names the user, with what precedes the string as its group: the name of a
+/// `MemberReference` or a `Member`, or the title of an approval step.
+fn build_name_pattern(account: &Account) -> serde_json::Result<String> {
+    const CHARACTERS: &str = r#"(?:[^"\\]|\\.)*"#;
+    let quoted_name = serde_json::to_string(&account.display_name)?;
+    let escape = |character: char| match character.is_ascii_punctuation() {
+        true => format!(r"\{character}"),
+        false => character.to_string(),
+    };
+    let name: String = quoted_name[1..quoted_name.len() - 1].chars().map(escape).collect();
+    Ok(format!(r#"("userId":"{}",(?:"email":"",)?"name":|"title":(?="{CHARACTERS}{name}))"{CHARACTERS}""#, account.id))
 }
 
 /// Removes the name, the e-mail address, the sessions and every network address.

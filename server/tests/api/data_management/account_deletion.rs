@@ -79,6 +79,18 @@ async fn no_table_keeps_the_name_or_an_address() {
 }
 
 #[tokio::test]
+async fn stored_approval_step_loses_the_name() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let accountant = add_active_accountant(&app, &organization).await;
+    let response = json!({"steps": [{"title": format!("Ada or {NAME}")}, {"title": "An Admin"}]}).to_string();
+    sqlx::query("UPDATE idempotency_keys SET response_body = $1").bind(response).execute(&app.pool).await.unwrap();
+    delete_account(&accountant, EMAIL).await.expect_status(204);
+    let query = sqlx::query_scalar::<_, String>("SELECT response_body FROM idempotency_keys");
+    let expected = r#"{"steps":[{"title":"Deleted user"},{"title":"An Admin"}]}"#;
+    assert_eq!(query.fetch_one(&app.pool).await.unwrap(), expected);
+}
+
+#[tokio::test]
 async fn audit_chains_still_verify() {
     let (app, organization) = TestApp::start_with_organization().await;
     delete_account(&add_active_accountant(&app, &organization).await, EMAIL).await.expect_status(204);

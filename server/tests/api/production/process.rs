@@ -5,7 +5,7 @@ use std::{
     net::{TcpListener, TcpStream},
     process::{Child, ChildStderr, Command, Stdio},
     thread,
-    time::Duration,
+    time::{Duration, Instant},
 };
 
 use serde_json::{Value, json};
@@ -125,7 +125,9 @@ async fn sigterm_lets_a_running_request_finish() {
 
 async fn wait_until_blocked(app: &TestApp) {
     let sql = "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'";
+    let deadline = Instant::now() + Duration::from_secs(60);
     while sqlx::query(sql).fetch_optional(&app.pool).await.unwrap().is_none() {
+        assert!(Instant::now() < deadline, "no request waits for the lock");
         tokio::time::sleep(Duration::from_millis(10)).await;
     }
 }
