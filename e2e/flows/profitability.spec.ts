@@ -1,4 +1,4 @@
-import type { Account, NewJournalEntry, Party } from '../../src/api/generated/api.schemas';
+import type { Account, NewJournalEntry, Party, ProfitabilityReport } from '../../src/api/generated/api.schemas';
 import { expect, expectAccessible, test } from '../support';
 import { postEntries } from '../support/entries';
 import { chooseOption, getButton, getDialog } from '../support/journalEditor';
@@ -69,4 +69,24 @@ test('a new pool explains the overhead that it allocates', async ({ page }) => {
   await getButton(page, 'Premises, Mar 2025: 1,200.00').click();
 
   await expect(page.getByText('100.0% of USD 1,200.00, by revenue: USD 9,000.00 of USD 9,000.00.')).toBeVisible();
+});
+
+test('the middle of the scroll bar is the middle of 2,000 rows', async ({ page }) => {
+  await page.route(/\/orgs\/.+\/reports\/profitability\?/, async route => {
+    const report: ProfitabilityReport = await (await route.fetch()).json();
+    const [customer, ...otherRows] = report.rows;
+    const rows = Array.from({ length: 2000 }, (_, index) => ({ ...customer, key: `${index}`, label: `Row ${index}` }));
+    await route.fulfill({ json: { ...report, rows: [...rows, ...otherRows] } });
+  });
+  await page.reload();
+  const anyRow = page.getByText(/^Row \d+$/).first();
+
+  await expect(async () => {
+    await anyRow.evaluate(row => {
+      for (let parent = row.parentElement; parent; parent = parent.parentElement) {
+        parent.scrollTop = (parent.scrollHeight - parent.clientHeight) / 2;
+      }
+    });
+    await expect(page.getByText('Row 1000', { exact: true })).toBeVisible({ timeout: 1000 });
+  }).toPass({ timeout: 15_000 });
 });
