@@ -37,7 +37,7 @@ test('posting is disabled with the reason while offline', async ({ page, context
   await signIn(organization.admin, '/books/journals/new');
   await expect(getButton(page, 'Save draft')).toBeEnabled();
   await context.setOffline(true);
-  await expect(page.getByText("You're offline.", { exact: true })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: "You're offline." })).toBeVisible();
   await expect(page.getByText('Needs a connection')).toBeVisible();
   await expect(getButton(page, 'Save draft')).toBeDisabled();
   await expect(getButton(page, 'Post')).toBeDisabled();
