@@ -4,6 +4,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startConnectionMonitor } from './src/api/connectionMonitor';
 import { DesignSystemProvider } from './src/components';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
+import { startLinkDeferral } from './src/navigation/incomingLinks';
 import { RootNavigator } from './src/navigation/RootNavigator';
 import { ServicesContext } from './src/services/ServicesContext';
 import type { Services } from './src/services/types';
@@ -24,12 +25,13 @@ export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
 
   useEffect(startAccessTracking, []);
   useEffect(startAppLock, []);
+  useEffect(startLinkDeferral, []);
   useEffect(() => {
-    void restoreSession(apiBaseUrl, services.tokenStore)
+    void restoreSession(apiBaseUrl, services)
       .then(restoreAppLock)
       .finally(() => setIsRestored(true));
     return startConnectionMonitor();
-  }, [apiBaseUrl, services.tokenStore]);
+  }, [apiBaseUrl, services]);
 
   return (
     <GestureHandlerRootView>

@@ -51,6 +51,9 @@ export function createInMemoryServices(): InMemoryServices {
     receiptCamera: createFakeReceiptCamera(createPickedFile('Receipt.jpg', 'image/jpeg')),
     receiptReader: createFakeReceiptReader(),
     socketConnector: createFakeSocketConnector(),
+    deleteTemporaryFiles: async () => {
+      exportedFiles.length = 0;
+    },
     fileExporter: {
       exportFile: async file => {
         exportedFiles.push(file);

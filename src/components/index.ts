@@ -53,7 +53,7 @@ export { AppBar } from './layout/AppBar';
 export type { AppBarAction } from './layout/AppBarActions';
 export { BulkBar } from './layout/BulkBar';
 export { CardGrid } from './layout/CardGrid';
-export { AppChromeContext, RecordPaneContext, type AppChrome } from './layout/contexts';
+export { AppChromeContext, IsContentHiddenContext, RecordPaneContext, type AppChrome } from './layout/contexts';
 export { ContextDate, ContextItem, ContextPeriod, ContextSelect, ContextStrip } from './layout/ContextStrip';
 export { FilterHeader } from './layout/FilterHeader';
 export { Screen } from './layout/Screen';

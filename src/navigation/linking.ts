@@ -1,4 +1,5 @@
 import { getPathFromState, getStateFromPath, type LinkingOptions } from '@react-navigation/native';
+import { getInitialUrl, subscribeToLinks } from './incomingLinks';
 import { ROUTE_NAMES, ROUTES, type RouteParams } from './routes';
 import { getSectionScreenName, getVisibleRoute } from './sections';
 import type { RouteName, SectionName } from './types';
@@ -38,6 +39,8 @@ export function getStateForPath(path: string, sections: SectionName[]) {
 export function createLinking(sections: SectionName[]): LinkingOptions<RouteParams> {
   return {
     prefixes: [LINK_PREFIX],
+    getInitialURL: getInitialUrl,
+    subscribe: subscribeToLinks,
     getStateFromPath: path => getStateForPath(path, sections),
     getPathFromState: state => {
       const { name, params, path } = getVisibleRoute(state);

@@ -123,4 +123,6 @@ export interface Services {
   fileStore: DurableFileStore;
   receiptCamera: ReceiptCamera;
   receiptReader: ReceiptReader;
+  /** Deletes exported files and the copies of picked documents. Absent in a browser, which keeps neither. */
+  deleteTemporaryFiles?: () => Promise<void>;
 }

@@ -6,6 +6,7 @@ import { renderScreen } from '../../dev/testing/renderApp';
 import { loadProfile, signOut } from './sessionActions';
 
 const LIST_ENTITIES = 'GET /orgs/:orgId/entities';
+const EXPORTED_FILE = { name: 'ledger.csv', mimeType: 'text/csv', content: new Blob(['a,b']) };
 
 async function readStoredCaches(): Promise<string> {
   const keys = (await AsyncStorage.getAllKeys()).filter(key => key.startsWith('ledgerspan.cache.'));
@@ -64,6 +65,21 @@ it('removes cached data when the member loses an entity', async () => {
   profile.memberships[0].entities = [US_ENTITY];
   await act(() => loadProfile());
   expect(await readStoredCaches()).not.toContain('Northgate GmbH');
+});
+
+it('deletes exported files on sign-out', async () => {
+  const { services } = await renderScreen('Entities');
+  await services.fileExporter.exportFile(EXPORTED_FILE);
+  await act(signOut);
+  expect(services.exportedFiles).toEqual([]);
+});
+
+it('deletes exported files when the member loses an entity', async () => {
+  const { profile, services } = await renderCachedList();
+  await services.fileExporter.exportFile(EXPORTED_FILE);
+  profile.memberships[0].entities = [US_ENTITY];
+  await act(() => loadProfile());
+  expect(services.exportedFiles).toEqual([]);
 });
 
 it('removes a cached query that the server now refuses', async () => {

@@ -13,14 +13,20 @@ import {
   getTokenStore,
   storeTokens,
 } from '../api/tokens';
-import type { TokenStore } from '../services/types';
+import type { Services } from '../services/types';
 import { SIGNED_OUT_STATE, useSessionStore, type SessionState } from './sessionStore';
 
 const { getState, setState } = useSessionStore;
 
-function discardCachedData(changes: Partial<SessionState>): Promise<void> {
+let deleteTemporaryFiles: Services['deleteTemporaryFiles'];
+
+async function discardCachedData(changes: Partial<SessionState>): Promise<void> {
   setState({ ...changes, cacheVersion: getState().cacheVersion + 1 });
-  return removePersistedCaches();
+  await Promise.all([
+    removePersistedCaches(),
+    // A file system error must not interrupt a sign-out.
+    deleteTemporaryFiles?.().catch(error => console.warn('Deleting temporary files failed', error)),
+  ]);
 }
 
 async function clearSession(changes: Partial<SessionState>): Promise<void> {
@@ -53,7 +59,9 @@ async function resumeCookieSession(): Promise<void> {
 }
 
 /** Loads the stored session without waiting for the server, so that cached data opens with no connection. */
-export async function restoreSession(apiBaseUrl: string, tokenStore: TokenStore): Promise<void> {
+export async function restoreSession(apiBaseUrl: string, services: Services): Promise<void> {
+  const { tokenStore } = services;
+  deleteTemporaryFiles = services.deleteTemporaryFiles;
   httpClient.defaults.baseURL = apiBaseUrl;
   configureTokens({ tokenStore, onSessionExpired: handleSessionExpiry });
   await useSessionStore.persist.rehydrate();

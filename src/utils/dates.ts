@@ -70,21 +70,22 @@ export function formatRecentTime(input: DateInput, now = new Date()): string {
 }
 
 /** "1 Jan – 31 Dec 2026", without repeating a shared month or year. */
-export function formatDateRange({ from, to }: DateRange): string {
+export function formatDateRange({ from, to }: DateRange, style = getDateStyle()): string {
+  const { hasMonthName, order, pattern, shortPattern } = style;
   const [start, end] = [toDate(from), toDate(to)];
+  const endText = format(end, pattern);
   if (isSameDay(start, end)) {
-    return formatDate(end);
+    return endText;
   }
-  const { hasMonthName, order, shortPattern } = getDateStyle();
   if (!hasMonthName || !isSameYear(start, end)) {
-    return `${formatDate(start)} – ${formatDate(end)}`;
+    return `${format(start, pattern)} – ${endText}`;
   }
   if (!isSameMonth(start, end)) {
-    return `${format(start, shortPattern)} – ${formatDate(end)}`;
+    return `${format(start, shortPattern)} – ${endText}`;
   }
   return order === 'monthFirst'
     ? `${format(start, shortPattern)} – ${format(end, 'd, yyyy')}`
-    : `${format(start, 'd')} – ${formatDate(end)}`;
+    : `${format(start, 'd')} – ${endText}`;
 }
 
 /** "Today", "Yesterday", "Tomorrow", "4 days ago" or "In 4 days" within a week, otherwise the date. */

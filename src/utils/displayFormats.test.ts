@@ -36,6 +36,10 @@ describe('a decimal comma', () => {
     expect(parseAmountInput(text, maxDecimals)).toBe(expected);
   });
 
+  it('rejects an edited group', () => {
+    expect(isDecimal(parseAmountInput('10.0000', 2))).toBe(false);
+  });
+
   it('rejects a point that could be either separator', () => {
     expect(isDecimal(parseAmountInput('1.234', 3))).toBe(false);
   });
@@ -90,7 +94,16 @@ describe("the server's text", () => {
   });
 
   it("converts a field's value without a currency", () => {
-    expect(localizeValue('1,250.00')).toBe('1.250,00');
+    expect(localizeValue('Total', '1,250.00')).toBe('1.250,00');
+  });
+
+  it.each([
+    ['Code', '100.200'],
+    ['Reference', '12,345'],
+    ['Tax ID', '123.456'],
+    ['Line 2 description', 'Deposit of $1,200 paid 4 Mar 2026'],
+  ])('leaves the text of the field "%s" unchanged', (label, value) => {
+    expect(localizeValue(label, value)).toBe(value);
   });
 
   it.each(['API 2.0', '1.10', 'INV 2026.01', 'Mar 2026', '31 Feb 2026'])('leaves "%s" unchanged', text => {

@@ -41,6 +41,9 @@ export const SEPARATORS: Record<NumberFormat, Separators> = {
 /** Also the formats of the sentences that the server writes. */
 export const DEFAULT_FORMATS: DisplayFormats = { dateFormat: 'day_month_name', numberFormat: 'comma_point' };
 
+/** For text that is saved, which other people read. */
+export const DEFAULT_DATE_STYLE = DATE_STYLES[DEFAULT_FORMATS.dateFormat];
+
 /** The signed-in user's formats. A screen renders again when they change; a `memo` component must call this hook. */
 export const useDisplayFormats = create<DisplayFormats>(() => DEFAULT_FORMATS);
 

@@ -8,6 +8,9 @@ const NUMBER = String.raw`${INTEGER}(?:\.\d+)?`;
 /** An amount or a percentage. Any other number may be part of a name or a code. */
 const FIGURE_PATTERN = new RegExp(String.raw`${AMOUNT}|\b${NUMBER}%`, 'g');
 const LONE_NUMBER_PATTERN = new RegExp(`^${NUMBER}$`);
+/** The last word of the label of a field that a user types. It mirrors `TEXT_WORDS` in the server's audit trail. */
+const FREE_TEXT_LABEL_PATTERN =
+  /\b(address|code|comment|description|email|id|label|mask|memo|merchant|message|names?|notes?|number|phone|purpose|reason|reference|sku|title|vendor|year)$/i;
 
 const MONTH = '(?:Jan|Feb|Mar|Apr|May|Jun|Jul|Aug|Sep|Oct|Nov|Dec)';
 /** "10 Dec 2026", optionally as the end of "1–10 Dec 2026" or "1 Jan – 10 Dec 2026". */
@@ -38,7 +41,10 @@ export function localizeText(text: string): string {
   return dateFormat === DEFAULT_FORMATS.dateFormat ? withFigures : localizeDates(withFigures);
 }
 
-/** Like `localizeText`, for a field's value, which can also be a number without a currency. */
-export function localizeValue(value: string): string {
+/** Like `localizeText`, for a field's value, which can also be a number without a currency. Free text is unchanged. */
+export function localizeValue(label: string, value: string): string {
+  if (FREE_TEXT_LABEL_PATTERN.test(label)) {
+    return value;
+  }
   return LONE_NUMBER_PATTERN.test(value) ? localizeSeparators(value) : localizeText(value);
 }

@@ -27,3 +27,11 @@ it('rejects a comma that could be either separator', () => {
 it('does not round extra decimals', () => {
   expect(parseAmount('1.239')).toBe('1.239');
 });
+
+it.each([
+  ['10,0000', 0],
+  ['10,00', 0],
+  ['1,0000', 2],
+])('rejects the edited group %s with %d decimals', (text, maxDecimals) => {
+  expect(parseAmount(text, maxDecimals)).toBeNull();
+});

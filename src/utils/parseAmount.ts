@@ -20,6 +20,11 @@ function normalizeSeparators(digits: string, maxDecimals: number): string | null
   if (COMMA_GROUPED.test(digits)) {
     return digits.replace(/,/g, '');
   }
+  // An edited group, such as "1,0000", must not be read as a decimal comma with trailing zeros.
+  const [, digitsAfterComma = ''] = digits.split(',');
+  if (digitsAfterComma.length > maxDecimals) {
+    return null;
+  }
   if (DOT_GROUPED.test(digits)) {
     return digits.replace(/\./g, '').replace(',', '.');
   }

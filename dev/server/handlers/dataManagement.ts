@@ -3,7 +3,7 @@ import { FileResponse, findRecord, type InMemoryServer } from '../InMemoryServer
 
 const DELETION_DATE = '2027-02-09';
 
-const SUMMARY: DataSummary = {
+export const SUMMARY: DataSummary = {
   entityCount: 1,
   memberCount: 6,
   journalEntryCount: 4200,

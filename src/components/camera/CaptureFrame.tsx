@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { Modal, StatusBar, StyleSheet, View } from 'react-native';
+import { StatusBar, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { LockAwareModal } from '../layout/LockAwareModal';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -54,7 +55,7 @@ function Shutter({ isDisabled, onPress }: { isDisabled: boolean; onPress: () => 
 export function CaptureFrame({ phase, torch, onShutterPress, onGalleryPress, onClose, children }: CaptureFrameProps) {
   const insets = useSafeAreaInsets();
   return (
-    <Modal aria-label="Scan receipt" onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
+    <LockAwareModal aria-label="Scan receipt" onRequestClose={onClose} statusBarTranslucent navigationBarTranslucent>
       <StatusBar barStyle="light-content" />
       <View style={[tw`flex-1 bg-text`, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
         <View style={tw`min-h-14 flex-row items-center gap-2 px-2`}>
@@ -91,6 +92,6 @@ export function CaptureFrame({ phase, torch, onShutterPress, onGalleryPress, onC
           </View>
         </View>
       </View>
-    </Modal>
+    </LockAwareModal>
   );
 }

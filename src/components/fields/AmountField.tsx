@@ -1,6 +1,6 @@
 import Big from 'big.js';
 import { useContext } from 'react';
-import { Platform } from 'react-native';
+import { Platform, type KeyboardTypeOptions } from 'react-native';
 import { localizeSeparators } from '../../utils/displayFormats';
 import { countDecimals, formatNumber, getCurrencyDecimals, isDecimal } from '../../utils/money';
 import { parseAmountInput } from '../../utils/parseAmount';
@@ -10,8 +10,16 @@ import { ParsedTextField, type ValueFieldProps } from './ParsedTextField';
 
 const MAX_LENGTH = 28;
 
-// The decimal pad has no minus key.
-const SIGNED_KEYBOARD = Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation';
+/**
+ * The decimal pad has no minus key. On iOS it has only the device region's separator, which `parseAmount` can reject
+ * as ambiguous from three decimals.
+ */
+function getKeyboardType(maxDecimals: number, allowsNegative = false): KeyboardTypeOptions {
+  if (Platform.OS === 'android') {
+    return allowsNegative ? 'numeric' : 'decimal-pad';
+  }
+  return allowsNegative || (Platform.OS === 'ios' && maxDecimals >= 3) ? 'numbers-and-punctuation' : 'decimal-pad';
+}
 
 export interface AmountFieldProps extends ValueFieldProps {
   /** Sets the decimals, and is shown inside the field. */
@@ -25,6 +33,7 @@ export interface AmountFieldProps extends ValueFieldProps {
 export function AmountField({ currency, maxDecimals, allowsNegative, ...props }: AmountFieldProps) {
   const isCell = useContext(GridCellContext) !== null;
   const currencyDecimals = getCurrencyDecimals(currency);
+  const allowedDecimals = maxDecimals ?? currencyDecimals;
   const formatValue = (value: string) => {
     if (!isDecimal(value)) {
       return value;
@@ -37,12 +46,12 @@ export function AmountField({ currency, maxDecimals, allowsNegative, ...props }:
   };
   return (
     <ParsedTextField
-      keyboardType={allowsNegative ? SIGNED_KEYBOARD : 'decimal-pad'}
+      keyboardType={getKeyboardType(allowedDecimals, allowsNegative)}
       maxLength={MAX_LENGTH}
       leading={isCell ? undefined : currency}
       inputStyle={tw`text-right`}
       {...props}
-      parseText={text => parseAmountInput(text, maxDecimals ?? currencyDecimals)}
+      parseText={text => parseAmountInput(text, allowedDecimals)}
       formatValue={formatValue}
     />
   );

@@ -29,7 +29,7 @@ function ChangedValue({ before, after }: AuditChange) {
 
 function ChangeRow({ change, isChanged }: { change: AuditChange; isChanged: boolean }) {
   const { label } = change;
-  const [before, after] = [change.before, change.after].map(value => value && localizeValue(value));
+  const [before, after] = [change.before, change.after].map(value => value && localizeValue(label, value));
   // A screen reader announces neither the strike-through nor the arrow.
   const spokenChange = `${label}: from ${before ?? 'nothing'} to ${after ?? 'nothing'}`;
   return (

@@ -23,3 +23,6 @@ export const IsGridItemContext = createContext(false);
 
 /** False inside a bottom sheet on the web, where focusing a field that is still sliding in would scroll the sheet. */
 export const AllowsAutoFocusContext = createContext(true);
+
+/** True while the app lock hides the screens. A modal has its own window, so it must hide itself. */
+export const IsContentHiddenContext = createContext(false);

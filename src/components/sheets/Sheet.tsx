@@ -1,8 +1,9 @@
 import { createContext, useContext, useEffect, useState } from 'react';
-import { KeyboardAvoidingView, Modal, Platform, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { GridCellContext } from '../fields/GridCellContext';
 import { AllowsAutoFocusContext } from '../layout/contexts';
+import { LockAwareModal } from '../layout/LockAwareModal';
 import { BottomSheetPanel } from './BottomSheetPanel';
 import { DialogPanel } from './DialogPanel';
 import type { SheetProps } from './sheetTypes';
@@ -21,7 +22,7 @@ function OpenSheet(props: SheetProps) {
     return () => setParentCovered?.(false);
   }, [setParentCovered]);
   return (
-    <Modal
+    <LockAwareModal
       transparent
       statusBarTranslucent
       navigationBarTranslucent
@@ -41,7 +42,7 @@ function OpenSheet(props: SheetProps) {
           </KeyboardAvoidingView>
         </GridCellContext.Provider>
       </SetParentCoveredContext.Provider>
-    </Modal>
+    </LockAwareModal>
   );
 }
 

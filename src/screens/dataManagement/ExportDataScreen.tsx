@@ -1,6 +1,6 @@
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { getErrorMessage } from '../../api/ApiError';
-import type { RequestProgress } from '../../api/generated/api.schemas';
+import type { DataSummary, RequestProgress } from '../../api/generated/api.schemas';
 import { useGetDataSummary } from '../../api/generated/data-management';
 import { Banner, Card, DetailScreen, ProgressBar, Section, tw, type Action } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
@@ -13,6 +13,13 @@ const NOTES: Point[] = [
   { icon: 'shield-lock-outline', text: 'The archive has no password. Tax IDs in it are masked.' },
   { icon: 'history', text: 'The export is recorded in the audit trail under your name.' },
 ];
+
+/** A download is held in memory, on Android twice over in a heap of about 256 MB. The records add to this size. */
+const MAX_PHONE_ATTACHMENT_BYTE_COUNT = 64 * 1024 * 1024;
+
+function isTooLargeForDevice({ attachmentByteCount }: DataSummary): boolean {
+  return Platform.OS !== 'web' && attachmentByteCount > MAX_PHONE_ATTACHMENT_BYTE_COUNT;
+}
 
 function ExportProgress({ progress }: { progress: RequestProgress | null }) {
   const { stage = 'Preparing the export', completedCount = 0, totalCount = 0 } = progress ?? {};
@@ -38,7 +45,7 @@ export default function ExportDataScreen() {
       title="Export data"
       subtitle={organizationName}
       query={query}
-      getPinnedActions={() => [action]}
+      getPinnedActions={summary => (isTooLargeForDevice(summary) ? [] : [action])}
       footer={
         <>
           {status === 'pending' && <ExportProgress progress={progress} />}
@@ -51,11 +58,20 @@ export default function ExportDataScreen() {
     >
       {summary => (
         <>
-          <Introduction
-            icon="archive-outline"
-            title="A copy of everything"
-            message={`One ZIP archive with all records and attachments of ${organizationName}. Large books take a few minutes, so keep this screen open.`}
-          />
+          {isTooLargeForDevice(summary) ? (
+            <Introduction
+              icon="monitor"
+              tone="warning"
+              title="Export from a computer"
+              message={`The archive of ${organizationName} is too large for this device. Sign in to Ledgerspan in a browser on a computer, and choose Export data in Settings.`}
+            />
+          ) : (
+            <Introduction
+              icon="archive-outline"
+              title="A copy of everything"
+              message={`One ZIP archive with all records and attachments of ${organizationName}. Large books take a few minutes, so keep this screen open.`}
+            />
+          )}
           <SummarySection title="What you get" summary={summary} />
           <Section title="Good to know">
             <Card>

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { registerDataManagementHandlers } from '../../../dev/server/handlers/dataManagement';
+import { registerDataManagementHandlers, SUMMARY } from '../../../dev/server/handlers/dataManagement';
 import { Refusal } from '../../../dev/server/InMemoryServer';
 import { pressButton } from '../../../dev/testing/actions';
 import { renderApp, renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
@@ -61,6 +61,14 @@ describe('Export data', () => {
   it('shows the size of the attachments', async () => {
     await openScreen('ExportData');
     expect(screen.getByText('86 | 12.0 MB')).toBeOnTheScreen();
+  });
+
+  it('points to a computer instead of starting an archive that is too large for a phone', async () => {
+    await renderScreen('ExportData', undefined, {
+      setUp: server => server.on('GET /orgs/:orgId/data-summary', () => ({ ...SUMMARY, attachmentByteCount: 2 ** 30 })),
+    });
+    await screen.findByText('Export from a computer');
+    expect(screen.queryByText('Export everything')).toBeNull();
   });
 
   it('hands the archive to the device', async () => {

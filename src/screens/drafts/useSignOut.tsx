@@ -1,7 +1,8 @@
+import { useEffect } from 'react';
 import { ConfirmDialog } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
-import { useDraftStore } from '../../store/drafts/draftStore';
+import { loadDrafts, useDraftStore } from '../../store/drafts/draftStore';
 import type { Draft } from '../../store/drafts/types';
 import { signOut } from '../../store/sessionActions';
 import { formatCount } from '../../utils/text';
@@ -11,6 +12,12 @@ export function useUnsentDraftsWarning(): string | undefined {
   const { id: userId, memberships } = useProfile();
   const canBeSent = (draft: Draft) => draft.userId === userId && memberships.some(({ orgId }) => orgId === draft.orgId);
   const draftCount = useDraftStore(({ drafts }) => drafts.filter(canBeSent).length);
+  // After a cold start into the lock screen or onboarding, nothing else has loaded them.
+  useEffect(() => {
+    if (!useDraftStore.getState().isLoaded) {
+      void loadDrafts();
+    }
+  }, []);
   if (draftCount === 0) {
     return undefined;
   }

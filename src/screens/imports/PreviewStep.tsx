@@ -50,7 +50,7 @@ export function PreviewStep({ kind, flow, result: { importedCount, skippedCount 
         <StatTile label={`New ${kind.pluralRecordName}`} value={formatNumber(importedCount)} />
         <StatTile label="Skipped" value={formatNumber(skippedCount)} />
         {preview.totals.map(({ label, value }) => (
-          <StatTile key={label} label={label} value={localizeValue(value)} />
+          <StatTile key={label} label={label} value={localizeValue(label, value)} />
         ))}
       </CardGrid>
       {renderSections(true)}

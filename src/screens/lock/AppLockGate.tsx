@@ -1,7 +1,7 @@
 import { useEffect, useState, type PropsWithChildren } from 'react';
 import { BackHandler, Keyboard, Modal, Platform, View } from 'react-native';
 import { FullWindowOverlay } from 'react-native-screens';
-import { mergeClasses, tw } from '../../components';
+import { IsContentHiddenContext, mergeClasses, tw } from '../../components';
 import { useServices } from '../../services/ServicesContext';
 import { useAppLockStore } from '../../store/appLock';
 import { LockScreen } from './LockScreen';
@@ -23,7 +23,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   const { deviceUnlock } = useServices();
   const isLocked = useAppLockStore(state => state.isLocked) && deviceUnlock !== null;
   // Hidden while away, so that the first frame after the return shows nothing before the lock is decided.
-  const isAway = useAppLockStore(state => state.backgroundedAtMs !== null);
+  const isAway = useAppLockStore(state => state.backgroundPeriod !== null);
   const [hasOpened, setHasOpened] = useState(false);
   if (!isLocked && !hasOpened) {
     setHasOpened(true);
@@ -32,7 +32,7 @@ export function AppLockGate({ children }: PropsWithChildren) {
   return (
     <View style={tw`flex-1 bg-primary`}>
       <View collapsable={false} aria-hidden={isHidden} style={mergeClasses('flex-1', isHidden && 'opacity-0')}>
-        {hasOpened && children}
+        <IsContentHiddenContext.Provider value={isHidden}>{hasOpened && children}</IsContentHiddenContext.Provider>
       </View>
       {isLocked && (
         <TopLayer>

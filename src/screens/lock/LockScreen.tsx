@@ -5,7 +5,6 @@ import { Banner, Button, Icon, Logo, Text, Touchable, tw } from '../../component
 import { useProfile } from '../../hooks/useOrganization';
 import type { DeviceUnlock, UnlockResult } from '../../services/types';
 import { requestUnlock, useAppLockStore } from '../../store/appLock';
-import { loadDrafts } from '../../store/drafts/draftStore';
 import { signOut } from '../../store/sessionActions';
 import { useUnsentDraftsWarning } from '../drafts/useSignOut';
 
@@ -18,10 +17,6 @@ const RESULT_MESSAGES: Partial<Record<UnlockResult, string>> = {
 function SignOutControl() {
   const draftsWarning = useUnsentDraftsWarning();
   const [isWarningShown, setIsWarningShown] = useState(false);
-  // After a cold start, nothing else has loaded them yet.
-  useEffect(() => {
-    void loadDrafts();
-  }, []);
   return (
     <>
       {isWarningShown && draftsWarning && <Banner isInset tone="warning" message={draftsWarning} />}

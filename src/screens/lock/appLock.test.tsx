@@ -1,17 +1,27 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { AppState, type AppStateStatus } from 'react-native';
+import { AppState, Linking, Platform, type AppStateStatus } from 'react-native';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { getRoutePath, LINK_PREFIX } from '../../navigation/linking';
+import { trackSystemDialog } from '../../services/systemDialogs';
 import type { UnlockResult } from '../../services/types';
 import { setLockTimeout, useAppLockStore } from '../../store/appLock';
 import { writeDraft } from '../../store/drafts/draftStore';
 import type { Draft } from '../../store/drafts/types';
 import { useSessionStore } from '../../store/sessionStore';
 
+declare const performance: { now(): number };
+
 const LOCK_TITLE = 'Your books are locked';
 const FIELD_LABEL = 'Organization name';
 
 const appStateListeners = new Set<(status: AppStateStatus) => void>();
+const linkListeners = new Set<(event: { url: string }) => void>();
+
+function receiveFormatsLink() {
+  const url = `${LINK_PREFIX}${getRoutePath('Formats').slice(1)}`;
+  return act(async () => linkListeners.forEach(listener => listener({ url })));
+}
 
 function setAppState(status: AppStateStatus) {
   return act(async () => appStateListeners.forEach(listener => listener(status)));
@@ -24,6 +34,13 @@ async function leaveAndReturn(elapsedSeconds: number) {
   clock.mockRestore();
 }
 
+async function openSystemDialogOn(platform: 'android' | 'ios', elapsedSeconds: number) {
+  const platformOverride = jest.replaceProperty(Platform, 'OS', platform);
+  await trackSystemDialog(() => setAppState('background'));
+  platformOverride.restore();
+  await leaveAndReturn(elapsedSeconds);
+}
+
 /** Opens a form with the lock on. Every prompt ends with `result`. */
 async function renderWithLock(timeoutSeconds: number, result: UnlockResult = 'cancelled') {
   const app = await renderScreen('NewOrganization');
@@ -33,6 +50,10 @@ async function renderWithLock(timeoutSeconds: number, result: UnlockResult = 'ca
 }
 
 beforeEach(() => {
+  jest.spyOn(Linking, 'addEventListener').mockImplementation((_type, listener) => {
+    linkListeners.add(listener);
+    return { remove: () => linkListeners.delete(listener) } as never;
+  });
   jest.spyOn(AppState, 'addEventListener').mockImplementation((_type, listener) => {
     appStateListeners.add(listener);
     return { remove: () => appStateListeners.delete(listener) };
@@ -63,6 +84,71 @@ it('locks when the clock was set back', async () => {
   await renderWithLock(60);
   await leaveAndReturn(-600);
   expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+it('locks when the clock was set back to within the timeout', async () => {
+  await renderWithLock(60);
+  await setAppState('background');
+  // The preset's `performance.now` is a mock already, so restoring a spy on it would remove its implementation.
+  const { now } = performance;
+  performance.now = () => now() + 61_000;
+  await setAppState('active');
+  performance.now = now;
+  expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+});
+
+describe('a system dialog', () => {
+  it('extends the timeout on Android', async () => {
+    await renderWithLock(0);
+    await openSystemDialogOn('android', 120);
+    expect(screen.getByLabelText(FIELD_LABEL)).toBeVisible();
+  });
+
+  it('locks after three minutes on Android', async () => {
+    await renderWithLock(0);
+    await openSystemDialogOn('android', 181);
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
+
+  it('does not extend the timeout on iOS', async () => {
+    await renderWithLock(0);
+    await openSystemDialogOn('ios', 1);
+    expect(screen.getByText(LOCK_TITLE)).toBeVisible();
+  });
+});
+
+describe('an incoming link', () => {
+  it('opens at once while the app is unlocked', async () => {
+    await renderWithLock(0);
+    await receiveFormatsLink();
+    expect(await screen.findByRole('heading', { name: 'Dates and numbers' })).toBeOnTheScreen();
+  });
+
+  it('does not replace the screen behind the lock', async () => {
+    await renderWithLock(0);
+    await setAppState('background');
+    await receiveFormatsLink();
+    await setAppState('active');
+    expect(screen.getByLabelText(FIELD_LABEL, { includeHiddenElements: true })).toBeOnTheScreen();
+  });
+
+  it('opens after the unlock', async () => {
+    const { services } = await renderWithLock(0);
+    await leaveAndReturn(1);
+    await receiveFormatsLink();
+    services.deviceUnlock.result = 'unlocked';
+    pressButton('Unlock');
+    expect(await screen.findByRole('heading', { name: 'Dates and numbers' })).toBeOnTheScreen();
+  });
+
+  it('opens after the unlock of a cold start', async () => {
+    const { services, restartApp } = await renderWithLock(0);
+    await restartApp();
+    await receiveFormatsLink();
+    services.deviceUnlock.result = 'unlocked';
+    pressButton('Unlock');
+    expect(await screen.findByRole('heading', { name: 'Dates and numbers' })).toBeOnTheScreen();
+  });
 });
 
 it('hides the content in the background', async () => {

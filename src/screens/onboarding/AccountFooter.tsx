@@ -3,9 +3,10 @@ import { View } from 'react-native';
 import { Button, Text, tw } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
-import { selectOrganization, signOut } from '../../store/sessionActions';
+import { selectOrganization } from '../../store/sessionActions';
 import { MembershipContext } from '../../store/SessionContext';
 import { DeleteAccountSheet } from '../dataManagement/DeleteAccountSheet';
+import { useSignOut } from '../drafts/useSignOut';
 import { InvitationCard } from '../workspace/InvitationCard';
 
 /** The ways out of an onboarding step: an invitation, another organization, signing out or deleting the account. */
@@ -13,6 +14,7 @@ export function AccountFooter() {
   const { email, memberships, invitations } = useProfile();
   const current = useContext(MembershipContext);
   const deletionSheet = useDisclosure();
+  const { requestSignOut, signOutDialog } = useSignOut();
   return (
     <View style={tw`gap-2`}>
       {current && invitations.map(invitation => <InvitationCard key={invitation.id} invitation={invitation} />)}
@@ -30,11 +32,12 @@ export function AccountFooter() {
         <Text variant="secondary" numberOfLines={1} style={tw`shrink`}>
           Signed in as {email}
         </Text>
-        <Button label="Sign out" variant="text" size="small" onPress={signOut} />
+        <Button label="Sign out" variant="text" size="small" onPress={requestSignOut} />
       </View>
       {!current && (
         <Button label="Delete account" variant="text" size="small" style={tw`self-end`} onPress={deletionSheet.open} />
       )}
+      {signOutDialog}
       {deletionSheet.isOpen && <DeleteAccountSheet onClose={deletionSheet.close} />}
     </View>
   );

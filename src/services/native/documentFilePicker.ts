@@ -1,4 +1,5 @@
 import { errorCodes, isErrorWithCode, keepLocalCopy, pick, types } from '@react-native-documents/picker';
+import { trackSystemDialog } from '../systemDialogs';
 import type { FileKind, FilePicker } from '../types';
 import { toSafeFileName } from './fileNames';
 
@@ -27,7 +28,7 @@ async function pickDocument(kinds: readonly FileKind[] | undefined) {
 
 export const documentFilePicker: FilePicker = {
   async pickFile(kinds) {
-    const document = await pickDocument(kinds);
+    const document = await trackSystemDialog(() => pickDocument(kinds));
     if (!document) {
       return null;
     }

@@ -1,4 +1,5 @@
 import { launchImageLibrary } from 'react-native-image-picker';
+import { trackSystemDialog } from '../systemDialogs';
 import type { ImagePicker } from '../types';
 
 /** Keeps a photo legible and well below the attachment limit of 15 MB. */
@@ -17,15 +18,17 @@ function describeEncodedImage(fileName: string, reportedType: string | undefined
 
 export const galleryImagePicker: ImagePicker = {
   async pickImage() {
-    const response = await launchImageLibrary({
-      mediaType: 'photo',
-      selectionLimit: 1,
-      maxWidth: MAX_IMAGE_DIMENSION_PX,
-      maxHeight: MAX_IMAGE_DIMENSION_PX,
-      // Below 1, so that both platforms encode HEIC as JPEG, which browsers can display.
-      quality: 0.9,
-      assetRepresentationMode: 'compatible',
-    });
+    const response = await trackSystemDialog(() =>
+      launchImageLibrary({
+        mediaType: 'photo',
+        selectionLimit: 1,
+        maxWidth: MAX_IMAGE_DIMENSION_PX,
+        maxHeight: MAX_IMAGE_DIMENSION_PX,
+        // Below 1, so that both platforms encode HEIC as JPEG, which browsers can display.
+        quality: 0.9,
+        assetRepresentationMode: 'compatible',
+      }),
+    );
     if (response.didCancel) {
       return null;
     }

@@ -8,6 +8,7 @@ import { galleryImagePicker } from './galleryImagePicker';
 import { keychainTokenStore } from './keychainTokenStore';
 import { mlKitReceiptReader } from './mlKitReceiptReader';
 import { shareSheetFileExporter } from './shareSheetFileExporter';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import { VisionCaptureView } from './VisionCaptureView';
 
 export const nativeServices: Services = {
@@ -20,4 +21,5 @@ export const nativeServices: Services = {
   fileStore: directoryFileStore,
   receiptCamera: { CaptureView: VisionCaptureView, openSettings: () => Linking.openSettings() },
   receiptReader: mlKitReceiptReader,
+  deleteTemporaryFiles,
 };

@@ -1,9 +1,11 @@
 import BlobUtil from 'react-native-blob-util';
 import Share from 'react-native-share';
+import { trackSystemDialog } from '../systemDialogs';
 import type { FileExporter } from '../types';
 import { toSafeFileName } from './fileNames';
+import { EXPORT_DIRECTORY_NAME } from './temporaryFiles';
 
-/** Bounds the base64 text in memory. An organization's archive can be hundreds of megabytes. */
+/** Bounds the base64 text in memory. */
 const CHUNK_BYTE_COUNT = 3 * 1024 * 1024;
 
 function readAsBase64(content: Blob): Promise<string> {
@@ -30,13 +32,15 @@ export const shareSheetFileExporter: FileExporter = {
   async exportFile({ name, mimeType, content }) {
     const { fs } = BlobUtil;
     // The receiving app may read a file after the sheet closes, so each export deletes the previous one instead.
-    const exportDirectory = `${fs.dirs.CacheDir}/exports`;
+    const exportDirectory = `${fs.dirs.CacheDir}/${EXPORT_DIRECTORY_NAME}`;
     if (await fs.exists(exportDirectory)) {
       await fs.unlink(exportDirectory);
     }
     await fs.mkdir(exportDirectory);
     const path = `${exportDirectory}/${toSafeFileName(name)}`;
     await writeBlob(path, content);
-    await Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false });
+    await trackSystemDialog(() =>
+      Share.open({ url: `file://${encodeURI(path)}`, type: mimeType, failOnCancel: false }),
+    );
   },
 };

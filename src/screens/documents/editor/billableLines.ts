@@ -1,7 +1,8 @@
 import type { BillableItem } from '../../../api/generated/api.schemas';
 import type { Option } from '../../../components';
 import { toOptionalRecordOption } from '../../../components/records';
-import { formatDate, formatDateRange } from '../../../utils/dates';
+import { formatDateRange } from '../../../utils/dates';
+import { DEFAULT_DATE_STYLE } from '../../../utils/displayFormats';
 import { sumAmounts } from '../../../utils/money';
 import { createLine, type LineValues } from './documentForm';
 
@@ -16,7 +17,7 @@ function describeItems(items: BillableItem[]): string {
   const [{ date: from, hours, job, description }] = items;
   const to = items[items.length - 1].date;
   const subject = hours ? `Time on ${job?.name}` : description;
-  return [subject, from === to ? formatDate(from) : formatDateRange({ from, to })].filter(Boolean).join(', ');
+  return [subject, formatDateRange({ from, to }, DEFAULT_DATE_STYLE)].filter(Boolean).join(', ');
 }
 
 /**
