@@ -1,7 +1,8 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { type Browser, chromium, type Page } from '@playwright/test';
-import { addMember, createOrganization } from '../dev/api/organizations';
+import { listAccessibilityViolations } from '../dev/accessibility';
+import { addMember, createOrganization, signInMember } from '../dev/api/organizations';
 import { getLaunchOptions, SCREEN_SIZES, signInBrowser } from '../dev/browser';
 import { fillDemoDatabase, hasCurrentDemo, prepareDemoDatabase } from '../dev/demo/demoDatabase';
 import { ENTITY_PROFILES } from '../dev/demo/entityProfiles';
@@ -15,11 +16,12 @@ import { PROJECT_ROOT } from '../dev/stack/paths';
 import { readTestPorts, requireFreePort } from '../dev/stack/ports';
 import { runScript } from '../dev/stack/processes';
 import { SetupError } from '../dev/stack/SetupError';
+import { createIdleWaiter, interceptData, PAGE_STATES, type PageState } from './screenshots/pageStates';
+import { listRoutePaths } from './screenshots/routePaths';
 
 /** Above the ports of the end-to-end tests, so that both can run at once. */
 const PORT_OFFSET = 10;
 const CLICK_TIMEOUT_MS = 10_000;
-const IDLE_DURATION_MS = 700;
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 
 const ports = readTestPorts(PORT_OFFSET);
@@ -30,9 +32,20 @@ const { values: options, positionals } = parseArgs({
     role: { type: 'string', default: 'admin' },
     empty: { type: 'boolean' },
     'signed-out': { type: 'boolean' },
+    all: { type: 'boolean' },
+    state: { type: 'string', default: 'loaded' },
+    size: { type: 'string' },
+    width: { type: 'string' },
     height: { type: 'string' },
+    axe: { type: 'boolean' },
   },
 });
+
+interface Capture {
+  member: DemoMember;
+  state: PageState;
+  targets: string[];
+}
 
 async function createEmptyOrganization(member: DemoMember): Promise<void> {
   const admin = await createOrganization(urls, ORGANIZATION_NAME, DEMO_MEMBERS[0]);
@@ -61,30 +74,6 @@ async function startScreenshotBackend(member: DemoMember): Promise<void> {
   }
 }
 
-/** Returns a function that waits until `page` has had no request for a moment, in which transitions also end. */
-function createIdleWaiter(page: Page): () => Promise<void> {
-  const pendingRequests = new Set<unknown>();
-  let requestCount = 0;
-  page.on('request', request => {
-    // A request that a navigation cuts off may never report its end.
-    if (request.isNavigationRequest()) {
-      pendingRequests.clear();
-    }
-    pendingRequests.add(request);
-    requestCount += 1;
-  });
-  page.on('requestfinished', request => pendingRequests.delete(request));
-  page.on('requestfailed', request => pendingRequests.delete(request));
-  return async () => {
-    let previousRequestCount;
-    do {
-      previousRequestCount = requestCount;
-      await page.waitForTimeout(IDLE_DURATION_MS);
-      await page.evaluate('new Promise(requestIdleCallback)');
-    } while (pendingRequests.size > 0 || requestCount !== previousRequestCount);
-  };
-}
-
 /** Clicks the last visible match, because sheets and pushed screens come last in the document. */
 async function clickText(page: Page, text: string): Promise<void> {
   const target = page.getByLabel(text, { exact: true }).or(page.getByText(text)).filter({ visible: true }).last();
@@ -94,24 +83,26 @@ async function clickText(page: Page, text: string): Promise<void> {
 function getFileName(target: string, sizeName: string): string {
   const slug =
     target
+      .replace(/[0-9a-f-]{36}/g, 'record')
       .toLowerCase()
       .match(/[a-z0-9]+/g)
       ?.join('-') ?? 'home';
   const variant = options['signed-out'] ? 'signed-out' : `${options.role}${options.empty ? '-empty' : ''}`;
-  return `${slug}.${variant}.${sizeName}.png`;
+  return `${slug}.${variant}${options.state === 'loaded' ? '' : `-${options.state}`}.${sizeName}.png`;
 }
 
-async function captureSize(browser: Browser, sizeName: keyof typeof SCREEN_SIZES, member: DemoMember): Promise<void> {
+async function captureSize(browser: Browser, sizeName: keyof typeof SCREEN_SIZES, { member, state, targets }: Capture): Promise<void> {
   const size = SCREEN_SIZES[sizeName];
-  const viewport = { ...size.viewport, height: Number(options.height ?? size.viewport.height) };
-  const context = await browser.newContext({ ...size, viewport, baseURL: urls.apiUrl, reducedMotion: 'reduce' });
+  const viewport = { width: Number(options.width ?? size.viewport.width), height: Number(options.height ?? size.viewport.height) };
+  const context = await browser.newContext({ ...size, viewport, baseURL: urls.apiUrl, reducedMotion: 'reduce', serviceWorkers: 'block' });
   const problems = collectPageProblems(context, urls.apiUrl);
   const page = await context.newPage();
   if (!options['signed-out']) {
     await signInBrowser(page, urls, member.email);
   }
-  const waitUntilIdle = createIdleWaiter(page);
-  for (const target of positionals.length > 0 ? positionals : ['/']) {
+  await interceptData(page, state);
+  const waitUntilIdle = createIdleWaiter(page, state);
+  for (const target of targets) {
     const [urlPath, ...clicks] = target.split(' > ');
     await page.goto(urlPath);
     await waitUntilIdle();
@@ -119,11 +110,24 @@ async function captureSize(browser: Browser, sizeName: keyof typeof SCREEN_SIZES
       await clickText(page, text);
       await waitUntilIdle();
     }
+    if (state === 'offline') {
+ await context.setOffline(true);
+ await waitUntilIdle();
+ }
     const filePath = path.join(OUTPUT_DIRECTORY, getFileName(target, sizeName));
     await page.screenshot({ path: filePath });
-    console.log([filePath, ...problems.splice(0)].join('\n  '));
+    const violations = options.axe ? await listAccessibilityViolations(page) : [];
+    console.log([filePath, ...problems.splice(0), ...violations].join('\n  '));
+    await context.setOffline(false);
   }
   await context.close();
+}
+
+async function listTargets(): Promise<string[]> {
+  if (options.all) {
+    return listRoutePaths((await signInMember(urls, DEMO_MEMBERS[0])).api);
+  }
+  return positionals.length > 0 ? positionals : ['/'];
 }
 
 async function captureScreenshots(): Promise<void> {
@@ -131,13 +135,23 @@ async function captureScreenshots(): Promise<void> {
   if (!member) {
     throw new SetupError(`--role must be one of ${DEMO_MEMBERS.map(({ role }) => role).join(', ')}.`);
   }
+  const state = PAGE_STATES.find(name => name === options.state);
+  if (!state) {
+    throw new SetupError(`--state must be one of ${PAGE_STATES.join(', ')}.`);
+  }
+  const sizeNames = (['phone', 'desktop'] as const).filter(name => name === (options.size ?? name));
+  if (sizeNames.length === 0) {
+    throw new SetupError('--size must be phone or desktop.');
+  }
   const launchOptions = getLaunchOptions();
   await startScreenshotBackend(member);
+  const targets = await listTargets();
   const browser = await chromium.launch(launchOptions);
   try {
     // In turn, because an address has one valid sign-in code at a time.
-    await captureSize(browser, 'phone', member);
-    await captureSize(browser, 'desktop', member);
+    for (const sizeName of sizeNames) {
+ await captureSize(browser, sizeName, { member, state, targets });
+ }
   } finally {
     await browser.close();
   }

@@ -1,4 +1,4 @@
-import type { Invitation, NewInvitation, NewOrganization, Organization } from '../../src/api/generated/api.schemas';
+import type { Invitation, NewInvitation, NewOrganization, Organization, Profile } from '../../src/api/generated/api.schemas';
 import type { BackendUrls } from '../stack/backend';
 import { ApiClient } from './ApiClient';
 import { type ApiUser, type Person, signInUser } from './users';
@@ -21,6 +21,13 @@ export async function createOrganization(urls: BackendUrls, name: string, owner:
   const userApi = new ApiClient(urls.apiUrl, user.accessToken);
   const organization = await userApi.post<Organization, NewOrganization>('/orgs', { name });
   return createMember(urls, user, organization.id);
+}
+
+/** Signs `person` in to their first organization. */
+export async function signInMember(urls: BackendUrls, person: Person): Promise<ApiMember> {
+  const user = await signInUser(urls, person);
+  const profile = await new ApiClient(urls.apiUrl, user.accessToken).get<Profile>('/me');
+  return createMember(urls, user, profile.memberships[0].orgId);
 }
 
 /** Invites `person` and accepts for them. A grant without `entityIds` covers all entities. */

@@ -1,11 +1,6 @@
-import AxeBuilder from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import { listAccessibilityViolations } from '../../dev/accessibility';
 
-const WCAG_AA_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
-
-/** Checks what the page shows now against WCAG 2.2 AA, so wait for the content first. */
 export async function expectAccessible(page: Page): Promise<void> {
-  const { violations } = await new AxeBuilder({ page }).withTags(WCAG_AA_TAGS).analyze();
-  const descriptions = violations.flatMap(({ id, help, nodes }) => nodes.map(node => `${id}: ${help}: ${node.html}`));
-  expect(descriptions, 'accessibility violations').toEqual([]);
+  expect(await listAccessibilityViolations(page), 'accessibility violations').toEqual([]);
 }
