@@ -178,6 +178,8 @@ impl AccountLedger {
                 balance +=
                     ledger_queries::sum_through(tx, &self.query, self.query.range.from, start).await?.get_balance();
             }
+            // After some filtered pages, a connection prefers a generic plan that is 100 times slower.
+            ledger_queries::force_custom_plans(tx).await?;
             ledger_queries::list_lines(tx, &self.query, start, limit).await?
         };
 
