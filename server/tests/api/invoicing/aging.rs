@@ -67,3 +67,14 @@ async fn invoice_moved_to_an_earlier_date_ages_from_that_date() {
     fixture.edit_invoice(&invoice, "700", json!({"date": "2026-02-01"})).await.expect_status(200);
     assert_eq!(fixture.get_report("ar-aging", "to=2026-02-15").await["totals"]["total"], "700.00");
 }
+
+#[tokio::test]
+async fn invoice_cannot_move_past_a_payment_that_was_voided_in_a_later_month() {
+    let fixture = InvoicingFixture::start().await;
+    let invoice = fixture.post_invoice("1000", json!({})).await;
+    let payment = fixture.pay_document(&invoice, "400", json!({"date": "2026-03-05"})).await.expect_status(201);
+    fixture.books.close_month("2026-03").await;
+    fixture.void_payment(&payment).await.expect_status(200);
+    fixture.books.try_create("/periods/2026-03/reopen", json!({"reason": "Wrong date"})).await.expect_status(200);
+    fixture.edit_invoice(&invoice, "1000", json!({"date": "2026-04-20"})).await.expect_field_error("date");
+}

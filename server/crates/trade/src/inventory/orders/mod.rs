@@ -21,6 +21,6 @@ pub use description::get_order;
 pub use matching::has_match_differences;
 pub(super) use matching::link_order_lines;
 pub(super) use receipts::reverse_receipt;
-pub use settlement::list_received_values;
+pub use settlement::list_ordered_values;
 pub(super) use settlement::{reverse_settlement, settle_order_line};
 pub use types::{OrderStatus, PurchaseOrder};

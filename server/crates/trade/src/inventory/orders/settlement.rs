@@ -63,20 +63,34 @@ pub async fn settle_order_line(
     add_accruals(tx, posting.source.id, posting.source.date, &accruals).await
 }
 
-/// For each of a bill's `lines`, the value in `base_currency` of the receipts that posting it would clear.
-pub async fn list_received_values(
+/// For each of a bill's `lines`, the value in `base_currency` that its order already counts in the budget: that of the
+/// unbilled receipts first, and then of what the order still expects.
+pub async fn list_ordered_values(
     tx: &mut ReadTransaction,
     lines: &[Line],
     base_currency: Currency,
 ) -> ApiResult<Vec<Decimal>> {
     let order_line_ids: Vec<Uuid> = lines.iter().filter_map(|line| line.order_line_id).collect();
-    let mut receipts =
-        if order_line_ids.is_empty() { Vec::new() } else { load_receipt_lines(tx, &order_line_ids).await? };
-    receipts.retain(|receipt| receipt.unbilled.quantity > Decimal::ZERO);
+    if order_line_ids.is_empty() {
+        return Ok(vec![Decimal::ZERO; lines.len()]);
+    }
+    let receipts = load_receipt_lines(tx, &order_line_ids).await?;
+    let commitments = sqlx::query!(
+        "SELECT id, outstanding_quantity, committed_amount FROM purchase_order_lines WHERE id = ANY($1)",
+        &order_line_ids,
+    )
+    .fetch_all(tx.db())
+    .await?;
+    let received = receipts.iter().map(|receipt| (receipt.order_line_id, receipt.unbilled));
+    let expected = commitments
+        .iter()
+        .map(|row| (row.id, Holding { quantity: row.outstanding_quantity, value: row.committed_amount }));
+    let holdings: Vec<(Uuid, Holding)> =
+        received.chain(expected).filter(|(_, holding)| holding.quantity > Decimal::ZERO).collect();
     Ok(collect_column(lines, |line| {
-        let own_receipts = receipts.iter().filter(|receipt| Some(receipt.order_line_id) == line.order_line_id);
-        let holdings: Vec<Holding> = own_receipts.map(|receipt| receipt.unbilled).collect();
-        let parts = consume_layers(&holdings, line.quantity, base_currency).unwrap_or(holdings);
+        let own_holdings: Vec<Holding> =
+            holdings.iter().filter(|(id, _)| Some(*id) == line.order_line_id).map(|(_, holding)| *holding).collect();
+        let parts = consume_layers(&own_holdings, line.quantity, base_currency).unwrap_or(own_holdings);
         parts.iter().map(|part| part.value).sum()
     }))
 }

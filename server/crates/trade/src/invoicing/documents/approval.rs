@@ -15,7 +15,7 @@ use uuid::Uuid;
 
 use super::{DocumentKind, DocumentStatus, StoredDocument};
 use crate::{
-    inventory::orders::{has_match_differences, list_received_values},
+    inventory::orders::{has_match_differences, list_ordered_values},
     invoicing::{DocumentSide, tax::list_tax_codes},
 };
 
@@ -132,10 +132,10 @@ pub async fn find_request_reason(
     Ok(spend::find_bill_policy(tx, bill).await?.map(|name| format!("The policy “{name}” covers it.")))
 }
 
-/// For each line, the base amount that posting would not charge to its account.
+/// For each line, the base amount that the budget already counts, or that posting would not charge to its account.
 async fn list_excluded_amounts(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<Vec<Decimal>> {
     let (content, base_currency) = (&document.content, tx.get_entity(document.entity_id)?.base_currency);
-    let mut amounts = list_received_values(tx, &content.lines, base_currency).await?;
+    let mut amounts = list_ordered_values(tx, &content.lines, base_currency).await?;
     if content.lines.iter().any(|line| !line.tax_amount.is_zero()) {
         let tax_codes = list_tax_codes(tx, &[document.entity_id]).await?;
         for (line, amount) in content.lines.iter().zip(&mut amounts) {

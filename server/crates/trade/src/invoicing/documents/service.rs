@@ -1,5 +1,6 @@
 use chrono::NaiveDate;
 use ledgerspan_books::{fx::find_rate, ledger::check_entity_active};
+use ledgerspan_domain::calendar::format_date;
 use ledgerspan_platform::{
     access::Permission,
     audit::AuditAction,
@@ -132,6 +133,7 @@ pub async fn update_document(
             document.content = content;
             approval::check_approved(tx, &document).await?;
             issue_document(tx, &mut document).await?;
+            check_no_earlier_balance(tx, &document).await?;
         }
         None => {
             document.content = content;
@@ -139,6 +141,22 @@ pub async fn update_document(
         }
     }
     record_change(tx, &document, AuditAction::Update, Some(&before), None).await
+}
+
+/// A payment that was voided in a later month stays on the books until then, and no aging lists a document before its date.
+async fn check_no_earlier_balance(tx: &mut WriteTransaction, document: &StoredDocument) -> ApiResult<()> {
+    let earliest_date = sqlx::query_scalar!(
+        "SELECT date FROM document_movements WHERE document_id = $1 AND date < $2
+         GROUP BY date HAVING sum(amount) <> 0 OR sum(base_amount) <> 0 ORDER BY date LIMIT 1",
+        document.id,
+        document.content.date,
+    )
+    .fetch_optional(tx.db())
+    .await?;
+    let Some(date) = earliest_date else { return Ok(()) };
+    let message =
+        format!("A payment or credit of {} was applied to it. Choose that date or an earlier one.", format_date(date));
+    Err(ApiError::invalid_field("date", message))
 }
 
 pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
