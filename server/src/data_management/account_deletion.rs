@@ -107,7 +107,7 @@ async fn erase_from_messages(db: &mut PgConnection, account: &Account) -> sqlx::
              path IN (SELECT '/spend/' || id FROM spend_requests WHERE organization_id = ANY($2) AND requester_id = $1
                       UNION SELECT '/spend/' || request_id FROM spend_activities
                       WHERE organization_id = ANY($2) AND user_id = $1)
-             OR (path = '/approvals' AND (strpos(title, $3) > 0 OR strpos(title, $4) > 0)))",
+             OR (path = '/approvals' AND title IN ('You approve for ' || $3, 'You approve for ' || $4)))",
         account.id,
         &account.organization_ids,
         account.email,
@@ -148,7 +148,10 @@ fn build_name_pattern(account: &Account) -> serde_json::Result<String> {
         false => character.to_string(),
     };
     let name: String = quoted_name[1..quoted_name.len() - 1].chars().map(escape).collect();
-    Ok(format!(r#"("userId":"{}",(?:"email":"",)?"name":|"title":(?="{CHARACTERS}{name}))"{CHARACTERS}""#, account.id))
+    Ok(format!(
+        r#"("userId":"{}",(?:"email":"",)?"name":|"title":(?="{CHARACTERS}(?<!\w){name}(?!\w)))"{CHARACTERS}""#,
+        account.id
+    ))
 }
 
 /// Removes the name, the e-mail address, the sessions and every network address.
