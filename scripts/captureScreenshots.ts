@@ -91,10 +91,23 @@ function getFileName(target: string, sizeName: string): string {
   return `${slug}.${variant}${options.state === 'loaded' ? '' : `-${options.state}`}.${sizeName}.png`;
 }
 
-async function captureSize(browser: Browser, sizeName: keyof typeof SCREEN_SIZES, { member, state, targets }: Capture): Promise<void> {
+async function captureSize(
+  browser: Browser,
+  sizeName: keyof typeof SCREEN_SIZES,
+  { member, state, targets }: Capture,
+): Promise<void> {
   const size = SCREEN_SIZES[sizeName];
-  const viewport = { width: Number(options.width ?? size.viewport.width), height: Number(options.height ?? size.viewport.height) };
-  const context = await browser.newContext({ ...size, viewport, baseURL: urls.apiUrl, reducedMotion: 'reduce', serviceWorkers: 'block' });
+  const viewport = {
+    width: Number(options.width ?? size.viewport.width),
+    height: Number(options.height ?? size.viewport.height),
+  };
+  const context = await browser.newContext({
+    ...size,
+    viewport,
+    baseURL: urls.apiUrl,
+    reducedMotion: 'reduce',
+    serviceWorkers: 'block',
+  });
   const problems = collectPageProblems(context, urls.apiUrl);
   const page = await context.newPage();
   if (!options['signed-out']) {
@@ -111,9 +124,9 @@ async function captureSize(browser: Browser, sizeName: keyof typeof SCREEN_SIZES
       await waitUntilIdle();
     }
     if (state === 'offline') {
- await context.setOffline(true);
- await waitUntilIdle();
- }
+      await context.setOffline(true);
+      await waitUntilIdle();
+    }
     const filePath = path.join(OUTPUT_DIRECTORY, getFileName(target, sizeName));
     await page.screenshot({ path: filePath });
     const violations = options.axe ? await listAccessibilityViolations(page) : [];
@@ -150,8 +163,8 @@ async function captureScreenshots(): Promise<void> {
   try {
     // In turn, because an address has one valid sign-in code at a time.
     for (const sizeName of sizeNames) {
- await captureSize(browser, sizeName, { member, state, targets });
- }
+      await captureSize(browser, sizeName, { member, state, targets });
+    }
   } finally {
     await browser.close();
   }

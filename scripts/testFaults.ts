@@ -10,7 +10,17 @@ async function runFaultTests(): Promise<void> {
   await runCommand({
     name: 'cargo',
     program: 'cargo',
-    args: ['test', '--locked', '--workspace', '--test=api', filter, '--', '--ignored', '--nocapture', '--test-threads=1'],
+    args: [
+      'test',
+      '--locked',
+      '--workspace',
+      '--test=api',
+      filter,
+      '--',
+      '--ignored',
+      '--nocapture',
+      '--test-threads=1',
+    ],
     cwd: SERVER_DIRECTORY,
     env: { DATABASE_URL: databaseUrl, SERVER_BINARY: getCargoBinary('release', 'ledgerspan-server') },
   });

@@ -1,4 +1,10 @@
-import type { Invitation, NewInvitation, NewOrganization, Organization, Profile } from '../../src/api/generated/api.schemas';
+import type {
+  Invitation,
+  NewInvitation,
+  NewOrganization,
+  Organization,
+  Profile,
+} from '../../src/api/generated/api.schemas';
 import type { BackendUrls } from '../stack/backend';
 import { ApiClient } from './ApiClient';
 import { type ApiUser, type Person, signInUser } from './users';

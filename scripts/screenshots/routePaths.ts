@@ -57,7 +57,10 @@ export async function listRoutePaths(api: ApiClient): Promise<string[]> {
   const paths: string[] = [];
   for (const { path } of Object.values(ROUTES)) {
     const recordId = path.includes(':') ? await findRecordId(api, path) : undefined;
-    const urlPath = path.replace(/:(\w+)/g, (parameter, name: string) => SAMPLE_PARAMETERS[name] ?? recordId ?? parameter);
+    const urlPath = path.replace(
+      /:(\w+)/g,
+      (parameter, name: string) => SAMPLE_PARAMETERS[name] ?? recordId ?? parameter,
+    );
     if (urlPath.includes(':')) {
       console.error(`No record for /${path}`);
     } else {
