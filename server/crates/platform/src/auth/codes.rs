@@ -2,7 +2,7 @@
 
 use actix_web::{http::StatusCode, web};
 use argon2::{
-    Argon2,
+    Argon2, Params,
     password_hash::{PasswordHasher, PasswordVerifier, phc::PasswordHash},
 };
 use chrono::{DateTime, TimeDelta, Utc};
@@ -25,7 +25,9 @@ const MAX_DAILY_FAILURE_COUNT: i32 = 20;
 const ADDRESS_LIMIT_DIVISOR: i64 = 6;
 const MIN_ADDRESS_LIMIT: i64 = 10;
 
-/// Each hash takes 19 MiB.
+/// OWASP's Argon2id setting for one pass. glibc returns a block over 32 MiB to the system when it is freed, whereas the
+/// default of 19 MiB fragments its heaps, and the process then grows with every sign-in.
+const HASH_MEMORY_KIB: u32 = 46 * 1024;
 static HASH_PERMITS: Semaphore = Semaphore::const_new(2);
 
 pub async fn send_code(state: &AppState, client: &Client, email: &str) -> ApiResult<()> {
@@ -118,7 +120,8 @@ fn count_failure(stored: &mut SignInCode, now: DateTime<Utc>) {
 
 async fn hash_code(code: String) -> ApiResult<String> {
     let _permit = HASH_PERMITS.acquire().await.map_err(ApiError::internal)?;
-    let hash = web::block(move || Argon2::default().hash_password(code.as_bytes())).await?;
+    let params = Params::new(HASH_MEMORY_KIB, 1, 1, None).map_err(ApiError::internal)?;
+    let hash = web::block(move || Argon2::from(params).hash_password(code.as_bytes())).await?;
     Ok(hash.map_err(ApiError::internal)?.to_string())
 }
 
