@@ -1,4 +1,4 @@
-import type { Locator, Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 
 export interface LineInput {
   /** Part of the account's code or name. */
@@ -19,7 +19,12 @@ export function getDialog(page: Page, name: string): Locator {
 export async function chooseOption(page: Page, title: string, search: string): Promise<void> {
   const sheet = getDialog(page, title);
   await sheet.getByPlaceholder(/^Search/).fill(search);
-  await sheet.getByRole('radio', { name: search }).first().click();
+  const option = sheet.getByRole('radio', { name: search }).first();
+  // The results can replace the unfiltered list between the press and the release, which cancels the click.
+  await expect(async () => {
+    await option.click();
+    await expect(option).toBeHidden({ timeout: 10_000 });
+  }).toPass();
 }
 
 /** Fills the blank lines of the journal editor: through each line's sheet on a phone, and in the grid otherwise. */
