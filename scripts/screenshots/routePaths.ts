@@ -28,7 +28,7 @@ const RECORD_LISTS: [RegExp, string][] = [
   [/^inventory\/activity\//, '/stock-operations'],
   [/^inventory\/orders\//, '/purchase-orders'],
   [/^consolidation\/adjustments\//, '/consolidation-adjustments'],
-  [/^payments\//, '/payments'],
+  [/^payments\//, '/payments?side=sales'],
   [/^intercompany\//, '/intercompany/transactions'],
   [/^sales\/invoices\//, '/invoices'],
   [/^purchases\/bills\//, '/bills'],
