@@ -32,11 +32,6 @@ async function readErrorBody(response: AxiosResponse<unknown>): Promise<unknown>
   return response.data instanceof Blob ? new Response(response.data).json().catch(() => undefined) : response.data;
 }
 
-function recordServerAnswer(): void {
-  setHasNetwork(true);
-  setServerReachable(true);
-}
-
 function recordConnectionFailure(): ApiError {
   setServerReachable(false);
   return createConnectionError(getConnectionStatus() === 'offline' ? 'offline' : 'unreachable');
@@ -59,7 +54,7 @@ async function convertToApiError({ code, response }: AxiosError): Promise<ApiErr
       ? recordConnectionFailure()
       : new ApiError({ status, code: 'unexpected_response', message: 'The server refused the request.' });
   }
-  recordServerAnswer();
+  setServerReachable(true);
   const fieldErrors = Object.entries(body.fieldErrors ?? {}).map(([path, message]) => [path, localizeText(message)]);
   return new ApiError({
     status,
@@ -76,13 +71,22 @@ async function convertToApiError({ code, response }: AxiosError): Promise<ApiErr
 export async function sendHttpRequest<Body>(config: AxiosRequestConfig): Promise<AxiosResponse<Body>> {
   try {
     const response = await httpClient.request<Body>(config);
-    recordServerAnswer();
+    setServerReachable(true);
     return response;
   } catch (error) {
     throw axios.isAxiosError(error) && error.code !== 'ERR_CANCELED' ? await convertToApiError(error) : error;
   }
 }
 
+/** An answer overrules the device's "no network" only if it was requested after that report. */
 export async function checkServerHealth(): Promise<void> {
-  await httpClient.get('/health').then(recordServerAnswer, () => setServerReachable(false));
+  const wasOffline = getConnectionStatus() === 'offline';
+  const isReachable = await httpClient.get('/health').then(
+    () => true,
+    () => false,
+  );
+  setServerReachable(isReachable);
+  if (wasOffline && isReachable) {
+    setHasNetwork(true);
+  }
 }

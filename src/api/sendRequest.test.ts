@@ -4,7 +4,7 @@ import { createPickedFile } from '../../dev/services/inMemoryServices';
 import { createTestBackend, type TestBackend } from '../../dev/testing/createTestBackend';
 import { getConnectionStatus, setHasNetwork } from './connectionStatus';
 import { downloadFile, uploadFile } from './fileTransfer';
-import { httpClient } from './httpClient';
+import { checkServerHealth, httpClient } from './httpClient';
 import { clearIdempotencyKeys } from './idempotencyKeys';
 import { sendRequest, subscribeToWrites, type RequestOptions } from './sendRequest';
 import { configureTokens, discardAccessToken } from './tokens';
@@ -130,6 +130,21 @@ describe('errors', () => {
     setHasNetwork(hasNetwork);
     backend.server.isReachable = false;
     await expect(getProfile()).rejects.toMatchObject({ status: 0, code });
+  });
+
+  it('stays offline when an earlier request is answered after the network was lost', async () => {
+    const releaseResponse = backend.server.delay('GET /me');
+    const request = getProfile();
+    setHasNetwork(false);
+    releaseResponse();
+    await request;
+    expect(getConnectionStatus()).toBe('offline');
+  });
+
+  it('goes online when the server answers a health check although the device reports no network', async () => {
+    setHasNetwork(false);
+    await checkServerHealth();
+    expect(getConnectionStatus()).toBe('online');
   });
 
   it('stays online after one request times out', async () => {
