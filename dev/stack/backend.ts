@@ -28,7 +28,7 @@ export function getBackendUrls(ports: BackendPorts): BackendUrls {
   return { apiUrl: getLoopbackUrl(ports.api), mailUrl: getLoopbackUrl(ports.mailWeb) };
 }
 
-function startMailCatcher(ports: BackendPorts): Promise<Service> {
+function startMailServer(ports: BackendPorts): Promise<Service> {
   const smtpArgs = ['--ip', LOOPBACK_HOST, '--smtp', String(ports.smtp.number), '--hide-extensions', 'STARTTLS'];
   const webArgs = ['--web-ip', LOOPBACK_HOST, '--web', String(ports.mailWeb.number)];
   return startService(
@@ -53,5 +53,5 @@ function startServer({ serverBinary, databaseUrl, ports, publicUrl, webRoot }: B
 
 /** Starts the mail catcher and the server, which migrates the database before it answers. */
 export function startBackend(options: BackendOptions): Promise<Service[]> {
-  return Promise.all([startMailCatcher(options.ports), startServer(options)]);
+  return Promise.all([startMailServer(options.ports), startServer(options)]);
 }

@@ -11,9 +11,7 @@ import type { RouteName } from '../../src/navigation/types';
 import { SIGNED_OUT_STATE, useSessionStore } from '../../src/store/sessionStore';
 import type { InMemoryServer } from '../server/InMemoryServer';
 import { createTestBackend, type TestBackend, type TestBackendOptions } from './createTestBackend';
-
-const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
-const DESKTOP_WINDOW = { width: 1440, height: 900, scale: 1, fontScale: 1 };
+import { DESKTOP_WINDOW, PHONE_WINDOW } from './windowSizes';
 
 export interface RenderOptions extends TestBackendOptions {
   /** Registers the area's handlers, and any delay, failure or refusal, before the first request. */

@@ -5,9 +5,7 @@ import { Dimensions } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { setHasNetwork } from '../../src/api/connectionStatus';
 import { DesignSystemProvider } from '../../src/components';
-
-const PHONE_WINDOW = { width: 390, height: 844, scale: 2, fontScale: 1 };
-const DESKTOP_WINDOW = { width: 1440, height: 900, scale: 1, fontScale: 1 };
+import { DESKTOP_WINDOW, PHONE_WINDOW } from './windowSizes';
 
 /** Renders a design system part with its providers, but without navigation, a session or a server. */
 export function renderComponent(element: ReactElement, { isWide = false, isOnline = true } = {}) {

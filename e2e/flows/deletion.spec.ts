@@ -1,13 +1,9 @@
 import { readFile } from 'node:fs/promises';
-import type { Page } from '@playwright/test';
 import { listMail } from '../../dev/mail/readSignInCode';
 import { expect, expectAccessible, test, TEST_URLS } from '../support';
+import { pressButton } from '../support/actions';
 
 const BANNER_PATTERN = /^Acme Group will be deleted on \d+ \w+ \d{4}\./;
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 test('an Admin downloads the archive', async ({ page, organization, signIn }) => {
   await signIn(organization.admin, '/settings');

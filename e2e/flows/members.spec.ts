@@ -1,10 +1,6 @@
-import type { Page } from '@playwright/test';
 import { signInUser } from '../../dev/api/users';
 import { createUniqueEmail, expect, expectAccessible, test, TEST_URLS } from '../support';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { pressButton } from '../support/actions';
 
 test('an invited person gets a custom role, then loses it on revocation', async ({
   page,

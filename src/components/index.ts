@@ -35,7 +35,7 @@ export { FieldFrame } from './fields/FieldFrame';
 export { FieldTrigger } from './fields/FieldTrigger';
 export { PickerField } from './fields/PickerField';
 export { SearchField } from './fields/SearchField';
-export { MultiSelectField, SelectField } from './fields/SelectField';
+export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 
 export { ActionMenu, type ActionList } from './sheets/ActionMenu';
@@ -49,11 +49,10 @@ export { getPickerQuery, PickerSheet, type PickerSource } from './sheets/PickerS
 export { Sheet } from './sheets/Sheet';
 
 export { ActionBar, ActionRow } from './layout/ActionBar';
-export { AppBar } from './layout/AppBar';
 export type { AppBarAction } from './layout/AppBarActions';
 export { BulkBar } from './layout/BulkBar';
 export { CardGrid } from './layout/CardGrid';
-export { AppChromeContext, IsContentHiddenContext, RecordPaneContext, type AppChrome } from './layout/contexts';
+export { AppChromeContext, IsContentHiddenContext } from './layout/contexts';
 export { ContextDate, ContextItem, ContextPeriod, ContextSelect, ContextStrip } from './layout/ContextStrip';
 export { FilterHeader } from './layout/FilterHeader';
 export { Screen } from './layout/Screen';
@@ -64,7 +63,7 @@ export type { Column, ColumnList, Sort } from './lists/columns';
 export { DataTable } from './lists/DataTable';
 export { getListItems, useListQuery } from './lists/listQuery';
 export { ListRow, ListSectionHeader } from './lists/ListRow';
-export { SortSheet } from './lists/SortSheet';
+export { SettingsGroup, SettingsRow } from './lists/SettingsRow';
 
 export {
   FormAmountField,
@@ -80,11 +79,17 @@ export { FormSheet } from './forms/FormSheet';
 export { LineEditor } from './forms/LineEditor';
 export type { LineColumn } from './forms/LineGrid';
 export {
+  codeSchema,
   createAmountSchema,
   createDateSchema,
+  createNameSchema,
   createOptionalOptionSchema,
   createOptionSchema,
+  createTextSchema,
   findAmountError,
+  nameSchema,
+  noteSchema,
+  untrimmedNoteSchema,
 } from './forms/schemas';
 export { UnsavedChangesGuard } from './forms/UnsavedChangesGuard';
 export type { SubmitAction } from './forms/useFormSubmission';
@@ -93,6 +98,7 @@ export { useZodForm } from './forms/useZodForm';
 export { DetailScreen } from './frames/DetailScreen';
 export { FormScreen } from './frames/FormScreen';
 export { ListScreen } from './frames/ListScreen';
+export { omitCachedData, PendingForm } from './frames/PendingForm';
 export { QueryBoundary, RefreshErrorBanner, type QueryState } from './frames/QueryBoundary';
 export { RecordSummary } from './frames/RecordSummary';
 

@@ -1,5 +1,4 @@
 import { AccountSubtype, type AccountType } from '../api/generated/api.schemas';
-import type { Option } from '../components';
 
 export const ACCOUNT_TYPES: Record<AccountType, { label: string; pluralLabel: string }> = {
   asset: { label: 'Asset', pluralLabel: 'Assets' },
@@ -37,7 +36,7 @@ export const ACCOUNT_SUBTYPES: Record<AccountSubtype, { label: string; type: Acc
 };
 
 /** The subtypes of `type`, or of every type, for a select field. */
-export function listSubtypeOptions(type?: AccountType): Option<AccountSubtype>[] {
+export function listSubtypeOptions(type?: AccountType) {
   return Object.values(AccountSubtype)
     .map(value => ({ value, ...ACCOUNT_SUBTYPES[value] }))
     .filter(subtype => type === undefined || subtype.type === type)

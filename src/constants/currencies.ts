@@ -1,5 +1,4 @@
 import { data as ISO_CURRENCIES } from 'currency-codes';
-import type { Option } from '../components';
 import { compareText } from '../utils/text';
 
 const COMMON_CODES = ['USD', 'EUR', 'GBP', 'CAD', 'AUD', 'CHF', 'JPY'];
@@ -11,6 +10,6 @@ function getSortIndex(code: string): number {
 }
 
 /** Every currency for a select field: the common ones first, then by code. */
-export const CURRENCY_OPTIONS: Option[] = ISO_CURRENCIES.filter(({ code }) => !NON_CURRENCY_PATTERN.test(code))
+export const CURRENCY_OPTIONS = ISO_CURRENCIES.filter(({ code }) => !NON_CURRENCY_PATTERN.test(code))
   .sort((first, second) => getSortIndex(first.code) - getSortIndex(second.code) || compareText(first.code, second.code))
   .map(({ code, currency }) => ({ value: code, label: code, description: currency }));

@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { Platform, StatusBar } from 'react-native';
 import { useConnectionStatus } from '../hooks/useConnectionStatus';
 import { useOrganization } from '../hooks/useOrganization';
-import { useAutomaticReplay } from '../store/drafts/useDraftReplay';
+import { useAutomaticReplay } from '../screens/drafts/useDraftReplay';
 import { CONTAINER_OPTIONS } from './containerOptions';
 import { createLinking, getSectionState, getStateForPath } from './linking';
 import { MainNavigator } from './MainNavigator';

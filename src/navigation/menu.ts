@@ -1,7 +1,7 @@
 import type { Permission } from '../api/generated/api.schemas';
 import type { IconName } from '../components';
-import { useDraftCount } from '../store/drafts/useDrafts';
 import { useInboxCount } from '../screens/approvals/inbox/useInboxSummary';
+import { useDraftCount } from '../screens/drafts/useDrafts';
 import { useUnreadCount } from '../screens/notifications/useUnreadCount';
 import type { SectionName } from './types';
 

@@ -12,9 +12,9 @@ export interface Scale {
 export function createScale(values: readonly number[]): Scale {
   const lowest = values.length > 0 ? Math.min(...values) : 0;
   const highest = values.length > 0 ? Math.max(...values) : 0;
-  const roughStep = (highest - lowest || Math.abs(highest) / 10 || TARGET_SECTION_COUNT) / TARGET_SECTION_COUNT;
-  const magnitude = 10 ** Math.floor(Math.log10(roughStep));
-  const step = magnitude * (STEP_MULTIPLIERS.find(multiplier => multiplier * magnitude >= roughStep) ?? 10);
+  const unroundedStep = (highest - lowest || Math.abs(highest) / 10 || TARGET_SECTION_COUNT) / TARGET_SECTION_COUNT;
+  const magnitude = 10 ** Math.floor(Math.log10(unroundedStep));
+  const step = magnitude * (STEP_MULTIPLIERS.find(multiplier => multiplier * magnitude >= unroundedStep) ?? 10);
   const firstIndex = Math.floor(lowest / step);
   const sectionCount = Math.max(1, Math.ceil(highest / step) - firstIndex);
   const ticks = Array.from({ length: sectionCount + 1 }, (_, index) =>

@@ -45,6 +45,20 @@ export function createAmountSchema(rules?: AmountRules) {
   });
 }
 
+/** Trimmed text that may be empty. */
+export function createTextSchema(maxLength: number) {
+  return z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
+}
+
+export function createNameSchema(requiredMessage: string) {
+  return createTextSchema(200).min(1, requiredMessage);
+}
+
+export const nameSchema = createNameSchema('Enter a name.');
+export const codeSchema = createTextSchema(40);
+export const untrimmedNoteSchema = z.string().max(2000, 'Use at most 2,000 characters.');
+export const noteSchema = z.string().trim().max(2000, 'Use at most 2,000 characters.');
+
 export function createDateSchema({ isOptional = false } = {}) {
   return z.string().refine(value => isIsoDate(value) || (isOptional && value === ''), { error: getInvalidDateMessage });
 }

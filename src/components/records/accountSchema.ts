@@ -1,9 +1,10 @@
 import { z } from 'zod';
 import { AccountSubtype } from '../../api/generated/api.schemas';
+import { codeSchema, nameSchema } from '../forms/schemas';
 
 /** The fields that every new account needs. The subtype determines the type. */
 export const accountBasicsSchema = z.object({
-  code: z.string().trim().min(1, 'Enter a code.').max(40, 'Use at most 40 characters.'),
-  name: z.string().trim().min(1, 'Enter a name.').max(200, 'Use at most 200 characters.'),
+  code: codeSchema.min(1, 'Enter a code.'),
+  name: nameSchema,
   subtype: z.string().pipe(z.enum(AccountSubtype, 'Choose a type.')),
 });

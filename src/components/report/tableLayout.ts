@@ -76,8 +76,8 @@ export function planTableLayout(report: Report, { width, gutter, fontScale, isWi
     Math.ceil(measureContent(report, column) * fontScale + 2 * CELL_PADDING),
   );
   const minimumWidth = minimumWidths.reduce((sum, columnWidth) => sum + columnWidth, labelWidth + edgePadding);
-  const spareWidth = Math.max(width - minimumWidth, 0);
-  const extraWidth = isWide ? Math.min(Math.floor(spareWidth / (report.columns.length + 2)), 56) : 0;
+  const remainingWidth = Math.max(width - minimumWidth, 0);
+  const extraWidth = isWide ? Math.min(Math.floor(remainingWidth / (report.columns.length + 2)), 56) : 0;
   return {
     columns: report.columns.map((column, index) => ({
       column,

@@ -6,7 +6,6 @@ export {
   describeWaiting,
   formatAllowanceRate,
   formatApprovers,
-  SPEND_FLAG_BADGES,
   SPEND_STATUS_BADGES,
   REQUEST_TYPES,
   SPEND_TYPES,

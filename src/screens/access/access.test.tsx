@@ -18,7 +18,7 @@ import { useSessionStore } from '../../store/sessionStore';
 
 const { userId } = createMember();
 
-function withMembers(records?: MemberRecords): RenderOptions {
+function createMemberOptions(records?: MemberRecords): RenderOptions {
   return { setUp: (server, { profile }) => registerMemberHandlers(server, profile, records) };
 }
 
@@ -33,24 +33,31 @@ async function chooseRole(name: string) {
 
 describe('members', () => {
   it('marks a member whose end date has passed', async () => {
-    await renderScreen('Members', undefined, withMembers({ members: [createMember({ endDate: '2020-01-31' })] }));
+    await renderScreen(
+      'Members',
+      undefined,
+      createMemberOptions({ members: [createMember({ endDate: '2020-01-31' })] }),
+    );
     expect(await screen.findByText('Access ended')).toBeOnTheScreen();
   });
 
   it('offers no invitation to someone who only sees members', async () => {
-    await renderScreen('Members', undefined, { ...withMembers(), membership: { permissions: ['members.view'] } });
+    await renderScreen('Members', undefined, {
+      ...createMemberOptions(),
+      membership: { permissions: ['members.view'] },
+    });
     await screen.findByText('Henrik Lindqvist');
     expect(screen.queryByRole('button', { name: 'Invite member' })).not.toBeOnTheScreen();
   });
 
   it('offers no change for a member who allows none', async () => {
-    await renderScreen('Member', { userId }, withMembers({ members: [createMember({ allowedActions: [] })] }));
+    await renderScreen('Member', { userId }, createMemberOptions({ members: [createMember({ allowedActions: [] })] }));
     await screen.findByText('henrik@northgate.example');
     expect(screen.queryByRole('button', { name: 'Change access' })).not.toBeOnTheScreen();
   });
 
   it('clears the limit when the new role approves nothing', async () => {
-    const { server } = await renderScreen('EditMember', { userId }, withMembers());
+    const { server } = await renderScreen('EditMember', { userId }, createMemberOptions());
     await chooseRole('Viewer');
     pressButton('Save');
     await screen.findByText('Access for Henrik Lindqvist was changed.');
@@ -59,7 +66,7 @@ describe('members', () => {
   });
 
   it('marks the field of a grant that the server refuses', async () => {
-    const { server } = await renderScreen('EditMember', { userId }, withMembers());
+    const { server } = await renderScreen('EditMember', { userId }, createMemberOptions());
     const fieldErrors = { approvalLimit: 'Above your own.' };
     server.refuse(
       'PATCH /orgs/:orgId/members/:id',
@@ -72,7 +79,7 @@ describe('members', () => {
 
 describe('invitations', () => {
   it('lists an invitation after it is sent', async () => {
-    await renderScreen('InviteMember', undefined, withMembers());
+    await renderScreen('InviteMember', undefined, createMemberOptions());
     await chooseRole('Viewer');
     enterText('E-mail', 'ada@example.com');
     pressButton('Send invitation');
@@ -80,14 +87,14 @@ describe('invitations', () => {
   });
 
   it('requires a role', async () => {
-    await renderScreen('InviteMember', undefined, withMembers());
+    await renderScreen('InviteMember', undefined, createMemberOptions());
     await pressWhenShown('Send invitation');
     expect(await screen.findByText('Choose a role.')).toBeOnTheScreen();
   });
 
   it('explains an invitation whose sender lost access', async () => {
     const invitations = [createInvitation({ status: 'suspended' })];
-    await renderScreen('Members', { tab: 'invitations' }, withMembers({ invitations }));
+    await renderScreen('Members', { tab: 'invitations' }, createMemberOptions({ invitations }));
     fireEvent.press(await screen.findByText('tom@northgate.example'));
     expect(await screen.findByText(/^Daniel Reyes can no longer give this access/)).toBeOnTheScreen();
   });
@@ -97,7 +104,7 @@ describe('invitations', () => {
     const { server } = await renderScreen(
       'Members',
       { tab: 'invitations' },
-      withMembers({ invitations: [invitation] }),
+      createMemberOptions({ invitations: [invitation] }),
     );
     const event = createAuditEvent({ recordId: invitation.id, predicate: 'resent invitation', recordName: 'Tom' });
     registerAuditHandlers(server, { events: [event] });
@@ -109,7 +116,7 @@ describe('invitations', () => {
 
 describe('role editor', () => {
   it('saves the copied permissions with those that were added', async () => {
-    const { server } = await renderScreen('NewRole', { copyOf: 'viewer' }, withMembers());
+    const { server } = await renderScreen('NewRole', { copyOf: 'viewer' }, createMemberOptions());
     await pressWhenShown('Prepare journal entries', 'checkbox');
     enterText('Name', 'Bookkeeper');
     pressButton('Save role');
@@ -119,21 +126,21 @@ describe('role editor', () => {
   });
 
   it('warns when both duties of a conflict are chosen', async () => {
-    await renderScreen('NewRole', { copyOf: 'viewer' }, withMembers());
+    await renderScreen('NewRole', { copyOf: 'viewer' }, createMemberOptions());
     await pressWhenShown('Everything in Journal entries', 'checkbox');
     expect(screen.getByText('Conflicting duties: Prepare and post the same journal.')).toBeOnTheScreen();
   });
 
   it('leaves a permission that the editor lacks out of the copy', async () => {
     const membership = { permissions: ['roles.manage' as const, 'journals.view' as const] };
-    await renderScreen('NewRole', { copyOf: 'viewer' }, { ...withMembers(), membership });
+    await renderScreen('NewRole', { copyOf: 'viewer' }, { ...createMemberOptions(), membership });
     expect(await screen.findByRole('checkbox', { name: 'See reports', checked: false })).toBeDisabled();
   });
 });
 
 describe('preview', () => {
   async function startViewerPreview() {
-    const app = await renderScreen('Role', { id: 'viewer' }, withMembers());
+    const app = await renderScreen('Role', { id: 'viewer' }, createMemberOptions());
     await pressWhenShown('Preview as');
     await screen.findByText('Previewing as Viewer');
     return app;
@@ -160,7 +167,7 @@ describe('preview', () => {
 
 describe('access change', () => {
   it('drops the cache when a successful response has another fingerprint', async () => {
-    const { server, profile } = await renderScreen('Members', undefined, withMembers());
+    const { server, profile } = await renderScreen('Members', undefined, createMemberOptions());
     await screen.findByText('Henrik Lindqvist');
     Object.assign(profile.memberships[0], { permissions: ['members.view'], accessFingerprint: 'narrowed' });
     const adapter: typeof server.adapter = async config => ({

@@ -5,13 +5,13 @@ import { formatAccountName } from '../../components/records';
 import { ACCOUNT_SUBTYPES, ACCOUNT_TYPES } from '../../constants/accounts';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useImportAction } from '../../hooks/useImportAction';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
 import { isZero } from '../../utils/money';
 import { parseEnumValue } from '../../utils/routeParams';
 import { joinFacts } from '../../utils/text';
+import { useImportAction } from '../imports/useImportAction';
 import { useAccountActions } from './useAccountActions';
 
 const PAGE_SIZE = 200;

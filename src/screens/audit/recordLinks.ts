@@ -60,6 +60,6 @@ const RECORD_LINKS: Partial<Record<RecordType, (id: string, event: AuditEvent) =
 };
 
 export function findRecordLink(event: AuditEvent): RecordLink | undefined {
-  const isGone = event.action === 'delete' || event.action === 'leave';
-  return isGone ? undefined : RECORD_LINKS[event.entityType]?.(event.recordId, event);
+  const isRemoved = event.action === 'delete' || event.action === 'leave';
+  return isRemoved ? undefined : RECORD_LINKS[event.entityType]?.(event.recordId, event);
 }

@@ -15,11 +15,11 @@ import {
 } from '../../components';
 import { useReportExport } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useImportAction } from '../../hooks/useImportAction';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { formatMoney } from '../../utils/money';
+import { useImportAction } from '../imports/useImportAction';
 import { AccountSheet } from './AccountSheet';
 import { BudgetBody } from './BudgetBody';
 import { filterRows, formatFiscalYear, getFiscalYearNumber, sumRows } from './budgetFigures';

@@ -12,9 +12,9 @@ import {
   tw,
   type IconName,
 } from '../../components';
-import { usePreferences } from '../../hooks/usePreferences';
 import type { SectionName } from '../../navigation/types';
 import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
+import { usePreferences } from '../settings/usePreferences';
 
 const EMPTY_BOOKS_MESSAGE = 'Figures, trends and insights appear here as soon as the first entry is posted.';
 

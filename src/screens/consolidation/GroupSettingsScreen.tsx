@@ -6,16 +6,13 @@ import {
   FormScreen,
   FormSection,
   FormSelectField,
-  QueryBoundary,
-  Screen,
-  ScrollBody,
   showToast,
   Text,
   TextLink,
   useZodForm,
 } from '../../components';
+import { FreshRecordGate } from '../../components/records';
 import { CURRENCY_OPTIONS } from '../../constants/currencies';
-import { useFreshRecord } from '../../hooks/useFreshRecord';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { FISCAL_START_OPTIONS } from '../workspace/entityForm';
@@ -90,14 +87,9 @@ function SettingsEditor({ settings }: { settings: GroupSettings }) {
 
 export default function GroupSettingsScreen() {
   const query = useGetGroupSettings(useOrganization().orgId);
-  const settings = useFreshRecord(query);
-  return settings ? (
-    <SettingsEditor settings={settings} />
-  ) : (
-    <Screen title={TITLE} leading="close">
-      <ScrollBody isNarrow>
-        <QueryBoundary query={{ ...query, data: settings }}>{() => null}</QueryBoundary>
-      </ScrollBody>
-    </Screen>
+  return (
+    <FreshRecordGate title={TITLE} query={query}>
+      {settings => <SettingsEditor settings={settings} />}
+    </FreshRecordGate>
   );
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { GroupLine, MappedAccount } from '../../api/generated/api.schemas';
 import { mapAccountToGroup } from '../../api/generated/consolidation';
 import {
+  codeSchema,
   FormSelectField,
   FormSheet,
   FormTextField,
@@ -19,7 +20,7 @@ import { formatCount } from '../../utils/text';
 const NEW_CODE = '';
 
 const mappingSchema = z
-  .object({ line: z.string(), groupCode: z.string().trim().max(40, 'Use at most 40 characters.') })
+  .object({ line: z.string(), groupCode: codeSchema })
   .refine(({ line, groupCode }) => line !== NEW_CODE || groupCode !== '', {
     path: ['groupCode'],
     message: 'Enter a code.',

@@ -9,6 +9,7 @@ import {
   Banner,
   createAmountSchema,
   createDateSchema,
+  createNameSchema,
   createOptionSchema,
   FormAmountField,
   FormDateField,
@@ -33,7 +34,6 @@ import { CONSOLIDATED } from '../../store/sessionStore';
 import { formatAmount } from '../../utils/money';
 import { formatTotals, sumLines } from '../journals/entryBalance';
 import { hasAmount } from '../journals/journalForm';
-import { createNameSchema } from '../workspace/nameSchema';
 
 const sideSchema = createAmountSchema({ isOptional: true, sign: 'nonNegative' });
 

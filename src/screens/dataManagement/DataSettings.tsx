@@ -1,7 +1,7 @@
+import { SettingsGroup, SettingsRow } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatDate } from '../../utils/dates';
-import { SettingsGroup, SettingsRow } from '../settings/SettingsRow';
 import { useIsAdmin } from './useIsAdmin';
 
 export function DataSettings() {

@@ -17,9 +17,9 @@ interface TypedConfirmationSheetProps {
 export function TypedConfirmationSheet(props: PropsWithChildren<TypedConfirmationSheetProps>) {
   const { title, expectedText, isEmail, confirmLabel, onConfirm, onClose, children } = props;
   // A phone's keyboard types curly apostrophes and quotes, whatever the name was saved with.
-  const normalize = (text: string) =>
+  const normalizeName = (text: string) =>
     (isEmail ? text.toLowerCase() : text).trim().replace(/[‘’]/g, "'").replace(/[“”]/g, '"');
-  const isExpected = (text: string) => normalize(text) === normalize(expectedText);
+  const isExpected = (text: string) => normalizeName(text) === normalizeName(expectedText);
   const schema = z.object({ confirmation: z.string().refine(isExpected, `This doesn't match “${expectedText}”.`) });
   const form = useZodForm(schema, { confirmation: '' });
   return (

@@ -1,10 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DRAFT_BILL, DRAFT_INVOICE, EURO_CUSTOMER, OPEN_INVOICE } from '../../../dev/server/documentFixtures';
 import { registerDocumentHandlers, type DocumentRecords } from '../../../dev/server/handlers/documents';
-import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
+import { Refusal } from '../../../dev/server/InMemoryServer';
 import { createPickedFile } from '../../../dev/services/inMemoryServices';
 import { pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
+import { waitForRequestBody } from '../../../dev/testing/requests';
 import type { Document } from '../../api/generated/api.schemas';
 
 const CREATE_ROUTE = 'POST /orgs/:orgId/invoices';
@@ -41,11 +42,6 @@ async function renderInvoice(invoice: Document) {
   );
   await screen.findByText('Lines (1)');
   return app;
-}
-
-async function waitForBody(server: InMemoryServer, route: Parameters<InMemoryServer['getRequests']>[0]) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  return server.getRequests(route)[0].body;
 }
 
 describe('the invoice list', () => {
@@ -97,14 +93,14 @@ describe('the document editor', () => {
     pressButton(/^Terms/);
     fireEvent.press(await screen.findByRole('radio', { name: 'Net 60' }));
     pressButton('Save draft');
-    expect(await waitForBody(server, UPDATE_ROUTE)).toMatchObject({ dueDate: '2026-04-30' });
+    expect(await waitForRequestBody(server, UPDATE_ROUTE)).toMatchObject({ dueDate: '2026-04-30' });
   });
 
   it('leaves a spare line out', async () => {
     const { server } = await renderEditor(DRAFT_INVOICE);
     pressButton('Add line');
     pressButton('Save draft');
-    expect(await waitForBody(server, UPDATE_ROUTE)).toMatchObject({ version: 2, lines: [{ qty: '8' }] });
+    expect(await waitForRequestBody(server, UPDATE_ROUTE)).toMatchObject({ version: 2, lines: [{ qty: '8' }] });
   });
 
   it("shows the server's total with tax", async () => {
@@ -142,7 +138,7 @@ describe('the document editor', () => {
   it("gives a credit note the original's lines and dimensions", async () => {
     const { server } = await renderCreditNote();
     pressButton('Save draft');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({
       isCredit: true,
       originalId: OPEN_INVOICE.id,
       lines: [{ qty: '8', unitPrice: '125.00', jobId: 'job-1' }],
@@ -152,7 +148,7 @@ describe('the document editor', () => {
   it('keeps the time that a line bills', async () => {
     const { server } = await renderEditor(DRAFT_INVOICE);
     pressButton('Save draft');
-    expect(await waitForBody(server, UPDATE_ROUTE)).toMatchObject({ lines: [{ billableItemIds: ['time-1'] }] });
+    expect(await waitForRequestBody(server, UPDATE_ROUTE)).toMatchObject({ lines: [{ billableItemIds: ['time-1'] }] });
   });
 
   it('offers Submit for a bill that needs approval', async () => {

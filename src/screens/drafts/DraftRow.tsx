@@ -4,10 +4,14 @@ import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
 import { retryDraft } from '../../store/drafts/draftQueue';
 import { removeDraft, useDraftStore } from '../../store/drafts/draftStore';
-import { DRAFT_KINDS } from '../../store/drafts/kinds';
 import type { Draft } from '../../store/drafts/types';
-import { useReplayDrafts } from '../../store/drafts/useDraftReplay';
 import { formatCount } from '../../utils/text';
+import { useReplayDrafts } from './useDraftReplay';
+
+const DRAFT_KINDS = {
+  spend: { icon: 'receipt-text-outline', editorRoute: 'EditUnsentSpendRequest' },
+  time: { icon: 'clock-outline', editorRoute: 'EditUnsentTimeEntry' },
+} as const;
 
 function getStateBadge(draft: Draft, isSending: boolean): BadgeProps {
   if (isSending) {
@@ -58,7 +62,7 @@ export function DraftRow({ draft }: { draft: Draft }) {
             label: 'Edit',
             icon: 'pencil-outline',
             disabledReason: draft.hasUnknownOutcome ? 'It may already have arrived. Send it first.' : undefined,
-            onPress: () => kind.openEditor(navigation, draft),
+            onPress: () => navigation.navigate(kind.editorRoute, { draftId: draft.id }),
           },
           {
             label: refusalMessage ? 'Try again' : 'Send now',

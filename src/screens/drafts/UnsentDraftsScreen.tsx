@@ -1,9 +1,9 @@
 import { Card, EmptyState, ListSkeleton, Screen, ScrollBody, Text } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useDraftStore } from '../../store/drafts/draftStore';
-import { useReplayDrafts } from '../../store/drafts/useDraftReplay';
-import { useDrafts } from '../../store/drafts/useDrafts';
 import { DraftRow } from './DraftRow';
+import { useReplayDrafts } from './useDraftReplay';
+import { useDrafts } from './useDrafts';
 
 function DraftList() {
   const drafts = useDrafts();

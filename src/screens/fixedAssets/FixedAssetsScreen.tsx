@@ -8,7 +8,6 @@ import {
 } from '../../api/generated/fixed-assets';
 import { Banner, ListScreen, SegmentedTabs, TotalBar, useListQuery } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useImportAction } from '../../hooks/useImportAction';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
@@ -16,6 +15,7 @@ import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNaviga
 import { formatMoney, isZero } from '../../utils/money';
 import { parseEnumValue } from '../../utils/routeParams';
 import { formatCount } from '../../utils/text';
+import { useImportAction } from '../imports/useImportAction';
 import { useRunAction } from './depreciation/useRunAction';
 import { useAssetList } from './useAssetList';
 import { useNewAssetAction } from './useNewAssetAction';

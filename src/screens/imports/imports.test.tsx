@@ -23,13 +23,13 @@ const DATE_QUESTION = {
   ],
 };
 
-async function press(name: string | RegExp, role: 'button' | 'radio' = 'button') {
+async function pressByRole(name: string | RegExp, role: 'button' | 'radio' = 'button') {
   await userEvent.press(await screen.findByRole(role, { name }));
 }
 
 async function confirmImport() {
-  await press('Import 2 entries');
-  await press('Import now');
+  await pressByRole('Import 2 entries');
+  await pressByRole('Import now');
 }
 
 async function openFlow(options: RenderOptions = {}) {
@@ -40,7 +40,7 @@ async function chooseFile(prepare?: (server: InMemoryServer) => void, size?: num
   const app = await openFlow();
   prepare?.(app.server);
   app.services.filesToPick.push(createPickedFile('March.csv', 'text/csv', size));
-  await press('Choose file');
+  await pressByRole('Choose file');
   return app;
 }
 
@@ -51,14 +51,14 @@ function getLastQuery(server: InMemoryServer) {
 describe('the import flow', () => {
   it('sends only dry runs before the user confirms the preview', async () => {
     const { server } = await chooseFile();
-    await press('Continue');
+    await pressByRole('Continue');
     expect(await screen.findByText('Ready to import')).toBeOnTheScreen();
     expect(server.getRequests(IMPORT_ROUTE).map(request => request.query.dryRun)).toEqual(['true']);
   });
 
   it('reports the number of imported records', async () => {
     await chooseFile();
-    await press('Continue');
+    await pressByRole('Continue');
     await confirmImport();
     expect(await screen.findByText('2 entries imported')).toBeOnTheScreen();
   });
@@ -66,17 +66,17 @@ describe('the import flow', () => {
   it('opens the imported records from the result', async () => {
     await chooseFile(server => server.on('GET /orgs/:orgId/journals', () => ({ items: [], nextCursor: null })));
     await loadScreen(ROUTES.Journals.load);
-    await press('Continue');
+    await pressByRole('Continue');
     await confirmImport();
-    await press('View journal entries');
+    await pressByRole('View journal entries');
     expect(await screen.findByRole('heading', { name: 'Journals' })).toBeOnTheScreen();
   });
 
   it('sends the mapping that the user changed', async () => {
     const { server } = await chooseFile();
-    await press(/Import “Notes” as/);
-    await press(/^Memo/, 'radio');
-    await press('Continue');
+    await pressByRole(/Import “Notes” as/);
+    await pressByRole(/^Memo/, 'radio');
+    await pressByRole('Continue');
     await screen.findByText('Ready to import');
     expect(getLastQuery(server)).toMatchObject({ mapping: 'date:0,memo:1', headerRow: '1' });
   });
@@ -90,9 +90,9 @@ describe('the import flow', () => {
     const { server } = await chooseFile(target =>
       target.refuse(IMPORT_ROUTE, createImportRefusal({ questions: [DATE_QUESTION] })),
     );
-    await press('Continue');
-    await press(/Month first/, 'radio');
-    await press('Continue');
+    await pressByRole('Continue');
+    await pressByRole(/Month first/, 'radio');
+    await pressByRole('Continue');
     await confirmImport();
     await screen.findByText('2 entries imported');
     expect(getLastQuery(server)).toMatchObject({ dateOrder: 'mdy', dryRun: 'false' });
@@ -101,7 +101,7 @@ describe('the import flow', () => {
   it('lists the row, column and cause of a problem', async () => {
     const rowErrors = [{ row: 7, column: 'Debit', cause: '“ten” is not a number.' }];
     await chooseFile(server => server.refuse(IMPORT_ROUTE, createImportRefusal({ rowErrors, rowErrorCount: 1 })));
-    await press('Continue');
+    await pressByRole('Continue');
     expect(await screen.findByText('Row 7')).toBeOnTheScreen();
     expect(screen.getByText('Debit')).toBeOnTheScreen();
     expect(screen.getByText('“ten” is not a number.')).toBeOnTheScreen();
@@ -111,14 +111,14 @@ describe('the import flow', () => {
     await chooseFile(server =>
       server.on(IMPORT_ROUTE, () => ({ importedCount: 0, skippedCount: 2, preview: JOURNAL_PREVIEW })),
     );
-    await press('Continue');
+    await pressByRole('Continue');
     expect(await screen.findByText('Nothing new to import')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /^Import \d/ })).toBeNull();
   });
 
   it('keeps the preview after a failed import', async () => {
     const { server } = await chooseFile();
-    await press('Continue');
+    await pressByRole('Continue');
     server.fail(IMPORT_ROUTE, 'timeout');
     await confirmImport();
     expect(await screen.findByText('The server took too long to answer. Try again.')).toBeOnTheScreen();
@@ -127,7 +127,7 @@ describe('the import flow', () => {
 
   it("shows the server's progress during a slow import", async () => {
     const { server } = await chooseFile();
-    await press('Continue');
+    await pressByRole('Continue');
     server.on('GET /progress/:requestId', () => ({ stage: 'Entries', completedCount: 2500, totalCount: 9000 }));
     const release = server.delay(IMPORT_ROUTE);
     await confirmImport();
@@ -155,7 +155,7 @@ describe('the imports screen', () => {
 
   it('opens the flow for the chosen kind', async () => {
     await renderScreen('Imports', undefined, { setUp: registerImportHandlers });
-    await press(/Journal entries/);
+    await pressByRole(/Journal entries/);
     expect(await screen.findByText('Import journal entries')).toBeOnTheScreen();
   });
 });

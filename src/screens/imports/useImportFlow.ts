@@ -104,7 +104,7 @@ export function useImportFlow(kind: ImportKind, target: ImportTarget) {
   const [errorMessage, setErrorMessage] = useState<string>();
 
   /** A failure leaves the flow on its current step. */
-  async function advance(getCheck: () => Promise<FileCheck | undefined>, confirmsColumns: boolean) {
+  async function advanceStep(getCheck: () => Promise<FileCheck | undefined>, confirmsColumns: boolean) {
     setErrorMessage(undefined);
     try {
       const nextCheck = await getCheck();
@@ -129,7 +129,10 @@ export function useImportFlow(kind: ImportKind, target: ImportTarget) {
 
   function checkWith(choices: ImportChoices, confirmsColumns: boolean) {
     const isUnchanged = JSON.stringify(choices) === JSON.stringify(check?.choices);
-    return advance(async () => (check && !isUnchanged ? sendFile(check.file, choices, true) : check), confirmsColumns);
+    return advanceStep(
+      async () => (check && !isUnchanged ? sendFile(check.file, choices, true) : check),
+      confirmsColumns,
+    );
   }
 
   const { sheet, headerRow, mapping, flipSigns } = check?.choices ?? {};
@@ -138,12 +141,12 @@ export function useImportFlow(kind: ImportKind, target: ImportTarget) {
     file: check?.file,
     activity,
     errorMessage,
-    pickFile: () => advance(checkPickedFile, false),
+    pickFile: () => advanceStep(checkPickedFile, false),
     chooseHeaderRow: (rowNumber: number) => checkWith({ sheet, headerRow: rowNumber }, false),
     /** Drops earlier answers, so that going back to the columns is also the way to change one. */
     confirmColumns: (changes?: ImportChoices) => checkWith({ sheet, headerRow, mapping, flipSigns, ...changes }, true),
     answerQuestions: (answers: ImportChoices) => checkWith({ ...check?.choices, ...answers }, areColumnsConfirmed),
-    importFile: () => advance(async () => check && sendFile(check.file, check.choices, false), true),
+    importFile: () => advanceStep(async () => check && sendFile(check.file, check.choices, false), true),
     goBack() {
       setErrorMessage(undefined);
       setAreColumnsConfirmed(false);

@@ -1,15 +1,13 @@
 import { z } from 'zod';
 import type { InsightDetail, InsightExplanation } from '../../api/generated/api.schemas';
 import { createInsightExplanation, updateInsightExplanation } from '../../api/generated/insights';
-import { FormSelectField, FormSheet, FormTextField, showToast, useZodForm } from '../../components';
+import { FormSelectField, FormSheet, FormTextField, noteSchema, showToast, useZodForm } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { formatMonth } from '../../utils/dates';
 
-const MAX_NOTE_LENGTH = 2000;
-
 const schema = z.object({
   accountId: z.string(),
-  note: z.string().trim().min(1, 'Write an explanation.').max(MAX_NOTE_LENGTH, 'Use at most 2,000 characters.'),
+  note: noteSchema.min(1, 'Write an explanation.'),
 });
 
 interface ExplanationSheetProps {

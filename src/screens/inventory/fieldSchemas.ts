@@ -13,4 +13,3 @@ export const quantitySchema = z
   .string()
   .min(1, 'Enter a quantity.')
   .pipe(createAmountSchema({ maxDecimals: DECIMAL_COUNT }));
-export const noteSchema = z.string().trim().max(2000, 'Use at most 2,000 characters.');

@@ -3,10 +3,11 @@ import { DRAFT_BILL, DRAFT_INVOICE, OPEN_INVOICE, SERVICE_LINE } from '../../../
 import { US_ENTITY } from '../../../dev/server/fixtures';
 import { registerDocumentHandlers } from '../../../dev/server/handlers/documents';
 import { registerInventoryHandlers } from '../../../dev/server/handlers/inventory';
-import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
+import { Refusal } from '../../../dev/server/InMemoryServer';
 import { BRACKET, MAIN_WAREHOUSE, PARTIAL_ORDER, RECEIPT } from '../../../dev/server/inventoryFixtures';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
+import { waitForRequestBody } from '../../../dev/testing/requests';
 import type { Document } from '../../api/generated/api.schemas';
 
 const RECEIPT_ROUTE = 'POST /orgs/:orgId/purchase-orders/:id/receipts';
@@ -20,11 +21,6 @@ function createOptions(...documents: Document[]): RenderOptions {
       registerInventoryHandlers(server);
     },
   };
-}
-
-async function waitForBody(server: InMemoryServer, route: Parameters<InMemoryServer['getRequests']>[0]) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  return server.getRequests(route)[0].body;
 }
 
 describe('the product list', () => {
@@ -56,7 +52,7 @@ describe('a receipt', () => {
     const { server } = await renderReceiptForm();
     enterText('Quantity received, Bracket', '');
     pressButton('Post receipt');
-    expect(await waitForBody(server, RECEIPT_ROUTE)).toMatchObject({
+    expect(await waitForRequestBody(server, RECEIPT_ROUTE)).toMatchObject({
       lines: [{ orderLineId: 'line-hinge', qty: '10' }],
     });
   });
@@ -78,7 +74,7 @@ describe('a receipt', () => {
     const { server } = await renderScreen('NewVendorReturn', { id: RECEIPT.id }, createOptions());
     fireEvent.changeText(await screen.findByLabelText('Quantity returned, Bracket'), '1');
     pressButton('Post return');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/stock-operations/:id/returns')).toMatchObject({
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/stock-operations/:id/returns')).toMatchObject({
       lines: [{ receiptLineId: 'receipt-line-1', qty: '1' }],
     });
   });
@@ -100,7 +96,7 @@ describe('a count', () => {
   it('posts a quantity of zero as counted', async () => {
     const { server } = await renderCount('0');
     pressButton('Post count');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/stock-operations')).toMatchObject({
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/stock-operations')).toMatchObject({
       warehouseId: MAIN_WAREHOUSE.id,
       lines: [{ productId: BRACKET.id, qty: '0' }],
     });
@@ -117,7 +113,7 @@ describe('a bill for an order', () => {
     const { server } = await renderScreen('EditBill', { id: MATCHED_BILL.id }, createOptions(MATCHED_BILL));
     fireEvent.changeText(await screen.findByLabelText('Price, line 1'), '11');
     pressButton('Save draft');
-    expect(await waitForBody(server, 'PATCH /orgs/:orgId/bills/:id')).toMatchObject({
+    expect(await waitForRequestBody(server, 'PATCH /orgs/:orgId/bills/:id')).toMatchObject({
       lines: [{ orderLineId: 'line-bracket' }],
     });
   });
@@ -137,6 +133,8 @@ describe('a sale of stock', () => {
     const { server } = await renderScreen('NewInvoice', { originalId: invoice.id }, createOptions(invoice));
     await screen.findByText('Return goods to', { exact: false });
     pressButton('Save draft');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/invoices')).toMatchObject({ warehouseId: MAIN_WAREHOUSE.id });
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/invoices')).toMatchObject({
+      warehouseId: MAIN_WAREHOUSE.id,
+    });
   });
 });

@@ -3,9 +3,9 @@ import type { NamedRecord } from '../../api/generated/api.schemas';
 import { createClass, updateClass } from '../../api/generated/dimensions';
 import { createWarehouse, updateWarehouse } from '../../api/generated/inventory';
 import { createProject, updateProject } from '../../api/generated/jobs';
-import { FormSheet, FormSwitch, FormTextField, showToast, useZodForm } from '../../components';
+import { codeSchema, FormSheet, FormSwitch, FormTextField, nameSchema, showToast, useZodForm } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { CODE_HINT, codeSchema, nameSchema } from './editor/jobForm';
+import { CODE_HINT } from './editor/jobForm';
 
 const KINDS = {
   project: { createRecord: createProject, updateRecord: updateProject },

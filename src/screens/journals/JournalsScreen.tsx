@@ -20,13 +20,13 @@ import {
 import { useEntityColumn } from '../../components/records';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useImportAction } from '../../hooks/useImportAction';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
 import { parseDateRange, parseEnumValue } from '../../utils/routeParams';
 import { formatCount } from '../../utils/text';
+import { useImportAction } from '../imports/useImportAction';
 import { EntryDetail } from './EntryDetail';
 import { ENTRY_STATUS_BADGES, getEntryTitle } from './entryDisplay';
 import { ENTRY_SOURCES } from './entrySources';

@@ -2,7 +2,13 @@ import Big from 'big.js';
 import { z } from 'zod';
 import { mapFieldErrors } from '../../api/ApiError';
 import type { JournalEntry, JournalLine, JournalLineInput } from '../../api/generated/api.schemas';
-import { createAmountSchema, createDateSchema, createOptionalOptionSchema, findAmountError } from '../../components';
+import {
+  createAmountSchema,
+  createDateSchema,
+  createOptionalOptionSchema,
+  findAmountError,
+  untrimmedNoteSchema,
+} from '../../components';
 import {
   exchangeRateSchema,
   pendingFilesSchema,
@@ -13,13 +19,11 @@ import { isDecimal, isZero } from '../../utils/money';
 
 export const QUANTITY_DECIMAL_COUNT = 6;
 
-const memoSchema = z.string().max(2000, 'Use at most 2,000 characters.');
-
 const lineFieldsSchema = z.object({
   account: createOptionalOptionSchema(),
   debit: z.string(),
   credit: z.string(),
-  memo: memoSchema,
+  memo: untrimmedNoteSchema,
   customer: createOptionalOptionSchema(),
   job: createOptionalOptionSchema(),
   product: createOptionalOptionSchema(),
@@ -66,7 +70,7 @@ export const journalSchema = z.object({
   date: createDateSchema(),
   currency: z.string(),
   fxRate: exchangeRateSchema,
-  memo: memoSchema,
+  memo: untrimmedNoteSchema,
   autoReverse: z.boolean(),
   lines: z.array(lineSchema).refine(lines => !lines.every(isBlankLine), 'Fill in at least one line.'),
   files: pendingFilesSchema,

@@ -13,11 +13,11 @@ import {
 import { useEntityColumn } from '../../components/records';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useImportAction } from '../../hooks/useImportAction';
 import { useHasPermission } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatMoney, isZero } from '../../utils/money';
+import { useImportAction } from '../imports/useImportAction';
 import { PartyDetail } from './PartyDetail';
 import { formatTerms } from './partyDisplay';
 import type { PartyListParams } from './routes';

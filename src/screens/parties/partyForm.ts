@@ -1,20 +1,18 @@
 import { z } from 'zod';
 import type { Party, PartyKind } from '../../api/generated/api.schemas';
+import { codeSchema, createTextSchema, nameSchema, noteSchema } from '../../components';
 
 const MAX_TERM_DAYS = 365;
 
-const createTextSchema = (maxLength: number) =>
-  z.string().trim().max(maxLength, `Use at most ${maxLength} characters.`);
-
 export const partySchema = z.object({
-  name: createTextSchema(200).min(1, 'Enter a name.'),
-  code: createTextSchema(40),
+  name: nameSchema,
+  code: codeSchema,
   email: createTextSchema(254).refine(
     email => email === '' || z.email().safeParse(email).success,
     'Enter an e-mail address such as name@example.com.',
   ),
   phone: createTextSchema(40),
-  address: createTextSchema(2000),
+  address: noteSchema,
   currency: z.string(),
   paymentTermDays: z
     .string()

@@ -44,8 +44,8 @@ export function usePartyActions(party: Party | undefined, account: PartyAccount 
   const navigation = useAppNavigation();
   const [archiveDialog, reminderSheet] = [useDisclosure(), useDisclosure()];
   const { createAction, payAction } = useDocumentActions(party, account);
-  const isChaseable = party?.kind === 'customer' && account !== undefined && !isZero(account.balance.overdue);
-  const canRemind = useHasPermission('invoices.remind') && isChaseable;
+  const isOverdueCustomer = party?.kind === 'customer' && account !== undefined && !isZero(account.balance.overdue);
+  const canRemind = useHasPermission('invoices.remind') && isOverdueCustomer;
   if (!party) {
     return { pinnedActions: [], menuActions: [], dialogs: null };
   }

@@ -1,9 +1,10 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { DRAFT_BILL, EURO_CUSTOMER, OPEN_INVOICE } from '../../../dev/server/documentFixtures';
 import { PAYMENT, registerPaymentHandlers } from '../../../dev/server/handlers/payments';
-import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
+import { Refusal } from '../../../dev/server/InMemoryServer';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
+import { waitForRequestBody } from '../../../dev/testing/requests';
 import type { Document, Payment } from '../../api/generated/api.schemas';
 
 const CREATE_ROUTE = 'POST /orgs/:orgId/payments';
@@ -37,11 +38,6 @@ function renderCustomerEditor() {
   return renderEditor({ partyId: EURO_CUSTOMER.id }, [OPEN_INVOICE, LATER_INVOICE]);
 }
 
-async function waitForBody(server: InMemoryServer, route: Parameters<InMemoryServer['getRequests']>[0]) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  return server.getRequests(route)[0].body;
-}
-
 async function openMenuAction(label: string) {
   fireEvent.press(await screen.findByRole('button', { name: /^More/ }));
   fireEvent.press(await screen.findByText(label));
@@ -52,7 +48,7 @@ describe('recording a payment', () => {
     const { server } = await renderCustomerEditor();
     enterText('Amount', '1100');
     pressButton('Record payment');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({
       allocations: [
         { docId: 'invoice-1', amount: '1000.00' },
         { docId: 'invoice-2', amount: '100.00' },
@@ -69,7 +65,7 @@ describe('recording a payment', () => {
   it('settles the invoice that it was opened from before older ones', async () => {
     const { server } = await renderEditor({ docId: LATER_INVOICE.id }, [OPEN_INVOICE, LATER_INVOICE]);
     pressButton('Record payment');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({
       amount: '400.00',
       allocations: [{ docId: 'invoice-2', amount: '400.00' }],
     });
@@ -79,7 +75,9 @@ describe('recording a payment', () => {
     const { server } = await renderCustomerEditor();
     fireEvent.press(screen.getByLabelText('Select INV-0043'));
     pressButton('Record payment');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ amount: expect.stringMatching(/^400(\.00)?$/) });
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({
+      amount: expect.stringMatching(/^400(\.00)?$/),
+    });
   });
 
   it("states an overpayment as the customer's credit", async () => {
@@ -123,7 +121,7 @@ describe("a document's settlement actions", () => {
     );
     fireEvent.press(await screen.findByRole('button', { name: 'Apply credit' }));
     fireEvent.press(await screen.findByRole('button', { name: 'Apply' }));
-    expect(await waitForBody(server, 'POST /orgs/:orgId/credit-applications')).toMatchObject({
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/credit-applications')).toMatchObject({
       creditId: 'credit-1',
       allocations: [{ docId: 'invoice-1', amount: '150.00' }],
     });
@@ -135,7 +133,7 @@ describe("a document's settlement actions", () => {
     await openMenuAction('Write off');
     await screen.findByText('Write off INV-0042');
     pressButton('Write off');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/write-offs')).toMatchObject({
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/write-offs')).toMatchObject({
       docId: 'invoice-1',
       amount: '1000.00',
     });
@@ -184,7 +182,7 @@ describe('a payment run', () => {
     await chooseBankAccount();
     fireEvent.press(screen.getByText('All 4'));
     pressButton('Record payments');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/payment-runs')).toMatchObject({
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/payment-runs')).toMatchObject({
       payments: [
         { currency: 'USD', amount: '200.5', allocations: [{ docId: 'bill-1' }, { docId: 'bill-4' }] },
         { currency: 'USD', amount: '100.25', allocations: [{ docId: 'bill-2' }] },

@@ -34,7 +34,7 @@ interface StatementScreenProps {
   isAsOfDate?: boolean;
 }
 
-function withoutNone<Value extends string>(value: Value | undefined) {
+function omitNone<Value extends string>(value: Value | undefined) {
   return value === NONE ? undefined : (value as Exclude<Value, typeof NONE> | undefined);
 }
 
@@ -48,7 +48,7 @@ function ColumnSelects({ query, onChange }: { query: StatementQuery; onChange: (
           title="Columns"
           options={INTERVAL_OPTIONS}
           value={query.interval ?? NONE}
-          onChange={interval => onChange({ interval: withoutNone(interval) })}
+          onChange={interval => onChange({ interval: omitNone(interval) })}
         />
       </View>
       <View style={!isWide && tw`grow`}>
@@ -57,7 +57,7 @@ function ColumnSelects({ query, onChange }: { query: StatementQuery; onChange: (
           title="Compare with"
           options={COMPARISON_OPTIONS}
           value={query.compare ?? NONE}
-          onChange={compare => onChange({ compare: withoutNone(compare) })}
+          onChange={compare => onChange({ compare: omitNone(compare) })}
         />
       </View>
     </View>
@@ -73,8 +73,8 @@ export function StatementScreen({ title, name, useReport, params, isAsOfDate = f
   const query: StatementQuery = {
     entity: entityParam,
     ...period,
-    interval: withoutNone(INTERVAL_OPTIONS.find(option => option.value === params?.interval)?.value),
-    compare: withoutNone(COMPARISON_OPTIONS.find(option => option.value === params?.compare)?.value),
+    interval: omitNone(INTERVAL_OPTIONS.find(option => option.value === params?.interval)?.value),
+    compare: omitNone(COMPARISON_OPTIONS.find(option => option.value === params?.compare)?.value),
   };
   const setParams = (changes: StatementParams) => navigation.setParams(changes);
   const needsOnlyEndDate = isAsOfDate && !query.interval && query.compare !== 'prior_period';

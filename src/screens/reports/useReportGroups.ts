@@ -1,7 +1,7 @@
 import type { IconName } from '../../components';
-import { usePreferences } from '../../hooks/usePreferences';
 import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { usePinAction } from '../customReports/usePinAction';
+import { usePreferences } from '../settings/usePreferences';
 import { REPORT_CATALOG } from './reportCatalog';
 import { describeCustomReport, useCustomReports } from './useCustomReports';
 

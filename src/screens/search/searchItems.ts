@@ -73,10 +73,10 @@ function toScreenItem({ label, description, icon, route }: ScreenLink, group: st
 /** The screens that the member can open, those that match by name first. Without a text, some shortcuts. */
 export function searchScreens(text: string, permissions: readonly Permission[]): SearchItem[] {
   if (text === '') {
-    const select = (links: ScreenLink[], group: string) =>
+    const selectLinks = (links: ScreenLink[], group: string) =>
       links.filter(link => canOpenRoute(link.route, permissions)).map(link => toScreenItem(link, group));
-    const reports = select(REPORT_CATALOG[0].reports, 'Reports');
-    return [...select(CREATE_LINKS, 'Create'), ...reports].slice(0, MAX_SUGGESTION_COUNT);
+    const reports = selectLinks(REPORT_CATALOG[0].reports, 'Reports');
+    return [...selectLinks(CREATE_LINKS, 'Create'), ...reports].slice(0, MAX_SUGGESTION_COUNT);
   }
   const links = listScreenLinks(permissions);
   const matches = [

@@ -1,11 +1,10 @@
-import { Avatar, ListRow } from '../../components';
+import { Avatar, ListRow, SettingsGroup, SettingsRow } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useProfile } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { useDisplayFormats } from '../../utils/displayFormats';
 import { joinFacts } from '../../utils/text';
 import { MailSettingsSheet } from '../notifications/MailSettingsSheet';
-import { SettingsGroup, SettingsRow } from './SettingsRow';
 import { formatDateExample, formatNumberExample } from './formatExamples';
 
 export function AccountSettings() {

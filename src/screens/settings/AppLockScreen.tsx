@@ -1,12 +1,23 @@
 import { useState } from 'react';
 import { View } from 'react-native';
-import { Avatar, Banner, Card, EmptyState, OptionRow, Screen, ScrollBody, Switch, Text, tw } from '../../components';
+import {
+  Avatar,
+  Banner,
+  Card,
+  EmptyState,
+  OptionRow,
+  Screen,
+  ScrollBody,
+  SettingsGroup,
+  Switch,
+  Text,
+  tw,
+} from '../../components';
 import { useProfile } from '../../hooks/useOrganization';
 import { useServices } from '../../services/ServicesContext';
 import type { DeviceUnlock, UnlockResult } from '../../services/types';
 import { requestUnlock, setLockTimeout, useAppLockStore } from '../../store/appLock';
 import { DEFAULT_LOCK_TIMEOUT_SECONDS, LOCK_TIMEOUTS, useLockTimeout } from './lockTimeouts';
-import { SettingsGroup } from './SettingsRow';
 
 const RESULT_MESSAGES: Partial<Record<UnlockResult, string>> = {
   failed: "Your device couldn't confirm that it's you, so nothing was changed.",

@@ -1,9 +1,9 @@
+import { SettingsGroup, SettingsRow } from '../../components';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { useServices } from '../../services/ServicesContext';
-import { useDrafts } from '../../store/drafts/useDrafts';
 import { formatCount } from '../../utils/text';
+import { useDrafts } from '../drafts/useDrafts';
 import { useLockTimeout } from './lockTimeouts';
-import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 export function DeviceSettings() {
   const navigation = useAppNavigation();

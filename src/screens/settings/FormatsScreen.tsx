@@ -2,13 +2,12 @@ import { useMutation } from '@tanstack/react-query';
 import { getErrorMessage } from '../../api/ApiError';
 import { DateFormat, NumberFormat, type ProfileChanges } from '../../api/generated/api.schemas';
 import { updateProfile } from '../../api/generated/profile';
-import { Banner, CardGrid, OptionRow, Screen, ScrollBody, Text } from '../../components';
+import { Banner, CardGrid, OptionRow, Screen, ScrollBody, SettingsGroup, Text } from '../../components';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useProfile } from '../../hooks/useOrganization';
 import { loadProfile } from '../../store/sessionActions';
 import { useDisplayFormats } from '../../utils/displayFormats';
 import { formatDateExample, formatNumberExample } from './formatExamples';
-import { SettingsGroup } from './SettingsRow';
 
 /** Each choice is saved at once. */
 export default function FormatsScreen() {

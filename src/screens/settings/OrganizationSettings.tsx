@@ -1,10 +1,9 @@
-import type { IconName } from '../../components';
+import { SettingsGroup, SettingsRow, type IconName } from '../../components';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import type { SectionName } from '../../navigation/types';
 import { navigateToSection, useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { OrganizationNameSheet } from './OrganizationNameSheet';
-import { SettingsGroup, SettingsRow } from './SettingsRow';
 
 // prettier-ignore
 const LINKS: { route: SectionName; icon: IconName; label: string; description: string }[] = [

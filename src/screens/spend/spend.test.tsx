@@ -9,7 +9,7 @@ import { renderApp, renderScreen } from '../../../dev/testing/renderApp';
 const EMPLOYEE = { permissions: EMPLOYEE_PERMISSIONS };
 const PAYABLE_REQUEST = createSpendRequestFixture({ type: 'reimbursement', status: 'approved' });
 
-const serve = (records?: SpendRecords) => (server: InMemoryServer) => {
+const serveRecords = (records?: SpendRecords) => (server: InMemoryServer) => {
   registerSpendHandlers(server, records);
   server.on('GET /orgs/:orgId/pickers/bank-accounts', () => ({
     items: [
@@ -23,7 +23,7 @@ describe('the request list', () => {
   it('says whom a request waits for', async () => {
     await renderScreen('Spend', undefined, {
       membership: EMPLOYEE,
-      setUp: serve({ requests: [createSpendRequestFixture()] }),
+      setUp: serveRecords({ requests: [createSpendRequestFixture()] }),
     });
     expect(await screen.findByText(/Waiting for Priya Raman/)).toBeOnTheScreen();
   });
@@ -31,14 +31,14 @@ describe('the request list', () => {
   it('filters by the status tab', async () => {
     await renderScreen('Spend', undefined, {
       membership: EMPLOYEE,
-      setUp: serve({ requests: [createSpendRequestFixture()] }),
+      setUp: serveRecords({ requests: [createSpendRequestFixture()] }),
     });
     fireEvent.press(screen.getByRole('tab', { name: 'Rejected' }));
     expect(await screen.findByText('No results')).toBeOnTheScreen();
   });
 
   it('offers a viewer no way to start a request', async () => {
-    await renderScreen('Spend', undefined, { membership: { permissions: ['spend.view'] }, setUp: serve() });
+    await renderScreen('Spend', undefined, { membership: { permissions: ['spend.view'] }, setUp: serveRecords() });
     await screen.findByText('No requests yet');
     expect(screen.queryByRole('button', { name: /Scan receipt|Create first request/ })).not.toBeOnTheScreen();
   });
@@ -46,7 +46,7 @@ describe('the request list', () => {
 
 describe("an employee's home", () => {
   it('opens on the money owed to them', async () => {
-    await renderApp({ membership: EMPLOYEE, setUp: serve({ requests: [PAYABLE_REQUEST] }) });
+    await renderApp({ membership: EMPLOYEE, setUp: serveRecords({ requests: [PAYABLE_REQUEST] }) });
     expect(await screen.findByRole('button', { name: 'Owed to you' })).toHaveTextContent(/\$300\.00/);
   });
 });
@@ -54,7 +54,7 @@ describe("an employee's home", () => {
 describe('reimbursements', () => {
   it('pays from the only account in the base currency', async () => {
     const { server } = await renderScreen('Reimbursements', undefined, {
-      setUp: serve({ requests: [PAYABLE_REQUEST] }),
+      setUp: serveRecords({ requests: [PAYABLE_REQUEST] }),
     });
     fireEvent.press(await screen.findByRole('button', { name: 'Select all to pay' }));
     pressButton('Record payment');
@@ -71,14 +71,14 @@ describe('reimbursements', () => {
     const requests = [PAYABLE_REQUEST, { ...PAYABLE_REQUEST, id: 'request-2', entityId: GERMAN_ENTITY.id }];
     await renderScreen('Reimbursements', undefined, {
       membership: { entities: [US_ENTITY, GERMAN_ENTITY] },
-      setUp: serve({ requests }),
+      setUp: serveRecords({ requests }),
     });
     (await screen.findAllByRole('checkbox')).forEach(checkbox => fireEvent.press(checkbox));
     expect(screen.getByRole('button', { name: /Record payment/ })).toBeDisabled();
   });
 
   it('voids a payment after confirmation', async () => {
-    await renderScreen('ReimbursementBatch', { id: PAID_BATCH.id }, { setUp: serve({ batches: [PAID_BATCH] }) });
+    await renderScreen('ReimbursementBatch', { id: PAID_BATCH.id }, { setUp: serveRecords({ batches: [PAID_BATCH] }) });
     fireEvent.press(await screen.findByRole('button', { name: 'Void' }));
     pressButton('Void payment');
     expect(await screen.findByText('RB-0001 was voided.')).toBeOnTheScreen();
@@ -87,7 +87,7 @@ describe('reimbursements', () => {
 
 describe('rates and caps', () => {
   it('adds a mileage rate in the unit of the latest one', async () => {
-    const { server } = await renderScreen('SpendSettings', undefined, { setUp: serve() });
+    const { server } = await renderScreen('SpendSettings', undefined, { setUp: serveRecords() });
     server.on('POST /orgs/:orgId/allowance-rates', () => ({}));
     fireEvent.press(await screen.findByRole('button', { name: 'Add mileage rate' }));
     enterText('Rate', '0.75');

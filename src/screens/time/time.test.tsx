@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { US_ENTITY } from '../../../dev/server/fixtures';
 import { registerTimeHandlers } from '../../../dev/server/handlers/jobs';
 import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
 import { HIDDEN_RATE_RULE, LAKESIDE_JOB, LAKESIDE_TIME } from '../../../dev/server/jobFixtures';
 import { enterText, pressButton } from '../../../dev/testing/actions';
 import { renderScreen } from '../../../dev/testing/renderApp';
+import { waitForRequestBody } from '../../../dev/testing/requests';
 
 type TimeData = Parameters<typeof registerTimeHandlers>[1];
 
@@ -24,11 +25,6 @@ async function renderForm(data?: TimeData) {
   const app = await renderScreen('NewTimeEntry', { date: MONDAY, jobId: LAKESIDE_JOB.id }, createOptions(data));
   await screen.findByLabelText('Hours');
   return app;
-}
-
-async function waitForBody(server: InMemoryServer, route: Parameters<InMemoryServer['getRequests']>[0]) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  return server.getRequests(route)[0].body;
 }
 
 describe('the timesheet', () => {
@@ -52,7 +48,7 @@ describe('the timesheet', () => {
     pressButton('Copy last week');
     await screen.findByText(/This adds 1 entry of 7.5 h/);
     pressButton('Copy');
-    expect(await waitForBody(server, 'POST /orgs/:orgId/timesheet/copy')).toMatchObject({ date: MONDAY });
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/timesheet/copy')).toMatchObject({ date: MONDAY });
   });
 
   it('offers no other person to an employee', async () => {
@@ -79,7 +75,7 @@ describe('the time form', () => {
     const { server } = await renderForm({ rateRule: VISIBLE_RATE_RULE });
     enterText('Hours', '2');
     pressButton('Save');
-    expect(await waitForBody(server, CREATE_ROUTE)).toEqual({
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toEqual({
       jobId: LAKESIDE_JOB.id,
       date: MONDAY,
       hours: '2',
@@ -92,7 +88,7 @@ describe('the time form', () => {
     enterText('Hours', '2');
     enterText('Rate per hour', '60');
     pressButton('Save');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ costRate: '60' });
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({ costRate: '60' });
   });
 
   it('sends the chosen class', async () => {
@@ -101,7 +97,7 @@ describe('the time form', () => {
     pressButton(/^Class/);
     fireEvent.press(await screen.findByRole('radio', { name: 'Repairs' }));
     pressButton('Save');
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ classId: 'repairs' });
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({ classId: 'repairs' });
   });
 
   it('refuses more than 24 hours on the device', async () => {
@@ -128,7 +124,7 @@ describe('the time form', () => {
     pressButton('Save');
     await screen.findByText('Waiting to send');
     await setOnline(true);
-    expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({ hours: '3' });
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({ hours: '3' });
   });
 });
 

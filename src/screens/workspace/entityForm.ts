@@ -8,12 +8,11 @@ import {
 import countryCurrencies from 'country-to-currency';
 import { z } from 'zod';
 import type { Entity, NewEntity } from '../../api/generated/api.schemas';
-import type { Option } from '../../components';
+import { createNameSchema, type Option } from '../../components';
 import { CURRENCY_OPTIONS } from '../../constants/currencies';
 import { compareText } from '../../utils/text';
 import { getDeviceTimeZone } from '../../utils/timeZones';
 import { describeFiscalYear, getMonthName } from './fiscalYear';
-import { createNameSchema } from './nameSchema';
 
 /** For a country with several time zones, the one where most of its businesses are. */
 const MAIN_TIME_ZONES: Record<string, string | undefined> = {

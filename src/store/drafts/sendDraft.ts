@@ -2,8 +2,8 @@ import { ApiError, getErrorMessage, isApiError } from '../../api/ApiError';
 import { uploadFile } from '../../api/fileTransfer';
 import { assertSameSession } from '../../api/tokens';
 import type { DurableFileStore, StoredFile } from '../../services/types';
+import { DRAFT_SENDERS } from './draftSenders';
 import { removeDraft, updateDraft, useDraftStore } from './draftStore';
-import { DRAFT_KINDS } from './kinds';
 import type { Draft, DraftSteps, SavedRecord } from './types';
 
 export type SendOutcome =
@@ -79,7 +79,7 @@ export async function sendDraft(
 ): Promise<SendOutcome> {
   useDraftStore.setState({ sendingId: draft.id });
   try {
-    const record = await DRAFT_KINDS[draft.kind].sendDraft(draft, createSteps(draft, fileStore, sessionVersion));
+    const record = await DRAFT_SENDERS[draft.kind].sendDraft(draft, createSteps(draft, fileStore, sessionVersion));
     await removeDraft(draft.id, fileStore);
     return { status: 'sent', record };
   } catch (error) {

@@ -1,8 +1,7 @@
 import type { AttachmentRecordType } from '../../api/generated/api.schemas';
-import type { IconName } from '../../components';
-import type { AppNavigation } from '../../navigation/types';
 import type { StoredFile } from '../../services/types';
-import type { DraftKindName } from './kinds';
+
+export type DraftKindName = 'spend' | 'time';
 
 export interface SavedRecord {
   id: string;
@@ -47,11 +46,4 @@ export interface DraftSteps {
   /** Sends `request` unless an earlier attempt completed the step `name`. Resolves to the record as last saved. */
   runStep(name: string, request: StepRequest): Promise<SavedRecord>;
   uploadFiles(recordType: AttachmentRecordType, recordId: string): Promise<void>;
-}
-
-export interface DraftKind<Payload = unknown> {
-  icon: IconName;
-  /** Runs from the start on every attempt, so each request must be a step and depend on `draft` alone. */
-  sendDraft(draft: Draft<Payload>, steps: DraftSteps): Promise<SavedRecord>;
-  openEditor(navigation: AppNavigation, draft: Draft<Payload>): void;
 }

@@ -9,13 +9,14 @@ import {
   FormSection,
   FormSelectField,
   FormTextField,
+  omitCachedData,
+  PendingForm,
   showToast,
   useZodForm,
 } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { getMemberName } from '../grants';
-import { omitCachedData, PendingForm } from '../PendingForm';
 import { GrantFields } from './GrantFields';
 import { buildGrant, getGrantValues, grantSchema } from './grantForm';
 

@@ -2,10 +2,9 @@ import { z } from 'zod';
 import type { Role } from '../../../api/generated/api.schemas';
 import { createInvitation } from '../../../api/generated/members';
 import { useListRoles } from '../../../api/generated/roles';
-import { FormScreen, FormSection, FormTextField, showToast, useZodForm } from '../../../components';
+import { FormScreen, FormSection, FormTextField, PendingForm, showToast, useZodForm } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
-import { PendingForm } from '../PendingForm';
 import { GrantFields } from './GrantFields';
 import { buildGrant, getGrantValues, grantSchema } from './grantForm';
 

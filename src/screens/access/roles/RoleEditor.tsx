@@ -3,16 +3,26 @@ import { useController, useWatch, type Control } from 'react-hook-form';
 import { z } from 'zod';
 import type { Permission, PermissionCatalogue, Role } from '../../../api/generated/api.schemas';
 import { useGetPermissionCatalogue } from '../../../api/generated/roles';
-import { Banner, FormRow, FormScreen, FormSection, FormTextField, Text, useZodForm } from '../../../components';
+import {
+  Banner,
+  createTextSchema,
+  FormRow,
+  FormScreen,
+  FormSection,
+  FormTextField,
+  omitCachedData,
+  PendingForm,
+  Text,
+  useZodForm,
+} from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatCount } from '../../../utils/text';
-import { omitCachedData, PendingForm } from '../PendingForm';
 import { listHeldConflicts } from './conflicts';
 import { PermissionMatrix } from './PermissionMatrix';
 import { useRole } from './useRole';
 
 const schema = z.object({
-  name: z.string().trim().min(1, 'Enter a name.').max(40, 'Use at most 40 characters.'),
+  name: createTextSchema(40).min(1, 'Enter a name.'),
   description: z.string().trim(),
   // The catalogue comes from the server, which may know permissions that this build does not.
   permissions: z.array(z.custom<Permission>()).min(1, 'Choose at least one permission.'),

@@ -1,10 +1,11 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { createPolicyFixture } from '../../../../dev/server/approvalFixtures';
 import { registerApprovalHandlers } from '../../../../dev/server/handlers/approvals';
-import type { InMemoryServer, Route } from '../../../../dev/server/InMemoryServer';
+import type { InMemoryServer } from '../../../../dev/server/InMemoryServer';
 import { APPROVER } from '../../../../dev/server/spendFixtures';
 import { enterText, pressButton } from '../../../../dev/testing/actions';
 import { renderScreen } from '../../../../dev/testing/renderApp';
+import { waitForRequestBody } from '../../../../dev/testing/requests';
 import type { PolicyTrialResult } from '../../../api/generated/api.schemas';
 import { toPolicyInput, toPolicyValues } from './policyForm';
 
@@ -41,11 +42,6 @@ function setUp(server: InMemoryServer) {
   server.on('POST /orgs/:orgId/approval-policies/preview', () => TRIAL_RESULT);
 }
 
-async function waitForBody(server: InMemoryServer, route: Route) {
-  await waitFor(() => expect(server.getRequests(route)).toHaveLength(1));
-  return server.getRequests(route)[0].body;
-}
-
 async function openEditor() {
   const app = await renderScreen('EditApprovalPolicy', { id: POLICY.id }, { setUp });
   await screen.findByRole('button', { name: 'Step 1 members: Priya Raman' });
@@ -55,13 +51,13 @@ async function openEditor() {
 it('moves a policy up by one position', async () => {
   const { server } = await renderScreen('ApprovalPolicies', undefined, { setUp });
   fireEvent.press(await screen.findByRole('button', { name: 'Move Travel up' }));
-  expect(await waitForBody(server, MOVE_ROUTE)).toEqual({ position: 1 });
+  expect(await waitForRequestBody(server, MOVE_ROUTE)).toEqual({ position: 1 });
 });
 
 it('keeps the conditions of a policy that is switched off', async () => {
   const { server } = await renderScreen('ApprovalPolicies', undefined, { setUp });
   fireEvent(await screen.findByLabelText('Use Large purchases'), 'valueChange', false);
-  expect(await waitForBody(server, UPDATE_ROUTE)).toMatchObject({
+  expect(await waitForRequestBody(server, UPDATE_ROUTE)).toMatchObject({
     active: false,
     version: 3,
     conditions: { amountOver: '1000.00' },
@@ -75,7 +71,7 @@ it('saves the sentences of a new policy', async () => {
   fireEvent.press(await screen.findByRole('button', { name: 'Step 1 asks: any one of' }));
   fireEvent.press(screen.getByRole('radio', { name: /the requester's manager/ }));
   pressButton('Save policy');
-  expect(await waitForBody(server, CREATE_ROUTE)).toMatchObject({
+  expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({
     name: 'Managers first',
     conditions: { amountOver: '250' },
     steps: [{ kind: 'requester_manager' }],

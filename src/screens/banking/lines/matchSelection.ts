@@ -33,7 +33,7 @@ export function assessMatch(line: BankLine, { records, otherLines, fee }: MatchS
   const bankTotal = sumAmounts([line.amount, ...otherLines.map(other => other.amount), isDecimal(fee) ? fee : '0']);
   const difference = Big(bankTotal).minus(sumAmounts(records.map(record => record.amount)));
   const isForeign = records.some(record => record.currency !== line.currency);
-  const assess = (canMatch: boolean, message: string) => ({
+  const createAssessment = (canMatch: boolean, message: string) => ({
     difference: difference.toFixed(),
     isForeign,
     canMatch,
@@ -41,19 +41,19 @@ export function assessMatch(line: BankLine, { records, otherLines, fee }: MatchS
   });
   const differenceText = formatMoney(difference.abs(), line.currency);
   if (records.length === 0) {
-    return assess(false, 'Select what this line stands for.');
+    return createAssessment(false, 'Select what this line stands for.');
   }
   if (isForeign) {
-    return assess(true, 'Any exchange difference is posted as a gain or loss.');
+    return createAssessment(true, 'Any exchange difference is posted as a gain or loss.');
   }
   if (difference.eq(0)) {
-    return assess(true, 'The amounts agree.');
+    return createAssessment(true, 'The amounts agree.');
   }
   if (records[0].kind !== 'document') {
-    return assess(false, `The amounts differ by ${differenceText}.`);
+    return createAssessment(false, `The amounts differ by ${differenceText}.`);
   }
   const isOverpaid = difference.gt(0) === Big(line.amount).gt(0);
-  return assess(
+  return createAssessment(
     true,
     isOverpaid ? `${differenceText} is overpaid and becomes a credit.` : `${differenceText} stays open.`,
   );

@@ -80,16 +80,17 @@ export function useLineActions() {
 
   function getActions(line: BankLine): LineActions {
     const { id } = line;
-    const allow = (name: BankLineAction, action: Action) => (line.allowedActions.includes(name) ? action : undefined);
-    const open = (name: OpenSheet['name']) => ({ onPress: () => setOpenSheet({ name, line }) });
-    const submit = (message: string, send: () => Promise<unknown>) => ({
+    const offerIfAllowed = (name: BankLineAction, action: Action) =>
+      line.allowedActions.includes(name) ? action : undefined;
+    const createSheetAction = (name: OpenSheet['name']) => ({ onPress: () => setOpenSheet({ name, line }) });
+    const createRequestAction = (message: string, send: () => Promise<unknown>) => ({
       needsConnection: true,
       isBusy: write.isPending && write.variables.lineId === id,
       onPress: () => write.mutate({ lineId: id, message, send }),
     });
     const buildAccept = ({ kind, records, otherLines }: MatchSuggestion): Action => ({
       label: MATCH_KINDS[kind].acceptLabel,
-      ...submit(MATCH_KINDS[kind].successMessage, () =>
+      ...createRequestAction(MATCH_KINDS[kind].successMessage, () =>
         matchBankLine(orgId, id, {
           kind,
           recordIds: records.map(record => record.id),
@@ -101,34 +102,50 @@ export function useLineActions() {
     // A payment of another amount needs a look at the figures first.
     const canAccept = best !== undefined && !best.reasons.includes('other_amount');
     return {
-      accept: canAccept ? allow('match', buildAccept(best)) : undefined,
-      find: allow('match', { label: canAccept ? 'Find another' : 'Find match', variant: 'secondary', ...open('find') }),
-      categorize: allow('categorize', {
+      accept: canAccept ? offerIfAllowed('match', buildAccept(best)) : undefined,
+      find: offerIfAllowed('match', {
+        label: canAccept ? 'Find another' : 'Find match',
+        variant: 'secondary',
+        ...createSheetAction('find'),
+      }),
+      categorize: offerIfAllowed('categorize', {
         label: 'Categorize',
         icon: 'tag-outline',
         onPress: () => navigation.navigate('CategorizeBankLine', { id }),
       }),
-      transfer: allow('categorize', { label: 'Transfer', icon: 'bank-transfer', ...open('transfer') }),
+      transfer: offerIfAllowed('categorize', {
+        label: 'Transfer',
+        icon: 'bank-transfer',
+        ...createSheetAction('transfer'),
+      }),
       release:
-        allow('unmatch', {
+        offerIfAllowed('unmatch', {
           label: 'Unmatch',
           variant: 'secondary',
-          ...submit('Unmatched.', () => unmatchBankLine(orgId, id)),
+          ...createRequestAction('Unmatched.', () => unmatchBankLine(orgId, id)),
         }) ??
-        allow('restore', {
+        offerIfAllowed('restore', {
           label: 'Restore',
           variant: 'secondary',
-          ...submit('Restored.', () => restoreBankLine(orgId, id)),
+          ...createRequestAction('Restored.', () => restoreBankLine(orgId, id)),
         }),
       others: [
-        allow('categorize', { label: 'Create rule', icon: 'lightbulb-on-outline', ...open('rule') }),
-        allow('exclude', {
+        offerIfAllowed('categorize', {
+          label: 'Create rule',
+          icon: 'lightbulb-on-outline',
+          ...createSheetAction('rule'),
+        }),
+        offerIfAllowed('exclude', {
           label: 'Exclude',
           icon: 'eye-off-outline',
-          ...submit('Excluded.', () => excludeBankLine(orgId, id)),
+          ...createRequestAction('Excluded.', () => excludeBankLine(orgId, id)),
         }),
-        allow('voidEntry', { label: 'Void its entry', icon: 'arrow-u-left-top', ...open('void') }),
-        { label: 'History', icon: 'history', ...open('history') },
+        offerIfAllowed('voidEntry', {
+          label: 'Void its entry',
+          icon: 'arrow-u-left-top',
+          ...createSheetAction('void'),
+        }),
+        { label: 'History', icon: 'history', ...createSheetAction('history') },
       ],
     };
   }

@@ -35,8 +35,8 @@ export function planPaste(
   const freeRowCount = budget.rows.length - start.rowIndex;
   const freeMonthCount = budget.months.length - start.monthIndex;
   if (block.length > freeRowCount || block.some(cells => cells.length > freeMonthCount)) {
-    const room = `${formatCount(freeRowCount, 'row')} and ${formatCount(freeMonthCount, 'month')}`;
-    return { error: `Nothing was pasted. From this cell there is room for ${room}.` };
+    const capacity = `${formatCount(freeRowCount, 'row')} and ${formatCount(freeMonthCount, 'month')}`;
+    return { error: `Nothing was pasted. From this cell there is room for ${capacity}.` };
   }
   const updates: CellUpdate[] = [];
   for (const [rowOffset, cells] of block.entries()) {

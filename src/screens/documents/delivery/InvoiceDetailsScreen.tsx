@@ -1,24 +1,32 @@
 import { z } from 'zod';
 import type { Entity, InvoiceDetails } from '../../../api/generated/api.schemas';
 import { updateInvoiceDetails, useGetInvoiceDetails } from '../../../api/generated/invoice-delivery';
-import { FormRow, FormScreen, FormSection, FormTextField, showToast, useZodForm } from '../../../components';
-import { EntityGate } from '../../../components/records';
+import {
+  createTextSchema,
+  FormRow,
+  FormScreen,
+  FormSection,
+  FormTextField,
+  noteSchema,
+  showToast,
+  useZodForm,
+} from '../../../components';
+import { EntityGate, FreshRecordGate } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { FreshRecordGate } from '../FreshRecordGate';
 import { LogoSection } from './LogoSection';
 
 const TITLE = 'Invoice details';
 
 const detailsSchema = z.object({
-  address: z.string().trim().max(300, 'Use at most 300 characters.'),
-  taxNumber: z.string().trim().max(40, 'Use at most 40 characters.'),
+  address: createTextSchema(300),
+  taxNumber: createTextSchema(40),
   email: z
     .string()
     .trim()
     .refine(text => text === '' || z.email().safeParse(text).success, 'Enter an e-mail address.'),
-  paymentInstructions: z.string().trim().max(2000, 'Use at most 2,000 characters.'),
+  paymentInstructions: noteSchema,
 });
 
 interface DetailsFormProps {

@@ -1,14 +1,22 @@
 import { z } from 'zod';
 import type { Document } from '../../../api/generated/api.schemas';
 import { sendInvoice } from '../../../api/generated/invoice-delivery';
-import { Button, FormSheet, FormTextField, showSuccess, useZodForm, type Action } from '../../../components';
+import {
+  Button,
+  FormSheet,
+  FormTextField,
+  noteSchema,
+  showSuccess,
+  useZodForm,
+  type Action,
+} from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
 
 const mailingSchema = z.object({
   recipient: z.string().trim().pipe(z.email('Enter an e-mail address.')),
-  message: z.string().trim().max(2000, 'Use at most 2,000 characters.'),
+  message: noteSchema,
 });
 
 interface SendPdfSheetProps {

@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import type { Document, DocumentSide, Entity, Party, SpendRequestDetail } from '../../../api/generated/api.schemas';
 import { useGetParty } from '../../../api/generated/parties';
 import { useGetSpendRequest } from '../../../api/generated/spend';
-import { EntityGate } from '../../../components/records';
+import { EntityGate, SourceGate } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useHasPermission, useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
@@ -11,7 +11,6 @@ import { DOCUMENT_SIDES, getRouteSide, useDocument } from '../documentSides';
 import { DocumentEditor } from './DocumentEditor';
 import { createBlankValues, getCreditValues, getPurchaseValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
-import { SourceGate } from './SourceGate';
 
 interface NewDocumentProps {
   title: string;

@@ -9,7 +9,14 @@ import type {
   Party,
   SpendRequestDetail,
 } from '../../../api/generated/api.schemas';
-import { createDateSchema, createOptionalOptionSchema, createOptionSchema, findAmountError } from '../../../components';
+import {
+  createDateSchema,
+  createOptionalOptionSchema,
+  createOptionSchema,
+  createTextSchema,
+  findAmountError,
+  untrimmedNoteSchema,
+} from '../../../components';
 import {
   exchangeRateSchema,
   pendingFilesSchema,
@@ -25,10 +32,8 @@ import type { ReceiptFields } from '../../../utils/receipts/parseReceiptText';
 export const PRICING_DECIMAL_COUNT = 6;
 const DEFAULT_TERM_DAYS = 30;
 
-const textSchema = z.string().max(2000, 'Use at most 2,000 characters.');
-
 const lineFieldsSchema = z.object({
-  description: textSchema,
+  description: untrimmedNoteSchema,
   account: createOptionalOptionSchema(),
   qty: z.string(),
   unitPrice: z.string(),
@@ -72,7 +77,7 @@ const lineSchema = lineFieldsSchema.superRefine((line, context) => {
 
 export const documentSchema = z.object({
   party: createOptionSchema('Choose one from the list.'),
-  reference: z.string().trim().max(200, 'Use at most 200 characters.'),
+  reference: createTextSchema(200),
   date: createDateSchema(),
   /** The days from `date` to `dueDate`. It keeps the terms while the date is retyped. */
   termDays: z.string(),
@@ -80,7 +85,7 @@ export const documentSchema = z.object({
   currency: z.string(),
   fxRate: exchangeRateSchema,
   warehouse: createOptionalOptionSchema(),
-  notes: textSchema,
+  notes: untrimmedNoteSchema,
   lines: z.array(lineSchema).refine(lines => !lines.every(isBlankLine), 'Fill in at least one line.'),
   files: pendingFilesSchema,
   receipt: z.custom<PickedFile | null>(),

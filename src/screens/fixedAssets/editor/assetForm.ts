@@ -6,10 +6,15 @@ import {
   type FixedAssetChanges,
   type NewFixedAsset,
 } from '../../../api/generated/api.schemas';
-import { createAmountSchema, createDateSchema, createOptionalOptionSchema } from '../../../components';
+import {
+  codeSchema,
+  createAmountSchema,
+  createDateSchema,
+  createOptionalOptionSchema,
+  nameSchema,
+} from '../../../components';
 import { toAccountOption, toOptionalRecordOption } from '../../../components/records';
 import { isZero } from '../../../utils/money';
-import { codeSchema, nameSchema } from '../../jobs/editor/jobForm';
 
 const MAX_LIFE_MONTHS = 1200;
 const optionalAmountSchema = createAmountSchema({ isOptional: true, sign: 'nonNegative' });

@@ -5,7 +5,13 @@ import {
   type IntercompanySideInput,
   type NewIntercompanyTransaction,
 } from '../../../api/generated/api.schemas';
-import { createAmountSchema, createDateSchema, createOptionalOptionSchema, findAmountError } from '../../../components';
+import {
+  createAmountSchema,
+  createDateSchema,
+  createOptionalOptionSchema,
+  findAmountError,
+  untrimmedNoteSchema,
+} from '../../../components';
 import { exchangeRateSchema } from '../../../components/records';
 import { parseEnumValue } from '../../../utils/routeParams';
 import { INTERCOMPANY_KINDS } from '../kinds';
@@ -26,7 +32,7 @@ export const transactionSchema = z
     date: createDateSchema(),
     currency: z.string(),
     amount: createAmountSchema(),
-    memo: z.string().max(2000, 'Use at most 2,000 characters.'),
+    memo: untrimmedNoteSchema,
     from: sideSchema,
     to: z.array(sideSchema),
   })

@@ -16,6 +16,7 @@ import {
   FormTextField,
   getListItems,
   ListSkeleton,
+  noteSchema,
   QueryBoundary,
   SearchField,
   showSuccess,
@@ -32,7 +33,7 @@ import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatNumber, isDecimal } from '../../../utils/money';
 import { formatCount, joinFacts } from '../../../utils/text';
-import { DECIMAL_COUNT, noteSchema, optionalNumberSchema } from '../fieldSchemas';
+import { DECIMAL_COUNT, optionalNumberSchema } from '../fieldSchemas';
 import { formatQuantity } from '../inventoryDisplay';
 import { QuantityRow } from '../QuantityRow';
 import { WarehouseField } from '../WarehouseControls';

@@ -12,13 +12,12 @@ import {
   showSuccess,
   useZodForm,
 } from '../../../components';
-import { FormRecordPicker, toOptionalRecordOption } from '../../../components/records';
+import { FormRecordPicker, SourceGate, toOptionalRecordOption } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { parseEnumValue } from '../../../utils/routeParams';
-import { SourceGate } from '../../documents/editor/SourceGate';
 import { ProductGate } from '../products/ProductGate';
 import { WarehouseField } from '../WarehouseControls';
 import {

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { NewStockOperation } from '../../../api/generated/api.schemas';
-import { createDateSchema, createOptionalOptionSchema, createOptionSchema } from '../../../components';
-import { noteSchema, optionalNumberSchema, quantitySchema } from '../fieldSchemas';
+import { createDateSchema, createOptionalOptionSchema, createOptionSchema, noteSchema } from '../../../components';
+import { optionalNumberSchema, quantitySchema } from '../fieldSchemas';
 
 export const EDITOR_KINDS = { transfer: 'transfer', job_issue: 'job_issue', opening: 'opening' } as const;
 

@@ -11,6 +11,7 @@ import {
   FormScreen,
   FormSection,
   FormTextField,
+  noteSchema,
   TotalBar,
   useZodForm,
 } from '../../../components';
@@ -18,7 +19,7 @@ import { toOptionalRecordOption } from '../../../components/records';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { isDecimal, isZero } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
-import { noteSchema, optionalNumberSchema } from '../fieldSchemas';
+import { optionalNumberSchema } from '../fieldSchemas';
 import { QuantityRow } from '../QuantityRow';
 import { WarehouseField } from '../WarehouseControls';
 

@@ -2,11 +2,11 @@ import type { StockOperationLine } from '../../../api/generated/api.schemas';
 import { useGetStockOperation } from '../../../api/generated/inventory';
 import { returnToVendor } from '../../../api/generated/orders';
 import { showSuccess } from '../../../components';
+import { FreshRecordGate } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { formatNumber } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
-import { FreshRecordGate } from '../../documents/FreshRecordGate';
 import { formatQuantity } from '../inventoryDisplay';
 import { GoodsForm, type Goods } from './GoodsForm';
 

@@ -10,9 +10,11 @@ import {
 import {
   ConfirmDialog,
   createDateSchema,
+  createTextSchema,
   FormDateField,
   FormSheet,
   FormTextField,
+  noteSchema,
   showSuccess,
   showToast,
   Text,
@@ -23,7 +25,6 @@ import { useOrganization } from '../../../hooks/useOrganization';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
-import { noteSchema } from '../fieldSchemas';
 
 interface DialogProps {
   order: PurchaseOrderDetail;
@@ -87,7 +88,7 @@ function SendSheet({ order, onClose }: DialogProps) {
 
 const billSchema = z.object({
   date: createDateSchema(),
-  reference: z.string().trim().max(200, 'Use at most 200 characters.'),
+  reference: createTextSchema(200),
 });
 
 function BillSheet({ order, onClose }: DialogProps) {

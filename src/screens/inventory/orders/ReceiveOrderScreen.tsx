@@ -2,11 +2,11 @@ import Big from 'big.js';
 import type { PurchaseOrderLine } from '../../../api/generated/api.schemas';
 import { receivePurchaseOrder, useGetPurchaseOrder } from '../../../api/generated/orders';
 import { showSuccess } from '../../../components';
+import { FreshRecordGate } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { formatNumber, isZero } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
-import { FreshRecordGate } from '../../documents/FreshRecordGate';
 import { formatQuantity } from '../inventoryDisplay';
 import { GoodsForm, type Goods } from './GoodsForm';
 

@@ -1,9 +1,9 @@
 import { z } from 'zod';
 import type { Product, PurchaseOrder, PurchaseOrderInput } from '../../../api/generated/api.schemas';
-import { createDateSchema, createOptionalOptionSchema, createOptionSchema } from '../../../components';
+import { createDateSchema, createOptionalOptionSchema, createOptionSchema, noteSchema } from '../../../components';
 import { toAccountOption, toOptionalRecordOption, toRecordOption } from '../../../components/records';
 import { calculateLineAmount } from '../../documents/linePricing';
-import { noteSchema, optionalNumberSchema, quantitySchema } from '../fieldSchemas';
+import { optionalNumberSchema, quantitySchema } from '../fieldSchemas';
 
 const lineSchema = z
   .object({

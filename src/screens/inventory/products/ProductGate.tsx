@@ -1,9 +1,8 @@
 import type { ReactNode } from 'react';
 import type { Entity, Product } from '../../../api/generated/api.schemas';
 import { useGetProduct } from '../../../api/generated/inventory';
-import { EntityGate } from '../../../components/records';
+import { EntityGate, SourceGate } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
-import { SourceGate } from '../../documents/editor/SourceGate';
 
 interface ProductGateProps {
   title: string;

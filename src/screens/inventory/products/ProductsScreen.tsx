@@ -14,12 +14,12 @@ import {
 import { useEntityColumn } from '../../../components/records';
 import { useChooseEntity } from '../../../hooks/useChooseEntity';
 import { useEntityScope } from '../../../hooks/useEntityScope';
-import { useImportAction } from '../../../hooks/useImportAction';
 import { useHasPermission } from '../../../hooks/useOrganization';
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
 import { formatMoney, formatNumber, isZero } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
+import { useImportAction } from '../../imports/useImportAction';
 import { formatQuantity, formatUnitPrice } from '../inventoryDisplay';
 import { ContextWarehouse } from '../WarehouseControls';
 

@@ -1,8 +1,7 @@
 import { z } from 'zod';
 import { ProductKind, type Product, type ProductInput, type RecordReference } from '../../../api/generated/api.schemas';
-import { createOptionalOptionSchema } from '../../../components';
+import { codeSchema, createOptionalOptionSchema, nameSchema } from '../../../components';
 import { toAccountOption } from '../../../components/records';
-import { codeSchema, nameSchema } from '../../jobs/editor/jobForm';
 import { optionalNumberSchema } from '../fieldSchemas';
 
 export const productSchema = z.object({

@@ -1,12 +1,10 @@
 import { z } from 'zod';
 import type { Job, NewJob, RecordReference } from '../../../api/generated/api.schemas';
-import { createAmountSchema, createOptionalOptionSchema } from '../../../components';
+import { codeSchema, createAmountSchema, createOptionalOptionSchema, nameSchema } from '../../../components';
 import { toOptionalRecordOption } from '../../../components/records';
 
 export const CODE_HINT = 'Records with the same code in several entities are one row in consolidated reports.';
 
-export const nameSchema = z.string().trim().min(1, 'Enter a name.').max(200, 'Use at most 200 characters.');
-export const codeSchema = z.string().trim().max(40, 'Use at most 40 characters.');
 const budgetSchema = createAmountSchema({ isOptional: true, sign: 'nonNegative' });
 
 export const jobSchema = z.object({

@@ -1,10 +1,9 @@
 import type { DocumentSide } from '../../../api/generated/api.schemas';
 import { useGetParty } from '../../../api/generated/parties';
-import { EntityGate } from '../../../components/records';
+import { EntityGate, SourceGate } from '../../../components/records';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { useDocument } from '../../documents/documentSides';
-import { SourceGate } from '../../documents/editor/SourceGate';
 import { parseSide } from '../paymentDisplay';
 import { PaymentEditor } from './PaymentEditor';
 

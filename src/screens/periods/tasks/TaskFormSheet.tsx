@@ -3,6 +3,7 @@ import type { CloseTask, MemberReference } from '../../../api/generated/api.sche
 import { createCloseTask, updateCloseTask } from '../../../api/generated/close-tasks';
 import {
   createDateSchema,
+  createNameSchema,
   FormDateField,
   FormRow,
   FormSelectField,
@@ -10,6 +11,7 @@ import {
   FormSwitch,
   FormTextField,
   showToast,
+  untrimmedNoteSchema,
   useZodForm,
 } from '../../../components';
 import { useOrganization, useProfile } from '../../../hooks/useOrganization';
@@ -19,8 +21,8 @@ import { shiftMonth } from '../closeDisplay';
 const DEFAULT_DUE_DAY = '05';
 
 const taskSchema = z.object({
-  title: z.string().trim().min(1, 'Say what has to be done.').max(200, 'Use at most 200 characters.'),
-  notes: z.string().max(2000, 'Use at most 2,000 characters.'),
+  title: createNameSchema('Say what has to be done.'),
+  notes: untrimmedNoteSchema,
   ownerId: z.string().min(1, 'Choose an owner.'),
   dueDate: createDateSchema(),
   repeats: z.boolean(),

@@ -15,6 +15,7 @@ import {
   IconButton,
   ListRow,
   ListSkeleton,
+  nameSchema,
   QueryBoundary,
   Sheet,
   showToast,
@@ -28,7 +29,7 @@ import { formatCount } from '../../../utils/text';
 import { toSavedSettings, toSettingParams, type Settings, type SettingsProps } from '../settings';
 import { DIMENSIONS, LAYOUT_TABS } from '../vocabulary';
 
-const viewSchema = z.object({ name: z.string().trim().min(1, 'Enter a name.').max(200), keepsDates: z.boolean() });
+const viewSchema = z.object({ name: nameSchema, keepsDates: z.boolean() });
 
 function listFacts({ settings: { layout, dimension = 'customer', from, to, allocate, filters = {} } }: ProfitView) {
   const filterCount = Object.values(filters).filter(Boolean).length;

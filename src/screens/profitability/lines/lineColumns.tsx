@@ -2,6 +2,7 @@ import type { ProfitLine } from '../../../api/generated/api.schemas';
 import { Amount, Badge, type BadgeProps, type Column, type ColumnList } from '../../../components';
 import { formatAccountName } from '../../../components/records';
 import { formatDate } from '../../../utils/dates';
+import { listDimensionNames } from '../../journals/entryDisplay';
 
 function describeState({ state, reclassification }: ProfitLine): BadgeProps | undefined {
   switch (state) {
@@ -21,10 +22,6 @@ function describeState({ state, reclassification }: ProfitLine): BadgeProps | un
 
 export function getLineTitle(line: ProfitLine): string {
   return line.description ?? line.account?.name ?? 'No description';
-}
-
-function listDimensionNames({ customer, job, product, class: lineClass }: ProfitLine): string[] {
-  return [customer, job, product, lineClass].flatMap(record => record?.name ?? []);
 }
 
 /** Leaves out a column that none of `lines` has a value for. */

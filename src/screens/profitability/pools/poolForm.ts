@@ -5,14 +5,14 @@ import {
   type OverheadPool,
   type OverheadPoolDefinition,
 } from '../../../api/generated/api.schemas';
-import { createOptionalOptionSchema, findAmountError } from '../../../components';
+import { createOptionalOptionSchema, findAmountError, nameSchema } from '../../../components';
 import { toRecordOption } from '../../../components/records';
 
 export const PERCENT_DECIMALS = 2;
 
 export const poolSchema = z
   .object({
-    name: z.string().trim().min(1, 'Enter a name.').max(200),
+    name: nameSchema,
     accountIds: z.array(z.string()).min(1, 'Choose at least one account.'),
     driver: z.enum(AllocationDriver),
     shareDimension: z.enum(Dimension),

@@ -2,7 +2,7 @@ import { Banner } from '../../../components';
 import { EntityGate } from '../../../components/records';
 import type { RouteProps } from '../../../navigation/types';
 import { QueuedDraftGate } from '../../drafts/QueuedDraftGate';
-import type { SpendDraftPayload } from '../spendDraftKind';
+import type { SpendDraftPayload } from './draftPayload';
 import { RequestEditor } from './RequestEditor';
 import { separateReceipt } from './requestForm';
 

@@ -1,6 +1,6 @@
 import { AllowanceKind, type Entity, type SpendType } from '../../../api/generated/api.schemas';
 import { useGetSpendRequest } from '../../../api/generated/spend';
-import { QueryBoundary, Screen, ScrollBody } from '../../../components';
+import { PendingForm } from '../../../components';
 import { EntityGate } from '../../../components/records';
 import { REQUEST_TYPES } from '../../../components/spend';
 import { useEntityScope } from '../../../hooks/useEntityScope';
@@ -45,13 +45,7 @@ function PurchaseSpendEditor({ purchaseId, type }: { purchaseId: string; type: S
   if (purchase && entity) {
     return <NewRequestEditor entity={entity} createValues={today => getPurchaseValues(purchase, type, today)} />;
   }
-  return (
-    <Screen title={TITLE} leading="close">
-      <ScrollBody isNarrow>
-        <QueryBoundary query={query}>{() => null}</QueryBoundary>
-      </ScrollBody>
-    </Screen>
-  );
+  return <PendingForm title={TITLE} queries={[query]} />;
 }
 
 export default function NewSpendRequestScreen({ route: { params = {} } }: RouteProps<'NewSpendRequest'>) {

@@ -8,9 +8,9 @@ import { AttachmentsSection, FormAttachments } from '../../../components/records
 import { ALLOWANCE_KINDS, SPEND_TYPES } from '../../../components/spend';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { useOrganization } from '../../../hooks/useOrganization';
-import type { SpendDraftPayload } from '../spendDraftKind';
 import { AllowanceSection } from './AllowanceSection';
 import { DetailsSection, type RequestScanOptions } from './DetailsSection';
+import type { SpendDraftPayload } from './draftPayload';
 import { LinksSection } from './LinksSection';
 import { requestSchema, type RequestValues } from './requestForm';
 import { AllocationSection, RequestLinesEditor } from './RequestLines';

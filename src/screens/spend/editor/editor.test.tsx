@@ -15,7 +15,10 @@ const UPDATE = 'PATCH /orgs/:orgId/spend/:id';
 const UPLOAD = 'POST /orgs/:orgId/attachments';
 const SUBMIT = 'POST /orgs/:orgId/spend/:id/submit';
 
-function asEmployee(records?: SpendRecords, setUpDevice?: (services: InMemoryServices) => void): RenderOptions {
+function createEmployeeOptions(
+  records?: SpendRecords,
+  setUpDevice?: (services: InMemoryServices) => void,
+): RenderOptions {
   return {
     membership: { permissions: EMPLOYEE_PERMISSIONS },
     setUp: (server, { services }) => {
@@ -25,7 +28,7 @@ function asEmployee(records?: SpendRecords, setUpDevice?: (services: InMemorySer
   };
 }
 
-async function scanReceipt(options = asEmployee()) {
+async function scanReceipt(options = createEmployeeOptions()) {
   const app = await renderScreen('NewSpendRequest', { type: 'receipt' }, options);
   fireEvent.press(await screen.findByRole('button', { name: 'Take photo' }));
   await screen.findByText(/Read from the receipt|We couldn't read/);
@@ -58,7 +61,7 @@ describe('receipt capture', () => {
   });
 
   it('falls back to the gallery when the camera is denied', async () => {
-    const options = asEmployee({}, services => {
+    const options = createEmployeeOptions({}, services => {
       services.receiptCamera.access = 'denied';
       services.filesToPick.push(createPickedFile('Lunch.jpg', 'image/jpeg'));
     });
@@ -68,7 +71,7 @@ describe('receipt capture', () => {
 
   it("opens the device's settings when the camera is blocked", async () => {
     const openSettings = jest.fn();
-    const options = asEmployee({}, services =>
+    const options = createEmployeeOptions({}, services =>
       Object.assign(services.receiptCamera, { access: 'blocked', openSettings }),
     );
     await renderScreen('NewSpendRequest', { type: 'receipt' }, options);
@@ -78,14 +81,14 @@ describe('receipt capture', () => {
 
   it('refuses a picture above the attachment limit', async () => {
     const picture = createPickedFile('Panorama.png', 'image/png', 16 * 1024 * 1024);
-    const options = asEmployee({}, services => services.filesToPick.push(picture));
+    const options = createEmployeeOptions({}, services => services.filesToPick.push(picture));
     await renderScreen('NewSpendRequest', { type: 'expense' }, options);
     pressButton('Choose picture');
     expect(await screen.findByText(/Panorama.png is larger than 15 MB/)).toBeOnTheScreen();
   });
 
   it('leaves the fields blank after a failed read', async () => {
-    const options = asEmployee({}, services => (services.receiptReader.fields = BLANK_RECEIPT_FIELDS));
+    const options = createEmployeeOptions({}, services => (services.receiptReader.fields = BLANK_RECEIPT_FIELDS));
     await scanReceipt(options);
     expect(screen.getByLabelText('Vendor')).toHaveDisplayValue('');
     expect(screen.getByLabelText('Total')).toHaveDisplayValue('');
@@ -93,7 +96,9 @@ describe('receipt capture', () => {
   });
 
   it('keeps a total that the user typed before the read', async () => {
-    const options = asEmployee({}, services => services.filesToPick.push(createPickedFile('Lunch.jpg', 'image/jpeg')));
+    const options = createEmployeeOptions({}, services =>
+      services.filesToPick.push(createPickedFile('Lunch.jpg', 'image/jpeg')),
+    );
     await renderScreen('NewSpendRequest', { type: 'expense' }, options);
     enterText('Total', '280.00');
     pressButton('Choose picture');
@@ -103,7 +108,7 @@ describe('receipt capture', () => {
 
   it("suggests the vendor's last account", async () => {
     const requests = [createSpendRequestFixture({ vendorName: 'Harbor Office Supply' })];
-    const { server } = await scanReceipt(asEmployee({ requests }));
+    const { server } = await scanReceipt(createEmployeeOptions({ requests }));
     await screen.findByText('Last used for this vendor');
     await submitForm();
     expect(server.getRequests<NewSpendRequest>(CREATE)[0].body.lines?.[0].accountId).toBe(MEALS_ACCOUNT.id);
@@ -136,7 +141,7 @@ describe('mileage', () => {
     const allowance = { kind: 'mileage', quantity: '10', unit: 'mile', rate: '0.7' } as const;
     const lines = [{ account: MEALS_ACCOUNT, allowance, amount: '7.00' }];
     const requests = [createSpendRequestFixture({ type: 'reimbursement', date, lines })];
-    await renderScreen('EditSpendRequest', { id: 'request-1' }, asEmployee({ requests }));
+    await renderScreen('EditSpendRequest', { id: 'request-1' }, createEmployeeOptions({ requests }));
   }
 
   it("prices the distance at the rate of the claim's date", async () => {
@@ -191,7 +196,7 @@ describe('saving', () => {
     const { server } = await renderScreen(
       'NewSpendRequest',
       { purchaseRequestId: 'request-1' },
-      asEmployee({ requests }),
+      createEmployeeOptions({ requests }),
     );
     await screen.findByDisplayValue('Osteria Nove');
     await submitForm();
@@ -201,7 +206,11 @@ describe('saving', () => {
 
 describe('editing a submitted request', () => {
   const openEditor = () =>
-    renderScreen('EditSpendRequest', { id: 'request-1' }, asEmployee({ requests: [createSpendRequestFixture()] }));
+    renderScreen(
+      'EditSpendRequest',
+      { id: 'request-1' },
+      createEmployeeOptions({ requests: [createSpendRequestFixture()] }),
+    );
 
   it('warns that approval restarts', async () => {
     await openEditor();

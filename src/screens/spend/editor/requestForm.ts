@@ -10,7 +10,7 @@ import {
   type SpendOptions,
   type SpendRequest,
 } from '../../../api/generated/api.schemas';
-import { createDateSchema, createOptionalOptionSchema, findAmountError } from '../../../components';
+import { createDateSchema, createOptionalOptionSchema, createTextSchema, findAmountError } from '../../../components';
 import { pendingFilesSchema, toAccountOption, toOptionalRecordOption } from '../../../components/records';
 import type { PickedFile } from '../../../services/types';
 import { getCurrencyDecimals, isDecimal, sumAmounts } from '../../../utils/money';
@@ -18,9 +18,6 @@ import type { ReceiptFields } from '../../../utils/receipts/parseReceiptText';
 
 export const QUANTITY_DECIMAL_COUNT = 2;
 const MAX_LINE_COUNT = 200;
-const MAX_NAME_LENGTH = 200;
-
-const nameSchema = z.string().trim().max(MAX_NAME_LENGTH, `Use at most ${MAX_NAME_LENGTH} characters.`);
 
 const lineSchema = z.object({
   /** Empty for a line with an `amount`. Any other line has a `quantity`. */
@@ -38,9 +35,9 @@ export const requestSchema = z
   .object({
     type: z.enum(SpendType),
     date: createDateSchema(),
-    description: nameSchema,
+    description: createTextSchema(200),
     currency: z.string(),
-    vendorName: nameSchema,
+    vendorName: createTextSchema(200),
     /** The vendor record that `vendorName` came from, until the name is edited. */
     linkedVendorId: z.string(),
     /** Empty for the member's last card. */

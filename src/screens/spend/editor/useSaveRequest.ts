@@ -4,12 +4,12 @@ import { SPEND_TYPES } from '../../../components/spend';
 import { useProfile } from '../../../hooks/useOrganization';
 import type { PickedFile } from '../../../services/types';
 import type { SavedRecord } from '../../../store/drafts/types';
-import { useDraftEditor } from '../../../store/drafts/useDraftEditor';
-import { useDrafts } from '../../../store/drafts/useDrafts';
 import { formatShortDate } from '../../../utils/dates';
 import { formatMoney, isZero } from '../../../utils/money';
-import type { SpendDraftPayload } from '../spendDraftKind';
+import { useDraftEditor } from '../../drafts/useDraftEditor';
+import { useDrafts } from '../../drafts/useDrafts';
 import { useSpendOptions } from '../spendOptions';
+import type { SpendDraftPayload } from './draftPayload';
 import { storeReceiptType } from './receiptType';
 import { calculateTotal, separateReceipt, toRequestBody, type RequestValues } from './requestForm';
 

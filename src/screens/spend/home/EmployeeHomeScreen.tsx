@@ -21,11 +21,11 @@ import {
 } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
-import { useDrafts } from '../../../store/drafts/useDrafts';
 import { formatMoney, formatNumber } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
 import { AttentionSection } from '../../commandCenter/AttentionSection';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
+import { useDrafts } from '../../drafts/useDrafts';
 import { useNotificationsAction } from '../../notifications/NotificationBell';
 import { useSearchAction } from '../../search/SearchButton';
 import { WeekHoursSection } from '../../time/timesheet/WeekHoursSection';

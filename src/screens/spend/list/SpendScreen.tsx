@@ -18,10 +18,10 @@ import { useHasPermission, useOrganization } from '../../../hooks/useOrganizatio
 import { useSearch } from '../../../hooks/useSearch';
 import type { RouteProps } from '../../../navigation/types';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
-import { useDrafts } from '../../../store/drafts/useDrafts';
 import { countFilters, InboxFilterSheet, NO_FILTERS } from '../../approvals/inbox/InboxFilterSheet';
 import { SpendRequestDetail } from '../../approvals/SpendRequestDetail';
 import { UnsentDraftsSection } from '../../drafts/UnsentDraftsSection';
+import { useDrafts } from '../../drafts/useDrafts';
 import type { SpendListParams } from '../routes';
 import { SpendOptionsPrefetch } from '../spendOptions';
 import { useStartActions } from '../useStartActions';

@@ -27,7 +27,7 @@ function spansEntities(requests: readonly SpendRequest[]): boolean {
   return new Set(requests.map(request => request.entityId)).size > 1;
 }
 
-function findPaymentObstacle(requests: readonly SpendRequest[]): string | undefined {
+function findPaymentError(requests: readonly SpendRequest[]): string | undefined {
   if (spansEntities(requests)) {
     return 'Each entity pays its own. Select from one entity at a time.';
   }
@@ -105,7 +105,7 @@ export function PayableList({ header }: { header: ReactNode }) {
   const payAction = {
     label: 'Record payment',
     needsConnection: true,
-    disabledReason: findPaymentObstacle(selected),
+    disabledReason: findPaymentError(selected),
     onPress: () => setRequestsToPay(selected),
   };
   return (

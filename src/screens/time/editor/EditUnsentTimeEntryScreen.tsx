@@ -1,6 +1,6 @@
 import type { RouteProps } from '../../../navigation/types';
 import { QueuedDraftGate } from '../../drafts/QueuedDraftGate';
-import type { TimeDraftPayload } from '../timeDraftKind';
+import type { TimeDraftPayload } from './draftPayload';
 import { DraftTimeEditor } from './DraftTimeEditor';
 
 export default function EditUnsentTimeEntryScreen({ route }: RouteProps<'EditUnsentTimeEntry'>) {

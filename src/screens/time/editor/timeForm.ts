@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import type { TimeJobOption, TimeRateRule } from '../../../api/generated/api.schemas';
-import { createDateSchema, createOptionSchema, findAmountError, type Option } from '../../../components';
+import { createDateSchema, createOptionSchema, findAmountError, noteSchema, type Option } from '../../../components';
 import { localizeSeparators } from '../../../utils/displayFormats';
 import { isDecimal } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
@@ -30,7 +30,7 @@ const fieldsSchema = z.object({
   hours: hoursSchema,
   costRate: z.string(),
   billable: z.boolean(),
-  note: z.string().trim().max(2000, 'Use at most 2,000 characters.'),
+  note: noteSchema,
 });
 
 export type TimeValues = z.input<typeof fieldsSchema>;

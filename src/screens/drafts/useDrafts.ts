@@ -1,8 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { useOrganization, useProfile } from '../../hooks/useOrganization';
-import { useDraftStore } from './draftStore';
-import type { DraftKindName } from './kinds';
-import type { Draft } from './types';
+import { useDraftStore } from '../../store/drafts/draftStore';
+import type { Draft, DraftKindName } from '../../store/drafts/types';
 
 /** The member's unsent drafts in this organization, oldest first. `Payload` is that of `kind`. */
 export function useDrafts<Payload = unknown>(kind?: DraftKindName): Draft<Payload>[] {

@@ -1,4 +1,6 @@
-import { QueryBoundary, Screen, ScrollBody, type QueryState } from '../../components';
+import { Screen } from '../layout/Screen';
+import { ScrollBody } from '../layout/ScrollBody';
+import { QueryBoundary, type QueryState } from './QueryBoundary';
 
 /** Hides cached data until it is refetched, so that a form never opens on an outdated version. */
 export function omitCachedData<TData>(query: QueryState<TData> & { isFetchedAfterMount: boolean }): QueryState<TData> {

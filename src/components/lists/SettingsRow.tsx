@@ -1,5 +1,9 @@
 import type { PropsWithChildren } from 'react';
-import { Avatar, Card, ListRow, Section, type IconName } from '../../components';
+import { Avatar } from '../primitives/Avatar';
+import { Card } from '../primitives/Card';
+import type { IconName } from '../primitives/iconNames';
+import { Section } from '../primitives/SectionHeading';
+import { ListRow } from './ListRow';
 
 interface SettingsRowProps {
   icon: IconName;

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
-import { QueryBoundary, Screen, ScrollBody, type QueryState } from '../../components';
 import { useFreshRecord } from '../../hooks/useFreshRecord';
+import { PendingForm } from '../frames/PendingForm';
+import type { QueryState } from '../frames/QueryBoundary';
 
 export interface FreshRecordGateProps<TRecord> {
   title: string;
@@ -11,13 +12,5 @@ export interface FreshRecordGateProps<TRecord> {
 /** Opens a form once the record that it starts from has loaded, and holds that record constant. */
 export function FreshRecordGate<TRecord>({ title, query, children }: FreshRecordGateProps<TRecord>) {
   const record = useFreshRecord(query);
-  return record ? (
-    children(record)
-  ) : (
-    <Screen title={title} leading="close">
-      <ScrollBody isNarrow>
-        <QueryBoundary query={{ ...query, data: undefined }}>{() => null}</QueryBoundary>
-      </ScrollBody>
-    </Screen>
-  );
+  return record ? children(record) : <PendingForm title={title} queries={[{ ...query, data: undefined }]} />;
 }

@@ -1,7 +1,7 @@
-import type { ImportKind, Permission } from '../api/generated/api.schemas';
-import type { AppBarAction } from '../components';
-import { useAppNavigation } from '../navigation/useAppNavigation';
-import { useHasPermission } from './useOrganization';
+import type { ImportKind, Permission } from '../../api/generated/api.schemas';
+import type { AppBarAction } from '../../components';
+import { useHasPermission } from '../../hooks/useOrganization';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 
 const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
   accounts: 'accounts.create',

@@ -3,10 +3,10 @@ import { showErrorToast, showToast } from '../../components';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
 import { useProfile } from '../../hooks/useOrganization';
 import { useServices } from '../../services/ServicesContext';
+import { replayDrafts } from '../../store/drafts/draftQueue';
+import { useDraftStore } from '../../store/drafts/draftStore';
+import type { SendOutcome } from '../../store/drafts/sendDraft';
 import { formatCount } from '../../utils/text';
-import { replayDrafts } from './draftQueue';
-import { useDraftStore } from './draftStore';
-import type { SendOutcome } from './sendDraft';
 
 const RETRY_INTERVAL_MS = 30_000;
 

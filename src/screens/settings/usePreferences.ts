@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import type { Preferences } from '../api/generated/api.schemas';
-import { getGetPreferencesQueryKey, updatePreferences, useGetPreferences } from '../api/generated/preferences';
-import { showErrorToast } from '../components/feedback/toast';
-import { useOrganization } from './useOrganization';
+import type { Preferences } from '../../api/generated/api.schemas';
+import { getGetPreferencesQueryKey, updatePreferences, useGetPreferences } from '../../api/generated/preferences';
+import { showErrorToast } from '../../components/feedback/toast';
+import { useOrganization } from '../../hooks/useOrganization';
 
 /** The member's own choices. A change shows at once, and is taken back with a message if the server refuses it. */
 export function usePreferences() {

@@ -3,12 +3,11 @@ import { v4 as createUuid } from 'uuid';
 import { useOrganization, useProfile } from '../../hooks/useOrganization';
 import { useServices } from '../../services/ServicesContext';
 import type { PickedFile } from '../../services/types';
-import { useSessionStore } from '../sessionStore';
-import { lockDraft, submitDraft } from './draftQueue';
-import { loadDraftFiles, readDraft, removeDraft } from './draftStore';
-import type { DraftKindName } from './kinds';
-import { createDraftError } from './sendDraft';
-import type { Draft, SavedRecord } from './types';
+import { lockDraft, submitDraft } from '../../store/drafts/draftQueue';
+import { loadDraftFiles, readDraft, removeDraft } from '../../store/drafts/draftStore';
+import { createDraftError } from '../../store/drafts/sendDraft';
+import type { Draft, DraftKindName, SavedRecord } from '../../store/drafts/types';
+import { useSessionStore } from '../../store/sessionStore';
 import { useReplayDrafts } from './useDraftReplay';
 
 interface DraftContent<Payload> extends Pick<Draft<Payload>, 'entityId' | 'summary' | 'payload' | 'record'> {

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import type { Entity } from '../../../api/generated/api.schemas';
-import { EntityGate } from '../../../components/records';
-import { FreshRecordGate, type FreshRecordGateProps } from '../FreshRecordGate';
+import type { Entity } from '../../api/generated/api.schemas';
+import { EntityGate } from './EntityGate';
+import { FreshRecordGate, type FreshRecordGateProps } from './FreshRecordGate';
 
 interface SourceGateProps<TRecord> extends Omit<FreshRecordGateProps<TRecord>, 'children'> {
   children: (record: TRecord, entity: Entity) => ReactNode;
