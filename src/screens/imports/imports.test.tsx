@@ -153,6 +153,12 @@ describe('the imports screen', () => {
     expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
   });
 
+  it('opens for a member who may import only products', async () => {
+    const membership = { permissions: ['products.create' as const] };
+    await renderScreen('Imports', undefined, { membership, setUp: registerImportHandlers });
+    expect(await screen.findByText('No imports yet')).toBeOnTheScreen();
+  });
+
   it('opens the flow for the chosen kind', async () => {
     await renderScreen('Imports', undefined, { setUp: registerImportHandlers });
     await pressByRole(/Journal entries/);

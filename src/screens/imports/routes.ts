@@ -1,4 +1,4 @@
-import type { ImportKind } from '../../api/generated/api.schemas';
+import type { ImportKind, Permission } from '../../api/generated/api.schemas';
 import type { AreaRoutes } from '../../navigation/types';
 
 export type ImportParams = {
@@ -7,17 +7,22 @@ export type ImportParams = {
   ImportFile: { kind: ImportKind; entityId?: string; bankAccountId?: string };
 };
 
-/** The permissions of all import kinds. */
-const permissions = [
-  'accounts.create',
-  'journals.post',
-  'reconciliations.edit',
-  'currencies.edit',
-  'budgets.edit',
-  'parties.create',
-  'invoices.post',
-  'bills.post',
-] as const;
+export const IMPORT_PERMISSIONS: Record<ImportKind, Permission> = {
+  accounts: 'accounts.create',
+  journals: 'journals.post',
+  'bank-statement': 'reconciliations.edit',
+  'fx-rates': 'currencies.edit',
+  budgets: 'budgets.edit',
+  'fixed-assets': 'fixed_assets.manage',
+  customers: 'parties.create',
+  vendors: 'parties.create',
+  products: 'products.create',
+  'opening-balances': 'journals.post',
+  'open-invoices': 'invoices.post',
+  'open-bills': 'bills.post',
+};
+
+const permissions = Object.values(IMPORT_PERMISSIONS);
 
 export const importRoutes: AreaRoutes<ImportParams> = {
   Imports: { path: 'imports', title: 'Imports', permissions, load: () => import('./ImportsScreen') },
