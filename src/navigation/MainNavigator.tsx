@@ -20,7 +20,8 @@ const TAB_BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 function SectionStack({ route }: { route: { name: string } }) {
   const isFocused = useIsFocused();
   return (
-    <View role={isFocused ? 'main' : undefined} style={tw`flex-1`}>
+    // The role must not depend on the focus: on the web it selects the element, and another element remounts the stack.
+    <View role="main" style={tw`flex-1`}>
       <Stack.Navigator
         initialRouteName={getRouteName(route.name)}
         screenOptions={{ headerShown: false }}

@@ -6,6 +6,7 @@ import { isRightAligned, type ColumnLayout } from '../lists/columns';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';
+import { offscreenRowStyle } from './offscreenRowStyle';
 
 const MIN_FLEX_UNIT_WIDTH = 96;
 
@@ -89,7 +90,8 @@ const Row = memo(function LineGridRow({ columns, rowIndex, navigation, canRemove
   useDisplayFormats();
   const removeLine = useCallback(() => onRemove(rowIndex), [onRemove, rowIndex]);
   return (
-    <View style={tw`flex-row items-start gap-1.5 px-2 pt-1.5`}>
+    // Without the opaque background, Chromium gives each field a layer and compares them all on every keystroke.
+    <View style={[tw`flex-row items-start gap-1.5 bg-surface px-2 pb-0.5 pt-1`, offscreenRowStyle]}>
       <Text variant="secondary" align="center" style={tw`w-7 pt-2.5`}>
         {rowIndex + 1}
       </Text>

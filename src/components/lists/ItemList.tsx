@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import { useCallback, useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import type { Selection } from '../../hooks/useSelection';
@@ -134,9 +134,24 @@ function ListFooter<TItem>({ query, isTable }: Pick<ItemListProps<TItem>, 'query
   );
 }
 
+/**
+ * The screen renders for each refetch and each typed character. The rows follow in the background, so that they delay
+ * neither, except that a checkbox changes at once.
+ */
+function useRows<TItem>(props: ItemListProps<TItem>) {
+  const deferredProps = useDeferredValue(props);
+  const list = deferredProps.selection?.keys === props.selection?.keys ? deferredProps : props;
+  const renderItem = useCallback<ListRenderItem<TItem>>(
+    ({ item, index }) => <Item list={list} item={item} index={index} />,
+    [list],
+  );
+  return { data: list.items, keyExtractor: list.getKey, renderItem };
+}
+
 /** The virtualized rows of a ListScreen, with paging and pull to refresh. */
 export function ItemList<TItem>(props: ItemListProps<TItem>) {
-  const { query, items, isTable, getKey, listHeader } = props;
+  const { query, isTable, listHeader } = props;
+  const rows = useRows(props);
   // The pinned header takes the width of the scrolling content, which a classic scroll bar narrows.
   const content = useMeasuredWidth();
   const hasPinnedHeader = isTable && !listHeader;
@@ -153,9 +168,7 @@ export function ItemList<TItem>(props: ItemListProps<TItem>) {
         </View>
       )}
       <FlashList
-        data={items}
-        keyExtractor={getKey}
-        renderItem={({ item, index }) => <Item list={props} item={item} index={index} />}
+        {...rows}
         ListHeaderComponent={
           <View onLayout={content.onLayout} style={tw`-mt-px pt-px`}>
             {listHeader}

@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { CommandCenter } from '../../api/generated/api.schemas';
 import { useGetCommandCenter } from '../../api/generated/reports';
@@ -7,6 +8,7 @@ import { CardGrid, DetailScreen, Screen, Skeleton, SkeletonGroup, tw } from '../
 import { isMissingRateError, MissingRateState, ReportWarnings } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useDisplayFormats } from '../../utils/displayFormats';
 import { useNotificationsAction } from '../notifications/NotificationBell';
 import { useSearchAction } from '../search/SearchButton';
 import { AttentionSection } from './AttentionSection';
@@ -58,7 +60,8 @@ function ActivitySections() {
 }
 
 /** A section that needs more than `figures` runs its own query, so that none delays the tiles. */
-function Sections({ figures }: { figures: CommandCenter }) {
+const Sections = memo(function CommandCenterSections({ figures }: { figures: CommandCenter }) {
+  useDisplayFormats();
   return (
     <>
       <KeyFigureTiles figures={figures} />
@@ -77,7 +80,7 @@ function Sections({ figures }: { figures: CommandCenter }) {
       <ReportWarnings notes={figures.notes.filter(note => note.kind === 'priorRate')} isInset />
     </>
   );
-}
+});
 
 export default function CommandCenterScreen() {
   const { orgId, entityParam } = useEntityScope();

@@ -1,4 +1,4 @@
-import { useQuery } from '@tanstack/react-query';
+import { skipToken, useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
 import { useEffect } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
@@ -27,17 +27,18 @@ interface EditorTotalsProps {
 function usePreview({ subject, documentId }: EditorTotalsProps, values: DocumentValues) {
   const { orgId } = useOrganization();
   const { api } = DOCUMENT_SIDES[subject.side];
-  const validValues = documentSchema.safeParse({ ...values, notes: '' }).data;
-  const bodyText = validValues && JSON.stringify(toDocumentInput(validValues, getIdentity(subject)));
-  const settledText = useDebouncedValue(bodyText);
+  const previewedValues = { ...values, notes: '' };
+  const valuesText = JSON.stringify(previewedValues);
+  // Validating a long document takes too long to repeat on every keystroke.
+  const isSettled = useDebouncedValue(valuesText) === valuesText;
+  const validValues = isSettled ? documentSchema.safeParse(previewedValues).data : undefined;
+  const body = validValues && toDocumentInput(validValues, getIdentity(subject));
   const { data, error } = useQuery({
     ...NOT_PERSISTED,
-    queryKey: [orgId, 'documentPreview', subject.side, documentId, settledText],
-    queryFn: ({ signal }) =>
-      api.previewDocument(orgId, JSON.parse(settledText ?? ''), { documentId }, undefined, signal),
-    enabled: settledText !== undefined,
+    queryKey: [orgId, 'documentPreview', subject.side, documentId, body],
+    queryFn: body ? ({ signal }) => api.previewDocument(orgId, body, { documentId }, undefined, signal) : skipToken,
   });
-  return bodyText === settledText ? { preview: data, error } : {};
+  return { preview: data, error };
 }
 
 function describeRefusal(error: unknown): string {
