@@ -33,6 +33,15 @@ export async function buildReleaseBinaries(): Promise<void> {
   });
 }
 
+/** Builds the optimized server and returns its path. SERVER_BINARY names a finished build to use instead. */
+export async function buildReleaseServer(): Promise<string> {
+  if (process.env.SERVER_BINARY) {
+    return path.resolve(process.env.SERVER_BINARY);
+  }
+  await buildReleaseBinaries();
+  return getCargoBinary('release', 'ledgerspan-server');
+}
+
 /** Builds the production web client and returns its directory. WEB_ROOT names a finished build to use instead. */
 export async function buildWebClient(): Promise<string> {
   if (process.env.WEB_ROOT) {
