@@ -51,6 +51,8 @@ pub enum StatementError {
     Malformed { line_number: usize },
     #[error("This file ends before the statement does. Download it again.")]
     Truncated,
+    #[error("This statement holds too much to import at once. Download it for a shorter period.")]
+    TooLarge,
     #[error("This file holds no bank or card statement. Choose a CSV, XLSX, OFX, QFX or camt.053 statement.")]
     NoStatement,
     #[error("Transaction {number}, at line {line_number} of the file, has no valid {field}.")]

@@ -10,6 +10,8 @@ use super::StatementError;
 
 /// Bounds the recursion over the tree.
 const MAX_DEPTH: usize = 64;
+/// Bounds the tree's memory, at about 200 bytes an element.
+const MAX_ELEMENT_COUNT: usize = 1_000_000;
 
 #[derive(Default)]
 pub struct Element {
@@ -101,14 +103,18 @@ pub fn parse_markup(text: &str) -> Result<Element, StatementError> {
     config.allow_dangling_amp = true;
 
     let mut open_elements = OpenElements(vec![Element::default()]);
-    let mut line_number = 1;
+    let (mut line_number, mut element_count) = (1, 0);
     loop {
         let malformed = StatementError::Malformed { line_number };
         match reader.read_event() {
             Err(_) => return Err(malformed),
             Ok(Event::Eof) => break,
             Ok(Event::Start(_)) if open_elements.0.len() > MAX_DEPTH => return Err(malformed),
-            Ok(Event::Start(tag)) => open_elements.open_element(read_element(&tag, line_number).ok_or(malformed)?),
+            Ok(Event::Start(_)) if element_count == MAX_ELEMENT_COUNT => return Err(StatementError::TooLarge),
+            Ok(Event::Start(tag)) => {
+                element_count += 1;
+                open_elements.open_element(read_element(&tag, line_number).ok_or(malformed)?);
+            }
             Ok(Event::End(tag)) => open_elements.close_element(tag.local_name().as_ref()),
             Ok(Event::Text(content)) => {
                 line_number += content.matches('\n').count();

@@ -86,6 +86,11 @@ fn ofx_refusal_names_the_transaction() {
 }
 
 #[test]
+fn ofx_rejects_more_than_a_million_elements() {
+    assert_eq!(parse_statements(&build_ofx(&"<A>1".repeat(1_000_000))), Err(StatementError::TooLarge));
+}
+
+#[test]
 fn ofx_rejects_a_value_that_swallows_the_next_tag() {
     let text = build_ofx("<STMTTRN><DTPOSTED>20260304<TRNAMT>5<NAME>A <B\n</STMTTRN>");
     assert_eq!(parse_statements(&text), Err(StatementError::Malformed { line_number: 6 }));

@@ -45,7 +45,7 @@ pub struct ImportQuery {
 
 impl ImportQuery {
     pub fn get_file_name(&self) -> Option<String> {
-        self.file_name.as_deref().map(|name| shorten(name, MAX_FILE_NAME_LENGTH))
+        self.file_name.as_deref().map(|name| shorten(&name.replace(char::is_control, " "), MAX_FILE_NAME_LENGTH))
     }
 
     pub fn to_read_options(&self) -> ApiResult<ReadOptions> {

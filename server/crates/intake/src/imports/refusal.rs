@@ -69,7 +69,10 @@ pub enum FileError {
 
 impl FileError {
     pub fn exceeds_limit(&self) -> bool {
-        matches!(self, Self::TooManyRows | Self::TooManyColumns | Self::TooMuchContent)
+        matches!(
+            self,
+            Self::TooManyRows | Self::TooManyColumns | Self::TooMuchContent | Self::Statement(StatementError::TooLarge)
+        )
     }
 }
 

@@ -1,6 +1,6 @@
 //! Request bodies: size limits, JSON errors by field, and the hash that binds an idempotency key.
 
-use std::ops::Deref;
+use std::{ops::Deref, time::Duration};
 
 use actix_web::{
     FromRequest, HttpMessage, HttpRequest,
@@ -9,15 +9,39 @@ use actix_web::{
     web::{self, Bytes},
 };
 use aws_lc_rs::digest::{Digest, SHA256, digest};
+use chrono::TimeDelta;
 use futures_util::future::LocalBoxFuture;
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 use serde_path_to_error::Segment;
+use tokio::{
+    sync::{Semaphore, SemaphorePermit},
+    time::timeout,
+};
 
 use crate::error::{ApiError, ApiResult};
 
 const BYTES_PER_MEGABYTE: usize = 1024 * 1024;
 const JSON_LIMIT_MEGABYTES: usize = 1;
+
+const UPLOAD_WAIT_TIME: Duration = Duration::from_secs(10);
+/// A stalled sender gives its share of `UPLOAD_MEGABYTES` back after this time.
+const UPLOAD_TIMEOUT: Duration = Duration::from_secs(600);
+
+/// The uploads that an instance holds in memory at once.
+static UPLOAD_MEGABYTES: Semaphore = Semaphore::const_new(150);
+
+/// Keeps its share of `UPLOAD_MEGABYTES` for as long as the bytes are in use.
+struct ReservedBytes {
+    bytes: Bytes,
+    _permit: SemaphorePermit<'static>,
+}
+
+impl AsRef<[u8]> for ReservedBytes {
+    fn as_ref(&self) -> &[u8] {
+        &self.bytes
+    }
+}
 
 struct BodyHash(Digest);
 
@@ -58,23 +82,44 @@ impl<const LIMIT_MEGABYTES: usize> FromRequest for Upload<LIMIT_MEGABYTES> {
     type Future = LocalBoxFuture<'static, ApiResult<Self>>;
 
     fn from_request(request: &HttpRequest, payload: &mut Payload) -> Self::Future {
-        let bytes = read_body(request.clone(), payload.take(), LIMIT_MEGABYTES);
-        Box::pin(async move { bytes.await.map(Self) })
+        let upload = read_upload(request.clone(), payload.take(), LIMIT_MEGABYTES);
+        Box::pin(async move { upload.await.map(Self) })
+    }
+}
+
+async fn read_upload(request: HttpRequest, payload: Payload, limit_megabytes: usize) -> ApiResult<Bytes> {
+    let declared_length = check_declared_length(&request, limit_megabytes)?;
+    let megabytes = declared_length.map_or(limit_megabytes, |length| length.div_ceil(BYTES_PER_MEGABYTE));
+    let permit = timeout(UPLOAD_WAIT_TIME, UPLOAD_MEGABYTES.acquire_many(megabytes as u32))
+        .await
+        .map_err(|_| ApiError::too_many_requests("Other files are being uploaded.", TimeDelta::minutes(1)))?
+        .map_err(ApiError::internal)?;
+    let bytes = timeout(UPLOAD_TIMEOUT, read_body(request, payload, limit_megabytes)).await;
+    Ok(Bytes::from_owner(ReservedBytes { bytes: bytes.map_err(|_| describe_interruption())??, _permit: permit }))
+}
+
+fn describe_excess(limit_megabytes: usize) -> ApiError {
+    ApiError::too_large(format!("This is too large to send. The limit is {limit_megabytes} MB."))
+}
+
+fn describe_interruption() -> ApiError {
+    ApiError::invalid("The request was interrupted. Try again.")
+}
+
+/// Returns the `Content-Length`, if the request has one.
+fn check_declared_length(request: &HttpRequest, limit_megabytes: usize) -> ApiResult<Option<usize>> {
+    let length = request.headers().get(header::CONTENT_LENGTH).and_then(|value| value.to_str().ok()?.parse().ok());
+    match length {
+        Some(length) if length > limit_megabytes * BYTES_PER_MEGABYTE => Err(describe_excess(limit_megabytes)),
+        _ => Ok(length),
     }
 }
 
 async fn read_body(request: HttpRequest, mut payload: Payload, limit_megabytes: usize) -> ApiResult<Bytes> {
-    let limit = limit_megabytes * BYTES_PER_MEGABYTE;
-    let too_large = || ApiError::too_large(format!("This is too large to send. The limit is {limit_megabytes} MB."));
-    let declared_length =
-        request.headers().get(header::CONTENT_LENGTH).and_then(|value| value.to_str().ok()?.parse::<usize>().ok());
-    if declared_length.is_some_and(|length| length > limit) {
-        return Err(too_large());
-    }
-
+    check_declared_length(&request, limit_megabytes)?;
     let stream = web::Payload::from_request(&request, &mut payload).await.map_err(ApiError::internal)?;
-    let bytes = stream.to_bytes_limited(limit).await.map_err(|_| too_large())?;
-    let bytes = bytes.map_err(|_| ApiError::invalid("The request was interrupted. Try again."))?;
+    let bytes = stream.to_bytes_limited(limit_megabytes * BYTES_PER_MEGABYTE).await;
+    let bytes = bytes.map_err(|_| describe_excess(limit_megabytes))?.map_err(|_| describe_interruption())?;
     request.extensions_mut().insert(BodyHash(digest(&SHA256, &bytes)));
     Ok(bytes)
 }

@@ -10,6 +10,8 @@ use image::{
 use printpdf::{DictItem, ExternalStream, ExternalXObject, XObject};
 
 const MAX_SOURCE_PIXELS_PER_SIDE: u32 = 6000;
+/// The largest picture at eight bits a channel.
+const MAX_DECODED_BYTES: u64 = 150_000_000;
 const JPEG_QUALITY: u8 = 95;
 
 pub struct Image {
@@ -24,9 +26,11 @@ impl Image {
         let mut limits = Limits::default();
         limits.max_image_width = Some(MAX_SOURCE_PIXELS_PER_SIDE);
         limits.max_image_height = Some(MAX_SOURCE_PIXELS_PER_SIDE);
+        limits.max_alloc = Some(MAX_DECODED_BYTES);
         let mut reader = ImageReader::new(Cursor::new(content)).with_guessed_format()?;
-        reader.limits(limits);
+        reader.limits(limits.clone());
         let mut decoder = reader.into_decoder()?;
+        limits.reserve(decoder.total_bytes())?;
         let orientation = decoder.orientation()?;
         let mut source = DynamicImage::from_decoder(decoder)?;
         source.apply_orientation(orientation);

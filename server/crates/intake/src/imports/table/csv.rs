@@ -8,11 +8,16 @@ use super::{
 };
 
 const DELIMITERS: &[u8] = b",;\t|";
+/// The reader keeps eight bytes for each field of a row, even an empty one.
+const MAX_LINE_BYTES: usize = 1_000_000;
 const SNIFFED_BYTE_COUNT: usize = 32_768;
 const SEMICOLON_CHECK_LINE_COUNT: usize = 20;
 
 pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     let text = decode_text(bytes)?;
+    if text.lines().any(|line| line.len() > MAX_LINE_BYTES) {
+        return Err(FileError::TooMuchContent);
+    }
     let delimiter = detect_delimiter(&text);
     let text = remove_spaces_before_quotes(text, delimiter);
 
@@ -84,17 +89,19 @@ fn skip_title_lines(sample: &str) -> &str {
 fn remove_spaces_before_quotes(text: String, delimiter: u8) -> String {
     let delimiter = char::from(delimiter);
     let spaced_quote = format!("{delimiter} \"");
+    let unspaced_quote = format!("{delimiter}\"");
     if !text.contains(&spaced_quote) {
         return text;
     }
     // Splitting at quotes alternates between text outside and inside a quoted field.
-    let parts: Vec<&str> = text.split('"').collect();
-    let last_index = parts.len() - 1;
-    let trimmed_parts = parts.iter().enumerate().map(|(index, part)| match part.strip_suffix(' ') {
-        Some(trimmed) if index % 2 == 0 && index < last_index && trimmed.ends_with(delimiter) => trimmed,
-        _ => part,
-    });
-    trimmed_parts.collect::<Vec<_>>().join("\"")
+    let mut result = String::with_capacity(text.len());
+    for (index, part) in text.split_inclusive('"').enumerate() {
+        match part.strip_suffix(&spaced_quote).filter(|_| index % 2 == 0) {
+            Some(fields) => result.extend([fields, &unspaced_quote]),
+            None => result.push_str(part),
+        }
+    }
+    result
 }
 
 /// Exporters write `="0100"` so that a spreadsheet keeps the leading zero.
@@ -152,6 +159,16 @@ mod tests {
     fn numbers_rows_as_a_spreadsheet_does() {
         let grid = read_csv(b"a,b\r\n\r\n1,\"two\r\nlines\"\r\n,\r\n3,4\r\n").unwrap();
         assert_eq!(grid.list_rows().map(|row| row.number).collect::<Vec<_>>(), [1, 3, 5]);
+    }
+
+    #[test]
+    fn rejects_a_line_of_a_million_empty_fields() {
+        assert_eq!(read_csv(&[b','; MAX_LINE_BYTES + 1]).err(), Some(FileError::TooMuchContent));
+    }
+
+    #[test]
+    fn rejects_a_field_longer_than_any_cell() {
+        assert_eq!(read_csv(&[b'a'; 140_000]).err(), Some(FileError::TooMuchContent));
     }
 
     #[test]

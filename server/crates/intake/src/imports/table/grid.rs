@@ -8,6 +8,8 @@ pub const MAX_ROW_COUNT: usize = 500_000;
 /// A header is looked for in this many non-empty rows, which do not count against `MAX_ROW_COUNT`.
 pub const HEADER_SEARCH_ROW_COUNT: usize = 50;
 pub const MAX_COLUMN_COUNT: usize = 256;
+/// A spreadsheet's cell holds 32,767 characters of up to four bytes.
+const MAX_CELL_BYTES: usize = 32_767 * 4;
 const MAX_CELL_COUNT: usize = 10_000_000;
 /// A workbook can repeat one shared string in any number of cells, so its unpacked size does not bound its text.
 const MAX_TEXT_BYTES: usize = 100_000_000;
@@ -56,6 +58,9 @@ impl Grid {
 
     /// Cells must arrive row by row. `row_number` starts at 1, as in a spreadsheet.
     pub fn push_cell(&mut self, row_number: u32, cell: Cell) -> Result<(), FileError> {
+        if cell.text.len() > MAX_CELL_BYTES {
+            return Err(FileError::TooMuchContent);
+        }
         let text = clean_text(cell.text);
         if text.is_empty() {
             return Ok(());

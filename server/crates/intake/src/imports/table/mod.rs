@@ -9,6 +9,7 @@ mod schema;
 mod selection;
 #[cfg(test)]
 mod tests;
+mod unpacked_size;
 mod workbook;
 
 use ledgerspan_domain::parsing::{date::DateOrder, number::DecimalSeparator};
