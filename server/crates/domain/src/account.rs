@@ -91,11 +91,6 @@ impl AccountSubtype {
         }
     }
 
-    /// Whether gross profit is after accounts of this subtype.
-    pub fn is_cost_of_sales(self) -> bool {
-        matches!(self, Self::CostOfSales | Self::DirectLabor)
-    }
-
     /// The name that users read.
     pub fn get_label(self) -> &'static str {
         match self {

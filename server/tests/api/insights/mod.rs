@@ -9,6 +9,7 @@ mod search;
 
 use serde_json::{Value, json};
 
+use crate::ledger::start_books;
 use crate::support::{
     TestApp, TestClient, TestOrganization,
     books::{BANK, CAPITAL, RENT, SALES, TestBooks, collect_field},
@@ -16,12 +17,6 @@ use crate::support::{
 };
 
 const RENT_LINE: &str = "operating-expenses:6110";
-
-async fn start_books() -> (TestApp, TestOrganization, TestBooks) {
-    let (app, organization) = TestApp::start_with_organization().await;
-    let books = organization.get_books();
-    (app, organization, books)
-}
 
 /// Rent of 5,000 in May and 8,000 in June.
 async fn start_with_rent_rise() -> (TestApp, TestOrganization, TestBooks) {

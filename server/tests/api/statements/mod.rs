@@ -12,8 +12,9 @@ mod trial_balance;
 
 use serde_json::{Value, json};
 
+use crate::ledger::start_books;
 use crate::support::{
-    TestApp, TestOrganization,
+    TestApp,
     books::{BANK, CAPITAL, RENT, SALES, TestBooks, build_lines},
     get_id,
 };
@@ -22,12 +23,6 @@ const LOAN: &str = "2700";
 const SUBCONTRACTORS: &str = "5030";
 const INTEREST_INCOME: &str = "7010";
 
-async fn start_books() -> (TestApp, TestOrganization, TestBooks) {
-    let (app, organization) = TestApp::start_with_organization().await;
-    let books = organization.get_books();
-    (app, organization, books)
-}
-
 impl TestBooks {
     async fn add_sibling_entity(&self, name: &str, currency: &str, fiscal_start_month: u32) -> Self {
         let body =
@@ -35,7 +30,7 @@ impl TestBooks {
         Self { entity_id: get_id(&self.client.post("/entities", body).await.expect_status(201)), ..self.clone() }
     }
 
-    async fn get_statement(&self, name: &str, query: &str) -> Value {
+    pub async fn get_statement(&self, name: &str, query: &str) -> Value {
         self.client.get(&format!("/reports/{name}?entity={}&{query}", self.entity_id)).await.expect_status(200)
     }
 

@@ -18,4 +18,3 @@ mod snapshot;
 
 pub use definition::FigureFormat;
 pub use figure::{CustomReportFigure, evaluate_figure};
-pub use saved_reports::{CustomReport, CustomReportRowName, list_pinned_reports, list_visible_reports};

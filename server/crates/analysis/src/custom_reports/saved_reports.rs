@@ -13,12 +13,7 @@ use sqlx::{PgPool, types::Json};
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use super::{
-    definition::{Definition, FigureFormat, RowType},
-    facts::resolve_filters,
-    plan::Plan,
-    snapshot::take_snapshot,
-};
+use super::{definition::Definition, facts::resolve_filters, plan::Plan, snapshot::take_snapshot};
 
 /// For each member.
 const MAX_REPORT_COUNT: usize = 100;
@@ -48,21 +43,6 @@ pub enum CustomReportAction {
     Delete,
 }
 
-/// A row that `evaluate_figure` accepts.
-pub struct CustomReportRowName {
-    pub key: String,
-    pub label: String,
-    pub format: FigureFormat,
-}
-
-impl CustomReport {
-    pub fn list_figure_rows(&self) -> Vec<CustomReportRowName> {
-        let rows = self.definition.rows.iter().filter(|row| row.kind != RowType::Heading && !row.is_hidden);
-        rows.map(|row| CustomReportRowName { key: row.key.clone(), label: row.label.clone(), format: row.get_format() })
-            .collect()
-    }
-}
-
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct NewCustomReport {
@@ -85,10 +65,6 @@ pub struct CustomReportChanges {
 /// The member's own reports and the shared ones, by name. Empty without `reports.view`.
 pub async fn list_visible_reports(tx: &mut ReadTransaction) -> ApiResult<Vec<CustomReport>> {
     load_reports(tx, None).await
-}
-
-pub async fn list_pinned_reports(tx: &mut ReadTransaction) -> ApiResult<Vec<CustomReport>> {
-    Ok(list_visible_reports(tx).await?.into_iter().filter(|report| report.is_pinned).collect())
 }
 
 /// `None` for someone else's report that is not shared.
