@@ -132,6 +132,14 @@ async fn revaluation_passes_only_the_month_that_was_revalued() {
 }
 
 #[tokio::test]
+async fn revaluation_fails_when_an_old_rate_stands_for_the_closing_rate() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.books.save_rate("2026-03-01", "EUR", "USD", "1.10").await;
+    fixture.post_invoice("1000", json!({"currency": "EUR", "fxRate": "1.10"})).await;
+    assert_eq!(list_statuses(&fixture.books, &["2026-03"], "revaluation").await, json!(["failed"]));
+}
+
+#[tokio::test]
 async fn control_account_check_includes_the_revaluation() {
     let fixture = start_with_foreign_invoice().await;
     fixture.books.try_create("/revaluations/2026-03", json!({})).await.expect_status(201);

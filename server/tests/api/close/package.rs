@@ -21,6 +21,14 @@ async fn package_prints_the_statements_of_its_month() {
 }
 
 #[tokio::test]
+async fn package_prints_the_receivables_aging() {
+    let fixture = InvoicingFixture::start().await;
+    fixture.post_invoice("765.40", json!({})).await;
+    let pages = read_pages(&fixture.books, &fixture.books.entity_id).await;
+    assert!(pages[1..].iter().any(|page| page.to_lowercase().contains("aging") && page.contains("765.40")));
+}
+
+#[tokio::test]
 async fn package_prints_the_confirmation_of_an_unready_close() {
     let (_app, _, books) = start_books().await;
     books.create_draft("2026-03-05", build_lines(RENT, BANK, "5")).await;

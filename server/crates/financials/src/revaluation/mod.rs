@@ -6,4 +6,4 @@ mod runs;
 mod service;
 mod status;
 
-pub use status::{RevaluationStatus, get_revaluation_statuses, sum_revaluations_by_account};
+pub use status::{RevaluationState, RevaluationStatus, get_revaluation_states, sum_revaluations_by_account};

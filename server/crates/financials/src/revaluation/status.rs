@@ -36,17 +36,34 @@ impl Exposures {
         }
         status
     }
+
+    fn find_oldest_rate_date(&self, entity: &Entity, month: Month) -> Option<NaiveDate> {
+        let currencies = self.items.keys().filter(|key| key.entity_id == entity.id).map(|key| key.currency);
+        let rates = currencies
+            .filter_map(|currency| self.rate_table.find_rate(currency, entity.base_currency, month.last_day()));
+        rates.map(|found| found.date).min()
+    }
 }
 
-/// The status of `month` for each of `entities`, by entity ID. The number of queries does not depend on their count.
-pub async fn get_revaluation_statuses(
+pub struct RevaluationState {
+    pub status: RevaluationStatus,
+    /// The date of the oldest rate that stands for a closing rate.
+    pub oldest_rate_date: Option<NaiveDate>,
+}
+
+/// The state of `month` for each of `entities`, by entity ID. The number of queries does not depend on their count.
+pub async fn get_revaluation_states(
     tx: &mut ReadTransaction,
     entities: &[Entity],
     month: Month,
     intercompany_balances: &[intercompany::Balance],
-) -> ApiResult<HashMap<Uuid, RevaluationStatus>> {
+) -> ApiResult<HashMap<Uuid, RevaluationState>> {
     let exposures = load_exposures(tx, entities, month, intercompany_balances).await?;
-    Ok(entities.iter().map(|entity| (entity.id, exposures.get_status(entity, month))).collect())
+    let build_state = |entity: &Entity| RevaluationState {
+        status: exposures.get_status(entity, month),
+        oldest_rate_date: exposures.find_oldest_rate_date(entity, month),
+    };
+    Ok(entities.iter().map(|entity| (entity.id, build_state(entity))).collect())
 }
 
 /// The debits less credits that revaluation has on each account at the end of `date`, by account ID. A control account

@@ -2,10 +2,14 @@
 
 use std::collections::HashMap;
 
-use ledgerspan_domain::{calendar::Month, close::CloseCheckStatus};
+use chrono::{DateTime, Days, Utc};
+use ledgerspan_domain::{
+    calendar::{Month, format_date},
+    close::CloseCheckStatus,
+};
 use ledgerspan_financials::{
     intercompany::{BalanceHistory, UnmatchedPair, list_unmatched_pairs},
-    revaluation::{RevaluationStatus, get_revaluation_statuses},
+    revaluation::{RevaluationState, RevaluationStatus, get_revaluation_states},
 };
 use ledgerspan_platform::{
     access::{Access, Entity},
@@ -20,23 +24,27 @@ use super::{
     model::{CloseCheck, CloseCheckKey, CloseCheckRecord, CloseRecordKind, HIDDEN_ENTITY_NAME, format_subject},
 };
 
+/// Rates are not published on weekends and holidays, so one of these last days can be the closing rate.
+const MAX_CLOSING_RATE_AGE: Days = Days::new(7);
+
 #[derive(Default)]
 pub struct GroupFacts {
     unmatched_pairs: HashMap<(Uuid, Month), Vec<CloseCheckRecord>>,
-    revaluations: HashMap<(Uuid, Month), RevaluationStatus>,
+    revaluations: HashMap<(Uuid, Month), RevaluationState>,
+    now: DateTime<Utc>,
 }
 
 impl GroupFacts {
     pub async fn load(tx: &mut ReadTransaction, span: &Span) -> ApiResult<Self> {
-        let (access, mut facts) = (tx.access(), Self::default());
+        let (access, mut facts) = (tx.access(), Self { now: tx.now(), ..Self::default() });
         let history = BalanceHistory::load(tx, span.first_month, span.last_month.last_day()).await?;
         for (&month, entities) in &span.entities_by_month {
             let balances = history.list_balances(month);
             for pair in list_unmatched_pairs(&balances, &span.entity_ids) {
                 facts.unmatched_pairs.entry((pair.entity_id, month)).or_default().push(describe_pair(&access, &pair));
             }
-            let statuses = get_revaluation_statuses(tx, entities, month, &balances).await?;
-            facts.revaluations.extend(statuses.into_iter().map(|(entity_id, status)| ((entity_id, month), status)));
+            let states = get_revaluation_states(tx, entities, month, &balances).await?;
+            facts.revaluations.extend(states.into_iter().map(|(entity_id, state)| ((entity_id, month), state)));
         }
         Ok(facts)
     }
@@ -60,14 +68,20 @@ impl GroupFacts {
 
     pub fn check_revaluation(&self, entity: &Entity, month: Month) -> CloseCheck {
         let key = CloseCheckKey::Revaluation;
-        match self.revaluations.get(&(entity.id, month)) {
-            None | Some(RevaluationStatus::NotApplicable) => {
+        let state = self.revaluations.get(&(entity.id, month));
+        let first_valid_date = month.last_day().min(entity.get_today(self.now)) - MAX_CLOSING_RATE_AGE;
+        let stale_date = state.and_then(|state| state.oldest_rate_date).filter(|date| *date < first_valid_date);
+        match (state.map(|state| state.status), stale_date) {
+            (None | Some(RevaluationStatus::NotApplicable), _) => {
                 CloseCheck::new(key, CloseCheckStatus::NotApplicable, "Nothing is open in another currency.")
             }
-            Some(RevaluationStatus::UpToDate) => {
+            (Some(RevaluationStatus::UpToDate), Some(date)) => CloseCheck::from_count(key, 1, |_| {
+                format!("There is no closing rate. Foreign balances are carried at a rate from {}.", format_date(date))
+            }),
+            (Some(RevaluationStatus::UpToDate), None) => {
                 CloseCheck::new(key, CloseCheckStatus::Passed, "Foreign balances are carried at the closing rate.")
             }
-            Some(RevaluationStatus::Needed) => CloseCheck::from_count(key, 1, |_| {
+            (Some(RevaluationStatus::Needed), _) => CloseCheck::from_count(key, 1, |_| {
                 "Foreign balances aren't carried at the closing rate yet.".to_owned()
             }),
         }

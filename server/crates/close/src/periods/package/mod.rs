@@ -20,6 +20,7 @@ use ledgerspan_platform::{
     transaction::{Caller, ReadTransaction},
 };
 use ledgerspan_rendering::report::{Report, ReportScope, build_export_event, build_file_stem};
+use ledgerspan_trade::invoicing::{DocumentSide, aging::build_aging};
 
 use self::cover::{Cover, EntityStatus};
 use super::{checks::EntityMonth, listing::get_period, readiness::load_checklists};
@@ -37,6 +38,11 @@ pub async fn respond_with_package(caller: &Caller, entity_scope: EntityScope, mo
     };
 
     let mut reports = list_statements(&mut tx, &scope, month).await?;
+    for side in [DocumentSide::Sales, DocumentSide::Purchases] {
+        if tx.access().has_permission(side.get_rules().view) {
+            reports.push(build_aging(&mut tx, &scope, side, month.last_day(), None).await?);
+        }
+    }
     let keys: Vec<EntityMonth> = scope.entities.iter().map(|entity| (entity, month)).collect();
     for (entity, checklist) in scope.entities.iter().zip(load_checklists(&mut tx, &keys).await?) {
         let explanations = list_explanations(&mut tx, &[entity.id], month).await?;

@@ -8,3 +8,4 @@ pub mod routes;
 
 pub use closing_rates::ClosingRates;
 pub use open_items::{OpenItem, OpenItems, load_open_items, load_party_items};
+pub use report::build_aging;
