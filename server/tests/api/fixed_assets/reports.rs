@@ -62,6 +62,18 @@ async fn consolidated_roll_forward_shows_exchange_differences() {
 }
 
 #[tokio::test]
+async fn consolidated_register_rounds_an_account_once() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let books = organization.create_books("Northgate GmbH", "EUR").await;
+    books.save_rate("2026-01-15", "EUR", "USD", "1.10").await;
+    for _ in 0..2 {
+        books.create_asset(json!({"cost": "1000.05"})).await;
+    }
+    let report = books.client.get("/reports/fixed-asset-register?to=2026-02-28").await.expect_status(200);
+    assert_eq!(report["totals"]["cost"], "2200.11");
+}
+
+#[tokio::test]
 async fn register_lists_the_assets_held_at_its_date() {
     let (_app, books) = start_books().await;
     books.create_asset(json!({})).await;

@@ -4,10 +4,11 @@ use chrono::NaiveDate;
 use ledgerspan_domain::{
     calendar::{DateRange, format_date},
     currency::Currency,
+    profitability::round_parts,
     translation::{RateTime, Translator},
 };
 use ledgerspan_financials::statements::{list_prior_rate_notes, load_scope_rates};
-use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_platform::{database::collect_column, error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{
     Column, ColumnType, DrillDown, MAX_ROW_COUNT, Report, ReportScope, Row, RowKind, check_row_count,
 };
@@ -19,6 +20,7 @@ struct HeldAsset {
     label: String,
     account_code: String,
     account_name: String,
+    entity_id: Uuid,
     entity_name: String,
     currency: Currency,
     in_service_date: NaiveDate,
@@ -31,10 +33,15 @@ pub async fn build_register(tx: &mut ReadTransaction, scope: &ReportScope, date:
     check_row_count(assets.len())?;
     let rate_table = load_scope_rates(tx, scope, DateRange { from: date, to: date }).await?;
     let mut translator = Translator::new(&rate_table, scope.currency);
-    for asset in &mut assets {
-        let rate = translator.find_rate(asset.currency, RateTime::Day(date))?;
-        asset.cost = scope.currency.round(asset.cost * rate);
-        asset.accumulated = scope.currency.round(asset.accumulated * rate);
+    // As in the roll-forward, an entity's account is rounded once. Its assets share the result.
+    for group in assets.chunk_by_mut(|a, b| (a.entity_id, &a.account_code) == (b.entity_id, &b.account_code)) {
+        let rate = translator.find_rate(group[0].currency, RateTime::Day(date))?;
+        let translate = |amounts: Vec<Decimal>| round_parts(&amounts, Decimal::ZERO, scope.currency);
+        let costs = translate(collect_column(group, |asset| asset.cost * rate));
+        let accumulated_amounts = translate(collect_column(group, |asset| asset.accumulated * rate));
+        for ((asset, cost), accumulated) in group.iter_mut().zip(costs).zip(accumulated_amounts) {
+            (asset.cost, asset.accumulated) = (cost, accumulated);
+        }
     }
 
     let mut report = scope.create_report("Fixed asset register");
@@ -92,7 +99,8 @@ async fn list_held_assets(
     sqlx::query_as!(
         HeldAsset,
         r#"SELECT asset.id, number || ' ' || asset.name AS "label!", account.code AS account_code,
-                  account.name AS account_name, entity.name AS entity_name, base_currency AS "currency: Currency",
+                  account.name AS account_name, asset.entity_id, entity.name AS entity_name,
+                  base_currency AS "currency: Currency",
                   in_service_date, held.cost AS "cost!", held.accumulated AS "accumulated!"
            FROM (
                SELECT asset_id, sum(cost) AS cost, sum(accumulated) AS accumulated FROM fixed_asset_movements
