@@ -119,3 +119,15 @@ async fn staff_cannot_avoid_a_bill_policy_by_importing() {
 
     assert!(error["details"]["rowErrors"][0]["cause"].as_str().unwrap().contains("approval policy"));
 }
+
+#[tokio::test]
+async fn a_balanced_opening_file_is_brought_in_on_the_cash_flow() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let trial_balance = "date,account,balance\n2025-12-31,1010,5000\n,3010,-5000\n";
+    import(&organization, "opening-balances", trial_balance).await.expect_status(200);
+
+    let report = organization.get_books().get_statement("cash-flow", "from=2025-12-01&to=2025-12-31").await;
+
+    let row = report["rows"].as_array().unwrap().iter().find(|row| row["label"] == "Opening balances brought in");
+    assert_eq!(row.unwrap()["values"]["amount"], "5000.00");
+}

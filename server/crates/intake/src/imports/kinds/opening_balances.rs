@@ -111,6 +111,10 @@ impl Importer for OpeningBalanceImporter {
             let entry = NewEntry::new(EntrySource::Opening, None, first.date, lines).with_memo("Opening balances");
             post_entry(tx, entity.id, &entry).await?;
         }
+        let equity_label = match equity < Decimal::ZERO {
+            true => "Debited to Opening balance equity",
+            false => "Credited to Opening balance equity",
+        };
         Ok(Outcome {
             imported_count,
             skipped_count: balances.len() - imported_count,
@@ -118,7 +122,7 @@ impl Importer for OpeningBalanceImporter {
             totals: vec![
                 ImportTotal::amount("Debits", debits, currency),
                 ImportTotal::amount("Credits", debits - equity, currency),
-                ImportTotal::amount("Credited to Opening balance equity", equity, currency),
+                ImportTotal::amount(equity_label, equity.abs(), currency),
             ],
             sections: vec![plan.left_out, plan.posted],
         })
