@@ -61,9 +61,11 @@ struct Criteria {
 pub async fn search_records(tx: &mut ReadTransaction, scope: EntityScope, text: &str) -> ApiResult<SearchResults> {
     let access = tx.access();
     let criteria = build_criteria(tx, scope, text).await?;
+    let sources: Vec<_> = SOURCES.iter().filter(|source| access.require(source.requirement).is_ok()).collect();
+    let results = tx.read_each(&sources, async |tx, source| query_source(tx, source, &criteria).await).await?;
     let mut items = Vec::new();
-    for source in SOURCES.iter().filter(|source| access.require(source.requirement).is_ok()) {
-        for row in query_source(tx, source, &criteria).await? {
+    for (source, rows) in sources.iter().zip(results) {
+        for row in rows {
             let SearchRow { id, entity_id, title, detail, date, amount, currency } = row;
             let currency = currency.unwrap_or(access.get_entity(entity_id)?.base_currency);
             let amount = amount.map(|amount| currency.round(amount));

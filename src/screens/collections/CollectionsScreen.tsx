@@ -79,7 +79,7 @@ function SummaryTiles({ collections }: { collections: Collections }) {
         <KpiTile
           label="Days sales outstanding"
           value={daysSalesOutstanding ?? NO_VALUE}
-          caption="Over the last 90 days"
+          caption="On invoices of the last 90 days"
         />
       </CardGrid>
     </View>

@@ -1,7 +1,8 @@
 //! ISO 4217 currencies and the rounding rule.
 
-use std::{fmt, str::FromStr};
+use std::{collections::HashMap, fmt, str::FromStr, sync::LazyLock};
 
+use iso_currency::IntoEnumIterator;
 use rust_decimal::{Decimal, RoundingStrategy};
 use serde::{Deserialize, Serialize};
 use sqlx::{
@@ -11,6 +12,13 @@ use sqlx::{
     postgres::{PgArgumentBuffer, PgTypeInfo, PgValueRef},
 };
 use utoipa::ToSchema;
+
+/// By code, without those that have no minor unit, such as precious metals and `XXX`. The library's own lookup compares
+/// with each code in turn, which is slow for a column of a long query result.
+static CURRENCIES: LazyLock<HashMap<&str, Currency>> = LazyLock::new(|| {
+    let currencies = iso_currency::Currency::iter().filter(|currency| currency.exponent().is_some()).map(Currency);
+    currencies.map(|currency| (currency.code(), currency)).collect()
+});
 
 /// Rounds half away from zero, and pads the result to exactly `decimal_count` decimals.
 pub fn round_decimal(value: Decimal, decimal_count: u32) -> Decimal {
@@ -77,12 +85,10 @@ pub fn group_digits(value: Decimal) -> String {
 impl FromStr for Currency {
     type Err = UnknownCurrency;
 
-    /// Refuses codes with no minor unit, such as precious metals and `XXX`.
     fn from_str(code: &str) -> Result<Self, UnknownCurrency> {
-        iso_currency::Currency::from_code(&code.trim().to_ascii_uppercase())
-            .filter(|currency| currency.exponent().is_some())
-            .map(Self)
-            .ok_or(UnknownCurrency)
+        let code = code.trim();
+        let currency = CURRENCIES.get(code).or_else(|| CURRENCIES.get(code.to_ascii_uppercase().as_str()));
+        currency.copied().ok_or(UnknownCurrency)
     }
 }
 

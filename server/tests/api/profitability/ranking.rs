@@ -86,6 +86,22 @@ async fn reconciliation_reports_a_summary_that_differs_from_the_accounts() {
 }
 
 #[tokio::test]
+async fn ranking_agrees_with_profit_and_loss_while_entries_are_posted() {
+    let Fixture { books, app: _app, .. } = Fixture::start().await;
+    let post_sales = async {
+        for _ in 0..20 {
+            post_income(&books, "2026-03-10", "100", json!({})).await;
+        }
+    };
+    let check_rankings = async {
+        for _ in 0..20 {
+            assert_eq!(get_consolidated_view(&books, "", MARCH).await["reconciliation"]["difference"], "0.00");
+        }
+    };
+    tokio::join!(post_sales, check_rankings);
+}
+
+#[tokio::test]
 async fn trend_has_a_column_for_each_month() {
     let fixture = Fixture::start().await;
     post_income(&fixture.books, "2026-04-02", "500", json!({"customerId": fixture.alder_id})).await;

@@ -4,15 +4,15 @@ use std::{collections::HashMap, rc::Rc};
 
 use chrono::NaiveDate;
 use ledgerspan_domain::{
-    calendar::Month,
+    calendar::{DateRange, Month},
     currency::Currency,
     insight::{Posting, Subject},
     translation::{RateTime, Translator},
 };
 use ledgerspan_platform::{
-    access::Permission, database::collect_column, error::ApiResult, transaction::ReadTransaction,
+    access::Permission, bulk_decimal::BulkDecimal, database::collect_column, error::ApiResult,
+    transaction::ReadTransaction,
 };
-use rust_decimal::Decimal;
 use uuid::Uuid;
 
 use super::{
@@ -32,8 +32,8 @@ pub struct LineRow {
     pub date: NaiveDate,
     pub memo: Option<String>,
     currency: Currency,
-    amount: Decimal,
-    base_amount: Decimal,
+    amount: BulkDecimal,
+    base_amount: BulkDecimal,
     /// Set by `apply_entry_facts`.
     party_id: Option<Uuid>,
     customer_id: Option<Uuid>,
@@ -58,8 +58,13 @@ pub async fn load_postings(
     let accounts: Vec<_> = (line_indexes.iter().enumerate())
         .flat_map(|(index, line_index)| figures.lines[*line_index].accounts.iter().map(move |account| (index, account)))
         .collect();
-    let mut rows = list_rows(tx, figures, &collect_column(&accounts, |(_, account)| account.account_id)).await?;
-    let entry_facts = load_entry_facts(tx, figures).await?;
+    let account_ids = collect_column(&accounts, |(_, account)| account.account_id);
+    let ranges = figures.period.list_compared_ranges();
+    let load_rows = async |tx: &mut ReadTransaction| {
+        tx.read_each(&ranges, async |tx, range| list_rows(tx, figures, &account_ids, *range).await).await
+    };
+    let (rows, entry_facts) = tx.join_reads(load_rows, async |tx| Ok(load_entry_facts(tx, figures).await?)).await?;
+    let mut rows: Vec<LineRow> = rows.into_iter().flatten().collect();
     rows.iter_mut().for_each(|row| row.apply_entry_facts(&entry_facts));
     let records = load_subjects(tx, rows.iter().flat_map(LineRow::list_record_ids).collect()).await?;
     let can_read_memos = tx.access().has_permission(Permission::JournalsView);
@@ -76,8 +81,8 @@ pub async fn load_postings(
             transaction_id: row.entry_id.or(row.job_id).unwrap_or_default(),
             is_prior: month != figures.period.month,
             currency: row.currency,
-            currency_amount: account_type.to_normal_balance(row.amount),
-            amount: account_type.to_normal_balance(row.base_amount) * rate,
+            currency_amount: account_type.to_normal_balance(row.amount.0),
+            amount: account_type.to_normal_balance(row.base_amount.0) * rate,
             subjects: row.list_subjects(&records, can_read_memos),
         });
         results[index].entity_indexes.push(account.entity_index);
@@ -116,25 +121,28 @@ impl LineRow {
 }
 
 /// Leaves out the lines between two entities of the scope, which the statements eliminate.
-async fn list_rows(tx: &mut ReadTransaction, figures: &Figures<'_>, account_ids: &[Uuid]) -> ApiResult<Vec<LineRow>> {
-    let ranges = figures.period.list_compared_ranges();
+async fn list_rows(
+    tx: &mut ReadTransaction,
+    figures: &Figures<'_>,
+    account_ids: &[Uuid],
+    range: DateRange,
+) -> ApiResult<Vec<LineRow>> {
     let query = sqlx::query_as!(
         LineRow,
         r#"SELECT selected.number::integer - 1 AS "account_index!", entry_id AS "entry_id?", entry_number, line.date,
                   coalesce(line.memo, (SELECT memo FROM journal_entries WHERE id = entry_id)) AS memo,
-                  line.currency AS "currency: Currency", amount, base_amount, NULL::uuid AS party_id, customer_id,
-                  job_id, product_id
+                  line.currency AS "currency: Currency", amount AS "amount: BulkDecimal",
+                  base_amount AS "base_amount: BulkDecimal", NULL::uuid AS party_id, customer_id, job_id, product_id
            FROM unnest($1::uuid[]) WITH ORDINALITY selected (account_id, number)
-           CROSS JOIN unnest($2::date[], $3::date[]) AS part (start_date, end_date)
            CROSS JOIN LATERAL (
                SELECT * FROM journal_lines
-               WHERE account_id = selected.account_id AND date BETWEEN start_date AND end_date
+               WHERE account_id = selected.account_id AND date BETWEEN $2 AND $3
                    AND (counterparty_entity_id IS NULL OR counterparty_entity_id <> ALL($4))
                OFFSET 0
            ) line"#,
         account_ids,
-        &collect_column(&ranges, |range| range.from),
-        &collect_column(&ranges, |range| range.to),
+        range.from,
+        range.to,
         &figures.scope.list_entity_ids(),
     );
     Ok(query.fetch_all(tx.db()).await?)

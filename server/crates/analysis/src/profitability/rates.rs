@@ -9,7 +9,7 @@ use ledgerspan_domain::{
     translation::{RateTime, Translator},
 };
 use ledgerspan_financials::statements::{
-    ConsolidationAmount, IncomeSummary, Timeline, list_consolidation_amounts, list_translation_notes,
+    ConsolidationAmount, Timeline, list_consolidation_amounts, list_translation_notes,
 };
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Note, ReportScope};
@@ -54,16 +54,26 @@ pub async fn load_periods(
     conditions: &[Condition],
     ranges: &[DateRange],
 ) -> ApiResult<(Vec<Period>, Vec<Note>)> {
-    load_periods_with_summary(tx, scope, conditions, ranges, None).await
+    if !scope.is_consolidated {
+        return load_line_periods(tx, scope, conditions, ranges).await;
+    }
+    let load_amounts = async |tx: &mut ReadTransaction| {
+        tx.read_each(ranges, async |tx, range| list_consolidation_amounts(tx, scope, *range).await).await
+    };
+    let (amounts, (mut periods, notes)) =
+        tx.join_reads(load_amounts, async |tx| load_line_periods(tx, scope, conditions, ranges).await).await?;
+    for (period, consolidation_amounts) in periods.iter_mut().zip(amounts) {
+        period.consolidation_amounts = consolidation_amounts;
+    }
+    Ok((periods, notes))
 }
 
-/// Like `load_periods`, for a caller that may already have the `summary` of the first range.
-pub async fn load_periods_with_summary(
+/// Like `load_periods`, without the consolidation amounts.
+async fn load_line_periods(
     tx: &mut ReadTransaction,
     scope: &ReportScope,
     conditions: &[Condition],
     ranges: &[DateRange],
-    mut summary: Option<IncomeSummary>,
 ) -> ApiResult<(Vec<Period>, Vec<Note>)> {
     let foreign_entities: Vec<_> =
         scope.entities.iter().filter(|entity| entity.base_currency != scope.currency).collect();
@@ -89,11 +99,7 @@ pub async fn load_periods_with_summary(
                 rates.push(build_monthly_rate(&sum, month, average_rate, scope.currency));
             }
         }
-        let consolidation_amounts = match summary.take() {
-            Some(summary) => summary.consolidation_amounts,
-            None => list_consolidation_amounts(tx, scope, *range).await?,
-        };
-        periods.push(Period { lines, rates, currency: scope.currency, consolidation_amounts });
+        periods.push(Period { lines, rates, currency: scope.currency, consolidation_amounts: Vec::new() });
     }
     Ok((periods, list_translation_notes(scope, &translator)))
 }
@@ -128,15 +134,21 @@ impl Period {
 
     /// Ordered by entity and month.
     pub async fn load_sums(&self, tx: &mut ReadTransaction, grouping: Grouping) -> ApiResult<Vec<Sum>> {
-        let mut sums = sum_lines(tx.db(), &self.lines, grouping, &self.rates).await?;
-        if !self.rates.is_empty() {
-            sums.chunk_by_mut(is_same_group).for_each(|group| self.round_group(group));
-        }
-        if !self.consolidation_amounts.is_empty() {
-            sums.extend(list_consolidation_sums(&self.consolidation_amounts, &self.lines.conditions, grouping));
-            sums = merge_sums(sums);
-        }
-        Ok(sums)
+        let has_rates = |entity_id: &Uuid| self.rates.iter().any(|rate| rate.entity_id == *entity_id);
+        let (foreign_ids, domestic_ids): (Vec<_>, Vec<_>) = self.lines.entity_ids.iter().copied().partition(has_rates);
+        let mut parts = vec![(domestic_ids, &[][..]), (foreign_ids, &self.rates[..])];
+        parts.retain(|(entity_ids, _)| !entity_ids.is_empty());
+        let part_sums = tx.read_each(&parts, async |tx, (entity_ids, rates)| {
+            let lines = LineSet { entity_ids: entity_ids.clone(), ..self.lines.clone() };
+            let mut sums = sum_lines(tx.db(), &lines, grouping, rates).await?;
+            if !rates.is_empty() {
+                sums.chunk_by_mut(is_same_group).for_each(|group| self.round_group(group));
+            }
+            Ok(sums)
+        });
+        let mut sums: Vec<Sum> = part_sums.await?.into_iter().flatten().collect();
+        sums.extend(list_consolidation_sums(&self.consolidation_amounts, &self.lines.conditions, grouping));
+        Ok(merge_sums(sums))
     }
 
     fn round_group(&self, group: &mut [Sum]) {

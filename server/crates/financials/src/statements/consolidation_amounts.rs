@@ -49,23 +49,12 @@ pub async fn list_consolidation_amounts(
     collect_amounts(tx, &books, range).await
 }
 
-pub struct IncomeSummary {
-    /// As in Profit & Loss, from the summary by account.
-    pub net_income: Decimal,
-    /// The result of `list_consolidation_amounts`, which needs most of the same queries.
-    pub consolidation_amounts: Vec<ConsolidationAmount>,
-}
-
-pub async fn load_income_summary(
-    tx: &mut ReadTransaction,
-    scope: &ReportScope,
-    range: DateRange,
-) -> ApiResult<IncomeSummary> {
+/// As in Profit & Loss, from the summary by account.
+pub async fn load_net_income(tx: &mut ReadTransaction, scope: &ReportScope, range: DateRange) -> ApiResult<Decimal> {
     let lines = load_lines(tx, scope).await?;
-    let selection = Selection::for_net_income(&lines, split_into_months(scope, range));
+    let selection = Selection::for_net_income(&lines, vec![range]);
     let books = load_books(tx, scope, lines, &[selection]).await?;
-    let net_income = books.sum_net_income(&books.sum_income(&mut books.create_translator(), range)?);
-    Ok(IncomeSummary { net_income, consolidation_amounts: collect_amounts(tx, &books, range).await? })
+    Ok(books.sum_net_income(&books.sum_income(&mut books.create_translator(), range)?))
 }
 
 fn split_into_months(scope: &ReportScope, range: DateRange) -> Vec<DateRange> {

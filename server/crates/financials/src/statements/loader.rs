@@ -122,11 +122,19 @@ pub async fn load_books<'a>(
     };
     // Remeasuring the intercompany balances, which is part of income, needs all of their history.
     let history = books.create_timeline(&[&ranges[..], &[DateRange { from: START_OF_BOOKS, ..span }]].concat());
-    books.intercompany_sums = load_intercompany_sums(tx, scope, &books.lines, &history, span.from).await?;
-    books.adjustments = load_adjustments(tx, scope, &books.lines).await?;
-    for selection in selections {
-        load_movements(tx, &mut books, selection).await?;
-    }
+    let load_sums = async |tx: &mut ReadTransaction| {
+        tx.read_each(selections, async |tx, selection| sum_selection(tx, &books, selection).await).await
+    };
+    let load_group_amounts = async |tx: &mut ReadTransaction| {
+        let intercompany_sums = load_intercompany_sums(tx, scope, &books.lines, &history, span.from).await?;
+        Ok((intercompany_sums, load_adjustments(tx, scope, &books.lines).await?))
+    };
+    let (sums, group_amounts) = match scope.is_consolidated {
+        true => tx.join_reads(load_sums, load_group_amounts).await?,
+        false => (load_sums(tx).await?, Default::default()),
+    };
+    (books.intercompany_sums, books.adjustments) = group_amounts;
+    add_movements(&mut books, sums.into_iter().flatten());
     let is_selected =
         |movement: &Movement<usize>| selections.iter().any(|item| item.covers(movement.key, movement.date));
     books.adjustments.retain(is_selected);
@@ -181,7 +189,8 @@ async fn load_rates(
     fx::load_rate_table(tx, &Vec::from_iter(currencies), range).await
 }
 
-async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selection: &Selection) -> ApiResult<()> {
+/// A sum's group index is its entity index times the line count, plus its line index.
+async fn sum_selection(tx: &mut ReadTransaction, books: &Books<'_>, selection: &Selection) -> ApiResult<Vec<GroupSum>> {
     let (scope, lines, entity_ids) = (books.scope, &books.lines, books.scope.list_entity_ids());
     let timeline = &books.create_timeline(&selection.ranges);
     let is_foreign = |entity_index: usize| scope.entities[entity_index].base_currency != scope.currency;
@@ -237,7 +246,11 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
             ));
         }
     }
+    Ok(sums)
+}
 
+fn add_movements(books: &mut Books<'_>, sums: impl Iterator<Item = GroupSum>) {
+    let lines = &books.lines;
     for GroupSum { group_index, date, amount } in sums {
         let (entity_index, key) = (group_index as usize / lines.len(), group_index as usize % lines.len());
         books.movements[entity_index].push(Movement {
@@ -248,5 +261,4 @@ async fn load_movements(tx: &mut ReadTransaction, books: &mut Books<'_>, selecti
             is_intercompany: false,
         });
     }
-    Ok(())
 }

@@ -32,7 +32,7 @@ pub use cash_flow::get_cash_flow;
 pub use chart::{CalculatedLine, Line, Section, index_accounts};
 pub use columns::PeriodSelection;
 pub use consolidation_amounts::{
-    ConsolidationAmount, IncomeSummary, has_intercompany_lines, list_consolidation_amounts, load_income_summary,
+    ConsolidationAmount, has_intercompany_lines, list_consolidation_amounts, load_net_income,
 };
 pub use loader::{Selection, load_books, load_lines};
 pub use notes::{list_prior_rate_notes, list_translation_notes};

@@ -25,6 +25,7 @@ pub enum FlowKind {
 pub struct Flow {
     pub kind: FlowKind,
     pub record_id: Uuid,
+    entity_id: Uuid,
     party_name: Arc<str>,
     number: String,
     /// The due date, or the date that a customer promised. It may have passed.
@@ -38,16 +39,23 @@ impl Flow {
         if self.kind == FlowKind::Receipt { self.amount } else { -self.amount }
     }
 
-    pub fn build_row(&self, amount: Decimal) -> Row {
+    /// Entities number their records independently, so a row of several entities names its own.
+    pub fn build_row(&self, scope: &ReportScope, amount: Decimal) -> Row {
         let drill_down = match self.kind {
             FlowKind::Reimbursement => DrillDown::SpendRequest { request_id: self.record_id },
             kind => DrillDown::Document { document_id: self.record_id, is_bill: kind == FlowKind::Bill },
         };
         let prefix = if self.kind == FlowKind::Reimbursement { "Reimbursement " } else { "" };
-        Row::new(RowKind::Detail, self.record_id.to_string(), format!("{} · {prefix}{}", self.party_name, self.number))
-            .with_value("date", self.date)
-            .with_value("amount", amount)
-            .with_drill_down(drill_down)
+        let entity = scope.entities.iter().find(|entity| entity.id == self.entity_id && scope.entities.len() > 1);
+        let suffix = entity.map(|entity| format!(" ({})", entity.name)).unwrap_or_default();
+        Row::new(
+            RowKind::Detail,
+            self.record_id.to_string(),
+            format!("{} · {prefix}{}{suffix}", self.party_name, self.number),
+        )
+        .with_value("date", self.date)
+        .with_value("amount", amount)
+        .with_drill_down(drill_down)
     }
 }
 
@@ -96,8 +104,8 @@ pub async fn load_receipts(
 }
 
 fn build_flow(kind: FlowKind, date: NaiveDate, item: OpenItem) -> Flow {
-    let OpenItem { document_id: record_id, party_name, number, report_amount: amount, .. } = item;
-    Flow { kind, record_id, party_name, number, date, amount }
+    let OpenItem { document_id: record_id, entity_id, party_name, number, report_amount: amount, .. } = item;
+    Flow { kind, record_id, entity_id, party_name, number, date, amount }
 }
 
 /// Invoices or bills, less each party's unused credits, which are set against its earliest documents.
@@ -148,6 +156,7 @@ async fn load_reimbursements(
         flows.extend(entity_rows.iter().map(|row| Flow {
             kind: FlowKind::Reimbursement,
             record_id: row.id,
+            entity_id: row.entity_id,
             party_name: row.payee_name.as_str().into(),
             number: row.number.clone(),
             date: scope.today,

@@ -43,7 +43,7 @@ pub async fn build_obligations(tx: &mut ReadTransaction, scope: &ReportScope) ->
         report.add_total(key, label, sum);
         if !section_flows.is_empty() {
             report.rows.push(Row::new(RowKind::Section, key, label));
-            report.rows.extend(section_flows.iter().map(|flow| flow.build_row(flow.amount).with_level(1)));
+            report.rows.extend(section_flows.iter().map(|flow| flow.build_row(scope, flow.amount).with_level(1)));
             let subtotal =
                 Row::new(RowKind::Subtotal, format!("{key}-total"), format!("Total {}", label.to_lowercase()));
             report.rows.push(subtotal.with_value("amount", sum));

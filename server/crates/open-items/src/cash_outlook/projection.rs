@@ -7,7 +7,9 @@ use ledgerspan_platform::{
     error::{ApiError, ApiResult},
     transaction::ReadTransaction,
 };
-use ledgerspan_rendering::report::{Column, ColumnType, NoteKind, Report, ReportScope, Row, RowKind, check_row_count};
+use ledgerspan_rendering::report::{
+    Column, ColumnType, Note, NoteKind, Report, ReportScope, Row, RowKind, check_row_count,
+};
 use ledgerspan_trade::invoicing::aging::ClosingRates;
 use rust_decimal::Decimal;
 
@@ -31,8 +33,10 @@ pub async fn build_projection(tx: &mut ReadTransaction, scope: &ReportScope) -> 
     report.columns.push(Column::new("net", "Net change", ColumnType::Amount));
     report.columns.push(Column::new("cash", "Closing cash", ColumnType::Amount));
 
-    let opening_cash = load_cash(tx, scope, &mut report).await?;
-    let (flows, unscheduled) = load_expected_flows(tx, scope, &mut report).await?;
+    let ((flows, unscheduled), (opening_cash, cash_notes)) = tx
+        .join_reads(async |tx| load_expected_flows(tx, scope, &mut report).await, async |tx| load_cash(tx, scope).await)
+        .await?;
+    cash_notes.into_iter().for_each(|note| add_note(&mut report, note));
     let (mut cash, mut lowest_cash) = (opening_cash, opening_cash);
     report.rows.push(Row::new(RowKind::Subtotal, "opening", "Cash today").with_value("cash", cash));
     for week in 1..=WEEK_COUNT {
@@ -83,7 +87,7 @@ pub async fn build_week(tx: &mut ReadTransaction, scope: &ReportScope, week: u64
     for (kind, key, label) in FLOW_COLUMNS {
         report.add_total(key, label, flows.iter().filter(|flow| flow.kind == kind).map(Flow::get_cash_change).sum());
     }
-    report.rows = flows.iter().map(|flow| flow.build_row(flow.get_cash_change())).collect();
+    report.rows = flows.iter().map(|flow| flow.build_row(scope, flow.get_cash_change())).collect();
     Ok(report)
 }
 
@@ -109,15 +113,13 @@ async fn load_expected_flows(
     Ok((flows, late_receipts.iter().map(|flow| flow.amount).sum()))
 }
 
-/// The Balance Sheet's cash today.
-async fn load_cash(tx: &mut ReadTransaction, scope: &ReportScope, report: &mut Report) -> ApiResult<Decimal> {
+/// The Balance Sheet's cash today, and a note for each earlier rate that it uses.
+async fn load_cash(tx: &mut ReadTransaction, scope: &ReportScope) -> ApiResult<(Decimal, Vec<Note>)> {
     let lines = load_lines(tx, scope).await?;
     let selection = Selection::for_net_assets(&lines, scope.today, |line| line.section == Section::Cash);
     let books = load_books(tx, scope, lines, &[selection]).await?;
     let mut translator = books.create_translator();
     let cash = books.sum_section(&books.sum_net_assets(&mut translator, scope.today)?, Section::Cash);
-    for note in list_translation_notes(scope, &translator).into_iter().filter(|note| note.kind == NoteKind::PriorRate) {
-        add_note(report, note);
-    }
-    Ok(cash)
+    let notes = list_translation_notes(scope, &translator).into_iter().filter(|note| note.kind == NoteKind::PriorRate);
+    Ok((cash, notes.collect()))
 }

@@ -39,23 +39,29 @@ pub async fn get_readiness(tx: &mut ReadTransaction, scope: &ReportScope, year: 
     let (payers, others): (Vec<_>, Vec<_>) =
         scope.entities.iter().partition(|entity| entity.base_currency == Currency::USD);
     let rows = sqlx::query!(
-        r#"SELECT party.id, party.entity_id, party.name, tax_id_mask IS NULL AS "is_tax_id_missing!",
-                  address IS NULL AS "is_address_missing!",
-                  coalesce(sum(paid.amount) FILTER (WHERE NOT is_excluded), 0) AS "amount!",
-                  coalesce(sum(paid.amount) FILTER (WHERE is_excluded), 0) AS "excluded_amount!"
-           FROM parties party LEFT JOIN (
-               SELECT party_id, date, CASE kind WHEN 'payment' THEN base_amount ELSE -base_amount END AS amount,
-                      method IN ('card', 'payment_network') AS is_excluded
-               FROM payments
-               WHERE entity_id = ANY($1) AND side = 'purchases' AND status = 'posted' AND kind IN ('payment', 'refund')
-               UNION ALL
-               SELECT vendor_id, date, base_amount, account.subtype <> 'cash'
-               FROM spend_requests request JOIN accounts account ON account.id = payment_account_id
-               WHERE request.entity_id = ANY($1) AND request.type = 'expense' AND status = 'approved'
-           ) paid ON party_id = party.id AND date BETWEEN make_date($2, 1, 1) AND make_date($2, 12, 31)
-           WHERE party.entity_id = ANY($1) AND is_1099 AND party.kind IN ('vendor', 'contractor')
-           GROUP BY party.id HAVING party.active OR count(party_id) > 0
-           ORDER BY lower(party.name), party.id"#,
+        r#"WITH payee AS (
+               SELECT * FROM parties WHERE entity_id = ANY($1) AND is_1099 AND kind IN ('vendor', 'contractor')
+           ), paid AS MATERIALIZED (
+               SELECT party_id, sum(amount) FILTER (WHERE NOT is_excluded) AS amount,
+                      sum(amount) FILTER (WHERE is_excluded) AS excluded_amount
+               FROM (
+                   SELECT party_id, date, CASE kind WHEN 'payment' THEN base_amount ELSE -base_amount END AS amount,
+                          method IN ('card', 'payment_network') AS is_excluded
+                   FROM payments
+                   WHERE party_id = ANY(array(SELECT id FROM payee)) AND side = 'purchases' AND status = 'posted'
+                       AND kind IN ('payment', 'refund')
+                   UNION ALL
+                   SELECT vendor_id, date, base_amount, (SELECT subtype <> 'cash' FROM accounts WHERE id = payment_account_id)
+                   FROM spend_requests
+                   WHERE vendor_id = ANY(array(SELECT id FROM payee)) AND type = 'expense' AND status = 'approved'
+               ) payment
+               WHERE date BETWEEN make_date($2, 1, 1) AND make_date($2, 12, 31) GROUP BY party_id
+           )
+           SELECT id AS "id!", entity_id AS "entity_id!", name AS "name!", tax_id_mask IS NULL AS "is_tax_id_missing!",
+                  address IS NULL AS "is_address_missing!", coalesce(amount, 0) AS "amount!",
+                  coalesce(excluded_amount, 0) AS "excluded_amount!"
+           FROM payee LEFT JOIN paid ON party_id = id WHERE active OR party_id IS NOT NULL
+           ORDER BY lower(name), id"#,
         &payers.iter().map(|entity| entity.id).collect::<Vec<_>>(),
         year,
     )

@@ -13,7 +13,10 @@ use serde_json::json;
 use sqlx::{PgConnection, Postgres, Transaction};
 use uuid::Uuid;
 
-use super::{Lock, ReadTransaction, Reply, WriteTransaction, idempotency::IdempotencyKey, lock::lock_organization};
+use super::{
+    Lock, ReadTransaction, Reply, WriteTransaction, concurrency::Snapshot, idempotency::IdempotencyKey,
+    lock::lock_organization,
+};
 use crate::{
     access::{self, Access, Requirement, SessionAccess},
     audit::{self, Actor, AuditAction, NewEvent, RecordType},
@@ -21,7 +24,7 @@ use crate::{
     error::{ApiError, ApiResult},
 };
 
-const BEGIN_READ: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
+pub(super) const BEGIN_READ: &str = "BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY";
 const BEGIN_WRITE: &str = "BEGIN; SET LOCAL lock_timeout = '5s'";
 
 /// Conflicts that only ask the client to retry, and say nothing about what the member attempted.
@@ -162,7 +165,7 @@ impl Caller {
 
     async fn begin_read(&self, requirement: Requirement) -> ApiResult<ReadTransaction> {
         let (db, access) = self.begin_authorized(BEGIN_READ, requirement).await?;
-        Ok(build_read_transaction(&self.user, db, access))
+        Ok(build_read_transaction(&self.user, db, access, Snapshot::Exportable))
     }
 
     async fn begin_write(
@@ -283,8 +286,15 @@ fn build_read_transaction(
     user: &AuthenticatedUser,
     db: Transaction<'static, Postgres>,
     access: Access,
+    snapshot: Snapshot,
 ) -> ReadTransaction {
-    ReadTransaction { db, access: Arc::new(access), state: Arc::clone(&user.state), now: user.state.clock.now() }
+    ReadTransaction {
+        db,
+        access: Arc::new(access),
+        state: Arc::clone(&user.state),
+        now: user.state.clock.now(),
+        snapshot,
+    }
 }
 
 fn build_write_transaction(
@@ -293,7 +303,7 @@ fn build_write_transaction(
     access: Access,
     locked_entity_ids: Vec<Uuid>,
 ) -> WriteTransaction {
-    let read = build_read_transaction(user, db, access);
+    let read = build_read_transaction(user, db, access, Snapshot::Private);
     let actor = Actor { at: read.now, ..build_actor(user, read.organization_id()) };
     WriteTransaction { read, actor, locked_entity_ids, events: Vec::new() }
 }

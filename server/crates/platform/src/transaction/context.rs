@@ -7,6 +7,7 @@ use chrono::{DateTime, Utc};
 use sqlx::{PgConnection, Postgres, Transaction};
 use uuid::Uuid;
 
+use super::concurrency::Snapshot;
 use crate::{
     access::{Access, Entity},
     audit::{self, Actor, NewEvent},
@@ -21,6 +22,7 @@ pub struct ReadTransaction {
     pub(super) access: Arc<Access>,
     pub(super) state: Arc<AppState>,
     pub(super) now: DateTime<Utc>,
+    pub(super) snapshot: Snapshot,
 }
 
 impl ReadTransaction {

@@ -2,6 +2,7 @@
 //! it needs, and services take nothing else, so a handler that skips authorization does not compile.
 
 mod caller;
+mod concurrency;
 mod context;
 mod idempotency;
 mod lock;

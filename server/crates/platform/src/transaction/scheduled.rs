@@ -2,7 +2,7 @@ use std::sync::Arc;
 
 use uuid::Uuid;
 
-use super::{Lock, ReadTransaction, WriteTransaction};
+use super::{Lock, ReadTransaction, WriteTransaction, concurrency::Snapshot};
 use crate::{access::Access, audit::Actor, error::ApiResult, http::ClientKind, state::AppState};
 
 /// The write path for a scheduled task. It runs with the owner's access and its events name no user.
@@ -24,7 +24,13 @@ pub async fn write_as_system(
     let locked_entity_ids = lock.acquire(&mut db, &access).await?;
 
     let mut tx = WriteTransaction {
-        read: ReadTransaction { db, access: Arc::new(access), state: Arc::clone(state), now },
+        read: ReadTransaction {
+            db,
+            access: Arc::new(access),
+            state: Arc::clone(state),
+            now,
+            snapshot: Snapshot::Private,
+        },
         actor: Actor { organization_id, user_id: None, client: ClientKind::System, client_address: None, at: now },
         locked_entity_ids,
         events: Vec::new(),

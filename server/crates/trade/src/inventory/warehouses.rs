@@ -52,9 +52,7 @@ pub async fn resolve_warehouse_id(tx: &mut ReadTransaction, entity_id: Uuid, id:
     let query =
         sqlx::query_scalar!("SELECT id FROM warehouses WHERE entity_id = $1 AND active ORDER BY id LIMIT 1", entity_id);
     let id = query.fetch_optional(tx.db()).await?;
-    id.ok_or_else(|| {
-        ApiError::invalid_field("warehouseId", "Stocked products need a warehouse. Add one under Inventory.")
-    })
+    id.ok_or_else(|| ApiError::invalid_field("warehouseId", "Stocked products need a warehouse. Choose or create one."))
 }
 
 async fn describe_warehouses(tx: &mut ReadTransaction, records: Vec<NamedRecord>) -> ApiResult<Vec<Warehouse>> {

@@ -5,7 +5,7 @@ use ledgerspan_domain::{
     profitability::{Figures, allocation::Driver},
     report_period::{Comparison, format_short_range},
 };
-use ledgerspan_financials::statements::load_income_summary;
+use ledgerspan_financials::statements::load_net_income;
 use ledgerspan_platform::{error::ApiResult, http::Memo, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Column, ColumnType, Row, RowKind};
 use rust_decimal::Decimal;
@@ -15,7 +15,6 @@ use utoipa::IntoParams;
 use super::{TOTAL_KEY, add_main_totals, create_value_row, list_ranges};
 use crate::profitability::{
     breakdown::{Breakdown, rank_rows},
-    rates::load_periods_with_summary,
     response::ProfitabilityReport,
     selection::Selection,
     values::{UNASSIGNED_INDEX, Values},
@@ -58,20 +57,18 @@ pub async fn get_ranking(
     listing: &ListingQuery,
 ) -> ApiResult<ProfitabilityReport> {
     let ranges = list_ranges(selection.range, comparison);
-    let summary = match selection.filters.is_empty() {
-        true => Some(load_income_summary(tx, &selection.scope, selection.range).await?),
-        false => None,
+    let load_breakdown = async |tx: &mut ReadTransaction| Breakdown::load(tx, selection, &ranges, false).await;
+    let load_check = async |tx: &mut ReadTransaction| match selection.filters.is_empty() {
+        true => Ok(Some(load_net_income(tx, &selection.scope, selection.range).await?)),
+        false => Ok(None),
     };
-    let net_income = summary.as_ref().map(|summary| summary.net_income);
-    let conditions = selection.list_conditions();
-    let (periods, notes) = load_periods_with_summary(tx, &selection.scope, &conditions, &ranges, summary).await?;
-    let breakdown = Breakdown::load_periods(tx, selection, periods, false).await?;
+    let (mut breakdown, net_income) = tx.join_reads(load_breakdown, load_check).await?;
     let rows = breakdown.sum_rows(0);
     let prior_rows = comparison.map(|_| breakdown.sum_rows(1));
     let total: Figures = rows.iter().copied().sum();
 
     let title = format!("Profitability by {}", selection.dimension.get_noun());
-    let mut view = ProfitabilityReport::new(selection, title, notes);
+    let mut view = ProfitabilityReport::new(selection, title, std::mem::take(&mut breakdown.notes));
     let report = &mut view.report;
     report.columns = list_columns(ranges.get(1).map(|range| format_short_range(*range)));
     report.subtitle += &listing.format_subtitle_suffix();

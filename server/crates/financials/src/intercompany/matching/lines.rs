@@ -170,7 +170,8 @@ async fn list_open_lines(tx: &mut ReadTransaction, entity_ids: &[Uuid]) -> sqlx:
            FROM entities entity
            JOIN accounts account
                ON account.entity_id = entity.id AND is_intercompany AND account.type IN ('asset', 'liability')
-           JOIN journal_lines line ON line.account_id = account.id
+           -- OFFSET keeps the account in the index condition; a plain join reads all of the lines.
+           CROSS JOIN LATERAL (SELECT * FROM journal_lines WHERE account_id = account.id OFFSET 0) line
            JOIN journal_entries entry ON entry.id = line.entry_id
            WHERE entity.organization_id = $1 AND (entity.id = ANY($2) OR counterparty_entity_id = ANY($2))
                AND amount <> 0

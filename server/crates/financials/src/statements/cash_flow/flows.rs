@@ -13,6 +13,7 @@ use ledgerspan_domain::{
     translation::Movement,
 };
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
+use ledgerspan_rendering::report::ReportScope;
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
@@ -72,11 +73,16 @@ pub async fn load_flows(tx: &mut ReadTransaction, books: &Books<'_>, ranges: &[D
         adjustments: PartFlows::default(),
         role_lines: accounts.iter().filter_map(|account| Some((account.facts.role?, account.facts.key))).collect(),
     };
-    for GroupSum { group_index, date, amount } in sum_accounts(tx, books, &accounts, ranges).await? {
+    let (sums, ()) = tx
+        .join_reads(
+            async |tx| Ok(sum_accounts(tx, books, &accounts, ranges).await?),
+            async |tx| Ok(move_special_entries(tx, books.scope, &mut flows, &accounts, get_span(ranges)).await?),
+        )
+        .await?;
+    for GroupSum { group_index, date, amount } in sums {
         let account = &accounts[group_index as usize];
         flows.entities[account.entity_index].add_sum(account.facts, date, amount);
     }
-    move_special_entries(tx, &mut flows, &accounts, get_span(ranges)).await?;
 
     // Reversed, so that the first of an entity's accounts stands for a line that merges several.
     let accounts_by_line: HashMap<_, _> =
@@ -147,6 +153,7 @@ async fn sum_accounts(
 
 async fn move_special_entries(
     tx: &mut ReadTransaction,
+    scope: &ReportScope,
     flows: &mut Flows,
     accounts: &[ScopeAccount],
     span: DateRange,
@@ -154,21 +161,28 @@ async fn move_special_entries(
     let marker_ids: Vec<Uuid> =
         accounts.iter().filter(|account| EntryKind::is_marked_by(&account.facts)).map(|account| account.id).collect();
     let lines = sqlx::query!(
-        "SELECT entry_id, account_id, date, base_amount FROM journal_lines
-         WHERE entry_id = ANY(array(
-             SELECT DISTINCT entry_id FROM journal_lines WHERE account_id = ANY($1) AND date BETWEEN $2 AND $3
-         ))
-         ORDER BY entry_id",
+        r#"WITH opening AS (
+               SELECT id FROM journal_entries WHERE entity_id = ANY($4) AND source = 'opening' AND date BETWEEN $2 AND $3
+           )
+           SELECT entry_id, account_id, date, base_amount, entry_id IN (SELECT id FROM opening) AS "is_opening!"
+           FROM journal_lines
+           WHERE entry_id = ANY(array(
+               SELECT entry_id FROM journal_lines WHERE account_id = ANY($1) AND date BETWEEN $2 AND $3
+               UNION SELECT id FROM opening
+           ))
+           ORDER BY entry_id"#,
         &marker_ids,
         span.from,
         span.to,
+        &scope.list_entity_ids(),
     )
     .fetch_all(tx.db())
     .await?;
     let accounts: HashMap<Uuid, &ScopeAccount> = accounts.iter().map(|account| (account.id, account)).collect();
     for entry_lines in lines.chunk_by(|first, second| first.entry_id == second.entry_id) {
         let facts: Vec<_> = entry_lines.iter().map(|line| accounts[&line.account_id].facts).collect();
-        let kind = EntryKind::classify(&facts);
+        // Imported opening balances that balance by themselves have no line on Opening balance equity.
+        let kind = if entry_lines[0].is_opening { EntryKind::Opening } else { EntryKind::classify(&facts) };
         if kind == EntryKind::Ordinary {
             continue;
         }

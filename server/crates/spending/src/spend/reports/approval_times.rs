@@ -16,17 +16,15 @@ const TOTAL_NOTE: &str = "Whole requests are timed from their last submission to
 /// The approver with the longest median is first.
 pub async fn get_approval_times(tx: &mut ReadTransaction, selection: &Selection) -> ApiResult<Report> {
     let (entity_ids, range) = (selection.scope.list_entity_ids(), selection.range);
-    let approvers = sqlx::query!(
+    let approver_query = sqlx::query!(
         r#"SELECT user_id AS "user_id!", count(*) AS "count!", extract(epoch FROM max(wait_time)) AS slowest_seconds,
                   extract(epoch FROM percentile_cont(0.5) WITHIN GROUP (ORDER BY wait_time)) AS median_seconds
            FROM list_approval_waits($1, $2, $3) GROUP BY user_id ORDER BY median_seconds DESC, user_id"#,
         &entity_ids,
         range.from,
         range.to,
-    )
-    .fetch_all(tx.db())
-    .await?;
-    let total = sqlx::query!(
+    );
+    let total_query = sqlx::query!(
         r#"SELECT count(*) AS "count!", extract(epoch FROM max(decided_at - submitted_at)) AS slowest_seconds,
                   extract(epoch FROM percentile_cont(0.5) WITHIN GROUP (ORDER BY decided_at - submitted_at)) AS median_seconds
            FROM spend_requests
@@ -34,9 +32,13 @@ pub async fn get_approval_times(tx: &mut ReadTransaction, selection: &Selection)
         &entity_ids,
         range.from,
         range.to,
-    )
-    .fetch_one(tx.db())
-    .await?;
+    );
+    let (approvers, total) = tx
+        .join_reads(
+            async |tx| Ok(approver_query.fetch_all(tx.db()).await?),
+            async |tx| Ok(total_query.fetch_one(tx.db()).await?),
+        )
+        .await?;
 
     let people = People::load(tx).await?;
     let mut report = selection.create_report("Time to approve", "Approver", &[WAIT_NOTE, TOTAL_NOTE]);

@@ -40,7 +40,8 @@ struct Exception {
 }
 
 pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> ApiResult<Report> {
-    let exceptions = list_exceptions(tx, selection).await?;
+    let sections =
+        tx.read_each(&SECTIONS, async |tx, (kind, _)| Ok(list_exceptions(tx, selection, kind).await?)).await?;
     let people = People::load(tx).await?;
     let note = "A request can be in several sections, so the sections have no common total.";
     let mut report = selection.create_report("Spend exceptions", "Request", &[note]);
@@ -51,8 +52,7 @@ pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> 
         Column::new("member", "Member", ColumnType::Text),
         Column::new("detail", "What happened", ColumnType::Text),
     ];
-    for (kind, heading) in SECTIONS {
-        let section: Vec<&Exception> = exceptions.iter().filter(|exception| exception.kind == kind).collect();
+    for ((kind, heading), section) in SECTIONS.into_iter().zip(sections) {
         report.add_total(kind, heading, section.first().map_or(Decimal::ZERO, |first| first.section_amount));
         let Some(first) = section.first() else { continue };
         report.rows.push(Row::new(RowKind::Section, kind, heading));
@@ -66,9 +66,9 @@ pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> 
     Ok(report)
 }
 
-/// Each section reads its own branch of `exception` twice, for its totals and for its newest rows, which is faster than
+/// The section `kind` reads its own branch of `exception` twice, for its totals and for its newest rows, which is faster than
 /// numbering all of them.
-async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> sqlx::Result<Vec<Exception>> {
+async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection, kind: &str) -> sqlx::Result<Vec<Exception>> {
     sqlx::query_as!(
         Exception,
         r#"WITH activity (kind, request_id, delegate_id, delegator_id) AS (
@@ -92,13 +92,12 @@ async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> sql
                SELECT kind, id, date, amount, delegate_id, delegator_id FROM activity JOIN request ON id = request_id
                WHERE status <> 'draft'
            )
-           SELECT section.kind AS "kind!", id, number, description, spend_requests.date, status AS "status: SpendStatus",
+           SELECT kind AS "kind!", id, number, description, spend_requests.date, status AS "status: SpendStatus",
                payee_id, approver_id, delegate_id, delegator_id, entry_id IS NOT NULL AS "is_posted!",
                jsonb_path_query_array(submission, '$.flags[*].kind') AS "flag_kinds: Json<Vec<SpendFlagKind>>",
                newest.amount AS "amount!", total.amount AS "section_amount!", total.row_count AS "section_row_count!"
-           FROM unnest($6::text[]) section (kind),
-               LATERAL (SELECT sum(amount) AS amount, count(*) AS row_count FROM exception WHERE kind = section.kind) total,
-               LATERAL (SELECT * FROM exception WHERE kind = section.kind ORDER BY date DESC, request_id DESC LIMIT $5) newest
+           FROM (SELECT sum(amount) AS amount, count(*) AS row_count FROM exception WHERE kind = $6) total,
+               (SELECT * FROM exception WHERE kind = $6 ORDER BY date DESC, request_id DESC LIMIT $5) newest
                JOIN spend_requests ON id = newest.request_id
            ORDER BY newest.date DESC, id DESC"#,
         &selection.scope.list_entity_ids(),
@@ -106,7 +105,7 @@ async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> sql
         selection.range.to,
         selection.scope.is_consolidated,
         selection.get_row_limit(),
-        &SECTIONS.map(|(kind, _)| kind)[..] as _,
+        kind,
     )
     .fetch_all(tx.db())
     .await

@@ -1,9 +1,12 @@
 //! Spend by account, vendor, member or job, and the requests behind one of its rows.
 
+use std::{cmp::Reverse, collections::BTreeMap};
+
 use ledgerspan_domain::spend::SpendGrouping;
 use ledgerspan_platform::{error::ApiResult, transaction::ReadTransaction};
 use ledgerspan_rendering::report::{Column, ColumnType, DrillDown, Report, Row, RowKind, check_row_count};
 use rust_decimal::Decimal;
+use uuid::Uuid;
 
 use super::selection::{Selection, build_request_row};
 
@@ -20,15 +23,16 @@ struct StageAmounts {
 }
 
 impl StageAmounts {
-    fn new(approved: Option<Decimal>, committed: Option<Decimal>, pending: Option<Decimal>) -> Self {
-        let [approved, committed, pending] = [approved, committed, pending].map(Option::unwrap_or_default);
-        Self { approved, committed, pending }
+    fn add_amount(&mut self, stage: &str, amount: Decimal) {
+        match stage {
+            "approved" => self.approved += amount,
+            "committed" => self.committed += amount,
+            _ => self.pending += amount,
+        }
     }
 
-    fn add_amounts(&mut self, other: Self) {
-        self.approved += other.approved;
-        self.committed += other.committed;
-        self.pending += other.pending;
+    fn get_total(self) -> Decimal {
+        self.approved + self.committed + self.pending
     }
 
     /// The column key, label and amount of each figure.
@@ -37,7 +41,7 @@ impl StageAmounts {
             ("approved", "Approved", self.approved),
             ("committed", "Committed", self.committed),
             ("pending", "Pending", self.pending),
-            ("amount", "Total", self.approved + self.committed + self.pending),
+            ("amount", "Total", self.get_total()),
         ]
     }
 
@@ -47,40 +51,81 @@ impl StageAmounts {
     }
 }
 
+#[derive(Default)]
+struct Share {
+    label: Option<String>,
+    amounts: StageAmounts,
+}
+
+impl Share {
+    /// Of labels that differ, as a vendor's do in case, the lowest names the group.
+    fn add_sum(&mut self, sum: &StageSum) {
+        self.label = [self.label.take(), sum.label.clone()].into_iter().flatten().min();
+        self.amounts.add_amount(&sum.stage, sum.amount);
+    }
+}
+
+struct StageSum {
+    key: String,
+    label: Option<String>,
+    /// Set only when one group is read.
+    request_id: Option<Uuid>,
+    stage: String,
+    amount: Decimal,
+}
+
+/// The sums of every group, or with `group_key` those of each request in that group.
+async fn list_stage_sums(
+    tx: &mut ReadTransaction,
+    selection: &Selection,
+    grouping: SpendGrouping,
+    group_key: Option<&str>,
+) -> ApiResult<Vec<StageSum>> {
+    let entity_ids = selection.scope.list_entity_ids();
+    let ranges = selection.split_range();
+    let parts = tx.read_each(&ranges, async |tx, range| {
+        let query = sqlx::query_as!(
+            StageSum,
+            r#"SELECT group_key COLLATE "C" AS "key!", min(group_label COLLATE "C") AS label,
+                      CASE WHEN $6::text IS NOT NULL THEN request_id END AS request_id, stage AS "stage!",
+                      sum(amount) AS "amount!"
+               FROM list_spend_report_lines($1, $2, $3, $4, $5) WHERE $6 IS NULL OR group_key = $6 GROUP BY 1, 3, 4"#,
+            &entity_ids,
+            range.from,
+            range.to,
+            grouping.get_noun(),
+            selection.get_group_decimal_count(),
+            group_key,
+        );
+        Ok(query.fetch_all(tx.db()).await?)
+    });
+    Ok(parts.await?.into_iter().flatten().collect())
+}
+
 /// The largest group is first.
 pub async fn get_grouped_spend(
     tx: &mut ReadTransaction,
     selection: &Selection,
     grouping: SpendGrouping,
 ) -> ApiResult<Report> {
-    let groups = sqlx::query!(
-        r#"SELECT group_key COLLATE "C" AS "key!", min(group_label COLLATE "C") AS label,
-                  sum(amount) FILTER (WHERE stage = 'approved') AS approved,
-                  sum(amount) FILTER (WHERE stage = 'committed') AS committed,
-                  sum(amount) FILTER (WHERE stage = 'pending') AS pending
-           FROM list_spend_report_lines($1, $2, $3, $4, $5)
-           GROUP BY 1 ORDER BY sum(amount) DESC, 1"#,
-        &selection.scope.list_entity_ids(),
-        selection.range.from,
-        selection.range.to,
-        grouping.get_noun(),
-        selection.get_group_decimal_count(),
-    )
-    .fetch_all(tx.db())
-    .await?;
+    let mut groups: BTreeMap<String, Share> = BTreeMap::new();
+    let mut total = Share::default();
+    for sum in list_stage_sums(tx, selection, grouping, None).await? {
+        total.add_sum(&sum);
+        groups.entry(sum.key.clone()).or_default().add_sum(&sum);
+    }
     check_row_count(groups.len())?;
+    let mut groups = Vec::from_iter(groups);
+    groups.sort_by_key(|(_, group)| Reverse(group.amounts.get_total()));
 
     let title = format!("Spend by {}", grouping.get_noun());
     let mut report = selection.create_report(title, grouping.get_heading(), &NOTES);
-    let mut totals = StageAmounts::default();
-    for group in groups {
-        let amounts = StageAmounts::new(group.approved, group.committed, group.pending);
-        totals.add_amounts(amounts);
-        let row = Row::new(RowKind::Detail, &group.key, format_group_label(group.label, grouping));
-        let drill_down = DrillDown::SpendGroup { group_by: grouping, group: group.key };
-        report.rows.push(amounts.fill_row(row.with_drill_down(drill_down)));
+    for (key, group) in groups {
+        let row = Row::new(RowKind::Detail, &key, format_group_label(group.label, grouping));
+        let drill_down = DrillDown::SpendGroup { group_by: grouping, group: key };
+        report.rows.push(group.amounts.fill_row(row.with_drill_down(drill_down)));
     }
-    finish_report(&mut report, selection, totals);
+    finish_report(&mut report, selection, total.amounts);
     Ok(report)
 }
 
@@ -91,48 +136,32 @@ pub async fn get_group_requests(
     grouping: SpendGrouping,
     group_key: &str,
 ) -> ApiResult<Report> {
-    let shares = sqlx::query!(
-        r#"WITH share AS (
-               SELECT request_id, stage, min(group_label COLLATE "C") AS label, sum(amount) AS amount
-               FROM list_spend_report_lines($1, $2, $3, $4, $5) WHERE group_key = $6 GROUP BY request_id, stage
-           ), total AS (
-               SELECT count(*) AS row_count, min(label) AS label,
-                   sum(amount) FILTER (WHERE stage = 'approved') AS approved,
-                   sum(amount) FILTER (WHERE stage = 'committed') AS committed,
-                   sum(amount) FILTER (WHERE stage = 'pending') AS pending
-               FROM share
-           )
-           SELECT request.id, request.number, request.description, request.date, share.stage AS "stage!",
-               share.amount AS "amount!", total.row_count AS "row_count!", total.label, total.approved,
-               total.committed, total.pending
-           FROM (SELECT * FROM share ORDER BY request_id DESC LIMIT $7) share
-           JOIN spend_requests request ON request.id = share.request_id CROSS JOIN total
-           ORDER BY request.date DESC, request.id DESC"#,
-        &selection.scope.list_entity_ids(),
-        selection.range.from,
-        selection.range.to,
-        grouping.get_noun(),
-        selection.get_group_decimal_count(),
-        group_key,
-        selection.get_row_limit(),
+    let sums = list_stage_sums(tx, selection, grouping, Some(group_key)).await?;
+    let mut total = Share::default();
+    sums.iter().for_each(|sum| total.add_sum(sum));
+    // A request is at one stage, so it has one sum.
+    let sums: BTreeMap<Uuid, StageSum> = sums.into_iter().filter_map(|sum| Some((sum.request_id?, sum))).collect();
+    let listed_ids: Vec<Uuid> = sums.keys().rev().take(selection.get_row_limit() as usize).copied().collect();
+    let requests = sqlx::query!(
+        "SELECT id, number, description, date FROM spend_requests WHERE id = ANY($1) ORDER BY date DESC, id DESC",
+        &listed_ids,
     )
     .fetch_all(tx.db())
     .await?;
 
     let mut report = selection.create_report("Requests", "Request", &NOTES);
     report.columns.push(Column::new("date", "Date", ColumnType::Date));
-    for share in &shares {
-        let row = build_request_row(share.id, share.id, &share.number, &share.description);
-        let row = row.with_value("date", share.date).with_value(share.stage.clone(), share.amount);
-        report.rows.push(row.with_value("amount", share.amount));
+    for request in requests {
+        let StageSum { stage, amount, .. } = &sums[&request.id];
+        let row = build_request_row(request.id, request.id, &request.number, &request.description);
+        let row = row.with_value("date", request.date).with_value(stage.clone(), *amount);
+        report.rows.push(row.with_value("amount", *amount));
     }
-    let mut totals = StageAmounts::default();
-    if let Some(share) = shares.into_iter().next() {
-        report.title = format_group_label(share.label, grouping);
-        report.rows.extend(selection.build_overflow_row("requests", share.row_count)?);
-        totals = StageAmounts::new(share.approved, share.committed, share.pending);
+    if !sums.is_empty() {
+        report.title = format_group_label(total.label, grouping);
+        report.rows.extend(selection.build_overflow_row("requests", sums.len() as i64)?);
     }
-    finish_report(&mut report, selection, totals);
+    finish_report(&mut report, selection, total.amounts);
     Ok(report)
 }
 

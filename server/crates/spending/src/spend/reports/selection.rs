@@ -1,5 +1,6 @@
 //! What the spend reports have in common.
 
+use chrono::TimeDelta;
 use ledgerspan_domain::{calendar::DateRange, currency::group_digits, report_period::format_range};
 use ledgerspan_platform::error::ApiResult;
 use ledgerspan_rendering::report::{
@@ -30,6 +31,15 @@ impl Selection {
         if self.scope.entities.iter().any(|entity| entity.base_currency != self.scope.currency) {
             report.notes.push(build_note("Each request is converted at the rate that it was submitted with."));
         }
+    }
+
+    /// `range` in thirds, which can be read at once.
+    pub fn split_range(&self) -> Vec<DateRange> {
+        let DateRange { from, to } = self.range;
+        let get_start = |index: i64| from + TimeDelta::days(((to - from).num_days() + 1) * index / 3);
+        let parts =
+            (0..3).map(|index| DateRange { from: get_start(index), to: get_start(index + 1) - TimeDelta::days(1) });
+        parts.filter(|part| part.from <= part.to).collect()
     }
 
     /// Set when amounts are reported in the group currency.

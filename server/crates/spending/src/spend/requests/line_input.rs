@@ -109,8 +109,10 @@ pub async fn check_lines(tx: &mut ReadTransaction, entity_id: Uuid, lines: &[Lin
         .flatten()
         .collect();
     let records = sqlx::query!(
-        r#"SELECT 'account' AS "kind!", id AS "id!", required_dimension FROM spend_accounts WHERE entity_id = $1 AND id = ANY($2)
-           UNION ALL SELECT dimension, id, NULL FROM dimension_values WHERE entity_id = $1 AND id = ANY($2) AND active"#,
+        r#"SELECT 'account' AS "kind!", id AS "id!", required_dimension FROM spend_accounts
+           WHERE entity_id = $1 AND id = ANY(array(SELECT unnest($2::uuid[])))
+           UNION ALL SELECT dimension, id, NULL FROM dimension_values
+           WHERE entity_id = $1 AND id = ANY(array(SELECT unnest($2::uuid[]))) AND active"#,
         entity_id,
         &ids,
     )

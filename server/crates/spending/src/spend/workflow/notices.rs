@@ -35,11 +35,13 @@ pub async fn send_notices(
 
     for mut notice in list_notices(transition, activity.kind, tx.user_id()) {
         notice.recipient_ids.retain(|user_id| is_automatic || *user_id != tx.user_id());
+        let is_for_requester = notice.recipient_ids.iter().all(|user_id| *user_id == request.requester_id);
+        let origin = if is_for_requester { String::new() } else { format!(", from {requester_name}") };
         let notification = NewNotification {
             category: notice.category,
             entity_id: Some(request.entity_id),
             title: format!("{} {}", request.get_title(), notice.predicate),
-            body: format!("{}, {amount}, from {requester_name}.{comment}", request.content.description),
+            body: format!("{}, {amount}{origin}.{comment}", request.content.description),
             path: format!("/spend/{}", request.id),
         };
         send_notification(tx, &notice.recipient_ids, &notification).await?;

@@ -1,6 +1,7 @@
 //! "Test this policy": replays recent requests through the policies with and without a draft.
 
 use chrono::{NaiveDate, TimeDelta};
+use futures_util::TryStreamExt;
 use ledgerspan_domain::{
     approval::{PolicyStep, Route, find_policy},
     currency::Currency,
@@ -73,24 +74,25 @@ pub async fn replay_requests(tx: &mut ReadTransaction, trial: &PolicyTrial) -> A
     proposed.retain(|policy| policy.active);
 
     let (access, directory) = (tx.access(), Directory::load(tx).await?);
-    let rows = sqlx::query!(
+    let entity_ids = access.list_entity_ids();
+    let mut rows = sqlx::query!(
         r#"SELECT id, number, date, description, amount, currency AS "currency: Currency",
                   submission AS "submission!: Json<Submission>"
            FROM spend_requests WHERE entity_id = ANY($1) AND submitted_at > $2 ORDER BY submitted_at DESC, id DESC"#,
-        &access.list_entity_ids(),
+        &entity_ids,
         tx.now() - REPLAY_WINDOW,
     )
-    .fetch_all(tx.db())
-    .await?;
+    .fetch(tx.db());
 
     let mut result = PolicyTrialResult {
-        request_count: rows.len(),
+        request_count: 0,
         matching_count: 0,
         routed_count: 0,
         changed_count: 0,
         changes: Vec::new(),
     };
-    for row in rows {
+    while let Some(row) = rows.try_next().await? {
+        result.request_count += 1;
         let facts = &row.submission.facts;
         let (current_policy, proposed_policy) = (find_policy(&current, facts), find_policy(&proposed, facts));
         result.matching_count += usize::from(draft.rule.conditions.matches(facts));

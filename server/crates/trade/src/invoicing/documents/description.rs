@@ -46,7 +46,7 @@ impl References {
                    UNION ALL SELECT id, code, name FROM warehouses
                    UNION ALL SELECT id, NULL, number FROM documents
                    UNION ALL SELECT id, number, description FROM spend_requests
-               ) records WHERE id = ANY($1)"#,
+               ) records WHERE id = ANY(array(SELECT unnest($1::uuid[])))"#,
             &ids,
         );
         Ok(Self(query.fetch_all(tx.db()).await?.into_iter().map(|reference| (reference.id, reference)).collect()))

@@ -121,8 +121,10 @@ pub async fn check_line_references(
     };
     let rows = sqlx::query!(
         r#"SELECT 'account' AS "kind!", id AS "id!" FROM accounts
-           WHERE entity_id = $1 AND id = ANY($2) AND NOT is_control AND subtype NOT IN ('cash', 'credit_card')
-           UNION ALL SELECT dimension, id FROM dimension_values WHERE entity_id = $1 AND id = ANY($2)"#,
+           WHERE entity_id = $1 AND id = ANY(array(SELECT unnest($2::uuid[])))
+               AND NOT is_control AND subtype NOT IN ('cash', 'credit_card')
+           UNION ALL SELECT dimension, id FROM dimension_values
+           WHERE entity_id = $1 AND id = ANY(array(SELECT unnest($2::uuid[])))"#,
         entity_id,
         &lines.iter().flat_map(list_references).map(|(_, id)| id).collect::<Vec<_>>(),
     )
