@@ -43,6 +43,15 @@ test('Back returns to the screen before a menu choice', async ({ page, organizat
   await expect(page.getByRole('heading', { name: 'Entities' })).toBeVisible();
 });
 
+test('a section keeps its search while another is open', async ({ page, organization, signIn, isPhone }) => {
+  await signIn(organization.admin, '/books/accounts');
+  await page.getByPlaceholder('Search code or name').fill('Rent');
+  await pressMenuButton(page, isPhone, /^Profile/);
+  await expect(page).toHaveURL(/\/profile$/);
+  await page.goBack();
+  await expect(page.getByPlaceholder('Search code or name')).toHaveValue('Rent');
+});
+
 test('a reload without the server shows cached data', async ({ page, organization, signIn }) => {
   await signIn(organization.admin, '/entities');
   await expect.poll(() => page.evaluate(() => JSON.stringify(localStorage))).toContain('/entities');
