@@ -1,6 +1,6 @@
 import path from 'node:path';
 import { parseArgs } from 'node:util';
-import { type Browser, chromium, type Page } from '@playwright/test';
+import { type Browser, type BrowserContext, chromium } from '@playwright/test';
 import { listAccessibilityViolations } from '../dev/accessibility';
 import { addMember, createOrganization, signInMember } from '../dev/api/organizations';
 import { getLaunchOptions, SCREEN_SIZES, signInBrowser } from '../dev/browser';
@@ -16,12 +16,12 @@ import { PROJECT_ROOT } from '../dev/stack/paths';
 import { readTestPorts, requireFreePort } from '../dev/stack/ports';
 import { runScript } from '../dev/stack/processes';
 import { SetupError } from '../dev/stack/SetupError';
-import { createIdleWaiter, interceptData, PAGE_STATES, type PageState } from './screenshots/pageStates';
+import { clickText, createIdleWaiter, navigateInApp, scaleText } from './screenshots/pageActions';
+import { interceptData, PAGE_STATES, type PageState } from './screenshots/pageStates';
 import { listRoutePaths } from './screenshots/routePaths';
 
 /** Above the ports of the end-to-end tests, so that both can run at once. */
 const PORT_OFFSET = 10;
-const CLICK_TIMEOUT_MS = 10_000;
 const OUTPUT_DIRECTORY = path.join(PROJECT_ROOT, 'screenshots');
 
 const ports = readTestPorts(PORT_OFFSET);
@@ -30,6 +30,7 @@ const { values: options, positionals } = parseArgs({
   allowPositionals: true,
   options: {
     role: { type: 'string', default: 'admin' },
+    entity: { type: 'string' },
     empty: { type: 'boolean' },
     'signed-out': { type: 'boolean' },
     all: { type: 'boolean' },
@@ -37,9 +38,12 @@ const { values: options, positionals } = parseArgs({
     size: { type: 'string' },
     width: { type: 'string' },
     height: { type: 'string' },
+    'text-scale': { type: 'string' },
     axe: { type: 'boolean' },
   },
 });
+
+type SizeName = keyof typeof SCREEN_SIZES;
 
 interface Capture {
   member: DemoMember;
@@ -74,65 +78,84 @@ async function startScreenshotBackend(member: DemoMember): Promise<void> {
   }
 }
 
-/** Clicks the last visible match, because sheets and pushed screens come last in the document. */
-async function clickText(page: Page, text: string): Promise<void> {
-  const target = page.getByLabel(text, { exact: true }).or(page.getByText(text)).filter({ visible: true }).last();
-  await target.click({ timeout: CLICK_TIMEOUT_MS }).catch(() => console.error(`Could not click "${text}".`));
-}
-
-function getFileName(target: string, sizeName: string): string {
+function getFilePath(target: string, state: PageState, sizeName: SizeName): string {
   const slug =
     target
+      .replace(/[?&]entityId=[^& ]+/, '')
       .replace(/[0-9a-f-]{36}/g, 'record')
       .toLowerCase()
       .match(/[a-z0-9]+/g)
-      ?.join('-') ?? 'home';
+      ?.join('-') ?? 'index';
   const variant = options['signed-out'] ? 'signed-out' : `${options.role}${options.empty ? '-empty' : ''}`;
-  return `${slug}.${variant}${options.state === 'loaded' ? '' : `-${options.state}`}.${sizeName}.png`;
+  return path.join(OUTPUT_DIRECTORY, `${slug}.${variant}${state === 'loaded' ? '' : `-${state}`}.${sizeName}.png`);
 }
 
-async function captureSize(
-  browser: Browser,
-  sizeName: keyof typeof SCREEN_SIZES,
-  { member, state, targets }: Capture,
-): Promise<void> {
+function createContext(browser: Browser, sizeName: SizeName): Promise<BrowserContext> {
   const size = SCREEN_SIZES[sizeName];
   const viewport = {
     width: Number(options.width ?? size.viewport.width),
     height: Number(options.height ?? size.viewport.height),
   };
-  const context = await browser.newContext({
+  return browser.newContext({
     ...size,
     viewport,
     baseURL: urls.apiUrl,
     reducedMotion: 'reduce',
     serviceWorkers: 'block',
   });
+}
+
+async function captureSize(browser: Browser, sizeName: SizeName, { member, state, targets }: Capture): Promise<void> {
+  const context = await createContext(browser, sizeName);
   const problems = collectPageProblems(context, urls.apiUrl);
   const page = await context.newPage();
+  const waitUntilIdle = createIdleWaiter(page, state);
+
+  async function clickInTurn(texts: (string | RegExp)[]): Promise<void> {
+    for (const text of texts) {
+      await clickText(page, text);
+      await waitUntilIdle();
+    }
+  }
+
+  async function loadApp(): Promise<void> {
+    await page.goto('/');
+    await waitUntilIdle();
+    if (options['text-scale']) {
+      await scaleText(page, Number(options['text-scale']));
+    }
+  }
+
+  async function saveScreenshot(filePath: string): Promise<void> {
+    await page.screenshot({ path: filePath });
+    const violations = options.axe ? await listAccessibilityViolations(page) : [];
+    console.log([filePath, ...problems.splice(0), ...violations].join('\n  '));
+  }
+
   if (!options['signed-out']) {
     await signInBrowser(page, urls, member.email);
   }
   await interceptData(page, state);
-  const waitUntilIdle = createIdleWaiter(page, state);
+  await loadApp();
+  await clickInTurn(options.entity ? [/^Switch entity/, options.entity] : []);
   for (const target of targets) {
     const [urlPath, ...clicks] = target.split(' > ');
-    await page.goto(urlPath);
+    await navigateInApp(page, urlPath);
     await waitUntilIdle();
-    for (const text of clicks) {
-      await clickText(page, text);
-      await waitUntilIdle();
-    }
+    await clickInTurn(clicks);
     if (state === 'offline') {
+      await page.screenshot({ path: getFilePath(target, 'loaded', sizeName) });
       await context.setOffline(true);
       await waitUntilIdle();
     }
-    const filePath = path.join(OUTPUT_DIRECTORY, getFileName(target, sizeName));
-    await page.screenshot({ path: filePath });
-    const violations = options.axe ? await listAccessibilityViolations(page) : [];
-    console.log([filePath, ...problems.splice(0), ...violations].join('\n  '));
+    await saveScreenshot(getFilePath(target, state, sizeName));
     await context.setOffline(false);
+    // A click may have left a sheet open or a form changed, which would outlast a navigation.
+    if (clicks.length > 0) {
+      await loadApp();
+    }
   }
+  await page.unrouteAll({ behavior: 'ignoreErrors' });
   await context.close();
 }
 

@@ -57,6 +57,7 @@ const FEATURED_SAMPLES: SpendSample[] = [
   { daysAgo: 1, requester: 'staff', type: 'expense', description: 'Toner', vendorName: 'Paper & Pin', accountCode: SUPPLIES, amount: '96.00', outcome: 'submitted', receiptTotal: '69.00' },
   { daysAgo: 0, requester: 'employee', type: 'expense', description: 'Client dinner', vendorName: 'Osteria Nove', accountCode: MEALS, amount: '300.00', outcome: 'submitted' },
   { daysAgo: 0, requester: 'employee', type: 'reimbursement', description: 'Parking at the site', vendorName: 'Metro Parking', accountCode: TRAVEL, amount: '24.00', outcome: 'draft' },
+  { daysAgo: 0, requester: 'admin', type: 'expense', description: 'Board meeting binders', vendorName: 'Paper & Pin', accountCode: SUPPLIES, amount: '46.50', outcome: 'draft' },
 ];
 
 /** The requests of the second and third entities. */

@@ -1,11 +1,36 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 
-const IDLE_DURATION_MS = 700;
 /** An organization's data. The session and the profile still load, so that the app opens. */
-const DATA_URL = /\/orgs\/[^/]+\//;
+export const DATA_URL = /\/orgs\/[^/]+\//;
 
-export const PAGE_STATES = ['loaded', 'loading', 'failed', 'offline'] as const;
+export const PAGE_STATES = ['loaded', 'loading', 'failed', 'offline', 'oversized'] as const;
 export type PageState = (typeof PAGE_STATES)[number];
+
+const AMOUNT_PATTERN = /^(-?)(\d+)(\.\d{2,})$/;
+const NON_AMOUNT_KEY_PATTERN = /percent|rate$|ratio|share|qty|quantity|hours|days|weight/i;
+const NAME_KEY_PATTERN = /^(name|description|memo)$|[a-z]Name$/;
+const OVERSIZED_DIGITS = '987654321098';
+const OVERSIZED_NAME_SUFFIX = ' and Associated International Holdings of Northern Europe';
+
+/** A `JSON.parse` reviver that pads each nonzero amount to twelve digits and lengthens each name. */
+function enlargeValue(key: string, value: unknown): unknown {
+  if (typeof value !== 'string') {
+    return value;
+  }
+  const amountParts = AMOUNT_PATTERN.exec(value);
+  if (amountParts && Number(value) !== 0 && !NON_AMOUNT_KEY_PATTERN.test(key)) {
+    const [, sign, digits, decimals] = amountParts;
+    return `${sign}${digits.padStart(OVERSIZED_DIGITS.length, OVERSIZED_DIGITS)}${decimals}`;
+  }
+  return value && NAME_KEY_PATTERN.test(key) ? `${value}${OVERSIZED_NAME_SUFFIX}` : value;
+}
+
+async function fulfillOversized(route: Route): Promise<void> {
+  const response = await route.fetch();
+  const isJson = response.headers()['content-type']?.includes('json');
+  const json = isJson ? JSON.parse(await response.text(), enlargeValue) : undefined;
+  await route.fulfill({ response, json });
+}
 
 export async function interceptData(page: Page, state: PageState): Promise<void> {
   if (state === 'loading') {
@@ -14,33 +39,7 @@ export async function interceptData(page: Page, state: PageState): Promise<void>
   } else if (state === 'failed') {
     const json = { code: 'internal', message: 'Something went wrong on our side. Try again.' };
     await page.route(DATA_URL, route => route.fulfill({ status: 500, json }));
+  } else if (state === 'oversized') {
+    await page.route(DATA_URL, fulfillOversized);
   }
-}
-
-/** Returns a function that waits until `page` has had no request for a moment, in which transitions also end. */
-export function createIdleWaiter(page: Page, state: PageState): () => Promise<void> {
-  // Long enough for a failed query's retries.
-  const idleDuration = state === 'failed' ? 4 * IDLE_DURATION_MS : IDLE_DURATION_MS;
-  const pendingRequests = new Set<unknown>();
-  let requestCount = 0;
-  page.on('request', request => {
-    // A request that a navigation cuts off may never report its end.
-    if (request.isNavigationRequest()) {
-      pendingRequests.clear();
-    }
-    if (state !== 'loading' || !DATA_URL.test(request.url())) {
-      pendingRequests.add(request);
-      requestCount += 1;
-    }
-  });
-  page.on('requestfinished', request => pendingRequests.delete(request));
-  page.on('requestfailed', request => pendingRequests.delete(request));
-  return async () => {
-    let previousRequestCount;
-    do {
-      previousRequestCount = requestCount;
-      await page.waitForTimeout(idleDuration);
-      await page.evaluate('new Promise(requestIdleCallback)');
-    } while (pendingRequests.size > 0 || requestCount !== previousRequestCount);
-  };
 }

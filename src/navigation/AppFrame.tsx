@@ -12,6 +12,7 @@ import { DeletionBanner } from '../screens/dataManagement/DeletionBanner';
 import { NotificationBell } from '../screens/notifications/NotificationBell';
 import { SearchButton } from '../screens/search/SearchButton';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
+import { DrawerFocusScope } from './FocusScopes';
 import { Sidebar } from './Sidebar';
 import { useGlobalSearch } from './useGlobalSearch';
 import { useSectionControls, type TabNavigatorProps } from './useSectionControls';
@@ -68,11 +69,14 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
     [drawer.open, name, currency, openSearch],
   );
 
+  const sidebar = (
+    <Sidebar controls={controls} onClose={drawer.close} onOpenEntitySwitcher={chrome.openEntitySwitcher} />
+  );
   // A closed drawer is empty, so that keyboard focus and screen readers cannot enter it.
   const renderSidebar = () =>
-    (isWide || drawer.state !== 'closed') && (
-      <Sidebar controls={controls} onClose={drawer.close} onOpenEntitySwitcher={chrome.openEntitySwitcher} />
-    );
+    isWide
+      ? sidebar
+      : drawer.state !== 'closed' && <DrawerFocusScope onClose={drawer.close}>{sidebar}</DrawerFocusScope>;
 
   return (
     <AppChromeContext.Provider value={chrome}>

@@ -4,6 +4,7 @@ import { useContext } from 'react';
 import { EmptyState, ListSkeleton, Screen } from '../components';
 import { useDisplayFormats } from '../utils/displayFormats';
 import { ErrorBoundary } from './ErrorBoundary';
+import { ScreenFocusScope } from './FocusScopes';
 import { LoadFailure } from './LoadFailure';
 import { useOrganizationSwitch } from './organizationLink';
 import { ROUTES } from './routes';
@@ -40,20 +41,22 @@ export function RouteScreen(props: RouteScreenProps) {
   return (
     // Screen adds the bottom safe area when this context says that there is no tab bar.
     <BottomTabBarHeightContext.Provider value={hidesTabBar ? undefined : tabBarHeight}>
-      <ErrorBoundary renderFrame={message => <Screen title={title}>{message}</Screen>}>
-        {canOpenRoute(name) ? (
-          <LoadedScreen {...props} />
-        ) : (
-          <Screen title={title}>
-            <EmptyState
-              icon="lock-outline"
-              tone="neutral"
-              title="You don't have access"
-              message="Your role doesn't include this screen. Ask an Admin if you need it."
-            />
-          </Screen>
-        )}
-      </ErrorBoundary>
+      <ScreenFocusScope>
+        <ErrorBoundary renderFrame={message => <Screen title={title}>{message}</Screen>}>
+          {canOpenRoute(name) ? (
+            <LoadedScreen {...props} />
+          ) : (
+            <Screen title={title}>
+              <EmptyState
+                icon="lock-outline"
+                tone="neutral"
+                title="You don't have access"
+                message="Your role doesn't include this screen. Ask an Admin if you need it."
+              />
+            </Screen>
+          )}
+        </ErrorBoundary>
+      </ScreenFocusScope>
     </BottomTabBarHeightContext.Provider>
   );
 }

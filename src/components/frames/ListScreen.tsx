@@ -11,6 +11,7 @@ import { RecordPaneContext } from '../layout/contexts';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { fitsTable, getPresentColumns, type ColumnList } from '../lists/columns';
+import { fitFigureColumns } from '../lists/figureColumns';
 import { ItemList, type ItemOptions } from '../lists/ItemList';
 import { getListItems, type ListQuery } from '../lists/listQuery';
 import { SortSheet } from '../lists/SortSheet';
@@ -126,8 +127,8 @@ function useListLayout<TItem>(props: ListScreenProps<TItem>) {
   const { query, recordPane, getKey } = props;
   const isWide = useIsWide();
   const { width, onLayout } = useMeasuredWidth();
-  const columns = getPresentColumns(props.columns);
   const loadedItems = useMemo(() => props.items ?? getListItems(query.data), [props.items, query.data]);
+  const columns = fitFigureColumns(getPresentColumns(props.columns), isWide ? loadedItems : []);
   const { items, sorting } = useSorting(loadedItems, columns, { ...props, isComplete: !query.hasNextPage });
   const pane = isWide ? recordPane : undefined;
   const openKey = pane?.openKey;

@@ -4,6 +4,7 @@ import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { TotalBar } from '../layout/TotalBar';
 import { tw } from '../tw';
 import { fitsTable, getPresentColumns, type ColumnList } from './columns';
+import { fitFigureColumns } from './figureColumns';
 import { ColumnRow, TableHeader, TableTotalRow } from './Table';
 import { useSorting, type ServerSortProps } from './useSorting';
 
@@ -21,7 +22,7 @@ interface DataTableProps<TItem> extends ServerSortProps {
 /** A short list inside a scrolling screen: a table where it fits, otherwise dense rows. It is not virtualized. */
 export function DataTable<TItem>(props: DataTableProps<TItem>) {
   const { getKey, onPressItem, isPressable = () => true, totals } = props;
-  const columns = getPresentColumns(props.columns);
+  const columns = fitFigureColumns(getPresentColumns(props.columns), props.items, totals);
   const { width, onLayout } = useMeasuredWidth();
   const isTable = useIsWide() && fitsTable(columns, width);
   const { items, sorting } = useSorting(props.items, columns, { ...props, isComplete: true });

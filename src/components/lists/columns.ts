@@ -9,6 +9,8 @@ export interface ColumnLayout {
   /** A fixed width. Columns without one share the remaining space by `flex`. */
   width?: number;
   flex?: number;
+  /** Overrides a smaller `width` or share. */
+  minWidth?: number;
   align?: 'left' | 'right';
 }
 
@@ -48,13 +50,17 @@ export function isRightAligned(column: ColumnLayout & { slot?: string }): boolea
   return column.align ? column.align === 'right' : column.slot === 'amount' || column.slot === 'secondaryAmount';
 }
 
+/** Room for nine digits and a side. */
+const MIN_FIGURE_COLUMN_WIDTH = 112;
+
 export function getCellStyle(column: ColumnLayout & { slot?: string }): ViewStyle {
   const width = column.width ?? (column.slot === 'leading' ? 36 : undefined);
+  const { minWidth = 0 } = column;
   if (width) {
-    return { width };
+    return { width: Math.max(width, minWidth) };
   }
-  // An amount column keeps room for nine digits and a side, so that a figure is never cut.
-  return { flex: column.flex ?? (column.slot === 'title' ? 2 : 1), minWidth: isRightAligned(column) ? 112 : 0 };
+  const flex = column.flex ?? (column.slot === 'title' ? 2 : 1);
+  return { flex, minWidth: Math.max(minWidth, isRightAligned(column) ? MIN_FIGURE_COLUMN_WIDTH : 0) };
 }
 
 function compareValues(first: string | number | Big, second: string | number | Big): number {

@@ -1,5 +1,4 @@
 import { View } from 'react-native';
-import { getKeyDownProps } from '../fields/keyboard';
 import { mergeClasses, tw } from '../tw';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -23,15 +22,13 @@ interface CheckboxProps {
 }
 
 export function Checkbox({ label, value, onChange, description, isLabelHidden, isDisabled }: CheckboxProps) {
-  const toggleValue = () => onChange(value !== true);
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={value}
       disabled={isDisabled}
-      onPress={toggleValue}
-      {...getKeyDownProps(key => key === ' ' && toggleValue)}
+      onPress={() => onChange(value !== true)}
       highlight="opacity"
       hitSlop={isLabelHidden ? 4 : undefined}
       style={mergeClasses(

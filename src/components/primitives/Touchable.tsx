@@ -1,5 +1,6 @@
 import { useState, type Ref } from 'react';
-import { Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { Pressable, type PressableProps, type Role, type StyleProp, type View, type ViewStyle } from 'react-native';
+import { getKeyDownProps } from '../fields/keyboard';
 import { tw } from '../tw';
 
 const highlights = {
@@ -8,7 +9,11 @@ const highlights = {
   opacity: tw`opacity-90`,
 };
 
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
+/** A browser presses these with Space, which react-native-web does only for a button. */
+const SPACE_KEY_ROLES: readonly Role[] = ['checkbox', 'radio', 'tab'];
+
+export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+  onPress: (() => void) | undefined;
   style?: StyleProp<ViewStyle>;
   /** Hover and press feedback: `light` on white, `dark` on navy, `opacity` on a filled shape. */
   highlight?: keyof typeof highlights;
@@ -20,6 +25,7 @@ export function Touchable({ style, highlight = 'light', role = 'button', ...prop
   const [isHovered, setIsHovered] = useState(false);
   return (
     <Pressable
+      {...getKeyDownProps(key => key === ' ' && SPACE_KEY_ROLES.includes(role) && !props.disabled && props.onPress)}
       {...props}
       role={role}
       onHoverIn={() => setIsHovered(true)}

@@ -1,12 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
-import { cancelOrganizationDeletion, deleteOrganization, useGetDataSummary } from '../../api/generated/data-management';
-import { Card, DetailScreen, Section, showErrorToast, showToast, Text, type Action } from '../../components';
-import { useDisclosure } from '../../hooks/useDisclosure';
+import { useGetDataSummary } from '../../api/generated/data-management';
+import { Card, DetailScreen, Section } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import type { RouteProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
 import { Introduction, PointList, SummarySection, type Point } from './parts';
-import { TypedConfirmationSheet } from './TypedConfirmationSheet';
+import { useOrganizationDeletion } from './useOrganizationDeletion';
 
 function listSteps(deletionDate: string | null | undefined): Point[] {
   const deadline = deletionDate ? `On ${formatDate(deletionDate)}` : 'After 30 days';
@@ -21,16 +19,7 @@ function listSteps(deletionDate: string | null | undefined): Point[] {
 export default function DeleteOrganizationScreen({ navigation }: RouteProps<'DeleteOrganization'>) {
   const { orgId, organizationName, deletionDate } = useOrganization();
   const query = useGetDataSummary(orgId);
-  const confirmation = useDisclosure();
-  const cancellation = useMutation({
-    mutationFn: () => cancelOrganizationDeletion(orgId),
-    onSuccess: () => showToast(`${organizationName} will not be deleted.`),
-    onError: error => showErrorToast(error),
-  });
-
-  const mainAction: Action = deletionDate
-    ? { label: 'Cancel deletion', onPress: () => cancellation.mutate(), isBusy: cancellation.isPending }
-    : { label: 'Delete…', variant: 'danger', onPress: confirmation.open };
+  const { deletionAction, confirmationSheet } = useOrganizationDeletion('Delete…');
   return (
     <DetailScreen
       title="Delete organization"
@@ -38,7 +27,7 @@ export default function DeleteOrganizationScreen({ navigation }: RouteProps<'Del
       query={query}
       getPinnedActions={() => [
         { label: 'Export data', variant: 'secondary', onPress: () => navigation.navigate('ExportData') },
-        { ...mainAction, needsConnection: true },
+        deletionAction,
       ]}
     >
       {summary => (
@@ -59,20 +48,7 @@ export default function DeleteOrganizationScreen({ navigation }: RouteProps<'Del
             </Card>
           </Section>
           <SummarySection title="What is removed" summary={summary} />
-          {confirmation.isOpen && (
-            <TypedConfirmationSheet
-              title={`Delete ${organizationName}?`}
-              expectedText={organizationName}
-              confirmLabel="Delete in 30 days"
-              onConfirm={() => deleteOrganization(orgId, { name: organizationName })}
-              onClose={confirmation.close}
-            >
-              <Text color="textSecondary">
-                In 30 days, all books, attachments and the audit trail are removed. After that, nobody can bring them
-                back.
-              </Text>
-            </TypedConfirmationSheet>
-          )}
+          {confirmationSheet}
         </>
       )}
     </DetailScreen>

@@ -109,6 +109,11 @@ describe('a bill for an order', () => {
     expect(await screen.findByText(/^Price 10(\.0)?% above the order/)).toBeOnTheScreen();
   });
 
+  it('shows Goods received as the account of an order line in the editor', async () => {
+    await renderScreen('EditBill', { id: MATCHED_BILL.id }, createOptions(MATCHED_BILL));
+    expect(await screen.findByLabelText('Account, line 1: Goods received')).toBeDisabled();
+  });
+
   it('keeps its link to the order when it is edited', async () => {
     const { server } = await renderScreen('EditBill', { id: MATCHED_BILL.id }, createOptions(MATCHED_BILL));
     fireEvent.changeText(await screen.findByLabelText('Price, line 1'), '11');

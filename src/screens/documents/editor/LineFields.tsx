@@ -6,6 +6,7 @@ import {
   FormAmountField,
   FormPickerField,
   FormSelectField,
+  PickerField,
   Text,
   tw,
   type Option,
@@ -15,10 +16,13 @@ import { FormRecordPicker, toAccountOption, useRecordSource, type RecordOption }
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatNumber } from '../../../utils/money';
 import { useProductLookup } from '../../inventory/products/useProductLookup';
+import { ORDER_LINE_CODING } from '../documentDisplay';
 import { DOCUMENT_SIDES } from '../documentSides';
 import { calculateLineAmount } from '../linePricing';
 import { PRICING_DECIMAL_COUNT, toPriceText, type DocumentValues } from './documentForm';
 import type { EditorSubject } from './editorSubject';
+
+const ORDER_LINE_ACCOUNT: Option = { value: '', label: ORDER_LINE_CODING };
 
 interface LineFieldProps {
   index: number;
@@ -82,14 +86,11 @@ export function LineAccountField({ index, subject }: LineFieldProps) {
     queryKey: [...usualAccounts.queryKey, 'documentLine'],
     searchOptions: (search, signal) => (search ? allAccounts : usualAccounts).searchOptions(search, signal),
   };
-  return (
-    <FormPickerField
-      {...{ control, source }}
-      name={`lines.${index}.account`}
-      label="Account"
-      isDisabled={useIsCodingLocked({ index, subject })}
-    />
-  );
+  const isDisabled = useIsCodingLocked({ index, subject });
+  if (useWatch({ control, name: `lines.${index}.orderLineId` })) {
+    return <PickerField label="Account" source={source} value={ORDER_LINE_ACCOUNT} onChange={() => {}} isDisabled />;
+  }
+  return <FormPickerField {...{ control, source, isDisabled }} name={`lines.${index}.account`} label="Account" />;
 }
 
 export function LinePriceField({ index, subject }: LineFieldProps) {
