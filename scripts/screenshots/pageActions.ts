@@ -32,9 +32,10 @@ export function createIdleWaiter(page: Page, state: PageState): () => Promise<vo
 
 /** Opens `urlPath` as the browser's Forward button does, which costs a fraction of a page load. */
 export async function navigateInApp(page: Page, urlPath: string): Promise<void> {
+  // The event is deferred because code that `evaluate` calls is exempt from the content security policy.
   await page.evaluate(`
     history.pushState(null, '', ${JSON.stringify(urlPath)});
-    dispatchEvent(new PopStateEvent('popstate'));
+    setTimeout(() => dispatchEvent(new PopStateEvent('popstate')));
   `);
 }
 
