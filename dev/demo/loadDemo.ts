@@ -10,7 +10,7 @@ import { loadIntercompany, loadRevaluations } from './steps/group';
 import { loadCustomReports } from './steps/customReports';
 import { loadFixedAssets } from './steps/fixedAssets';
 import { loadInventory } from './steps/inventory';
-import { loadInvoicing } from './steps/invoicing';
+import { loadInvoiceDetails, loadInvoicing } from './steps/invoicing';
 import { loadInsights } from './steps/insights';
 import { loadJournals } from './steps/journals';
 import { loadContractors, loadReminders } from './steps/parties';
@@ -18,7 +18,7 @@ import { closePeriods, loadCloseWork } from './steps/periods';
 import { loadProfitability } from './steps/profitability';
 import { loadRates } from './steps/rates';
 import { loadBankAccounts, loadDimensions, loadParties, readAccounts } from './steps/records';
-import { loadApprovalPolicies, loadSpend, loadSpendSettings } from './steps/spend';
+import { loadApprovalPolicies, loadDelegation, loadSpend, loadSpendSettings } from './steps/spend';
 
 /** One step per area, in order. Periods close near the end, so that any earlier step can post into any month. */
 const DEMO_STEPS: Record<string, DemoStep> = {
@@ -29,6 +29,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   'Classes, products and jobs': loadDimensions,
   'Bank accounts': loadBankAccounts,
   Journals: loadJournals,
+  'Invoice details': loadInvoiceDetails,
   'Invoices, bills and payments': loadInvoicing,
   'Stock and purchase orders': loadInventory,
   Contractors: loadContractors,
@@ -36,6 +37,7 @@ const DEMO_STEPS: Record<string, DemoStep> = {
   Intercompany: loadIntercompany,
   'Fixed assets': loadFixedAssets,
   'Approval policies': loadApprovalPolicies,
+  'Out of office': loadDelegation,
   'Allowances and caps': loadSpendSettings,
   Budgets: loadBudgets,
   'Spend requests': loadSpend,

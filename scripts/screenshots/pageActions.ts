@@ -43,6 +43,8 @@ export async function navigateInApp(page: Page, urlPath: string): Promise<void> 
 export async function clickText(page: Page, text: string | RegExp): Promise<void> {
   const target = page.getByLabel(text, { exact: true }).or(page.getByText(text)).filter({ visible: true }).last();
   await target.click({ timeout: CLICK_TIMEOUT_MS }).catch(() => console.error(`Could not click "${text}".`));
+  // Otherwise whatever comes under the pointer next is captured in its hover state.
+  await page.mouse.move(0, 0);
 }
 
 /** Imitates a phone's text size setting: it scales the style sheet's text sizes. Icons have inline sizes, and keep them. */

@@ -1,5 +1,6 @@
 import { format, subMonths } from 'date-fns';
 import type { ApiClient } from '../../dev/api/ApiClient';
+import type { Member } from '../../src/api/generated/api.schemas';
 
 /** Imported through a variable, so that the type check of the scripts does not follow it into every screen. */
 const ROUTES_MODULE = '../../src/navigation/routes';
@@ -10,6 +11,7 @@ const LAST_MONTH = format(subMonths(new Date(), 1), 'yyyy-MM');
 const QUERY_STRINGS: [RegExp, string][] = [
   [/^reports\/aging$/, 'side=sales'],
   [/^(insights\/account|reports\/entity-breakdown)$/, 'line=:line&month=:month'],
+  [/^reports\/spend\/requests$/, 'groupBy=member&group=:employeeId'],
   [/^payments\/new$/, 'side=sales&entityId=:entityId'],
   [/^inventory\/activity\/new$/, 'kind=transfer&entityId=:entityId'],
   [/\/(new|count|run|pay-bills|invoice-details)$|^imports\/|^spend\/settings$/, 'entityId=:entityId'],
@@ -53,7 +55,10 @@ type PathParameters = Record<string, string | undefined>;
 
 /** Leaves a parameter without a value as it is. */
 function fillParameters(pattern: string, parameters: PathParameters, fallback?: string): string {
-  return pattern.replace(/:(\w+)/g, (parameter, name: string) => parameters[name] ?? fallback ?? parameter);
+  return pattern.replace(/:(\w+)/g, (parameter, name: string) => {
+    const value = parameters[name] ?? fallback;
+    return value === undefined ? parameter : encodeURIComponent(value);
+  });
 }
 
 function findMatch(table: [RegExp, string][], routePath: string): string | undefined {
@@ -69,6 +74,8 @@ async function findFirstId(api: ApiClient, listPath: string | undefined): Promis
 }
 
 async function readSampleParameters(api: ApiClient): Promise<PathParameters> {
+  const members = await api.listAll<Member>('/members');
+  const findUserId = (role: string) => members.find(member => member.role === role)?.userId;
   return {
     base: 'EUR',
     quote: 'USD',
@@ -78,6 +85,8 @@ async function readSampleParameters(api: ApiClient): Promise<PathParameters> {
     month: LAST_MONTH,
     // Unsent drafts exist only on a device, so their editors show the state of a draft that was sent.
     draftId: 'sent',
+    approverId: findUserId('approver'),
+    employeeId: findUserId('employee'),
     entityId: await findFirstId(api, '/entities'),
     bankAccountId: await findFirstId(api, '/bank-accounts'),
     line: await findFirstId(api, `/insights?month=${LAST_MONTH}`),
@@ -97,7 +106,7 @@ export async function listRoutePaths(api: ApiClient): Promise<string[]> {
     if (urlPath.includes(':')) {
       console.error(`No record for /${path}`);
     } else {
-      paths.push(`/${urlPath}`);
+      paths.push(`/${urlPath.replace('*', 'not-found')}`);
     }
   }
   return paths;

@@ -60,7 +60,11 @@ export const fontSizes = { caption: 11, secondary: 13, body: 14, subtitle: 15, t
 /** Each key is also a `tw` radius: `rounded-card`. */
 export const radii = { input: 6, card: 8, tile: 12, sheet: 16 };
 
-export const shadows = { overlay: '0 12px 32px rgba(14, 23, 43, 0.22)' };
+export const shadows = {
+  overlay: '0 12px 32px rgba(14, 23, 43, 0.22)',
+  /** On the right edge of content that continues sideways. */
+  scrollEdge: 'inset -20px 0 16px -16px rgba(14, 23, 43, 0.35)',
+};
 
 export const sizes = {
   gutter: 16,

@@ -4,6 +4,8 @@ import type {
   Document,
   DocumentInput,
   DocumentLineInput,
+  InvoiceDetails,
+  InvoiceDetailsInput,
   NewPayment,
   NewRecurringSchedule,
   NewTaxCode,
@@ -12,6 +14,7 @@ import type {
 } from '../../../src/api/generated/api.schemas';
 import { ACCOUNT_CODES } from '../activity/plannedEntry';
 import { formatApiDate } from '../calendar';
+import { getContactDetails } from '../contactDetails';
 import { forEachEntity, type DemoContext, type DemoEntity } from '../context';
 import {
   BILL_SAMPLES,
@@ -129,6 +132,17 @@ function loadBill(books: EntityBooks, sample: BillSample) {
   const input = buildInput(books, sample, books.entity.vendors.get(sample.vendorCode));
   return loadDocument(books, '/bills', sample, { ...input, reference: sample.reference });
 }
+
+export const loadInvoiceDetails = forEachEntity(async ({ members: { admin } }, entity) => {
+  const path = `/entities/${entity.id}/invoice-details`;
+  const { version } = await admin.api.get<InvoiceDetails>(path);
+  await admin.api.patch<InvoiceDetails, InvoiceDetailsInput>(path, {
+    version,
+    address: getContactDetails(entity, entity.baseCurrency).address,
+    email: 'billing@northgate.example',
+    paymentInstructions: `Pay by transfer to ${entity.name} at ${entity.profile.bankName}, quoting the invoice number.`,
+  });
+});
 
 export const loadInvoicing = forEachEntity(async (context, entity) => {
   const [standardCode] = await Promise.all(

@@ -1,8 +1,9 @@
-import { format, subDays } from 'date-fns';
+import { addDays, format, subDays } from 'date-fns';
 import type {
   ApprovalPolicyInput,
   CategoryCapInput,
   NewAllowanceRate,
+  NewApprovalDelegation,
   NewReimbursementBatch,
   NewSpendRequest,
   SpendDecision,
@@ -35,6 +36,15 @@ export async function loadApprovalPolicies({ members }: DemoContext): Promise<vo
   for (const policy of POLICIES) {
     await members.admin.api.post('/approval-policies', policy);
   }
+}
+
+/** The dates are in the future, so that the demo's requests keep their usual approvers. */
+export async function loadDelegation({ members: { admin, approver }, today }: DemoContext): Promise<void> {
+  await approver.api.post<unknown, NewApprovalDelegation>('/delegations', {
+    delegateId: admin.userId,
+    startDate: formatApiDate(addDays(today, 21)),
+    endDate: formatApiDate(addDays(today, 28)),
+  });
 }
 
 export const loadSpendSettings = forEachEntity(async ({ members: { accountant }, today }, entity) => {

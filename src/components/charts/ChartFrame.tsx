@@ -1,10 +1,11 @@
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Platform, Pressable, StyleSheet, View } from 'react-native';
 import { colors, shadows, type ColorName } from '../../constants/theme';
 import { useLazyModule } from '../../hooks/useLazyModule';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { formatCompact } from '../../utils/money';
 import { EmptyState } from '../feedback/EmptyState';
+import { getKeyDownProps } from '../fields/keyboard';
 import { Text } from '../primitives/Text';
 import { mergeClasses, tw } from '../tw';
 import type { PlotArea } from './plots';
@@ -15,7 +16,7 @@ const LABEL_CHARACTER_WIDTH = 6.2;
 const MAX_LABEL_WIDTH = 72;
 /** How far the last label may extend past the plot. A label that needs more is left out. */
 const AXIS_OVERHANG = 12;
-const MAX_TAB_STOP_COUNT = 24;
+const ARROW_KEY_STEPS: Record<string, number | undefined> = { ArrowLeft: -1, ArrowRight: 1 };
 
 // The library's data points are focusable on the web.
 const inertProps = Platform.OS === 'web' ? { inert: true } : {};
@@ -95,7 +96,7 @@ function Tooltip({ category, center, plotWidth }: { category: Category; center: 
   );
 }
 
-/** One pressable column per category, which shows its values on touch, hover and focus. */
+/** One pressable column per category, which shows its values on touch, hover and focus. The arrow keys move between them. */
 function TouchLayer({
   categories,
   area,
@@ -103,6 +104,11 @@ function TouchLayer({
 }: Pick<ChartFrameProps, 'categories' | 'onPressCategory'> & { area: PlotArea }) {
   const [activeIndex, setActiveIndex] = useState<number>();
   const activeCategory = activeIndex === undefined ? undefined : categories[activeIndex];
+  const columns = useRef<(View | null)[]>([]);
+  const getKeyHandler = (index: number, key: string) => {
+    const step = ARROW_KEY_STEPS[key];
+    return step !== undefined && (() => columns.current[index + step]?.focus());
+  };
   return (
     <View style={tw`absolute inset-0 flex-row`}>
       {categories.map(({ label, readings, annotation }, index) => (
@@ -110,7 +116,11 @@ function TouchLayer({
           key={index}
           role="button"
           aria-label={`${label}: ${readings.map(reading => `${reading.label} ${reading.text}`).join(', ')}`}
-          tabIndex={categories.length > MAX_TAB_STOP_COUNT ? -1 : 0}
+          ref={column => {
+            columns.current[index] = column;
+          }}
+          tabIndex={Platform.OS === 'web' && index !== (activeIndex ?? 0) ? -1 : 0}
+          {...getKeyDownProps(key => getKeyHandler(index, key))}
           onHoverIn={() => setActiveIndex(index)}
           onFocus={() => setActiveIndex(index)}
           onHoverOut={() => setActiveIndex(undefined)}

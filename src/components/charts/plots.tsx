@@ -6,6 +6,8 @@ import type { Scale } from './scale';
 const MAX_BAR_WIDTH = 48;
 const BAR_GAP = 2;
 const MAX_DOTTED_POINT_COUNT = 24;
+/** Room for a data point at the top of the scale. */
+const LINE_HEADROOM = 4;
 
 export interface PlotArea {
   width: number;
@@ -99,12 +101,15 @@ export function LinePlot({ lines, ...area }: PlotArea & { lines: readonly PlotLi
     thickness: 2,
   }));
   return (
-    <LineChart
-      {...getSharedProps(area)}
-      dataSet={dataSet}
-      spacing={slotWidth}
-      initialSpacing={slotWidth / 2}
-      extrapolateMissingValues={false}
-    />
+    <View style={{ marginTop: -LINE_HEADROOM }}>
+      <LineChart
+        {...getSharedProps(area)}
+        yAxisExtraHeight={LINE_HEADROOM}
+        dataSet={dataSet}
+        spacing={slotWidth}
+        initialSpacing={slotWidth / 2}
+        extrapolateMissingValues={false}
+      />
+    </View>
   );
 }

@@ -75,7 +75,8 @@ function Item<TItem>({ list, item, index }: { list: ItemListProps<TItem>; item: 
       />
     );
   return (
-    <View style={isTable && tw`mx-6 border-l border-r border-border`}>
+    // FlashList ignores a height change of 1 px, so without the padding a row could cover the divider above it.
+    <View style={mergeClasses('pt-px', isTable && 'mx-6 border-l border-r border-border')}>
       {sectionTitle !== undefined && startsSection && <ListSectionHeader title={sectionTitle} />}
       {renderItem && !isTable ? (
         renderItem(item, { onPress, isOpen })

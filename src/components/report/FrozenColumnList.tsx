@@ -17,7 +17,10 @@ export function FrozenColumnList<Item>(props: FrozenColumnListProps<Item>) {
         contentContainerStyle={tw`grow`}
         aria-label={props.label}
         scrollEventThrottle={1}
-        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollOffset } } }], { useNativeDriver: true })}
+        onScroll={Animated.event([{ nativeEvent: { contentOffset: { x: scrollOffset } } }], {
+          useNativeDriver: true,
+          listener: props.onScroll,
+        })}
       >
         <View style={[tw`grow`, { width: props.contentWidth }]}>
           {props.header}

@@ -20,6 +20,7 @@ export function FrozenColumnList<Item>(props: FrozenColumnListProps<Item>) {
       ListHeaderComponent={props.header}
       stickyHeaderIndices={[0]}
       ListFooterComponent={props.footer}
+      onScroll={props.onScroll}
       style={scrollBothWaysStyle}
       contentContainerStyle={{ minWidth: props.contentWidth }}
     />

@@ -1,7 +1,7 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Report, ReportRow } from '../../api/generated/api.schemas';
-import { sizes } from '../../constants/theme';
+import { shadows, sizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { localizeText } from '../../utils/localizeText';
@@ -14,6 +14,11 @@ import { FrozenCell, FrozenColumnList } from './FrozenColumnList';
 import { LabelCell, ReportTableRow, type ReportTableRowProps } from './ReportTableRow';
 import { CELL_PADDING, planTableLayout, type TableLayout } from './tableLayout';
 import { listSummarySectionKeys, listVisibleRows } from './visibleRows';
+
+const scrollEdgeStyle = [
+  tw`absolute inset-y-0 right-0 w-6`,
+  { boxShadow: shadows.scrollEdge, pointerEvents: 'none' } as const,
+];
 
 interface ReportTableProps {
   report: Report;
@@ -104,6 +109,7 @@ export function ReportTable({ report, canOpen, onOpen, getCellBackground, onRefr
   );
   const { collapsedKeys, toggleSection, toggleAll } = useCollapsedSections(report.rows);
   const rows = useMemo(() => listVisibleRows(report.rows, collapsedKeys), [report.rows, collapsedKeys]);
+  const [isAtLastColumn, setIsAtLastColumn] = useState(false);
 
   return (
     <View
@@ -135,8 +141,12 @@ export function ReportTable({ report, canOpen, onOpen, getCellBackground, onRefr
         }
         footer={<Footnotes report={report} maxWidth={width} />}
         contentWidth={layout.contentWidth}
+        onScroll={({ nativeEvent }) =>
+          setIsAtLastColumn(nativeEvent.contentOffset.x + width >= layout.contentWidth - CELL_PADDING)
+        }
         refreshControl={useRefreshControl(onRefresh)}
       />
+      {layout.scrollsSideways && !isAtLastColumn && <View style={scrollEdgeStyle} />}
     </View>
   );
 }

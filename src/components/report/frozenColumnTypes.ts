@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { RefreshControlProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
+import type { RefreshControlProps, ScrollViewProps, StyleProp, ViewProps, ViewStyle } from 'react-native';
 
 export interface FrozenColumnListProps<Item> {
   label: string;
@@ -11,6 +11,7 @@ export interface FrozenColumnListProps<Item> {
   footer?: ReactElement;
   /** The least width of a row. The list scrolls sideways when it is narrower. */
   contentWidth: number;
+  onScroll?: ScrollViewProps['onScroll'];
   refreshControl?: ReactElement<RefreshControlProps>;
 }
 

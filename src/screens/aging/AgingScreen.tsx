@@ -72,6 +72,7 @@ export default function AgingScreen({ route }: Pick<RouteProps<keyof AgingParams
         message: `No ${documents.title.toLowerCase()} were open${partyScope} on ${formatDate(to)}.`,
         action: {
           label: `View ${documents.title.toLowerCase()}`,
+          variant: 'secondary',
           onPress: () => navigation.push(documents.routes.list),
         },
       }}

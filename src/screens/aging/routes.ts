@@ -13,5 +13,5 @@ const load = () => import('./AgingScreen');
 export const agingRoutes: AreaRoutes<AgingParams> = {
   ReceivablesAging: { path: 'sales/aging', title: 'Receivables aging', permissions: ['invoices.view'], load },
   PayablesAging: { path: 'purchases/aging', title: 'Payables aging', permissions: ['bills.view'], load },
-  Aging: { path: 'reports/aging', title: 'Aging', permissions: ['invoices.view', 'bills.view'], load },
+  Aging: { path: 'reports/aging', title: 'Aging', parent: 'ReportsHome', permissions: ['invoices.view', 'bills.view'], load },
 };

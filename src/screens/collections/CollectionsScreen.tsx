@@ -55,7 +55,7 @@ function SummaryTiles({ collections }: { collections: Collections }) {
   const { currency, overdue, promised, receivables, daysSalesOutstanding, customers } = collections;
   const openAging = () => navigation.push('Aging', { side: 'sales' });
   return (
-    <View style={mergeClasses(useIsWide() ? 'px-6 pt-5' : 'p-3')}>
+    <View style={mergeClasses(useIsWide() ? 'px-6 pt-5' : 'px-4 py-3')}>
       <CardGrid minItemWidth={150}>
         <KpiTile
           label="Overdue"

@@ -71,7 +71,7 @@ export default function CurrencyPairScreen({ route, navigation }: RouteProps<'Cu
       }
       listHeader={
         chartPeriod && (
-          <View style={isWide ? tw`px-6 pt-4` : tw`border-b border-border p-3`}>
+          <View style={isWide ? tw`px-6 pt-4` : tw`border-b border-border px-4 py-3`}>
             <RateHistoryCard {...pair} {...chartPeriod} />
           </View>
         )

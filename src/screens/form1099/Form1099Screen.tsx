@@ -82,7 +82,7 @@ function ReadinessSummary({
         <Banner tone="info" message={`Only books in USD count. Left out: ${excludedEntityNames.join(', ')}`} />
       )}
       {payees.length > 0 && (
-        <View style={mergeClasses(isWide ? 'px-6 pt-5' : 'p-3')}>
+        <View style={mergeClasses(isWide ? 'px-6 pt-5' : 'px-4 py-3')}>
           <CardGrid minItemWidth={150}>
             <KpiTile
               label="To report"

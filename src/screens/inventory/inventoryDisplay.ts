@@ -12,7 +12,7 @@ export const OPERATION_KINDS: Record<StockOperationKind, { name: string; icon: I
 };
 
 const ORDER_BADGES: Record<OrderStatus, BadgeProps> = {
-  draft: { label: 'Draft', tone: 'neutral' },
+  draft: { label: 'Draft', tone: 'warning' },
   sent: { label: 'Sent', tone: 'info' },
   partial: { label: 'Part received', tone: 'warning' },
   received: { label: 'Received', tone: 'success' },

@@ -31,7 +31,7 @@ export type InventoryParams = {
 const PRODUCT = { parent: 'Products', hidesTabBar: true } as const;
 const OPERATION = { parent: 'StockOperations', hidesTabBar: true } as const;
 const ORDER = { parent: 'PurchaseOrders', hidesTabBar: true } as const;
-const loadReport = () => import('./reports/InventoryReportScreen');
+const REPORT = { parent: 'ReportsHome', load: () => import('./reports/InventoryReportScreen') } as const;
 
 // prettier-ignore
 export const inventoryRoutes: AreaRoutes<InventoryParams> = {
@@ -54,9 +54,9 @@ export const inventoryRoutes: AreaRoutes<InventoryParams> = {
   EditPurchaseOrder: { ...ORDER, path: 'inventory/orders/:id/edit', title: 'Edit purchase order', permissions: ['orders.manage'], load: () => import('./orders/EditOrderScreen') },
   ReceiveOrder: { ...ORDER, path: 'inventory/orders/:id/receive', title: 'Receive goods', permissions: ['orders.receive'], load: () => import('./orders/ReceiveOrderScreen') },
 
-  InventoryValuation: { path: 'reports/inventory-valuation', title: 'Inventory valuation', permissions: ['inventory.view'], load: loadReport },
-  StockMovements: { path: 'reports/stock-movements', title: 'Stock movements', permissions: ['inventory.view'], load: loadReport },
-  CostOfGoodsSold: { path: 'reports/cost-of-goods-sold', title: 'Cost of goods sold', permissions: ['inventory.view'], load: loadReport },
-  UnbilledReceipts: { path: 'reports/goods-received-not-invoiced', title: 'Received, not invoiced', permissions: ['orders.view'], load: loadReport },
-  ReorderList: { path: 'reports/items-to-reorder', title: 'Items to reorder', permissions: ['inventory.view'], load: loadReport },
+  InventoryValuation: { ...REPORT, path: 'reports/inventory-valuation', title: 'Inventory valuation', permissions: ['inventory.view'] },
+  StockMovements: { ...REPORT, path: 'reports/stock-movements', title: 'Stock movements', permissions: ['inventory.view'] },
+  CostOfGoodsSold: { ...REPORT, path: 'reports/cost-of-goods-sold', title: 'Cost of goods sold', permissions: ['inventory.view'] },
+  UnbilledReceipts: { ...REPORT, path: 'reports/goods-received-not-invoiced', title: 'Received, not invoiced', permissions: ['orders.view'] },
+  ReorderList: { ...REPORT, path: 'reports/items-to-reorder', title: 'Items to reorder', permissions: ['inventory.view'] },
 };

@@ -78,7 +78,7 @@ export default function RecurringJournalsScreen({ navigation }: RouteProps<'Recu
         icon: 'repeat',
         title: 'No recurring journals yet',
         message: 'Choose Repeat in the menu of a posted entry, and a draft copy is made on schedule.',
-        action: { label: 'Open journals', onPress: () => navigation.navigate('Journals') },
+        action: { label: 'Open journals', variant: 'secondary', onPress: () => navigation.navigate('Journals') },
       }}
     >
       {edited && (

@@ -36,7 +36,11 @@ function TaxSummary({ entity, dates }: { entity?: Entity; dates: TaxParams['TaxS
         icon: 'percent-outline',
         title: 'No tax in this period',
         message: `No invoice or bill with a tax code was posted for ${formatDateRange(period)}.`,
-        action: canOpenRoute('TaxCodes') && { label: 'View tax codes', onPress: () => navigation.push('TaxCodes') },
+        action: canOpenRoute('TaxCodes') && {
+          label: 'View tax codes',
+          variant: 'secondary',
+          onPress: () => navigation.push('TaxCodes'),
+        },
       }}
     />
   );

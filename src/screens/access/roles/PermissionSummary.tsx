@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 import type { Permission, PermissionCatalogue } from '../../../api/generated/api.schemas';
 import { useGetPermissionCatalogue } from '../../../api/generated/roles';
-import { Banner, Card, Icon, mergeClasses, QueryBoundary, Section, Text, tw } from '../../../components';
+import { Card, Icon, mergeClasses, QueryBoundary, Section, Text, tw } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
-import { listHeldConflicts } from './conflicts';
+import { ConflictBanner } from './ConflictBanner';
 
 function GrantedAreas({ catalogue, permissions }: { catalogue: PermissionCatalogue; permissions: Permission[] }) {
   const areas = catalogue.areas
@@ -36,9 +36,7 @@ export function PermissionSummary({ permissions }: { permissions: Permission[] }
     <QueryBoundary query={query} isCompact>
       {catalogue => (
         <Section title="Permissions" icon="key-outline">
-          {listHeldConflicts(catalogue.conflicts, permissions).map(({ key, name }) => (
-            <Banner key={key} isInset tone="warning" message={`Conflicting duties: ${name}.`} />
-          ))}
+          <ConflictBanner isInset conflicts={catalogue.conflicts} permissions={permissions} />
           <GrantedAreas catalogue={catalogue} permissions={permissions} />
         </Section>
       )}

@@ -4,7 +4,6 @@ import { z } from 'zod';
 import type { Permission, PermissionCatalogue, Role } from '../../../api/generated/api.schemas';
 import { useGetPermissionCatalogue } from '../../../api/generated/roles';
 import {
-  Banner,
   createTextSchema,
   FormRow,
   FormScreen,
@@ -17,7 +16,7 @@ import {
 } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatCount } from '../../../utils/text';
-import { listHeldConflicts } from './conflicts';
+import { ConflictBanner } from './ConflictBanner';
 import { PermissionMatrix } from './PermissionMatrix';
 import { useRole } from './useRole';
 
@@ -44,9 +43,8 @@ interface CatalogueProps {
 }
 
 function ConflictWarning({ control, catalogue }: CatalogueProps) {
-  const conflicts = listHeldConflicts(catalogue.conflicts, useWatch({ control, name: 'permissions' }));
-  const names = conflicts.map(({ name }) => name).join('; ');
-  return conflicts.length > 0 && <Banner tone="warning" message={`Conflicting duties: ${names}.`} />;
+  const permissions = useWatch({ control, name: 'permissions' });
+  return <ConflictBanner conflicts={catalogue.conflicts} permissions={permissions} />;
 }
 
 function PermissionsSection({ control, catalogue }: CatalogueProps) {

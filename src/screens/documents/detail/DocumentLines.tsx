@@ -1,6 +1,16 @@
 import { View } from 'react-native';
 import type { Document, DocumentLine } from '../../../api/generated/api.schemas';
-import { Amount, Card, DataTable, FactList, mergeClasses, Section, Text, type ColumnList } from '../../../components';
+import {
+  Amount,
+  Card,
+  DataTable,
+  FactList,
+  mergeClasses,
+  tw,
+  Section,
+  Text,
+  type ColumnList,
+} from '../../../components';
 import { formatAccountName } from '../../../components/records';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { formatMoney } from '../../../utils/money';
@@ -55,7 +65,7 @@ export function DocumentLines({ document }: { document: Document }) {
       />
       {taxFacts.length > 0 && (
         <View style={mergeClasses(isWide && 'w-80 self-end')}>
-          <Card>
+          <Card style={tw`px-4`}>
             <FactList facts={[...taxFacts, { label: 'Total', value: <Text weight="bold">{total}</Text> }]} />
           </Card>
         </View>

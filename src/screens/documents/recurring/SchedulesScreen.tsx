@@ -61,7 +61,7 @@ export default function SchedulesScreen({ route }: Pick<RouteProps<'RecurringInv
         icon: 'repeat',
         title: `No recurring ${plural} yet`,
         message: `Choose Repeat in the menu of one of your ${plural}, and a draft copy is made on schedule.`,
-        action: { label: `Open ${plural}`, onPress: () => navigation.navigate(routes.list) },
+        action: { label: `Open ${plural}`, variant: 'secondary', onPress: () => navigation.navigate(routes.list) },
       }}
     >
       {editedSchedule && (

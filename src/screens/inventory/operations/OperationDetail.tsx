@@ -61,7 +61,13 @@ function OperationLines({ operation: { lines, value, currency } }: { operation: 
   const columns: ColumnList<StockOperationLine> = [
     { key: 'description', title: 'Item', slot: 'title', isUntruncated: true, render: line => line.description },
     { key: 'code', title: 'SKU', render: line => line.product?.code },
-    { key: 'quantity', title: 'Quantity', flex: 2, align: 'right', render: describeQuantity },
+    { key: 'quantity', title: 'Quantity', flex: 2, slot: 'hidden', align: 'right', render: describeQuantity },
+    {
+      key: 'labeledQuantity',
+      title: 'Quantity',
+      isPhoneOnly: true,
+      render: line => (line.expectedQty == null ? `Quantity ${describeQuantity(line)}` : describeQuantity(line)),
+    },
     { key: 'value', title: 'Value', slot: 'amount', render: line => <Amount value={line.value} currency={currency} /> },
   ];
   return (

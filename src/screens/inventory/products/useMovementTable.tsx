@@ -56,18 +56,17 @@ export function useMovementTable(product: Product | undefined) {
       title: 'Change',
       slot: 'amount',
       isPhoneOnly: true,
-      render: movement =>
-        [formatChange(movement), formatAmount(movement.value, currency, { showsPlus: true })]
-          .filter(Boolean)
-          .join(' | '),
+      render: ({ value }) => formatAmount(value, currency, { showsPlus: true }),
     },
     {
       key: 'balance',
       title: 'Balance',
       slot: 'secondaryAmount',
       isPhoneOnly: true,
-      render: ({ runningQuantity, runningValue }) =>
-        `${formatNumber(runningQuantity)} | ${formatAmount(runningValue, currency)}`,
+      render: movement =>
+        [formatChange(movement), `${formatQuantity(movement.runningQuantity, unit)} on hand`]
+          .filter(Boolean)
+          .join(', '),
     },
   ];
   return { columns, getKey: (movement: StockMovement) => movement.id, onPressItem: openSource };
