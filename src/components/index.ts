@@ -8,6 +8,8 @@ export { Button, type Action } from './primitives/Button';
 export { Card, Divider } from './primitives/Card';
 export { Checkbox } from './primitives/Checkbox';
 export { Chip } from './primitives/Chip';
+export { FigureRow } from './primitives/FigureRow';
+export { FittedText } from './primitives/FittedText';
 export { FactList, FactRow, type FactRowProps } from './primitives/FactList';
 export { Icon } from './primitives/Icon';
 export { CountBadge, IconButton } from './primitives/IconButton';
@@ -53,7 +55,14 @@ export type { AppBarAction } from './layout/AppBarActions';
 export { BulkBar } from './layout/BulkBar';
 export { CardGrid } from './layout/CardGrid';
 export { AppChromeContext, IsContentHiddenContext } from './layout/contexts';
-export { ContextDate, ContextItem, ContextPeriod, ContextSelect, ContextStrip } from './layout/ContextStrip';
+export {
+  ContextDate,
+  ContextItem,
+  ContextPeriod,
+  ContextRow,
+  ContextSelect,
+  ContextStrip,
+} from './layout/ContextStrip';
 export { FilterHeader } from './layout/FilterHeader';
 export { Screen } from './layout/Screen';
 export { ScrollBody, useRefreshControl } from './layout/ScrollBody';

@@ -1,4 +1,4 @@
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Logo, Text, Touchable, tw } from '../components';
 import { useEntityScope } from '../hooks/useEntityScope';
@@ -81,9 +81,7 @@ export function Sidebar({ controls, onClose, onOpenEntitySwitcher }: SidebarProp
           }}
         />
       </View>
-      <ScrollView contentContainerStyle={tw`px-4 pb-2`}>
-        <SidebarMenu activeSection={controls.activeSection} onSelect={selectSection} />
-      </ScrollView>
+      <SidebarMenu activeSection={controls.activeSection} onSelect={selectSection} />
       <View style={tw`mx-4 border-t border-onPrimaryOverlay py-2`}>
         <SidebarRow label="Sign out" icon="logout" onPress={() => controls.leaveScreen(requestSignOut)} />
       </View>

@@ -1,5 +1,5 @@
-import { useState, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutRectangle } from 'react-native';
 import { Icon, mergeClasses, Text, Touchable, tw, type IconName } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
 import type { MenuGroup, MenuLink } from './menu';
@@ -65,13 +65,18 @@ interface SidebarMenuProps {
   onSelect: (section: SectionName) => void;
 }
 
-function SidebarGroup({ group, activeSection, onSelect }: SidebarMenuProps & { group: MenuGroup }) {
+interface SidebarGroupProps extends SidebarMenuProps {
+  group: MenuGroup;
+  onExpandedLayout: (layout: LayoutRectangle) => void;
+}
+
+function SidebarGroup({ group, activeSection, onSelect, onExpandedLayout }: SidebarGroupProps) {
   const isActive = group.links.some(link => link.route === activeSection);
   // A toggle lasts until the next navigation, after which only the active group is expanded.
   const [toggle, setToggle] = useState<{ section: RouteName; isExpanded: boolean }>();
   const isExpanded = toggle?.section === activeSection ? toggle.isExpanded : isActive;
   return (
-    <View>
+    <View onLayout={({ nativeEvent }) => isExpanded && onExpandedLayout(nativeEvent.layout)}>
       <SidebarRow
         label={group.label}
         icon={group.icon}
@@ -96,10 +101,37 @@ function SidebarGroup({ group, activeSection, onSelect }: SidebarMenuProps & { g
   );
 }
 
+/** `scrollIntoView` brings a child into view, or its start if it is taller than the view. */
+function useScrollIntoView() {
+  const scrollView = useRef<ScrollView>(null);
+  const viewport = useRef({ offset: 0, height: Infinity });
+  const scrollProps: ComponentProps<typeof ScrollView> & { ref: typeof scrollView } = {
+    ref: scrollView,
+    scrollEventThrottle: 100,
+    onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
+    onScroll: ({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y),
+  };
+  function scrollIntoView({ y, height }: LayoutRectangle) {
+    // The scroll view's own layout can arrive after its child's.
+    requestAnimationFrame(() => {
+      const offset = Math.min(y, Math.max(viewport.current.offset, y + height - viewport.current.height));
+      scrollView.current?.scrollTo({ y: offset, animated: false });
+    });
+  }
+  return { scrollProps, scrollIntoView };
+}
+
 export function SidebarMenu({ activeSection, onSelect }: SidebarMenuProps) {
-  return useVisibleMenu().entries.map(entry =>
+  const { scrollProps, scrollIntoView } = useScrollIntoView();
+  const rows = useVisibleMenu().entries.map(entry =>
     isMenuGroup(entry) ? (
-      <SidebarGroup key={entry.label} group={entry} activeSection={activeSection} onSelect={onSelect} />
+      <SidebarGroup
+        key={entry.label}
+        group={entry}
+        activeSection={activeSection}
+        onSelect={onSelect}
+        onExpandedLayout={scrollIntoView}
+      />
     ) : (
       <SidebarRow
         key={entry.label}
@@ -110,5 +142,10 @@ export function SidebarMenu({ activeSection, onSelect }: SidebarMenuProps) {
         onPress={() => onSelect(entry.route)}
       />
     ),
+  );
+  return (
+    <ScrollView {...scrollProps} contentContainerStyle={tw`px-4 pb-2`}>
+      {rows}
+    </ScrollView>
   );
 }

@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactNode } from 'react';
-import { Platform, Pressable, StyleSheet, View } from 'react-native';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { colors, shadows, type ColorName } from '../../constants/theme';
 import { useLazyModule } from '../../hooks/useLazyModule';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
@@ -158,7 +158,8 @@ function TouchLayer({
 function CategoryAxis({ categories, width }: { categories: readonly Category[]; width: number }) {
   const slotWidth = width / categories.length;
   const longestLength = Math.max(...categories.map(category => category.label.length));
-  const labelWidth = Math.min(MAX_LABEL_WIDTH, longestLength * LABEL_CHARACTER_WIDTH + 4);
+  const { fontScale } = useWindowDimensions();
+  const labelWidth = Math.min(MAX_LABEL_WIDTH, longestLength * LABEL_CHARACTER_WIDTH + 4) * fontScale;
   // A few categories are names, and all need a label. Many are a time series, whose labels can be thinned out.
   const stride = categories.length <= 9 ? 1 : Math.ceil(labelWidth / slotWidth);
   const boxWidth = stride === 1 ? slotWidth + 8 : labelWidth;

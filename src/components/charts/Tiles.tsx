@@ -3,6 +3,7 @@ import Svg, { Path } from 'react-native-svg';
 import { colors, type ColorName } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Card } from '../primitives/Card';
+import { FittedText } from '../primitives/FittedText';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { mergeClasses, tw } from '../tw';
@@ -62,7 +63,6 @@ interface KpiTileProps extends TileProps {
 
 /** A dark tile for a headline figure. */
 export function KpiTile({ label, value, caption, onPress, color = 'navy', trend = [] }: KpiTileProps) {
-  const isWide = useIsWide();
   const style = [tw`grow justify-between overflow-hidden rounded-tile`, { backgroundColor: tileColors[color] }];
   const content = (
     <>
@@ -70,9 +70,9 @@ export function KpiTile({ label, value, caption, onPress, color = 'navy', trend 
         <Text variant="overline" color="onPrimarySecondary">
           {label}
         </Text>
-        <Text variant={value.length > 12 && !isWide ? 'title' : 'headline'} weight="bold" color="onPrimary">
+        <FittedText variant="headline" color="onPrimary">
           {value}
-        </Text>
+        </FittedText>
         {caption ? (
           <Text variant="secondary" color="onPrimary">
             {caption}
@@ -99,9 +99,9 @@ export function StatTile({ label, value, caption, captionColor, onPress }: TileP
       <Text variant="overline" style={tw`tracking-[0px]`}>
         {label}
       </Text>
-      <Text variant={value.length > 9 && !isWide ? 'body' : 'title'} weight="bold">
+      <FittedText variant="title" weight="bold">
         {value}
-      </Text>
+      </FittedText>
       {caption ? (
         <Text variant="secondary" color={captionColor}>
           {caption}

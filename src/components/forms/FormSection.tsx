@@ -1,5 +1,6 @@
 import { Children, isValidElement, type PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { useIsWide } from '../../hooks/useIsWide';
 import { SectionHeading, type SectionHeadingProps } from '../primitives/SectionHeading';
 import { Text } from '../primitives/Text';
@@ -28,10 +29,10 @@ export function FormSection({ title, description, children, ...headingProps }: F
   );
 }
 
-/** Fields side by side in equal widths. */
+/** Fields side by side in equal widths. A phone with enlarged text stacks them. */
 export function FormRow({ children, stacksOnPhone }: PropsWithChildren<{ stacksOnPhone?: boolean }>) {
   const isWide = useIsWide();
-  const isStacked = stacksOnPhone && !isWide;
+  const isStacked = (useIsTextEnlarged() || stacksOnPhone) && !isWide;
   return (
     <View style={mergeClasses(isWide ? 'gap-4' : 'gap-3', !isStacked && 'flex-row items-start')}>
       {Children.toArray(children).map((child, index) => (

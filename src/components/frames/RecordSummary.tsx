@@ -5,6 +5,9 @@ import { FactList, renderText } from '../primitives/FactList';
 import { Text } from '../primitives/Text';
 import { mergeClasses, tw } from '../tw';
 
+/** What fits a small phone at the display size with enlarged text. */
+const MAX_DISPLAY_FIGURE_LENGTH = 15;
+
 interface RecordSummaryProps {
   /** The record's formatted amount, shown large. */
   figure?: ReactNode;
@@ -27,7 +30,12 @@ export function RecordSummary({ figure, title, badge, facts, children }: PropsWi
       <View>
         <View style={tw`flex-row flex-wrap items-center justify-between gap-x-3`}>
           {figure
-            ? renderText(figure, { variant: 'display' })
+            ? renderText(figure, {
+                variant:
+                  typeof figure === 'string' && figure.length > MAX_DISPLAY_FIGURE_LENGTH && !isWide
+                    ? 'headline'
+                    : 'display',
+              })
             : renderText(title, { variant: 'headline', style: tw`shrink` })}
           {badge}
         </View>

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 import { useConnectionStatus } from '../../hooks/useConnectionStatus';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { useGutter, useIsWide } from '../../hooks/useIsWide';
 import { Button, getDisabledReason } from '../primitives/Button';
 import { Text } from '../primitives/Text';
@@ -17,7 +18,7 @@ export function ActionRow(props: ActionRowProps) {
   const { isOnline } = useConnectionStatus();
   const actions = getPresentActions(props.actions);
   const reasons = new Set(actions.flatMap(action => getDisabledReason(action, isOnline) || []));
-  const phoneStyle = actions.length > 2 ? tw`grow` : tw`flex-1`;
+  const phoneStyle = useIsTextEnlarged() || actions.length > 2 ? tw`grow` : tw`flex-1`;
   return (
     <View style={mergeClasses('gap-2', isWide && 'flex-row items-center justify-end gap-4')}>
       {reasons.size > 0 && (

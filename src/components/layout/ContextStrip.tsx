@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactNode } from 'react';
+import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -31,6 +31,18 @@ export function ContextStrip({ children, trailing }: PropsWithChildren<{ trailin
   );
 }
 
+/** Puts short items of a ContextStrip in one row on a phone. */
+export function ContextRow({ children }: PropsWithChildren) {
+  if (useIsWide()) {
+    return children;
+  }
+  return (
+    <View style={tw`flex-row gap-4`}>
+      {Children.map(children, child => child && <View style={tw`shrink grow`}>{child}</View>)}
+    </View>
+  );
+}
+
 interface ContextItemProps {
   icon: IconName;
   /** What the item chooses, such as "Period". Part of the accessible name. */
@@ -49,7 +61,7 @@ export function ContextItem({ icon, title, label, onPress }: ContextItemProps) {
   const content = (
     <>
       <Icon name={icon} size={18} />
-      <Text weight="medium" numberOfLines={1} style={isWide ? tw`shrink` : tw`flex-1`}>
+      <Text weight="medium" numberOfLines={2} style={isWide ? tw`shrink` : tw`flex-1`}>
         {label}
       </Text>
     </>

@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGutter } from '../../hooks/useIsWide';
 import { FactList, renderText, type FactRowProps } from '../primitives/FactList';
+import { FigureRow } from '../primitives/FigureRow';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -20,12 +21,14 @@ export function TotalBar({ label, value, breakdown = [] }: TotalBarProps) {
   const gutter = useGutter();
   const barStyle = [tw`min-h-12 flex-row items-center gap-2 bg-primary py-2`, { paddingHorizontal: gutter }];
   const content = (
-    <>
-      <Text weight="medium" color="onPrimary" style={tw`flex-1 uppercase`}>
+    <FigureRow
+      style={tw`flex-1 items-center`}
+      figure={renderText(value, { weight: 'medium', color: 'onPrimary', align: 'right' })}
+    >
+      <Text weight="medium" color="onPrimary" style={tw`uppercase`}>
         {label}
       </Text>
-      {renderText(value, { weight: 'medium', color: 'onPrimary' })}
-    </>
+    </FigureRow>
   );
   if (breakdown.length === 0) {
     return <View style={barStyle}>{content}</View>;

@@ -1,5 +1,6 @@
 import { Fragment, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { FigureRow } from '../primitives/FigureRow';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';
@@ -33,17 +34,23 @@ export function ListRow(props: ListRowProps) {
     <RowFrame {...props} contentStyle={tw`min-h-12 flex-row items-center gap-3 py-2.5`}>
       {leading}
       <View style={tw`flex-1 gap-0.5`}>
-        <View style={tw`flex-row items-start gap-3`}>
-          <Text variant="subtitle" numberOfLines={2} style={tw`flex-1`}>
+        <FigureRow figure={isBadgeInTitleLine ? badge : amount ? <Text variant="subtitle">{amount}</Text> : null}>
+          <Text variant="subtitle" numberOfLines={2}>
             {title}
           </Text>
-          {amount ? <Text variant="subtitle">{amount}</Text> : null}
-          {isBadgeInTitleLine && badge}
-        </View>
+        </FigureRow>
         {children ? <View style={tw`py-1`}>{children}</View> : null}
         {facts.length > 0 || secondaryAmount || secondLineBadge ? (
-          <View style={tw`flex-row items-start gap-2`}>
-            <Text variant="secondary" numberOfLines={props.isUntruncated ? undefined : 2} style={tw`flex-1`}>
+          <FigureRow
+            style={tw`gap-x-2`}
+            figure={
+              <>
+                {secondaryAmount ? <Text variant="secondary">{secondaryAmount}</Text> : null}
+                {secondLineBadge}
+              </>
+            }
+          >
+            <Text variant="secondary" numberOfLines={props.isUntruncated ? undefined : 2}>
               {facts.map((fact, index) => (
                 <Fragment key={index}>
                   {index > 0 && ' | '}
@@ -51,9 +58,7 @@ export function ListRow(props: ListRowProps) {
                 </Fragment>
               ))}
             </Text>
-            {secondaryAmount ? <Text variant="secondary">{secondaryAmount}</Text> : null}
-            {secondLineBadge}
-          </View>
+          </FigureRow>
         ) : null}
       </View>
       {showsChevron && <Icon name="chevron-right" color="textSecondary" />}

@@ -27,15 +27,15 @@ export function FactRow({ label, value, onPress, icon }: FactRowProps) {
     return null;
   }
   return (
-    <View style={tw`flex-row items-start justify-between gap-4 py-1`}>
-      <Text variant="secondary" style={tw`max-w-1/2 pt-px`}>
+    <View style={tw`flex-row flex-wrap items-start gap-x-4 py-1`}>
+      <Text variant="secondary" style={tw`pt-px`}>
         {label}
       </Text>
-      <View style={tw`flex-1 flex-row justify-end`}>
+      <View style={tw`max-w-full grow flex-row justify-end`}>
         {onPress && typeof value === 'string' ? (
           <TextLink label={value} icon={icon} onPress={onPress} />
         ) : (
-          renderText(value, { align: 'right', selectable: true, style: tw`shrink` })
+          renderText(value, { align: 'right', selectable: true, style: tw`min-w-0 shrink` })
         )}
       </View>
     </View>

@@ -5,6 +5,7 @@ import { Icon } from './Icon';
 import type { IconName } from './iconNames';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
+import { useTooltip } from './useTooltip';
 
 const MAX_SHOWN_COUNT = 99;
 
@@ -39,8 +40,10 @@ interface IconButtonProps {
 export function IconButton(props: IconButtonProps) {
   const { icon, label, onPress, color = 'primary', size = 'regular', count = 0, isDisabled } = props;
   const isSmall = size === 'small';
+  const tooltipRef = useTooltip(label);
   return (
     <Touchable
+      ref={tooltipRef}
       onPress={() => onPress()}
       disabled={isDisabled}
       aria-label={count > 0 ? `${label} (${count})` : label}

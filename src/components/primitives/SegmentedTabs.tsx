@@ -1,6 +1,8 @@
 import { ScrollView, View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
+import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { formatNumber } from '../../utils/money';
+import { useScrollEdge } from '../layout/useScrollEdge';
 import { mergeClasses, tw } from '../tw';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -16,10 +18,22 @@ interface SegmentedTabsProps<TValue extends string> {
 export function SegmentedTabs<TValue extends string>({ tabs, value, onChange, isInset }: SegmentedTabsProps<TValue>) {
   const isWide = useIsWide();
   const fillsWidth = isInset || !isWide;
+  const [frame, content] = [useMeasuredWidth(), useMeasuredWidth()];
+  const { onScroll, scrollEdge } = useScrollEdge(frame.width && content.width - frame.width);
   return (
-    <View style={mergeClasses('bg-primarySurface', isInset && 'rounded-card')}>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={tw`grow`}>
-        <View role="tablist" style={mergeClasses('grow flex-row gap-1 px-3 py-2', isWide && 'px-6', isInset && 'p-1')}>
+    <View onLayout={frame.onLayout} style={mergeClasses('bg-primarySurface', isInset && 'rounded-card')}>
+      <ScrollView
+        horizontal
+        onScroll={onScroll}
+        scrollEventThrottle={100}
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={tw`grow`}
+      >
+        <View
+          role="tablist"
+          onLayout={content.onLayout}
+          style={mergeClasses('grow flex-row gap-1 px-3 py-2', isWide && 'px-6', isInset && 'p-1')}
+        >
           {tabs.map(tab => {
             const isSelected = tab.value === value;
             return (
@@ -48,6 +62,7 @@ export function SegmentedTabs<TValue extends string>({ tabs, value, onChange, is
           })}
         </View>
       </ScrollView>
+      {scrollEdge}
     </View>
   );
 }

@@ -1,11 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Report, ReportRow } from '../../api/generated/api.schemas';
-import { shadows, sizes } from '../../constants/theme';
+import { sizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
 import { useMeasuredWidth } from '../../hooks/useMeasuredWidth';
 import { localizeText } from '../../utils/localizeText';
 import { useRefreshControl } from '../layout/ScrollBody';
+import { useScrollEdge } from '../layout/useScrollEdge';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -14,11 +15,6 @@ import { FrozenCell, FrozenColumnList } from './FrozenColumnList';
 import { LabelCell, ReportTableRow, type ReportTableRowProps } from './ReportTableRow';
 import { CELL_PADDING, planTableLayout, type TableLayout } from './tableLayout';
 import { listSummarySectionKeys, listVisibleRows } from './visibleRows';
-
-const scrollEdgeStyle = [
-  tw`absolute inset-y-0 right-0 w-6`,
-  { boxShadow: shadows.scrollEdge, pointerEvents: 'none' } as const,
-];
 
 interface ReportTableProps {
   report: Report;
@@ -109,7 +105,7 @@ export function ReportTable({ report, canOpen, onOpen, getCellBackground, onRefr
   );
   const { collapsedKeys, toggleSection, toggleAll } = useCollapsedSections(report.rows);
   const rows = useMemo(() => listVisibleRows(report.rows, collapsedKeys), [report.rows, collapsedKeys]);
-  const [isAtLastColumn, setIsAtLastColumn] = useState(false);
+  const { onScroll, scrollEdge } = useScrollEdge(layout.contentWidth - width);
 
   return (
     <View
@@ -141,12 +137,10 @@ export function ReportTable({ report, canOpen, onOpen, getCellBackground, onRefr
         }
         footer={<Footnotes report={report} maxWidth={width} />}
         contentWidth={layout.contentWidth}
-        onScroll={({ nativeEvent }) =>
-          setIsAtLastColumn(nativeEvent.contentOffset.x + width >= layout.contentWidth - CELL_PADDING)
-        }
+        onScroll={onScroll}
         refreshControl={useRefreshControl(onRefresh)}
       />
-      {layout.scrollsSideways && !isAtLastColumn && <View style={scrollEdgeStyle} />}
+      {scrollEdge}
     </View>
   );
 }

@@ -1,6 +1,15 @@
 import { getListAccountsQueryKey, listAccounts } from '../../api/generated/accounts';
 import { AccountType, type ChartAccount } from '../../api/generated/api.schemas';
-import { Amount, ContextSelect, ContextStrip, ListScreen, Text, useListQuery, type ColumnList } from '../../components';
+import {
+  Amount,
+  ContextRow,
+  ContextSelect,
+  ContextStrip,
+  ListScreen,
+  Text,
+  useListQuery,
+  type ColumnList,
+} from '../../components';
 import { formatAccountName } from '../../components/records';
 import { ACCOUNT_SUBTYPES, ACCOUNT_TYPES } from '../../constants/accounts';
 import { useChooseEntity } from '../../hooks/useChooseEntity';
@@ -113,20 +122,22 @@ export default function AccountsScreen({ route, navigation }: RouteProps<'Accoun
       menuActions={[importAction]}
       header={
         <ContextStrip>
-          <ContextSelect
-            icon="shape-outline"
-            title="Type"
-            options={TYPE_OPTIONS}
-            value={type ?? ''}
-            onChange={value => navigation.setParams({ type: value || undefined })}
-          />
-          <ContextSelect
-            icon="filter-variant"
-            title="Status"
-            options={STATUS_OPTIONS}
-            value={status}
-            onChange={value => navigation.setParams({ status: value || undefined })}
-          />
+          <ContextRow>
+            <ContextSelect
+              icon="shape-outline"
+              title="Type"
+              options={TYPE_OPTIONS}
+              value={type ?? ''}
+              onChange={value => navigation.setParams({ type: value || undefined })}
+            />
+            <ContextSelect
+              icon="filter-variant"
+              title="Status"
+              options={STATUS_OPTIONS}
+              value={status}
+              onChange={value => navigation.setParams({ status: value || undefined })}
+            />
+          </ContextRow>
         </ContextStrip>
       }
       query={query}

@@ -25,7 +25,7 @@ function OwnedOrganizationCard({ membership }: { membership: Membership }) {
     ? [
         { label: 'Open members', variant: 'secondary', onPress: () => navigation.navigate('Members') },
         !deletionDate && {
-          label: 'Delete it',
+          label: 'Delete organization',
           variant: 'secondary',
           onPress: () => navigation.navigate('DeleteOrganization'),
         },

@@ -60,7 +60,7 @@ describe('Settings', () => {
 describe('Export data', () => {
   it('shows the size of the attachments', async () => {
     await openScreen('ExportData');
-    expect(screen.getByText('86 | 12.0 MB')).toBeOnTheScreen();
+    expect(screen.getByText('86 (12.0 MB)')).toBeOnTheScreen();
   });
 
   it('points to a computer instead of starting an archive that is too large for a phone', async () => {

@@ -4,7 +4,6 @@ import { Avatar, Card, FactList, Icon, Section, Text, tw, type IconName } from '
 import { formatFileSize } from '../../components/records/attachmentFiles';
 import type { Tone } from '../../constants/theme';
 import { formatNumber } from '../../utils/money';
-import { joinFacts } from '../../utils/text';
 
 export interface Point {
   icon: IconName;
@@ -51,7 +50,7 @@ export function Introduction({ icon, tone, title, message }: IntroductionProps) 
 
 export function SummarySection({ title, summary }: { title: string; summary: DataSummary }) {
   const { attachmentCount, attachmentByteCount } = summary;
-  const attachmentSize = attachmentCount > 0 && formatFileSize(attachmentByteCount);
+  const attachmentSize = attachmentCount > 0 ? ` (${formatFileSize(attachmentByteCount)})` : '';
   return (
     <Section title={title}>
       <Card>
@@ -61,7 +60,7 @@ export function SummarySection({ title, summary }: { title: string; summary: Dat
             { label: 'Members', value: formatNumber(summary.memberCount) },
             { label: 'Journal entries', value: formatNumber(summary.journalEntryCount) },
             { label: 'Audit events', value: formatNumber(summary.auditEventCount) },
-            { label: 'Attachments', value: joinFacts([formatNumber(attachmentCount), attachmentSize]) },
+            { label: 'Attachments', value: `${formatNumber(attachmentCount)}${attachmentSize}` },
           ]}
         />
         <Text variant="secondary">

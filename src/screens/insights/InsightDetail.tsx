@@ -1,4 +1,3 @@
-import { View } from 'react-native';
 import type { InsightDetail as InsightDetailData } from '../../api/generated/api.schemas';
 import { useGetInsight } from '../../api/generated/insights';
 import {
@@ -10,6 +9,7 @@ import {
   DetailScreen,
   Divider,
   FactList,
+  FittedText,
   Text,
   tw,
   type ChartSeries,
@@ -48,15 +48,13 @@ function SummaryCard({ detail }: { detail: InsightDetailData }) {
   const hasChanged = !isZero(insight.change);
   return (
     <Card style={tw`p-4`}>
-      <View style={tw`flex-row flex-wrap items-center justify-between gap-2`}>
-        <Text variant="display" color={hasChanged ? getEffectColor(insight) : 'text'}>
-          {formatMoney(insight.change, currency, { showsPlus: true })}
-        </Text>
-        <BadgeRow>
-          {hasChanged && !insight.changePercent && <Badge label="New" />}
-          {hasChanged && <Badge {...getEffectBadge(insight)} />}
-        </BadgeRow>
-      </View>
+      <FittedText variant="display" color={hasChanged ? getEffectColor(insight) : 'text'}>
+        {formatMoney(insight.change, currency, { showsPlus: true })}
+      </FittedText>
+      <BadgeRow>
+        {hasChanged && !insight.changePercent && <Badge label="New" />}
+        {hasChanged && <Badge {...getEffectBadge(insight)} />}
+      </BadgeRow>
       <Text variant="title">{insight.headline}</Text>
       <Text selectable>{localizeText(insight.sentence)}</Text>
       <Divider />

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { Insight } from '../../api/generated/api.schemas';
-import { Icon, mergeClasses, Text, Touchable, TrendBars, tw } from '../../components';
+import { FigureRow, Icon, mergeClasses, Text, Touchable, TrendBars, tw } from '../../components';
 import { useEntityScope } from '../../hooks/useEntityScope';
 import { localizeText } from '../../utils/localizeText';
 import { formatWholeChange, getEffectBadge, getEffectColor } from './insightDisplay';
@@ -44,23 +44,27 @@ export function InsightRow({ insight, currency, onPress, isOpen }: InsightRowPro
   return (
     <Touchable
       onPress={onPress}
-      style={mergeClasses(
-        'grow flex-row gap-3 border-b border-border bg-surface px-4 py-3',
-        isOpen && 'bg-primaryTint',
-      )}
+      style={mergeClasses('grow gap-0.5 border-b border-border bg-surface px-4 py-3', isOpen && 'bg-primaryTint')}
     >
-      <View style={tw`flex-1 gap-0.5`}>
+      <FigureRow
+        figure={
+          <Text variant="subtitle" color={color}>
+            {formatWholeChange(insight.change, currency)}
+          </Text>
+        }
+      >
         <Text variant="subtitle">{insight.headline}</Text>
-        <InsightCommentary insight={insight} />
-      </View>
-      <View style={tw`items-end`}>
-        <Text variant="subtitle" color={color}>
-          {formatWholeChange(insight.change, currency)}
-        </Text>
-        <Text variant="caption" style={tw`pb-1`}>
-          {getEffectBadge(insight).label}
-        </Text>
-        <InsightTrend insight={insight} />
+      </FigureRow>
+      <View style={tw`flex-row gap-3`}>
+        <View style={tw`flex-1 gap-0.5`}>
+          <InsightCommentary insight={insight} />
+        </View>
+        <View style={tw`items-end`}>
+          <Text variant="caption" style={tw`pb-1`}>
+            {getEffectBadge(insight).label}
+          </Text>
+          <InsightTrend insight={insight} />
+        </View>
       </View>
     </Touchable>
   );

@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { EntityEntry, JournalLine } from '../../api/generated/api.schemas';
-import { Amount, Card, CardGrid, Divider, Icon, mergeClasses, Text, TextLink, tw } from '../../components';
+import { Amount, Card, CardGrid, Divider, FigureRow, Icon, mergeClasses, Text, TextLink, tw } from '../../components';
 import { formatAccountName } from '../../components/records';
 import { formatDate } from '../../utils/dates';
 import { formatMoney, formatRate } from '../../utils/money';
@@ -12,13 +12,13 @@ function EntryLine({ line, baseCurrency }: { line: JournalLine; baseCurrency: st
     line.currency !== baseCurrency && `${formatMoney(line[line.side], line.currency)} at ${formatRate(line.fxRate)}`,
   ]);
   return (
-    <View style={mergeClasses('flex-row items-start gap-3 px-4 py-2', line.side === 'credit' && 'pl-8')}>
-      <View style={tw`flex-1`}>
-        <Text>{formatAccountName(line.account)}</Text>
-        {facts ? <Text variant="secondary">{facts}</Text> : null}
-      </View>
-      <Amount value={line.baseAmount} currency={baseCurrency} side={line.side} weight="medium" />
-    </View>
+    <FigureRow
+      style={mergeClasses('px-4 py-2', line.side === 'credit' && 'pl-8')}
+      figure={<Amount value={line.baseAmount} currency={baseCurrency} side={line.side} weight="medium" />}
+    >
+      <Text>{formatAccountName(line.account)}</Text>
+      {facts ? <Text variant="secondary">{facts}</Text> : null}
+    </FigureRow>
   );
 }
 

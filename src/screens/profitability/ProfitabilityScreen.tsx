@@ -2,7 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import type { ComponentType } from 'react';
 import { View } from 'react-native';
 import type { ProfitabilityReport, ProfitLayout } from '../../api/generated/api.schemas';
-import { Banner, Button, ContextItem, SegmentedTabs, tw, type EmptyStateProps } from '../../components';
+import { Banner, Button, ContextItem, ContextRow, SegmentedTabs, tw, type EmptyStateProps } from '../../components';
 import { ReportScreen } from '../../components/report';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -81,14 +81,10 @@ function Controls({ onOpenAllocation, onOpenViews, ...props }: ControlsProps) {
   }
   return (
     <>
-      <View style={tw`flex-row gap-4`}>
-        <View style={tw`flex-1`}>
-          <DimensionSelect {...props} />
-        </View>
-        <View style={tw`flex-1`}>
-          <ContextItem icon="bookmark-outline" title="Views" label="Saved views" onPress={onOpenViews} />
-        </View>
-      </View>
+      <ContextRow>
+        <DimensionSelect {...props} />
+        <ContextItem icon="bookmark-outline" title="Views" label="Saved views" onPress={onOpenViews} />
+      </ContextRow>
       <PeriodSelect {...props} />
     </>
   );

@@ -31,7 +31,7 @@ export type ProfitabilityParams = {
   EditOverheadPool: { id: string };
 };
 
-const poolFormRoute = { permissions: ['reports.manage'], parent: 'OverheadPools', hidesTabBar: true } as const;
+const poolFormRoute = { permissions: ['reports.manage'], parent: 'Profitability', hidesTabBar: true } as const;
 
 export const profitabilityRoutes: AreaRoutes<ProfitabilityParams> = {
   Profitability: {

@@ -1,9 +1,7 @@
-import { View } from 'react-native';
 import type { GetProfitAndLossParams, Report } from '../../api/generated/api.schemas';
-import { ContextDate, ContextPeriod, ContextSelect, tw, type QueryState } from '../../components';
+import { ContextDate, ContextPeriod, ContextRow, ContextSelect, type QueryState } from '../../components';
 import { ReportScreen, useReportPeriod } from '../../components/report';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useIsWide } from '../../hooks/useIsWide';
 import { useAppNavigation, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { formatDate, formatDateRange } from '../../utils/dates';
 import type { StatementParams } from './routes';
@@ -39,28 +37,24 @@ function omitNone<Value extends string>(value: Value | undefined) {
 }
 
 function ColumnSelects({ query, onChange }: { query: StatementQuery; onChange: (params: StatementParams) => void }) {
-  const isWide = useIsWide();
   return (
-    <View style={tw`flex-row gap-3`}>
-      <View style={!isWide && tw`grow`}>
-        <ContextSelect
-          icon="table"
-          title="Columns"
-          options={INTERVAL_OPTIONS}
-          value={query.interval ?? NONE}
-          onChange={interval => onChange({ interval: omitNone(interval) })}
-        />
-      </View>
-      <View style={!isWide && tw`grow`}>
-        <ContextSelect
-          icon="compare-horizontal"
-          title="Compare with"
-          options={COMPARISON_OPTIONS}
-          value={query.compare ?? NONE}
-          onChange={compare => onChange({ compare: omitNone(compare) })}
-        />
-      </View>
-    </View>
+    <ContextRow>
+      <ContextSelect
+        icon="table"
+        title="Columns"
+        options={INTERVAL_OPTIONS}
+        value={query.interval ?? NONE}
+        onChange={interval => onChange({ interval: omitNone(interval) })}
+      />
+
+      <ContextSelect
+        icon="compare-horizontal"
+        title="Compare with"
+        options={COMPARISON_OPTIONS}
+        value={query.compare ?? NONE}
+        onChange={compare => onChange({ compare: omitNone(compare) })}
+      />
+    </ContextRow>
   );
 }
 

@@ -13,11 +13,15 @@ function useTaxCodeColumns(): ColumnList<TaxCode> {
   return [
     { key: 'name', title: 'Name', slot: 'title', render: ({ name }) => name },
     useEntityColumn(),
-    { key: 'prices', title: 'Prices', render: ({ isInclusive }) => (isInclusive ? 'Tax included' : 'Tax added') },
+    {
+      key: 'prices',
+      title: 'Tax is',
+      render: ({ isInclusive }) => (isInclusive ? 'Included in prices' : 'Added to prices'),
+    },
     {
       key: 'bills',
       title: 'On bills',
-      render: ({ isRecoverable }) => (isRecoverable ? 'Claimed back' : 'Part of the cost'),
+      render: ({ isRecoverable }) => (isRecoverable ? 'Claimed back' : 'Not claimed back'),
     },
     {
       key: 'status',

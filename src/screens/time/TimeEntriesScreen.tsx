@@ -3,6 +3,7 @@ import { getListTimeEntriesQueryKey, listTimeEntries } from '../../api/generated
 import {
   ContextItem,
   ContextPeriod,
+  ContextRow,
   FilterHeader,
   getListItems,
   ListScreen,
@@ -94,19 +95,21 @@ export default function TimeEntriesScreen({ route, navigation }: RouteProps<'Tim
             onChange={({ from, to }) => navigation.setParams({ from, to })}
             onClear={() => navigation.setParams({ from: undefined, to: undefined })}
           />
-          {canViewAll && (
-            <ContextMember
-              title="Person"
-              clearLabel="Everyone"
-              userId={userId}
-              onChange={id => navigation.setParams({ userId: id })}
+          <ContextRow>
+            {canViewAll && (
+              <ContextMember
+                title="Person"
+                clearLabel="Everyone"
+                userId={userId}
+                onChange={id => navigation.setParams({ userId: id })}
+              />
+            )}
+            <ContextJob
+              jobId={jobId}
+              listedName={getListItems(query.data)[0]?.job.name}
+              onChange={id => navigation.setParams({ jobId: id })}
             />
-          )}
-          <ContextJob
-            jobId={jobId}
-            listedName={getListItems(query.data)[0]?.job.name}
-            onChange={id => navigation.setParams({ jobId: id })}
-          />
+          </ContextRow>
         </FilterHeader>
       }
       query={query}

@@ -86,7 +86,7 @@ export default function TimeEntryScreen({ route, navigation }: RouteProps<'TimeE
       getPinnedActions={({ allowedActions }) => [
         allowedActions.includes('delete') && {
           label: 'Delete',
-          variant: 'secondary',
+          variant: 'dangerOutline',
           needsConnection: true,
           onPress: deletion.open,
         },

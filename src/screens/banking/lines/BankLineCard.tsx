@@ -1,6 +1,6 @@
 import { View } from 'react-native';
 import type { BankLine } from '../../../api/generated/api.schemas';
-import { Amount, Button, Card, mergeClasses, Text, tw } from '../../../components';
+import { Amount, Button, Card, FigureRow, mergeClasses, Text, tw } from '../../../components';
 import { RowMenuButton } from '../../../components/lists/RowMenuButton';
 import { formatDate } from '../../../utils/dates';
 import { joinFacts } from '../../../utils/text';
@@ -32,23 +32,25 @@ export function BankLineCard({ line, actions, isSideBySide, isActive }: BankLine
         aria-label={title}
         style={mergeClasses('gap-2.5', isSideBySide && 'flex-row items-center gap-5')}
       >
-        <View style={mergeClasses('flex-row items-start gap-3', isSideBySide && 'flex-1')}>
-          <View style={tw`flex-1 gap-0.5`}>
-            <Text variant="subtitle" numberOfLines={3}>
-              {title}
-            </Text>
-            <Text variant="secondary">{joinFacts([formatDate(line.date), line.reference])}</Text>
-          </View>
-          <Amount
-            value={line.amount}
-            currency={line.currency}
-            variant="subtitle"
-            weight="bold"
-            showsSymbol
-            showsPlus
-            colorsPositive
-          />
-        </View>
+        <FigureRow
+          style={isSideBySide && tw`flex-1`}
+          figure={
+            <Amount
+              value={line.amount}
+              currency={line.currency}
+              variant="subtitle"
+              weight="bold"
+              showsSymbol
+              showsPlus
+              colorsPositive
+            />
+          }
+        >
+          <Text variant="subtitle" numberOfLines={3}>
+            {title}
+          </Text>
+          <Text variant="secondary">{joinFacts([formatDate(line.date), line.reference])}</Text>
+        </FigureRow>
         <View style={isSideBySide && tw`flex-1`}>
           <MatchPanel line={line} />
         </View>

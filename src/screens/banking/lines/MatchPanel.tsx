@@ -1,7 +1,7 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
 import type { BankLine, MatchSuggestion } from '../../../api/generated/api.schemas';
-import { Amount, Icon, Text, TextLink, tw, type IconName } from '../../../components';
+import { Amount, FigureRow, Icon, Text, TextLink, tw, type IconName } from '../../../components';
 import { tones, type Tone } from '../../../constants/theme';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatShortDate } from '../../../utils/dates';
@@ -38,8 +38,8 @@ function PanelRows({ rows }: { rows: PanelRow[] }) {
   return (
     <>
       {rows.slice(0, MAX_LISTED_COUNT).map(({ id, name, detail, amount, currency, onPress }) => (
-        <View key={id} style={tw`flex-row items-start gap-3`}>
-          <View style={tw`flex-1 items-start`}>
+        <FigureRow key={id} figure={<Amount value={amount} currency={currency} showsSymbol color="text" />}>
+          <View style={tw`items-start`}>
             <Text weight="medium" numberOfLines={2}>
               {name}
             </Text>
@@ -49,8 +49,7 @@ function PanelRows({ rows }: { rows: PanelRow[] }) {
               <Text variant="secondary">{detail}</Text>
             )}
           </View>
-          <Amount value={amount} currency={currency} showsSymbol color="text" />
-        </View>
+        </FigureRow>
       ))}
       {rows.length > MAX_LISTED_COUNT && (
         <Text variant="secondary">{`And ${rows.length - MAX_LISTED_COUNT} more`}</Text>

@@ -1,7 +1,17 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import type { Budget, BudgetRow } from '../../../api/generated/api.schemas';
-import { AmountField, Button, Card, ContextSelect, IconButton, ScrollBody, Text, tw } from '../../../components';
+import {
+  AmountField,
+  Button,
+  Card,
+  ContextSelect,
+  FittedText,
+  IconButton,
+  ScrollBody,
+  Text,
+  tw,
+} from '../../../components';
 import { formatMonth } from '../../../utils/dates';
 import { formatAmount, formatMoney, isZero, sumAmounts } from '../../../utils/money';
 import { formatAccount } from '../budgetFigures';
@@ -48,7 +58,7 @@ export function AccountEditor({ budget, state, initialAccountId, onSpread }: Acc
         <Card style={tw`flex-row items-center gap-3`}>
           <View style={tw`flex-1`}>
             <Text variant="overline">Whole year</Text>
-            <Text variant="headline">{formatMoney(sumAmounts(values), currency)}</Text>
+            <FittedText variant="headline">{formatMoney(sumAmounts(values), currency)}</FittedText>
           </View>
           <Button label="Spread" icon="call-split" variant="secondary" onPress={() => onSpread(row)} />
         </Card>

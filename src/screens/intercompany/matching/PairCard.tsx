@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { View } from 'react-native';
 import type { UnmatchedIntercompanyLine, UnmatchedIntercompanyPair } from '../../../api/generated/api.schemas';
-import { Amount, Avatar, Badge, Button, Card, Divider, Text, TextLink, tw } from '../../../components';
+import { Amount, Avatar, Badge, Button, Card, Divider, FigureRow, Text, TextLink, tw } from '../../../components';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
@@ -31,12 +31,11 @@ function LineRow({ line, currency, onMatch }: LineRowProps) {
   const canOpenEntry = useCanOpenRoute()('JournalEntry');
   return (
     <View style={tw`gap-0.5 px-4 py-3`}>
-      <View style={tw`flex-row items-start gap-3`}>
-        <Text variant="subtitle" style={tw`flex-1`}>
-          {line.description ?? line.accountName}
-        </Text>
-        <Amount value={line.amount} currency={currency} side="balance" variant="subtitle" showsSymbol />
-      </View>
+      <FigureRow
+        figure={<Amount value={line.amount} currency={currency} side="balance" variant="subtitle" showsSymbol />}
+      >
+        <Text variant="subtitle">{line.description ?? line.accountName}</Text>
+      </FigureRow>
       <View style={tw`flex-row items-center gap-3`}>
         <View style={tw`flex-1 items-start gap-0.5`}>
           <Text variant="secondary">{joinFacts([line.entity.name, formatDate(line.date), line.accountName])}</Text>

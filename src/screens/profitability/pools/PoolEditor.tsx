@@ -94,8 +94,8 @@ export function PoolEditor({ entity, pool, onDone }: PoolEditorProps) {
         description={`The cost stays within ${entity.name}, and nothing is posted.`}
       >
         <FormSelectField control={control} name="driver" label="Spread by" options={DRIVER_OPTIONS} />
-        <ShareFields form={form} entityId={entity.id} />
       </FormSection>
+      <ShareFields form={form} entityId={entity.id} />
       {pool && (
         <ConfirmDialog
           title={`Delete ${pool.name}?`}

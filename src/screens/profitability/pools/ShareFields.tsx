@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { Dimension } from '../../../api/generated/api.schemas';
-import { Banner, FormAmountField, FormSelectField, LineEditor } from '../../../components';
+import { Banner, FormAmountField, FormSection, FormSelectField, LineEditor } from '../../../components';
 import { FormRecordPicker } from '../../../components/records';
 import { formatNumber, sumAmounts } from '../../../utils/money';
 import { DIMENSIONS } from '../vocabulary';
@@ -33,14 +33,18 @@ export function ShareFields({ form, entityId }: ShareFieldsProps) {
   const { label, noun } = DIMENSIONS[dimension];
   return (
     <>
-      <FormSelectField
-        control={control}
-        name="shareDimension"
-        label="Percentages by"
-        hint={`The pool is allocated in reports by ${noun}, and stays unassigned in the others.`}
-        options={DIMENSION_OPTIONS}
-        onValueChange={value => value !== dimension && form.setValue('shares', [createShare()])}
-      />
+      <FormSection>
+        {' '}
+        <FormSelectField
+          control={control}
+          name="shareDimension"
+          label="Percentages by"
+          hint={`The pool is allocated in reports by ${noun}, and stays unassigned in the others.`}
+          options={DIMENSION_OPTIONS}
+          onValueChange={value => value !== dimension && form.setValue('shares', [createShare()])}
+        />
+        <ShareTotal form={form} />
+      </FormSection>
       <LineEditor
         form={form}
         name="shares"
@@ -65,7 +69,6 @@ export function ShareFields({ form, entityId }: ShareFieldsProps) {
           },
         ]}
       />
-      <ShareTotal form={form} />
     </>
   );
 }

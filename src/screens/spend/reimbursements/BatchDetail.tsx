@@ -8,6 +8,7 @@ import {
   Card,
   ConfirmDialog,
   DetailScreen,
+  FigureRow,
   ListRow,
   RecordSummary,
   Section,
@@ -62,10 +63,14 @@ function Transfers({ batch: { items, currency } }: { batch: ReimbursementBatch }
         <Card key={transfer.payee.userId} isPadded={false}>
           <View style={tw`flex-row items-center gap-3 border-b border-border bg-primaryTint px-4 py-2.5`}>
             <Avatar name={transfer.payee.name} />
-            <Text variant="subtitle" style={tw`flex-1`}>
-              {transfer.payee.name}
-            </Text>
-            <Amount variant="subtitle" weight="bold" value={transfer.total} currency={currency} showsSymbol />
+            <FigureRow
+              style={tw`flex-1`}
+              figure={
+                <Amount variant="subtitle" weight="bold" value={transfer.total} currency={currency} showsSymbol />
+              }
+            >
+              <Text variant="subtitle">{transfer.payee.name}</Text>
+            </FigureRow>
           </View>
           {transfer.items.map(({ request, amount }) => (
             <ListRow
