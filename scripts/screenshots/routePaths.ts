@@ -10,7 +10,8 @@ const LAST_MONTH = format(subMonths(new Date(), 1), 'yyyy-MM');
 /** The query string of each route that needs one. The first pattern that matches applies. */
 const QUERY_STRINGS: [RegExp, string][] = [
   [/^reports\/aging$/, 'side=sales'],
-  [/^(insights\/account|reports\/entity-breakdown)$/, 'line=:line&month=:month'],
+  [/^insights\/account$/, 'line=:line&month=:month'],
+  [/^reports\/entity-breakdown$/, 'line=:line&from=:month-01&to=:month-28'],
   [/^reports\/spend\/requests$/, 'groupBy=member&group=:employeeId'],
   [/^payments\/new$/, 'side=sales&entityId=:entityId'],
   [/^inventory\/activity\/new$/, 'kind=transfer&entityId=:entityId'],

@@ -10,7 +10,7 @@ export { Checkbox } from './primitives/Checkbox';
 export { Chip } from './primitives/Chip';
 export { FigureRow } from './primitives/FigureRow';
 export { FittedText } from './primitives/FittedText';
-export { FactList, FactRow, type FactRowProps } from './primitives/FactList';
+export { FactGrid, FactList, FactRow, type FactRowProps } from './primitives/FactList';
 export { Icon } from './primitives/Icon';
 export { CountBadge, IconButton } from './primitives/IconButton';
 export type { IconName } from './primitives/iconNames';

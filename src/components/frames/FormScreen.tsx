@@ -7,6 +7,7 @@ import { Banner } from '../feedback/Banner';
 import { UnsavedChangesGuard } from '../forms/UnsavedChangesGuard';
 import { useFormSubmission, type FormProps } from '../forms/useFormSubmission';
 import { ActionBar } from '../layout/ActionBar';
+import { FooterMaxWidthContext } from '../layout/contexts';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 
@@ -22,6 +23,7 @@ export function FormScreen<TValues extends FieldValues, TOutput>(props: FormScre
   const isInNavigator = useContext(NavigationRouteContext) !== undefined;
   const { isDirty } = useFormState({ control: form.control });
   const { actions, errorMessage, isSubmitting } = useFormSubmission({ form, submitActions });
+  const maxWidth = isFullWidth ? undefined : sizes.contentMaxWidth;
   return (
     <FormProvider {...form}>
       <Screen
@@ -30,8 +32,8 @@ export function FormScreen<TValues extends FieldValues, TOutput>(props: FormScre
         footer={
           <>
             {errorMessage && <Banner tone="danger" message={errorMessage} />}
-            {footer}
-            <ActionBar actions={actions} maxWidth={isFullWidth ? undefined : sizes.contentMaxWidth} />
+            <FooterMaxWidthContext.Provider value={maxWidth}>{footer}</FooterMaxWidthContext.Provider>
+            <ActionBar actions={actions} maxWidth={maxWidth} />
           </>
         }
       >

@@ -77,9 +77,11 @@ interface ListToolbarProps {
   placeholder: string | undefined;
   onPressSort: (() => void) | undefined;
   isTable: boolean;
+  /** The list has a wide screen to itself. */
+  isFullWidth: boolean;
 }
 
-function ListToolbar({ search, placeholder, onPressSort, isTable }: ListToolbarProps) {
+function ListToolbar({ search, placeholder, onPressSort, isTable, isFullWidth }: ListToolbarProps) {
   if (!search) {
     return null;
   }
@@ -88,6 +90,7 @@ function ListToolbar({ search, placeholder, onPressSort, isTable }: ListToolbarP
       style={mergeClasses(
         'flex-row items-center gap-1',
         isTable ? 'px-6 pt-4' : 'border-b border-border bg-surface px-4 py-2',
+        isFullWidth && 'px-6',
         onPressSort && 'pr-1.5',
       )}
     >
@@ -95,7 +98,7 @@ function ListToolbar({ search, placeholder, onPressSort, isTable }: ListToolbarP
         placeholder={placeholder}
         value={search.text}
         onChangeText={search.setText}
-        style={mergeClasses('flex-1', isTable && 'max-w-96')}
+        style={mergeClasses('flex-1', isFullWidth && 'max-w-96')}
       />
       {onPressSort && <IconButton icon="sort" label="Sort" onPress={onPressSort} />}
     </View>
@@ -144,6 +147,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
   const { pane, onLayout, list } = useListLayout(props);
   const { items, columns, sorting, isTable, openKey } = list;
   useSelectionPruning(props, items);
+  const isFullWidth = useIsWide() && openKey === undefined;
   const sortSheet = useDisclosure();
   const hasItems = getVisibleData(query) !== undefined && items.length > 0;
   const isFirstUse = query.data !== undefined && !hasItems && !search?.text && !props.onClearFilters;
@@ -168,6 +172,7 @@ export function ListScreen<TItem>(props: ListScreenProps<TItem>) {
             placeholder={props.searchPlaceholder}
             onPressSort={offersSort ? sortSheet.open : undefined}
             isTable={isTable}
+            isFullWidth={isFullWidth}
           />
           {hasItems ? (
             <ItemList {...props} {...list} />

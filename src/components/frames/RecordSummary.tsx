@@ -1,7 +1,7 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
-import { FactList, renderText } from '../primitives/FactList';
+import { FactGrid, renderText } from '../primitives/FactList';
 import { Text } from '../primitives/Text';
 import { mergeClasses, tw } from '../tw';
 
@@ -14,7 +14,7 @@ interface RecordSummaryProps {
   title?: string;
   /** Usually a status Badge. */
   badge?: ReactNode;
-  facts?: ComponentProps<typeof FactList>['facts'];
+  facts?: ComponentProps<typeof FactGrid>['facts'];
 }
 
 /** The first child of a DetailScreen: a white band on a phone and a card on a wide screen. */
@@ -41,7 +41,7 @@ export function RecordSummary({ figure, title, badge, facts, children }: PropsWi
         </View>
         {figure && title ? <Text variant="subtitle">{title}</Text> : null}
       </View>
-      {facts && <FactList facts={facts} />}
+      {facts && <FactGrid facts={facts} />}
       {children}
     </View>
   );

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import { useContext, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGutter } from '../../hooks/useIsWide';
 import { FactList, renderText, type FactRowProps } from '../primitives/FactList';
@@ -7,6 +7,7 @@ import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
 import { tw } from '../tw';
+import { FooterMaxWidthContext } from './contexts';
 
 interface TotalBarProps {
   label: string;
@@ -19,10 +20,14 @@ interface TotalBarProps {
 export function TotalBar({ label, value, breakdown = [] }: TotalBarProps) {
   const [isExpanded, setIsExpanded] = useState(false);
   const gutter = useGutter();
-  const barStyle = [tw`min-h-12 flex-row items-center gap-2 bg-primary py-2`, { paddingHorizontal: gutter }];
+  const maxWidth = useContext(FooterMaxWidthContext);
+  const barStyle = [
+    tw`min-h-12 flex-row items-center justify-center gap-2 bg-primary py-2`,
+    { paddingHorizontal: gutter },
+  ];
   const content = (
     <FigureRow
-      style={tw`flex-1 items-center`}
+      style={[tw`flex-1 items-center`, { maxWidth }]}
       figure={renderText(value, { weight: 'medium', color: 'onPrimary', align: 'right' })}
     >
       <Text weight="medium" color="onPrimary" style={tw`uppercase`}>

@@ -18,6 +18,9 @@ export const AppChromeContext = createContext<AppChrome>({});
 /** Set around a record that is shown beside its list. The record's app bar becomes a light header with Close. */
 export const RecordPaneContext = createContext<{ close: () => void } | null>(null);
 
+/** Set around the footer of a screen whose content is a centered column of this width. */
+export const FooterMaxWidthContext = createContext<number | undefined>(undefined);
+
 /** True inside a CardGrid, where a card stretches to the height of its row. */
 export const IsGridItemContext = createContext(false);
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 import { tw } from '../tw';
 import type { IconName } from './iconNames';
@@ -22,8 +22,13 @@ export interface FactRowProps {
   icon?: IconName;
 }
 
-export function FactRow({ label, value, onPress, icon }: FactRowProps) {
-  if (value == null || value === false || value === '') {
+function hasValue({ value }: FactRowProps): boolean {
+  return value != null && value !== false && value !== '';
+}
+
+export function FactRow(props: FactRowProps) {
+  const { label, value, onPress, icon } = props;
+  if (!hasValue(props)) {
     return null;
   }
   return (
@@ -44,4 +49,25 @@ export function FactRow({ label, value, onPress, icon }: FactRowProps) {
 
 export function FactList({ facts }: { facts: readonly (FactRowProps | false | null | undefined)[] }) {
   return <View>{facts.map((fact, index) => fact && <FactRow key={index} {...fact} />)}</View>;
+}
+
+/** A FactList in as many columns as fit, so that a wide screen keeps each value near its label. */
+export function FactGrid({ facts }: ComponentProps<typeof FactList>) {
+  const cellStyle = tw`w-80 max-w-full grow`;
+  return (
+    <View style={tw`flex-row flex-wrap gap-x-12`}>
+      {facts.map(
+        (fact, index) =>
+          fact &&
+          hasValue(fact) && (
+            <View key={index} style={cellStyle}>
+              <FactRow {...fact} />
+            </View>
+          ),
+      )}
+      {/* These keep the cells of an incomplete last row as narrow as the others. */}
+      <View style={cellStyle} />
+      <View style={cellStyle} />
+    </View>
+  );
 }

@@ -107,7 +107,7 @@ export function ReportScreen<TReport extends Report>(props: ReportScreenProps<TR
           {report && <ReportWarnings notes={report.notes} />}
         </>
       }
-      footer={!isWide && report && !isEmpty(report) && <SummaryBar report={report} />}
+      footer={report && !isEmpty(report) && (!isWide || report.summary.length === 1) && <SummaryBar report={report} />}
     >
       {isRateMissing ? (
         <MissingRateState error={query.error} />

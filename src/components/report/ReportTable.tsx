@@ -55,11 +55,11 @@ function HeaderRow({ labelHeading, layout, onToggleAll, hasCollapsedSections }: 
           <View style={labelStyle}>{heading}</View>
         )}
       </LabelCell>
-      {layout.columns.map(({ column, width, isNumeric }) => (
+      {layout.columns.map(({ column, width, isNumeric, paddingLeft }) => (
         <View
           key={column.key}
           role="columnheader"
-          style={[tw`justify-center py-1`, { width, paddingHorizontal: CELL_PADDING }]}
+          style={[tw`justify-center py-1`, { width, paddingLeft, paddingRight: CELL_PADDING }]}
         >
           <Text variant="secondary" weight="medium" color="text" align={isNumeric ? 'right' : 'left'}>
             {localizeText(column.label)}

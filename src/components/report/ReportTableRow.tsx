@@ -93,7 +93,7 @@ function Row(props: ReportTableRowProps) {
   return (
     <View role="row" style={mergeClasses('flex-row border-b border-border pr-2', background)}>
       <RowLabel {...props} />
-      {layout.columns.map(({ column, width, isNumeric }) => {
+      {layout.columns.map(({ column, width, isNumeric, paddingLeft }) => {
         const value = row.values[column.key];
         const text = formatRowCell(row, column, currency);
         // Most cells of a pivot are empty, and rendering their contents would slow its scrolling.
@@ -110,7 +110,7 @@ function Row(props: ReportTableRowProps) {
             <CellBody
               onPress={opensDetail ? () => onOpen(row, column) : expandsSection ? () => onToggle(row.key) : undefined}
               label={`${row.label}, ${column.label}: ${text}`}
-              style={[isNumeric && tw`justify-end`, { paddingHorizontal: CELL_PADDING }]}
+              style={[isNumeric && tw`justify-end`, { paddingLeft, paddingRight: CELL_PADDING }]}
             >
               <Text weight={row.kind === 'section' ? 'medium' : weight} color={color} style={tw`shrink`}>
                 {text}

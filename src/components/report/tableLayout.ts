@@ -8,13 +8,16 @@ export const CELL_PADDING = 8;
 const DIGIT_WIDTH = 8.2;
 const HEADING_CHARACTER_WIDTH = 7.5;
 const MAX_HEADING_WIDTH = 132;
-const TEXT_COLUMN_WIDTH = 220;
+const MAX_TEXT_COLUMN_WIDTH = 220;
+/** Separates left-aligned text from the right-aligned figure before it. */
+const TEXT_INDENT = 16;
 const DATE_COLUMN_WIDTH = 88;
 
 export interface ColumnLayout {
   column: ReportColumn;
   width: number;
   isNumeric: boolean;
+  paddingLeft: number;
 }
 
 export interface TableLayout {
@@ -58,22 +61,30 @@ export function formatRowCell(row: ReportRow, column: ReportColumn, currency: st
 
 /** Figures are never cut, so a column is as wide as its longest one, whether or not that row is rendered. */
 function measureContent(report: Report, column: ReportColumn): number {
-  if (column.type === 'text' || column.type === 'date') {
-    return column.type === 'text' ? TEXT_COLUMN_WIDTH : DATE_COLUMN_WIDTH;
+  if (column.type === 'date') {
+    return DATE_COLUMN_WIDTH;
   }
   const values = report.rows.map(row => row.values[column.key] ?? '');
   const longestValue = values.reduce((longest, value) => (value.length > longest.length ? value : longest), '0');
   const text = formatCell(longestValue, column, report.currency);
   const separatorCount = text.replace(/[^.,]/g, '').length;
   const headingWidth = Math.min((column.label.length + 0.5) * HEADING_CHARACTER_WIDTH, MAX_HEADING_WIDTH);
-  return Math.max((text.length - separatorCount / 2 + 0.5) * DIGIT_WIDTH, headingWidth);
+  const width = Math.max((text.length - separatorCount / 2 + 0.5) * DIGIT_WIDTH, headingWidth);
+  return column.type === 'text' ? Math.min(width + DIGIT_WIDTH, MAX_TEXT_COLUMN_WIDTH) : width;
+}
+
+function isNumeric({ type }: ReportColumn): boolean {
+  return type !== 'text' && type !== 'date';
 }
 
 export function planTableLayout(report: Report, { width, gutter, fontScale, isWide }: Viewport): TableLayout {
   const labelWidth = isWide ? 280 : 148;
   const edgePadding = gutter - CELL_PADDING;
-  const minimumWidths = report.columns.map(column =>
-    Math.ceil(measureContent(report, column) * fontScale + 2 * CELL_PADDING),
+  const leftPaddings = report.columns.map((column, index, columns) =>
+    index > 0 && isNumeric(columns[index - 1]) && !isNumeric(column) ? CELL_PADDING + TEXT_INDENT : CELL_PADDING,
+  );
+  const minimumWidths = report.columns.map((column, index) =>
+    Math.ceil(measureContent(report, column) * fontScale + leftPaddings[index] + CELL_PADDING),
   );
   const minimumWidth = minimumWidths.reduce((sum, columnWidth) => sum + columnWidth, labelWidth + edgePadding);
   const remainingWidth = Math.max(width - minimumWidth, 0);
@@ -82,7 +93,8 @@ export function planTableLayout(report: Report, { width, gutter, fontScale, isWi
     columns: report.columns.map((column, index) => ({
       column,
       width: minimumWidths[index] + extraWidth,
-      isNumeric: column.type !== 'text' && column.type !== 'date',
+      isNumeric: isNumeric(column),
+      paddingLeft: leftPaddings[index],
     })),
     labelWidth,
     contentWidth: minimumWidth + extraWidth * report.columns.length,

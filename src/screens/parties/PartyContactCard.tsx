@@ -2,7 +2,7 @@ import { useEffect, useState } from 'react';
 import { View } from 'react-native';
 import type { Party } from '../../api/generated/api.schemas';
 import { revealTaxId } from '../../api/generated/parties';
-import { Badge, Card, FactList, Section, showErrorToast, Text, TextLink, tw } from '../../components';
+import { Badge, Card, FactGrid, Section, showErrorToast, Text, TextLink, tw } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatTerms } from './partyDisplay';
@@ -42,7 +42,7 @@ export function PartyContactCard({ party }: { party: Party }) {
       action={party.allowedActions.includes('edit') && { label: 'Edit', onPress: openEditor }}
     >
       <Card>
-        <FactList
+        <FactGrid
           facts={[
             { label: 'Code', value: party.code },
             { label: 'E-mail', value: party.email },

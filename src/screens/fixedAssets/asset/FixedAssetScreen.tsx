@@ -68,9 +68,7 @@ export default function FixedAssetScreen({ route, navigation }: RouteProps<'Fixe
   return (
     <DetailScreen
       title={asset?.name ?? 'Fixed asset'}
-      subtitle={
-        asset ? joinFacts([asset.number, entities.find(entity => entity.id === asset.entityId)?.name]) : 'Fixed asset'
-      }
+      subtitle={asset ? joinFacts([asset.number, entities.find(entity => entity.id === asset.entityId)?.name]) : ''}
       isFullWidth
       query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
       history={asset !== undefined && { type: 'fixed_asset', id }}

@@ -14,7 +14,7 @@ import {
   DataTable,
   DetailScreen,
   EmptyState,
-  FactList,
+  FactGrid,
   ListSkeleton,
   QueryBoundary,
   Section,
@@ -60,7 +60,7 @@ function DetailsCard({ job }: { job: Job }) {
   );
   return (
     <ChartCard title="Details" icon="briefcase-outline">
-      <FactList
+      <FactGrid
         facts={[
           { label: 'Status', value: status },
           { label: 'Customer', value: job.customer?.name ?? 'None' },
@@ -185,7 +185,7 @@ export default function JobScreen({ route, navigation }: RouteProps<'Job'>) {
   return (
     <DetailScreen
       title={job?.name ?? 'Job'}
-      subtitle={(job && joinFacts([job.code, job.customer?.name])) || 'Job'}
+      subtitle={(job && joinFacts([job.code, job.customer?.name])) || ''}
       isFullWidth
       query={{ ...query, refetch: () => invalidateAllQueries(queryClient) }}
       history={job !== undefined && { type: 'job', id }}
