@@ -14,3 +14,10 @@ body {
   display: flex;
   flex-direction: column;
 }
+
+/* Dark and white, so that it shows on both grounds. It is inset because lists and cards clip what is outside them. */
+:is(button, [tabindex='0']):not(input, textarea):focus-visible {
+  outline: 2px solid #0e172b;
+  outline-offset: -1px;
+  box-shadow: inset 0 0 0 3px #fff;
+}

@@ -65,3 +65,34 @@ test('Escape closes the drawer and returns the focus to its button', async ({
 
   await expect(menuButton).toBeFocused();
 });
+
+test('Enter submits a dialog', async ({ page, organization, signIn, isPhone }) => {
+  test.skip(isPhone, "A phone's return key closes its keyboard.");
+  await signIn(organization.admin, '/classes');
+  await pressByKeyboard(page, getButton(page, 'New class'));
+  await page.getByLabel('Name', { exact: true }).fill('Retail');
+
+  await page.keyboard.press('Enter');
+
+  await expect(page.getByRole('button', { name: /^Retail/ })).toBeVisible();
+});
+
+test('Escape closes the record beside a list', async ({ page, organization, signIn, isPhone }) => {
+  test.skip(isPhone, 'A phone opens a record as its own screen.');
+  await postInvoice(organization.admin, organization.entity, '100.00');
+  await signIn(organization.admin, '/sales/invoices');
+  await pressByKeyboard(page, page.getByRole('button', { name: /Alder Clinics/ }));
+  await expect(getButton(page, 'Close record')).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(getButton(page, 'Close record')).toBeHidden();
+});
+
+test('a refused form focuses its first invalid picker', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/sales/invoices/new');
+
+  await pressByKeyboard(page, getButton(page, 'Post'));
+
+  await expect(getButton(page, 'Customer')).toBeFocused();
+});

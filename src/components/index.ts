@@ -64,6 +64,7 @@ export {
   ContextStrip,
 } from './layout/ContextStrip';
 export { FilterHeader } from './layout/FilterHeader';
+export { PanelFocusScope } from './layout/PanelFocusScope';
 export { Screen } from './layout/Screen';
 export { ScrollBody, useRefreshControl } from './layout/ScrollBody';
 export { TotalBar } from './layout/TotalBar';

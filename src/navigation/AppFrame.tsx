@@ -1,7 +1,7 @@
 import { useMemo, useState, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
-import { AppChromeContext } from '../components';
+import { AppChromeContext, PanelFocusScope } from '../components';
 import { colors, sizes } from '../constants/theme';
 import { useAndroidBack } from '../hooks/useAndroidBack';
 import { useEntityScope } from '../hooks/useEntityScope';
@@ -12,7 +12,6 @@ import { DeletionBanner } from '../screens/dataManagement/DeletionBanner';
 import { NotificationBell } from '../screens/notifications/NotificationBell';
 import { SearchButton } from '../screens/search/SearchButton';
 import { EntityPromptProvider, EntitySwitcherSheet } from '../screens/workspace/EntitySheets';
-import { DrawerFocusScope } from './FocusScopes';
 import { Sidebar } from './Sidebar';
 import { useGlobalSearch } from './useGlobalSearch';
 import { useSectionControls, type TabNavigatorProps } from './useSectionControls';
@@ -74,9 +73,7 @@ export function AppFrame({ children, ...navigatorProps }: PropsWithChildren<TabN
   );
   // A closed drawer is empty, so that keyboard focus and screen readers cannot enter it.
   const renderSidebar = () =>
-    isWide
-      ? sidebar
-      : drawer.state !== 'closed' && <DrawerFocusScope onClose={drawer.close}>{sidebar}</DrawerFocusScope>;
+    isWide ? sidebar : drawer.state !== 'closed' && <PanelFocusScope onClose={drawer.close}>{sidebar}</PanelFocusScope>;
 
   return (
     <AppChromeContext.Provider value={chrome}>

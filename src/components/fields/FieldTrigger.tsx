@@ -1,4 +1,5 @@
-import { useContext } from 'react';
+import { useContext, type Ref } from 'react';
+import type { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Icon } from '../primitives/Icon';
 import type { IconName } from '../primitives/iconNames';
@@ -9,7 +10,12 @@ import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 import { getAccessibleLabel, GridCellContext } from './GridCellContext';
 import { getKeyDownProps } from './keyboard';
 
-interface FieldTriggerProps extends FieldProps {
+export interface TriggerFieldProps extends FieldProps {
+  /** Lets a refused form focus the field. */
+  triggerRef?: Ref<View>;
+}
+
+interface FieldTriggerProps extends TriggerFieldProps {
   valueLabel: string | undefined;
   icon?: IconName;
   onPress: () => void;
@@ -32,7 +38,7 @@ export function FieldTrigger({ valueLabel, icon = 'chevron-down', onPress, onTyp
   return (
     <FieldFrame {...props}>
       <Touchable
-        ref={cell?.registerControl}
+        ref={cell?.registerControl ?? props.triggerRef}
         aria-label={valueLabel ? `${accessibleLabel}: ${valueLabel}` : accessibleLabel}
         disabled={isDisabled}
         onPress={() => onPress()}

@@ -1,10 +1,9 @@
 import { useState } from 'react';
 import type { Option } from '../sheets/OptionRow';
 import { PickerSheet, type PickerSource } from '../sheets/PickerSheet';
-import type { FieldProps } from './FieldFrame';
-import { FieldTrigger } from './FieldTrigger';
+import { FieldTrigger, type TriggerFieldProps } from './FieldTrigger';
 
-export interface PickerFieldProps<TOption extends Option = Option> extends FieldProps {
+export interface PickerFieldProps<TOption extends Option = Option> extends TriggerFieldProps {
   source: PickerSource<TOption>;
   /** The whole option, so that its label can be shown without a request. */
   value: Option | null | undefined;

@@ -9,6 +9,8 @@ export function SearchField({ placeholder = 'Search', ...props }: Omit<TextField
       isLabelHidden
       placeholder={placeholder}
       returnKeyType="search"
+      // Enter in a search must not submit the form around it.
+      onSubmitEditing={undefined}
       autoCapitalize="none"
       autoCorrect={false}
       leading={<Icon name="magnify" color="textSecondary" />}

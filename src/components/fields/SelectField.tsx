@@ -1,12 +1,11 @@
 import { useDisclosure } from '../../hooks/useDisclosure';
 import type { Option } from '../sheets/OptionRow';
 import { MultiOptionSheet, OptionSheet } from '../sheets/OptionSheet';
-import type { FieldProps } from './FieldFrame';
-import { FieldTrigger } from './FieldTrigger';
+import { FieldTrigger, type TriggerFieldProps } from './FieldTrigger';
 
 const MAX_LISTED_LABEL_COUNT = 2;
 
-export interface SelectFieldProps<TValue extends string = string> extends FieldProps {
+export interface SelectFieldProps<TValue extends string = string> extends TriggerFieldProps {
   options: readonly Option<TValue>[];
   value: TValue | null | undefined;
   onChange: (value: TValue) => void;
@@ -26,7 +25,7 @@ export function SelectField<TValue extends string>({ options, value, onChange, .
   );
 }
 
-export interface MultiSelectFieldProps<TValue extends string = string> extends FieldProps {
+export interface MultiSelectFieldProps<TValue extends string = string> extends TriggerFieldProps {
   options: readonly Option<TValue>[];
   value: readonly TValue[];
   onChange: (values: TValue[]) => void;

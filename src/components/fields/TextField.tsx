@@ -7,6 +7,7 @@ import { AllowsAutoFocusContext } from '../layout/contexts';
 import { Text } from '../primitives/Text';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 import { getAccessibleLabel, GridCellContext } from './GridCellContext';
+import { SubmitFormContext } from './SubmitFormContext';
 
 // gluestack forwards the ref to the TextInput, but declares it as a ref to the props.
 const TextFieldInput = InputField as unknown as ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
@@ -32,6 +33,7 @@ export function TextField(props: TextFieldProps) {
   const { leading, trailing, inputStyle, onFocus, onBlur, ref, ...inputProps } = rest;
   const cell = useContext(GridCellContext);
   const allowsAutoFocus = useContext(AllowsAutoFocusContext);
+  const submitForm = useContext(SubmitFormContext);
   const isWide = useIsWide();
   const [isFocused, setIsFocused] = useState(false);
   const handleCellKey: TextInputProps['onKeyPress'] = event => {
@@ -57,7 +59,9 @@ export function TextField(props: TextFieldProps) {
           aria-label={getAccessibleLabel(label, cell)}
           placeholderTextColor={colors.placeholder}
           onKeyPress={cell ? handleCellKey : undefined}
-          blurOnSubmit={cell ? false : undefined}
+          // A phone's return key closes its keyboard. At a desk, Enter keeps the focus in the field.
+          blurOnSubmit={cell || isWide ? false : undefined}
+          onSubmitEditing={cell || props.multiline ? undefined : submitForm}
           {...inputProps}
           autoFocus={props.autoFocus && allowsAutoFocus}
           onFocus={() => {

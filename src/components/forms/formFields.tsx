@@ -32,7 +32,7 @@ function useBinding<TValues extends FieldValues, TOutput, TValue>(binding: Bindi
   };
   const fieldProps = { value: field.value as TValue, onChange, error: fieldState.error?.message };
   const inputProps = { value: (field.value ?? '') as string, onBlur: field.onBlur, ref: field.ref };
-  return { fieldProps, inputProps };
+  return { fieldProps, inputProps, triggerProps: { ...fieldProps, triggerRef: field.ref } };
 }
 
 export function FormTextField<TValues extends FieldValues, TOutput>(
@@ -62,20 +62,20 @@ export function FormDateField<TValues extends FieldValues, TOutput>(
 export function FormSelectField<TValues extends FieldValues, TOutput, TValue extends string>(
   props: Bound<SelectFieldProps<TValue>, TValues, TOutput, TValue>,
 ) {
-  return <SelectField {...props} {...useBinding(props).fieldProps} />;
+  return <SelectField {...props} {...useBinding(props).triggerProps} />;
 }
 
 export function FormMultiSelectField<TValues extends FieldValues, TOutput, TValue extends string>(
   props: Bound<MultiSelectFieldProps<TValue>, TValues, TOutput, TValue[]>,
 ) {
-  return <MultiSelectField {...props} {...useBinding(props).fieldProps} />;
+  return <MultiSelectField {...props} {...useBinding(props).triggerProps} />;
 }
 
 /** The form holds the chosen option, or null. A server error for `accountId` lands on a field named `account`. */
 export function FormPickerField<TValues extends FieldValues, TOutput, TOption extends Option>(
   props: Bound<PickerFieldProps<TOption>, TValues, TOutput, TOption | null>,
 ) {
-  return <PickerField {...props} {...useBinding(props).fieldProps} />;
+  return <PickerField {...props} {...useBinding(props).triggerProps} />;
 }
 
 export function FormSwitch<TValues extends FieldValues, TOutput>(props: Bound<SwitchProps, TValues, TOutput, boolean>) {

@@ -1,7 +1,7 @@
 import { useContext, type ReactNode } from 'react';
 import { sizes } from '../../constants/theme';
 import { ActionBar } from '../layout/ActionBar';
-import { RecordPaneContext } from '../layout/contexts';
+import { FooterMaxWidthContext, RecordPaneContext } from '../layout/contexts';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import type { ActionList } from '../sheets/ActionMenu';
@@ -23,6 +23,7 @@ export function DetailScreen<TData>(props: DetailScreenProps<TData>) {
   const isInPane = useContext(RecordPaneContext) !== null;
   const data = getVisibleData(query);
   const isNarrow = !isFullWidth && !isInPane;
+  const maxWidth = isNarrow ? sizes.contentMaxWidth : undefined;
   const hasData = data !== undefined;
   return (
     <Screen
@@ -38,11 +39,8 @@ export function DetailScreen<TData>(props: DetailScreenProps<TData>) {
         hasData &&
         (footer || getPinnedActions) && (
           <>
-            {footer}
-            <ActionBar
-              actions={getPinnedActions?.(data) ?? []}
-              maxWidth={isNarrow ? sizes.contentMaxWidth : undefined}
-            />
+            <FooterMaxWidthContext.Provider value={maxWidth}>{footer}</FooterMaxWidthContext.Provider>
+            <ActionBar actions={getPinnedActions?.(data) ?? []} maxWidth={maxWidth} />
           </>
         )
       }

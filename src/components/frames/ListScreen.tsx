@@ -8,6 +8,7 @@ import { EmptyState, type EmptyStateProps } from '../feedback/EmptyState';
 import { ListSkeleton } from '../feedback/Skeleton';
 import { SearchField } from '../fields/SearchField';
 import { RecordPaneContext } from '../layout/contexts';
+import { PanelFocusScope } from '../layout/PanelFocusScope';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { ScrollBody } from '../layout/ScrollBody';
 import { fitsTable, getPresentColumns, type ColumnList } from '../lists/columns';
@@ -109,7 +110,9 @@ function RecordPaneView({ pane: { render, onChange }, openKey }: { pane: RecordP
   const context = useMemo(() => ({ close: () => onChange(undefined) }), [onChange]);
   return (
     <View key={openKey} style={tw`flex-3 border-l border-border`}>
-      <RecordPaneContext.Provider value={context}>{render(openKey)}</RecordPaneContext.Provider>
+      <RecordPaneContext.Provider value={context}>
+        <PanelFocusScope onClose={context.close}>{render(openKey)}</PanelFocusScope>
+      </RecordPaneContext.Provider>
     </View>
   );
 }

@@ -2,6 +2,7 @@ import { createContext, useContext, useEffect, useState } from 'react';
 import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { GridCellContext } from '../fields/GridCellContext';
+import { SubmitFormContext } from '../fields/SubmitFormContext';
 import { AllowsAutoFocusContext } from '../layout/contexts';
 import { LockAwareModal } from '../layout/LockAwareModal';
 import { BottomSheetPanel } from './BottomSheetPanel';
@@ -37,7 +38,9 @@ function OpenSheet(props: SheetProps) {
           {/* Takes the web's initial focus. Focusing a control that is still sliding in would scroll the sheet. */}
           <KeyboardAvoidingView behavior="padding" tabIndex={-1} style={styles.container}>
             <AllowsAutoFocusContext.Provider value={isWide || Platform.OS !== 'web'}>
-              <Panel {...props} />
+              <SubmitFormContext.Provider value={undefined}>
+                <Panel {...props} />
+              </SubmitFormContext.Provider>
             </AllowsAutoFocusContext.Provider>
           </KeyboardAvoidingView>
         </GridCellContext.Provider>

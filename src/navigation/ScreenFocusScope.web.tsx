@@ -1,6 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, useRef, type CSSProperties, type PropsWithChildren } from 'react';
-import { useFocusRestoration } from '../components/sheets/useFocusRestoration';
+import { useCallback, useRef, type CSSProperties, type PropsWithChildren } from 'react';
 
 const scopeStyle: CSSProperties = { display: 'flex', flexDirection: 'column', flex: 1, minHeight: 0, outline: 'none' };
 
@@ -28,18 +27,6 @@ export function ScreenFocusScope({ children }: PropsWithChildren) {
         }
       }}
     >
-      {children}
-    </div>
-  );
-}
-
-/** Takes the keyboard focus while the drawer is open, and closes it on Escape. */
-export function DrawerFocusScope({ children, onClose }: PropsWithChildren<{ onClose: () => void }>) {
-  const scope = useRef<HTMLDivElement>(null);
-  useFocusRestoration();
-  useEffect(() => scope.current?.focus({ preventScroll: true }), []);
-  return (
-    <div ref={scope} tabIndex={-1} style={scopeStyle} onKeyDown={({ key }) => key === 'Escape' && onClose()}>
       {children}
     </div>
   );
