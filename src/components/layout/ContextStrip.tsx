@@ -1,6 +1,7 @@
 import { Children, type PropsWithChildren, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsTextEnlarged } from '../../hooks/useIsTextEnlarged';
 import { useIsWide } from '../../hooks/useIsWide';
 import { formatDate, formatDateRange } from '../../utils/dates';
 import { Icon } from '../primitives/Icon';
@@ -33,7 +34,8 @@ export function ContextStrip({ children, trailing }: PropsWithChildren<{ trailin
 
 /** Puts short items of a ContextStrip in one row on a phone. */
 export function ContextRow({ children }: PropsWithChildren) {
-  if (useIsWide()) {
+  const isTextEnlarged = useIsTextEnlarged();
+  if (useIsWide() || isTextEnlarged) {
     return children;
   }
   return (

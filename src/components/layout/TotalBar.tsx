@@ -2,7 +2,6 @@ import { useContext, useState, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useGutter } from '../../hooks/useIsWide';
 import { FactList, renderText, type FactRowProps } from '../primitives/FactList';
-import { FigureRow } from '../primitives/FigureRow';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { Touchable } from '../primitives/Touchable';
@@ -26,14 +25,12 @@ export function TotalBar({ label, value, breakdown = [] }: TotalBarProps) {
     { paddingHorizontal: gutter },
   ];
   const content = (
-    <FigureRow
-      style={[tw`flex-1 items-center`, { maxWidth }]}
-      figure={renderText(value, { weight: 'medium', color: 'onPrimary', align: 'right' })}
-    >
-      <Text weight="medium" color="onPrimary" style={tw`uppercase`}>
+    <View style={[tw`flex-1 flex-row flex-wrap items-center justify-end gap-x-2`, { maxWidth }]}>
+      <Text weight="medium" color="onPrimary" style={tw`grow uppercase`}>
         {label}
       </Text>
-    </FigureRow>
+      {renderText(value, { weight: 'medium', color: 'onPrimary', align: 'right' })}
+    </View>
   );
   if (breakdown.length === 0) {
     return <View style={barStyle}>{content}</View>;

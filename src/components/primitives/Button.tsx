@@ -52,6 +52,8 @@ export function Button(props: ButtonProps) {
   const { label, onPress, icon, variant = 'primary', size = 'regular', isBusy = false } = props;
   const disabledReason = getDisabledReason(props, useConnectionStatus().isOnline);
   const isDisabled = Boolean(props.isDisabled || disabledReason);
+  // Small buttons repeat in rows and cards, and the offline banner already explains all of them.
+  const showsReason = disabledReason && !(size === 'small' && disabledReason === OFFLINE_REASON);
   const showsSpinner = useDelayedFlag(isBusy);
   const isWide = useIsWide();
   const foreground = isDisabled ? 'placeholder' : variants[variant].foreground;
@@ -84,7 +86,7 @@ export function Button(props: ButtonProps) {
           {label}
         </Text>
       </GluestackButton>
-      {disabledReason ? (
+      {showsReason ? (
         <Text variant="secondary" align="center">
           {disabledReason}
         </Text>

@@ -44,7 +44,7 @@ function ProjectJobs({ project }: { project: Project }) {
         },
         addAction && { ...addAction, label: 'New job', icon: 'plus', isPrimary: true },
       ]}
-      header={
+      listHeader={
         project.jobCount > 0 && (
           <View style={mergeClasses(isWide ? 'px-6 pt-4' : 'border-b border-border px-4 py-3')}>
             <FigureTiles record={project} extraTile={jobsTile} />
