@@ -27,6 +27,7 @@ export function FormRecordPicker<TValues extends FieldValues, TOutput>(props: Fo
   return (
     <RecordPicker
       {...pickerProps}
+      triggerRef={field.ref}
       value={field.value}
       error={fieldState.error?.message}
       onChange={option => {
