@@ -1,7 +1,7 @@
 import type { NewBankAccount } from '../../src/api/generated/api.schemas';
 import { expect, expectAccessible, test } from '../support';
 import { postInvoice } from '../support/invoices';
-import { chooseOption, getButton } from '../support/journalEditor';
+import { getButton } from '../support/journalEditor';
 
 test('an invoice for EUR 1,000 at 1.10 that is paid at 1.12 posts a gain of USD 20', async ({
   page,
@@ -18,8 +18,7 @@ test('an invoice for EUR 1,000 at 1.10 that is paid at 1.12 posts a gain of USD 
   await signIn(admin, `/sales/invoices/${invoice.id}`);
 
   await getButton(page, 'Record payment').click();
-  await getButton(page, 'Bank account').click();
-  await chooseOption(page, 'Bank account', 'Checking');
+  await expect(getButton(page, 'Bank account: Checking')).toBeVisible();
   await page.getByLabel('Exchange rate', { exact: true }).fill('1.12');
   await expect(page.getByText('Realized exchange gain: $20.00')).toBeVisible();
   await expectAccessible(page);

@@ -6,7 +6,7 @@ import { postInvoice } from '../support/invoices';
 test('a promised date brings an overdue invoice into the cash projection', async ({ page, organization, signIn }) => {
   await postInvoice(organization.admin, organization.entity, '1200', { date: toIsoDate(subDays(new Date(), 75)) });
   await signIn(organization.admin, '/sales/collections');
-  await expect(page.getByText('Medium')).toBeVisible();
+  await expect(page.getByText('Medium priority')).toBeVisible();
   await expectAccessible(page);
 
   await page.getByText('Alder Clinics').click();

@@ -9,7 +9,7 @@ import { getPage } from '../pagination';
 
 export const IMPORT_ROUTE = 'POST /orgs/:orgId/imports/:kind';
 
-const JOURNAL_KIND: ImportKindDescription = {
+export const JOURNAL_KIND: ImportKindDescription = {
   kind: 'journals',
   title: 'Journal entries',
   description: 'Post history from another system, one row for each line.',

@@ -32,6 +32,11 @@ async function chooseRole(name: string) {
 }
 
 describe('members', () => {
+  it('marks an Approver without a limit', async () => {
+    await renderScreen('Members', undefined, createMemberOptions({ members: [createMember({ approvalLimit: null })] }));
+    expect(await screen.findByText('Needs a limit')).toBeOnTheScreen();
+  });
+
   it('marks a member whose end date has passed', async () => {
     await renderScreen(
       'Members',

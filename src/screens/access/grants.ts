@@ -20,16 +20,17 @@ export function describeLimit({ role, approvalLimit }: Grant, currency: string |
 
 /** What sets a member apart from the others, if anything. */
 export function getMemberBadge(
-  { isOwner, endDate }: Pick<Member, 'isOwner' | 'endDate'>,
+  { isOwner, endDate, role, approvalLimit }: Pick<Member, 'isOwner' | 'endDate' | 'role' | 'approvalLimit'>,
   today: string,
 ): BadgeProps | undefined {
   if (isOwner) {
     return { label: 'Owner' };
   }
-  if (!endDate) {
-    return undefined;
+  if (endDate && endDate < today) {
+    return { label: 'Access ended', tone: 'neutral' };
   }
-  return endDate < today
-    ? { label: 'Access ended', tone: 'neutral' }
-    : { label: `Until ${formatShortDate(endDate)}`, tone: 'warning' };
+  if (role === 'approver' && !approvalLimit) {
+    return { label: 'Needs a limit', tone: 'warning' };
+  }
+  return endDate ? { label: `Until ${formatShortDate(endDate)}`, tone: 'warning' } : undefined;
 }

@@ -23,10 +23,10 @@ async function openRequest(request: SpendRequestDetail, ...others: SpendRequestD
 
 async function sendBackChangedRequest() {
   const { updateRequest } = await openRequest(createInboxRequest());
-  pressButton('Ask for changes');
+  pressButton('Send back');
   enterText('What should change?', 'Add the guests');
   updateRequest('request-1', { amount: '950.00' });
-  pressButton('Send back');
+  pressSheetButton('Send back SR-0001?', 'Send back');
   await screen.findByText('$950.00');
   await waitFor(() => expect(screen.queryByText('Send back SR-0001?')).not.toBeOnTheScreen());
 }
@@ -82,7 +82,7 @@ it('says that it reloaded after a version conflict', async () => {
 
 it('keeps the typed reason after a version conflict', async () => {
   await sendBackChangedRequest();
-  pressButton('Ask for changes');
+  pressButton('Send back');
   expect(screen.getByLabelText('What should change?')).toHaveDisplayValue('Add the guests');
 });
 

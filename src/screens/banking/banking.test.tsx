@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { BANK_ACCOUNT, OPEN_RECONCILIATION } from '../../../dev/server/bankingFixtures';
 import { MATCH_ROUTE, registerBankingHandlers, START_ROUTE } from '../../../dev/server/handlers/banking';
 import { Refusal, type InMemoryServer } from '../../../dev/server/InMemoryServer';
@@ -25,6 +25,17 @@ it('shows why the server refused a match', async () => {
   server.refuse(MATCH_ROUTE, new Refusal(409, { code: 'already_matched', message: 'This line is already matched.' }));
   pressButton('Record payment');
   expect(await screen.findByText('This line is already matched.')).toBeOnTheScreen();
+});
+
+it('offers to reconcile once every line is matched', async () => {
+  const setUp = (server: InMemoryServer) => {
+    registerBankingHandlers(server);
+    server.on('GET /orgs/:orgId/bank-accounts/:id/lines', () => ({ items: [], nextCursor: null, unambiguousCount: 0 }));
+  };
+  await renderScreen('BankAccount', { id: BANK_ACCOUNT.id }, { setUp });
+  await screen.findByText('Nothing to match');
+  fireEvent.press(screen.getByText('Reconcile'));
+  expect(await screen.findByLabelText('Statement date')).toBeOnTheScreen();
 });
 
 it('offers an import when the feed has an error', async () => {

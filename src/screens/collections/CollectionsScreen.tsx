@@ -24,9 +24,9 @@ import { PartyDetail } from '../parties/PartyDetail';
 
 const PRIORITY_BADGES: Record<CollectionPriority, BadgeProps> = {
   broken_promise: { label: 'Broken promise', tone: 'danger' },
-  high: { label: 'High', tone: 'danger' },
-  medium: { label: 'Medium', tone: 'warning' },
-  low: { label: 'Low', tone: 'neutral' },
+  high: { label: 'High priority', tone: 'danger' },
+  medium: { label: 'Medium priority', tone: 'warning' },
+  low: { label: 'Low priority', tone: 'neutral' },
   promised: { label: 'Promised', tone: 'success' },
 };
 
@@ -41,7 +41,7 @@ function useColumns(currency: string): ColumnList<OverdueCustomer> {
   // prettier-ignore
   return [
     { key: 'name', title: 'Customer', slot: 'title', render: customer => customer.name },
-    { key: 'priority', title: 'Priority', slot: 'badge', width: 120, render: ({ priority }) => <Badge {...PRIORITY_BADGES[priority]} /> },
+    { key: 'priority', title: 'Priority', slot: 'badge', width: 140, render: ({ priority }) => <Badge {...PRIORITY_BADGES[priority]} /> },
     useEntityColumn(),
     { key: 'days', title: 'Oldest', width: 110, render: customer => `${formatCount(customer.daysOverdue, 'day')} late` },
     { key: 'invoices', title: 'Invoices', slot: 'hidden', width: 90, render: customer => formatCount(customer.invoiceCount, 'invoice') },

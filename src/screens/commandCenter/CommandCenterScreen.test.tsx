@@ -1,5 +1,5 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { Kpi } from '../../api/generated/api.schemas';
+import type { Kpi, Permission } from '../../api/generated/api.schemas';
 import { registerAttentionHandler, registerKpiHandlers } from '../../../dev/server/handlers/insights';
 import {
   createCommandCenter,
@@ -49,12 +49,12 @@ async function openCommandCenter(figures = createCommandCenter(), options: Rende
 
 it('compares cash with the end of last month', async () => {
   await openCommandCenter(TRADING_FIGURES);
-  expect(screen.getByText('+4.2% on 28 Feb')).toBeOnTheScreen();
+  expect(screen.getByText('+4.2% vs 28 Feb')).toBeOnTheScreen();
 });
 
 it('compares net income with the same days of last month', async () => {
   await openCommandCenter(TRADING_FIGURES);
-  expect(screen.getByText('−$1,870 on 1–10 Feb')).toBeOnTheScreen();
+  expect(screen.getByText('−$1,870 vs 1–10 Feb')).toBeOnTheScreen();
 });
 
 it('opens Profit & Loss for the dates of the net income tile', async () => {
@@ -85,6 +85,18 @@ it('hides the first steps on request once an entry is posted', async () => {
 it('tells a viewer that the books are empty', async () => {
   await openCommandCenter(createCommandCenter(), { membership: { permissions: ['reports.view'] } });
   expect(screen.getByText('The books are empty')).toBeOnTheScreen();
+});
+
+it('offers no step to a viewer who can only read bank accounts', async () => {
+  const permissions: Permission[] = ['reports.view', 'banking.view', 'reconciliations.view'];
+  await openCommandCenter(createCommandCenter(), { membership: { permissions } });
+  expect(screen.queryByText('Add a bank account')).not.toBeOnTheScreen();
+});
+
+it('leads from the first steps to the other companies', async () => {
+  await openCommandCenter();
+  pressButton('Other companies');
+  expect(await screen.findByRole('heading', { name: 'Entities' })).toBeOnTheScreen();
 });
 
 it('lists only the open items that have a count', async () => {

@@ -85,7 +85,7 @@ export function KeyFigureTiles({ figures }: { figures: CommandCenter }) {
   );
   const darkTileCount = useIsWide() ? tiles.length : 2;
   const renderDarkTile = ({ change, basis, ...tile }: Tile) => (
-    <KpiTile key={tile.label} {...tile} caption={basis ? `${change} on ${basis}` : change} />
+    <KpiTile key={tile.label} {...tile} caption={basis ? `${change} vs ${basis}` : change} />
   );
   const renderLightTile = (tile: Tile) => <StatTile key={tile.label} {...tile} caption={tile.change} />;
   return (

@@ -4,7 +4,7 @@ import type { CurrencyPair } from '../../api/generated/api.schemas';
 import { useListCurrencyPairs } from '../../api/generated/currencies';
 import { ContextItem, ContextStrip, getListItems, ListScreen, tw, type Column } from '../../components';
 import { useIsWide } from '../../hooks/useIsWide';
-import { useOrganization } from '../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { useSearch } from '../../hooks/useSearch';
 import type { RouteProps } from '../../navigation/types';
 import { formatDate } from '../../utils/dates';
@@ -53,12 +53,16 @@ export default function CurrenciesScreen({ navigation }: RouteProps<'Currencies'
   const isWide = useIsWide();
   const importAction = useImportAction('fx-rates', 'Import rates');
   const { addAction, lookupAction, sheets } = useRateActions();
+  const canRevalue = useHasPermission('revaluations.post');
   const pairs = getListItems(query.data);
   return (
     <ListScreen
       title="Currencies"
       subtitle={organizationName}
-      actions={[addAction]}
+      actions={[
+        addAction,
+        canRevalue && { label: 'Revalue', icon: 'sync', onPress: () => navigation.push('Revaluation') },
+      ]}
       menuActions={[importAction]}
       header={
         pairs.length > 0 && (

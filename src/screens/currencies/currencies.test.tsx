@@ -1,7 +1,8 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { GERMAN_ENTITY, US_ENTITY } from '../../../dev/server/fixtures';
 import { registerBooksHandlers } from '../../../dev/server/handlers/books';
 import { enterText, pressButton } from '../../../dev/testing/actions';
-import { renderScreen } from '../../../dev/testing/renderApp';
+import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
 import type { CurrencyPair, RateQuote } from '../../api/generated/api.schemas';
 
 const SAVE_ROUTE = 'POST /orgs/:orgId/fx';
@@ -15,8 +16,9 @@ const PAIR: CurrencyPair = {
   source: 'fetched',
 };
 
-async function renderCurrencies(rates: RateQuote[] = []) {
+async function renderCurrencies(rates: RateQuote[] = [], options: RenderOptions = {}) {
   const app = await renderScreen('Currencies', undefined, {
+    ...options,
     setUp: server => {
       registerBooksHandlers(server, { rates });
       server.on('GET /orgs/:orgId/fx/pairs', () => ({ items: [PAIR], nextCursor: null }));
@@ -43,6 +45,18 @@ describe('currencies', () => {
     await renderCurrencies();
     pressButton(/Look up a rate/);
     expect(await screen.findByText('There is no EUR to USD rate on or before this date.')).toBeOnTheScreen();
+  });
+
+  it("starts a new rate from the other entity's currency", async () => {
+    await renderCurrencies([], { membership: { entities: [US_ENTITY, GERMAN_ENTITY] }, entity: US_ENTITY.id });
+    pressButton('Add rate');
+    expect(screen.getByRole('button', { name: 'From: EUR' })).toBeOnTheScreen();
+  });
+
+  it('leads to the revaluation', async () => {
+    await renderCurrencies([], { isWide: true });
+    pressButton('Revalue');
+    expect(await screen.findByRole('heading', { name: 'Revaluation' })).toBeOnTheScreen();
   });
 
   it('saves a manual rate into the base currency', async () => {

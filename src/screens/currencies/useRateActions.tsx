@@ -2,12 +2,13 @@ import type { AppBarAction } from '../../components';
 import { RateSheet } from '../../components/records';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useEntityScope } from '../../hooks/useEntityScope';
-import { useHasPermission } from '../../hooks/useOrganization';
+import { useHasPermission, useOrganization } from '../../hooks/useOrganization';
 import { RateLookupSheet } from './RateLookupSheet';
 
 /** "Add rate" and "Look up a rate", which start from `pair`, and the sheets to render beside them. */
 export function useRateActions(pair?: { base: string; quote: string }) {
   const { currency, today } = useEntityScope();
+  const otherCurrency = useOrganization().entities.find(entity => entity.baseCurrency !== currency)?.baseCurrency;
   const rateSheet = useDisclosure();
   const lookupSheet = useDisclosure();
   const addAction: AppBarAction | false = useHasPermission('currencies.edit') && {
@@ -21,7 +22,10 @@ export function useRateActions(pair?: { base: string; quote: string }) {
   const sheets = (
     <>
       {rateSheet.isOpen && (
-        <RateSheet initialValues={{ quote: currency, ...pair, date: today }} onClose={rateSheet.close} />
+        <RateSheet
+          initialValues={{ base: otherCurrency, quote: currency, ...pair, date: today }}
+          onClose={rateSheet.close}
+        />
       )}
       {lookupSheet.isOpen && <RateLookupSheet pair={pair} onClose={lookupSheet.close} />}
     </>

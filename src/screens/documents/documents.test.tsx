@@ -194,3 +194,10 @@ describe("an invoice's screen", () => {
     expect(screen.queryByRole('button', { name: 'Edit' })).not.toBeOnTheScreen();
   });
 });
+
+it("asks for an invoice line's product first on a phone", async () => {
+  await renderScreen('NewInvoice', undefined, createOptions({}, { isWide: false }));
+  fireEvent.press(await screen.findByText('Fill in this line'));
+  const labels = screen.getAllByText(/^(Product|Description)$/);
+  expect(labels[0]).toHaveTextContent('Product');
+});

@@ -13,11 +13,12 @@ import {
   Section,
   Text,
   tw,
+  type IconName,
 } from '../../components';
 import { useOrganization } from '../../hooks/useOrganization';
-import type { RouteProps } from '../../navigation/types';
+import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { ImportHistory, useImportHistory } from './ImportHistory';
-import { KIND_PRESENTATIONS } from './kinds';
+import { KIND_PRESENTATIONS, MIGRATION_KINDS } from './kinds';
 
 function KindCard({ kind, onPress }: { kind: ImportKindDescription; onPress: () => void }) {
   return (
@@ -32,7 +33,26 @@ function KindCard({ kind, onPress }: { kind: ImportKindDescription; onPress: () 
   );
 }
 
-export default function ImportsScreen({ navigation }: RouteProps<'Imports'>) {
+function KindSection({ title, icon, kinds }: { title: string; icon: IconName; kinds: ImportKindDescription[] }) {
+  const navigation = useAppNavigation();
+  return (
+    kinds.length > 0 && (
+      <Section title={title} icon={icon}>
+        <CardGrid minItemWidth={300} maxColumnCount={3}>
+          {kinds.map(kind => (
+            <KindCard
+              key={kind.kind}
+              kind={kind}
+              onPress={() => navigation.navigate('ImportFile', { kind: kind.kind })}
+            />
+          ))}
+        </CardGrid>
+      </Section>
+    )
+  );
+}
+
+export default function ImportsScreen() {
   const kindsQuery = useListImportKinds(useOrganization().orgId);
   const historyQuery = useImportHistory();
   return (
@@ -48,17 +68,16 @@ export default function ImportsScreen({ navigation }: RouteProps<'Imports'>) {
             const kinds = items.filter(({ kind }) => kind in KIND_PRESENTATIONS);
             return (
               <>
-                <Section title="Import a file" icon="file-import-outline">
-                  <CardGrid minItemWidth={300} maxColumnCount={3}>
-                    {kinds.map(kind => (
-                      <KindCard
-                        key={kind.kind}
-                        kind={kind}
-                        onPress={() => navigation.navigate('ImportFile', { kind: kind.kind })}
-                      />
-                    ))}
-                  </CardGrid>
-                </Section>
+                <KindSection
+                  title="Move in from another system"
+                  icon="file-import-outline"
+                  kinds={MIGRATION_KINDS.flatMap(name => kinds.filter(({ kind }) => kind === name))}
+                />
+                <KindSection
+                  title="Import at any time"
+                  icon="repeat"
+                  kinds={kinds.filter(({ kind }) => !MIGRATION_KINDS.includes(kind))}
+                />
                 <Section title="Past imports" icon="history">
                   <ImportHistory query={historyQuery} kinds={items} />
                 </Section>

@@ -3,6 +3,7 @@ import { GERMAN_ENTITY, US_ENTITY } from '../../../dev/server/fixtures';
 import {
   createImportRefusal,
   IMPORT_ROUTE,
+  JOURNAL_KIND,
   JOURNAL_PREVIEW,
   registerImportHandlers,
 } from '../../../dev/server/handlers/imports';
@@ -164,4 +165,20 @@ describe('the imports screen', () => {
     await pressByRole(/Journal entries/);
     expect(await screen.findByText('Import journal entries')).toBeOnTheScreen();
   });
+});
+
+it('lists opening balances before the kinds that are imported later', async () => {
+  const kinds = [
+    JOURNAL_KIND,
+    { ...JOURNAL_KIND, kind: 'open-invoices', title: 'Open invoices' },
+    { ...JOURNAL_KIND, kind: 'opening-balances', title: 'Opening balances' },
+  ];
+  await renderScreen('Imports', undefined, {
+    setUp: server => {
+      registerImportHandlers(server);
+      server.on('GET /orgs/:orgId/import-kinds', () => ({ items: kinds, nextCursor: null }));
+    },
+  });
+  const titles = await screen.findAllByText(/^(Journal entries|Open invoices|Opening balances)$/);
+  expect(titles.map(title => title.props.children)).toEqual(['Opening balances', 'Open invoices', 'Journal entries']);
 });

@@ -75,6 +75,18 @@ export const KIND_PRESENTATIONS: Record<ImportKind, KindPresentation> = {
   },
 };
 
+/** The kinds that move a company's books in, in the order in which their records depend on one another. */
+export const MIGRATION_KINDS: readonly ImportKind[] = [
+  'accounts',
+  'customers',
+  'vendors',
+  'opening-balances',
+  'open-invoices',
+  'open-bills',
+  'products',
+  'fixed-assets',
+];
+
 /** "1,359 entries" */
 export function formatRecordCount(count: number, kind: ImportKindDescription): string {
   return formatCount(count, kind.recordName, kind.pluralRecordName);

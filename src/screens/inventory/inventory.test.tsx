@@ -30,6 +30,21 @@ describe('the product list', () => {
   });
 });
 
+describe('a new order', () => {
+  it('creates a stocked product from a line', async () => {
+    const { server } = await renderScreen('NewPurchaseOrder', undefined, createOptions());
+    server.on('POST /orgs/:orgId/products', () => BRACKET);
+    fireEvent.press(await screen.findByText('Fill in this line'));
+    pressButton('Product');
+    fireEvent.changeText(screen.getByPlaceholderText(/^Search/), 'Pendant lamp');
+    fireEvent.press(await screen.findByText('Create “Pendant lamp”'));
+    expect(await waitForRequestBody(server, 'POST /orgs/:orgId/products')).toMatchObject({
+      name: 'Pendant lamp',
+      kind: 'stocked',
+    });
+  });
+});
+
 describe('a receipt', () => {
   async function renderReceiptForm() {
     const app = await renderScreen('ReceiveOrder', { id: PARTIAL_ORDER.id }, createOptions());

@@ -1,14 +1,38 @@
 import { useFormContext, useWatch } from 'react-hook-form';
 import type { LineSide } from '../../api/generated/api.schemas';
 import { FormAmountField, FormSelectField } from '../../components';
-import { FormExchangeRateField } from '../../components/records';
+import { FormExchangeRateField, FormRecordPicker } from '../../components/records';
 import { CURRENCY_OPTIONS } from '../../constants/currencies';
-import { hasAmount, type JournalValues } from './journalForm';
+import { findBalancingAmount, hasAmount, type JournalValues } from './journalForm';
+
+const ACCOUNT_FILTER = { excludeControl: true };
 
 function useLineCurrency(index: number) {
   const { control, setValue } = useFormContext<JournalValues>();
   const [entryCurrency, ownCurrency] = useWatch({ control, name: ['currency', `lines.${index}.currency`] });
   return { control, setValue, entryCurrency, currency: ownCurrency || entryCurrency };
+}
+
+/** Choosing the account of a line without an amount proposes the one that balances the entry. */
+export function LineAccountField({ index, entityId }: { index: number; entityId: string }) {
+  const { control, getValues, setValue } = useFormContext<JournalValues>();
+
+  function proposeAmount() {
+    const balancing = findBalancingAmount(getValues(), index);
+    if (balancing) {
+      setValue(`lines.${index}.${balancing.side}`, balancing.amount);
+    }
+  }
+
+  return (
+    <FormRecordPicker
+      {...{ control, entityId }}
+      kind="account"
+      name={`lines.${index}.account`}
+      filter={ACCOUNT_FILTER}
+      onValueChange={proposeAmount}
+    />
+  );
 }
 
 /** An amount on one side clears the other. */

@@ -18,9 +18,7 @@ import { useIsWide } from '../../hooks/useIsWide';
 import { useOrganization } from '../../hooks/useOrganization';
 import { formatNumber, isDecimal } from '../../utils/money';
 import { createBlankLine, hasAmount, QUANTITY_DECIMAL_COUNT, type JournalValues, type LineValues } from './journalForm';
-import { LineAmountField, LineCurrencyField, LineRateField } from './JournalLineFields';
-
-const ACCOUNT_FILTER = { excludeControl: true };
+import { LineAccountField, LineAmountField, LineCurrencyField, LineRateField } from './JournalLineFields';
 
 function createColumns(control: Control<JournalValues>, entity: Entity, showsProduct: boolean, showsCurrency: boolean) {
   const pickerProps = { control, entityId: entity.id };
@@ -45,9 +43,7 @@ function createColumns(control: Control<JournalValues>, entity: Entity, showsPro
     key: 'account',
     title: 'Account',
     flex: 2,
-    render: index => (
-      <FormRecordPicker {...pickerProps} kind="account" name={`lines.${index}.account`} filter={ACCOUNT_FILTER} />
-    ),
+    render: index => <LineAccountField index={index} entityId={entity.id} />,
   };
   const memoColumn: LineColumn = {
     key: 'memo',

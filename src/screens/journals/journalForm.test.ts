@@ -1,6 +1,13 @@
 import { createJournalLine, DRAFT_ENTRY } from '../../../dev/server/booksFixtures';
 import { ApiError } from '../../api/ApiError';
-import { createBlankLine, getDraftValues, mapErrorToForm, toLineInputs } from './journalForm';
+import {
+  createBlankLine,
+  findBalancingAmount,
+  getDraftValues,
+  mapErrorToForm,
+  toLineInputs,
+  type LineValues,
+} from './journalForm';
 
 const ENTERED_RATE = { currency: 'EUR', fxRate: '1.1000000000' };
 const TABLE_RATE = { ...ENTERED_RATE, fxRateDate: '2026-03-13' };
@@ -52,5 +59,24 @@ describe('mapErrorToForm', () => {
 
   it("marks the entry's rate for a line that uses it", () => {
     expect(mapFieldErrors({ 'lines.0.fxRate': 'No rate.' })).toMatchObject({ fieldErrors: { fxRate: 'No rate.' } });
+  });
+});
+
+describe('findBalancingAmount', () => {
+  function findForLastLine(...lines: Partial<LineValues>[]) {
+    const values = { ...getDraftValues(DRAFT_ENTRY), lines: lines.map(line => ({ ...createBlankLine(), ...line })) };
+    return findBalancingAmount(values, lines.length - 1);
+  }
+
+  it('credits what the debits exceed the credits by', () => {
+    expect(findForLastLine({ debit: '180' }, { credit: '30.5' }, {})).toEqual({ side: 'credit', amount: '149.50' });
+  });
+
+  it('keeps an amount that was typed', () => {
+    expect(findForLastLine({ debit: '180' }, { credit: '90' })).toBeUndefined();
+  });
+
+  it('proposes nothing across currencies', () => {
+    expect(findForLastLine({ debit: '180', currency: 'EUR' }, {})).toBeUndefined();
   });
 });

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { z } from 'zod';
 import { mapFieldErrors } from '../../api/ApiError';
-import type { JournalEntry, JournalLine, JournalLineInput } from '../../api/generated/api.schemas';
+import type { JournalEntry, JournalLine, JournalLineInput, LineSide } from '../../api/generated/api.schemas';
 import {
   createAmountSchema,
   createDateSchema,
@@ -15,7 +15,8 @@ import {
   toAccountOption,
   toOptionalRecordOption,
 } from '../../components/records';
-import { isDecimal, isZero } from '../../utils/money';
+import { getCurrencyDecimals, isDecimal, isZero } from '../../utils/money';
+import { sumLines } from './entryBalance';
 
 export const QUANTITY_DECIMAL_COUNT = 6;
 
@@ -45,6 +46,17 @@ export function isBlankLine(line: LineValues): boolean {
 
 export function hasAmount(text: string): boolean {
   return isDecimal(text) && !isZero(text);
+}
+
+/** The amount that balances the entry on the line at `index`, if it has none and all lines are in one currency. */
+export function findBalancingAmount({ currency, lines }: JournalValues, index: number) {
+  const { debit, credit } = sumLines(lines, currency);
+  const difference = Big(debit).minus(credit);
+  if (lines[index].debit || lines[index].credit || difference.eq(0) || lines.some(line => line.currency)) {
+    return undefined;
+  }
+  const side: LineSide = difference.gt(0) ? 'credit' : 'debit';
+  return { side, amount: difference.abs().toFixed(getCurrencyDecimals(currency)) };
 }
 
 function findLineErrors(line: LineValues): Record<string, string | undefined> {

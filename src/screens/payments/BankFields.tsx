@@ -5,12 +5,14 @@ import {
   createDateSchema,
   createOptionSchema,
   FormDateField,
+  FormPickerField,
   FormRow,
   FormSelectField,
   FormTextField,
 } from '../../components';
-import { FormRecordPicker, type RecordOption } from '../../components/records';
+import { useRecordSource, type RecordOption } from '../../components/records';
 import { METHOD_LABELS } from './paymentDisplay';
+import { useSoleBankAccount } from './useSoleBankAccount';
 
 export const bankFieldsSchema = z.object({
   date: createDateSchema(),
@@ -34,13 +36,15 @@ export function toBankInput({ date, bankAccount, method, reference }: z.output<t
 
 /** The fields of `bankFieldsSchema`, for a form that extends it. */
 export function BankFields({ entityId, onAccountChange }: { entityId: string; onAccountChange?: () => void }) {
-  const { control } = useFormContext<BankValues>();
+  const { control, getValues, setValue } = useFormContext<BankValues>();
+  const source = useRecordSource({ kind: 'bankAccount', entityId });
+  useSoleBankAccount(source, account => setValue('bankAccount', getValues('bankAccount') ?? account));
   return (
     <>
-      <FormRecordPicker
-        {...{ control, entityId }}
+      <FormPickerField
+        {...{ control, source }}
         name="bankAccount"
-        kind="bankAccount"
+        label="Bank account"
         onValueChange={onAccountChange}
       />
       <FormRow>

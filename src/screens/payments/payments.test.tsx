@@ -22,15 +22,14 @@ function createOptions(documents: Document[], payments?: Payment[]): RenderOptio
   return { setUp: server => registerPaymentHandlers(server, documents, payments) };
 }
 
-async function chooseBankAccount() {
-  fireEvent.press(await screen.findByRole('button', { name: 'Bank account' }));
-  fireEvent.press(await screen.findByText('Checking'));
+async function waitForBankAccount() {
+  await screen.findByRole('button', { name: 'Bank account: Checking' });
 }
 
 async function renderEditor(params: { partyId?: string; docId?: string }, documents: Document[]) {
   const app = await renderScreen('NewPayment', { side: 'sales', ...params }, createOptions(documents));
   await screen.findByLabelText(`Amount for ${documents[0].number}`);
-  await chooseBankAccount();
+  await waitForBankAccount();
   return app;
 }
 
@@ -44,6 +43,13 @@ async function openMenuAction(label: string) {
 }
 
 describe('recording a payment', () => {
+  it("uses the entity's only bank account", async () => {
+    const { server } = await renderCustomerEditor();
+    enterText('Amount', '100');
+    pressButton('Record payment');
+    expect(await waitForRequestBody(server, CREATE_ROUTE)).toMatchObject({ bankAccountId: 'bank-1' });
+  });
+
   it('allocates the amount to the oldest invoice first', async () => {
     const { server } = await renderCustomerEditor();
     enterText('Amount', '1100');
@@ -179,7 +185,7 @@ describe('a payment run', () => {
       createBill('bill-4', 'vendor-1', 'USD'),
     ];
     const { server } = await renderScreen('PayBills', undefined, createOptions(bills));
-    await chooseBankAccount();
+    await waitForBankAccount();
     fireEvent.press(screen.getByText('All 4'));
     pressButton('Record payments');
     expect(await waitForRequestBody(server, 'POST /orgs/:orgId/payment-runs')).toMatchObject({

@@ -1,11 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { DRAFT_ENTRY, OPEN_PERIOD } from '../../../dev/server/booksFixtures';
-import { CLOSE_BOARD, OPEN_TASK, READY_MONTH, UNREADY_MONTH } from '../../../dev/server/closeFixtures';
-import { US_ENTITY } from '../../../dev/server/fixtures';
+import {
+  CLOSE_BOARD,
+  FAILED_DRAFTS_CHECK,
+  OPEN_TASK,
+  READY_MONTH,
+  UNREADY_MONTH,
+} from '../../../dev/server/closeFixtures';
+import { GERMAN_ENTITY, US_ENTITY } from '../../../dev/server/fixtures';
 import { registerBooksHandlers } from '../../../dev/server/handlers/books';
 import type { InMemoryServer } from '../../../dev/server/InMemoryServer';
 import { enterText, pressButton } from '../../../dev/testing/actions';
-import { renderScreen } from '../../../dev/testing/renderApp';
+import { renderScreen, type RenderOptions } from '../../../dev/testing/renderApp';
 import type { Period, PeriodReadiness } from '../../api/generated/api.schemas';
 
 const CLOSE_ROUTE = 'POST /orgs/:orgId/periods/:month/close';
@@ -25,11 +31,11 @@ function registerHandlers(server: InMemoryServer, period: Period, readiness: Per
   server.on(SIGN_OFF_ROUTE, () => OPEN_TASK);
 }
 
-async function openChecklist(period: Period, readiness = READY_MONTH) {
+async function openChecklist(period: Period, readiness = READY_MONTH, options: RenderOptions = {}) {
   const app = await renderScreen(
     'CloseChecklist',
     { entityId: US_ENTITY.id, month: '2026-03' },
-    { setUp: server => registerHandlers(server, period, readiness) },
+    { ...options, setUp: server => registerHandlers(server, period, readiness) },
   );
   await screen.findByText(OPEN_TASK.title);
   return app;
@@ -58,6 +64,27 @@ describe('the checklist', () => {
     await openChecklist(OPEN_PERIOD, UNREADY_MONTH);
     fireEvent.press(screen.getByText('Unbilled freight'));
     expect(await screen.findByRole('button', { name: 'Post' })).toBeOnTheScreen();
+  });
+
+  it('counts no unlisted records for a check that has none', async () => {
+    const check = { ...FAILED_DRAFTS_CHECK, key: 'revaluation' as const, records: [] };
+    await openChecklist(OPEN_PERIOD, { ...UNREADY_MONTH, checks: [check] });
+    expect(screen.queryByText(/not listed here/)).not.toBeOnTheScreen();
+  });
+
+  it('tells an Accountant who closes a ready month', async () => {
+    await openChecklist(OPEN_PERIOD, READY_MONTH, { membership: { permissions: ['periods.view'] } });
+    expect(screen.getByText('Ask an Admin to close the month.')).toBeOnTheScreen();
+  });
+
+  it("opens Profit & Loss for the checklist's entity and month", async () => {
+    const options = { membership: { entities: [US_ENTITY, GERMAN_ENTITY] }, entity: 'consolidated' };
+    const { server } = await openChecklist(OPEN_PERIOD, READY_MONTH, options);
+    fireEvent.press(screen.getByText('Profit & Loss'));
+    const getQuery = () => server.getRequests('GET /orgs/:orgId/reports/profit-and-loss')[0]?.query;
+    await waitFor(() =>
+      expect(getQuery()).toMatchObject({ entity: US_ENTITY.id, from: '2026-03-01', to: '2026-03-31' }),
+    );
   });
 
   it('signs off a task for its month', async () => {

@@ -4,6 +4,7 @@ import { Amount, Badge, Banner, Card, ListRow, RecordSummary, Section } from '..
 import { useAppNavigation } from '../../navigation/useAppNavigation';
 import { formatDate, formatShortDate } from '../../utils/dates';
 import { formatMoney, formatRate, isNegative } from '../../utils/money';
+import { PriorRateBanner } from './PriorRateBanner';
 
 /** "gain of $50.00" */
 export function describeGain(gain: string, currency: string): string {
@@ -28,6 +29,7 @@ export function RevaluationSummary({ revaluation }: { revaluation: Revaluation }
       badge={status === 'needed' ? neededBadge : <Badge label="Up to date" tone="success" />}
       facts={[...rates.map(describeRate), { label: 'Reverses on', value: formatDate(reversalDate) }]}
     >
+      {rates.map(rate => rate.isPrior && <PriorRateBanner key={rate.base} rate={rate} revaluation={revaluation} />)}
       {isOutdated && (
         <Banner
           isInset

@@ -49,6 +49,21 @@ describe("an employee's home", () => {
     await renderApp({ membership: EMPLOYEE, setUp: serveRecords({ requests: [PAYABLE_REQUEST] }) });
     expect(await screen.findByRole('button', { name: 'Owed to you' })).toHaveTextContent(/\$300\.00/);
   });
+
+  it('has no sales shortcuts', async () => {
+    await renderApp({ membership: EMPLOYEE, setUp: serveRecords() });
+    await screen.findByText('Scan receipt');
+    expect(screen.queryByText('Sales and purchases')).not.toBeOnTheScreen();
+  });
+
+  it('starts an invoice for a member who may create one', async () => {
+    await renderApp({
+      membership: { permissions: [...EMPLOYEE_PERMISSIONS, 'invoices.create'] },
+      setUp: serveRecords(),
+    });
+    fireEvent.press(await screen.findByRole('button', { name: 'New invoice' }));
+    expect(await screen.findByRole('heading', { name: 'New invoice' })).toBeOnTheScreen();
+  });
 });
 
 describe('reimbursements', () => {

@@ -24,7 +24,7 @@ export function useStartActions(): { scanAction: StartAction; formActions: Start
     scanAction: createAction('receipt', 'Scan receipt', 'camera-outline', 'We fill in the vendor, date and total'),
     formActions: [
       createAction('expense', 'Expense', SPEND_TYPES.expense.icon, 'The company paid'),
-      createAction('reimbursement', 'Reimbursement', SPEND_TYPES.reimbursement.icon, 'You paid yourself'),
+      createAction('reimbursement', 'Reimbursement', SPEND_TYPES.reimbursement.icon, 'You used your own money'),
       createAction('mileage', 'Mileage', ALLOWANCE_KINDS.mileage.icon, 'You drove your own car'),
       createAction('per_diem', 'Per diem', ALLOWANCE_KINDS.per_diem.icon, 'Days away on business'),
       createAction('purchase', 'Purchase request', SPEND_TYPES.purchase.icon, 'Ask before you buy'),

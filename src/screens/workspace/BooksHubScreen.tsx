@@ -2,16 +2,15 @@ import { View } from 'react-native';
 import { Avatar, ListRow, ListSectionHeader, Screen, ScrollBody } from '../../components';
 import { MenuBadge } from '../../navigation/MenuBadge';
 import type { RouteProps } from '../../navigation/types';
-import { navigateToSection } from '../../navigation/useAppNavigation';
+import { navigateToSection, useCanOpenRoute } from '../../navigation/useAppNavigation';
 import { getEntryLinks, useVisibleMenu } from '../../navigation/visibleMenu';
 
-/** The Books tab: every part of the menu that has no tab of its own, starting with the general ledger. */
+/** The Books tab: every part of the menu that has no tab of its own, starting with the general ledger for those who see it. */
 export default function BooksHubScreen({ navigation }: RouteProps<'BooksHub'>) {
   const entries = useVisibleMenu().entries.filter(entry => entry.tab === 'books');
-  const orderedEntries = [
-    ...entries.filter(entry => entry.label === 'Books'),
-    ...entries.filter(entry => entry.label !== 'Books'),
-  ];
+  const orderedEntries = useCanOpenRoute()('Journals')
+    ? [...entries.filter(entry => entry.label === 'Books'), ...entries.filter(entry => entry.label !== 'Books')]
+    : entries;
   return (
     <Screen title="Books">
       <ScrollBody isPadded={false} isNarrow>

@@ -83,3 +83,9 @@ describe('organizations', () => {
     expect(await screen.findByText('Create your first entity')).toBeOnTheScreen();
   });
 });
+
+it('starts the Books tab with Sales for a member without the ledger', async () => {
+  await renderScreen('BooksHub', undefined, { membership: { permissions: ['invoices.view', 'currencies.view'] } });
+  const links = await screen.findAllByText(/^(Invoices|Currencies)$/);
+  expect(links.map(link => link.props.children)).toEqual(['Invoices', 'Currencies']);
+});

@@ -18,6 +18,7 @@ import { useIsWide } from '../../../hooks/useIsWide';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { formatMoney, sumAmounts } from '../../../utils/money';
 import { formatCount, joinFacts } from '../../../utils/text';
+import { getDistinctVendorName } from '../distinctVendorName';
 import { useGroupCurrency } from '../useGroupCurrency';
 import { describeEffect, MAX_COMMENT_LENGTH, VERDICTS } from './decisionEffects';
 
@@ -96,7 +97,9 @@ function DecisionSubject({ requests }: Pick<PendingDecision, 'requests'>) {
         <View style={tw`flex-1`}>
           <Text variant="subtitle">{isBulk ? 'Total' : first.description}</Text>
           <Text variant="secondary" numberOfLines={2}>
-            {joinFacts(isBulk ? requests.map(request => request.number) : [first.requester.name, first.vendorName])}
+            {joinFacts(
+              isBulk ? requests.map(request => request.number) : [first.requester.name, getDistinctVendorName(first)],
+            )}
           </Text>
         </View>
         <Text variant="title" weight="bold">
@@ -135,7 +138,7 @@ export function DecisionSheet({
   const schema = createDecisionSchema(!isApproval, rejectedExpenses.length > 0);
   const form = useZodForm(schema, { comment: initialComment, liability: '' });
   const subject = requests.length > 1 ? formatCount(requests.length, 'request') : requests[0].number;
-  const label = verdict === 'request_changes' ? 'Send back' : VERDICTS[verdict].label;
+  const { label } = VERDICTS[verdict];
   const submitDecision = ({ comment, liability }: DecisionValues) =>
     onSubmit({ comment: comment || undefined, isNotIncurred: liability === 'notIncurred' });
   const variant = ({ approve: 'success', reject: 'danger', request_changes: 'primary' } as const)[verdict];

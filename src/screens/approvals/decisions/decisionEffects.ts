@@ -12,7 +12,7 @@ export const ABOVE_LIMIT_MESSAGE =
 /** In the order of their buttons. */
 export const VERDICTS: Record<Verdict, Pick<Action, 'label' | 'variant'>> = {
   reject: { label: 'Reject', variant: 'dangerOutline' },
-  request_changes: { label: 'Ask for changes', variant: 'secondary' },
+  request_changes: { label: 'Send back', variant: 'secondary' },
   approve: { label: 'Approve', variant: 'success' },
 };
 

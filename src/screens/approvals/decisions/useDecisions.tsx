@@ -21,7 +21,7 @@ const DECISION_ENDPOINTS = {
 
 const ALL_VERDICTS = Object.keys(VERDICTS) as Verdict[];
 
-/** Approve, Reject and Ask for changes, for one request or several. Render `decisionSheets` once. */
+/** Approve, Reject and Send back, for one request or several. Render `decisionSheets` once. */
 export function useDecisions() {
   const { orgId } = useOrganization();
   const [decision, setDecision] = useState<PendingDecision>();

@@ -7,6 +7,7 @@ import type { Selection } from '../../../hooks/useSelection';
 import { formatRelativeDay } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
+import { getDistinctVendorName } from '../distinctVendorName';
 import { useGroupCurrency } from '../useGroupCurrency';
 import { RequestBadges } from './RequestBadges';
 
@@ -41,7 +42,7 @@ function CardContent({ request, hasCheckbox }: { request: SpendRequest; hasCheck
         <Text variant="secondary" numberOfLines={2}>
           {joinFacts([
             request.requester.name,
-            request.vendorName ?? lines[0]?.account.name,
+            getDistinctVendorName(request) ?? lines[0]?.account.name,
             lines.find(line => line.job)?.job?.name,
             formatRelativeDay(request.date),
           ])}

@@ -38,6 +38,21 @@ it('totals the inbox in the group currency', async () => {
   expect(await screen.findByText('$494.98')).toBeOnTheScreen();
 });
 
+it('tells an Approver that they have no limit', async () => {
+  await openInbox({ requests: [] }, { membership: { role: 'approver', approvalLimit: null } });
+  expect(screen.getByText(/^You have no approval limit yet/)).toBeOnTheScreen();
+});
+
+it('has no notice for an Approver with a limit', async () => {
+  await openInbox({ requests: [] }, { membership: { role: 'approver', approvalLimit: '500.00' } });
+  expect(screen.queryByText(/^You have no approval limit yet/)).not.toBeOnTheScreen();
+});
+
+it('names a vendor once when it is also the description', async () => {
+  await openInbox({ requests: [createInboxRequest({ vendorName: 'Client dinner' })] });
+  expect(screen.getAllByText(/Client dinner/)).toHaveLength(1);
+});
+
 it('spans every entity while the switcher shows one', async () => {
   const options = { membership: { entities: [US_ENTITY, GERMAN_ENTITY] }, entity: GERMAN_ENTITY.id };
   const { server } = await openInbox({ requests: [DINNER] }, options);

@@ -1,8 +1,9 @@
 import { View } from 'react-native';
 import type { SpendRequest } from '../../../api/generated/api.schemas';
-import { getListItems, ListScreen, SegmentedTabs, tw } from '../../../components';
+import { Banner, getListItems, ListScreen, SegmentedTabs, tw } from '../../../components';
 import { useDisclosure } from '../../../hooks/useDisclosure';
 import { useIsWide } from '../../../hooks/useIsWide';
+import { useOrganization } from '../../../hooks/useOrganization';
 import { useSelection } from '../../../hooks/useSelection';
 import type { RouteProps } from '../../../navigation/types';
 import { useDecisions } from '../decisions/useDecisions';
@@ -14,6 +15,12 @@ import { InboxFooter } from './InboxFooter';
 import { INBOX_TABS, OWN_TAB, TO_APPROVE_TAB } from './inboxTabs';
 import { useInbox } from './useInbox';
 import { useInboxColumns } from './useInboxColumns';
+
+function MissingLimitBanner() {
+  const { role, permissions, approvalLimit } = useOrganization();
+  const isLimitMissing = role !== 'admin' && permissions.includes('spend.approve') && !approvalLimit;
+  return isLimitMissing && <Banner tone="warning" message="You have no approval limit yet. Ask an Admin to set one." />;
+}
 
 export default function ApprovalsScreen({ route, navigation }: RouteProps<'Approvals'>) {
   const { tab, filters, query, summary, decisionCounts, scopeName, isNarrowed, listProps } = useInbox(route.params);
@@ -49,6 +56,7 @@ export default function ApprovalsScreen({ route, navigation }: RouteProps<'Appro
       header={
         <>
           <SegmentedTabs tabs={tabs} value={tab.value} onChange={selectTab} />
+          <MissingLimitBanner />
           <DelegationBanner />
         </>
       }

@@ -5,6 +5,7 @@ import { useOrganization } from '../../../hooks/useOrganization';
 import { formatDate } from '../../../utils/dates';
 import { formatMoney } from '../../../utils/money';
 import { joinFacts } from '../../../utils/text';
+import { getDistinctVendorName } from '../distinctVendorName';
 import { useGroupCurrency } from '../useGroupCurrency';
 import { RequestBadges } from './RequestBadges';
 
@@ -23,10 +24,12 @@ export function useInboxColumns(): ColumnList<SpendRequest> {
       title: 'Request',
       slot: 'title',
       flex: 3,
-      render: ({ description, type, number, vendorName }) => (
+      render: request => (
         <>
-          {description}
-          <Caption text={joinFacts([`${SPEND_TYPES[type].label} ${number}`, vendorName])} />
+          {request.description}
+          <Caption
+            text={joinFacts([`${SPEND_TYPES[request.type].label} ${request.number}`, getDistinctVendorName(request)])}
+          />
         </>
       ),
     },

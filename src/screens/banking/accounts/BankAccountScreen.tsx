@@ -37,7 +37,7 @@ function BalanceTiles({ account }: { account: BankAccountOverview }) {
       <StatTile
         label="Statement balance"
         value={statementBalance ? formatBalance(statementBalance, currency, kind) : 'Not stated'}
-        caption={statementDate ? `On ${formatDate(statementDate)}` : 'No statement gave one'}
+        caption={statementDate ? `On ${formatDate(statementDate)}` : 'Enter it when you reconcile'}
         onPress={() => navigation.navigate('BankStatements', { id })}
       />
       {isWide && <StatTile label="To match" value={formatNumber(account.unmatchedCount)} caption="Bank lines" />}
@@ -66,20 +66,17 @@ export default function BankAccountScreen({ route: { params }, navigation }: Rou
   const renameSheet = useDisclosure();
   const isWide = useIsWide();
   const gutterStyle = { paddingHorizontal: useGutter() };
+  const nextAction = reconcileAction && {
+    ...reconcileAction,
+    label: account?.openReconciliationId ? 'Continue reconciling' : 'Reconcile',
+  };
   const hasNoLines = account?.hasLines === false;
   return (
     <ListScreen
       title={account?.name ?? 'Bank account'}
       subtitle={scope.name}
       history={account && { type: 'bank_account', id }}
-      actions={[
-        reconcileAction && {
-          ...reconcileAction,
-          label: account?.openReconciliationId ? 'Continue reconciling' : 'Reconcile',
-          isPrimary: true,
-        },
-        importAction,
-      ]}
+      actions={[nextAction && { ...nextAction, isPrimary: true }, importAction]}
       menuActions={[
         {
           label: 'Reconciliations',
@@ -143,7 +140,7 @@ export default function BankAccountScreen({ route: { params }, navigation }: Rou
               message: 'Download a statement from your bank as CSV, Excel, OFX, QFX or camt.053, and import it here.',
               action: importAction && { label: 'Import first statement', onPress: importAction.onPress },
             }
-          : EMPTY_LINE_STATES[status]
+          : { ...EMPTY_LINE_STATES[status], action: status === 'unmatched' && nextAction }
       }
     >
       {sheet}

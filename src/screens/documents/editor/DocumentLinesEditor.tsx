@@ -60,7 +60,10 @@ function createColumns(
     isHalfWidth: true,
     render: index => <LineDimensionField {...{ index, subject, kind }} />,
   });
+  // A product fills in an invoice line, so a phone's sheet asks for it first.
+  const startsWithProduct = !isWide && subject.side === 'sales';
   return [
+    startsWithProduct && { ...createDimensionColumn('product'), isHalfWidth: false },
     {
       key: 'description',
       title: 'Description',
@@ -78,7 +81,7 @@ function createColumns(
     },
     createNumberColumn({ key: 'discountPercent', title: 'Discount %', width: 88 }),
     { key: 'tax', title: 'Tax', isHalfWidth: true, render: index => <LineTaxField {...{ index, subject }} /> },
-    ...dimensions.map(createDimensionColumn),
+    ...dimensions.filter(kind => !(startsWithProduct && kind === 'product')).map(createDimensionColumn),
     isWide && {
       key: 'amount',
       title: 'Amount',

@@ -3,6 +3,7 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import {
   Amount,
   FormAmountField,
+  FormPickerField,
   FormTextField,
   LineEditor,
   Text,
@@ -10,7 +11,7 @@ import {
   type LineColumn,
   type Option,
 } from '../../../components';
-import { FormRecordPicker } from '../../../components/records';
+import { FormRecordPicker, useRecordSource } from '../../../components/records';
 import { useIsWide } from '../../../hooks/useIsWide';
 import { describePricing } from '../../documents/linePricing';
 import { DECIMAL_COUNT } from '../fieldSchemas';
@@ -20,6 +21,9 @@ import { calculateOrderLineAmount, createOrderLine, type OrderLineValues, type O
 function LineProductField({ index, entityId }: { index: number; entityId: string }) {
   const { control, getValues, setValue } = useFormContext<OrderValues>();
   const findProduct = useProductLookup();
+  const products = useRecordSource({ kind: 'product', entityId });
+  // A line for a service needs no product, so one that is created here is stocked.
+  const { createOption } = useRecordSource({ kind: 'stockedProduct', entityId });
   const name = `lines.${index}` as const;
 
   async function applyDefaults(option: Option | null) {
@@ -40,12 +44,12 @@ function LineProductField({ index, entityId }: { index: number; entityId: string
   }
 
   return (
-    <FormRecordPicker
-      {...{ control, entityId }}
-      kind="product"
+    <FormPickerField
+      control={control}
+      source={{ ...products, createOption }}
       name={`${name}.product`}
+      label="Product"
       clearLabel="No product"
-      allowsCreate={false}
       onValueChange={applyDefaults}
     />
   );

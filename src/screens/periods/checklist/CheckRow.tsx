@@ -47,7 +47,8 @@ function FailureDetails({ check: { records, failureCount }, action, findRecordHa
   const [isExpanded, setIsExpanded] = useState(false);
   const shownRecords = isExpanded ? records : records.slice(0, COLLAPSED_RECORD_COUNT);
   const hiddenCount = records.length - shownRecords.length;
-  const unlistedCount = failureCount - records.length;
+  // A check without records, such as the revaluation's, fails as a whole.
+  const unlistedCount = records.length > 0 ? failureCount - records.length : 0;
   return (
     <View style={[tw`gap-2 px-4 pb-3`, isWide && tw`pl-15`]}>
       {records.length > 0 && (

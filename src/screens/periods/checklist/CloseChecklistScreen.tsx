@@ -14,6 +14,7 @@ import { useClosePackage } from '../useClosePackage';
 import { CheckSections } from './CheckSections';
 import { ClosePeriodDialog, ReopenPeriodDialog } from './PeriodDialogs';
 import { PeriodFacts, ReadinessCard } from './PeriodSummary';
+import { ReviewSection } from './ReviewSection';
 
 function getMainAction({ status, allowedActions }: Period, onPress: () => void): Action {
   if (status === 'open') {
@@ -74,6 +75,7 @@ export default function CloseChecklistScreen({ route }: RouteProps<'CloseCheckli
             <CheckSections period={period} readiness={readiness} />
           </View>
           <View style={[tw`gap-4`, isWide && tw`flex-2`]}>
+            <ReviewSection period={period} />
             <TaskSection period={period} query={taskQuery} />
             <PeriodFacts period={period} />
           </View>

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
 import type { Period, PeriodReadiness } from '../../../api/generated/api.schemas';
 import { Banner, Card, FactList, ProgressRing, Section, Text, tw } from '../../../components';
+import { useHasPermission } from '../../../hooks/useOrganization';
 import { useAppNavigation, useCanOpenRoute } from '../../../navigation/useAppNavigation';
 import { formatMonth } from '../../../utils/dates';
 import { formatNumber } from '../../../utils/money';
@@ -31,6 +32,7 @@ function describeReadiness({ period, readiness }: ChecklistProps): { title: stri
 
 export function ReadinessCard({ period, readiness }: ChecklistProps) {
   const { title, detail } = describeReadiness({ period, readiness });
+  const awaitsAdmin = !useHasPermission('periods.close') && period.status === 'open' && readiness.isReady;
   const { health } = readiness;
   const [firstOpenMonth] = readiness.earlierOpenMonths;
   return (
@@ -57,6 +59,7 @@ export function ReadinessCard({ period, readiness }: ChecklistProps) {
           message={`${period.closedBy?.name ?? 'An Admin'} confirmed the close although the month was not ready.`}
         />
       )}
+      {awaitsAdmin && <Banner isInset tone="success" message="Ask an Admin to close the month." />}
       {firstOpenMonth && <Banner isInset message={`${formatMonth(firstOpenMonth)} is still open.`} />}
     </Card>
   );

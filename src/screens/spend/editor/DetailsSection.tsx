@@ -32,7 +32,7 @@ const TYPE_TABS = Object.values(REQUEST_TYPES).map(value => ({
 
 const TYPE_HINTS: Partial<Record<SpendType, string>> = {
   expense: 'The company paid, by card or from its bank.',
-  reimbursement: 'You paid yourself, and the company pays you back.',
+  reimbursement: 'You used your own money, and the company pays you back.',
   purchase: "Ask for approval before you buy. It isn't paid yet.",
 };
 

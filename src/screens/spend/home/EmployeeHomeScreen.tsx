@@ -31,6 +31,7 @@ import { useSearchAction } from '../../search/SearchButton';
 import { WeekHoursSection } from '../../time/timesheet/WeekHoursSection';
 import { useRequestColumns } from '../list/useRequestColumns';
 import { SpendOptionsPrefetch } from '../spendOptions';
+import { DocumentTiles } from './DocumentTiles';
 import { StartTiles } from './StartTiles';
 
 const RECENT_REQUEST_COUNT = 5;
@@ -142,6 +143,7 @@ const SECTIONS: Record<string, ComponentType> = {
   SummaryTiles,
   OpenItems,
   UnsentDrafts,
+  DocumentTiles,
   StartTiles,
   WeekHoursSection,
   RecentRequests,

@@ -1,6 +1,7 @@
 import { View } from 'react-native';
-import { Avatar, Card, CardGrid, Icon, Section, Text, Touchable, tw } from '../../../components';
+import { Icon, Section, Text, Touchable, tw } from '../../../components';
 import { useStartActions, type StartAction } from '../useStartActions';
+import { ActionTiles } from './ActionTiles';
 
 function ScanCard({ label, description, icon, onPress }: StartAction) {
   return (
@@ -31,16 +32,7 @@ export function StartTiles() {
   return (
     <Section title="New request" icon="plus-circle-outline">
       <ScanCard {...scanAction} />
-      <CardGrid minItemWidth={104} maxColumnCount={5}>
-        {formActions.map(({ label, icon, onPress }) => (
-          <Card key={label} onPress={onPress} accessibilityLabel={label} style={tw`items-center gap-1.5 px-1`}>
-            <Avatar icon={icon} />
-            <Text variant="secondary" weight="medium" color="text" align="center">
-              {label}
-            </Text>
-          </Card>
-        ))}
-      </CardGrid>
+      <ActionTiles actions={formActions} />
     </Section>
   );
 }

@@ -1,5 +1,3 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
 import { z } from 'zod';
 import type { ReimbursementBatch, SpendRequest } from '../../../api/generated/api.schemas';
 import { payReimbursements } from '../../../api/generated/reimbursements';
@@ -12,7 +10,6 @@ import {
   FormDateField,
   FormPickerField,
   FormSheet,
-  getPickerQuery,
   showSuccess,
   Text,
   useZodForm,
@@ -22,11 +19,12 @@ import { useRecordSource, type RecordOption } from '../../../components/records'
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import { formatMoney, sumAmounts } from '../../../utils/money';
 import { formatCount } from '../../../utils/text';
+import { useSoleBankAccount } from '../../payments/useSoleBankAccount';
 import { groupByPayee } from './payees';
 
 const paymentSchema = z.object({
   date: createDateSchema(),
-  bankAccount: createOptionSchema('Choose the account that pays.'),
+  bankAccount: createOptionSchema<RecordOption>('Choose the account that pays.'),
 });
 
 function useBankAccountSource(entityId: string, currency: string): PickerSource<RecordOption> {
@@ -51,16 +49,10 @@ export function RecordPaymentSheet({ requests, onPaid, onClose }: RecordPaymentS
   const { orgId, name, currency, today } = useEntityScope(entityId);
   const form = useZodForm(paymentSchema, { date: today, bankAccount: null });
   const source = useBankAccountSource(entityId, currency);
-  const accounts = useQuery(getPickerQuery(useQueryClient(), source)).data;
+  useSoleBankAccount(source, account => form.setValue('bankAccount', form.getValues('bankAccount') ?? account));
   const transfers = groupByPayee(
     requests.map(item => ({ payee: item.payee ?? item.requester, amount: item.baseAmount })),
   );
-
-  useEffect(() => {
-    if (accounts?.length === 1 && !form.getValues('bankAccount')) {
-      form.setValue('bankAccount', accounts[0]);
-    }
-  }, [accounts, form]);
 
   async function recordPayment({ date, bankAccount }: z.output<typeof paymentSchema>) {
     const requestIds = requests.map(request => request.id);
