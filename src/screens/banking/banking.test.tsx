@@ -35,7 +35,7 @@ it('offers to reconcile once every line is matched', async () => {
   await renderScreen('BankAccount', { id: BANK_ACCOUNT.id }, { setUp });
   await screen.findByText('Nothing to match');
   fireEvent.press(screen.getByText('Reconcile'));
-  expect(await screen.findByLabelText('Statement date')).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Start' })).toBeOnTheScreen();
 });
 
 it('offers an import when the feed has an error', async () => {

@@ -96,7 +96,7 @@ it('offers no step to a viewer who can only read bank accounts', async () => {
 it('leads from the first steps to the other companies', async () => {
   await openCommandCenter();
   pressButton('Other companies');
-  expect(await screen.findByRole('heading', { name: 'Entities' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Add entity' })).toBeOnTheScreen();
 });
 
 it('lists only the open items that have a count', async () => {

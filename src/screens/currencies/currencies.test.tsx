@@ -56,7 +56,7 @@ describe('currencies', () => {
   it('leads to the revaluation', async () => {
     await renderCurrencies([], { isWide: true });
     pressButton('Revalue');
-    expect(await screen.findByRole('heading', { name: 'Revaluation' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Gains and losses' })).toBeOnTheScreen();
   });
 
   it('saves a manual rate into the base currency', async () => {

@@ -62,7 +62,7 @@ describe("an employee's home", () => {
       setUp: serveRecords(),
     });
     fireEvent.press(await screen.findByRole('button', { name: 'New invoice' }));
-    expect(await screen.findByRole('heading', { name: 'New invoice' })).toBeOnTheScreen();
+    expect(await screen.findByText('Fill in this line')).toBeOnTheScreen();
   });
 });
 
