@@ -1,9 +1,11 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { BankAccountOverview } from '../../../api/generated/api.schemas';
 import { Avatar, Badge, Button, Card, FactList, Text, Touchable, tw, type BadgeProps } from '../../../components';
 import { formatAccountName } from '../../../components/records';
 import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatDate } from '../../../utils/dates';
+import { useDisplayFormats } from '../../../utils/displayFormats';
 import { formatNumber } from '../../../utils/money';
 import { ACCOUNT_ICONS, formatBalance } from '../bankDisplay';
 import { useAccountActions } from './useAccountActions';
@@ -20,7 +22,8 @@ function getStatusBadge({ feedStatus, unmatchedCount, hasLines }: BankAccountOve
     : { label: 'No statements', tone: 'neutral' };
 }
 
-export function AccountCard({ account }: { account: BankAccountOverview }) {
+export const AccountCard = memo(function BankAccountCard({ account }: { account: BankAccountOverview }) {
+  useDisplayFormats();
   const navigation = useAppNavigation();
   const { importAction, reconcileAction, sheet } = useAccountActions(account);
   const { id, currency, kind, statementBalance, reconciledThrough } = account;
@@ -60,4 +63,4 @@ export function AccountCard({ account }: { account: BankAccountOverview }) {
       {sheet}
     </Card>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import type { CloseBoard } from '../../../api/generated/api.schemas';
 import { useGetCloseBoard } from '../../../api/generated/periods';
@@ -15,7 +16,9 @@ import {
 } from '../../../components';
 import { useEntityScope } from '../../../hooks/useEntityScope';
 import type { RouteProps } from '../../../navigation/types';
+import { useAppNavigation } from '../../../navigation/useAppNavigation';
 import { formatMonth, isIsoDate } from '../../../utils/dates';
+import { useDisplayFormats } from '../../../utils/displayFormats';
 import { formatCount } from '../../../utils/text';
 import { formatPassedCount, formatScore, shiftMonth } from '../closeDisplay';
 import { useClosePackage } from '../useClosePackage';
@@ -75,6 +78,30 @@ function MonthTiles({ board, month }: { board: CloseBoard; month: string }) {
   );
 }
 
+const Board = memo(function CloseCenterBoard({ board, month }: { board: CloseBoard; month: string }) {
+  useDisplayFormats();
+  const navigation = useAppNavigation();
+  const openChecklist = (cell: { entityId: string; month: string }) =>
+    navigation.navigate('CloseChecklist', { entityId: cell.entityId, month: cell.month });
+  return (
+    <>
+      <MonthTiles board={board} month={month} />
+      <Section title={`Checklists for ${formatMonth(month)}`} icon="format-list-checks">
+        <CardGrid minItemWidth={300} maxColumnCount={3}>
+          {board.cells
+            .filter(cell => cell.month === month)
+            .map(cell => (
+              <EntityCloseCard key={cell.entityId} cell={cell} onPress={() => openChecklist(cell)} />
+            ))}
+        </CardGrid>
+      </Section>
+      <Section title="Health by month" icon="view-grid-outline">
+        <BoardGrid board={board} selectedMonth={month} onPressCell={openChecklist} />
+      </Section>
+    </>
+  );
+});
+
 function BoardSkeleton() {
   return (
     <SkeletonGroup>
@@ -100,8 +127,6 @@ export default function CloseCenterScreen({ route, navigation }: RouteProps<'Clo
   const through = month < currentMonth ? shiftMonth(month, 1) : month;
   const query = useGetCloseBoard(orgId, { entity: entityParam, through });
   const packageAction = useClosePackage(entityParam, month);
-  const openChecklist = (cell: { entityId: string; month: string }) =>
-    navigation.navigate('CloseChecklist', { entityId: cell.entityId, month: cell.month });
   return (
     <DetailScreen
       title="Close center"
@@ -122,23 +147,7 @@ export default function CloseCenterScreen({ route, navigation }: RouteProps<'Clo
       skeleton={<BoardSkeleton />}
       isFullWidth
     >
-      {board => (
-        <>
-          <MonthTiles board={board} month={month} />
-          <Section title={`Checklists for ${formatMonth(month)}`} icon="format-list-checks">
-            <CardGrid minItemWidth={300} maxColumnCount={3}>
-              {board.cells
-                .filter(cell => cell.month === month)
-                .map(cell => (
-                  <EntityCloseCard key={cell.entityId} cell={cell} onPress={() => openChecklist(cell)} />
-                ))}
-            </CardGrid>
-          </Section>
-          <Section title="Health by month" icon="view-grid-outline">
-            <BoardGrid board={board} selectedMonth={month} onPressCell={openChecklist} />
-          </Section>
-        </>
-      )}
+      {board => <Board board={board} month={month} />}
     </DetailScreen>
   );
 }
