@@ -6,11 +6,11 @@ use actix_web::{
     FromRequest, HttpMessage, HttpRequest,
     dev::Payload,
     http::header,
-    web::{self, Bytes},
+    web::{Bytes, BytesMut},
 };
 use aws_lc_rs::digest::{Digest, SHA256, digest};
 use chrono::TimeDelta;
-use futures_util::future::LocalBoxFuture;
+use futures_util::{StreamExt, future::LocalBoxFuture};
 use serde::de::DeserializeOwned;
 use serde_json::Value;
 use serde_path_to_error::Segment;
@@ -25,13 +25,17 @@ const BYTES_PER_MEGABYTE: usize = 1024 * 1024;
 const JSON_LIMIT_MEGABYTES: usize = 1;
 
 const UPLOAD_WAIT_TIME: Duration = Duration::from_secs(10);
-/// A stalled sender gives its share of `UPLOAD_MEGABYTES` back after this time.
+/// A stalled or trickling sender gives its share of the memory back after these times.
+const IDLE_TIMEOUT: Duration = Duration::from_secs(30);
 const UPLOAD_TIMEOUT: Duration = Duration::from_secs(600);
+/// Routes that accept more than this have a budget of their own, so that imports cannot hold up receipts.
+const MAX_SMALL_UPLOAD_MEGABYTES: usize = 15;
 
-/// The uploads that an instance holds in memory at once.
-static UPLOAD_MEGABYTES: Semaphore = Semaphore::const_new(150);
+/// The megabytes of uploads that an instance holds in memory at once.
+static SMALL_UPLOAD_BUDGET: Semaphore = Semaphore::const_new(100);
+static LARGE_UPLOAD_BUDGET: Semaphore = Semaphore::const_new(100);
 
-/// Keeps its share of `UPLOAD_MEGABYTES` for as long as the bytes are in use.
+/// Keeps its share of a budget for as long as the bytes are in use.
 struct ReservedBytes {
     bytes: Bytes,
     _permit: SemaphorePermit<'static>,
@@ -90,7 +94,8 @@ impl<const LIMIT_MEGABYTES: usize> FromRequest for Upload<LIMIT_MEGABYTES> {
 async fn read_upload(request: HttpRequest, payload: Payload, limit_megabytes: usize) -> ApiResult<Bytes> {
     let declared_length = check_declared_length(&request, limit_megabytes)?;
     let megabytes = declared_length.map_or(limit_megabytes, |length| length.div_ceil(BYTES_PER_MEGABYTE));
-    let permit = timeout(UPLOAD_WAIT_TIME, UPLOAD_MEGABYTES.acquire_many(megabytes as u32))
+    let budget = if limit_megabytes > MAX_SMALL_UPLOAD_MEGABYTES { &LARGE_UPLOAD_BUDGET } else { &SMALL_UPLOAD_BUDGET };
+    let permit = timeout(UPLOAD_WAIT_TIME, budget.acquire_many(megabytes as u32))
         .await
         .map_err(|_| ApiError::too_many_requests("Other files are being uploaded.", TimeDelta::minutes(1)))?
         .map_err(ApiError::internal)?;
@@ -116,12 +121,16 @@ fn check_declared_length(request: &HttpRequest, limit_megabytes: usize) -> ApiRe
 }
 
 async fn read_body(request: HttpRequest, mut payload: Payload, limit_megabytes: usize) -> ApiResult<Bytes> {
-    check_declared_length(&request, limit_megabytes)?;
-    let stream = web::Payload::from_request(&request, &mut payload).await.map_err(ApiError::internal)?;
-    let bytes = stream.to_bytes_limited(limit_megabytes * BYTES_PER_MEGABYTE).await;
-    let bytes = bytes.map_err(|_| describe_excess(limit_megabytes))?.map_err(|_| describe_interruption())?;
+    let mut bytes = BytesMut::with_capacity(check_declared_length(&request, limit_megabytes)?.unwrap_or_default());
+    while let Some(chunk) = timeout(IDLE_TIMEOUT, payload.next()).await.map_err(|_| describe_interruption())? {
+        let chunk = chunk.map_err(|_| describe_interruption())?;
+        if bytes.len() + chunk.len() > limit_megabytes * BYTES_PER_MEGABYTE {
+            return Err(describe_excess(limit_megabytes));
+        }
+        bytes.extend_from_slice(&chunk);
+    }
     request.extensions_mut().insert(BodyHash(digest(&SHA256, &bytes)));
-    Ok(bytes)
+    Ok(bytes.freeze())
 }
 
 /// An empty body reads as `{}`, so an action whose fields are all optional needs none.

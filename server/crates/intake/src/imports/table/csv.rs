@@ -1,5 +1,7 @@
 //! Reads delimited text in any common encoding.
 
+use std::io::Read;
+
 use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
 
 use super::{
@@ -9,20 +11,20 @@ use super::{
 
 const DELIMITERS: &[u8] = b",;\t|";
 /// The reader keeps eight bytes for each field of a row, even an empty one.
-const MAX_LINE_BYTES: usize = 1_000_000;
+const MAX_ROW_BYTES: u64 = 1_000_000;
 const SNIFFED_BYTE_COUNT: usize = 32_768;
 const SEMICOLON_CHECK_LINE_COUNT: usize = 20;
 
 pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     let text = decode_text(bytes)?;
-    if text.lines().any(|line| line.len() > MAX_LINE_BYTES) {
-        return Err(FileError::TooMuchContent);
-    }
     let delimiter = detect_delimiter(&text);
     let text = remove_spaces_before_quotes(text, delimiter);
 
-    let mut reader =
-        csv::ReaderBuilder::new().delimiter(delimiter).has_headers(false).flexible(true).from_reader(text.as_bytes());
+    let mut reader = csv::ReaderBuilder::new()
+        .delimiter(delimiter)
+        .has_headers(false)
+        .flexible(true)
+        .from_reader(text.as_bytes().take(MAX_ROW_BYTES));
     let mut record = csv::StringRecord::new();
     let mut grid = Grid::default();
     let mut row_number = 0;
@@ -38,6 +40,10 @@ pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
         if record.as_slice().contains('\n') && source.iter().filter(|byte| **byte == b'"').count() % 2 == 1 {
             return Err(FileError::UnclosedQuote { row_number });
         }
+        if reader.get_ref().limit() == 0 {
+            return Err(FileError::TooMuchContent);
+        }
+        reader.get_mut().set_limit(MAX_ROW_BYTES);
         for (column_index, text) in record.iter().enumerate() {
             grid.push_cell(
                 row_number,
@@ -46,7 +52,8 @@ pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
         }
         grid.set_field_count(row_number, record.len());
     }
-    Ok(grid)
+    // The limit also ends the input within a long run of empty lines.
+    if reader.get_ref().get_ref().is_empty() { Ok(grid) } else { Err(FileError::TooMuchContent) }
 }
 
 pub fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
@@ -162,8 +169,9 @@ mod tests {
     }
 
     #[test]
-    fn rejects_a_line_of_a_million_empty_fields() {
-        assert_eq!(read_csv(&[b','; MAX_LINE_BYTES + 1]).err(), Some(FileError::TooMuchContent));
+    fn rejects_a_row_of_a_million_empty_fields_over_several_lines() {
+        let text = format!("{0}\"\n\"{0}", ",".repeat(600_000));
+        assert_eq!(read_csv(text.as_bytes()).err(), Some(FileError::TooMuchContent));
     }
 
     #[test]
