@@ -44,23 +44,32 @@ export const DEFAULT_FORMATS: DisplayFormats = { dateFormat: 'day_month_name', n
 /** For text that is saved, which other people read. */
 export const DEFAULT_DATE_STYLE = DATE_STYLES[DEFAULT_FORMATS.dateFormat];
 
+const useFormatStore = create<DisplayFormats>(() => DEFAULT_FORMATS);
+
 /** The signed-in user's formats. A screen renders again when they change; a `memo` component must call this hook. */
-export const useDisplayFormats = create<DisplayFormats>(() => DEFAULT_FORMATS);
+export function useDisplayFormats(): DisplayFormats {
+  // With a constant selector, React 19.2 misses a change that happens while an Activity hides the component.
+  return useFormatStore(formats => formats);
+}
+
+export function getDisplayFormats(): DisplayFormats {
+  return useFormatStore.getState();
+}
 
 export function setDisplayFormats(formats: Partial<DisplayFormats> | null): void {
   const { dateFormat = DEFAULT_FORMATS.dateFormat, numberFormat = DEFAULT_FORMATS.numberFormat } = formats ?? {};
-  const current = useDisplayFormats.getState();
+  const current = getDisplayFormats();
   if (dateFormat !== current.dateFormat || numberFormat !== current.numberFormat) {
-    useDisplayFormats.setState({ dateFormat, numberFormat });
+    useFormatStore.setState({ dateFormat, numberFormat });
   }
 }
 
 export function getDateStyle(): DateStyle {
-  return DATE_STYLES[useDisplayFormats.getState().dateFormat];
+  return DATE_STYLES[getDisplayFormats().dateFormat];
 }
 
 export function getSeparators(): Separators {
-  return SEPARATORS[useDisplayFormats.getState().numberFormat];
+  return SEPARATORS[getDisplayFormats().numberFormat];
 }
 
 /** Replaces the separators of a number such as "1,234.50". */

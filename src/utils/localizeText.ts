@@ -1,6 +1,6 @@
 import { isValid, parse } from 'date-fns';
 import { formatDate, formatDateRange, toIsoDate } from './dates';
-import { DEFAULT_FORMATS, localizeSeparators, useDisplayFormats } from './displayFormats';
+import { DEFAULT_FORMATS, localizeSeparators, getDisplayFormats } from './displayFormats';
 
 const INTEGER = String.raw`-?\d{1,3}(?:,\d{3})*`;
 const AMOUNT = String.raw`(?:\b[A-Z]{3} |[$€£¥])${INTEGER}(?:\.\d{2,4})?(?![.,]?\d)`;
@@ -32,7 +32,7 @@ function localizeDates(text: string): string {
 
 /** Puts the amounts and dates of text that the server wrote into the user's formats. Apply it once, for display only. */
 export function localizeText(text: string): string {
-  const { dateFormat, numberFormat } = useDisplayFormats.getState();
+  const { dateFormat, numberFormat } = getDisplayFormats();
   // Figures go first, because a converted date can contain points.
   const withFigures =
     numberFormat === DEFAULT_FORMATS.numberFormat
