@@ -22,7 +22,7 @@ import { SectionHeading } from '../primitives/SectionHeading';
 import { Text } from '../primitives/Text';
 import { Sheet } from '../sheets/Sheet';
 import { tw } from '../tw';
-import { LineGrid, type LineColumn } from './LineGrid';
+import { LineGrid, measureAmountCell, widenAmountColumn, type LineColumn } from './LineGrid';
 
 const MAX_LINE_COUNT = 1000;
 
@@ -132,7 +132,15 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
   const isWide = useIsWide();
   const { fields, append, remove } = useFieldArray({ control: form.control, name, keyName: 'lineKey' });
   const [editedIndex, setEditedIndex] = useState<number>();
-  const columns = useMemo(() => props.columns.filter(column => column !== false), [props.columns]);
+  const amountCellWidth = useWatch({
+    control: form.control,
+    name: name as FieldPath<TValues>,
+    compute: measureAmountCell,
+  });
+  const columns = useMemo(
+    () => props.columns.filter(column => column !== false).map(column => widenAmountColumn(column, amountCellWidth)),
+    [props.columns, amountCellWidth],
+  );
   const canRemove = !isCountFixed && fields.length > minLineCount;
   const canAdd = fields.length < MAX_LINE_COUNT;
   const closeSheet = () => setEditedIndex(undefined);

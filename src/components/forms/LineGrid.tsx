@@ -1,14 +1,19 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDisplayFormats } from '../../utils/displayFormats';
+import { isDecimal } from '../../utils/money';
 import { GridCellContext, type Focusable, type GridCell } from '../fields/GridCellContext';
 import { isRightAligned, type ColumnLayout } from '../lists/columns';
+import { estimateAmountWidth } from '../lists/figureColumns';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';
 import { offscreenRowStyle } from './offscreenRowStyle';
 
 const MIN_FLEX_UNIT_WIDTH = 96;
+/** A narrower right-aligned column holds a quantity or a percentage. */
+const MIN_AMOUNT_COLUMN_WIDTH = 100;
+const CELL_PADDING_WIDTH = 16;
 
 export interface LineColumn extends ColumnLayout {
   /** Renders the field of the line at `index`: a grid cell on a wide screen, a labelled field in the phone's sheet. */
@@ -20,6 +25,18 @@ export interface LineColumn extends ColumnLayout {
 interface GridNavigation {
   registerControl: (rowIndex: number, columnIndex: number, control: Focusable | null) => void;
   handleKey: (rowIndex: number, columnIndex: number, key: string) => void;
+}
+
+/** The width of a cell that shows the longest number in `lines` whole. */
+export function measureAmountCell(lines: readonly object[] = []): number {
+  const numbers = lines.flatMap(Object.values).filter(value => typeof value === 'string' && isDecimal(value));
+  return Math.max(MIN_AMOUNT_COLUMN_WIDTH, ...numbers.map(value => estimateAmountWidth(value) + CELL_PADDING_WIDTH));
+}
+
+export function widenAmountColumn(column: LineColumn, cellWidth: number): LineColumn {
+  const { width = 0 } = column;
+  const isTooNarrow = isRightAligned(column) && width >= MIN_AMOUNT_COLUMN_WIDTH && width < cellWidth;
+  return isTooNarrow ? { ...column, width: cellWidth } : column;
 }
 
 function getColumnStyle({ width, flex = 1 }: ColumnLayout) {

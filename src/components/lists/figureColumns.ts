@@ -8,12 +8,20 @@ const CHARACTER_WIDTH = 7.4;
 const MAX_MEASURED_ITEM_COUNT = 200;
 const FIGURE_PATTERN = /^\S*\d\S*$/;
 
+/** The length of the decimal string `value` with its separators and two decimals. */
+function estimateAmountLength(value: string): number {
+  return Math.ceil((value.split('.')[0].length * 4) / 3) + 3;
+}
+
+export function estimateAmountWidth(value: string): number {
+  return Math.ceil(estimateAmountLength(value) * CHARACTER_WIDTH);
+}
+
 /** Text with spaces counts as 0, because it can wrap. */
 function estimateFigureLength(content: ReactNode): number {
   if (isValidElement<AmountProps>(content) && content.type === Amount) {
     const { value, showsSymbol, side } = content.props;
-    const integerLength = value?.split('.')[0].length ?? 0;
-    return Math.ceil((integerLength * 4) / 3) + 3 + (showsSymbol ? 2 : 0) + (side ? 3 : 0);
+    return estimateAmountLength(value ?? '') + (showsSymbol ? 2 : 0) + (side ? 3 : 0);
   }
   return typeof content === 'string' && FIGURE_PATTERN.test(content) ? content.length : 0;
 }

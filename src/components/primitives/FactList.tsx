@@ -1,5 +1,6 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useIsWide } from '../../hooks/useIsWide';
 import { tw } from '../tw';
 import type { IconName } from './iconNames';
 import { Text, type TextProps } from './Text';
@@ -54,13 +55,15 @@ export function FactList({ facts }: { facts: readonly (FactRowProps | false | nu
 /** A FactList in as many columns as fit, so that a wide screen keeps each value near its label. */
 export function FactGrid({ facts }: ComponentProps<typeof FactList>) {
   const cellStyle = tw`w-80 max-w-full grow`;
+  // The rule ties a value to its own label, and not to the next column's.
+  const ruleStyle = useIsWide() && tw`border-b border-border py-1`;
   return (
     <View style={tw`flex-row flex-wrap gap-x-12`}>
       {facts.map(
         (fact, index) =>
           fact &&
           hasValue(fact) && (
-            <View key={index} style={cellStyle}>
+            <View key={index} style={[cellStyle, ruleStyle]}>
               <FactRow {...fact} />
             </View>
           ),
