@@ -5,7 +5,7 @@ import { ApiError } from './ApiError';
 import { getConnectionStatus, setHasNetwork, setServerReachable } from './connectionStatus';
 import type { ErrorBody } from './generated/api.schemas';
 
-export const REQUEST_TIMEOUT_MS = 15_000;
+const REQUEST_TIMEOUT_MS = 15_000;
 
 const CONNECTION_FAILURE_MESSAGES = {
   offline: "You're offline. Check your connection and try again.",

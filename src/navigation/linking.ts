@@ -14,7 +14,10 @@ export function getRoutePath(name: RouteName, params?: object): string {
 }
 
 export function getRouteForPath(path: string): { name: string; params?: object; path?: string } {
-  return getStateFromPath(path, PATH_CONFIG)?.routes[0] ?? { name: 'NotFound', path };
+  const route = getStateFromPath(path, PATH_CONFIG)?.routes[0];
+  const isComplete =
+    route && (ROUTES[route.name as RouteName].requiredParams ?? []).every(name => name in (route.params ?? {}));
+  return isComplete ? route : { name: 'NotFound', path };
 }
 
 export function getSectionState(section: SectionName, routes: { name: string }[] = [{ name: section }]) {

@@ -19,14 +19,20 @@ describe('URLs', () => {
   });
 
   it.each(ROUTE_NAMES.filter(name => name !== 'NotFound'))('leads from the URL of %s back to it', name => {
-    const pathParams = [...ROUTES[name].path.matchAll(/:(\w+)/g)].map(([, paramName]) => [paramName, 'a/b c']);
-    const params = { ...Object.fromEntries(pathParams), search: 'R&D 100%' };
+    const { path, requiredParams = [] } = ROUTES[name];
+    const paramNames = [...[...path.matchAll(/:(\w+)/g)].map(([, paramName]) => paramName), ...requiredParams];
+    const params = { ...Object.fromEntries(paramNames.map(paramName => [paramName, 'a/b c'])), search: 'R&D 100%' };
     const state = createLinking(['CommandCenter']).getStateFromPath?.(getRoutePath(name, params));
     expect(state && getVisibleRoute(state)).toMatchObject({ name, params });
   });
 
   it('shows the not-found screen for an unknown path', async () => {
     await renderApp({ path: '/no/such/page' });
+    expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();
+  });
+
+  it('shows the not-found screen for a URL that lacks a required parameter', async () => {
+    await renderApp({ path: '/insights/account' });
     expect(await screen.findByText("This page doesn't exist")).toBeOnTheScreen();
   });
 

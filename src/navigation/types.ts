@@ -15,6 +15,8 @@ export type AppNavigation = NativeStackNavigationProp<RouteParams>;
 export interface RouteDefinition<Props = never> {
   /** The URL path without its leading slash. Parameters that it does not name go in the query string. */
   path: string;
+  /** The query parameters without which a URL is not found. */
+  requiredParams?: readonly string[];
   /** The browser tab's title. */
   title: string;
   /** Imports the module whose default export is the screen. */

@@ -34,7 +34,7 @@ export function MissingRateState({ error }: { error: unknown }) {
         title="An exchange rate is missing"
         message={getErrorMessage(error)}
         action={canEnter ? { label: 'Enter the rate', needsConnection: true, onPress: rateSheet.open } : openAction}
-        secondaryAction={canEnter && openAction && { ...openAction, variant: undefined }}
+        secondaryAction={canEnter && openAction && { ...openAction, variant: 'text' }}
       />
       {rateSheet.isOpen && missingRate && <RateSheet initialValues={missingRate} onClose={rateSheet.close} />}
     </>

@@ -16,6 +16,7 @@ export const insightRoutes: AreaRoutes<InsightParams> = {
   },
   Insight: {
     path: 'insights/account',
+    requiredParams: ['line'],
     title: 'Insight',
     permissions: ['reports.view'],
     parent: 'Insights',

@@ -43,7 +43,7 @@ export const inventoryRoutes: AreaRoutes<InventoryParams> = {
   Warehouses: { path: 'inventory/warehouses', title: 'Warehouses', permissions: ['inventory.view'], load: () => import('./WarehousesScreen') },
 
   StockOperations: { path: 'inventory/activity', title: 'Stock activity', permissions: ['inventory.view'], load: () => import('./operations/OperationsScreen') },
-  NewStockOperation: { ...OPERATION, path: 'inventory/activity/new', title: 'Move stock', permissions: ['inventory.move', 'inventory.adjust'], load: () => import('./operations/NewOperationScreen') },
+  NewStockOperation: { ...OPERATION, path: 'inventory/activity/new', requiredParams: ['kind'], title: 'Move stock', permissions: ['inventory.move', 'inventory.adjust'], load: () => import('./operations/NewOperationScreen') },
   NewStockCount: { ...OPERATION, path: 'inventory/activity/count', title: 'Count stock', permissions: ['inventory.adjust'], load: () => import('./operations/NewCountScreen') },
   StockOperation: { ...OPERATION, path: 'inventory/activity/:id', title: 'Stock activity', permissions: ['inventory.view', 'orders.receive'], load: () => import('./operations/OperationScreen') },
   NewVendorReturn: { ...OPERATION, path: 'inventory/activity/:id/return', title: 'Return to vendor', permissions: ['orders.receive'], load: () => import('./orders/NewVendorReturnScreen') },

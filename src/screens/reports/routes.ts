@@ -49,6 +49,7 @@ export const reportRoutes: AreaRoutes<ReportParams> = {
   EntityBreakdown: {
     ...reportRoute,
     path: 'reports/entity-breakdown',
+    requiredParams: ['line'],
     title: 'By entity',
     load: () => import('./EntityBreakdownScreen'),
   },

@@ -22,6 +22,7 @@ export const spendReportRoutes: AreaRoutes<SpendReportParams> = {
   },
   SpendGroup: {
     path: 'reports/spend/requests',
+    requiredParams: ['groupBy', 'group'],
     title: 'Requests',
     permissions,
     parent: 'SpendReport',
