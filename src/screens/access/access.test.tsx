@@ -130,6 +130,11 @@ describe('role editor', () => {
     expect(body).toMatchObject({ permissions: ['journals.view', 'reports.view', 'journals.create'] });
   });
 
+  it('does not open for a built-in role', async () => {
+    await renderScreen('EditRole', { id: 'viewer' }, createMemberOptions());
+    expect(await screen.findByText("You can't edit Viewer")).toBeOnTheScreen();
+  });
+
   it('warns when both duties of a conflict are chosen', async () => {
     await renderScreen('NewRole', { copyOf: 'viewer' }, createMemberOptions());
     await pressWhenShown('Everything in Journal entries', 'checkbox');

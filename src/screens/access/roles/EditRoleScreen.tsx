@@ -1,13 +1,15 @@
 import type { Role } from '../../../api/generated/api.schemas';
 import { updateRole } from '../../../api/generated/roles';
-import { showToast } from '../../../components';
+import { EmptyState, Screen, showToast } from '../../../components';
 import { useOrganization } from '../../../hooks/useOrganization';
 import type { RouteProps } from '../../../navigation/types';
 import { formatCount } from '../../../utils/text';
 import { RoleEditor, type RoleValues } from './RoleEditor';
+import { useRole } from './useRole';
 
 export default function EditRoleScreen({ route, navigation }: RouteProps<'EditRole'>) {
   const { orgId } = useOrganization();
+  const { data: role } = useRole(route.params.id);
 
   async function saveRole(values: RoleValues, { id, version }: Role) {
     await updateRole(orgId, id, { ...values, version });
@@ -15,6 +17,18 @@ export default function EditRoleScreen({ route, navigation }: RouteProps<'EditRo
     navigation.goBack();
   }
 
+  if (role && !role.allowedActions.includes('edit')) {
+    return (
+      <Screen title="Edit role">
+        <EmptyState
+          icon="lock-outline"
+          tone="neutral"
+          title={`You can't edit ${role.name}`}
+          message="To start from its permissions, open the role and copy it."
+        />
+      </Screen>
+    );
+  }
   return (
     <RoleEditor
       title="Edit role"
