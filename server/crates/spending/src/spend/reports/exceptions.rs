@@ -69,6 +69,8 @@ pub async fn get_exceptions(tx: &mut ReadTransaction, selection: &Selection) -> 
 /// The section `kind` reads its own branch of `exception` twice, for its totals and for its newest rows, which is faster than
 /// numbering all of them.
 async fn list_exceptions(tx: &mut ReadTransaction, selection: &Selection, kind: &str) -> sqlx::Result<Vec<Exception>> {
+    // Starting PostgreSQL's workers takes longer than a section does, and the sections already run at once.
+    sqlx::query!("SET LOCAL max_parallel_workers_per_gather = 0").execute(tx.db()).await?;
     sqlx::query_as!(
         Exception,
         r#"WITH activity (kind, request_id, delegate_id, delegator_id) AS (
