@@ -1,6 +1,7 @@
 /** Every color of the app. Each key is also a `tw` color: `bg-primarySurface`, `border-border`. */
 export const colors = {
   primary: '#1f3a89',
+  primaryDeep: '#182e6e',
   primaryMuted: '#8ba1dd',
   primarySurface: '#e6ecfd',
   primaryTint: '#f2f5ff',

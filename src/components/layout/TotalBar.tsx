@@ -48,7 +48,7 @@ export function TotalBar({ label, value, breakdown = [] }: TotalBarProps) {
       <Touchable
         aria-expanded={isExpanded}
         onPress={() => setIsExpanded(!isExpanded)}
-        highlight="opacity"
+        highlight="deep"
         style={barStyle}
       >
         {content}

@@ -6,6 +6,7 @@ import { tw } from '../tw';
 const highlights = {
   light: tw`bg-primaryTint`,
   dark: tw`bg-onPrimaryOverlay`,
+  deep: tw`bg-primaryDeep`,
   opacity: tw`opacity-90`,
 };
 
@@ -15,7 +16,7 @@ const SPACE_KEY_ROLES: readonly Role[] = ['checkbox', 'radio', 'tab'];
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
   onPress: (() => void) | undefined;
   style?: StyleProp<ViewStyle>;
-  /** Hover and press feedback: `light` on white, `dark` on navy, `opacity` on a filled shape. */
+  /** Hover and press feedback: `light` on white, `dark` on navy, `deep` on a navy bar, `opacity` on a filled shape. */
   highlight?: keyof typeof highlights;
   ref?: Ref<View>;
 }
