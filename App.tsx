@@ -1,8 +1,7 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { startConnectionMonitor } from './src/api/connectionMonitor';
-import { DesignSystemProvider } from './src/components';
+import { DesignSystemProvider, RootView } from './src/components';
 import { ErrorBoundary } from './src/navigation/ErrorBoundary';
 import { startLinkDeferral } from './src/navigation/incomingLinks';
 import { RootNavigator } from './src/navigation/RootNavigator';
@@ -34,7 +33,7 @@ export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
   }, [apiBaseUrl, services]);
 
   return (
-    <GestureHandlerRootView>
+    <RootView>
       <SafeAreaProvider>
         <ServicesContext.Provider value={services}>
           <DesignSystemProvider>
@@ -42,6 +41,6 @@ export function App({ services, apiBaseUrl, signInFooter }: AppProps) {
           </DesignSystemProvider>
         </ServicesContext.Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </RootView>
   );
 }

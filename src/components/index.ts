@@ -65,6 +65,7 @@ export {
 } from './layout/ContextStrip';
 export { FilterHeader } from './layout/FilterHeader';
 export { PanelFocusScope } from './layout/PanelFocusScope';
+export { RootView } from './layout/RootView';
 export { Screen } from './layout/Screen';
 export { ScrollBody, useRefreshControl } from './layout/ScrollBody';
 export { TotalBar } from './layout/TotalBar';

@@ -1,18 +1,12 @@
 import type { PropsWithChildren } from 'react';
 import { View, type DimensionValue } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { useGutter } from '../../hooks/useIsWide';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { Card } from '../primitives/Card';
 import { tw } from '../tw';
+import { PulsingView } from './PulsingView';
 
 const TITLE_WIDTHS = ['46%', '62%', '38%', '54%'] as const;
-
-const pulse = {
-  animationName: { from: { opacity: 1 }, to: { opacity: 0.5 } },
-  animationDuration: 900,
-  animationIterationCount: 'infinite',
-  animationDirection: 'alternate',
-} as const;
 
 /** A gray block that stands for content that is loading. */
 export function Skeleton({ width = '100%', height = 12 }: { width?: DimensionValue; height?: number }) {
@@ -24,7 +18,7 @@ export function SkeletonGroup({ children }: PropsWithChildren) {
   const isMotionReduced = useReducedMotion();
   return (
     <View accessible role="progressbar" aria-label="Loading" style={tw`shrink overflow-hidden`}>
-      <Animated.View style={isMotionReduced ? undefined : pulse}>{children}</Animated.View>
+      {isMotionReduced ? children : <PulsingView>{children}</PulsingView>}
     </View>
   );
 }

@@ -1,10 +1,10 @@
 import { useEffect, useState } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { create } from 'zustand';
 import successAnimation from '../../../assets/animations/success.json';
 import { shadows } from '../../constants/theme';
 import { useLazyModule } from '../../hooks/useLazyModule';
+import { useReducedMotion } from '../../hooks/useReducedMotion';
 import { Icon } from '../primitives/Icon';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';

@@ -5,8 +5,8 @@ import { GridCellContext } from '../fields/GridCellContext';
 import { SubmitFormContext } from '../fields/SubmitFormContext';
 import { AllowsAutoFocusContext } from '../layout/contexts';
 import { LockAwareModal } from '../layout/LockAwareModal';
-import { BottomSheetPanel } from './BottomSheetPanel';
 import { DialogPanel } from './DialogPanel';
+import { NarrowPanel } from './NarrowPanel';
 import type { SheetProps } from './sheetTypes';
 import { useFocusRestoration } from './useFocusRestoration';
 
@@ -14,7 +14,7 @@ const SetParentCoveredContext = createContext<((isCovered: boolean) => void) | n
 
 function OpenSheet(props: SheetProps) {
   const isWide = useIsWide();
-  const Panel = isWide ? DialogPanel : BottomSheetPanel;
+  const Panel = isWide ? DialogPanel : NarrowPanel;
   const [isCovered, setIsCovered] = useState(false);
   const setParentCovered = useContext(SetParentCoveredContext);
   useFocusRestoration();

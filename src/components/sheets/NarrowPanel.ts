@@ -1,0 +1,1 @@
+export { BottomSheetPanel as NarrowPanel } from './BottomSheetPanel';
