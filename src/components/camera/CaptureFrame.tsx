@@ -68,7 +68,7 @@ export function CaptureFrame({ phase, torch, onShutterPress, onGalleryPress, onC
           <View style={tw`absolute inset-0`}>{children}</View>
           <View style={[tw`w-full max-w-md flex-1`, styles.guide]}>
             {GUIDE_CORNER_CLASSES.map(classes => (
-              <View key={classes} style={tw.style('absolute h-10 w-10 border-accent', classes)} />
+              <View key={classes} style={tw`absolute h-10 w-10 border-accent ${classes}`} />
             ))}
           </View>
         </View>

@@ -58,9 +58,11 @@ export function IconButton(props: IconButtonProps) {
       )}
     >
       <Icon name={icon} size={isSmall ? 20 : 24} color={color} />
-      <View style={tw`absolute right-0.5 top-0.5`}>
-        <CountBadge count={count} />
-      </View>
+      {count > 0 && (
+        <View style={tw`absolute right-0.5 top-0.5`}>
+          <CountBadge count={count} />
+        </View>
+      )}
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { createContext, useContext } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { colors, fontFamily, fontSizes, fontWeights, type ColorName } from '../../constants/theme';
 
 const variants = StyleSheet.create({
@@ -22,6 +22,22 @@ const variants = StyleSheet.create({
 
 const styles = StyleSheet.create({ base: { fontFamily, color: colors.text, fontVariant: ['tabular-nums'] } });
 
+function createStyles<TKey extends string, TValue>(
+  tokens: Record<TKey, TValue>,
+  toStyle: (value: TValue) => TextStyle,
+) {
+  const entries = Object.entries<TValue>(tokens).map(([key, value]) => [key, toStyle(value)]);
+  return StyleSheet.create<Record<TKey, TextStyle>>(Object.fromEntries(entries));
+}
+
+const colorStyles = createStyles(colors, color => ({ color }));
+const weightStyles = createStyles(fontWeights, fontWeight => ({ fontWeight }));
+const alignStyles = StyleSheet.create({
+  left: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});
+
 export type TextVariant = keyof typeof variants;
 
 export interface TextProps extends NativeTextProps {
@@ -29,7 +45,7 @@ export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
   weight?: keyof typeof fontWeights;
-  align?: 'left' | 'center' | 'right';
+  align?: keyof typeof alignStyles;
 }
 
 const IsNestedContext = createContext(false);
@@ -43,9 +59,9 @@ export function Text({ variant, color, weight, align, style, ...props }: TextPro
         style={[
           !isNested && styles.base,
           variant ? variants[variant] : !isNested && variants.body,
-          color && { color: colors[color] },
-          weight && { fontWeight: fontWeights[weight] },
-          align && { textAlign: align },
+          color && colorStyles[color],
+          weight && weightStyles[weight],
+          align && alignStyles[align],
           style,
         ]}
       />

@@ -14,7 +14,7 @@ export interface CalendarProps {
 }
 
 function createLabelStyle(classes: string, fontSize: number = fontSizes.body) {
-  return tw.style(classes, { fontFamily, fontSize });
+  return { ...tw`${classes}`, fontFamily, fontSize };
 }
 
 const selectedCell = tw`rounded-card bg-primary`;
