@@ -7,6 +7,8 @@ const CACHE_KEY_PREFIX = 'ledgerspan.cache.';
 const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
 /** For all organizations together. It leaves room for drafts in a browser's 5 MB, and fits Android's 2 MB row. */
 export const MAX_CACHE_LENGTH = 1_200_000;
+/** A save starts when a screen opens and refetches. The delay keeps it out of that screen's first frame. */
+const SAVE_DELAY_MS = 250;
 
 type PersistedQuery = DehydratedState['queries'][number];
 
@@ -50,7 +52,10 @@ export function serializeCache(client: PersistedClient, maxLength: number): stri
 export function createPersistOptions(identity: CacheIdentity): PersistQueryClientProviderProps['persistOptions'] {
   const persister = createAsyncStoragePersister({
     key: `${CACHE_KEY_PREFIX}${identity.userId}.${identity.orgId}`,
-    serialize: client => serializeCache(client, MAX_CACHE_LENGTH / identity.organizationCount),
+    serialize: async client => {
+      await new Promise<void>(resolve => setTimeout(resolve, SAVE_DELAY_MS));
+      return serializeCache(client, MAX_CACHE_LENGTH / identity.organizationCount);
+    },
     storage: {
       getItem: key => AsyncStorage.getItem(key),
       setItem: (key, value) => identity.isCurrent() && AsyncStorage.setItem(key, value),

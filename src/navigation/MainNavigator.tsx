@@ -1,13 +1,12 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import { useIsFocused } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { Activity } from 'react';
-import { Platform, View } from 'react-native';
-import { tw } from '../components';
+import type { PropsWithChildren } from 'react';
+import { Platform } from 'react-native';
 import { AppFrame } from './AppFrame';
 import { ROUTE_NAMES, ROUTES } from './routes';
 import { RouteScreen } from './RouteScreen';
 import { getRouteName, getSectionScreenName } from './sections';
+import { ScreenActivity, SectionSwitcher, SectionView } from './sectionViews';
 import { TabBar } from './TabBar';
 import { useVisibleMenu } from './visibleMenu';
 
@@ -17,22 +16,23 @@ const Stack = createNativeStackNavigator();
 // The browser gets a history entry only when the tab history grows, so there it must keep repeated visits.
 const TAB_BACK_BEHAVIOR = Platform.OS === 'web' ? 'fullHistory' : 'history';
 
+function renderScreenLayout({ children }: PropsWithChildren) {
+  return <ScreenActivity>{children}</ScreenActivity>;
+}
+
 function SectionStack({ route }: { route: { name: string } }) {
-  const isFocused = useIsFocused();
   return (
-    // The role must not depend on the focus: on the web it selects the element, and another element remounts the stack.
-    <View role="main" style={tw`flex-1`}>
+    <SectionView>
       <Stack.Navigator
         initialRouteName={getRouteName(route.name)}
         screenOptions={{ headerShown: false }}
-        // A hidden section keeps its state but stops its queries, which refetch when it is shown again.
-        screenLayout={({ children }) => <Activity mode={isFocused ? 'visible' : 'hidden'}>{children}</Activity>}
+        screenLayout={renderScreenLayout}
       >
         {ROUTE_NAMES.map(name => (
           <Stack.Screen key={name} name={name} component={RouteScreen} options={{ title: ROUTES[name].title }} />
         ))}
       </Stack.Navigator>
-    </View>
+    </SectionView>
   );
 }
 
@@ -43,9 +43,9 @@ export function MainNavigator() {
       backBehavior={TAB_BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
-      layout={({ state, navigation, children }) => (
-        <AppFrame state={state} navigation={navigation}>
-          {children}
+      layout={props => (
+        <AppFrame state={props.state} navigation={props.navigation}>
+          <SectionSwitcher {...props} />
         </AppFrame>
       )}
     >

@@ -1,3 +1,4 @@
+import { memo, useCallback } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CountBadge, Icon, Logo, Text, Touchable, tw } from '../components';
@@ -50,42 +51,65 @@ function EntitySelector({ onPress }: { onPress: () => void }) {
   );
 }
 
+interface SidebarHeaderProps {
+  onSelect: (section: SectionName) => void;
+  onClose: () => void;
+  onOpenEntitySwitcher: () => void;
+}
+
+const Header = memo(function SidebarHeader({ onSelect, onClose, onOpenEntitySwitcher }: SidebarHeaderProps) {
+  return (
+    <View style={tw`gap-2.5 px-4 pb-2 pt-4`}>
+      <View style={tw`pb-1 pl-1.5`}>
+        <Logo color="onPrimary" showsName />
+      </View>
+      <ProfileCard onPress={() => onSelect('Profile')} />
+      <EntitySelector
+        onPress={() => {
+          onClose();
+          onOpenEntitySwitcher();
+        }}
+      />
+    </View>
+  );
+});
+
+const Footer = memo(function SidebarFooter({ leaveScreen }: Pick<SectionControls, 'leaveScreen'>) {
+  const { requestSignOut, signOutDialog } = useSignOut();
+  return (
+    <View style={tw`mx-4 border-t border-onPrimaryOverlay py-2`}>
+      <SidebarRow label="Sign out" icon="logout" onPress={() => leaveScreen(requestSignOut)} />
+      {signOutDialog}
+    </View>
+  );
+});
+
 interface SidebarProps {
   controls: SectionControls;
   onClose: () => void;
   onOpenEntitySwitcher: () => void;
 }
 
+/** It renders on every navigation, so its parts are memoized. */
 export function Sidebar({ controls, onClose, onOpenEntitySwitcher }: SidebarProps) {
+  const { activeSection, openSection, leaveScreen } = controls;
   const insets = useSafeAreaInsets();
-  const { requestSignOut, signOutDialog } = useSignOut();
-  function selectSection(section: SectionName) {
-    onClose();
-    controls.openSection(section);
-  }
+  const selectSection = useCallback(
+    (section: SectionName) => {
+      onClose();
+      openSection(section);
+    },
+    [onClose, openSection],
+  );
   return (
     <View
       role="navigation"
       aria-label="Menu"
       style={[tw`flex-1`, { paddingTop: insets.top, paddingBottom: insets.bottom, paddingLeft: insets.left }]}
     >
-      <View style={tw`gap-2.5 px-4 pb-2 pt-4`}>
-        <View style={tw`pb-1 pl-1.5`}>
-          <Logo color="onPrimary" showsName />
-        </View>
-        <ProfileCard onPress={() => selectSection('Profile')} />
-        <EntitySelector
-          onPress={() => {
-            onClose();
-            onOpenEntitySwitcher();
-          }}
-        />
-      </View>
-      <SidebarMenu activeSection={controls.activeSection} onSelect={selectSection} />
-      <View style={tw`mx-4 border-t border-onPrimaryOverlay py-2`}>
-        <SidebarRow label="Sign out" icon="logout" onPress={() => controls.leaveScreen(requestSignOut)} />
-      </View>
-      {signOutDialog}
+      <Header onSelect={selectSection} onClose={onClose} onOpenEntitySwitcher={onOpenEntitySwitcher} />
+      <SidebarMenu activeSection={activeSection} onSelect={selectSection} />
+      <Footer leaveScreen={leaveScreen} />
     </View>
   );
 }

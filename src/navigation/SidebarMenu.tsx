@@ -1,11 +1,12 @@
-import { useRef, useState, type ComponentProps, type ReactNode } from 'react';
+import { memo, useCallback, useRef, useState, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, View, type LayoutRectangle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Icon, mergeClasses, Text, Touchable, tw, type IconName } from '../components';
 import { useIsWide } from '../hooks/useIsWide';
 import type { MenuGroup, MenuLink } from './menu';
 import { MenuBadge } from './MenuBadge';
 import type { RouteName, SectionName } from './types';
-import { isMenuGroup, useVisibleMenu } from './visibleMenu';
+import { getEntryLinks, isMenuGroup, useVisibleMenu } from './visibleMenu';
 
 interface SidebarRowProps {
   label: string;
@@ -39,14 +40,32 @@ export function SidebarRow({ label, icon, onPress, isActive = false, isExpanded,
   );
 }
 
-function NestedLink({ link, isActive, onPress }: { link: MenuLink; isActive: boolean; onPress: () => void }) {
+interface LinkProps {
+  link: MenuLink;
+  isActive: boolean;
+  onSelect: (section: SectionName) => void;
+}
+
+const TopLink = memo(function SidebarTopLink({ link, isActive, onSelect }: LinkProps) {
+  return (
+    <SidebarRow
+      label={link.label}
+      icon={link.icon}
+      isActive={isActive}
+      badge={<MenuBadge links={[link]} />}
+      onPress={() => onSelect(link.route)}
+    />
+  );
+});
+
+const NestedLink = memo(function SidebarNestedLink({ link, isActive, onSelect }: LinkProps) {
   const isWide = useIsWide();
   return (
     <Touchable
       aria-label={link.label}
       aria-current={isActive ? 'page' : undefined}
       highlight="opacity"
-      onPress={onPress}
+      onPress={() => onSelect(link.route)}
       style={mergeClasses(
         'min-h-11 flex-row items-center gap-2 rounded-input bg-onPrimaryOverlay px-2.5',
         isWide && 'min-h-8',
@@ -58,47 +77,56 @@ function NestedLink({ link, isActive, onPress }: { link: MenuLink; isActive: boo
       <MenuBadge links={[link]} />
     </Touchable>
   );
-}
+});
 
-interface SidebarMenuProps {
-  activeSection: RouteName;
-  onSelect: (section: SectionName) => void;
-}
-
-interface SidebarGroupProps extends SidebarMenuProps {
+interface GroupProps {
   group: MenuGroup;
+  /** Undefined while the active section is in another group. */
+  activeSection: RouteName | undefined;
+  isExpanded: boolean;
+  onToggle: (group: MenuGroup) => void;
+  onSelect: (section: SectionName) => void;
   onExpandedLayout: (layout: LayoutRectangle) => void;
 }
 
-function SidebarGroup({ group, activeSection, onSelect, onExpandedLayout }: SidebarGroupProps) {
-  const isActive = group.links.some(link => link.route === activeSection);
-  // A toggle lasts until the next navigation, after which only the active group is expanded.
-  const [toggle, setToggle] = useState<{ section: RouteName; isExpanded: boolean }>();
-  const isExpanded = toggle?.section === activeSection ? toggle.isExpanded : isActive;
+const Group = memo(function SidebarGroup(props: GroupProps) {
+  const { group, activeSection, isExpanded, onToggle, onSelect, onExpandedLayout } = props;
   return (
     <View onLayout={({ nativeEvent }) => isExpanded && onExpandedLayout(nativeEvent.layout)}>
       <SidebarRow
         label={group.label}
         icon={group.icon}
-        isActive={isActive}
+        isActive={activeSection !== undefined}
         isExpanded={isExpanded}
         badge={!isExpanded && <MenuBadge links={group.links} />}
-        onPress={() => setToggle({ section: activeSection, isExpanded: !isExpanded })}
+        onPress={() => onToggle(group)}
       />
       {isExpanded && (
         <View style={tw`gap-1 pb-1 pl-8.5 pr-2.5`}>
           {group.links.map(link => (
-            <NestedLink
-              key={link.route}
-              link={link}
-              isActive={link.route === activeSection}
-              onPress={() => onSelect(link.route)}
-            />
+            <NestedLink key={link.route} link={link} isActive={link.route === activeSection} onSelect={onSelect} />
           ))}
         </View>
       )}
     </View>
   );
+});
+
+/** A toggle lasts until the next navigation, after which only the active group is expanded. */
+function useToggledGroups(activeSection: RouteName) {
+  const [toggles, setToggles] = useState<{ section: RouteName; labels: readonly string[] }>();
+  if (toggles && toggles.section !== activeSection) {
+    setToggles(undefined);
+  }
+  const toggledLabels = toggles?.labels ?? [];
+  const toggleGroup = useLatestCallback(({ label }: MenuGroup) => {
+    const otherLabels = toggledLabels.filter(other => other !== label);
+    setToggles({
+      section: activeSection,
+      labels: toggledLabels.includes(label) ? otherLabels : [...otherLabels, label],
+    });
+  });
+  return { toggledLabels, toggleGroup };
 }
 
 /** `scrollIntoView` brings a child into view, or its start if it is taller than the view. */
@@ -111,38 +139,40 @@ function useScrollIntoView() {
     onLayout: ({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height),
     onScroll: ({ nativeEvent }) => (viewport.current.offset = nativeEvent.contentOffset.y),
   };
-  function scrollIntoView({ y, height }: LayoutRectangle) {
+  const scrollIntoView = useCallback(({ y, height }: LayoutRectangle) => {
     // The scroll view's own layout can arrive after its child's.
     requestAnimationFrame(() => {
       const offset = Math.min(y, Math.max(viewport.current.offset, y + height - viewport.current.height));
       scrollView.current?.scrollTo({ y: offset, animated: false });
     });
-  }
+  }, []);
   return { scrollProps, scrollIntoView };
+}
+
+interface SidebarMenuProps {
+  activeSection: RouteName;
+  onSelect: (section: SectionName) => void;
 }
 
 export function SidebarMenu({ activeSection, onSelect }: SidebarMenuProps) {
   const { scrollProps, scrollIntoView } = useScrollIntoView();
-  const rows = useVisibleMenu().entries.map(entry =>
-    isMenuGroup(entry) ? (
-      <SidebarGroup
+  const { toggledLabels, toggleGroup } = useToggledGroups(activeSection);
+  const rows = useVisibleMenu().entries.map(entry => {
+    const isActive = getEntryLinks(entry).some(link => link.route === activeSection);
+    return isMenuGroup(entry) ? (
+      <Group
         key={entry.label}
         group={entry}
-        activeSection={activeSection}
+        activeSection={isActive ? activeSection : undefined}
+        isExpanded={isActive !== toggledLabels.includes(entry.label)}
+        onToggle={toggleGroup}
         onSelect={onSelect}
         onExpandedLayout={scrollIntoView}
       />
     ) : (
-      <SidebarRow
-        key={entry.label}
-        label={entry.label}
-        icon={entry.icon}
-        isActive={entry.route === activeSection}
-        badge={<MenuBadge links={[entry]} />}
-        onPress={() => onSelect(entry.route)}
-      />
-    ),
-  );
+      <TopLink key={entry.label} link={entry} isActive={isActive} onSelect={onSelect} />
+    );
+  });
   return (
     <ScrollView {...scrollProps} contentContainerStyle={tw`px-4 pb-2`}>
       {rows}

@@ -74,6 +74,15 @@ describe('menu', () => {
     expect(buildVisibleMenu([createLink('books')], []).tabs[0].route).toBe('BooksHub');
   });
 
+  it('collapses an expanded group at the next navigation', async () => {
+    await renderScreen('Entities', undefined, { isWide: true });
+    pressButton('Sales');
+    expect(screen.getByRole('button', { name: 'Sales' })).toBeExpanded();
+    fireEvent.press(screen.getByLabelText(/^Profile and organizations/));
+    await screen.findByRole('heading', { name: 'Profile' });
+    expect(screen.getByRole('button', { name: 'Sales' })).toBeCollapsed();
+  });
+
   it('asks before the sidebar leaves a changed form', async () => {
     await renderScreen('NewEntity', undefined, { isWide: true });
     await userEvent.paste(screen.getByLabelText('Legal name'), 'Northgate Ltd');

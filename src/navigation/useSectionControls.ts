@@ -6,7 +6,8 @@ import {
   type ParamListBase,
   type TabNavigationState,
 } from '@react-navigation/native';
-import { useContext } from 'react';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { ROUTES } from './routes';
 import { getRouteName, getSectionScreenName, getVisibleRoute } from './sections';
 import type { RouteName, SectionName } from './types';
@@ -17,6 +18,13 @@ export interface TabNavigatorProps {
   navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'navigate'>;
 }
 
+/** What the tab navigator passes to its `layout`. */
+export interface TabLayoutProps extends TabNavigatorProps {
+  descriptors: Record<string, { render(): ReactElement }>;
+  children: ReactNode;
+}
+
+/** The functions keep their identity between renders. */
 export interface SectionControls {
   /** The section that the sidebar and the tab bar mark as current. */
   activeSection: RouteName;
@@ -45,20 +53,20 @@ export function useSectionControls({ state, navigation }: TabNavigatorProps): Se
     return true;
   }
 
-  function leaveScreen(action: () => void): void {
+  const leaveScreen = useLatestCallback((action: () => void) => {
     const hasChangedForm = preventedRoutes[focusedScreen.key]?.preventRemove;
     if (!hasChangedForm || !popToFirstScreen(focusedScreen.name)) {
       action();
     }
-  }
+  });
 
-  function openSection(section: SectionName): void {
+  const openSection = useLatestCallback((section: SectionName) => {
     const screenName = getSectionScreenName(section);
     leaveScreen(() => {
       popToFirstScreen(screenName);
       navigation.navigate(screenName);
     });
-  }
+  });
 
   const activeSection =
     sections.find(section => section === visibleRouteName) ??
