@@ -89,6 +89,24 @@ test('Escape closes the record beside a list', async ({ page, organization, sign
   await expect(getButton(page, 'Close record')).toBeHidden();
 });
 
+test('closing the record beside a list returns the focus to its row', async ({
+  page,
+  organization,
+  signIn,
+  isPhone,
+}) => {
+  test.skip(isPhone, 'A phone opens a record as its own screen.');
+  await postInvoice(organization.admin, organization.entity, '100.00');
+  await signIn(organization.admin, '/sales/invoices');
+  const row = page.getByRole('button', { name: /Alder Clinics/ });
+  await pressByKeyboard(page, row);
+
+  await pressByKeyboard(page, getButton(page, 'Close record'));
+
+  await expect(getButton(page, 'Close record')).toBeHidden();
+  await expect(row).toBeFocused();
+});
+
 test('a refused form focuses its first invalid picker', async ({ page, organization, signIn }) => {
   await signIn(organization.admin, '/sales/invoices/new');
 

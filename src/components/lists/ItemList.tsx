@@ -14,6 +14,7 @@ import type { ListQuery } from './listQuery';
 import { ListSectionHeader } from './ListRow';
 import { ControlSpacer, RowMenuButton } from './RowMenuButton';
 import { ColumnRow, TableHeader, type Sorting } from './Table';
+import { useRowFocusReturn } from './useRowFocusReturn';
 
 export interface ItemState {
   /** Opens the item, beside the list or on its own screen. */
@@ -59,6 +60,7 @@ function Item<TItem>({ list, item, index }: { list: ItemListProps<TItem>; item: 
   const { items, columns, isTable, selection, renderItem, getSectionTitle, getItemActions, onPressItem } = list;
   const key = list.getKey(item);
   const isOpen = key === list.openKey;
+  const rowRef = useRowFocusReturn(key, list.openKey);
   const isChecked = selection?.keys.has(key) ?? false;
   const onPress = onPressItem && (() => onPressItem(item));
   const sectionTitle = getSectionTitle?.(item);
@@ -76,7 +78,7 @@ function Item<TItem>({ list, item, index }: { list: ItemListProps<TItem>; item: 
     );
   return (
     // FlashList ignores a height change of 1 px, so without the padding a row could cover the divider above it.
-    <View style={mergeClasses('pt-px', isTable && 'mx-6 border-l border-r border-border')}>
+    <View ref={rowRef} style={mergeClasses('pt-px', isTable && 'mx-6 border-l border-r border-border')}>
       {sectionTitle !== undefined && startsSection && <ListSectionHeader title={sectionTitle} />}
       {renderItem && !isTable ? (
         renderItem(item, { onPress, isOpen })
