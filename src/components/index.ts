@@ -104,6 +104,7 @@ export {
 } from './forms/schemas';
 export { UnsavedChangesGuard } from './forms/UnsavedChangesGuard';
 export type { SubmitAction } from './forms/useFormSubmission';
+export { useDeferredFormValues } from './forms/useDeferredFormValues';
 export { useZodForm } from './forms/useZodForm';
 
 export { DetailScreen } from './frames/DetailScreen';

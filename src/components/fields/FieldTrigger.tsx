@@ -1,4 +1,4 @@
-import { useContext, type Ref } from 'react';
+import { memo, useContext, type Ref } from 'react';
 import type { View } from 'react-native';
 import { useIsWide } from '../../hooks/useIsWide';
 import { Icon } from '../primitives/Icon';
@@ -24,8 +24,8 @@ interface FieldTriggerProps extends TriggerFieldProps {
 }
 
 /** A field that opens a sheet. */
-export function FieldTrigger({ valueLabel, icon = 'chevron-down', onPress, onType, ...props }: FieldTriggerProps) {
-  const { label, placeholder, error, isDisabled } = props;
+export const FieldTrigger = memo(function MemoizedFieldTrigger(props: FieldTriggerProps) {
+  const { label, valueLabel, placeholder, error, icon = 'chevron-down', isDisabled, onPress, onType } = props;
   const cell = useContext(GridCellContext);
   const isWide = useIsWide();
   const getKeyHandler = (key: string) => {
@@ -58,4 +58,4 @@ export function FieldTrigger({ valueLabel, icon = 'chevron-down', onPress, onTyp
       </Touchable>
     </FieldFrame>
   );
-}
+});

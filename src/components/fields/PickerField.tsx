@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import type { Option } from '../sheets/OptionRow';
 import { PickerSheet, type PickerSource } from '../sheets/PickerSheet';
 import { FieldTrigger, type TriggerFieldProps } from './FieldTrigger';
@@ -16,14 +16,10 @@ export interface PickerFieldProps<TOption extends Option = Option> extends Trigg
 export function PickerField<TOption extends Option>(props: PickerFieldProps<TOption>) {
   const { source, value, onChange, clearLabel = props.isOptional ? 'None' : undefined, ...fieldProps } = props;
   const [initialSearchText, setInitialSearchText] = useState<string>();
+  const openSheet = useCallback(() => setInitialSearchText(''), []);
   return (
     <>
-      <FieldTrigger
-        {...fieldProps}
-        valueLabel={value?.label}
-        onPress={() => setInitialSearchText('')}
-        onType={setInitialSearchText}
-      />
+      <FieldTrigger {...fieldProps} valueLabel={value?.label} onPress={openSheet} onType={setInitialSearchText} />
       <PickerSheet
         title={props.label}
         {...{ source, value, onChange, clearLabel, initialSearchText }}

@@ -1,5 +1,5 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import { useContext, useState, type ComponentType, type ReactNode, type Ref } from 'react';
+import { memo, useContext, useState, type ComponentType, type ReactNode, type Ref } from 'react';
 import { StyleSheet, type StyleProp, type TextInput, type TextInputProps, type TextStyle } from 'react-native';
 import { colors, fontFamily, fontSizes } from '../../constants/theme';
 import { useIsWide } from '../../hooks/useIsWide';
@@ -28,7 +28,7 @@ function renderAdornment(adornment: ReactNode) {
   return typeof adornment === 'string' ? <Text variant="secondary">{adornment}</Text> : adornment;
 }
 
-export function TextField(props: TextFieldProps) {
+export const TextField = memo(function MemoizedTextField(props: TextFieldProps) {
   const { label, isLabelHidden, hint, error, isOptional, isDisabled, style, ...rest } = props;
   const { leading, trailing, inputStyle, onFocus, onBlur, ref, ...inputProps } = rest;
   const cell = useContext(GridCellContext);
@@ -78,7 +78,7 @@ export function TextField(props: TextFieldProps) {
       </Input>
     </FieldFrame>
   );
-}
+});
 
 const styles = StyleSheet.create({
   input: {

@@ -22,7 +22,8 @@ import { SectionHeading } from '../primitives/SectionHeading';
 import { Text } from '../primitives/Text';
 import { Sheet } from '../sheets/Sheet';
 import { tw } from '../tw';
-import { LineGrid, measureAmountCell, widenAmountColumn, type LineColumn } from './LineGrid';
+import { AmountCellWidthProvider } from './GridColumnView';
+import { LineGrid, type LineColumn } from './LineGrid';
 
 const MAX_LINE_COUNT = 1000;
 
@@ -132,15 +133,7 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
   const isWide = useIsWide();
   const { fields, append, remove } = useFieldArray({ control: form.control, name, keyName: 'lineKey' });
   const [editedIndex, setEditedIndex] = useState<number>();
-  const amountCellWidth = useWatch({
-    control: form.control,
-    name: name as FieldPath<TValues>,
-    compute: measureAmountCell,
-  });
-  const columns = useMemo(
-    () => props.columns.filter(column => column !== false).map(column => widenAmountColumn(column, amountCellWidth)),
-    [props.columns, amountCellWidth],
-  );
+  const columns = useMemo(() => props.columns.filter(column => column !== false), [props.columns]);
   const canRemove = !isCountFixed && fields.length > minLineCount;
   const canAdd = fields.length < MAX_LINE_COUNT;
   const closeSheet = () => setEditedIndex(undefined);
@@ -168,13 +161,15 @@ export function LineEditor<TValues extends FieldValues, TOutput, TName extends F
           {props.gridControls}
         </View>
         <Card isPadded={false}>
-          <LineGrid
-            columns={columns}
-            lineKeys={fields.map(field => field.lineKey)}
-            canRemove={canRemove}
-            onRemove={remove}
-            onAdd={addLine}
-          />
+          <AmountCellWidthProvider control={form.control} name={name as FieldPath<TValues>}>
+            <LineGrid
+              columns={columns}
+              lineKeys={fields.map(field => field.lineKey)}
+              canRemove={canRemove}
+              onRemove={remove}
+              onAdd={addLine}
+            />
+          </AmountCellWidthProvider>
           <LinesError form={form} name={name} />
           {!isCountFixed && (
             <View style={tw`flex-row items-center justify-between gap-4 border-t border-border py-1 pl-2 pr-4`}>

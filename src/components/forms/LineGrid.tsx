@@ -1,22 +1,19 @@
 import { memo, useCallback, useEffect, useMemo, useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { useDisplayFormats } from '../../utils/displayFormats';
-import { isDecimal } from '../../utils/money';
 import { GridCellContext, type Focusable, type GridCell } from '../fields/GridCellContext';
 import { isRightAligned, type ColumnLayout } from '../lists/columns';
-import { estimateAmountWidth } from '../lists/figureColumns';
 import { IconButton } from '../primitives/IconButton';
 import { Text } from '../primitives/Text';
 import { tw } from '../tw';
-import { offscreenRowStyle } from './offscreenRowStyle';
-
-const MIN_FLEX_UNIT_WIDTH = 96;
-/** A narrower right-aligned column holds a quantity or a percentage. */
-const MIN_AMOUNT_COLUMN_WIDTH = 100;
-const CELL_PADDING_WIDTH = 16;
+import { GridBody } from './GridBody';
+import { GridColumnView } from './GridColumnView';
 
 export interface LineColumn extends ColumnLayout {
-  /** Renders the field of the line at `index`: a grid cell on a wide screen, a labelled field in the phone's sheet. */
+  /**
+   * Renders the field of the line at `index`: a grid cell on a wide screen, a labelled field in the phone's sheet. A
+   * browser ignores `position` inside a cell.
+   */
   render: (index: number) => ReactNode;
   /** In the phone's sheet, shares a row with the neighboring half-width field. */
   isHalfWidth?: boolean;
@@ -25,22 +22,6 @@ export interface LineColumn extends ColumnLayout {
 interface GridNavigation {
   registerControl: (rowIndex: number, columnIndex: number, control: Focusable | null) => void;
   handleKey: (rowIndex: number, columnIndex: number, key: string) => void;
-}
-
-/** The width of a cell that shows the longest number in `lines` whole. */
-export function measureAmountCell(lines: readonly object[] = []): number {
-  const numbers = lines.flatMap(Object.values).filter(value => typeof value === 'string' && isDecimal(value));
-  return Math.max(MIN_AMOUNT_COLUMN_WIDTH, ...numbers.map(value => estimateAmountWidth(value) + CELL_PADDING_WIDTH));
-}
-
-export function widenAmountColumn(column: LineColumn, cellWidth: number): LineColumn {
-  const { width = 0 } = column;
-  const isTooNarrow = isRightAligned(column) && width >= MIN_AMOUNT_COLUMN_WIDTH && width < cellWidth;
-  return isTooNarrow ? { ...column, width: cellWidth } : column;
-}
-
-function getColumnStyle({ width, flex = 1 }: ColumnLayout) {
-  return width ? { width } : { flexGrow: flex, width: flex * MIN_FLEX_UNIT_WIDTH };
 }
 
 /** Up, Down and Enter move within a column. Enter on the last row adds a line, and a new line takes the focus. */
@@ -89,9 +70,9 @@ function Cell({ column, rowIndex, columnIndex, navigation }: CellProps) {
     [navigation, rowIndex, columnIndex],
   );
   return (
-    <View style={[tw`min-h-9`, getColumnStyle(column)]}>
+    <GridColumnView column={column} style={tw`min-h-9`}>
       <GridCellContext.Provider value={cell}>{column.render(rowIndex)}</GridCellContext.Provider>
-    </View>
+    </GridColumnView>
   );
 }
 
@@ -108,7 +89,7 @@ const Row = memo(function LineGridRow({ columns, rowIndex, navigation, canRemove
   const removeLine = useCallback(() => onRemove(rowIndex), [onRemove, rowIndex]);
   return (
     // Without the opaque background, Chromium gives each field a layer and compares them all on every keystroke.
-    <View style={[tw`flex-row items-start gap-1.5 bg-surface px-2 pb-0.5 pt-1`, offscreenRowStyle]}>
+    <View style={tw`flex-row items-start gap-1.5 bg-surface px-2 pb-0.5 pt-1`}>
       <Text variant="secondary" align="center" style={tw`w-7 pt-2.5`}>
         {rowIndex + 1}
       </Text>
@@ -139,7 +120,7 @@ export function LineGrid({ columns, lineKeys, canRemove, onRemove, onAdd }: Line
       <View style={tw`min-h-10 flex-row items-center gap-1.5 bg-primarySurface px-2`}>
         <View style={tw`w-7`} />
         {columns.map(column => (
-          <View key={column.key} style={getColumnStyle(column)}>
+          <GridColumnView key={column.key} column={column}>
             <Text
               variant="secondary"
               weight="medium"
@@ -149,13 +130,15 @@ export function LineGrid({ columns, lineKeys, canRemove, onRemove, onAdd }: Line
             >
               {column.title}
             </Text>
-          </View>
+          </GridColumnView>
         ))}
         <View style={tw`w-9`} />
       </View>
-      {lineKeys.map((key, rowIndex) => (
-        <Row key={key} {...{ columns, rowIndex, navigation, canRemove, onRemove }} />
-      ))}
+      <GridBody>
+        {lineKeys.map((key, rowIndex) => (
+          <Row key={key} {...{ columns, rowIndex, navigation, canRemove, onRemove }} />
+        ))}
+      </GridBody>
     </ScrollView>
   );
 }

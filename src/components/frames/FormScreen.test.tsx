@@ -2,6 +2,7 @@ import { createNavigationContainerRef, NavigationContainer } from '@react-naviga
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Profiler } from 'react';
+import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import {
   createAmountSchema,
@@ -23,6 +24,7 @@ const schema = z.object({
   lines: z.array(z.object({ amount: createAmountSchema({ maxDecimals: 2 }) })),
 });
 const VENDOR = { value: 'vendor-1', label: 'Harbor Freightways' };
+const AMOUNT_COLUMN_WIDTH = 116;
 const vendorSource = { queryKey: ['vendors'], searchOptions: async () => [VENDOR] };
 
 interface BillFormProps {
@@ -46,7 +48,7 @@ function BillForm({ onSubmit = () => {}, onRenderLine }: BillFormProps) {
         name="lines"
         createLine={() => ({ amount: '' })}
         describeLine={line => ({ title: `Line of ${line.amount}` })}
-        columns={[{ key: 'amount', title: 'Amount', render: renderAmount }]}
+        columns={[{ key: 'amount', title: 'Amount', align: 'right', width: AMOUNT_COLUMN_WIDTH, render: renderAmount }]}
       />
     </FormScreen>
   );
@@ -54,6 +56,14 @@ function BillForm({ onSubmit = () => {}, onRenderLine }: BillFormProps) {
 
 function pressButton(name: string) {
   fireEvent.press(screen.getByRole('button', { name }));
+}
+
+function getAmountColumnWidth(): number {
+  let element = screen.getByText('Amount');
+  while (StyleSheet.flatten(element.props.style)?.width === undefined && element.parent) {
+    element = element.parent;
+  }
+  return StyleSheet.flatten(element.props.style).width;
 }
 
 function createRefusal(fieldErrors: FieldErrors) {
@@ -126,6 +136,15 @@ describe('LineEditor', () => {
     onRenderLine.mockClear();
     fireEvent.changeText(screen.getByLabelText('Amount, line 2'), '25');
     expect(new Set(onRenderLine.mock.calls.flat())).toEqual(new Set([1]));
+  });
+
+  it('renders no field of another line when the amount column widens', async () => {
+    const onRenderLine = jest.fn();
+    renderComponent(<BillForm onRenderLine={onRenderLine} />, { isWide: true });
+    onRenderLine.mockClear();
+    fireEvent.changeText(screen.getByLabelText('Amount, line 2'), '123456789012');
+    await waitFor(() => expect(getAmountColumnWidth()).toBeGreaterThan(AMOUNT_COLUMN_WIDTH));
+    expect(onRenderLine).not.toHaveBeenCalledWith(0);
   });
 
   it('adds a line for Enter on the last one', () => {

@@ -1,5 +1,6 @@
-import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { PickerField, type PickerFieldProps } from '../fields/PickerField';
+import { useBinding } from '../forms/formFields';
 import type { RecordOption } from './recordOptions';
 import { RECORD_KINDS, useRecordSource, type RecordSourceOptions } from './useRecordSource';
 
@@ -22,18 +23,6 @@ interface FormRecordPickerProps<TValues extends FieldValues, TOutput>
 }
 
 export function FormRecordPicker<TValues extends FieldValues, TOutput>(props: FormRecordPickerProps<TValues, TOutput>) {
-  const { control, name, onValueChange, ...pickerProps } = props;
-  const { field, fieldState } = useController({ control, name });
-  return (
-    <RecordPicker
-      {...pickerProps}
-      triggerRef={field.ref}
-      value={field.value}
-      error={fieldState.error?.message}
-      onChange={option => {
-        field.onChange(option);
-        onValueChange?.(option);
-      }}
-    />
-  );
+  const { ownProps, triggerProps } = useBinding(props);
+  return <RecordPicker {...ownProps} {...triggerProps} />;
 }

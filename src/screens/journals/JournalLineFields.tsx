@@ -38,12 +38,14 @@ export function LineAccountField({ index, entityId }: { index: number; entityId:
 /** An amount on one side clears the other. */
 export function LineAmountField({ index, side }: { index: number; side: LineSide }) {
   const { currency } = useLineCurrency(index);
-  const { control, setValue, getFieldState, clearErrors } = useFormContext<JournalValues>();
+  const { control, getValues, setValue, getFieldState, clearErrors } = useFormContext<JournalValues>();
   const otherName = `lines.${index}.${side === 'debit' ? 'credit' : 'debit'}` as const;
 
   function clearOtherSide(amount: string) {
     if (hasAmount(amount)) {
-      setValue(otherName, '');
+      if (getValues(otherName) !== '') {
+        setValue(otherName, '');
+      }
       if (getFieldState(otherName).invalid) {
         clearErrors(otherName);
       }

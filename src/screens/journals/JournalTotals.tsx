@@ -1,10 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
 import type { Entity, NewJournalEntry } from '../../api/generated/api.schemas';
 import { previewJournalEntry } from '../../api/generated/journals';
 import { NOT_PERSISTED } from '../../api/queryClient';
-import { Banner, TotalBar } from '../../components';
+import { Banner, TotalBar, useDeferredFormValues } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import { useOrganization } from '../../hooks/useOrganization';
 import { NO_VALUE } from '../../utils/money';
@@ -34,7 +33,7 @@ interface JournalTotalsProps {
 
 /** The live totals. Lines in one currency are added here, and the server converts foreign ones. */
 export function JournalTotals({ entity: { id, baseCurrency }, onPostableChange }: JournalTotalsProps) {
-  const values = useWatch({ control: useFormContext<JournalValues>().control }) as JournalValues;
+  const values = useDeferredFormValues<JournalValues>();
   const lines = values.lines.filter(line => !isBlankLine(line));
   const currencies = [...new Set(lines.map(line => line.currency || values.currency))];
   const hasForeignLine = currencies.some(code => code !== baseCurrency);

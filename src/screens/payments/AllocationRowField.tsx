@@ -33,9 +33,13 @@ export function AllocationRowField({ row: { document, amount, error }, onChange 
           {daysOverdue ? getStatusBadge(document).label : dateText}
         </Text>
       </View>
-      <View style={tw`w-36`}>
-        <AmountField isLabelHidden label={`Amount for ${number}`} value={amount} {...{ currency, error, onChange }} />
-      </View>
+      <AmountField
+        isFitted
+        isLabelHidden
+        label={`Amount for ${number}`}
+        value={amount}
+        {...{ currency, error, onChange }}
+      />
     </View>
   );
 }

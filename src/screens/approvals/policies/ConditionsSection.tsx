@@ -37,7 +37,7 @@ function ConditionSentence({ control, index, conditionKey, onRemove }: Condition
           label={label}
           isLabelHidden
           currency={currency}
-          style={tw`w-36`}
+          isFitted
         />
       )}
       {input === 'choices' && (

@@ -110,18 +110,23 @@ function BillableItemsSheet({ items, entity, currency, onAdd, onClose }: Billabl
 
 /** Offers the customer's time and expenses that are on no invoice. */
 export function BillableItemsBanner({ entity }: { entity: Entity }) {
-  const { control, setValue, formState } = useFormContext<DocumentValues>();
-  const [party, lines, currency] = useWatch({ control, name: ['party', 'lines', 'currency'] });
+  const { control, getValues, setValue, formState } = useFormContext<DocumentValues>();
+  const [party, currency] = useWatch({ control, name: ['party', 'currency'] });
+  const heldIds = new Set(
+    useWatch({ control, name: 'lines', compute: lines => lines.flatMap(line => line.billableItemIds) }),
+  );
   const sheet = useDisclosure();
   const params = { customerId: party?.value ?? '' };
   const query = useListBillableItems(useOrganization().orgId, params, { query: { enabled: party !== null } });
-  const heldIds = new Set(lines.flatMap(line => line.billableItemIds));
   const items = query.data?.items.filter(item => !heldIds.has(item.id)) ?? [];
   const remainderText =
     query.data?.items.length === MAX_LISTED_COUNT ? ' Newer items appear once these are billed.' : '';
   const shouldValidate = formState.isSubmitted;
   const addLines = (added: LineValues[]) =>
-    setValue('lines', [...lines.filter(line => !isBlankLine(line)), ...added], { shouldDirty: true, shouldValidate });
+    setValue('lines', [...getValues('lines').filter(line => !isBlankLine(line)), ...added], {
+      shouldDirty: true,
+      shouldValidate,
+    });
   return (
     <>
       {items.length > 0 && (

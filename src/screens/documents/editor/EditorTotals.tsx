@@ -1,10 +1,10 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
 import Big from 'big.js';
 import { useEffect } from 'react';
-import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { useFormState } from 'react-hook-form';
 import { getErrorMessage, isApiError } from '../../../api/ApiError';
 import { NOT_PERSISTED } from '../../../api/queryClient';
-import { Banner, TotalBar } from '../../../components';
+import { Banner, TotalBar, useDeferredFormValues } from '../../../components';
 import { useDebouncedValue } from '../../../hooks/useDebouncedValue';
 import { useOrganization } from '../../../hooks/useOrganization';
 import { localizeText } from '../../../utils/localizeText';
@@ -47,10 +47,8 @@ function describeRefusal(error: unknown): string {
 
 /** The live total. The lines are added here until the server has worked out the tax. */
 export function EditorTotals(props: EditorTotalsProps) {
-  const { control, getValues } = useFormContext<DocumentValues>();
-  const { submitCount } = useFormState({ control });
-  useWatch({ control });
-  const values = getValues();
+  const { submitCount } = useFormState();
+  const values = useDeferredFormValues<DocumentValues>();
   const { currency, lines, ocrData } = values;
   const { baseCurrency } = props.subject.entity;
   const { preview, error } = usePreview(props, values);

@@ -130,8 +130,11 @@ export function LineTaxField({ index, subject }: LineFieldProps) {
 
 export function LineAmount({ index }: { index: number }) {
   const { control } = useFormContext<DocumentValues>();
-  const [line, currency] = useWatch({ control, name: [`lines.${index}`, 'currency'] });
-  const amount = line && calculateLineAmount(line, currency);
+  const { amount, currency } = useWatch({
+    control,
+    name: [`lines.${index}`, 'currency'],
+    compute: ([line, code]) => ({ amount: line && calculateLineAmount(line, code), currency: code }),
+  });
   return (
     <Text weight="medium" align="right" style={tw`py-2 pr-2`}>
       {amount && <Amount value={amount} currency={currency} />}

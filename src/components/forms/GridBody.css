@@ -1,0 +1,11 @@
+/* Skips the layout and paint of a row that is far off screen. Unlike a virtualized row, it can still take the focus. */
+.grid-body > div {
+  content-visibility: auto;
+  contain-intrinsic-size: auto none auto 42px;
+}
+
+/* react-native-web makes each view a stacking context, and Chromium goes through all of them on each keystroke. */
+.grid-body > div div {
+  position: static;
+  z-index: auto;
+}
