@@ -8,6 +8,7 @@ use ledgerspan_domain::{
 };
 use ledgerspan_platform::{
     access::{Entity, Permission},
+    database::force_custom_plans,
     error::{ApiError, ApiResult},
     http::{AccountingDate, RecordReference},
     transaction::ReadTransaction,
@@ -135,7 +136,8 @@ impl AccountLedger {
             && !tx.access().has_permission(Permission::CostRatesView);
         let query = build_query(account_id, filter, is_summarized)?;
         if query.dimensions != Dimensions::default() {
-            ledger_queries::force_custom_plans(tx).await?;
+            // A generic plan would test all four dimensions on every line.
+            force_custom_plans(tx.db()).await?;
         }
 
         let DateRange { from, to } = query.range;
@@ -179,7 +181,7 @@ impl AccountLedger {
                     ledger_queries::sum_through(tx, &self.query, self.query.range.from, start).await?.get_balance();
             }
             // After some filtered pages, a connection prefers a generic plan that is 100 times slower.
-            ledger_queries::force_custom_plans(tx).await?;
+            force_custom_plans(tx.db()).await?;
             ledger_queries::list_lines(tx, &self.query, start, limit).await?
         };
 

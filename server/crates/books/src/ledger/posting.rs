@@ -8,6 +8,7 @@ use ledgerspan_domain::{
 use ledgerspan_platform::{
     access::Entity,
     audit::{AuditAction, NewEvent, RecordType},
+    database::discard_plans,
     error::{ApiError, ApiResult},
     transaction::WriteTransaction,
 };
@@ -155,7 +156,7 @@ pub(super) async fn write_entries(
     entries: &mut [PostedEntry],
 ) -> ApiResult<()> {
     if entries.len() >= REPLAN_ENTRY_COUNT {
-        storage::discard_plans(tx.db()).await?;
+        discard_plans(tx.db()).await?;
     }
     storage::insert_entries(tx, entity.id, entries).await?;
 

@@ -65,6 +65,15 @@ fn build_notification(organization_id: Uuid, chain_id: Uuid, events: &[&NewEvent
 }
 
 async fn lock_head(db: &mut PgConnection, organization_id: Uuid, chain_id: Uuid) -> Result<ChainHead> {
+    // The upsert below would do, but it writes a row version.
+    let query = sqlx::query_as!(
+        ChainHead,
+        "SELECT id, event_count, head_hash FROM audit_chains WHERE id = $1 FOR NO KEY UPDATE",
+        chain_id,
+    );
+    if let Some(head) = query.fetch_optional(&mut *db).await? {
+        return Ok(head);
+    }
     sqlx::query_as!(
         ChainHead,
         "INSERT INTO audit_chains (id, organization_id, event_count, head_hash) VALUES ($1, $2, 0, '')
