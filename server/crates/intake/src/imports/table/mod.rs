@@ -9,8 +9,9 @@ mod schema;
 mod selection;
 #[cfg(test)]
 mod tests;
-mod unpacked_size;
 mod workbook;
+mod workbook_archive;
+mod workbook_xml;
 
 use ledgerspan_domain::parsing::{date::DateOrder, number::DecimalSeparator};
 

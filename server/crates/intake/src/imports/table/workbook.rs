@@ -1,6 +1,6 @@
 //! Reads the visible sheets of an XLSX workbook.
 
-use std::{borrow::Cow, io::Cursor};
+use std::borrow::Cow;
 
 use calamine::{DataRef, Reader, SheetType, SheetVisible, Xlsx};
 use rust_decimal::Decimal;
@@ -8,25 +8,19 @@ use rust_decimal::Decimal;
 use super::{
     FileError,
     grid::{Cell, CellType, Grid},
-    unpacked_size::check_unpacked_size,
+    workbook_archive::CheckedArchive,
 };
 
-const MAX_SHEET_COUNT: usize = 200;
 /// Excel shows this many digits of a number. Further ones are the residue of binary arithmetic.
 const SIGNIFICANT_DIGIT_COUNT: usize = 15;
 /// A formula's residue can reach the shown digits, as in `1000.1 - 1000`, but stays far below this decimal.
 const MAX_DECIMAL_COUNT: u32 = 10;
 
-pub struct Workbook<'a>(Xlsx<Cursor<&'a [u8]>>);
+pub struct Workbook(Xlsx<CheckedArchive>);
 
-impl<'a> Workbook<'a> {
-    pub fn open(bytes: &'a [u8]) -> Result<Self, FileError> {
-        check_unpacked_size(bytes)?;
-        let workbook = Xlsx::new(Cursor::new(bytes)).map_err(|_| FileError::UnreadableWorkbook)?;
-        if workbook.sheets_metadata().len() > MAX_SHEET_COUNT {
-            return Err(FileError::TooMuchContent);
-        }
-        Ok(Self(workbook))
+impl Workbook {
+    pub fn open(bytes: &[u8]) -> Result<Self, FileError> {
+        Xlsx::new(CheckedArchive::open(bytes)?).map(Self).map_err(|_| FileError::UnreadableWorkbook)
     }
 
     pub fn list_sheet_names(&self) -> Vec<String> {
