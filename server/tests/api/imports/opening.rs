@@ -3,7 +3,7 @@ use serde_json::json;
 use super::{import, list_items, send_file};
 use crate::support::{
     TestApp, TestOrganization,
-    books::{RECEIVABLE, SALES},
+    books::{RECEIVABLE, SALES, collect_field},
 };
 
 const OPENING_EQUITY: &str = "3800";
@@ -130,4 +130,36 @@ async fn a_balanced_opening_file_is_brought_in_on_the_cash_flow() {
 
     let row = report["rows"].as_array().unwrap().iter().find(|row| row["label"] == "Opening balances brought in");
     assert_eq!(row.unwrap()["values"]["amount"], "5000.00");
+}
+
+#[tokio::test]
+async fn an_open_invoice_is_audited_as_created_and_posted() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    import(&organization, "open-invoices", INVOICES).await.expect_status(200);
+
+    let events = organization.admin.get("/audit?entityType=invoice").await.expect_status(200);
+
+    assert_eq!(collect_field(&events["items"], "action"), json!(["post", "create"]));
+}
+
+#[tokio::test]
+async fn a_row_that_takes_the_number_of_an_earlier_row_is_refused() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let file = format!("{INVOICES}2025-118,Birch Dental,2025-12-16,,10.00\n");
+
+    let error = import(&organization, "open-invoices", &file).await.expect_error(422, "import_rows_invalid");
+
+    assert_eq!(error["details"]["rowErrors"][0]["row"], 3);
+}
+
+#[tokio::test]
+async fn a_posting_refusal_names_its_row_after_a_skipped_one() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    import(&organization, "open-bills", BILLS).await.expect_status(200);
+    organization.get_books().close_month("2025-12").await;
+    let file = format!("{BILLS}4472,Kestrel Properties,2026-01-05,10.00\n4473,Kestrel Properties,2025-12-22,20.00\n");
+
+    let error = import(&organization, "open-bills", &file).await.expect_error(422, "import_rows_invalid");
+
+    assert_eq!(json!([error["details"]["rowErrorCount"], error["details"]["rowErrors"][0]["row"]]), json!([1, 4]));
 }

@@ -50,15 +50,14 @@ async fn load_parties(tx: &mut ReadTransaction, ids: &[Uuid]) -> Result<Vec<Part
     let rows = sqlx::query!(
         r#"SELECT id, entity_id, kind AS "kind: PartyKind", name, code, email, phone, address,
                   currency AS "currency: Currency", payment_term_days, tax_id_mask, is_1099, active, version
-           FROM parties WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY lower(name), id"#,
+           FROM parties WHERE id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY lower(name), id"#,
         ids,
-        &access.list_entity_ids(),
     )
     .fetch_all(tx.db())
     .await?;
     let edit_action = access.has_permission(Permission::PartiesEdit).then_some(PartyAction::Edit);
     let reveal_action = access.has_permission(Permission::TaxIdsView).then_some(PartyAction::RevealTaxId);
-    let parties = rows.into_iter().map(|row| Party {
+    let parties = rows.into_iter().filter(|row| access.get_entity(row.entity_id).is_ok()).map(|row| Party {
         allowed_actions: edit_action.into_iter().chain(reveal_action.filter(|_| row.tax_id_mask.is_some())).collect(),
         id: row.id,
         entity_id: row.entity_id,

@@ -6,41 +6,53 @@ use ledgerspan_domain::settlement::CarriedAmount;
 use ledgerspan_platform::{database::collect_column, error::ApiResult, transaction::WriteTransaction};
 use uuid::Uuid;
 
+#[derive(Clone, Copy)]
 pub struct Movement {
     pub document_id: Uuid,
     /// Positive when the open amount grows.
     pub change: CarriedAmount,
 }
 
-/// Stores `movements`, at most one per document, and brings those documents' balances and statuses up to date.
 pub async fn apply_movements(
     tx: &mut WriteTransaction,
     entry: &PostedEntry,
     payment_id: Option<Uuid>,
     movements: &[Movement],
 ) -> ApiResult<()> {
+    apply_entry_movements(tx, payment_id, &collect_column(movements, |movement| (entry, *movement))).await
+}
+
+/// Stores `movements`, at most one per document, and brings those documents' balances and statuses up to date.
+pub async fn apply_entry_movements(
+    tx: &mut WriteTransaction,
+    payment_id: Option<Uuid>,
+    movements: &[(&PostedEntry, Movement)],
+) -> ApiResult<()> {
     sqlx::query!(
         "WITH movement AS (
-             SELECT * FROM unnest($4::uuid[], $5::uuid[], $6::numeric[], $7::numeric[]) AS row (id, document_id, amount, base_amount)
+             SELECT * FROM unnest($2::uuid[], $3::uuid[], $4::numeric[], $5::numeric[], $6::uuid[], $7::date[],
+                                  $8::bigint[], $9::uuid[])
+                 AS row (id, document_id, amount, base_amount, entry_id, date, entry_number, reversed_entry_id)
          ), changed AS (
              UPDATE documents
              SET balance = balance + amount, base_balance = base_balance + base_amount, version = version + 1,
-                 last_movement_date = greatest(last_movement_date, $3),
+                 last_movement_date = greatest(last_movement_date, movement.date),
                  status = CASE balance + amount WHEN 0 THEN 'paid' WHEN total THEN 'open' ELSE 'partial' END
              FROM movement WHERE documents.id = document_id
              RETURNING organization_id, entity_id, movement.*
          )
-         INSERT INTO document_movements (organization_id, entity_id, id, document_id, amount, base_amount, entry_id,
-                                         payment_id, date, entry_number, reversed_entry_id)
-         SELECT changed.*, $1, $2, $3, entry.number, entry.reversed_entry_id
-         FROM changed LEFT JOIN journal_entries entry ON entry.id = $1",
-        entry.id,
+         INSERT INTO document_movements (organization_id, entity_id, id, document_id, amount, base_amount, entry_id, date,
+                                         entry_number, reversed_entry_id, payment_id)
+         SELECT changed.*, $1 FROM changed",
         payment_id,
-        entry.date,
         &collect_column(movements, |_| Uuid::now_v7()),
-        &collect_column(movements, |movement| movement.document_id),
-        &collect_column(movements, |movement| movement.change.amount),
-        &collect_column(movements, |movement| movement.change.base_amount),
+        &collect_column(movements, |(_, movement)| movement.document_id),
+        &collect_column(movements, |(_, movement)| movement.change.amount),
+        &collect_column(movements, |(_, movement)| movement.change.base_amount),
+        &collect_column(movements, |(entry, _)| entry.id),
+        &collect_column(movements, |(entry, _)| entry.date),
+        &collect_column(movements, |(entry, _)| entry.number),
+        &collect_column(movements, |(entry, _)| entry.reversed_entry_id) as _,
     )
     .execute(tx.db())
     .await?;

@@ -109,8 +109,9 @@ pub async fn hold_billed_items(
     Ok(())
 }
 
-/// Returns the IDs that the document held.
-pub async fn release_billed_items(tx: &mut WriteTransaction, document_id: Uuid) -> ApiResult<Vec<Uuid>> {
-    let query = sqlx::query_scalar!("DELETE FROM billed_items WHERE document_id = $1 RETURNING item_id", document_id);
+/// Returns the IDs that the documents held.
+pub async fn release_billed_items(tx: &mut WriteTransaction, document_ids: &[Uuid]) -> ApiResult<Vec<Uuid>> {
+    let query =
+        sqlx::query_scalar!("DELETE FROM billed_items WHERE document_id = ANY($1) RETURNING item_id", document_ids);
     Ok(query.fetch_all(tx.db()).await?)
 }

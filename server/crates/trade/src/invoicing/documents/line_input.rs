@@ -19,7 +19,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::Line;
-use crate::invoicing::tax::{TaxCode, list_tax_codes};
+use crate::invoicing::tax::{TaxCode, list_used_tax_codes};
 
 const MAX_LINE_AMOUNT: Decimal = dec!(9_999_999_999_999);
 
@@ -55,7 +55,7 @@ pub async fn build_lines(
     if !(1..=MAX_LINE_COUNT).contains(&inputs.len()) {
         return Err(ApiError::invalid_field("lines", "Enter 1 to 1,000 lines."));
     }
-    let tax_codes = list_tax_codes(tx, &[entity_id]).await?;
+    let tax_codes = list_used_tax_codes(tx, entity_id, inputs.iter().map(|input| input.tax_code_id)).await?;
     let priced_lines = inputs.iter().enumerate().map(|(index, input)| price_line(index, input, currency, &tax_codes));
     let amounts = calculate_tax(&priced_lines.collect::<ApiResult<Vec<_>>>()?, currency);
 

@@ -15,19 +15,28 @@ use ledgerspan_platform::{
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::{DocumentKind, DocumentStatus, StoredDocument, approval::consume_purchase, load_documents, store_document};
+use super::{
+    DocumentKind, DocumentStatus, StoredDocument, approval::consume_purchase, load_documents, storage::store_documents,
+};
 use crate::{
     inventory::documents::post_stock,
     invoicing::{
         DocumentSide,
-        movements::{Movement, apply_movements},
+        movements::{Movement, apply_entry_movements},
         payments::apply_credit_to_original,
-        tax::list_tax_codes,
+        tax::list_used_tax_codes,
     },
 };
 
 /// Numbers the document if it has no number, posts it and opens its balance.
 pub async fn issue_document(tx: &mut WriteTransaction, document: &mut StoredDocument) -> ApiResult<()> {
+    let entry = prepare_entry(tx, document).await?;
+    let entry = post_entry(tx, document.entity_id, &entry).await?;
+    store_issued_documents(tx, std::slice::from_mut(document), &[entry]).await
+}
+
+/// Checks and numbers the document and moves its stock. The caller posts the entry, and then calls `store_issued_documents`.
+pub async fn prepare_entry(tx: &mut WriteTransaction, document: &mut StoredDocument) -> ApiResult<NewEntry> {
     if document.content.base_total.is_zero() {
         return Err(ApiError::invalid_field("lines", "The total is zero, so there is nothing to post."));
     }
@@ -39,15 +48,29 @@ pub async fn issue_document(tx: &mut WriteTransaction, document: &mut StoredDocu
     let control_line = entry.lines.pop();
     post_stock(tx, document, &mut entry.lines).await?;
     entry.lines.extend(control_line);
-    let entry = post_entry(tx, document.entity_id, &entry).await?;
-    document.entry_id = Some(entry.id);
-    store_document(tx, document).await?;
+    Ok(entry)
+}
 
-    let change = CarriedAmount { amount: document.content.total, base_amount: document.content.base_total };
-    apply_movements(tx, &entry, None, &[Movement { document_id: document.id, change }]).await?;
-    insert_tax_movements(tx, document, &entry).await?;
-    consume_purchase(tx, document, document.content.base_total).await?;
-    apply_credit_to_original(tx, document).await
+/// Also opens their balances. `entries` has the posted entry of each.
+pub async fn store_issued_documents(
+    tx: &mut WriteTransaction,
+    documents: &mut [StoredDocument],
+    entries: &[PostedEntry],
+) -> ApiResult<()> {
+    let mut movements = Vec::new();
+    for (document, entry) in documents.iter_mut().zip(entries) {
+        document.entry_id = Some(entry.id);
+        let change = CarriedAmount { amount: document.content.total, base_amount: document.content.base_total };
+        movements.push((entry, Movement { document_id: document.id, change }));
+    }
+    store_documents(tx, documents).await?;
+    apply_entry_movements(tx, None, &movements).await?;
+    for (document, entry) in documents.iter().zip(entries) {
+        insert_tax_movements(tx, document, entry).await?;
+        consume_purchase(tx, document, document.content.base_total).await?;
+        apply_credit_to_original(tx, document).await?;
+    }
+    Ok(())
 }
 
 /// The original can be edited or voided while its credit is still a draft.
@@ -103,7 +126,8 @@ async fn take_unused_number(tx: &mut WriteTransaction, document: &StoredDocument
 /// One line for each of the document's, then the tax lines, and the control line last.
 async fn build_entry(tx: &mut ReadTransaction, document: &StoredDocument) -> ApiResult<NewEntry> {
     let (content, rules, sign) = (&document.content, document.side.get_rules(), document.get_control_sign());
-    let tax_codes = list_tax_codes(tx, &[document.entity_id]).await?;
+    let tax_codes =
+        list_used_tax_codes(tx, document.entity_id, content.lines.iter().map(|line| line.tax_code_id)).await?;
     // Tax that cannot be claimed back is part of the line's cost.
     let has_own_tax_line = |tax_code_id| {
         document.side == DocumentSide::Sales
@@ -155,6 +179,9 @@ async fn insert_tax_movements(
     let convert =
         |amount| document.content.kind.get_sign() * convert_amount(amount, document.content.fx_rate, base_currency);
     let sums = Vec::from_iter(sum_by_tax_code(document));
+    if sums.is_empty() {
+        return Ok(());
+    }
     sqlx::query!(
         "INSERT INTO tax_movements (organization_id, entity_id, entry_id, side, date, tax_code_id, net_amount, tax_amount)
          SELECT $1, $2, $3, $4, $5, * FROM unnest($6::uuid[], $7::numeric[], $8::numeric[])",

@@ -2,7 +2,6 @@ use chrono::NaiveDate;
 use ledgerspan_books::{fx::find_rate, ledger::check_entity_active};
 use ledgerspan_domain::calendar::format_date;
 use ledgerspan_platform::{
-    access::Permission,
     audit::AuditAction,
     error::{ApiError, ApiResult, check_version},
     transaction::{ReadTransaction, WriteTransaction},
@@ -51,7 +50,7 @@ pub async fn create_document(
     insert_draft(tx, &draft).await
 }
 
-pub async fn insert_draft(tx: &mut WriteTransaction, draft: &StoredDocument) -> ApiResult<Document> {
+async fn insert_draft(tx: &mut WriteTransaction, draft: &StoredDocument) -> ApiResult<Document> {
     check_entity_active(&tx.get_entity(draft.entity_id)?)?;
     store_document(tx, draft).await?;
     record_change(tx, draft, AuditAction::Create, None, None).await
@@ -160,28 +159,6 @@ async fn check_no_earlier_balance(tx: &mut WriteTransaction, document: &StoredDo
 }
 
 pub async fn post_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
-    post_draft(tx, side, id, true).await
-}
-
-/// Posts a document that a previous system had approved. Only a member who could switch the policies off may skip them,
-/// or an import would be a way around them.
-pub async fn post_imported_document(tx: &mut WriteTransaction, side: DocumentSide, id: Uuid) -> ApiResult<Document> {
-    let follows_policies = !tx.access().has_permission(Permission::PoliciesManage);
-    post_draft(tx, side, id, follows_policies).await.map_err(|error| match error.body.code {
-        "approval_required" => ApiError::conflict(
-            "approval_required",
-            "An approval policy covers this bill. Ask someone who manages approval policies to import the file.",
-        ),
-        _ => error,
-    })
-}
-
-async fn post_draft(
-    tx: &mut WriteTransaction,
-    side: DocumentSide,
-    id: Uuid,
-    follows_policies: bool,
-) -> ApiResult<Document> {
     let mut document = load_for_action(tx, side, id, DocumentAction::Post).await?;
     let before = describe_document(tx, &document).await?;
     // A better table rate may have arrived since the draft was saved.
@@ -189,9 +166,7 @@ async fn post_draft(
         let entity = tx.get_entity(document.entity_id)?;
         apply_table_rate(tx, &entity, &mut document.content).await?;
     }
-    if follows_policies {
-        approval::check_approved(tx, &document).await?;
-    }
+    approval::check_approved(tx, &document).await?;
     issue_document(tx, &mut document).await?;
     record_change(tx, &document, AuditAction::Post, Some(&before), None).await
 }
@@ -209,7 +184,7 @@ pub async fn void_document(
     let reversal_date = reverse_posting(tx, entry_id, reason).await?;
     reverse_stock(tx, &document, reversal_date).await?;
     storage::mark_void(tx, id).await?;
-    release_billed_items(tx, id).await?;
+    release_billed_items(tx, &[id]).await?;
     approval::consume_purchase(tx, &document, Decimal::ZERO).await?;
     record_change(tx, &document, AuditAction::Void, Some(&before), reason).await
 }

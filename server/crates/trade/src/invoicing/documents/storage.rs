@@ -31,14 +31,13 @@ pub async fn load_documents(tx: &mut ReadTransaction, ids: &[Uuid]) -> ApiResult
                   status AS "status: DocumentStatus", party_id, reference, original_id, date, due_date,
                   currency AS "currency: Currency", fx_rate, fx_rate_date, notes, total, base_total, balance, base_balance,
                   entry_id, created_by, version, purchase_request_id, approval_request_id, warehouse_id
-           FROM documents WHERE id = ANY($1) AND entity_id = ANY($2) ORDER BY array_position($1, id)"#,
+           FROM documents WHERE id = ANY(array(SELECT unnest($1::uuid[]))) ORDER BY array_position($1, id)"#,
         ids,
-        &access.list_entity_ids(),
     )
     .fetch_all(tx.db())
     .await?;
 
-    let documents = rows.into_iter().map(|row| {
+    let documents = rows.into_iter().filter(|row| access.get_entity(row.entity_id).is_ok()).map(|row| {
         let base_currency = access.get_entity(row.entity_id)?.base_currency;
         Ok(StoredDocument {
             id: row.id,
@@ -108,74 +107,94 @@ async fn load_lines(tx: &mut ReadTransaction, document_id: Uuid, currency: Curre
     Ok(lines.collect())
 }
 
-/// Inserts or replaces the document and its lines. Its balance and status are left to movements.
 pub async fn store_document(tx: &mut WriteTransaction, document: &StoredDocument) -> ApiResult<()> {
-    let content = &document.content;
+    store_documents(tx, std::slice::from_ref(document)).await
+}
+
+/// Inserts or replaces the documents and their lines. Balances and statuses are left to movements.
+pub async fn store_documents(tx: &mut WriteTransaction, documents: &[StoredDocument]) -> ApiResult<()> {
+    let contents = collect_column(documents, |document| &document.content);
+    let ids = collect_column(documents, |document| document.id);
     sqlx::query!(
-        "INSERT INTO documents (id, organization_id, entity_id, side, kind, created_by, status, version, number, party_id,
-                                reference, original_id, date, due_date, currency, fx_rate, fx_rate_date, notes, total,
-                                base_total, entry_id, purchase_request_id, approval_request_id, warehouse_id)
-         VALUES ($1, $2, $3, $4, $5, $6, 'draft', 1, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22)
+        "INSERT INTO documents (organization_id, status, version, id, entity_id, side, created_by, number, entry_id,
+                                approval_request_id, kind, party_id, reference, original_id, date, due_date, currency,
+                                fx_rate, fx_rate_date, notes, total, base_total, purchase_request_id, warehouse_id)
+         SELECT $1, 'draft', 1, *
+         FROM unnest($2::uuid[], $3::uuid[], $4::text[], $5::uuid[], $6::text[], $7::uuid[], $8::uuid[], $9::text[],
+                     $10::uuid[], $11::text[], $12::uuid[], $13::date[], $14::date[], $15::text[], $16::numeric[],
+                     $17::date[], $18::text[], $19::numeric[], $20::numeric[], $21::uuid[], $22::uuid[])
          ON CONFLICT (id) DO UPDATE
-         SET version = documents.version + 1, number = $7, party_id = $8, reference = $9, original_id = $10, date = $11,
-             due_date = $12, currency = $13, fx_rate = $14, fx_rate_date = $15, notes = $16, total = $17, base_total = $18,
-             entry_id = $19, purchase_request_id = $20, approval_request_id = $21, warehouse_id = $22",
-        document.id,
+         SET version = documents.version + 1, number = excluded.number, entry_id = excluded.entry_id,
+             approval_request_id = excluded.approval_request_id, party_id = excluded.party_id,
+             reference = excluded.reference, original_id = excluded.original_id, date = excluded.date,
+             due_date = excluded.due_date, currency = excluded.currency, fx_rate = excluded.fx_rate,
+             fx_rate_date = excluded.fx_rate_date, notes = excluded.notes, total = excluded.total,
+             base_total = excluded.base_total, purchase_request_id = excluded.purchase_request_id,
+             warehouse_id = excluded.warehouse_id",
         tx.organization_id(),
-        document.entity_id,
-        document.side as _,
-        content.kind as _,
-        document.created_by,
-        document.number,
-        content.party_id,
-        content.reference,
-        content.original_id,
-        content.date,
-        content.due_date,
-        content.currency.code(),
-        content.fx_rate,
-        content.fx_rate_date,
-        content.notes,
-        content.total,
-        content.base_total,
-        document.entry_id,
-        content.purchase_request_id,
-        document.approval_request_id,
-        content.warehouse_id,
+        &ids,
+        &collect_column(documents, |document| document.entity_id),
+        &collect_column(documents, |document| document.side) as _,
+        &collect_column(documents, |document| document.created_by),
+        &collect_column(documents, |document| document.number.as_deref()) as _,
+        &collect_column(documents, |document| document.entry_id) as _,
+        &collect_column(documents, |document| document.approval_request_id) as _,
+        &collect_column(&contents, |content| content.kind) as _,
+        &collect_column(&contents, |content| content.party_id),
+        &collect_column(&contents, |content| content.reference.as_deref()) as _,
+        &collect_column(&contents, |content| content.original_id) as _,
+        &collect_column(&contents, |content| content.date),
+        &collect_column(&contents, |content| content.due_date),
+        &collect_column(&contents, |content| content.currency.code()) as _,
+        &collect_column(&contents, |content| content.fx_rate),
+        &collect_column(&contents, |content| content.fx_rate_date) as _,
+        &collect_column(&contents, |content| content.notes.as_deref()) as _,
+        &collect_column(&contents, |content| content.total),
+        &collect_column(&contents, |content| content.base_total),
+        &collect_column(&contents, |content| content.purchase_request_id) as _,
+        &collect_column(&contents, |content| content.warehouse_id) as _,
     )
     .execute(tx.db())
     .await?;
-    let held_ids = release_billed_items(tx, document.id).await?;
-    store_lines(tx, document).await?;
-    hold_billed_items(tx, document, &held_ids).await
+    let held_ids = release_billed_items(tx, &ids).await?;
+    sqlx::query!("DELETE FROM document_lines WHERE document_id = ANY($1)", &ids).execute(tx.db()).await?;
+    insert_lines(tx, documents).await?;
+    for document in documents {
+        hold_billed_items(tx, document, &held_ids).await?;
+    }
+    Ok(())
 }
 
-async fn store_lines(tx: &mut WriteTransaction, document: &StoredDocument) -> ApiResult<()> {
-    let lines = &document.content.lines;
-    sqlx::query!("DELETE FROM document_lines WHERE document_id = $1", document.id).execute(tx.db()).await?;
+async fn insert_lines(tx: &mut WriteTransaction, documents: &[StoredDocument]) -> ApiResult<()> {
+    let positions: Vec<(&StoredDocument, i32)> = (documents.iter())
+        .flat_map(|document| (1..).take(document.content.lines.len()).map(move |line_number| (document, line_number)))
+        .collect();
+    let lines: Vec<&Line> = documents.iter().flat_map(|document| &document.content.lines).collect();
     sqlx::query!(
-        "INSERT INTO document_lines (organization_id, entity_id, document_id, description, quantity, unit_price,
+        "INSERT INTO document_lines (organization_id, entity_id, document_id, line_number, description, quantity, unit_price,
                                      discount_percent, account_id, tax_code_id, customer_id, job_id, product_id, class_id,
-                                     net_amount, tax_amount, order_line_id, line_number)
-         SELECT $1, $2, $3, *
-         FROM unnest($4::text[], $5::numeric[], $6::numeric[], $7::numeric[], $8::uuid[], $9::uuid[], $10::uuid[], $11::uuid[],
-                     $12::uuid[], $13::uuid[], $14::numeric[], $15::numeric[], $16::uuid[]) WITH ORDINALITY",
+                                     net_amount, tax_amount, order_line_id)
+         SELECT $1, *
+         FROM unnest($2::uuid[], $3::uuid[], $4::integer[], $5::text[], $6::numeric[], $7::numeric[], $8::numeric[],
+                     $9::uuid[], $10::uuid[], $11::uuid[], $12::uuid[], $13::uuid[], $14::uuid[], $15::numeric[],
+                     $16::numeric[], $17::uuid[])",
         tx.organization_id(),
-        document.entity_id,
-        document.id,
-        &collect_column(lines, |line| line.description.as_str()) as _,
-        &collect_column(lines, |line| line.quantity),
-        &collect_column(lines, |line| line.unit_price),
-        &collect_column(lines, |line| line.discount_percent),
-        &collect_column(lines, |line| line.account_id),
-        &collect_column(lines, |line| line.tax_code_id) as _,
-        &collect_column(lines, |line| line.dimensions.customer_id) as _,
-        &collect_column(lines, |line| line.dimensions.job_id) as _,
-        &collect_column(lines, |line| line.dimensions.product_id) as _,
-        &collect_column(lines, |line| line.dimensions.class_id) as _,
-        &collect_column(lines, |line| line.net_amount),
-        &collect_column(lines, |line| line.tax_amount),
-        &collect_column(lines, |line| line.order_line_id) as _,
+        &collect_column(&positions, |(document, _)| document.entity_id),
+        &collect_column(&positions, |(document, _)| document.id),
+        &collect_column(&positions, |(_, line_number)| *line_number),
+        &collect_column(&lines, |line| line.description.as_str()) as _,
+        &collect_column(&lines, |line| line.quantity),
+        &collect_column(&lines, |line| line.unit_price),
+        &collect_column(&lines, |line| line.discount_percent),
+        &collect_column(&lines, |line| line.account_id),
+        &collect_column(&lines, |line| line.tax_code_id) as _,
+        &collect_column(&lines, |line| line.dimensions.customer_id) as _,
+        &collect_column(&lines, |line| line.dimensions.job_id) as _,
+        &collect_column(&lines, |line| line.dimensions.product_id) as _,
+        &collect_column(&lines, |line| line.dimensions.class_id) as _,
+        &collect_column(&lines, |line| line.net_amount),
+        &collect_column(&lines, |line| line.tax_amount),
+        &collect_column(&lines, |line| line.order_line_id) as _,
     )
     .execute(tx.db())
     .await?;

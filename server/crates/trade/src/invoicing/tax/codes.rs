@@ -64,6 +64,21 @@ pub async fn list_tax_codes(tx: &mut ReadTransaction, entity_ids: &[Uuid]) -> Ap
     Ok(codes.into_iter().map(|code| TaxCode { percent: code.percent.normalize(), ..code }).collect())
 }
 
+/// The entity's codes among `ids`. It costs no query when no line has a code.
+pub async fn list_used_tax_codes(
+    tx: &mut ReadTransaction,
+    entity_id: Uuid,
+    ids: impl Iterator<Item = Option<Uuid>>,
+) -> ApiResult<Vec<TaxCode>> {
+    let ids: Vec<Uuid> = ids.flatten().collect();
+    if ids.is_empty() {
+        return Ok(Vec::new());
+    }
+    let mut codes = list_tax_codes(tx, &[entity_id]).await?;
+    codes.retain(|code| ids.contains(&code.id));
+    Ok(codes)
+}
+
 pub async fn create_tax_code(tx: &mut WriteTransaction, input: &NewTaxCode) -> ApiResult<TaxCode> {
     if !(Decimal::ZERO..=Decimal::ONE_HUNDRED).contains(&*input.percent) {
         return Err(ApiError::invalid_field("percent", "Enter a rate from 0 to 100."));

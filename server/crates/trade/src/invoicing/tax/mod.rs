@@ -4,4 +4,4 @@ mod codes;
 pub mod routes;
 mod summary;
 
-pub use codes::{TaxCode, list_tax_codes};
+pub use codes::{TaxCode, list_tax_codes, list_used_tax_codes};

@@ -1,5 +1,6 @@
 //! Imports the invoices and bills that were open in a previous system. They post against Opening balance equity.
 
+mod numbers;
 mod posting;
 mod rows;
 

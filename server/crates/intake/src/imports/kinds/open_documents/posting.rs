@@ -1,11 +1,9 @@
-use std::collections::HashSet;
-
-use chrono::NaiveDate;
 use ledgerspan_books::{
     accounts::get_system_account_id,
+    ledger::PostingError,
     parties::{NewParty, PartyKind, create_party},
 };
-use ledgerspan_domain::{account::SystemRole, currency::Currency};
+use ledgerspan_domain::account::SystemRole;
 use ledgerspan_platform::{
     access::Permission,
     error::{ApiError, ApiResult},
@@ -13,14 +11,15 @@ use ledgerspan_platform::{
 };
 use ledgerspan_trade::invoicing::{
     DocumentSide,
-    documents::{
-        DocumentInput, DocumentLineInput, StoredDocument, build_content, insert_draft, post_imported_document,
-    },
+    documents::{DocumentImport, DocumentInput, DocumentLineInput, StoredDocument, build_content},
 };
 use rust_decimal::Decimal;
 use uuid::Uuid;
 
-use super::rows::{AMOUNT, DATE, DUE_DATE, FileDocument, NUMBER, RATE, get_party_field};
+use super::{
+    numbers::{NumberedDocument, TakenNumbers},
+    rows::{AMOUNT, DATE, DUE_DATE, FileDocument, NUMBER, RATE, get_party_field},
+};
 use crate::imports::{
     importer::{ImportContext, Outcome, find_date_range},
     kinds::parties::load_party_lookup,
@@ -35,17 +34,10 @@ struct DocumentPoster {
     side: DocumentSide,
     equity_account_id: Uuid,
     parties: RecordLookup,
+    numbers: TakenNumbers,
+    import: DocumentImport,
     new_parties: ImportSection,
     renumbered: ImportSection,
-}
-
-struct SameNumberDocument {
-    number: String,
-    party_id: Uuid,
-    date: NaiveDate,
-    currency: Currency,
-    amount: Decimal,
-    is_void: bool,
 }
 
 pub async fn store_documents(
@@ -61,6 +53,8 @@ pub async fn store_documents(
         side,
         equity_account_id: get_system_account_id(tx, entity.id, SystemRole::OpeningBalanceEquity).await?,
         parties: load_party_lookup(tx, entity.id, side).await?,
+        numbers: TakenNumbers::load(tx, entity.id, side, documents).await?,
+        import: DocumentImport::new(entity.id),
         new_parties: ImportSection::new(
             format!("New {}s", side.get_rules().party_name),
             "They are created with the import. Check them for misspellings.",
@@ -70,15 +64,29 @@ pub async fn store_documents(
             "Another vendor's bill or a void document has the number, so it gets a suffix and stays as the reference.",
         ),
     };
-    let (mut errors, mut base_amounts) = (RowErrors::default(), Vec::new());
+    let build_error = |row_number, error: ApiError| {
+        context.table.build_error(row_number, find_field(&error, side), error.body.message)
+    };
+    let (mut errors, mut added_row_numbers, mut base_amounts) = (RowErrors::default(), Vec::new(), Vec::new());
     for (index, document) in documents.iter().enumerate() {
         context.progress.report("Documents", index, documents.len());
-        match poster.import_document(tx, document).await {
-            Ok(base_amount) => base_amounts.extend(base_amount),
+        match poster.add_document(tx, document).await {
+            Ok(None) => {}
+            Ok(Some(base_amount)) => {
+                added_row_numbers.push(document.row_number);
+                base_amounts.push(base_amount);
+            }
             Err(error) if error.status.is_server_error() || error.status == 403 => return Err(error.into()),
-            Err(error) => {
-                let field = find_field(&error, side);
-                errors.push(context.table.build_error(document.row_number, field, error.body.message));
+            Err(error) => errors.push(build_error(document.row_number, error)),
+        }
+    }
+    // This runs although rows were refused, so that the refusal counts every faulty one.
+    match poster.import.issue_documents(tx).await {
+        Ok(()) => {}
+        Err(PostingError::Failed(error)) => return Err(error.into()),
+        Err(PostingError::Refused(refusals)) => {
+            for refusal in refusals {
+                errors.push(build_error(added_row_numbers[refusal.entry_index], refusal.error));
             }
         }
     }
@@ -94,10 +102,10 @@ pub async fn store_documents(
 
 impl DocumentPoster {
     /// Returns the signed base amount, or `None` for a document that the books already have.
-    async fn import_document(&mut self, tx: &mut WriteTransaction, file: &FileDocument) -> ApiResult<Option<Decimal>> {
+    async fn add_document(&mut self, tx: &mut WriteTransaction, file: &FileDocument) -> ApiResult<Option<Decimal>> {
         let party_id = self.resolve_party(tx, file).await?;
-        let stored_documents = self.load_same_number_documents(tx, &file.number).await?;
-        let is_same = |stored: &SameNumberDocument| {
+        let stored_documents = self.numbers.list_documents(&file.number);
+        let is_same = |stored: &NumberedDocument| {
             (stored.party_id, stored.date, stored.currency, stored.amount)
                 == (party_id, file.date, file.currency, file.amount)
         };
@@ -106,13 +114,13 @@ impl DocumentPoster {
         }
         // Vendors number their bills independently of each other.
         let shares_sequence =
-            |stored: &SameNumberDocument| self.side == DocumentSide::Sales || stored.party_id == party_id;
+            |stored: &NumberedDocument| self.side == DocumentSide::Sales || stored.party_id == party_id;
         if stored_documents.iter().any(|stored| !stored.is_void && shares_sequence(stored)) {
             let message = format!("{} is already in the books with other details.", quote(&file.number));
             return Err(ApiError::invalid_field("number", message));
         }
 
-        let number = find_free_number(&file.number, &stored_documents);
+        let number = self.numbers.find_free_number(&file.number);
         let is_renumbered = number != *file.number;
         if is_renumbered {
             self.renumbered.push(format!("{} of {}", *file.number, *file.party), format!("Becomes {number}"));
@@ -120,13 +128,22 @@ impl DocumentPoster {
         let reference = (is_renumbered || self.side == DocumentSide::Purchases).then(|| file.number.clone());
         let input = DocumentInput { reference, ..self.build_input(file, party_id).map_err(ApiError::invalid)? };
         let content = build_content(tx, self.side, &input).await?;
+        let base_amount = content.base_total * content.kind.get_sign();
         let draft = StoredDocument {
-            number: Some(number),
+            number: Some(number.clone()),
             ..StoredDocument::new_draft(self.entity_id, self.side, content, tx.user_id())
         };
-        insert_draft(tx, &draft).await?;
-        let posted = post_imported_document(tx, self.side, draft.id).await?.summary;
-        Ok(Some(posted.base_total * posted.kind.get_sign()))
+        self.import.add_document(tx, draft).await?;
+        self.numbers.insert(NumberedDocument {
+            file_number: file.number.to_string(),
+            number,
+            party_id,
+            date: file.date,
+            currency: file.currency,
+            amount: file.amount,
+            is_void: false,
+        });
+        Ok(Some(base_amount))
     }
 
     async fn resolve_party(&mut self, tx: &mut WriteTransaction, file: &FileDocument) -> ApiResult<Uuid> {
@@ -149,26 +166,6 @@ impl DocumentPoster {
                 Ok(party.id)
             }
         }
-    }
-
-    /// The documents with `number`, or with `number` and a suffix.
-    async fn load_same_number_documents(
-        &self,
-        tx: &mut WriteTransaction,
-        number: &str,
-    ) -> sqlx::Result<Vec<SameNumberDocument>> {
-        sqlx::query_as!(
-            SameNumberDocument,
-            r#"SELECT number AS "number!", party_id, date, currency AS "currency: Currency", status = 'void' AS "is_void!",
-                      CASE kind WHEN 'standard' THEN total ELSE -total END AS "amount!"
-               FROM documents
-               WHERE entity_id = $1 AND side = $2 AND (number = $3 OR reference = $3 AND starts_with(number, $3 || ' ('))"#,
-            self.entity_id,
-            self.side as _,
-            number,
-        )
-        .fetch_all(tx.db())
-        .await
     }
 
     fn build_input(&self, file: &FileDocument, party_id: Uuid) -> Result<DocumentInput, String> {
@@ -203,16 +200,6 @@ impl DocumentPoster {
             version: None,
         })
     }
-}
-
-fn find_free_number(number: &str, stored_documents: &[SameNumberDocument]) -> String {
-    let taken_numbers: HashSet<&str> = stored_documents.iter().map(|stored| stored.number.as_str()).collect();
-    let (mut candidate, mut suffix) = (number.to_owned(), 1);
-    while taken_numbers.contains(candidate.as_str()) {
-        suffix += 1;
-        candidate = format!("{number} ({suffix})");
-    }
-    candidate
 }
 
 /// The column that a refusal of the document services is about.
