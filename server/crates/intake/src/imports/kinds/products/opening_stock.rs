@@ -8,7 +8,7 @@ use ledgerspan_books::{
 use ledgerspan_domain::calendar::DateRange;
 use ledgerspan_platform::{
     access::Permission,
-    database::collect_column,
+    database::{collect_column, discard_plans},
     error::{ApiError, ApiResult},
     http::{Name, parse_input},
     transaction::WriteTransaction,
@@ -31,6 +31,8 @@ use crate::imports::{
 };
 
 const DEFAULT_WAREHOUSE_NAME: &str = "Main warehouse";
+/// A first import fills the stock tables, which outdates the plans that were made while they were empty.
+const REPLAN_LINE_COUNT: usize = 500;
 
 pub struct PostedStock {
     pub row_numbers: HashSet<u32>,
@@ -96,10 +98,15 @@ async fn post_batches(
     entity_id: Uuid,
     batches: &BTreeMap<(NaiveDate, Uuid, usize), Batch>,
 ) -> Result<Decimal, Refusal> {
-    let (mut value, mut errors) = (Decimal::ZERO, RowErrors::default());
+    let (mut value, mut errors, mut line_count_since_replan) = (Decimal::ZERO, RowErrors::default(), 0);
     for (index, ((date, warehouse_id, _), batch)) in batches.iter().enumerate() {
         context.progress.report("Opening stock", index, batches.len());
         for lines in batch.chunks(MAX_LINE_COUNT) {
+            if line_count_since_replan >= REPLAN_LINE_COUNT {
+                discard_plans(tx.db()).await?;
+                line_count_since_replan = 0;
+            }
+            line_count_since_replan += lines.len();
             let input = NewStockOperation {
                 entity_id,
                 kind: OperationKind::Opening,
