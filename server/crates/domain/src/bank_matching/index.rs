@@ -1,6 +1,9 @@
 //! Finds the few candidates that are worth comparing with a line.
 
-use std::{collections::HashMap, hash::Hash};
+use std::{
+    collections::{HashMap, HashSet},
+    hash::Hash,
+};
 
 use chrono::NaiveDate;
 use rust_decimal::Decimal;
@@ -44,15 +47,20 @@ pub struct CandidateIndex {
 }
 
 impl CandidateIndex {
-    pub fn new(candidates: &[MatchCandidate]) -> Self {
+    /// It holds only the keys that one of `lines` can look up. `line_keywords` has the keywords of each line.
+    pub fn new(candidates: &[MatchCandidate], lines: &[MatchLine], line_keywords: &[Keywords]) -> Self {
+        let amounts: HashSet<Decimal> = lines.iter().map(|line| line.amount).collect();
+        let words: HashSet<&String> =
+            line_keywords.iter().flat_map(|keywords| keywords.references.iter().chain(&keywords.name_words)).collect();
         let keys: Vec<CandidateKeys> = candidates.iter().map(CandidateKeys::new).collect();
         let (mut by_amount, mut by_reference, mut by_name) = (Vec::new(), Vec::new(), Vec::new());
         for (index, (candidate, keys)) in candidates.iter().zip(&keys).enumerate() {
-            let name_word = keys.name_words.first();
-            by_reference.extend(keys.references.iter().map(|reference| (reference.clone(), candidate.date, index)));
+            let name_word = keys.name_words.first().filter(|word| words.contains(word));
+            let references = keys.references.iter().filter(|reference| words.contains(reference));
+            by_reference.extend(references.clone().map(|reference| (reference.clone(), candidate.date, index)));
             by_name.extend(name_word.map(|word| (word.clone(), candidate.date, index)));
-            if !candidate.is_foreign {
-                let keywords = keys.references.iter().chain(name_word).cloned().chain([String::new()]);
+            if !candidate.is_foreign && amounts.contains(&candidate.amount) {
+                let keywords = references.chain(name_word).cloned().chain([String::new()]);
                 let build_key = |keyword| (candidate.amount, candidate.kind.is_movement(), keyword);
                 by_amount.extend(keywords.map(|keyword| (build_key(keyword), candidate.date, index)));
             }

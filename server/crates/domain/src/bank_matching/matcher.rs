@@ -25,8 +25,9 @@ pub fn get_candidate_range(range: DateRange) -> DateRange {
 
 /// The suggestions for each of `lines`, best first.
 pub fn suggest_matches(lines: &[MatchLine], candidates: &[MatchCandidate]) -> Vec<Vec<Suggestion>> {
-    let keywords = lines.iter().map(|line| Keywords::new(line.text)).collect();
-    let matcher = Matcher { lines, keywords, candidates, index: CandidateIndex::new(candidates) };
+    let keywords: Vec<Keywords> = lines.iter().map(|line| Keywords::new(line.text)).collect();
+    let index = CandidateIndex::new(candidates, lines, &keywords);
+    let matcher = Matcher { lines, keywords, candidates, index };
     let mut suggestions: Vec<Vec<Suggestion>> = (0..lines.len()).map(|index| matcher.suggest_direct(index)).collect();
     matcher.mark_unambiguous(&mut suggestions);
     matcher.suggest_sums(&mut suggestions);

@@ -110,6 +110,13 @@ fn one_deposit_covers_several_ledger_lines() {
 }
 
 #[test]
+fn a_late_check_covers_the_ledger_lines_that_it_names() {
+    let candidates = [300, 120].map(|amount| build_candidate(Ledger, 1, amount, "1042", ""));
+    let line = MatchLine { date: build_date(1) + chrono::Days::new(120), ..build_line(1, 420, "CHECK 1042") };
+    assert_eq!(suggest_best(line, &candidates).candidate_indexes, [0, 1]);
+}
+
+#[test]
 fn several_lines_cover_one_ledger_line() {
     let lines = [build_line(20, -80, "ANA"), build_line(20, -15, "FEE"), build_line(21, -220, "BEN")];
     let suggestions = suggest_matches(&lines, &[build_candidate(Ledger, 20, -300, "RB-0001", "")]);

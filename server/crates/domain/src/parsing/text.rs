@@ -20,8 +20,10 @@ pub fn clean_text(text: &str) -> Cow<'_, str> {
 
 /// Lower-case words without accents or punctuation, so that `Débit_Amount:` becomes `debit amount`.
 pub fn normalize_keyword(text: &str) -> String {
-    let folded_text: String =
-        text.nfkd().filter(|character| !is_combining_mark(*character)).flat_map(char::to_lowercase).collect();
+    let folded_text: String = match text.is_ascii() {
+        true => text.to_ascii_lowercase(),
+        false => text.nfkd().filter(|character| !is_combining_mark(*character)).flat_map(char::to_lowercase).collect(),
+    };
     let words = folded_text.split(|character: char| !character.is_alphanumeric());
     words.filter(|word| !word.is_empty()).collect::<Vec<_>>().join(" ")
 }

@@ -1,6 +1,6 @@
 //! The records that an unmatched bank line can stand for.
 
-use chrono::NaiveDate;
+use chrono::{NaiveDate, TimeDelta};
 use ledgerspan_books::{banking::BankAccount, ledger::format_entry_number};
 use ledgerspan_domain::{
     bank_matching::{MatchCandidate, MatchKind, get_candidate_range},
@@ -17,6 +17,9 @@ use uuid::Uuid;
 use super::storage::StoredLine;
 
 const MAX_SEARCH_RESULT_COUNT: usize = 100;
+/// A search first reads the journal lines within this many days of its line, and widens until it has a full result.
+const SEARCH_DAY_COUNTS: [i64; 2] = [3, 31];
+const RANGE_PART_COUNT: i64 = 5;
 
 #[derive(Clone, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -53,11 +56,58 @@ impl MatchRecord {
     }
 }
 
-/// The account's unmatched journal lines in `range`.
-pub async fn load_ledger_records(
+/// Selects the journal lines in `full_range`, and those of `amount` in the rest of `range`.
+pub struct RecordSelection {
+    range: DateRange,
+    /// Lies within `range`.
+    full_range: DateRange,
+    amount: Option<Decimal>,
+}
+
+impl RecordSelection {
+    pub fn from_range(range: DateRange) -> Self {
+        Self { range, full_range: range, amount: None }
+    }
+}
+
+/// A partition of a selection, which one connection loads.
+enum RecordPart {
+    Ledger(DateRange, Option<Decimal>),
+    Open,
+}
+
+/// The selected unmatched journal lines in date order, and then the records of `load_open_records`.
+pub async fn load_records(
     tx: &mut ReadTransaction,
     account: &BankAccount,
-    range: Option<DateRange>,
+    RecordSelection { range, full_range, amount }: RecordSelection,
+) -> ApiResult<Vec<MatchRecord>> {
+    let day = TimeDelta::days(1);
+    let mut parts = vec![RecordPart::Open];
+    parts.push(RecordPart::Ledger(DateRange { from: range.from, to: full_range.from - day }, amount));
+    parts.extend(split_range(full_range).map(|range| RecordPart::Ledger(range, None)));
+    parts.push(RecordPart::Ledger(DateRange { from: full_range.to + day, to: range.to }, amount));
+    parts.retain(|part| !matches!(part, RecordPart::Ledger(range, _) if range.from > range.to));
+    let load_part = async |tx: &mut ReadTransaction, part: &RecordPart| match *part {
+        RecordPart::Ledger(range, amount) => Ok(load_ledger_records(tx, account, range, amount).await?),
+        RecordPart::Open => load_open_records(tx, account, None).await,
+    };
+    let mut records: Vec<MatchRecord> = tx.read_each(&parts, load_part).await?.into_iter().flatten().collect();
+    records.sort_by_key(|record| record.kind != MatchKind::Ledger);
+    Ok(records)
+}
+
+fn split_range(range: DateRange) -> impl Iterator<Item = DateRange> {
+    let day_count = (range.to - range.from).num_days() / RANGE_PART_COUNT + 1;
+    let starts = range.from.iter_days().step_by(day_count as usize).take_while(move |date| *date <= range.to);
+    starts.map(move |from| DateRange { from, to: range.to.min(from + TimeDelta::days(day_count - 1)) })
+}
+
+async fn load_ledger_records(
+    tx: &mut ReadTransaction,
+    account: &BankAccount,
+    range: DateRange,
+    amount: Option<Decimal>,
 ) -> sqlx::Result<Vec<MatchRecord>> {
     sqlx::query!(
         r#"SELECT id AS "id!", entry_number AS "entry_number!", date AS "date!", amount AS "amount!", reference,
@@ -68,12 +118,13 @@ pub async fn load_ledger_records(
                       JOIN payments payment ON payment.id = payment_id WHERE movement.entry_id = line.entry_id
                   ), NULL) END AS document_references
            FROM bank_ledger_lines line
-           WHERE bank_account_id = $1 AND date BETWEEN coalesce($2::date, '-infinity') AND coalesce($3::date, 'infinity')
+           WHERE bank_account_id = $1 AND date BETWEEN $2 AND $3 AND ($4::numeric IS NULL OR amount = $4)
                AND match_id IS NULL AND reconciliation_id IS NULL AND void_date IS NULL
            ORDER BY date, id"#,
         account.id,
-        range.map(|range| range.from),
-        range.map(|range| range.to),
+        range.from,
+        range.to,
+        amount,
     )
     .map(|row| MatchRecord {
         id: row.id,
@@ -152,18 +203,58 @@ pub async fn search_records(
     search: &str,
 ) -> ApiResult<Vec<MatchRecord>> {
     let search = normalize_keyword(&search.replace(',', ""));
-    let range = search.is_empty().then(|| get_candidate_range(DateRange { from: line.date, to: line.date }));
-    let is_opposite = |record: &MatchRecord| record.amount.is_sign_negative() != line.amount.is_sign_negative();
-    let mut records = load_open_records(tx, account, None).await?;
-    records.retain(|record| !is_opposite(record));
-    records.extend(load_ledger_records(tx, account, range).await?);
+    let near_range = get_candidate_range(DateRange { from: line.date, to: line.date });
+    let range = match search.is_empty() {
+        true => near_range,
+        false => extend_to_all_lines(tx, account, near_range).await?,
+    };
+    for day_count in SEARCH_DAY_COUNTS.map(TimeDelta::days) {
+        let full_range = DateRange { from: line.date - day_count, to: line.date + day_count };
+        let selection = RecordSelection { range, full_range, amount: Some(line.amount) };
+        let records = rank_records(load_records(tx, account, selection).await?, line, &search);
+        // A journal line outside `full_range` would rank after this one.
+        let is_final = |last: &MatchRecord| {
+            last.amount == line.amount || (!is_opposite(last, line) && (last.date - line.date).abs() <= day_count)
+        };
+        if records.get(MAX_SEARCH_RESULT_COUNT - 1).is_some_and(is_final) {
+            return Ok(records);
+        }
+    }
+    Ok(rank_records(load_records(tx, account, RecordSelection::from_range(range)).await?, line, &search))
+}
+
+async fn extend_to_all_lines(
+    tx: &mut ReadTransaction,
+    account: &BankAccount,
+    range: DateRange,
+) -> sqlx::Result<DateRange> {
+    let query = sqlx::query_as!(
+        DateRange,
+        r#"SELECT least(min(date), $2) AS "from!", greatest(max(date), $3) AS "to!" FROM journal_lines WHERE account_id = $1"#,
+        account.ledger_account_id,
+        range.from,
+        range.to,
+    );
+    query.fetch_one(tx.db()).await
+}
+
+/// `search` comes from `normalize_keyword`.
+fn rank_records(mut records: Vec<MatchRecord>, line: &StoredLine, search: &str) -> Vec<MatchRecord> {
+    records.retain(|record| record.kind == MatchKind::Ledger || !is_opposite(record, line));
     if !search.is_empty() {
         records.retain(|record| {
             let text = format!("{} {} {} {}", record.label, record.name, record.references.join(" "), record.amount);
-            normalize_keyword(&text).contains(&search)
+            normalize_keyword(&text).contains(search)
         });
     }
-    records.sort_by_key(|record| (record.amount != line.amount, is_opposite(record), (record.date - line.date).abs()));
+    records.sort_by_cached_key(|record| {
+        let distance = (record.date - line.date).abs();
+        (record.amount != line.amount, is_opposite(record, line), distance, record.kind == MatchKind::Ledger)
+    });
     records.truncate(MAX_SEARCH_RESULT_COUNT);
-    Ok(records)
+    records
+}
+
+fn is_opposite(record: &MatchRecord, line: &StoredLine) -> bool {
+    record.amount.is_sign_negative() != line.amount.is_sign_negative()
 }

@@ -15,7 +15,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    candidates::{MatchRecord, load_ledger_records, load_open_records},
+    candidates::{MatchRecord, RecordSelection, load_records},
     rules::{RuleSet, select_rules},
     storage::{BankLineStatus, LineSelection, StoredLine, select_lines},
 };
@@ -60,8 +60,7 @@ pub async fn suggest_for_account(tx: &mut ReadTransaction, account: &BankAccount
     lines.reverse();
     let Some((first, last)) = lines.first().zip(lines.last()) else { return Ok(Vec::new()) };
     let range = get_candidate_range(DateRange { from: first.date, to: last.date });
-    let mut records = load_ledger_records(tx, account, Some(range)).await?;
-    records.extend(load_open_records(tx, account, None).await?);
+    let records = load_records(tx, account, RecordSelection::from_range(range)).await?;
     let can_post = tx.access().has_permission(Permission::JournalsPost);
     let rules = if can_post { select_rules(tx, &[account.entity_id], None).await? } else { Vec::new() };
     let currency = account.currency;
