@@ -1,7 +1,7 @@
 use chrono::{DateTime, Utc};
 use ledgerspan_platform::{
     audit::RecordType,
-    database::collect_column,
+    database::{collect_column, force_custom_plans},
     duties::DutyConflict,
     http::MemberReference,
     transaction::{ReadTransaction, WriteTransaction},
@@ -108,22 +108,23 @@ pub async fn list_conflict_uses(
     end: DateTime<Utc>,
 ) -> Result<Vec<ConflictUse>> {
     let (first, second) = (&conflict.first, &conflict.second);
+    // Each conflict uses other indexes.
+    force_custom_plans(tx.db()).await?;
     sqlx::query_as!(
         ConflictUse,
-        r#"WITH first_uses AS (
-               SELECT user_id, record_id, min(at) AS at FROM audit_events
-               WHERE chain_id = ANY($1) AND record_type = $4 AND action = ANY($5) AND at < $3
-               GROUP BY user_id, record_id
-           ), second_uses AS (
-               SELECT id, user_id, record_label, at,
-                      CASE WHEN $8::text IS NULL THEN record_id ELSE (after ->> $8)::uuid END AS subject_id
-               FROM audit_events
-               WHERE chain_id = ANY($1) AND record_type = $6 AND action = ANY($7) AND at >= $2 AND at < $3
-           )
-           SELECT s.user_id AS "user_id!", count(*) AS "record_count!", max(s.at) AS "last_used_at!",
-                  (array_agg(s.record_label ORDER BY s.at DESC, s.id DESC))[:3] AS "record_labels!"
-           FROM second_uses s JOIN first_uses f ON f.user_id = s.user_id AND f.record_id = s.subject_id AND f.at <= s.at
-           GROUP BY s.user_id"#,
+        r#"SELECT user_id AS "user_id!", count(*) AS "record_count!", max(at) AS "last_used_at!",
+                  (array_agg(record_label ORDER BY at DESC, id DESC))[:3] AS "record_labels!"
+           FROM audit_events second_use
+           WHERE chain_id = ANY($1) AND record_type = $6 AND action = ANY($7) AND at >= $2 AND at < $3
+               AND ($9::text IS NULL OR after ->> 'source' = $9)
+               AND EXISTS (
+                   SELECT FROM audit_events
+                   WHERE chain_id = ANY($1) AND record_type = $4 AND action = ANY($5)
+                       AND user_id = second_use.user_id AND at <= second_use.at
+                       AND record_id = CASE WHEN $8::text IS NULL THEN second_use.record_id
+                                            ELSE (second_use.after ->> $8)::uuid END
+               )
+           GROUP BY user_id"#,
         entity_ids,
         start,
         end,
@@ -132,6 +133,7 @@ pub async fn list_conflict_uses(
         second.record_type as _,
         &collect_column(second.actions, <&str>::from) as _,
         conflict.link_field,
+        conflict.source,
     )
     .fetch_all(tx.db())
     .await

@@ -24,6 +24,7 @@ pub const DUTY_CONFLICTS: &[DutyConflict] = &[
             actions: &[AuditAction::Post],
         },
         link_field: None,
+        source: Some("manual"),
     },
     DutyConflict {
         key: "approve_and_pay_spend",
@@ -40,6 +41,7 @@ pub const DUTY_CONFLICTS: &[DutyConflict] = &[
             actions: &[AuditAction::Pay],
         },
         link_field: None,
+        source: None,
     },
     DutyConflict {
         key: "edit_and_pay_vendor",
@@ -56,6 +58,7 @@ pub const DUTY_CONFLICTS: &[DutyConflict] = &[
             actions: &[AuditAction::Pay],
         },
         link_field: Some("partyId"),
+        source: None,
     },
 ];
 
@@ -70,6 +73,10 @@ pub struct DutyConflict {
     /// are events of the same record.
     #[serde(skip)]
     pub link_field: Option<&'static str>,
+    /// The `source` in the second duty's snapshot, if only such records can have the first duty. Most postings come from
+    /// documents and imports, and an index skips them.
+    #[serde(skip)]
+    pub source: Option<&'static str>,
 }
 
 /// One half of a conflict.

@@ -1,9 +1,11 @@
 //! "Test this policy": replays recent requests through the policies with and without a draft.
 
-use chrono::{NaiveDate, TimeDelta};
+use std::collections::HashMap;
+
+use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
 use futures_util::TryStreamExt;
 use ledgerspan_domain::{
-    approval::{PolicyStep, Route, find_policy},
+    approval::{PolicyStep, RequestFacts, Route, find_policy},
     currency::Currency,
 };
 use ledgerspan_platform::{
@@ -65,6 +67,22 @@ pub struct RouteChange {
     pub proposed_steps: Vec<String>,
 }
 
+/// The active policies without and with the draft.
+struct TrialPolicies {
+    current: Vec<StoredPolicy>,
+    proposed: Vec<StoredPolicy>,
+    draft: StoredPolicy,
+}
+
+#[derive(Default)]
+struct EntityReplay {
+    request_count: usize,
+    matching_count: usize,
+    routed_count: usize,
+    /// The submission time and ID of each request whose route would change.
+    changed: Vec<(DateTime<Utc>, Uuid)>,
+}
+
 pub async fn replay_requests(tx: &mut ReadTransaction, trial: &PolicyTrial) -> ApiResult<PolicyTrialResult> {
     policies::require_all_entities(&tx.access())?;
     let mut current = policies::list_policies(tx).await?;
@@ -73,56 +91,80 @@ pub async fn replay_requests(tx: &mut ReadTransaction, trial: &PolicyTrial) -> A
     current.retain(|policy| policy.active);
     proposed.retain(|policy| policy.active);
 
-    let (access, directory) = (tx.access(), Directory::load(tx).await?);
-    let entity_ids = access.list_entity_ids();
+    let policies = TrialPolicies { current, proposed, draft };
+
+    let entity_ids = tx.access().list_entity_ids();
+    let replays =
+        tx.read_each(&entity_ids, async |tx, entity_id| replay_entity(tx, *entity_id, &policies).await).await?;
+    let mut changed: Vec<_> = replays.iter().flat_map(|replay| &replay.changed).collect();
+    changed.sort_unstable();
+    let listed_ids: Vec<Uuid> = changed.iter().rev().take(MAX_LISTED_CHANGE_COUNT).map(|(_, id)| *id).collect();
+    Ok(PolicyTrialResult {
+        request_count: replays.iter().map(|replay| replay.request_count).sum(),
+        matching_count: replays.iter().map(|replay| replay.matching_count).sum(),
+        routed_count: replays.iter().map(|replay| replay.routed_count).sum(),
+        changed_count: changed.len(),
+        changes: describe_changes(tx, &listed_ids, &policies).await?,
+    })
+}
+
+async fn replay_entity(tx: &mut ReadTransaction, entity_id: Uuid, policies: &TrialPolicies) -> ApiResult<EntityReplay> {
     let mut rows = sqlx::query!(
-        r#"SELECT id, number, date, description, amount, currency AS "currency: Currency",
-                  submission AS "submission!: Json<Submission>"
-           FROM spend_requests WHERE entity_id = ANY($1) AND submitted_at > $2 ORDER BY submitted_at DESC, id DESC"#,
-        &entity_ids,
+        r#"SELECT id, submitted_at AS "submitted_at!", submission -> 'facts' AS "facts!: Json<RequestFacts>"
+           FROM spend_requests WHERE entity_id = $1 AND submitted_at > $2"#,
+        entity_id,
         tx.now() - REPLAY_WINDOW,
     )
     .fetch(tx.db());
 
-    let mut result = PolicyTrialResult {
-        request_count: 0,
-        matching_count: 0,
-        routed_count: 0,
-        changed_count: 0,
-        changes: Vec::new(),
-    };
+    let mut replay = EntityReplay::default();
     while let Some(row) = rows.try_next().await? {
-        result.request_count += 1;
-        let facts = &row.submission.facts;
-        let (current_policy, proposed_policy) = (find_policy(&current, facts), find_policy(&proposed, facts));
-        result.matching_count += usize::from(draft.rule.conditions.matches(facts));
-        result.routed_count += usize::from(proposed_policy.is_some_and(|policy| policy.id == draft.id));
-        if get_steps(current_policy) == get_steps(proposed_policy) {
-            continue;
-        }
-        result.changed_count += 1;
-        if result.changes.len() < MAX_LISTED_CHANGE_COUNT {
-            let (roster, subject) =
-                (directory.build_roster(access.get_entity(facts.entity_id)?), row.submission.to_subject());
-            let list_titles = |policy| {
-                let route = Route::plan(get_steps(policy), facts, &subject, &roster);
-                let progress = describe_progress(&route, None, &subject, &roster, &directory, true);
-                progress.steps.into_iter().map(|step| step.title).collect()
-            };
-            result.changes.push(RouteChange {
-                request_id: row.id,
-                number: row.number,
-                date: row.date,
-                description: row.description,
-                requester: directory.get_reference(facts.requester_id),
-                amount: row.currency.round(row.amount),
-                currency: row.currency,
-                current_steps: list_titles(current_policy),
-                proposed_steps: list_titles(proposed_policy),
-            });
+        let proposed_policy = find_policy(&policies.proposed, &row.facts);
+        replay.request_count += 1;
+        replay.matching_count += usize::from(policies.draft.rule.conditions.matches(&row.facts));
+        replay.routed_count += usize::from(proposed_policy.is_some_and(|policy| policy.id == policies.draft.id));
+        if get_steps(find_policy(&policies.current, &row.facts)) != get_steps(proposed_policy) {
+            replay.changed.push((row.submitted_at, row.id));
         }
     }
-    Ok(result)
+    Ok(replay)
+}
+
+/// Latest first.
+async fn describe_changes(
+    tx: &mut ReadTransaction,
+    ids: &[Uuid],
+    policies: &TrialPolicies,
+) -> ApiResult<Vec<RouteChange>> {
+    let (access, directory) = (tx.access(), Directory::load(tx).await?);
+    let rosters: HashMap<Uuid, _> =
+        access.list_entities().iter().map(|entity| (entity.id, directory.build_roster(entity))).collect();
+    let query = sqlx::query!(
+        r#"SELECT id, entity_id, number, date, description, amount, currency AS "currency: Currency",
+                  submission AS "submission!: Json<Submission>"
+           FROM spend_requests WHERE id = ANY($1) ORDER BY submitted_at DESC, id DESC"#,
+        ids,
+    );
+    let changes = query.fetch_all(tx.db()).await?.into_iter().map(|row| {
+        let (facts, subject, roster) = (&row.submission.facts, row.submission.to_subject(), &rosters[&row.entity_id]);
+        let list_titles = |policies: &[StoredPolicy]| {
+            let route = Route::plan(get_steps(find_policy(policies, facts)), facts, &subject, roster);
+            let progress = describe_progress(&route, None, &subject, roster, &directory, true);
+            progress.steps.into_iter().map(|step| step.title).collect()
+        };
+        RouteChange {
+            request_id: row.id,
+            number: row.number,
+            date: row.date,
+            description: row.description,
+            requester: directory.get_reference(facts.requester_id),
+            amount: row.currency.round(row.amount),
+            currency: row.currency,
+            current_steps: list_titles(&policies.current),
+            proposed_steps: list_titles(&policies.proposed),
+        }
+    });
+    Ok(changes.collect())
 }
 
 fn insert_draft(
