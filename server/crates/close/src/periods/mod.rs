@@ -8,6 +8,7 @@ mod queries;
 mod readiness;
 pub mod routes;
 mod service;
+mod summary_comparison;
 mod verification;
 
 pub use readiness::{CloseHealth, get_close_health};

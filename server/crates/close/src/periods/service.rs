@@ -47,7 +47,8 @@ pub async fn close_period(tx: &mut WriteTransaction, month: Month, request: &Clo
     if month > Month::containing(entity.get_today(tx.now())).add_months(MAX_FUTURE_MONTH_COUNT) {
         return Err(ApiError::invalid(format!("{} is more than a year away. Check the year.", month.format_name())));
     }
-    let checklist = Checklist { checks: run_closing_checks(tx, &entity, month).await?, is_as_closed: false };
+    let checks = tx.read_before_changes(async |tx| run_closing_checks(tx, &entity, month).await).await?;
+    let checklist = Checklist { checks, is_as_closed: false };
     let earlier_open_months = queries::list_open_months_with_entries(tx, &entity, month).await?;
     if request.confirm_not_ready != Some(true) && !(checklist.is_ready() && earlier_open_months.is_empty()) {
         return Err(build_not_ready_error(&checklist.into_readiness(&tx.access(), month, earlier_open_months)));

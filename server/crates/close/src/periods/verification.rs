@@ -2,7 +2,7 @@
 
 use std::sync::Arc;
 
-use chrono::{DateTime, NaiveDate, TimeDelta, Utc};
+use chrono::{DateTime, TimeDelta, Utc};
 use ledgerspan_administration::audit_trail::verification::verify_chains;
 use ledgerspan_books::ledger::rebuild_totals;
 use ledgerspan_domain::calendar::Month;
@@ -17,6 +17,8 @@ use ledgerspan_platform::{
 use serde_json::json;
 use sqlx::{PgConnection, PgPool};
 use uuid::Uuid;
+
+use super::summary_comparison::list_mismatched_months;
 
 const VERIFICATION_INTERVAL: TimeDelta = TimeDelta::days(1);
 
@@ -61,7 +63,7 @@ pub async fn verify_due_entities(state: &Arc<AppState>) -> ApiResult<()> {
 /// Recomputes the entity's summaries from its lines.
 pub async fn rebuild_summaries(tx: &mut WriteTransaction, entity_id: Uuid) -> ApiResult<()> {
     let (entity, now) = (tx.get_locked_entity(entity_id)?, tx.now());
-    let before = list_mismatched_months(tx.db(), entity.id, None, None).await?;
+    let before = list_mismatched_months(tx.db(), entity.id).await?;
     rebuild_totals(tx.db(), entity.id).await?;
     let after = verify_summaries(tx.db(), entity.id, now).await?;
     let event = NewEvent::new(AuditAction::Rebuild, RecordType::Ledger, entity.id, &entity.name)
@@ -86,7 +88,7 @@ async fn verify_entity(
 }
 
 async fn verify_summaries(db: &mut PgConnection, entity_id: Uuid, now: DateTime<Utc>) -> sqlx::Result<Vec<Month>> {
-    let months = list_mismatched_months(db, entity_id, None, None).await?;
+    let months = list_mismatched_months(db, entity_id).await?;
     sqlx::query!(
         "INSERT INTO summary_verifications (entity_id, organization_id, verified_at, mismatched_months)
          SELECT id, organization_id, $2, $3 FROM entities WHERE id = $1
@@ -98,47 +100,4 @@ async fn verify_summaries(db: &mut PgConnection, entity_id: Uuid, now: DateTime<
     .execute(db)
     .await?;
     Ok(months)
-}
-
-/// The months after `after` and up to `through`, both month ends, in which either summary differs from the lines. It is
-/// one statement, so postings made meanwhile cannot disturb it.
-pub async fn list_mismatched_months(
-    db: &mut PgConnection,
-    entity_id: Uuid,
-    after: Option<NaiveDate>,
-    through: Option<NaiveDate>,
-) -> sqlx::Result<Vec<Month>> {
-    sqlx::query_scalar!(
-        r#"SELECT month AS "month!: Month" FROM (
-               SELECT month, account_id, counterparty_entity_id, debit, credit, dimension_flags AS line_flags,
-                   0 AS total_flags
-               FROM account_lines
-               WHERE entity_id = $1 AND date > coalesce($2::date, '-infinity') AND date <= coalesce($3::date, 'infinity')
-               UNION ALL
-               SELECT month, account_id, counterparty_entity_id, -debit, -credit, 0, dimension_flags
-               FROM account_period_totals
-               WHERE entity_id = $1 AND month > coalesce($2, '-infinity') AND month <= coalesce($3, 'infinity')
-           ) account GROUP BY month, account_id, counterparty_entity_id
-           HAVING sum(debit) <> 0 OR sum(credit) <> 0 OR bit_or(line_flags) <> bit_or(total_flags)
-           UNION
-           SELECT month FROM (
-               SELECT month, dimension, value_id, counterparty_entity_id, revenue, cost_of_sales, labor, other_costs,
-                   quantity, CASE WHEN quantity <> 0 THEN revenue ELSE 0 END AS priced_revenue
-               FROM dimension_lines
-               WHERE entity_id = $1 AND date > coalesce($2, '-infinity') AND date <= coalesce($3, 'infinity')
-               UNION ALL
-               SELECT month, dimension, value_id, counterparty_entity_id, -revenue, -cost_of_sales, -labor, -other_costs,
-                   -quantity, -priced_revenue
-               FROM dimension_period_totals
-               WHERE entity_id = $1 AND month > coalesce($2, '-infinity') AND month <= coalesce($3, 'infinity')
-           ) dimension GROUP BY month, dimension, value_id, counterparty_entity_id
-           HAVING (sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity), sum(priced_revenue))
-               <> (0, 0, 0, 0, 0, 0)
-           ORDER BY 1"#,
-        entity_id,
-        after,
-        through,
-    )
-    .fetch_all(db)
-    .await
 }

@@ -8,14 +8,14 @@ use ledgerspan_administration::audit_trail::verification::{
 };
 use ledgerspan_books::ledger::is_date_closed;
 use ledgerspan_domain::{calendar::Month, close::CloseCheckStatus};
-use ledgerspan_platform::{access::Entity, transaction::ReadTransaction};
+use ledgerspan_platform::{access::Entity, error::ApiResult, transaction::ReadTransaction};
 use uuid::Uuid;
 
 use super::{
     Span,
     model::{CloseCheck, CloseCheckKey, CloseCheckRecord, CloseRecordKind, format_subject},
 };
-use crate::periods::verification::list_mismatched_months;
+use crate::periods::summary_comparison::{SummaryComparison, merge_months};
 
 const UNVERIFIED_MESSAGE: &str = "Not verified yet. It runs once a day and at the close.";
 
@@ -30,6 +30,46 @@ struct Verification<Findings> {
     findings: Findings,
 }
 
+pub struct RecentFindings {
+    verified_at: DateTime<Utc>,
+    mismatched_months: Vec<Month>,
+    chain_problem: Option<Problem>,
+}
+
+/// Verifies the open months up to `month`, and the chain's new events unless the chain is known to be broken.
+pub async fn verify_recent_changes(
+    tx: &mut ReadTransaction,
+    entity: &Entity,
+    month: Month,
+) -> ApiResult<RecentFindings> {
+    let comparison =
+        SummaryComparison { entity_id: entity.id, after: entity.closed_through, through: Some(month.last_day()) };
+    let verify_dimensions = async |tx: &mut ReadTransaction| Ok(comparison.compare_dimensions(tx.db()).await?);
+    let verify_accounts_and_chain = async |tx: &mut ReadTransaction| {
+        let problem = match load_chain_verifications(tx, &[entity.id]).await?.remove(&entity.id) {
+            Some(Verification { findings: Some(problem), .. }) => Some(problem),
+            _ => find_recent_problem(tx.db(), entity.id).await?,
+        };
+        Ok((comparison.compare_accounts(tx.db()).await?, problem))
+    };
+    let (dimension_months, (account_months, chain_problem)) =
+        tx.join_reads(verify_dimensions, verify_accounts_and_chain).await?;
+    let mismatched_months = merge_months([account_months, dimension_months]);
+    Ok(RecentFindings { verified_at: tx.now(), mismatched_months, chain_problem })
+}
+
+async fn load_chain_verifications(
+    tx: &mut ReadTransaction,
+    entity_ids: &[Uuid],
+) -> sqlx::Result<HashMap<Uuid, Verification<Option<Problem>>>> {
+    let chains = list_verifications(tx.db(), entity_ids).await?.into_iter().map(|row| {
+        // The summaries check reports altered totals.
+        let findings = row.problem.map(|json| json.0).filter(|found| found.kind != AuditProblemKind::TotalsAltered);
+        (row.chain_id, Verification { verified_at: row.verified_at, findings })
+    });
+    Ok(chains.collect())
+}
+
 impl Integrity {
     pub async fn load(tx: &mut ReadTransaction, span: &Span) -> sqlx::Result<Self> {
         let rows = sqlx::query!(
@@ -40,34 +80,17 @@ impl Integrity {
             let findings = row.mismatched_months.into_iter().map(Month::containing).collect();
             (row.entity_id, Verification { verified_at: row.verified_at, findings })
         });
-        let chains = list_verifications(tx.db(), &span.entity_ids).await?.into_iter().map(|row| {
-            // The summaries check reports altered totals.
-            let findings = row.problem.map(|json| json.0).filter(|found| found.kind != AuditProblemKind::TotalsAltered);
-            (row.chain_id, Verification { verified_at: row.verified_at, findings })
-        });
-        Ok(Self { summaries: summaries.collect(), chains: chains.collect() })
+        Ok(Self { summaries: summaries.collect(), chains: load_chain_verifications(tx, &span.entity_ids).await? })
     }
 
-    /// Verifies the open months up to `month` and the chain's new events. Older findings stand.
-    pub async fn verify_recent_changes(
-        &mut self,
-        tx: &mut ReadTransaction,
-        entity: &Entity,
-        month: Month,
-    ) -> sqlx::Result<()> {
-        let verified_at = tx.now();
+    /// Older findings stand.
+    pub fn add_recent_findings(&mut self, entity: &Entity, recent: RecentFindings) {
+        let RecentFindings { verified_at, mismatched_months, chain_problem } = recent;
         let mut months = self.summaries.remove(&entity.id).map(|stored| stored.findings).unwrap_or_default();
         months.retain(|month| is_date_closed(entity, month.last_day()));
-        let last_day = Some(month.last_day());
-        months.extend(list_mismatched_months(tx.db(), entity.id, entity.closed_through, last_day).await?);
+        months.extend(mismatched_months);
         self.summaries.insert(entity.id, Verification { verified_at, findings: months });
-
-        let problem = match self.chains.remove(&entity.id).and_then(|stored| stored.findings) {
-            Some(problem) => Some(problem),
-            None => find_recent_problem(tx.db(), entity.id).await?,
-        };
-        self.chains.insert(entity.id, Verification { verified_at, findings: problem });
-        Ok(())
+        self.chains.insert(entity.id, Verification { verified_at, findings: chain_problem });
     }
 
     pub fn check_summaries(&self, entity: &Entity, month: Month) -> CloseCheck {

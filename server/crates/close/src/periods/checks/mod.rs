@@ -101,7 +101,8 @@ pub async fn run_checks(tx: &mut ReadTransaction, keys: &[EntityMonth<'_>]) -> A
 /// Like `run_checks`, but first verifies the months being closed and the audit events since the last verification.
 pub async fn run_closing_checks(tx: &mut ReadTransaction, entity: &Entity, month: Month) -> ApiResult<Vec<CloseCheck>> {
     let Some(span) = Span::cover(&[(entity, month)]) else { return Ok(Vec::new()) };
-    let mut facts = Facts::load(tx, &span).await?;
-    facts.integrity.verify_recent_changes(tx, entity, month).await?;
+    let verify = async |tx: &mut ReadTransaction| integrity::verify_recent_changes(tx, entity, month).await;
+    let (findings, mut facts) = tx.join_reads(verify, async |tx| Facts::load(tx, &span).await).await?;
+    facts.integrity.add_recent_findings(entity, findings);
     Ok(facts.list_checks((entity, month)))
 }
