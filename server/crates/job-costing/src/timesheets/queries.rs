@@ -2,7 +2,7 @@ use chrono::NaiveDate;
 use ledgerspan_books::ledger::format_entry_number;
 use ledgerspan_domain::{calendar::DateRange, currency::Currency};
 use ledgerspan_platform::{
-    database::build_search_pattern,
+    database::{build_search_pattern, force_custom_plans},
     error::{ApiError, ApiResult},
     http::{AccountingDate, MemberReference, PageQuery, RecordReference},
     transaction::{ReadTransaction, WriteTransaction},
@@ -29,7 +29,13 @@ pub async fn list_entries(
     page: &PageQuery,
 ) -> ApiResult<Vec<StoredEntry>> {
     let (before_date, before_id) = page.decode_cursor::<(AccountingDate, Uuid)>()?.unzip();
-    // One ordered index scan for each entity, merged afterwards.
+    let pattern = filter.search.as_ref().map(|search| build_search_pattern(search));
+    let matching_job_ids = match &pattern {
+        Some(pattern) => search_job_ids(tx, entity_ids, pattern).await?,
+        None => Vec::new(),
+    };
+    // The filters that are given decide the index. It is scanned once for each entity, and the results are merged.
+    force_custom_plans(tx.db()).await?;
     let ids = sqlx::query_scalar!(
         r#"SELECT entry.id AS "id!" FROM unnest($1::uuid[]) scope (entity_id), LATERAL (
                SELECT id, date FROM time_entries
@@ -37,8 +43,7 @@ pub async fn list_entries(
                    AND ($2::uuid IS NULL OR user_id = $2) AND ($3::uuid IS NULL OR job_id = $3)
                    AND date BETWEEN coalesce($4::date, '-infinity') AND least($5::date, $8::date, 'infinity')
                    AND ($6::boolean IS NULL OR billable = $6)
-                   AND ($7::text IS NULL OR note ILIKE $7 OR job_id IN (
-                       SELECT id FROM jobs WHERE entity_id = ANY($1) AND concat(code, ' ', name) ILIKE $7))
+                   AND ($7::text IS NULL OR note ILIKE $7 OR job_id = ANY($11))
                    AND ($8 IS NULL OR (date, id) < ($8, $9))
                ORDER BY date DESC, id DESC LIMIT $10
            ) entry ORDER BY entry.date DESC, entry.id DESC LIMIT $10"#,
@@ -48,14 +53,24 @@ pub async fn list_entries(
         filter.from.as_deref(),
         filter.to.as_deref(),
         filter.billable,
-        filter.search.as_ref().map(|search| build_search_pattern(search)),
+        pattern,
         before_date.as_deref(),
         before_id,
         page.get_fetch_limit(),
+        &matching_job_ids,
     )
     .fetch_all(tx.db())
     .await?;
     Ok(load_entries(tx, &ids).await?.into_iter().rev().collect())
+}
+
+async fn search_job_ids(tx: &mut ReadTransaction, entity_ids: &[Uuid], pattern: &str) -> sqlx::Result<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        "SELECT id FROM jobs WHERE entity_id = ANY($1) AND concat(code, ' ', name) ILIKE $2",
+        entity_ids,
+        pattern,
+    );
+    query.fetch_all(tx.db()).await
 }
 
 /// One person's entries, oldest first.

@@ -69,10 +69,11 @@ pub async fn list_orders(
     let (before_date, before_id) = page.decode_cursor::<(AccountingDate, Uuid)>()?.unzip();
     let query = sqlx::query_as!(
         PurchaseOrderSummary,
-        r#"SELECT purchase.id, purchase.entity_id, number, status AS "status: OrderStatus", vendor.name AS vendor_name, date,
+        r#"SELECT purchase.id, purchase.entity_id, number, status AS "status: OrderStatus", date,
+                  (SELECT name FROM parties WHERE id = vendor_id) AS "vendor_name!",
                   (SELECT status FROM spend_requests WHERE id = approval_request_id) AS "approval_status: SpendStatus",
                   expected_date, purchase.currency AS "currency: Currency", total
-           FROM purchase_orders purchase JOIN parties vendor ON vendor.id = vendor_id
+           FROM purchase_orders purchase
            WHERE purchase.entity_id = ANY($1) AND ($2::text IS NULL OR status = $2)
                AND CASE $3::text
                    WHEN 'draft' THEN status = 'draft'
@@ -84,7 +85,8 @@ pub async fn list_orders(
                AND ($4::uuid IS NULL OR vendor_id = $4)
                AND ($5::uuid IS NULL OR purchase.id IN (SELECT order_id FROM purchase_order_lines WHERE product_id = $5))
                AND ($6::uuid IS NULL OR $6 IN (purchase_request_id, approval_request_id))
-               AND ($7::text IS NULL OR concat(number, ' ', vendor.name) ILIKE $7)
+               AND ($7::text IS NULL OR number ILIKE $7 OR vendor_id IN (
+                   SELECT id FROM parties WHERE entity_id = ANY($1) AND kind = 'vendor' AND name ILIKE $7))
                AND ($8::date IS NULL OR (date, purchase.id) < ($8, $9))
            ORDER BY date DESC, purchase.id DESC LIMIT $10"#,
         &tx.access().resolve_entity_ids(scope)?,
