@@ -4,7 +4,9 @@
 use chrono::{DateTime, Utc};
 use ledgerspan_administration::{invitations::decline_all_invitations, members::remove_deleted_user};
 use ledgerspan_platform::{
+    audit::RecordType,
     auth::AuthenticatedUser,
+    database::build_search_pattern,
     error::{ApiError, ApiResult},
     http::EmailAddress,
     transaction::{Lock, write_as_system},
@@ -122,16 +124,20 @@ async fn erase_from_messages(db: &mut PgConnection, account: &Account) -> sqlx::
 async fn erase_from_stored_responses(db: &mut PgConnection, account: &Account) -> ApiResult<()> {
     let quoted_email = serde_json::to_string(&account.email)?;
     let name_pattern = build_name_pattern(account)?;
+    // The regular expression is slow, so it only runs on a response that mentions the user.
+    let mention_patterns = [&account.id.to_string(), &quoted_email, &escape_json(&account.display_name)?]
+        .map(|text| build_search_pattern(text));
     sqlx::query!(
         r#"WITH own_keys AS (DELETE FROM idempotency_keys WHERE user_id = $1)
            UPDATE idempotency_keys SET response_body = regexp_replace(replace(response_body, $3, '""'), $4, $5, 'g')
            WHERE organization_id = ANY($2) AND user_id <> $1
-             AND (response_body ~ $4 OR strpos(response_body, $3) > 0)"#,
+             AND CASE WHEN response_body LIKE ANY($6) THEN response_body ~ $4 OR strpos(response_body, $3) > 0 END"#,
         account.id,
         &account.organization_ids,
         quoted_email,
         name_pattern,
         format!(r#"\1"{DELETED_USER_NAME}""#),
+        &mention_patterns,
     )
     .execute(db)
     .await?;
@@ -142,24 +148,36 @@ async fn erase_from_stored_responses(db: &mut PgConnection, account: &Account) -
 /// `MemberReference` or a `Member`, or the title of an approval step.
 fn build_name_pattern(account: &Account) -> serde_json::Result<String> {
     const CHARACTERS: &str = r#"(?:[^"\\]|\\.)*"#;
-    let quoted_name = serde_json::to_string(&account.display_name)?;
     let escape = |character: char| match character.is_ascii_punctuation() {
         true => format!(r"\{character}"),
         false => character.to_string(),
     };
-    let name: String = quoted_name[1..quoted_name.len() - 1].chars().map(escape).collect();
+    let name: String = escape_json(&account.display_name)?.chars().map(escape).collect();
     Ok(format!(
         r#"("userId":"{}",(?:"email":"",)?"name":|"title":(?="{CHARACTERS}(?<!\w){name}(?!\w)))"{CHARACTERS}""#,
         account.id
     ))
 }
 
-/// Removes the name, the e-mail address, the sessions and every network address.
+/// `text` as a JSON string, without the quotes around it.
+fn escape_json(text: &str) -> serde_json::Result<String> {
+    let quoted_text = serde_json::to_string(text)?;
+    Ok(quoted_text[1..quoted_text.len() - 1].to_owned())
+}
+
+/// Removes the name, the e-mail address, the sessions and every network address. Events are indexed by user within each
+/// chain and record type.
 async fn erase_identity(db: &mut PgConnection, account: &Account, now: DateTime<Utc>) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH addresses AS (
              DELETE FROM audit_event_addresses
-             WHERE event_id IN (SELECT id FROM audit_events WHERE organization_id = ANY($2) AND user_id = $1)
+             WHERE event_id IN (
+                 SELECT event.id FROM audit_chains chain, unnest($6::text[]) type (name), LATERAL (
+                     SELECT id FROM audit_events WHERE chain_id = chain.id AND record_type = type.name AND user_id = $1
+                     OFFSET 0
+                 ) event
+                 WHERE chain.organization_id = ANY($2)
+             )
          ),
          sessions AS (DELETE FROM sessions WHERE user_id = $1),
          invitations AS (UPDATE invitations SET email = '' WHERE email = $3 AND status <> 'pending'),
@@ -171,6 +189,7 @@ async fn erase_identity(db: &mut PgConnection, account: &Account, now: DateTime<
         account.email,
         DELETED_USER_NAME,
         now,
+        RecordType::ALL as _,
     )
     .execute(db)
     .await?;

@@ -1,7 +1,8 @@
 //! Compresses files on a blocking thread. Its input and output are bounded channels, so a slow download slows the reads.
 
 use std::{
-    io::{self, BufWriter, Write},
+    fs::File,
+    io::{self, BufReader, BufWriter, Write},
     mem::take,
     time::Duration,
 };
@@ -14,17 +15,18 @@ use tokio::{
     sync::mpsc::{Receiver, Sender, channel},
     task::{JoinHandle, spawn_blocking},
 };
-use zip::{CompressionMethod, ZipWriter, write::SimpleFileOptions};
+use zip::{CompressionMethod, ZipArchive, ZipWriter, write::SimpleFileOptions};
 
 const CHUNK_BYTE_COUNT: usize = 64 * 1024;
 const BUFFERED_CHUNK_COUNT: usize = 8;
-const COMPRESSION_LEVEL: i64 = 3;
+const COMPRESSION_LEVEL: i64 = 2;
 /// A download that reads nothing for this long is ended, which releases its snapshot.
 const STALL_TIMEOUT: Duration = Duration::from_secs(60);
 
 enum Command {
     StartFile(String),
     Write(Vec<u8>),
+    CopyFiles(File),
 }
 
 pub struct Archive {
@@ -34,13 +36,22 @@ pub struct Archive {
 }
 
 impl Archive {
-    /// Also returns the receiver of the archive's bytes.
-    pub fn start(modified_at: DateTime<Utc>) -> (Self, Receiver<Bytes>) {
+    pub fn start(writer: impl Write + Send + 'static, modified_at: DateTime<Utc>) -> Self {
         let (commands, command_receiver) = channel(BUFFERED_CHUNK_COUNT);
-        let (sender, output) = channel(BUFFERED_CHUNK_COUNT);
-        let writer = ChannelWriter { sender: Some(sender), runtime: Handle::current() };
         let compressor = spawn_blocking(move || compress_files(command_receiver, writer, modified_at));
-        (Self { commands, pending_bytes: Vec::new(), compressor }, output)
+        Self { commands, pending_bytes: Vec::new(), compressor }
+    }
+
+    /// Also returns the receiver of the archive's bytes.
+    pub fn start_download(modified_at: DateTime<Utc>) -> (Self, Receiver<Bytes>) {
+        let (sender, output) = channel(BUFFERED_CHUNK_COUNT);
+        (Self::start(ChannelWriter { sender: Some(sender), runtime: Handle::current() }, modified_at), output)
+    }
+
+    /// Adds the files of the finished archive `source` without compressing them again.
+    pub async fn copy_files(&mut self, source: File) -> Result<()> {
+        self.send_pending_bytes().await?;
+        self.send_command(Command::CopyFiles(source)).await
     }
 
     pub async fn start_file(&mut self, path: &str) -> Result<()> {
@@ -82,7 +93,7 @@ impl Archive {
     }
 }
 
-fn compress_files(mut commands: Receiver<Command>, writer: ChannelWriter, modified_at: DateTime<Utc>) -> Result<()> {
+fn compress_files(mut commands: Receiver<Command>, writer: impl Write, modified_at: DateTime<Utc>) -> Result<()> {
     let options = SimpleFileOptions::default()
         .compression_method(CompressionMethod::Deflated)
         .compression_level(Some(COMPRESSION_LEVEL))
@@ -94,6 +105,12 @@ fn compress_files(mut commands: Receiver<Command>, writer: ChannelWriter, modifi
         match command {
             Command::StartFile(path) => zip.start_file(path, options)?,
             Command::Write(bytes) => zip.write_all(&bytes)?,
+            Command::CopyFiles(source) => {
+                let mut source = ZipArchive::new(BufReader::with_capacity(CHUNK_BYTE_COUNT, source))?;
+                for index in 0..source.len() {
+                    zip.raw_copy_file(source.by_index_raw(index)?)?;
+                }
+            }
         }
     }
     Ok(zip.finish()?.into_inner().flush()?)

@@ -9,7 +9,10 @@ use serde_json::json;
 use sqlx::{AssertSqlSafe, PgConnection};
 use uuid::Uuid;
 
-use super::archive::Archive;
+use super::{
+    archive::Archive,
+    tables::{Dataset, write_tables},
+};
 use crate::data_management::schema::{TenantTable, list_tenant_tables};
 
 /// The server's working state rather than the organization's records.
@@ -22,34 +25,17 @@ const OMITTED_COLUMNS: [(&str, &str); 4] = [
     ("attachments", "content"),
     ("invoice_details", "logo_jpeg"),
 ];
-/// Spreadsheets need it to read a CSV file as UTF-8.
-const BYTE_ORDER_MARK: &str = "\u{feff}";
-const PROGRESS_ROW_INTERVAL: usize = 1_000;
-
-struct Dataset {
-    name: String,
-    /// `COPY` takes no parameters, so the organization's ID is in the text.
-    query: String,
-}
 
 pub async fn write_contents(tx: &mut ReadTransaction, archive: &mut Archive, progress: &Progress) -> Result<()> {
     let organization_id = tx.organization_id();
     archive.add_file("README.txt", include_bytes!("README.txt")).await?;
     progress.report("Counting records", 0, 0);
     let datasets = list_datasets(tx.db(), organization_id).await?;
-    let mut row_counts = BTreeMap::new();
-    for dataset in &datasets {
-        let sql = format!("SELECT count(*) FROM ({}) dataset", dataset.query);
-        let row_count: i64 = sqlx::query_scalar(AssertSqlSafe(sql)).persistent(false).fetch_one(tx.db()).await?;
-        row_counts.insert(dataset.name.as_str(), usize::try_from(row_count)?);
-    }
+    let counts = tx.read_each(&datasets, async |tx, dataset| Ok(count_rows(tx.db(), dataset).await?)).await?;
+    let row_counts: BTreeMap<&str, usize> = datasets.iter().map(|dataset| dataset.name.as_str()).zip(counts).collect();
 
-    let (mut completed_count, total_count) = (0, row_counts.values().sum());
-    for dataset in &datasets {
-        let report_rows = |row_count| progress.report("Exporting records", completed_count + row_count, total_count);
-        write_dataset(tx.db(), archive, dataset, report_rows).await?;
-        completed_count += row_counts[dataset.name.as_str()];
-    }
+    write_tables(tx, archive, &datasets, &row_counts, progress).await?;
+
     let report_files = |file_count| progress.report("Exporting attachments", file_count, row_counts["attachments"]);
     write_attachments(tx.db(), archive, organization_id, report_files).await?;
     write_logos(tx.db(), archive, organization_id).await?;
@@ -107,27 +93,14 @@ fn build_dataset(table: &TenantTable, organization_id: Uuid) -> Dataset {
 /// Prefixes an apostrophe to text that a spreadsheet would run as a formula. Text that starts with an apostrophe gets
 /// one too, so that a reader can always undo it.
 fn select_as_text(column: &str) -> String {
-    let first_characters = r"'=', '+', '-', '@', E'\t', E'\r', ''''";
-    format!("CASE WHEN left({column}, 1) IN ({first_characters}) THEN '''' || {column} ELSE {column} END AS {column}")
+    let codes = ['=', '+', '-', '@', '\t', '\r', '\''].map(|character| u32::from(character).to_string()).join(", ");
+    format!("CASE WHEN ascii({column}) IN ({codes}) THEN '''' || {column} ELSE {column} END AS {column}")
 }
 
-async fn write_dataset(
-    db: &mut PgConnection,
-    archive: &mut Archive,
-    dataset: &Dataset,
-    report_rows: impl Fn(usize),
-) -> Result<()> {
-    archive.add_file(&format!("records/{}.csv", dataset.name), BYTE_ORDER_MARK.as_bytes()).await?;
-    let mut rows = db.copy_out_raw(&format!("COPY ({}) TO STDOUT (FORMAT csv, HEADER)", dataset.query)).await?;
-    let mut row_count = 0;
-    while let Some(row) = rows.try_next().await? {
-        if row_count % PROGRESS_ROW_INTERVAL == 0 {
-            report_rows(row_count);
-        }
-        archive.write_bytes(&row).await?;
-        row_count += 1;
-    }
-    Ok(())
+async fn count_rows(db: &mut PgConnection, dataset: &Dataset) -> Result<usize> {
+    let sql = format!("SELECT count(*) FROM ({}) dataset", dataset.query);
+    let row_count: i64 = sqlx::query_scalar(AssertSqlSafe(sql)).persistent(false).fetch_one(db).await?;
+    Ok(usize::try_from(row_count)?)
 }
 
 async fn write_attachments(

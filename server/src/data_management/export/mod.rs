@@ -2,6 +2,7 @@
 
 mod archive;
 mod contents;
+mod tables;
 
 use std::sync::Arc;
 
@@ -22,7 +23,7 @@ use tokio::sync::{OwnedSemaphorePermit, Semaphore};
 
 use self::archive::Archive;
 
-/// An export holds a database connection for as long as its download lasts.
+/// An export holds up to three database connections for as long as its download lasts.
 const MAX_CONCURRENT_EXPORT_COUNT: usize = 4;
 
 pub struct ExportLimiter(Arc<Semaphore>);
@@ -43,7 +44,7 @@ impl ExportLimiter {
 pub fn respond_with_archive(mut tx: ReadTransaction, permit: OwnedSemaphorePermit, progress: Progress) -> HttpResponse {
     let (organization_id, now) = (tx.organization_id(), tx.now());
     let file_name = format!("ledgerspan-export-{}.zip", tx.access().get_group_today(now));
-    let (mut archive, mut output) = Archive::start(now);
+    let (mut archive, mut output) = Archive::start_download(now);
     let export = rt::spawn(async move {
         let _permit = permit;
         let written = contents::write_contents(&mut tx, &mut archive, &progress).await;
