@@ -1,6 +1,6 @@
 use std::time::Duration;
 
-use futures_util::StreamExt;
+use futures_util::{SinkExt, StreamExt};
 use serde_json::json;
 use tokio::net::TcpStream;
 use tokio_tungstenite::{
@@ -84,5 +84,13 @@ async fn socket_closes_when_its_instance_stops() {
     let instance = app.start_second_instance().await;
     let mut socket = open_socket(&instance.adopt_client(&organization.admin)).await.unwrap();
     instance.begin_shutdown();
+    assert!(receive_message(&mut socket).await.is_close());
+}
+
+#[tokio::test]
+async fn socket_closes_on_a_frame_past_the_limit() {
+    let (_app, organization) = TestApp::start_with_organization().await;
+    let mut socket = open_socket(&organization.admin).await.unwrap();
+    socket.send(Message::text("a".repeat(1025))).await.unwrap();
     assert!(receive_message(&mut socket).await.is_close());
 }

@@ -42,6 +42,14 @@ it("shows the server's message for a wrong code", async () => {
   expect(await screen.findByText(/That code is wrong or has expired/)).toBeOnTheScreen();
 });
 
+it('says when the code could not be sent', async () => {
+  const { server } = await renderApp({ isSignedIn: false });
+  const message = "We couldn't send your code. Try again in a moment.";
+  server.refuse('POST /auth/code', new Refusal(503, { code: 'mail_unavailable', message }));
+  submitEmail();
+  expect(await screen.findByText(message)).toBeOnTheScreen();
+});
+
 it('sends a new code on request', async () => {
   const { server } = await renderCodeStep();
   pressButton('Send a new code');

@@ -17,6 +17,7 @@ async fn delete_account(user: &TestClient, email: &str) -> TestResponse {
 /// An Accountant whose name and addresses have reached the books, the trail, notifications and stored responses.
 async fn add_active_accountant(app: &TestApp, organization: &TestOrganization) -> TestClient {
     let accountant = app.add_member(organization, "accountant").await;
+    app.request_code(EMAIL).await;
     accountant.with_root().patch("/me", json!({"name": NAME})).await.expect_status(200);
     let proxied_instance =
         app.start_instance_with(|config| config.trusted_proxy = Some(Ipv4Addr::LOCALHOST.into())).await;

@@ -129,6 +129,22 @@ async fn failed_export_aborts_the_download() {
 }
 
 #[tokio::test]
+async fn fifth_export_at_a_time_is_refused() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    let mut blocker = app.pool.begin().await.unwrap();
+    sqlx::raw_sql("LOCK TABLE journal_lines").execute(&mut *blocker).await.unwrap();
+    let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
+
+    let mut responses = Vec::new();
+    for _ in 0..5 {
+        let request = http.get(format!("{}/export", organization.admin.base_url));
+        responses.push(request.headers(organization.admin.headers.clone()).send().await.unwrap());
+    }
+
+    assert_eq!(responses.iter().map(|response| response.status()).collect::<Vec<_>>(), [200, 200, 200, 200, 429]);
+}
+
+#[tokio::test]
 async fn summary_counts_entries_and_attachments() {
     let (_app, organization) = TestApp::start_with_organization().await;
     post_entry_with_receipt(&organization.get_books()).await;

@@ -95,6 +95,13 @@ impl Deployment {
         String::from_utf8(output.stdout).unwrap().trim().parse::<u64>().unwrap() / 1024
     }
 
+    /// The highest resident memory since the start. It needs Linux.
+    pub fn read_peak_megabytes(&self) -> u64 {
+        let status = std::fs::read_to_string(format!("/proc/{}/status", self.process.id())).unwrap();
+        let kilobytes = status.lines().find_map(|line| line.strip_prefix("VmHWM:")?.strip_suffix("kB")).unwrap();
+        kilobytes.trim().parse::<u64>().unwrap() / 1024
+    }
+
     fn kill_process(&mut self) {
         self.process.kill().unwrap();
         self.process.wait().unwrap();

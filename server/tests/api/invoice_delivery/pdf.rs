@@ -76,3 +76,10 @@ async fn invoice_embeds_the_logo() {
     let bytes = download_pdf(&fixture, &fixture.post_invoice("100", json!({})).await).await;
     assert!(String::from_utf8_lossy(&bytes).contains("/DCTDecode"));
 }
+
+#[tokio::test]
+async fn markup_in_a_note_is_printed_as_text() {
+    let (fixture, note) = (InvoicingFixture::start().await, r#"=SUM(A1) <b>"O'Neil"</b> \) Tj"#);
+    let invoice = fixture.post_invoice("100", json!({"notes": note})).await;
+    assert!(read_pages(&fixture, &invoice).await[0].contains(note));
+}

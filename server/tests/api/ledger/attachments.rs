@@ -84,3 +84,11 @@ async fn posted_entry_keeps_its_files() {
     let path = attach_pdf(&books, &books.post_amount("2026-03-05", RENT, BANK, "5").await).await;
     books.client.delete(&path).await.expect_status(403);
 }
+
+#[tokio::test]
+async fn quotes_in_a_file_name_stay_in_its_header_parameter() {
+    let (_app, _, books) = start_books().await;
+    let attachment = upload(&books, &create_entry(&books).await, "a%22;b=%22.pdf", PDF).await.expect_status(201);
+    let response = books.client.get(&format!("/attachments/{}/content", get_id(&attachment))).await;
+    assert_eq!(response.headers["content-disposition"], r#"attachment; filename="a\";b=\".pdf""#);
+}

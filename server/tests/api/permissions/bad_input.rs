@@ -1,5 +1,7 @@
 //! Each row's valid request with one field replaced by a bad value. The server may accept or refuse it, but never fails.
 
+use std::mem::discriminant;
+
 use anyhow::Result;
 use rand::{SeedableRng, rngs::StdRng, seq::IndexedRandom};
 use serde_json::{Value, json};
@@ -46,6 +48,12 @@ fn collect_fields(value: &Value, pointer: &str, fields: &mut Vec<(String, Value)
 }
 
 fn list_bad_values(valid_value: &Value) -> Vec<Value> {
+    let other_types = [json!(null), json!(true), json!(7), json!("7"), json!([7]), json!({"id": 7})];
+    let wrong_types = other_types.into_iter().filter(|value| discriminant(value) != discriminant(valid_value));
+    list_extreme_values(valid_value).into_iter().chain(wrong_types).collect()
+}
+
+fn list_extreme_values(valid_value: &Value) -> Vec<Value> {
     let list_texts = |texts: &[&str]| texts.iter().map(|text| json!(text)).collect();
     match valid_value {
         Value::Number(_) => vec![json!(-1), json!(0), json!(i32::MAX), json!(i32::MIN), json!(1.5)],
@@ -60,7 +68,7 @@ fn list_bad_values(valid_value: &Value) -> Vec<Value> {
         Value::String(text) if text.parse::<chrono::NaiveDate>().is_ok() => {
             list_texts(&["0001-01-01", "1900-01-01", "2199-12-31", "9999-12-31", "+262142-12-31", "2026-02-30"])
         }
-        Value::String(_) => list_texts(&["", "a\0b", "'\"\\%_<b>\r\n=1:*&|!", &"é".repeat(3_000)]),
-        Value::Null | Value::Bool(_) | Value::Object(_) => vec![json!("text")],
+        Value::String(_) => list_texts(&["", "a\0b", "'\"\\%_<b>\r\n=1:*&|!", &"é".repeat(3_000), &"a".repeat(50_000)]),
+        Value::Null | Value::Bool(_) | Value::Object(_) => Vec::new(),
     }
 }

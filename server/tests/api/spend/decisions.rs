@@ -190,3 +190,12 @@ async fn overdue_step_reminds_once_before_it_escalates() {
     let request = employee.get(&get_path(&request, "")).await.expect_status(200);
     assert_eq!(collect_field(&request["activity"], "kind"), json!(["submitted", "reminded", "escalated"]));
 }
+
+#[tokio::test]
+async fn bulk_decision_of_more_than_100_requests_is_refused() {
+    let fixture = SpendFixture::start().await;
+    let request = fixture.submit_request(json!({})).await;
+    let requests = vec![json!({"id": request["id"], "version": request["version"]}); 101];
+    let response = fixture.approver.post("/spend/decisions", json!({"verdict": "approve", "requests": requests})).await;
+    assert_eq!(response.expect_field_error("requests"), "Select 1 to 100 requests.");
+}

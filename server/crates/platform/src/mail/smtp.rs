@@ -63,3 +63,36 @@ fn build_message(sender: Mailbox, mail: &Mail) -> Result<Message> {
         .body(attachment.content.clone(), ContentType::parse(&attachment.content_type)?);
     Ok(builder.multipart(MultiPart::mixed().singlepart(SinglePart::plain(mail.body.clone())).singlepart(file))?)
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+    use crate::mail::MailAttachment;
+
+    const INJECTED_TEXT: &str = "Alder \"A\"\r\nBcc: spy@example.com";
+
+    fn format_mail(mail: Mail) -> String {
+        let mail = Mail { recipient: "payables@alder.example".to_owned(), ..mail };
+        String::from_utf8(build_message("books@example.com".parse().unwrap(), &mail).unwrap().formatted()).unwrap()
+    }
+
+    #[test]
+    fn line_break_in_a_subject_adds_no_header() {
+        let text = format_mail(Mail { subject: INJECTED_TEXT.to_owned(), ..Mail::default() });
+        assert!(!text.contains("\nBcc:"), "{text}");
+    }
+
+    #[test]
+    fn line_break_in_a_file_name_adds_no_header() {
+        let (file_name, content_type) = (INJECTED_TEXT.to_owned(), "application/pdf".to_owned());
+        let attachment = Some(MailAttachment { file_name, content_type, content: Vec::new() });
+        let text = format_mail(Mail { attachment, ..Mail::default() });
+        assert!(!text.contains("\nBcc:"), "{text}");
+    }
+
+    #[test]
+    fn markup_is_sent_as_plain_text() {
+        let text = format_mail(Mail { body: "<b>Alder</b>".to_owned(), ..Mail::default() });
+        assert!(text.contains("Content-Type: text/plain") && text.ends_with("<b>Alder</b>"), "{text}");
+    }
+}

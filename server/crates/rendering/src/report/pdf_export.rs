@@ -275,6 +275,12 @@ mod tests {
     }
 
     #[test]
+    fn markup_and_pdf_syntax_are_printed_as_text() {
+        let label = r#"=SUM(A1) <b>"O'Neil"</b> \) Tj"#;
+        assert!(export_pages(label, 1)[0].contains(label));
+    }
+
+    #[test]
     fn japanese_text_is_printed() {
         assert!(export_pages("株式会社", 1)[0].contains("株式会社"));
     }
