@@ -129,7 +129,8 @@ struct ChannelWriter {
 
 impl Write for ChannelWriter {
     fn write(&mut self, bytes: &[u8]) -> io::Result<usize> {
-        let sender = self.sender.take().ok_or(io::ErrorKind::BrokenPipe)?;
+        // The failure was reported once. `ZipWriter` still writes when it is dropped, and would print a second one.
+        let Some(sender) = self.sender.take() else { return Ok(bytes.len()) };
         let sent = self.runtime.block_on(sender.send_timeout(Bytes::copy_from_slice(bytes), STALL_TIMEOUT));
         sent.map_err(|error| io::Error::other(format!("download was closed or stalled: {error}")))?;
         self.sender = Some(sender);

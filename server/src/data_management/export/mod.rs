@@ -4,7 +4,7 @@ mod archive;
 mod contents;
 mod tables;
 
-use std::sync::Arc;
+use std::{future::pending, sync::Arc};
 
 use actix_web::{
     HttpResponse,
@@ -13,13 +13,17 @@ use actix_web::{
     web::Bytes,
 };
 use chrono::TimeDelta;
-use futures_util::{StreamExt, stream};
+use futures_util::{StreamExt, future::LocalBoxFuture, stream};
 use ledgerspan_platform::{
     error::{ApiError, ApiResult},
     progress::Progress,
     transaction::ReadTransaction,
 };
-use tokio::sync::{OwnedSemaphorePermit, Semaphore};
+use tokio::{
+    runtime::Handle,
+    sync::{OwnedSemaphorePermit, Semaphore},
+    task::JoinHandle,
+};
 
 use self::archive::Archive;
 
@@ -41,11 +45,30 @@ impl ExportLimiter {
     }
 }
 
+/// A worker that stops drops its tasks outside its runtime. There each pooled connection panics when it is dropped, and
+/// the second panic aborts the process.
+struct ExportTask {
+    future: LocalBoxFuture<'static, anyhow::Result<()>>,
+    runtime: Handle,
+}
+
+impl Drop for ExportTask {
+    fn drop(&mut self) {
+        let _context = self.runtime.enter();
+        self.future = Box::pin(pending());
+    }
+}
+
+fn spawn_export(future: impl Future<Output = anyhow::Result<()>> + 'static) -> JoinHandle<anyhow::Result<()>> {
+    let mut task = ExportTask { future: Box::pin(future), runtime: Handle::current() };
+    rt::spawn(async move { task.future.as_mut().await })
+}
+
 pub fn respond_with_archive(mut tx: ReadTransaction, permit: OwnedSemaphorePermit, progress: Progress) -> HttpResponse {
     let (organization_id, now) = (tx.organization_id(), tx.now());
     let file_name = format!("ledgerspan-export-{}.zip", tx.access().get_group_today(now));
     let (mut archive, mut output) = Archive::start_download(now);
-    let export = rt::spawn(async move {
+    let export = spawn_export(async move {
         let _permit = permit;
         let written = contents::write_contents(&mut tx, &mut archive, &progress).await;
         // When the compressor stops, writes only report a closed channel, so its own error takes precedence.

@@ -10,10 +10,11 @@ use std::{
     fs::File,
 };
 
+use actix_web::web::Bytes;
 use anyhow::Result;
-use futures_util::TryStreamExt;
+use futures_util::{TryStreamExt, stream::BoxStream};
 use ledgerspan_platform::{progress::Progress, transaction::ReadTransaction};
-use sqlx::PgConnection;
+use sqlx::{Connection, PgConnection};
 use tokio::sync::Mutex;
 
 use super::archive::Archive;
@@ -76,19 +77,35 @@ impl TableWriter<'_> {
             return Ok(());
         }
         if let Ok(mut archive) = self.archive.try_lock() {
-            return self.write_dataset(tx.db(), &mut archive, dataset).await;
+            return self.write_dataset(tx, &mut archive, dataset).await;
         }
         let file = tempfile::tempfile()?;
         let mut temporary_archive = Archive::start(file.try_clone()?, tx.now());
-        let written = self.write_dataset(tx.db(), &mut temporary_archive, dataset).await;
+        let written = self.write_dataset(tx, &mut temporary_archive, dataset).await;
         temporary_archive.finish().await.and(written)?;
         self.temporary_files.borrow_mut().push(file);
         Ok(())
     }
 
-    async fn write_dataset(&self, db: &mut PgConnection, archive: &mut Archive, dataset: &Dataset) -> Result<()> {
+    /// SQLx does not recover from a `COPY` that failed to start or was not read to its end: the connection's next user
+    /// would receive its messages. So a failure replaces the connection, and a closed download reads the rest.
+    async fn write_dataset(&self, tx: &mut ReadTransaction, archive: &mut Archive, dataset: &Dataset) -> Result<()> {
         archive.add_file(&format!("records/{}.csv", dataset.name), BYTE_ORDER_MARK.as_bytes()).await?;
-        let mut rows = db.copy_out_raw(&format!("COPY ({}) TO STDOUT (FORMAT csv, HEADER)", dataset.query)).await?;
+        let (options, statement) =
+            (tx.state().pool.connect_options(), format!("COPY ({}) TO STDOUT (FORMAT csv, HEADER)", dataset.query));
+        let start_error = match tx.db().copy_out_raw(&statement).await {
+            Ok(mut rows) => {
+                let written = self.write_rows(&mut rows, archive).await.inspect_err(|_| self.has_failed.set(true));
+                while let Ok(Some(_)) = rows.try_next().await {}
+                return written;
+            }
+            Err(error) => error,
+        };
+        *tx.db() = PgConnection::connect_with(&options).await?;
+        Err(start_error.into())
+    }
+
+    async fn write_rows(&self, rows: &mut BoxStream<'_, sqlx::Result<Bytes>>, archive: &mut Archive) -> Result<()> {
         while let Some(row) = rows.try_next().await?
             && !self.has_failed.get()
         {

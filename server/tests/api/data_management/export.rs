@@ -1,9 +1,11 @@
 use std::{
     collections::{BTreeMap, HashMap},
     io::{Cursor, Read},
+    time::Duration,
 };
 
 use serde_json::{Value, json};
+use tokio::time::{sleep, timeout};
 use zip::ZipArchive;
 
 use super::{RECEIPT, post_entry_with_receipt};
@@ -34,6 +36,15 @@ impl Export {
     fn contains(&self, text: &str) -> bool {
         self.0.values().any(|content| String::from_utf8_lossy(content).contains(text))
     }
+}
+
+async fn wait_until_pool_is_idle(app: &TestApp) {
+    let poll = async {
+        while app.pool.num_idle() < app.pool.size() as usize {
+            sleep(Duration::from_millis(20)).await;
+        }
+    };
+    timeout(Duration::from_secs(60), poll).await.expect("the export releases its connections");
 }
 
 #[tokio::test]
@@ -126,6 +137,25 @@ async fn failed_export_aborts_the_download() {
     let request = http.get(format!("{}/export", organization.admin.base_url)).headers(organization.admin.headers);
     let download = async { request.send().await?.error_for_status().unwrap().bytes().await };
     assert!(download.await.is_err());
+}
+
+#[tokio::test]
+async fn closed_download_leaves_the_connections_usable() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    // More than the socket's buffers hold, even when compressed.
+    let create_table = "CREATE TABLE samples AS
+        SELECT id AS organization_id, sha512(number::text::bytea) FROM organizations, generate_series(1, 200000) number";
+    sqlx::raw_sql(create_table).execute(&app.pool).await.unwrap();
+    let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
+    let request = http.get(format!("{}/export", organization.admin.base_url));
+
+    request.headers(organization.admin.headers.clone()).send().await.unwrap().chunk().await.unwrap();
+
+    wait_until_pool_is_idle(&app).await;
+    // The pool hands out its connections in turn.
+    for _ in 0..app.pool.size() {
+        organization.admin.get("/entities").await.expect_status(200);
+    }
 }
 
 #[tokio::test]
