@@ -66,6 +66,19 @@ test('Escape closes the drawer and returns the focus to its button', async ({
   await expect(menuButton).toBeFocused();
 });
 
+test('a drawer that closes without a transition is emptied', async ({ page, organization, signIn, isPhone }) => {
+  test.skip(!isPhone, 'The sidebar is permanent on a wide screen.');
+  await signIn(organization.admin, '/books/accounts');
+  await page.addStyleTag({ content: '* { transition: none !important; }' });
+  await getButton(page, 'Open menu').click();
+  const menu = page.getByRole('navigation', { name: 'Menu' });
+  await expect(menu).toBeVisible();
+
+  await page.keyboard.press('Escape');
+
+  await expect(menu).toHaveCount(0);
+});
+
 test('Enter submits a dialog', async ({ page, organization, signIn, isPhone }) => {
   test.skip(isPhone, "A phone's return key closes its keyboard.");
   await signIn(organization.admin, '/classes');

@@ -1,4 +1,4 @@
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useEffect, useMemo, useState, type PropsWithChildren } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { Drawer } from 'react-native-drawer-layout';
 import { AppChromeContext, PanelFocusScope } from '../components';
@@ -18,6 +18,8 @@ import { useSectionControls, type TabNavigatorProps } from './useSectionControls
 
 const MAX_DRAWER_WIDTH = 330;
 const MIN_BACKDROP_WIDTH = 56;
+/** A browser reports no end of a transition for a drawer that closes before it has moved. */
+const CLOSING_TIMEOUT_MS = 600;
 
 /** `closing` lasts for the slide-out animation. */
 type DrawerState = 'open' | 'closing' | 'closed';
@@ -32,6 +34,10 @@ function useDrawerState() {
     }),
     [],
   );
+  useEffect(() => {
+    const timer = state === 'closing' ? setTimeout(actions.finishClosing, CLOSING_TIMEOUT_MS) : undefined;
+    return () => clearTimeout(timer);
+  }, [state, actions]);
   useAndroidBack(state === 'open' ? actions.close : undefined);
   return { state, ...actions };
 }
