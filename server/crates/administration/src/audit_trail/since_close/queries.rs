@@ -35,16 +35,19 @@ pub async fn list_late_entries(
     entity_ids: &[Uuid],
     dates: DateBounds,
 ) -> Result<Vec<LateEntry>> {
+    // OFFSET 0 fixes the order of the joins. PostgreSQL could otherwise sum every entry before it tests the dates.
     sqlx::query_as!(
         LateEntry,
         r#"SELECT entry.id, entry.entity_id, period.month, entry.number AS "number!", entry.memo,
                   entry.source AS "source: EntrySource", entry.posted_at AS "posted_at!",
                   (SELECT coalesce(name, email) FROM users WHERE id = entry.posted_by) AS posted_by,
                   effect.net_income AS "net_income!", effect.assets AS "assets!", effect.liabilities AS "liabilities!"
-           FROM periods period
-           JOIN journal_entries entry ON entry.entity_id = period.entity_id AND entry.date >= period.month
-               AND entry.date < (period.month + interval '1 month')::date AND entry.posted_at > period.first_closed_at,
-           LATERAL (
+           FROM periods period, LATERAL (
+               SELECT id, entity_id, number, memo, source, posted_at, posted_by FROM journal_entries
+               WHERE entity_id = period.entity_id AND date >= period.month
+                   AND date < (period.month + interval '1 month')::date AND posted_at > period.first_closed_at
+               OFFSET 0
+           ) entry, LATERAL (
                SELECT coalesce(-sum(base_amount) FILTER (WHERE type IN ('income', 'expense')), 0) AS net_income,
                       coalesce(sum(base_amount) FILTER (WHERE type = 'asset'), 0) AS assets,
                       coalesce(-sum(base_amount) FILTER (WHERE type = 'liability'), 0) AS liabilities
