@@ -73,6 +73,7 @@ pub async fn list_late_events(
     dates: DateBounds,
     record_types: &[&str],
 ) -> Result<Vec<LateEvent>> {
+    // OFFSET 0 keeps the EXISTS a filter. As a merge join it would read every event by record ID, once for each month.
     sqlx::query_as!(
         LateEvent,
         r#"SELECT event.id AS "id!", period.entity_id, period.month, event.at AS "at!"
@@ -89,7 +90,8 @@ pub async fn list_late_events(
                WHERE chain_id = period.entity_id AND record_type = 'account' AND action = 'update'
                    AND at > period.first_closed_at
                    AND (before ->> 'subtype', before ->> 'cashFlowClass') <> (after ->> 'subtype', after ->> 'cashFlowClass')
-                   AND EXISTS (SELECT FROM account_period_totals WHERE account_id = record_id AND month = period.month)
+                   AND EXISTS (
+                       SELECT FROM account_period_totals WHERE account_id = record_id AND month = period.month OFFSET 0)
            ) event
            WHERE period.entity_id = ANY($1)
                AND ($2::date IS NULL OR period.month + interval '1 month' > $2) AND ($3::date IS NULL OR period.month <= $3)
