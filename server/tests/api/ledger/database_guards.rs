@@ -174,3 +174,25 @@ async fn digest_differs_after_a_direct_edit_of_the_lines() {
     sqlx::raw_sql(sql).execute(&app.pool).await.unwrap();
     assert!(!is_digest_current(&app).await);
 }
+
+#[tokio::test]
+async fn entry_cannot_name_a_missing_user() {
+    let (app, _, books) = start_books().await;
+    books.create_draft("2026-03-05", build_lines(RENT, BANK, "100")).await;
+    for sql in [
+        "UPDATE journal_entries SET posted_by = gen_random_uuid()",
+        "INSERT INTO journal_entries (id, organization_id, entity_id, date, status, source, total, line_count, created_at, created_by)
+         SELECT gen_random_uuid(), organization_id, entity_id, date, status, source, total, line_count, created_at, gen_random_uuid()
+         FROM journal_entries",
+    ] {
+        assert_sql_fails(&app, sql, "not in users").await;
+    }
+}
+
+#[tokio::test]
+async fn users_keep_their_keys() {
+    let (app, ..) = start_books().await;
+    for sql in ["DELETE FROM users", "UPDATE users SET id = gen_random_uuid()"] {
+        assert_sql_fails(&app, sql, "row is immutable: table=users").await;
+    }
+}
