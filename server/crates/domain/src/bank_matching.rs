@@ -16,7 +16,7 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 pub use self::{
-    keywords::contains_phrase,
+    keywords::{CandidateKeys, contains_phrase},
     matcher::{get_candidate_range, suggest_matches},
 };
 
@@ -51,16 +51,14 @@ impl MatchKind {
     }
 }
 
-pub struct MatchCandidate<'a> {
+pub struct MatchCandidate {
     pub kind: MatchKind,
     pub date: NaiveDate,
     /// Positive for money in.
     pub amount: Decimal,
     /// A record in another currency than the account is found only by its reference.
     pub is_foreign: bool,
-    pub references: Vec<&'a str>,
-    /// The party's name, or else the memo.
-    pub name: &'a str,
+    pub keys: CandidateKeys,
     /// Debts are paid together only when they have the same party.
     pub party_id: Option<Uuid>,
 }

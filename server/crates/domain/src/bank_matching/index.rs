@@ -1,17 +1,12 @@
 //! Finds the few candidates that are worth comparing with a line.
 
-use std::{
-    collections::{HashMap, HashSet},
-    hash::Hash,
-};
+use std::hash::Hash;
 
 use chrono::NaiveDate;
+use foldhash::{HashMap, HashSet};
 use rust_decimal::Decimal;
 
-use super::{
-    MatchCandidate, MatchLine,
-    keywords::{CandidateKeys, Keywords},
-};
+use super::{MatchCandidate, MatchLine, keywords::Keywords};
 
 /// A lookup gives this many items up to a date, and as many after it.
 const NEIGHBOR_COUNT: usize = 6;
@@ -21,7 +16,7 @@ pub struct DateIndex<Key>(HashMap<Key, Vec<(NaiveDate, usize)>>);
 
 impl<Key: Eq + Hash> DateIndex<Key> {
     pub fn new(items: impl Iterator<Item = (Key, NaiveDate, usize)>) -> Self {
-        let mut buckets: HashMap<Key, Vec<(NaiveDate, usize)>> = HashMap::new();
+        let mut buckets: HashMap<Key, Vec<(NaiveDate, usize)>> = HashMap::default();
         for (key, date, index) in items {
             buckets.entry(key).or_default().push((date, index));
         }
@@ -38,8 +33,6 @@ impl<Key: Eq + Hash> DateIndex<Key> {
 }
 
 pub struct CandidateIndex {
-    /// One for each candidate.
-    keys: Vec<CandidateKeys>,
     /// Keyed by the amount, whether the candidate is a movement, and one of its keywords or the empty text.
     by_amount: DateIndex<(Decimal, bool, String)>,
     by_reference: DateIndex<String>,
@@ -48,15 +41,14 @@ pub struct CandidateIndex {
 
 impl CandidateIndex {
     /// It holds only the keys that one of `lines` can look up. `line_keywords` has the keywords of each line.
-    pub fn new(candidates: &[MatchCandidate], lines: &[MatchLine], line_keywords: &[Keywords]) -> Self {
+    pub fn new(candidates: &[&MatchCandidate], lines: &[MatchLine], line_keywords: &[Keywords]) -> Self {
         let amounts: HashSet<Decimal> = lines.iter().map(|line| line.amount).collect();
         let words: HashSet<&String> =
             line_keywords.iter().flat_map(|keywords| keywords.references.iter().chain(&keywords.name_words)).collect();
-        let keys: Vec<CandidateKeys> = candidates.iter().map(CandidateKeys::new).collect();
         let (mut by_amount, mut by_reference, mut by_name) = (Vec::new(), Vec::new(), Vec::new());
-        for (index, (candidate, keys)) in candidates.iter().zip(&keys).enumerate() {
-            let name_word = keys.name_words.first().filter(|word| words.contains(word));
-            let references = keys.references.iter().filter(|reference| words.contains(reference));
+        for (index, candidate) in candidates.iter().enumerate() {
+            let name_word = candidate.keys.name_words.first().filter(|word| words.contains(word));
+            let references = candidate.keys.references.iter().filter(|reference| words.contains(reference));
             by_reference.extend(references.clone().map(|reference| (reference.clone(), candidate.date, index)));
             by_name.extend(name_word.map(|word| (word.clone(), candidate.date, index)));
             if !candidate.is_foreign && amounts.contains(&candidate.amount) {
@@ -66,15 +58,10 @@ impl CandidateIndex {
             }
         }
         Self {
-            keys,
             by_amount: DateIndex::new(by_amount.into_iter()),
             by_reference: DateIndex::new(by_reference.into_iter()),
             by_name: DateIndex::new(by_name.into_iter()),
         }
-    }
-
-    pub fn get_keys(&self, candidate_index: usize) -> &CandidateKeys {
-        &self.keys[candidate_index]
     }
 
     pub fn list_by_amount(&self, line: &MatchLine, keywords: &Keywords) -> Vec<usize> {
@@ -97,8 +84,8 @@ impl CandidateIndex {
         keywords.references.iter().flat_map(|reference| self.by_reference.list_nearest(reference, line.date)).collect()
     }
 
+    /// By the first word of the name only.
     pub fn list_by_name(&self, line: &MatchLine, keywords: &Keywords) -> Vec<usize> {
-        let indexes = keywords.name_words.iter().flat_map(|word| self.by_name.list_nearest(word, line.date));
-        indexes.filter(|index| keywords.has_name(&self.keys[*index])).collect()
+        keywords.name_words.iter().flat_map(|word| self.by_name.list_nearest(word, line.date)).collect()
     }
 }

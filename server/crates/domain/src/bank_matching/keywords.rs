@@ -2,7 +2,6 @@
 
 use std::collections::BTreeSet;
 
-use super::MatchCandidate;
 use crate::parsing::text::normalize_keyword;
 
 const MIN_KEY_LENGTH: usize = 3;
@@ -16,15 +15,16 @@ const GENERIC_WORDS: [&str; 20] = [
 
 /// What identifies a candidate in a description.
 pub struct CandidateKeys {
-    pub references: Vec<String>,
+    pub(super) references: Vec<String>,
     /// The first two distinctive words.
-    pub name_words: Vec<String>,
+    pub(super) name_words: Vec<String>,
 }
 
 impl CandidateKeys {
-    pub fn new(candidate: &MatchCandidate) -> Self {
-        let references = candidate.references.iter().map(|reference| normalize_keyword(reference).replace(' ', ""));
-        let name = normalize_keyword(candidate.name);
+    /// `name` is the party's name, or else the memo.
+    pub fn new<'a>(references: impl IntoIterator<Item = &'a str>, name: &str) -> Self {
+        let references = references.into_iter().map(|reference| normalize_keyword(reference).replace(' ', ""));
+        let name = normalize_keyword(name);
         Self {
             references: references.filter(|reference| is_reference(reference)).collect(),
             name_words: name.split(' ').filter(|word| is_name_word(word)).take(2).map(str::to_owned).collect(),

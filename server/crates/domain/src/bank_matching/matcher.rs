@@ -1,5 +1,7 @@
 //! Finds, ranks and explains the suggestions.
 
+use std::borrow::Borrow;
+
 use chrono::TimeDelta;
 
 use super::{
@@ -24,9 +26,10 @@ pub fn get_candidate_range(range: DateRange) -> DateRange {
 }
 
 /// The suggestions for each of `lines`, best first.
-pub fn suggest_matches(lines: &[MatchLine], candidates: &[MatchCandidate]) -> Vec<Vec<Suggestion>> {
+pub fn suggest_matches(lines: &[MatchLine], candidates: &[impl Borrow<MatchCandidate>]) -> Vec<Vec<Suggestion>> {
+    let candidates: Vec<&MatchCandidate> = candidates.iter().map(Borrow::borrow).collect();
     let keywords: Vec<Keywords> = lines.iter().map(|line| Keywords::new(line.text)).collect();
-    let index = CandidateIndex::new(candidates, lines, &keywords);
+    let index = CandidateIndex::new(&candidates, lines, &keywords);
     let matcher = Matcher { lines, keywords, candidates, index };
     let mut suggestions: Vec<Vec<Suggestion>> = (0..lines.len()).map(|index| matcher.suggest_direct(index)).collect();
     matcher.mark_unambiguous(&mut suggestions);
@@ -42,7 +45,7 @@ struct Matcher<'a> {
     lines: &'a [MatchLine<'a>],
     /// One for each line.
     keywords: Vec<Keywords>,
-    candidates: &'a [MatchCandidate<'a>],
+    candidates: Vec<&'a MatchCandidate>,
     index: CandidateIndex,
 }
 
@@ -112,11 +115,11 @@ impl Matcher<'_> {
             (candidate.amount.is_sign_negative(), candidate.date, *index)
         }));
         for &line_index in &free_line_indexes {
-            let line = &self.lines[line_index];
-            let mut named_indexes = self.keep_possible(line, self.index.list_by_name(line, &self.keywords[line_index]));
-            named_indexes.retain(|index| !is_claimed[*index]);
+            let (line, keywords) = (&self.lines[line_index], &self.keywords[line_index]);
+            let mut named_indexes = self.keep_possible(line, self.index.list_by_name(line, keywords));
+            named_indexes.retain(|index| !is_claimed[*index] && keywords.has_name(&self.candidates[*index].keys));
             let mut near_indexes = free_ledger_lines.list_nearest(&line.amount.is_sign_negative(), line.date);
-            near_indexes.retain(|index| is_near(line, &self.candidates[*index]));
+            near_indexes.retain(|index| is_near(line, self.candidates[*index]));
             let indexes = [named_indexes, near_indexes].iter().find_map(|pool| self.find_candidate_sum(line, pool));
             suggestions[line_index].extend(indexes.map(|indexes| self.explain(line_index, indexes, MatchReason::Sum)));
         }
@@ -131,7 +134,7 @@ impl Matcher<'_> {
     }
 
     fn suggest_line_sum(&self, candidate_index: usize, lines: &DateIndex<bool>, suggestions: &mut [Vec<Suggestion>]) {
-        let candidate = &self.candidates[candidate_index];
+        let candidate = self.candidates[candidate_index];
         let mut pool = lines.list_nearest(&candidate.amount.is_sign_negative(), candidate.date);
         pool.retain(|index| is_near(&self.lines[*index], candidate));
         let line_indexes = find_subset(&pool, |index| self.lines[index].amount, candidate.amount).unwrap_or_default();
@@ -177,13 +180,13 @@ impl Matcher<'_> {
         let (line, keywords) = (&self.lines[line_index], &self.keywords[line_index]);
         let holds_for_all = |is_true: &dyn Fn(usize) -> bool| candidate_indexes.iter().copied().all(is_true);
         let mut reasons = vec![amount_reason];
-        if holds_for_all(&|index| keywords.has_reference(self.index.get_keys(index))) {
+        if holds_for_all(&|index| keywords.has_reference(&self.candidates[index].keys)) {
             reasons.push(MatchReason::Reference);
         }
-        if holds_for_all(&|index| keywords.has_name(self.index.get_keys(index))) {
+        if holds_for_all(&|index| keywords.has_name(&self.candidates[index].keys)) {
             reasons.push(MatchReason::Name);
         }
-        if holds_for_all(&|index| is_near(line, &self.candidates[index])) {
+        if holds_for_all(&|index| is_near(line, self.candidates[index])) {
             let is_same_date = holds_for_all(&|index| self.candidates[index].date == line.date);
             reasons.push(if is_same_date { MatchReason::SameDate } else { MatchReason::NearDate });
         }

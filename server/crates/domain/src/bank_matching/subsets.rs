@@ -11,6 +11,9 @@ const SCALE: u32 = 4;
 
 /// Two or more of `pool` whose amounts add up to `target`: all of them, or else the fewest. All have `target`'s sign.
 pub fn find_subset(pool: &[usize], get_amount: impl Fn(usize) -> Decimal, target: Decimal) -> Option<Vec<usize>> {
+    if pool.len() < 2 {
+        return None;
+    }
     let target = to_integer(target);
     let items = pool.iter().map(|index| (*index, to_integer(get_amount(*index))));
     let mut items: Vec<(usize, i128)> = items.filter(|(_, amount)| *amount < target).collect();

@@ -16,15 +16,9 @@ fn build_line(day: u32, amount: i64, text: &str) -> MatchLine<'_> {
     MatchLine { date: build_date(day), amount: amount.into(), text }
 }
 
-fn build_candidate<'a>(
-    kind: MatchKind,
-    day: u32,
-    amount: i64,
-    reference: &'a str,
-    name: &'a str,
-) -> MatchCandidate<'a> {
-    let (date, references) = (build_date(day), vec![reference]);
-    MatchCandidate { kind, date, amount: amount.into(), is_foreign: false, references, name, party_id: None }
+fn build_candidate(kind: MatchKind, day: u32, amount: i64, reference: &str, name: &str) -> MatchCandidate {
+    let (date, keys) = (build_date(day), CandidateKeys::new([reference], name));
+    MatchCandidate { kind, date, amount: amount.into(), is_foreign: false, keys, party_id: None }
 }
 
 fn suggest_best(line: MatchLine, candidates: &[MatchCandidate]) -> Suggestion {

@@ -3,11 +3,15 @@
 mod acceptance;
 mod actions;
 mod candidates;
+mod ledger_records;
+mod line_filter;
 mod lines;
 mod postings;
+mod record;
 mod routes;
 mod rule_routes;
 mod rules;
+mod search;
 mod settlements;
 mod storage;
 mod suggestions;

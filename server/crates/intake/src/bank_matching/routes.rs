@@ -13,9 +13,10 @@ use utoipa::IntoParams;
 use super::{
     acceptance::{AcceptedMatches, MatchAcceptance, accept_matches},
     actions::{self, BankLineMatch},
-    candidates::{MatchRecord, search_records},
     lines::{self, BankLine, BankLineFilter, BankLinePage},
     postings::{BankLineCategorization, BankLineTransfer, categorize_line, transfer_line},
+    record::MatchRecord,
+    search::search_records,
     storage::{StoredLine, get_line},
 };
 

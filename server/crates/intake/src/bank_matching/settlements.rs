@@ -16,8 +16,9 @@ use uuid::Uuid;
 
 use super::{
     actions::BankLineMatch,
-    candidates::{MatchRecord, load_open_records},
+    candidates::load_open_records,
     postings::match_entry,
+    record::MatchRecord,
     storage::{StoredLine, update_line},
 };
 

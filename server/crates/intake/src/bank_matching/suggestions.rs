@@ -1,5 +1,7 @@
 //! Runs the matcher and the rules over a bank account. Whether a match is ambiguous depends on all of its lines.
 
+use std::sync::Arc;
+
 use actix_web::web;
 use chrono::NaiveDate;
 use ledgerspan_books::banking::BankAccount;
@@ -15,7 +17,8 @@ use utoipa::ToSchema;
 use uuid::Uuid;
 
 use super::{
-    candidates::{MatchRecord, RecordSelection, load_records},
+    candidates::load_records,
+    record::{MatchRecord, PreparedRecord},
     rules::{RuleSet, select_rules},
     storage::{BankLineStatus, LineSelection, StoredLine, select_lines},
 };
@@ -60,7 +63,7 @@ pub async fn suggest_for_account(tx: &mut ReadTransaction, account: &BankAccount
     lines.reverse();
     let Some((first, last)) = lines.first().zip(lines.last()) else { return Ok(Vec::new()) };
     let range = get_candidate_range(DateRange { from: first.date, to: last.date });
-    let records = load_records(tx, account, RecordSelection::from_range(range)).await?;
+    let records = load_records(tx, account, range).await?;
     let can_post = tx.access().has_permission(Permission::JournalsPost);
     let rules = if can_post { select_rules(tx, &[account.entity_id], None).await? } else { Vec::new() };
     let currency = account.currency;
@@ -69,7 +72,7 @@ pub async fn suggest_for_account(tx: &mut ReadTransaction, account: &BankAccount
 
 fn build_suggestions(
     lines: Vec<StoredLine>,
-    records: &[MatchRecord],
+    records: &[Arc<PreparedRecord>],
     rules: &RuleSet,
     currency: Currency,
 ) -> Vec<LineSuggestions> {
@@ -78,15 +81,15 @@ fn build_suggestions(
     let texts: Vec<String> = lines.iter().map(join_text).collect();
     let match_lines: Vec<MatchLine> =
         lines.iter().zip(&texts).map(|(line, text)| MatchLine { date: line.date, amount: line.amount, text }).collect();
-    let candidates: Vec<_> = records.iter().map(|record| record.to_candidate(currency)).collect();
+    let candidates: Vec<_> = records.iter().map(|prepared| &prepared.candidate).collect();
 
     let summarize_line = |index: usize| {
         let StoredLine { id, date, amount, ref description, .. } = lines[index];
         BankLineSummary { id, date, amount, description: description.clone() }
     };
     let describe_suggestion = |suggestion: Suggestion| MatchSuggestion {
-        kind: records[suggestion.candidate_indexes[0]].kind,
-        records: suggestion.candidate_indexes.iter().map(|index| records[*index].clone()).collect(),
+        kind: records[suggestion.candidate_indexes[0]].record.kind,
+        records: suggestion.candidate_indexes.iter().map(|index| records[*index].record.clone()).collect(),
         other_lines: suggestion.other_line_indexes.into_iter().map(summarize_line).collect(),
         reasons: suggestion.reasons,
         is_unambiguous: suggestion.is_unambiguous,

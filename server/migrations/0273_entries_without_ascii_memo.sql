@@ -1,0 +1,3 @@
+-- A search for bank matches ignores accents and reads line memos, so the text index cannot rule these entries out.
+CREATE INDEX journal_entries_without_ascii_memo ON journal_entries (entity_id)
+    WHERE memo IS NULL OR octet_length(memo) <> length(memo);
