@@ -180,3 +180,10 @@ async fn member_cannot_read_an_entry_of_another_entity() {
     let accountant = app.add_member(&organization, "accountant").await;
     accountant.get(&format!("/journals/{}", get_id(&entry))).await.expect_status(404);
 }
+
+#[tokio::test]
+async fn post_answers_with_the_entry_as_it_is_read_afterwards() {
+    let (_app, _, books) = start_books().await;
+    let entry = books.post_journal("2026-03-05", build_unequal_lines("100.00", "99.99")).await;
+    assert_eq!(books.client.get(&format!("/journals/{}", get_id(&entry))).await.expect_status(200), entry);
+}

@@ -13,7 +13,9 @@ use serde::Serialize;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
-use crate::ledger::{EntrySource, EntryStatus, JournalLine, describe_lines, format_entry_number, load_lines};
+use crate::ledger::{
+    EntrySource, EntryStatus, JournalLine, PostedEntry, describe_lines, format_entry_number, load_lines,
+};
 
 #[derive(Clone, Copy, PartialEq, Serialize, ToSchema)]
 #[serde(rename_all = "snake_case")]
@@ -120,6 +122,46 @@ pub async fn get_summary(tx: &mut ReadTransaction, id: Uuid) -> ApiResult<Journa
         tx.access().require(Permission::CostRatesView)?;
     }
     Ok(summary)
+}
+
+/// What `get_journal_entry` would read for a manual entry that this transaction posted without a draft.
+pub(super) fn describe_new_entry(
+    tx: &ReadTransaction,
+    entity_id: Uuid,
+    posted: PostedEntry,
+    lines: Vec<JournalLine>,
+) -> ApiResult<JournalEntry> {
+    let access = tx.access();
+    let row = SummaryRow {
+        id: posted.id,
+        entity_id,
+        number: Some(posted.number),
+        date: posted.date,
+        total: posted.get_total(),
+        memo: posted.memo,
+        reference: posted.reference,
+        status: EntryStatus::Posted,
+        source: posted.source,
+        source_id: None,
+        party_id: None,
+        party_name: None,
+        line_count: lines.len() as i32,
+        account_names: lines.iter().take(2).map(|line| line.account.name.clone()).collect(),
+        attachment_count: 0,
+        reversed_entry_id: None,
+        reversed_entry_number: None,
+        reversal_id: None,
+        reversal_number: None,
+        auto_reverse: false,
+        created_by: Some(access.user_id),
+        created_by_name: Some(access.user_name.clone()),
+        created_at: tx.now(),
+        posted_by: Some(access.user_id),
+        posted_by_name: Some(access.user_name.clone()),
+        posted_at: Some(tx.now()),
+        version: 1,
+    };
+    Ok(JournalEntry { summary: build_summary(row, &access).ok_or_else(ApiError::not_found)?, lines })
 }
 
 struct SummaryRow {

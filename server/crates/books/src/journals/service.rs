@@ -22,8 +22,9 @@ use super::{
     drafts::{self, Draft},
     get_journal_entry, get_summary,
     input::{DuplicateRequest, JournalEntryChanges, NewJournalEntry, VoidRequest, parse_lines},
+    model::describe_new_entry,
 };
-use crate::ledger::{self, EntrySource, EntryStatus, JournalLine, NewEntry, NewLine};
+use crate::ledger::{self, EntrySource, EntryStatus, JournalLine, NewEntry, NewLine, PostedEntry};
 
 /// What posting an entry would record. Amounts are in the base currency.
 #[derive(Serialize, ToSchema)]
@@ -60,15 +61,17 @@ pub async fn create_journal_entry(tx: &mut WriteTransaction, input: &NewJournalE
     if input.post != Some(true) {
         return create_draft(tx, &draft, tx.user_id()).await;
     }
-    if auto_reverse {
-        // Only a draft can take the flag, since a posted entry never changes.
-        save_draft(tx, &draft, tx.user_id()).await?;
-    }
     // Preparing is a duty of its own, so it is recorded although the posting event holds the content.
     let entry = &draft.entry;
     let event = NewEvent::new(AuditAction::Create, RecordType::JournalEntry, id, format_draft_label(entry.date));
     tx.record_event(event.with_entity(input.entity_id).with_after(&json!({"date": entry.date, "memo": entry.memo})));
-    post_manual_entry(tx, &draft, true).await
+    if auto_reverse {
+        // Only a draft can take the flag, since a posted entry never changes.
+        save_draft(tx, &draft, tx.user_id()).await?;
+        return post_saved_draft(tx, &draft, true).await;
+    }
+    let (posted, lines) = post_manual_entry(tx, &draft, true).await?;
+    describe_new_entry(tx, input.entity_id, posted, lines)
 }
 
 pub async fn update_draft(
@@ -90,7 +93,7 @@ pub async fn update_draft(
 
     let after = save_draft(tx, &draft, tx.user_id()).await?;
     tx.record_event(build_event(AuditAction::Update, &after).with_before(&before).with_after(&after));
-    if changes.post == Some(true) { post_manual_entry(tx, &draft, true).await } else { Ok(after) }
+    if changes.post == Some(true) { post_saved_draft(tx, &draft, true).await } else { Ok(after) }
 }
 
 pub async fn delete_draft(tx: &mut WriteTransaction, id: Uuid) -> ApiResult<()> {
@@ -106,7 +109,7 @@ pub async fn post_draft(tx: &mut WriteTransaction, id: Uuid, version: Option<i32
     check_draft(&draft)?;
     check_version(draft.version, version.unwrap_or(draft.version))?;
     let draft = copy_entry(tx, &draft).await?;
-    post_manual_entry(tx, &draft, false).await
+    post_saved_draft(tx, &draft, false).await
 }
 
 pub async fn void_journal_entry(tx: &mut WriteTransaction, id: Uuid, request: &VoidRequest) -> ApiResult<JournalEntry> {
@@ -153,7 +156,11 @@ pub async fn copy_to_draft(
 }
 
 /// Every route that posts a manual entry ends here. With `is_edited`, this same request wrote the entry's content.
-async fn post_manual_entry(tx: &mut WriteTransaction, draft: &Draft, is_edited: bool) -> ApiResult<JournalEntry> {
+async fn post_manual_entry(
+    tx: &mut WriteTransaction,
+    draft: &Draft,
+    is_edited: bool,
+) -> ApiResult<(PostedEntry, Vec<JournalLine>)> {
     let Draft { entity_id, id, ref entry, auto_reverse } = *draft;
     tx.access().require(Permission::JournalsPost)?;
     let (posted, lines) = ledger::post_draft(tx, entity_id, id, entry).await?;
@@ -161,7 +168,12 @@ async fn post_manual_entry(tx: &mut WriteTransaction, draft: &Draft, is_edited: 
     if auto_reverse {
         ledger::post_scheduled_reversal(tx, id, Month::containing(entry.date).add_months(1).first_day()).await?;
     }
-    Ok(JournalEntry { summary: get_summary(tx, id).await?, lines })
+    Ok((posted, lines))
+}
+
+async fn post_saved_draft(tx: &mut WriteTransaction, draft: &Draft, is_edited: bool) -> ApiResult<JournalEntry> {
+    let (_, lines) = post_manual_entry(tx, draft, is_edited).await?;
+    Ok(JournalEntry { summary: get_summary(tx, draft.id).await?, lines })
 }
 
 async fn create_draft(tx: &mut WriteTransaction, draft: &Draft, created_by: Uuid) -> ApiResult<JournalEntry> {

@@ -90,13 +90,15 @@ async fn load_accounts(
             AccountSelector::Role(role) => roles.insert(role),
         };
     }
+    // `IS TRUE` keeps the plan from reading the whole chart of accounts.
     let rows = sqlx::query_as!(
         PostingAccount,
         r#"SELECT id, code, name, system_role AS "system_role: SystemRole", currency AS "currency: Currency",
                   required_dimension AS "required_dimension: Dimension", is_control, active
            FROM accounts
-           WHERE entity_id = $1
-               AND (id = ANY(array(SELECT unnest($2::uuid[]))) OR system_role = ANY(array(SELECT unnest($3::text[]))))"#,
+           WHERE (entity_id = $1) IS TRUE AND id = ANY($2::uuid[] || array(
+               SELECT (SELECT id FROM accounts WHERE entity_id = $1 AND system_role = role) FROM unnest((SELECT $3::text[])) role
+           ))"#,
         entity_id,
         &Vec::from_iter(ids),
         Vec::from_iter(roles) as _,

@@ -78,6 +78,8 @@ pub struct Access {
     /// Present while the organization's deletion is scheduled.
     pub deletion_due_at: Option<DateTime<Utc>>,
     pub user_id: Uuid,
+    /// The email address of a user who has no name.
+    pub user_name: String,
     pub role: RoleId,
     pub role_name: String,
     /// In the group currency.
@@ -167,6 +169,7 @@ impl Access {
             group_fiscal_start_month: organization.fiscal_start_month,
             deletion_due_at: organization.deletion_due_at,
             user_id: member.user_id,
+            user_name: member.user_name.clone(),
             role: member.role,
             role_name,
             approval_limit: member.approval_limit,

@@ -23,6 +23,7 @@ pub struct OrganizationRow {
 #[derive(Deserialize)]
 pub struct MemberRow {
     pub user_id: Uuid,
+    pub user_name: String,
     pub role: RoleId,
     pub custom_role_name: Option<String>,
     pub custom_role_permissions: Option<Vec<String>>,
@@ -50,6 +51,7 @@ pub async fn find_organization(
                       SELECT member FROM (
                           SELECT m.user_id, m.role, m.approval_limit::text, m.has_all_entities, m.end_date, m.manager_id,
                                  r.name AS custom_role_name, r.permissions AS custom_role_permissions,
+                                 (SELECT coalesce(name, email) FROM users WHERE id = m.user_id) AS user_name,
                                  array(SELECT entity_id FROM member_entities e
                                        WHERE e.organization_id = $1 AND e.user_id = m.user_id) AS entity_ids
                           FROM members m LEFT JOIN custom_roles r ON r.id = m.custom_role_id
