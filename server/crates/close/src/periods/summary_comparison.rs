@@ -2,7 +2,7 @@
 //! postings made meanwhile cannot disturb it.
 
 use chrono::NaiveDate;
-use ledgerspan_domain::calendar::Month;
+use ledgerspan_domain::{account::Dimension, calendar::Month};
 use sqlx::PgConnection;
 use uuid::Uuid;
 
@@ -17,7 +17,10 @@ pub struct SummaryComparison {
 /// Of all the entity's months, in order.
 pub async fn list_mismatched_months(db: &mut PgConnection, entity_id: Uuid) -> sqlx::Result<Vec<Month>> {
     let comparison = SummaryComparison { entity_id, after: None, through: None };
-    Ok(merge_months([comparison.compare_accounts(db).await?, comparison.compare_dimensions(db).await?]))
+    Ok(merge_months([
+        comparison.compare_accounts(db).await?,
+        comparison.compare_dimensions(db, &Dimension::ALL).await?,
+    ]))
 }
 
 pub fn merge_months(lists: impl IntoIterator<Item = Vec<Month>>) -> Vec<Month> {
@@ -49,7 +52,7 @@ impl SummaryComparison {
         .await
     }
 
-    pub async fn compare_dimensions(self, db: &mut PgConnection) -> sqlx::Result<Vec<Month>> {
+    pub async fn compare_dimensions(self, db: &mut PgConnection, dimensions: &[Dimension]) -> sqlx::Result<Vec<Month>> {
         sqlx::query_scalar!(
             r#"SELECT DISTINCT month AS "month!: Month" FROM (
                    SELECT month, dimension, value_id, counterparty_entity_id, revenue, cost_of_sales, labor, other_costs,
@@ -61,12 +64,13 @@ impl SummaryComparison {
                        -quantity, -priced_revenue
                    FROM dimension_period_totals
                    WHERE entity_id = $1 AND month > coalesce($2, '-infinity') AND month <= coalesce($3, 'infinity')
-               ) dimension GROUP BY month, dimension, value_id, counterparty_entity_id
+               ) summary WHERE dimension = ANY($4) GROUP BY month, dimension, value_id, counterparty_entity_id
                HAVING (sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity), sum(priced_revenue))
                    <> (0, 0, 0, 0, 0, 0)"#,
             self.entity_id,
             self.after,
             self.through,
+            dimensions as _,
         )
         .fetch_all(db)
         .await

@@ -7,7 +7,7 @@ use ledgerspan_administration::audit_trail::verification::{
     AuditProblemKind, Problem, find_recent_problem, list_verifications,
 };
 use ledgerspan_books::ledger::is_date_closed;
-use ledgerspan_domain::{calendar::Month, close::CloseCheckStatus};
+use ledgerspan_domain::{account::Dimension, calendar::Month, close::CloseCheckStatus};
 use ledgerspan_platform::{access::Entity, error::ApiResult, transaction::ReadTransaction};
 use uuid::Uuid;
 
@@ -44,7 +44,10 @@ pub async fn verify_recent_changes(
 ) -> ApiResult<RecentFindings> {
     let comparison =
         SummaryComparison { entity_id: entity.id, after: entity.closed_through, through: Some(month.last_day()) };
-    let verify_dimensions = async |tx: &mut ReadTransaction| Ok(comparison.compare_dimensions(tx.db()).await?);
+    let verify_dimensions = async |tx: &mut ReadTransaction| {
+        let pairs = Vec::from_iter(Dimension::ALL.chunks(2));
+        tx.read_each(&pairs, async |tx, pair| Ok(comparison.compare_dimensions(tx.db(), pair).await?)).await
+    };
     let verify_accounts_and_chain = async |tx: &mut ReadTransaction| {
         let problem = match load_chain_verifications(tx, &[entity.id]).await?.remove(&entity.id) {
             Some(Verification { findings: Some(problem), .. }) => Some(problem),
@@ -54,7 +57,7 @@ pub async fn verify_recent_changes(
     };
     let (dimension_months, (account_months, chain_problem)) =
         tx.join_reads(verify_dimensions, verify_accounts_and_chain).await?;
-    let mismatched_months = merge_months([account_months, dimension_months]);
+    let mismatched_months = merge_months(dimension_months.into_iter().chain([account_months]));
     Ok(RecentFindings { verified_at: tx.now(), mismatched_months, chain_problem })
 }
 
