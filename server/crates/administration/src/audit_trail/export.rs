@@ -1,5 +1,6 @@
 //! The filtered log as a report.
 
+use actix_web::web;
 use chrono_tz::Tz;
 use ledgerspan_domain::currency::group_digits;
 use ledgerspan_platform::{error::ApiResult, http::ClientKind, progress::Progress, transaction::ReadTransaction};
@@ -12,11 +13,14 @@ use super::{
     description::{AuditChange, AuditEvent, capitalize, describe_events, format_time},
     log::{LogFilter, build_selection, format_action},
     queries,
+    selection::EventKey,
     verification::{format_chain_name, list_chain_heads},
     visibility::list_chain_ids,
 };
 
-const LOAD_BATCH_SIZE: usize = 500;
+const LOAD_BATCH_SIZE: usize = 200;
+/// The batches of a round are read concurrently, and the row limit is checked after it.
+const ROUND_SIZE: usize = 10 * LOAD_BATCH_SIZE;
 /// More details continue on another row, which keeps a cell within a PDF page and a spreadsheet's limit.
 const MAX_DETAILS_LENGTH: usize = 600;
 
@@ -35,10 +39,14 @@ pub async fn build_log_report(
     report.label_heading = "Event".to_owned();
     let columns = [("time", "Time"), ("entity", "Entity"), ("source", "Source"), ("details", "Details")];
     report.columns = columns.map(|(key, label)| Column::new(key, label, ColumnType::Text)).into();
-    for (index, batch) in keys.chunks(LOAD_BATCH_SIZE).enumerate() {
-        progress.report("Reading events", index * LOAD_BATCH_SIZE, keys.len());
+    let load_rows = async |tx: &mut ReadTransaction, batch: &&[EventKey]| -> ApiResult<Vec<Row>> {
         let events = describe_events(tx, batch, time_zone).await?;
-        report.rows.extend(events.iter().flat_map(|event| build_rows(event, time_zone)));
+        Ok(web::block(move || events.iter().flat_map(|event| build_rows(event, time_zone)).collect()).await?)
+    };
+    for (index, round) in keys.chunks(ROUND_SIZE).enumerate() {
+        progress.report("Reading events", index * ROUND_SIZE, keys.len());
+        let batches = Vec::from_iter(round.chunks(LOAD_BATCH_SIZE));
+        report.rows.extend(tx.read_each(&batches, load_rows).await?.into_iter().flatten());
         check_row_count(report.rows.len())?;
     }
     let notes = build_notes(tx, filter, time_zone).await?;

@@ -10,7 +10,6 @@ use ledgerspan_domain::{
 };
 use ledgerspan_platform::access::{BuiltInRole, Permission};
 use rust_decimal::Decimal;
-use serde::Deserialize;
 use serde_json::Value;
 use uuid::Uuid;
 
@@ -110,7 +109,7 @@ fn format_typed_text(last_word: &str, value: &Value, context: &Context) -> Optio
     if let Ok(month) = text.parse::<Month>() {
         return Some(month.format_name());
     }
-    if let Ok(permission) = Permission::deserialize(value) {
+    if let Some(permission) = Permission::ALL.iter().find(|permission| permission.get_key() == text) {
         return Some(capitalize(permission.get_description()));
     }
     if let ("role" | "roles", Ok(role)) = (last_word, text.parse::<BuiltInRole>()) {
