@@ -44,6 +44,17 @@ pub async fn discard_plans(db: &mut PgConnection) -> sqlx::Result<()> {
     Ok(())
 }
 
+/// Merging new rows into a text index is cheaper in large batches. A bulk write defers for all but its last batch, so that
+/// it leaves no merge to the next write.
+pub async fn defer_text_indexing(db: &mut PgConnection, is_deferred: bool) -> sqlx::Result<()> {
+    let statement = match is_deferred {
+        true => sqlx::query!("SET LOCAL gin_pending_list_limit = '8MB'"),
+        false => sqlx::query!("SET LOCAL gin_pending_list_limit TO DEFAULT"),
+    };
+    statement.execute(db).await?;
+    Ok(())
+}
+
 /// An `ILIKE` pattern that matches any text containing `search` literally.
 pub fn build_search_pattern(search: &str) -> String {
     format!("%{}%", search.trim().replace('\\', "\\\\").replace('%', "\\%").replace('_', "\\_"))

@@ -5,6 +5,7 @@ use uuid::Uuid;
 
 use super::PostedEntry;
 
+/// The groups are sorted, so the keys that differ most come first.
 pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> sqlx::Result<()> {
     sqlx::query!(
         "WITH account_totals AS (
@@ -12,7 +13,7 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
              SELECT organization_id, entity_id, month, account_id, counterparty_entity_id, sum(debit), sum(credit),
                  bit_or(dimension_flags)
              FROM unnest((SELECT $1::uuid[])) entry (id) JOIN account_lines ON entry_id = entry.id
-             GROUP BY 1, 2, 3, 4, 5
+             GROUP BY account_id, month, counterparty_entity_id, entity_id, organization_id
              ON CONFLICT (entity_id, month, account_id, counterparty_entity_id)
              DO UPDATE SET debit = total.debit + excluded.debit, credit = total.credit + excluded.credit,
                  dimension_flags = total.dimension_flags | excluded.dimension_flags
@@ -22,7 +23,7 @@ pub(super) async fn add_to_totals(db: &mut PgConnection, entry_ids: &[Uuid]) -> 
              sum(revenue), sum(cost_of_sales), sum(labor), sum(other_costs), sum(quantity),
              coalesce(sum(revenue) FILTER (WHERE quantity <> 0), 0)
          FROM unnest((SELECT $1::uuid[])) entry (id) JOIN dimension_lines ON entry_id = entry.id
-             GROUP BY 1, 2, 3, 4, 5, 6
+         GROUP BY value_id, month, dimension, counterparty_entity_id, entity_id, organization_id
          ON CONFLICT (entity_id, dimension, month, value_id, counterparty_entity_id)
          DO UPDATE SET revenue = total.revenue + excluded.revenue,
              cost_of_sales = total.cost_of_sales + excluded.cost_of_sales, labor = total.labor + excluded.labor,

@@ -8,7 +8,11 @@ use sqlx::{AssertSqlSafe, PgConnection, Postgres, Result, Transaction};
 use uuid::Uuid;
 
 use super::{HASH_VERSION, HashedEvent, NewEvent};
-use crate::{access::Permission, database::collect_column, http::ClientKind};
+use crate::{
+    access::Permission,
+    database::{collect_column, defer_text_indexing},
+    http::ClientKind,
+};
 
 /// After a commit, each changed chain sends `{organizationId, entityId, recordTypes}` here.
 pub const CHANGE_CHANNEL: &str = "ledgerspan_changes";
@@ -41,7 +45,11 @@ pub async fn commit_with_events(mut db: Transaction<'_, Postgres>, actor: &Actor
     let mut notifications = String::new();
     for (chain_id, events) in events_by_chain {
         let mut head = lock_head(&mut db, actor.organization_id, chain_id).await?;
-        for batch in events.chunks(INSERT_BATCH_SIZE) {
+        let batch_count = events.len().div_ceil(INSERT_BATCH_SIZE);
+        for (batch_index, batch) in events.chunks(INSERT_BATCH_SIZE).enumerate() {
+            if batch_count > 1 {
+                defer_text_indexing(&mut db, batch_index + 1 < batch_count).await?;
+            }
             insert_events(&mut db, actor, &mut head, batch).await?;
         }
         notifications += &build_notification(actor.organization_id, chain_id, &events);

@@ -9,6 +9,7 @@ use ledgerspan_books::ledger::{EntryRefusal, EntrySource, NewEntry, PostingError
 use ledgerspan_domain::{calendar::Month, currency::Currency};
 use ledgerspan_platform::{
     access::{Entity, Permission},
+    database::defer_text_indexing,
     duties::find_second_person_threshold,
     transaction::WriteTransaction,
 };
@@ -152,7 +153,7 @@ async fn post_in_batches(
     let mut errors = RowErrors::default();
     for (batch_index, batch) in entries.chunks(POSTING_BATCH_SIZE).enumerate() {
         context.progress.report("Entries", batch_index * POSTING_BATCH_SIZE, entries.len());
-        defer_text_indexing(tx, (batch_index + 1) * POSTING_BATCH_SIZE < entries.len()).await?;
+        defer_text_indexing(tx.db(), (batch_index + 1) * POSTING_BATCH_SIZE < entries.len()).await?;
         match post_entries(tx, entity.id, &batch.iter().map(build_entry).collect::<Vec<_>>()).await {
             Ok(_) => {}
             Err(PostingError::Failed(error)) => return Err(error.into()),
@@ -162,17 +163,6 @@ async fn post_in_batches(
         }
     }
     errors.into_result()
-}
-
-/// Merging new rows into a text index is cheaper in large batches. The last batch does not defer, so that it leaves no
-/// merge to the next write.
-async fn defer_text_indexing(tx: &mut WriteTransaction, is_deferred: bool) -> sqlx::Result<()> {
-    let statement = match is_deferred {
-        true => sqlx::query!("SET LOCAL gin_pending_list_limit = '8MB'"),
-        false => sqlx::query!("SET LOCAL gin_pending_list_limit TO DEFAULT"),
-    };
-    statement.execute(tx.db()).await?;
-    Ok(())
 }
 
 fn locate_refusal(table: &Table, batch: &[FileEntry], refusal: EntryRefusal) -> RowError {
