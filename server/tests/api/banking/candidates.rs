@@ -61,7 +61,7 @@ async fn a_search_finds_an_entry_of_an_earlier_year() {
 async fn start_with_paid_bill(line_date: &str) -> (InvoicingFixture, TestBank, Value, Value) {
     let fixture = InvoicingFixture::start().await;
     let bank = TestBank { books: fixture.books.clone(), id: fixture.bank_account_id.clone() };
-    let bill = fixture.post_document("bills", "300", json!({"reference": "KP-7781"})).await;
+    let bill = fixture.post_document("bills", "300", json!({"reference": "Réf-7781"})).await;
     fixture.pay_document(&bill, "300", json!({})).await.expect_status(201);
     let line = bank.import_line(&format!("{line_date},-75,CHECK")).await;
     (fixture, bank, bill, line)
@@ -74,7 +74,7 @@ async fn list_found_amounts(bank: &TestBank, line: &Value, search: &str) -> Valu
 #[tokio::test]
 async fn a_search_finds_a_much_later_payment_by_each_of_its_texts() {
     let (_fixture, bank, _, line) = start_with_paid_bill("2026-01-05").await;
-    for search in ["kestrel+prop", "KP-7781", "300.00", "JE-0002"] {
+    for search in ["kestrel+prop", "Réf-7781", "300.00", "JE-0002", "JE-0"] {
         assert_eq!(list_found_amounts(&bank, &line, search).await, json!(["-300.00"]), "search={search}");
     }
 }
@@ -114,4 +114,14 @@ async fn a_listed_candidate_follows_the_edited_reference_of_its_bill() {
     let body = fixture.build_document("bills", "300", changes).await;
     bank.books.client.patch(&format!("/bills/{}", get_id(&bill)), body).await.expect_status(200);
     assert_eq!(list_found_amounts(&bank, &line, "KP-9902").await, json!(["-300.00"]));
+}
+
+#[tokio::test]
+async fn a_listed_candidate_is_left_out_once_its_entry_is_void() {
+    let (_app, bank) = TestBank::start().await;
+    let entry = bank.books.post_amount("2026-06-09", RENT, BANK, "40").await;
+    let line = bank.import_line("2026-06-10,-75,CHECK").await;
+    assert_eq!(list_found_amounts(&bank, &line, "").await, json!(["-40.00"]));
+    bank.books.client.post(&format!("/journals/{}/void", get_id(&entry)), json!({})).await.expect_status(200);
+    assert_eq!(list_found_amounts(&bank, &line, "").await, json!([]));
 }

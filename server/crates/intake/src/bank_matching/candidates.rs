@@ -10,7 +10,6 @@ use uuid::Uuid;
 
 use super::{
     ledger_records::load_ledger_records,
-    line_filter::LineFilter,
     record::{MatchRecord, PreparedRecord},
 };
 
@@ -35,7 +34,7 @@ pub async fn load_records(
             let records = load_open_records(tx, account, None).await?;
             Ok(records.into_iter().map(|record| Arc::new(PreparedRecord::new(record, account.currency))).collect())
         }
-        RecordPart::Ledger(range) => Ok(load_ledger_records(tx, account, range, LineFilter::All).await?),
+        RecordPart::Ledger(range) => Ok(load_ledger_records(tx, account, range, None).await?),
     };
     let mut record_lists = tx.read_each(&parts, load_part).await?;
     record_lists.rotate_left(1);

@@ -11,10 +11,7 @@ use ledgerspan_platform::transaction::ReadTransaction;
 use quick_cache::{Weighter, sync::Cache};
 use uuid::Uuid;
 
-use super::{
-    line_filter::{LineFilter, list_unmatched_line_ids},
-    record::{MatchRecord, PreparedRecord},
-};
+use super::record::{MatchRecord, PreparedRecord};
 
 const MAX_CACHE_BYTE_COUNT: usize = 32 << 20;
 /// Estimates of the memory of a record, and of one of its texts, apart from their characters.
@@ -44,14 +41,14 @@ impl Weighter<CacheKey, Arc<PreparedRecord>> for RecordWeighter {
     }
 }
 
-/// The lines in `range` that `filter` selects, by date and ID.
+/// The lines in `range`, or only those among `ids`, by date and ID.
 pub async fn load_ledger_records(
     tx: &mut ReadTransaction,
     account: &BankAccount,
     range: DateRange,
-    filter: LineFilter<'_>,
+    ids: Option<&[Uuid]>,
 ) -> sqlx::Result<Vec<Arc<PreparedRecord>>> {
-    let line_ids = list_unmatched_line_ids(tx, account, range, filter).await?;
+    let line_ids = list_unmatched_line_ids(tx, account, range, ids).await?;
     let query = sqlx::query_scalar!("SELECT ledger_text_version FROM bank_accounts WHERE id = $1", account.id);
     let text_version = query.fetch_one(tx.db()).await?;
     let (mut records, mut missing_ids) = (Vec::new(), Vec::new());
@@ -68,6 +65,32 @@ pub async fn load_ledger_records(
     }
     records.sort_by_cached_key(|prepared| (prepared.record.date, prepared.record.id));
     Ok(records)
+}
+
+/// Reading `void_date` would look up every line's entry, so the result includes the reversals of void entries. They are
+/// void from the start, so `select_records` leaves them out and they are never cached.
+async fn list_unmatched_line_ids(
+    tx: &mut ReadTransaction,
+    account: &BankAccount,
+    range: DateRange,
+    ids: Option<&[Uuid]>,
+) -> sqlx::Result<Vec<Uuid>> {
+    let query = sqlx::query_scalar!(
+        r#"SELECT array(
+               SELECT id FROM bank_ledger_lines
+               WHERE bank_account_id = $1 AND date BETWEEN $2 AND $3 AND ($4::uuid[] IS NULL OR id = ANY($4))
+                   AND match_id IS NULL AND reconciliation_id IS NULL
+                   AND entry_id NOT IN (
+                       SELECT id FROM journal_entries WHERE entity_id = $5 AND status = 'void' AND date BETWEEN $2 AND $3)
+           ) AS "ids!""#,
+        account.id,
+        range.from,
+        range.to,
+        ids,
+        account.entity_id,
+    );
+    // A cached statement would get a generic plan, which looks the account up for every line.
+    query.persistent(false).fetch_one(tx.db()).await
 }
 
 async fn select_records(

@@ -29,73 +29,71 @@ pub async fn search_records(
     line: &StoredLine,
     search: &str,
 ) -> ApiResult<Vec<MatchRecord>> {
-    let search = normalize_keyword(&search.replace(',', ""));
+    let search = search.replace(',', "");
+    let keywords = normalize_keyword(&search);
     let near_range = get_candidate_range(DateRange { from: line.date, to: line.date });
-    let mut records = rank_records(load_records(tx, account, near_range).await?, line, &search);
-    if !search.is_empty() {
-        let far_ranges = list_far_ranges(tx, account, near_range).await?;
-        let mut parts = Vec::new();
-        for filter in select_far_filters(&records, line, &search, near_range) {
-            parts.extend(
-                far_ranges.iter().flat_map(|range| split_far_range(*range, filter)).map(|range| (range, filter)),
-            );
-        }
-        let load_part = async |tx: &mut ReadTransaction, (range, filter): &(DateRange, LineFilter)| {
-            Ok(load_ledger_records(tx, account, *range, *filter).await?)
+    let mut records = rank_records(load_records(tx, account, near_range).await?, line, &keywords);
+    if !keywords.is_empty() {
+        let range = extend_to_all_lines(tx, account, near_range).await?;
+        let filters = match precedes_far_lines(&records, line, near_range) {
+            true => split_range(range).map(|range| LineFilter::Amount(range, line.amount)).collect(),
+            false => build_text_filters(&search, range),
         };
-        records.extend(tx.read_each(&parts, load_part).await?.into_iter().flatten());
-        records = rank_records(records, line, &search);
+        let line_ids = tx.read_each(&filters, async |tx, filter| filter.list_line_ids(tx, account).await).await?;
+        records.extend(load_ledger_records(tx, account, range, Some(&line_ids.concat())).await?);
+        records = rank_records(records, line, &keywords);
     }
     Ok(records.iter().map(|prepared| prepared.record.clone()).collect())
 }
 
-/// The dates of the account's journal lines before and after `near_range`.
-async fn list_far_ranges(
+async fn extend_to_all_lines(
     tx: &mut ReadTransaction,
     account: &BankAccount,
-    near_range: DateRange,
-) -> sqlx::Result<Vec<DateRange>> {
-    let query = sqlx::query!(
-        "SELECT min(date) AS first_date, max(date) AS last_date FROM journal_lines WHERE account_id = $1",
+    range: DateRange,
+) -> sqlx::Result<DateRange> {
+    let query = sqlx::query_as!(
+        DateRange,
+        r#"SELECT least(min(date), $2) AS "from!", greatest(max(date), $3) AS "to!" FROM journal_lines WHERE account_id = $1"#,
         account.ledger_account_id,
+        range.from,
+        range.to,
     );
-    let (row, day) = (query.fetch_one(tx.db()).await?, TimeDelta::days(1));
-    let before = row.first_date.map(|from| DateRange { from, to: near_range.from - day });
-    let after = row.last_date.map(|to| DateRange { from: near_range.to + day, to });
-    Ok(before.into_iter().chain(after).filter(|range| range.from <= range.to).collect())
+    query.fetch_one(tx.db()).await
 }
 
-/// Together, the filters select every far line that can enter the result.
-fn select_far_filters<'a>(
-    near_records: &[Arc<PreparedRecord>],
-    line: &StoredLine,
-    search: &'a str,
-    near_range: DateRange,
-) -> Vec<LineFilter<'a>> {
-    let precedes_other_amounts = |last: &Arc<PreparedRecord>| {
+/// Whether `records` are a full result that a journal line outside `near_range` can enter only with the line's amount.
+fn precedes_far_lines(records: &[Arc<PreparedRecord>], line: &StoredLine, near_range: DateRange) -> bool {
+    records.get(MAX_RESULT_COUNT - 1).is_some_and(|last| {
         let (is_other_amount, is_opposite, distance, _) = get_rank(&last.record, line);
         !is_other_amount || (!is_opposite && distance <= near_range.to - line.date)
+    })
+}
+
+/// The words have only letters and digits, so the patterns need no escaping.
+fn build_text_filters(search: &str, range: DateRange) -> Vec<LineFilter> {
+    let keywords = normalize_keyword(search);
+    let build_pattern = |text: &str| {
+        let words = text.split(|character: char| !character.is_alphanumeric());
+        format!("%{}%", words.collect::<Vec<_>>().join("%"))
     };
-    if near_records.get(MAX_RESULT_COUNT - 1).is_some_and(precedes_other_amounts) {
-        return vec![LineFilter::Amount(line.amount)];
+    let mut patterns = vec![build_pattern(&keywords)];
+    patterns.extend((!search.is_ascii()).then(|| build_pattern(search)));
+    let mut filters = vec![LineFilter::Text(patterns)];
+
+    // An entry's label, such as `je 0042`, or an amount, such as `12 50`.
+    let number = keywords.strip_prefix("je").unwrap_or(&keywords).trim_start();
+    if number.chars().all(|character| character.is_ascii_digit() || character == ' ') {
+        let pattern = format!("%{}%", number.replace(' ', "."));
+        filters.extend(split_range(range).map(|range| LineFilter::Number(range, pattern.clone())));
     }
-    let word = search.split(' ').max_by_key(|word| word.len()).unwrap_or_default();
-    match word.bytes().all(|byte| byte.is_ascii_digit()) {
-        true => vec![LineFilter::Word(word), LineFilter::Digits(word)],
-        false => vec![LineFilter::Word(word)],
-    }
+    filters
 }
 
-/// A word is found through the text indexes, whose work does not depend on the range.
-fn split_far_range(range: DateRange, filter: LineFilter) -> Vec<DateRange> {
-    if matches!(filter, LineFilter::Word(_)) { vec![range] } else { split_range(range).collect() }
-}
-
-/// `search` comes from `normalize_keyword`.
-fn rank_records(mut records: Vec<Arc<PreparedRecord>>, line: &StoredLine, search: &str) -> Vec<Arc<PreparedRecord>> {
+/// `keywords` come from `normalize_keyword`.
+fn rank_records(mut records: Vec<Arc<PreparedRecord>>, line: &StoredLine, keywords: &str) -> Vec<Arc<PreparedRecord>> {
     records.retain(|prepared| {
         let record = &prepared.record;
-        (record.kind == MatchKind::Ledger || !is_opposite(record, line)) && prepared.search_text.contains(search)
+        (record.kind == MatchKind::Ledger || !is_opposite(record, line)) && prepared.search_text.contains(keywords)
     });
     records.sort_by_cached_key(|prepared| (get_rank(&prepared.record, line), prepared.record.date, prepared.record.id));
     records.dedup_by_key(|prepared| prepared.record.id);
