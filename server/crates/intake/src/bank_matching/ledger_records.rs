@@ -78,12 +78,12 @@ async fn list_unmatched_line_ids(
     let query = sqlx::query_scalar!(
         r#"SELECT array(
                SELECT id FROM bank_ledger_lines
-               WHERE bank_account_id = $1 AND date BETWEEN $2 AND $3 AND ($4::uuid[] IS NULL OR id = ANY($4))
+               WHERE account_id = $1 AND date BETWEEN $2 AND $3 AND ($4::uuid[] IS NULL OR id = ANY($4))
                    AND match_id IS NULL AND reconciliation_id IS NULL
                    AND entry_id NOT IN (
                        SELECT id FROM journal_entries WHERE entity_id = $5 AND status = 'void' AND date BETWEEN $2 AND $3)
            ) AS "ids!""#,
-        account.id,
+        account.ledger_account_id,
         range.from,
         range.to,
         ids,
@@ -109,9 +109,8 @@ async fn select_records(
                       FROM document_movements movement JOIN documents document ON document.id = document_id
                       JOIN payments payment ON payment.id = payment_id WHERE movement.entry_id = line.entry_id
                   ), NULL) END AS document_references
-           FROM unnest((SELECT $2::uuid[])) requested (id) JOIN bank_ledger_lines line USING (id)
-           WHERE bank_account_id = $1 AND void_date IS NULL"#,
-        account.id,
+           FROM unnest((SELECT $1::uuid[])) requested (id) JOIN bank_ledger_lines line USING (id)
+           WHERE void_date IS NULL"#,
         line_ids,
     )
     .map(|row| MatchRecord {

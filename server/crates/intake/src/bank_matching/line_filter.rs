@@ -41,7 +41,8 @@ async fn list_by_number(
                    SELECT date, entry_number, line_number, CASE WHEN $4 THEN base_amount ELSE amount END AS amount
                    FROM journal_lines WHERE account_id = $1 AND date BETWEEN $2 AND $3
                ) line
-               WHERE amount = $5 OR round(amount, $6)::text LIKE $7 OR '000' || entry_number::text LIKE $7
+               WHERE amount = $5 OR round(amount, $6)::text LIKE $7
+                   OR (strpos($7, '.') = 0 AND '000' || entry_number::text LIKE $7)
            ) AS "ids!""#,
         account.ledger_account_id,
         range.from,
@@ -63,7 +64,8 @@ async fn list_by_text(tx: &mut ReadTransaction, account: &BankAccount, patterns:
            ), entry AS (
                SELECT id FROM journal_entries WHERE entity_id = $1 AND (memo ILIKE ANY($3) OR reference ILIKE ANY($3))
                UNION ALL
-               SELECT id FROM journal_entries WHERE entity_id = $1 AND (memo IS NULL OR octet_length(memo) <> length(memo))
+               SELECT id FROM journal_entries
+               WHERE entity_id = $1 AND (memo IS NULL OR sign(octet_length(memo) - length(memo)) = 1)
                UNION ALL
                SELECT id FROM journal_entries WHERE entity_id = $1 AND party_id IN (TABLE party) AND EXISTS (TABLE party)
                UNION ALL
