@@ -14,7 +14,6 @@ use actix_web::web::Bytes;
 use anyhow::Result;
 use futures_util::{TryStreamExt, stream::BoxStream};
 use ledgerspan_platform::{progress::Progress, transaction::ReadTransaction};
-use sqlx::{Connection, PgConnection};
 use tokio::sync::Mutex;
 
 use super::archive::Archive;
@@ -88,11 +87,10 @@ impl TableWriter<'_> {
     }
 
     /// SQLx does not recover from a `COPY` that failed to start or was not read to its end: the connection's next user
-    /// would receive its messages. So a failure replaces the connection, and a closed download reads the rest.
+    /// would receive its messages. So a failure ends the connection, and a closed download reads the rest.
     async fn write_dataset(&self, tx: &mut ReadTransaction, archive: &mut Archive, dataset: &Dataset) -> Result<()> {
         archive.add_file(&format!("records/{}.csv", dataset.name), BYTE_ORDER_MARK.as_bytes()).await?;
-        let (options, statement) =
-            (tx.state().pool.connect_options(), format!("COPY ({}) TO STDOUT (FORMAT csv, HEADER)", dataset.query));
+        let statement = format!("COPY ({}) TO STDOUT (FORMAT csv, HEADER)", dataset.query);
         let start_error = match tx.db().copy_out_raw(&statement).await {
             Ok(mut rows) => {
                 let written = self.write_rows(&mut rows, archive).await.inspect_err(|_| self.has_failed.set(true));
@@ -101,7 +99,8 @@ impl TableWriter<'_> {
             }
             Err(error) => error,
         };
-        *tx.db() = PgConnection::connect_with(&options).await?;
+        // The pool discards a connection that has ended. Its answer to this statement may be a stale one.
+        sqlx::raw_sql("ROLLBACK; SELECT pg_terminate_backend(pg_backend_pid())").execute(tx.db()).await.ok();
         Err(start_error.into())
     }
 

@@ -4,7 +4,9 @@ use std::{
     time::Duration,
 };
 
+use reqwest::Method;
 use serde_json::{Value, json};
+use sqlx::{Connection, PgConnection};
 use tokio::time::{sleep, timeout};
 use zip::ZipArchive;
 
@@ -45,6 +47,25 @@ async fn wait_until_pool_is_idle(app: &TestApp) {
         }
     };
     timeout(Duration::from_secs(60), poll).await.expect("the export releases its connections");
+}
+
+async fn assert_connections_are_usable(app: &TestApp, admin: &TestClient) {
+    wait_until_pool_is_idle(app).await;
+    // The pool hands out its connections in turn.
+    for _ in 0..=app.pool.size() {
+        admin.get("/entities").await.expect_status(200);
+    }
+}
+
+/// The planner fails on the function that each text column passes through. A count drops those columns, and succeeds.
+async fn make_copy_fail_to_start(app: &TestApp) {
+    let sql = "CREATE OR REPLACE FUNCTION pg_catalog.ascii(text) RETURNS integer LANGUAGE sql IMMUTABLE RETURN 1 / 0";
+    sqlx::raw_sql(sql).execute(&app.pool).await.unwrap();
+}
+
+async fn set_connections_allowed(db: &mut PgConnection, is_allowed: bool) {
+    let sql = "UPDATE pg_database SET datallowconn = $1 WHERE datname = current_database()";
+    sqlx::query(sql).bind(is_allowed).execute(db).await.unwrap();
 }
 
 #[tokio::test]
@@ -133,10 +154,38 @@ async fn export_is_audited() {
 async fn failed_export_aborts_the_download() {
     let (app, organization) = TestApp::start_with_organization().await;
     sqlx::raw_sql("ALTER TABLE invoice_details DROP COLUMN logo_jpeg CASCADE").execute(&app.pool).await.unwrap();
-    let http = reqwest::Client::builder().no_proxy().tls_certs_only([]).build().unwrap();
-    let request = http.get(format!("{}/export", organization.admin.base_url)).headers(organization.admin.headers);
-    let download = async { request.send().await?.error_for_status().unwrap().bytes().await };
-    assert!(download.await.is_err());
+    assert!(organization.admin.try_send(Method::GET, "/export", Vec::new()).await.is_err());
+}
+
+#[tokio::test]
+async fn copy_that_fails_to_start_aborts_the_download() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    make_copy_fail_to_start(&app).await;
+    assert!(organization.admin.try_send(Method::GET, "/export", Vec::new()).await.is_err());
+}
+
+#[tokio::test]
+async fn copy_that_fails_to_start_leaves_the_connections_usable() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    make_copy_fail_to_start(&app).await;
+
+    organization.admin.try_send(Method::GET, "/export", Vec::new()).await.ok();
+
+    assert_connections_are_usable(&app, &organization.admin).await;
+}
+
+#[tokio::test]
+async fn copy_that_fails_to_start_needs_no_new_connection() {
+    let (app, organization) = TestApp::start_with_organization().await;
+    make_copy_fail_to_start(&app).await;
+    let mut db = PgConnection::connect_with(&app.state.config.database).await.unwrap();
+    wait_until_pool_is_idle(&app).await;
+
+    set_connections_allowed(&mut db, false).await;
+    organization.admin.try_send(Method::GET, "/export", Vec::new()).await.ok();
+    set_connections_allowed(&mut db, true).await;
+
+    assert_connections_are_usable(&app, &organization.admin).await;
 }
 
 #[tokio::test]
@@ -151,11 +200,7 @@ async fn closed_download_leaves_the_connections_usable() {
 
     request.headers(organization.admin.headers.clone()).send().await.unwrap().chunk().await.unwrap();
 
-    wait_until_pool_is_idle(&app).await;
-    // The pool hands out its connections in turn.
-    for _ in 0..app.pool.size() {
-        organization.admin.get("/entities").await.expect_status(200);
-    }
+    assert_connections_are_usable(&app, &organization.admin).await;
 }
 
 #[tokio::test]
