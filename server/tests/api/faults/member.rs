@@ -53,28 +53,37 @@ impl Member<'_> {
     pub async fn send(&self, client: &TestClient, method: Method, path: &str, body: String) -> Option<Value> {
         self.model.borrow_mut().request_count += 1;
         let client = client.with_header("Idempotency-Key", &Uuid::now_v7().to_string());
-        let send_once = || client.try_send(method.clone(), path, body.clone().into());
 
         // Dropping the request closes its connection, before or after the server commits.
         if self.random.borrow_mut().random_bool(ABANDON_PROBABILITY) {
             let delay = Duration::from_millis(self.generate_integer(30) as u64);
-            timeout(delay, send_once()).await.ok();
+            timeout(delay, client.try_send(method.clone(), path, body.clone().into())).await.ok();
         }
-        let send_until_answered = async {
+        let response = self.send_until_answered(&client, method, path, &body).await;
+        match response.status {
+            200..300 => Some(response.body),
+            409 | 422 => None,
+            status => panic!("path={path} request={body} status={status} response={}", response.body),
+        }
+    }
+
+    pub async fn send_until_answered(
+        &self,
+        client: &TestClient,
+        method: Method,
+        path: &str,
+        body: &str,
+    ) -> TestResponse {
+        let retry = async {
             loop {
-                match send_once().await {
+                match client.try_send(method.clone(), path, body.into()).await {
                     Ok(response) if !self.should_retry(&response) => return response,
                     Err(error) if !self.tolerates_outages => panic!("path={path} error={error:?}"),
                     _ => sleep(RETRY_INTERVAL).await,
                 }
             }
         };
-        let response = timeout(ANSWER_TIMEOUT, send_until_answered).await.expect("the server answers again");
-        match response.status {
-            200..300 => Some(response.body),
-            409 | 422 => None,
-            status => panic!("path={path} request={body} status={status} response={}", response.body),
-        }
+        timeout(ANSWER_TIMEOUT, retry).await.expect("the server answers again")
     }
 
     fn should_retry(&self, response: &TestResponse) -> bool {

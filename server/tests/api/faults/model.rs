@@ -2,14 +2,19 @@
 
 use std::collections::{BTreeMap, HashMap};
 
+use chrono::NaiveDate;
 use rust_decimal::{Decimal, RoundingStrategy};
 
 use super::company::Entity;
 
-/// The key of the product's quantity on hand, beside the account codes.
+// The keys of the model's other figures, beside the account codes.
 pub const STOCK: &str = "stock";
+pub const RENT_BUDGET: &str = "rent budget";
+pub const SALES_BUDGET: &str = "sales budget";
+/// The statement balance of the savings account's latest finished reconciliation.
+pub const RECONCILED_BALANCE: &str = "reconciled balance";
 
-/// A change to an account's balance, or to `STOCK`.
+/// A change to an account's balance, or to another figure.
 #[derive(Clone)]
 pub struct Effect {
     entity_id: String,
@@ -27,7 +32,10 @@ pub struct Record {
 #[derive(Default)]
 pub struct Model {
     balances: HashMap<(String, &'static str), Decimal>,
+    /// The dates and amounts of the savings account's matched statement lines, by entity ID.
+    matched_lines: HashMap<String, Vec<(NaiveDate, Decimal)>>,
     pub records: Vec<Record>,
+    pub attachment_count: usize,
     pub request_count: usize,
     /// How often each scenario ran to its end.
     pub completion_counts: BTreeMap<String, usize>,
@@ -56,6 +64,19 @@ impl Model {
 
     pub fn get_balance(&self, entity: &Entity, key: &'static str) -> Decimal {
         self.balances.get(&(entity.books.entity_id.clone(), key)).copied().unwrap_or_default()
+    }
+
+    pub fn set_balance(&mut self, entity: &Entity, key: &'static str, balance: Decimal) {
+        self.balances.insert((entity.books.entity_id.clone(), key), balance);
+    }
+
+    pub fn add_matched_line(&mut self, entity: &Entity, date: NaiveDate, amount: Decimal) {
+        self.matched_lines.entry(entity.books.entity_id.clone()).or_default().push((date, amount));
+    }
+
+    pub fn sum_matched_lines(&self, entity: &Entity, last_date: NaiveDate) -> Decimal {
+        let lines = self.matched_lines.get(&entity.books.entity_id).into_iter().flatten();
+        lines.filter(|(date, _)| *date <= last_date).map(|(_, amount)| amount).sum()
     }
 
     fn add_changes(&mut self, effects: &[Effect], sign: Decimal) {
