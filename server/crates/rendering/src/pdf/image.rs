@@ -33,10 +33,11 @@ impl Image {
         limits.reserve(decoder.total_bytes())?;
         let orientation = decoder.orientation()?;
         let mut source = DynamicImage::from_decoder(decoder)?;
-        source.apply_orientation(orientation);
         if source.width().max(source.height()) > max_side {
             source = source.thumbnail(max_side, max_side);
         }
+        // Turning copies the picture, so it comes after shrinking.
+        source.apply_orientation(orientation);
 
         let (width, height) = (source.width(), source.height());
         let mut canvas = RgbaImage::from_pixel(width, height, Rgba([u8::MAX; 4]));

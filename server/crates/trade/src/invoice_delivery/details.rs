@@ -9,6 +9,7 @@ use ledgerspan_platform::{
 };
 use ledgerspan_rendering::pdf::Image;
 use serde::{Deserialize, Serialize};
+use tokio::sync::Semaphore;
 use utoipa::ToSchema;
 use uuid::Uuid;
 
@@ -16,6 +17,9 @@ pub const MAX_ADDRESS_LINE_COUNT: usize = 8;
 const MAX_ADDRESS_LENGTH: usize = 300;
 /// About 300 dots per inch at the printed width.
 const MAX_LOGO_PIXELS_PER_SIDE: u32 = 720;
+
+/// A small file can decode to 150 MB, so an instance decodes one at a time.
+static DECODE_PERMIT: Semaphore = Semaphore::const_new(1);
 
 #[derive(Default, Serialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -97,7 +101,13 @@ pub async fn set_logo(
     file_name: &str,
     content: Bytes,
 ) -> ApiResult<InvoiceDetails> {
-    let logo = web::block(move || Image::convert_file(&content, MAX_LOGO_PIXELS_PER_SIDE))
+    let permit = DECODE_PERMIT.acquire().await.map_err(ApiError::internal)?;
+    let convert_file = move || {
+        // Held by the thread, which keeps running if the client disconnects.
+        let _permit = permit;
+        Image::convert_file(&content, MAX_LOGO_PIXELS_PER_SIDE)
+    };
+    let logo = web::block(convert_file)
         .await?
         .map_err(|_| ApiError::invalid("Choose a PNG or JPEG picture of at most 6,000 pixels a side."))?;
     store_logo(tx, entity_id, Some((file_name, &logo.jpeg))).await
