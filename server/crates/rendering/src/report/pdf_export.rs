@@ -14,8 +14,11 @@ const ROW_PADDING: f32 = 2.75;
 const FOOTER_HEIGHT: f32 = 12.0;
 const SMALL_STYLE: TextStyle = TextStyle::regular(7.5, GRAY);
 
-pub fn write_pdf(report: &Report, created_at: DateTime<Utc>) -> anyhow::Result<Vec<u8>> {
-    write_document(&format!("{}, {}", report.title, report.scope), created_at, draw_report(report, created_at))
+pub fn write_pdf(report: Report, created_at: DateTime<Utc>) -> anyhow::Result<Vec<u8>> {
+    let (title, pages) = (format!("{}, {}", report.title, report.scope), draw_report(&report, created_at));
+    // Writing the pages is the peak of an export's memory.
+    drop(report);
+    write_document(&title, created_at, pages)
 }
 
 /// The report's pages, numbered from 1.
@@ -248,7 +251,7 @@ mod tests {
         let build_row =
             |index| Row::new(RowKind::Detail, format!("{index}"), label).with_value("amount", dec!(1250.50));
         report.rows = (0..row_count).map(build_row).collect();
-        let bytes = write_pdf(&report, DateTime::UNIX_EPOCH).unwrap();
+        let bytes = write_pdf(report, DateTime::UNIX_EPOCH).unwrap();
         let document = PdfDocument::parse(&bytes, &PdfParseOptions::default(), &mut Vec::new()).unwrap();
         document.extract_text().into_iter().map(|chunks| chunks.concat()).collect()
     }

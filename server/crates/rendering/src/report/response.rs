@@ -62,15 +62,15 @@ pub async fn respond_with_report(
     mut report: Report,
     format: ReportFormat,
 ) -> ApiResult<HttpResponse> {
-    type WriteFile = fn(&Report, DateTime<Utc>) -> anyhow::Result<Vec<u8>>;
+    type WriteFile = fn(Report, DateTime<Utc>) -> anyhow::Result<Vec<u8>>;
 
     report.normalize_amounts();
     let (extension, content_type, write_file): (_, _, WriteFile) = match format {
         ReportFormat::Json => return Ok(HttpResponse::Ok().json(report)),
-        ReportFormat::Csv => ("csv", "text/csv; charset=utf-8", |report, _| write_csv(report)),
+        ReportFormat::Csv => ("csv", "text/csv; charset=utf-8", |report, _| write_csv(&report)),
         ReportFormat::Xlsx => {
             ("xlsx", "application/vnd.openxmlformats-officedocument.spreadsheetml.sheet", |report, _| {
-                write_xlsx(report)
+                write_xlsx(&report)
             })
         }
         ReportFormat::Pdf => ("pdf", "application/pdf", write_pdf),
@@ -91,7 +91,7 @@ pub async fn respond_with_report(
     let bytes = web::block(move || {
         // Held by the thread, which keeps running if the client disconnects.
         let _permit = permit;
-        write_file(&report, now)
+        write_file(report, now)
     })
     .await??;
     Ok(respond_with_file(&file_name, content_type, bytes))
