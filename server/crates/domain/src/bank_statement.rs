@@ -19,6 +19,9 @@ pub use self::{
 };
 use crate::{currency::Currency, parsing::text::normalize_keyword};
 
+/// Each statement is compared with every account before it, and the user chooses among them.
+const MAX_ACCOUNT_COUNT: usize = 200;
+
 #[derive(Clone, Debug, Default, PartialEq)]
 pub struct StatementLine {
     pub date: NaiveDate,
@@ -76,6 +79,9 @@ pub fn parse_statements(text: &str) -> Result<Vec<AccountStatement>, StatementEr
                 known.balance = known.balance.into_iter().chain(statement.balance).reduce(StatedBalance::join);
             }
             None => statements.push(statement),
+        }
+        if statements.len() > MAX_ACCOUNT_COUNT {
+            return Err(StatementError::TooLarge);
         }
     }
     if statements.is_empty() { Err(StatementError::NoStatement) } else { Ok(statements) }

@@ -10,8 +10,11 @@ use super::StatementError;
 
 /// Bounds the recursion over the tree.
 const MAX_DEPTH: usize = 64;
-/// Bounds the tree's memory, at about 200 bytes an element.
-const MAX_ELEMENT_COUNT: usize = 1_000_000;
+/// For the file, its decoded text and the tree, which holds that text a third time.
+const MAX_MEMORY_BYTES: usize = 220_000_000;
+const ELEMENT_MEMORY_BYTES: usize = 220;
+/// Comparing the words of a value takes many times its size.
+const MAX_VALUE_BYTES: usize = 1_000_000;
 
 #[derive(Default)]
 pub struct Element {
@@ -78,16 +81,21 @@ impl OpenElements {
 
     fn close_from(&mut self, index: usize) {
         while self.0.len() > index.max(1) {
-            let element = self.0.pop().unwrap_or_default();
+            let mut element = self.0.pop().unwrap_or_default();
+            element.children.shrink_to_fit();
             self.get_current().children.push(element);
         }
     }
 
-    fn append_text(&mut self, text: &str) {
+    fn append_text(&mut self, text: &str) -> Result<(), StatementError> {
         let element = self.get_current();
+        if element.text.len() + text.len() > MAX_VALUE_BYTES {
+            return Err(StatementError::TooLarge);
+        }
         if element.children.is_empty() {
             element.text.push_str(text);
         }
+        Ok(())
     }
 
     fn get_current(&mut self) -> &mut Element {
@@ -96,6 +104,7 @@ impl OpenElements {
 }
 
 pub fn parse_markup(text: &str) -> Result<Element, StatementError> {
+    let max_element_count = MAX_MEMORY_BYTES.saturating_sub(3 * text.len()) / ELEMENT_MEMORY_BYTES;
     let mut reader = Reader::from_str(text);
     let config = reader.config_mut();
     config.check_end_names = false;
@@ -110,7 +119,7 @@ pub fn parse_markup(text: &str) -> Result<Element, StatementError> {
             Err(_) => return Err(malformed),
             Ok(Event::Eof) => break,
             Ok(Event::Start(_)) if open_elements.0.len() > MAX_DEPTH => return Err(malformed),
-            Ok(Event::Start(_)) if element_count == MAX_ELEMENT_COUNT => return Err(StatementError::TooLarge),
+            Ok(Event::Start(_)) if element_count == max_element_count => return Err(StatementError::TooLarge),
             Ok(Event::Start(tag)) => {
                 element_count += 1;
                 open_elements.open_element(read_element(&tag, line_number).ok_or(malformed)?);
@@ -118,10 +127,10 @@ pub fn parse_markup(text: &str) -> Result<Element, StatementError> {
             Ok(Event::End(tag)) => open_elements.close_element(tag.local_name().as_ref()),
             Ok(Event::Text(content)) => {
                 line_number += content.matches('\n').count();
-                open_elements.append_text(&content);
+                open_elements.append_text(&content)?;
             }
-            Ok(Event::CData(content)) => open_elements.append_text(&content),
-            Ok(Event::GeneralRef(reference)) => open_elements.append_text(&resolve_reference(&reference)),
+            Ok(Event::CData(content)) => open_elements.append_text(&content)?,
+            Ok(Event::GeneralRef(reference)) => open_elements.append_text(&resolve_reference(&reference))?,
             Ok(_) => {}
         }
     }

@@ -62,6 +62,18 @@ fn ofx_reads_character_data() {
 }
 
 #[test]
+fn ofx_with_a_value_past_the_limit_is_too_large() {
+    let text = build_ofx(&format!("<MEMO>{}", "a".repeat(1_000_001)));
+    assert_eq!(parse_statements(&text).err(), Some(StatementError::TooLarge));
+}
+
+#[test]
+fn ofx_with_too_many_accounts_is_too_large() {
+    let statements: String = (0..201).map(|number| format!("<STMTRS><ACCTID>{number}</STMTRS>")).collect();
+    assert_eq!(parse_statements(&format!("<OFX>{statements}</OFX>")).err(), Some(StatementError::TooLarge));
+}
+
+#[test]
 fn ofx_reads_a_decimal_comma() {
     let text = build_ofx("<STMTTRN><DTPOSTED>20260304<TRNAMT>-1234,5<NAME>Loyer</STMTTRN>");
     assert_eq!(read_entries(&text), ["2026-03-04 -1234.5 Loyer"]);

@@ -1,45 +1,48 @@
 //! Reads delimited text in any common encoding.
 
+#[cfg(test)]
+mod properties;
+
 use std::io::Read;
 
 use chardetng::{EncodingDetector, Iso2022JpDetection, Utf8Detection};
 
 use super::{
     FileError,
+    csv_quotes::normalize_quotes,
     grid::{Cell, CellType, Grid},
+    memory::MemoryBudget,
 };
 
 const DELIMITERS: &[u8] = b",;\t|";
 /// The reader keeps eight bytes for each field of a row, even an empty one.
 const MAX_ROW_BYTES: u64 = 1_000_000;
 const SNIFFED_BYTE_COUNT: usize = 32_768;
-const SEMICOLON_CHECK_LINE_COUNT: usize = 20;
+/// Detecting the encoding reads only a few megabytes a second.
+const ENCODING_SAMPLE_BYTE_COUNT: usize = 500_000;
+const CHECKED_ROW_COUNT: usize = 20;
 
 pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     let text = decode_text(bytes)?;
     let delimiter = detect_delimiter(&text);
-    let text = remove_spaces_before_quotes(text, delimiter);
+    let text = normalize_quotes(text.into_bytes(), delimiter)?;
 
     let mut reader = csv::ReaderBuilder::new()
         .delimiter(delimiter)
         .has_headers(false)
         .flexible(true)
-        .from_reader(text.as_bytes().take(MAX_ROW_BYTES));
+        .from_reader(text.as_slice().take(MAX_ROW_BYTES));
     let mut record = csv::StringRecord::new();
-    let mut grid = Grid::default();
+    let mut grid = Grid::new(None, MemoryBudget::default().subtract_bytes(bytes.len() + text.capacity())?);
     let mut row_number = 0;
     let mut record_start = 0;
     while reader.read_record(&mut record).map_err(|_| FileError::UnreadableText)? {
         let record_end = reader.position().byte() as usize;
-        let source = &text.as_bytes()[record_start..record_end];
+        let source = &text[record_start..record_end];
         record_start = record_end;
         // The reader skips empty lines, which a spreadsheet numbers.
         row_number += 1 + source.iter().take_while(|byte| **byte == b'\n').count() as u32;
 
-        // An unclosed quote would silently turn the rows below it into one cell.
-        if record.as_slice().contains('\n') && source.iter().filter(|byte| **byte == b'"').count() % 2 == 1 {
-            return Err(FileError::UnclosedQuote { row_number });
-        }
         if reader.get_ref().limit() == 0 {
             return Err(FileError::TooMuchContent);
         }
@@ -56,11 +59,33 @@ pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
     if reader.get_ref().get_ref().is_empty() { Ok(grid) } else { Err(FileError::TooMuchContent) }
 }
 
+/// Every line of the result ends with `\n`.
 pub fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
+    let ascii_length = bytes.iter().position(|byte| !byte.is_ascii()).unwrap_or(bytes.len());
+    let sample = &bytes[..bytes.len().min(ascii_length + ENCODING_SAMPLE_BYTE_COUNT)];
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
-    detector.feed(bytes, true);
+    detector.feed(sample, sample.len() == bytes.len());
     let (text, _, had_errors) = detector.guess(None, Utf8Detection::Allow).decode(bytes);
-    if had_errors { Err(FileError::UnreadableText) } else { Ok(text.replace("\r\n", "\n").replace('\r', "\n")) }
+    if had_errors {
+        return Err(FileError::UnreadableText);
+    }
+    let mut text = text.into_owned().into_bytes();
+    normalize_line_ends(&mut text);
+    text.shrink_to_fit();
+    String::from_utf8(text).map_err(|_| FileError::UnreadableText)
+}
+
+/// In place, because decoded text can be three times as long as its file.
+fn normalize_line_ends(text: &mut Vec<u8>) {
+    let mut previous_byte = 0;
+    text.retain_mut(|byte| {
+        let is_end_of_crlf = previous_byte == b'\r' && *byte == b'\n';
+        previous_byte = *byte;
+        if *byte == b'\r' {
+            *byte = b'\n';
+        }
+        !is_end_of_crlf
+    });
 }
 
 fn detect_delimiter(text: &str) -> u8 {
@@ -70,6 +95,7 @@ fn detect_delimiter(text: &str) -> u8 {
     let table = skip_title_lines(sample);
     declared_delimiter
         .or_else(|| has_semicolon_columns(table).then_some(b';'))
+        .or_else(|| [skip_undelimited_lines(sample), table].into_iter().find_map(find_only_even_delimiter))
         .or_else(|| csv_nose::Sniffer::new().sniff_bytes(table.as_bytes()).ok().map(|file| file.dialect.delimiter))
         .filter(|delimiter| DELIMITERS.contains(delimiter))
         .unwrap_or(b',')
@@ -79,7 +105,26 @@ fn detect_delimiter(text: &str) -> u8 {
 /// has semicolons between at least three fields, and its first field has no other delimiter.
 fn has_semicolon_columns(table: &str) -> bool {
     let is_row = |line: &str| matches!(line.splitn(3, ';').collect::<Vec<_>>()[..], [first, _, _] if !first.contains([',', '\t', '|']));
-    table.lines().filter(|line| !line.is_empty()).take(SEMICOLON_CHECK_LINE_COUNT).all(is_row)
+    table.lines().filter(|line| !line.is_empty()).take(CHECKED_ROW_COUNT).all(is_row)
+}
+
+/// The one delimiter that gives the first rows the same number of fields. The sniffer can prefer spaces or apostrophes.
+fn find_only_even_delimiter(table: &str) -> Option<u8> {
+    let is_even = |delimiter: &u8| {
+        let reader = csv::ReaderBuilder::new().delimiter(*delimiter).has_headers(false).from_reader(table.as_bytes());
+        // The reader fails on a row that has another number of fields than the first.
+        reader.into_byte_records().take(CHECKED_ROW_COUNT).all(|row| row.is_ok_and(|fields| fields.len() > 1))
+    };
+    match DELIMITERS.iter().copied().filter(is_even).collect::<Vec<_>>()[..] {
+        [delimiter] => Some(delimiter),
+        _ => None,
+    }
+}
+
+/// Unlike `skip_title_lines`, it keeps a header whose rows have many commas in their values.
+fn skip_undelimited_lines(sample: &str) -> &str {
+    let lines = sample.split_inclusive('\n').take_while(|line| !line.bytes().any(|byte| DELIMITERS.contains(&byte)));
+    &sample[lines.map(str::len).sum::<usize>()..]
 }
 
 /// A title misleads the sniffer. It has less than half as many delimiter characters as the median line.
@@ -90,25 +135,6 @@ fn skip_title_lines(sample: &str) -> &str {
     let median_count = counts.get(counts.len() / 2).copied().unwrap_or_default();
     let title_lines = sample.split_inclusive('\n').take_while(|line| 2 * count_delimiters(line) < median_count);
     &sample[title_lines.map(str::len).sum::<usize>()..]
-}
-
-/// The reader takes a quote only directly after a delimiter, but typed files have `a, "b, c"`.
-fn remove_spaces_before_quotes(text: String, delimiter: u8) -> String {
-    let delimiter = char::from(delimiter);
-    let spaced_quote = format!("{delimiter} \"");
-    let unspaced_quote = format!("{delimiter}\"");
-    if !text.contains(&spaced_quote) {
-        return text;
-    }
-    // Splitting at quotes alternates between text outside and inside a quoted field.
-    let mut result = String::with_capacity(text.len());
-    for (index, part) in text.split_inclusive('"').enumerate() {
-        match part.strip_suffix(&spaced_quote).filter(|_| index % 2 == 0) {
-            Some(fields) => result.extend([fields, &unspaced_quote]),
-            None => result.push_str(part),
-        }
-    }
-    result
 }
 
 /// Exporters write `="0100"` so that a spreadsheet keeps the leading zero.
@@ -144,6 +170,18 @@ mod tests {
         for title in ["Journal export\n", "Acme, Inc.\nJournal\nMarch 1, 2026\n\n"] {
             assert_eq!(detect_delimiter(&format!("{title}{table}")), b';', "{title}");
         }
+    }
+
+    #[test]
+    fn apostrophes_do_not_hide_the_delimiter() {
+        let text =
+            "Date\tAmount\tMemo\n02-03-2026\t0\ta\n02-03-2026\t0\tA a\n02-03-2026\t0\tA a'\n02-03-2026\t0\tA ' '\n";
+        assert_eq!(detect_delimiter(text), b'\t');
+    }
+
+    #[test]
+    fn commas_in_values_do_not_hide_the_delimiter() {
+        assert_eq!(detect_delimiter("Date\tAmount\tMemo\n02-03-2026\t0,00\tA, ', a\n"), b'\t');
     }
 
     #[test]

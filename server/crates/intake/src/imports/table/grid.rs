@@ -2,7 +2,7 @@
 
 use ledgerspan_domain::parsing::text::clean_text;
 
-use super::FileError;
+use super::{FileError, memory::MemoryBudget};
 
 pub const MAX_ROW_COUNT: usize = 500_000;
 /// A header is looked for in this many non-empty rows, which do not count against `MAX_ROW_COUNT`.
@@ -12,7 +12,7 @@ pub const MAX_COLUMN_COUNT: usize = 256;
 const MAX_CELL_BYTES: usize = 32_767 * 4;
 const MAX_CELL_COUNT: usize = 10_000_000;
 /// A workbook can repeat one shared string in any number of cells, so its unpacked size does not bound its text.
-const MAX_TEXT_BYTES: usize = 100_000_000;
+pub const MAX_TEXT_BYTES: usize = 100_000_000;
 
 #[derive(Clone, Copy, Debug, PartialEq)]
 pub enum CellType {
@@ -28,9 +28,9 @@ pub struct Cell<'a> {
     pub cell_type: CellType,
 }
 
+/// Its text ends where the next cell's starts.
 struct CellSpan {
     start: u32,
-    end: u32,
     column_index: u16,
     cell_type: CellType,
 }
@@ -46,14 +46,15 @@ struct RowSpan {
 #[derive(Default)]
 pub struct Grid {
     pub sheet_name: Option<String>,
+    budget: MemoryBudget,
     text: String,
     cells: Vec<CellSpan>,
     rows: Vec<RowSpan>,
 }
 
 impl Grid {
-    pub fn for_sheet(sheet_name: String) -> Self {
-        Self { sheet_name: Some(sheet_name), ..Self::default() }
+    pub fn new(sheet_name: Option<String>, budget: MemoryBudget) -> Self {
+        Self { sheet_name, budget, ..Self::default() }
     }
 
     /// Cells must arrive row by row. `row_number` starts at 1, as in a spreadsheet.
@@ -65,18 +66,23 @@ impl Grid {
         if text.is_empty() {
             return Ok(());
         }
-        if cell.column_index >= MAX_COLUMN_COUNT {
+        // A workbook can give any number of cells the same position.
+        let is_full = |row: &RowSpan| (row.end_cell_index - row.first_cell_index) as usize == MAX_COLUMN_COUNT;
+        if cell.column_index >= MAX_COLUMN_COUNT
+            || self.rows.last().is_some_and(|row| row.number == row_number && is_full(row))
+        {
             return Err(FileError::TooManyColumns);
         }
         if self.cells.len() == MAX_CELL_COUNT || self.text.len() + text.len() > MAX_TEXT_BYTES {
             return Err(FileError::TooMuchContent);
         }
+        self.reserve_cell(text.len())?;
 
         let cell_index = self.cells.len() as u32;
         let start = self.text.len() as u32;
         self.text.push_str(&text);
         let (column_index, cell_type) = (cell.column_index as u16, cell.cell_type);
-        self.cells.push(CellSpan { start, end: self.text.len() as u32, column_index, cell_type });
+        self.cells.push(CellSpan { start, column_index, cell_type });
 
         let end_cell_index = cell_index + 1;
         match self.rows.last_mut() {
@@ -94,6 +100,19 @@ impl Grid {
         Ok(())
     }
 
+    /// Grows the buffers by a sixteenth, since doubling them would allocate far more than the budget.
+    fn reserve_cell(&mut self, text_length: usize) -> Result<(), FileError> {
+        let span_bytes = size_of_val(self.cells.as_slice()) + size_of_val(self.rows.as_slice());
+        self.budget.subtract_bytes(span_bytes + self.text.len() + text_length)?;
+        if self.text.len() + text_length > self.text.capacity() {
+            self.text.reserve_exact(self.text.len() / 16 + text_length);
+        }
+        if self.cells.len() == self.cells.capacity() {
+            self.cells.reserve_exact(self.cells.len() / 16 + 1);
+        }
+        Ok(())
+    }
+
     /// Records how many fields, empty ones included, the CSV record at `row_number` had.
     pub fn set_field_count(&mut self, row_number: u32, field_count: usize) {
         if let Some(row) = self.rows.last_mut().filter(|row| row.number == row_number) {
@@ -107,10 +126,11 @@ impl Grid {
 
     pub fn get_row(&self, index: usize) -> GridRow<'_> {
         let row = &self.rows[index];
+        let text_end = self.cells.get(row.end_cell_index as usize).map_or(self.text.len(), |span| span.start as usize);
         GridRow {
             number: row.number,
             field_count: row.field_count as usize,
-            text: &self.text,
+            text: &self.text[..text_end],
             cells: &self.cells[row.first_cell_index as usize..row.end_cell_index as usize],
         }
     }
@@ -125,17 +145,21 @@ pub struct GridRow<'a> {
     pub number: u32,
     /// Zero in a workbook.
     pub field_count: usize,
+    /// The grid's text up to the end of this row.
     text: &'a str,
     cells: &'a [CellSpan],
 }
 
 impl<'a> GridRow<'a> {
     pub fn list_cells(self) -> impl Iterator<Item = Cell<'a>> + Clone {
-        self.cells.iter().map(move |span| self.to_cell(span))
+        (0..self.cells.len()).map(move |index| self.build_cell(index))
     }
 
     pub fn get_cell(self, column_index: usize) -> Option<Cell<'a>> {
-        self.cells.iter().find(|span| usize::from(span.column_index) == column_index).map(|span| self.to_cell(span))
+        self.cells
+            .iter()
+            .position(|span| usize::from(span.column_index) == column_index)
+            .map(|index| self.build_cell(index))
     }
 
     /// The number of columns up to the last non-empty cell.
@@ -143,8 +167,29 @@ impl<'a> GridRow<'a> {
         self.cells.iter().map(|span| usize::from(span.column_index) + 1).max().unwrap_or(0)
     }
 
-    fn to_cell(self, span: &CellSpan) -> Cell<'a> {
-        let text = &self.text[span.start as usize..span.end as usize];
+    fn build_cell(self, index: usize) -> Cell<'a> {
+        let span = &self.cells[index];
+        let end = self.cells.get(index + 1).map_or(self.text.len(), |next_span| next_span.start as usize);
+        let text = &self.text[span.start as usize..end];
         Cell { column_index: span.column_index.into(), text, cell_type: span.cell_type }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    const CELL: Cell = Cell { column_index: 0, text: "1", cell_type: CellType::Text };
+
+    #[test]
+    fn rejects_more_cells_at_one_position_than_a_row_has_columns() {
+        let mut grid = Grid::default();
+        assert_eq!((0..257).try_for_each(|_| grid.push_cell(1, CELL)), Err(FileError::TooManyColumns));
+    }
+
+    #[test]
+    fn rejects_cells_past_the_memory_budget() {
+        let mut grid = Grid::new(None, MemoryBudget::default().subtract_bytes(234_999_000).unwrap());
+        assert_eq!((1..100).try_for_each(|number| grid.push_cell(number, CELL)), Err(FileError::TooMuchContent));
     }
 }

@@ -8,10 +8,13 @@ use ledgerspan_domain::{
 use super::{
     Field, FileError, ReadOptions, Schema, ValueType,
     grid::{Grid, GridRow, HEADER_SEARCH_ROW_COUNT},
+    shorten,
 };
 
 /// One known name is no evidence of a header: export details have rows such as `Date, 31 March`.
 const MIN_MATCHED_COLUMN_COUNT: usize = 2;
+/// A cell can be hundreds of times as long, and a name is normalized for each field and copied into each error.
+const MAX_NAME_LENGTH: usize = 200;
 
 #[derive(Clone, Copy, Debug)]
 pub enum ColumnRole {
@@ -55,7 +58,10 @@ impl Column {
     fn new(index: usize, header_text: Option<&str>) -> Self {
         Self {
             index,
-            name: header_text.map_or_else(|| format!("Column {}", format_column_letters(index)), str::to_owned),
+            name: header_text.map_or_else(
+                || format!("Column {}", format_column_letters(index)),
+                |text| shorten(text, MAX_NAME_LENGTH),
+            ),
             role: ColumnRole::Ignored,
             currency: header_text.and_then(|text| split_currency(text).1),
             date_order: DateOrder::DayFirst,
@@ -149,10 +155,11 @@ fn map_by_name(columns: &mut [Column], schema: &Schema) {
 }
 
 fn count_known_names(row: GridRow, schema: &Schema) -> usize {
-    let has_name = |field: &&Field| row.list_cells().any(|cell| rank_name(cell.text, field).is_some());
+    let cells = row.list_cells().filter(|cell| cell.text.len() <= MAX_NAME_LENGTH);
+    let has_name = |field: &&Field| cells.clone().any(|cell| rank_name(cell.text, field).is_some());
     let field_count = schema.fields.iter().filter(has_name).count();
     let value_column_count = match &schema.matrix_layout {
-        Some(layout) if field_count > 0 => row.list_cells().filter(|cell| (layout.is_value_column)(cell.text)).count(),
+        Some(layout) if field_count > 0 => cells.filter(|cell| (layout.is_value_column)(cell.text)).count(),
         _ => 0,
     };
     field_count + value_column_count

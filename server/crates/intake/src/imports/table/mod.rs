@@ -1,12 +1,16 @@
 //! Turns the bytes of a CSV or XLSX file into rows of typed values. Nothing here touches the database.
 
 mod csv;
+mod csv_quotes;
 mod formats;
 mod grid;
 mod header;
+mod memory;
 mod row;
 mod schema;
 mod selection;
+#[cfg(test)]
+mod testing;
 #[cfg(test)]
 mod tests;
 mod workbook;

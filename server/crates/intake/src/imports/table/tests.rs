@@ -122,6 +122,13 @@ fn more_rows_than_the_limit_are_refused() {
 }
 
 #[test]
+fn a_long_column_name_is_shortened() {
+    let text = format!("date,amount,{}\n2026-03-04,5,x\n", "a".repeat(100_000));
+    let table = Table::read(text.as_bytes(), &SCHEMA, &ReadOptions::default()).unwrap();
+    assert!(table.columns()[2].name.chars().count() <= 201);
+}
+
+#[test]
 fn typed_workbook_cells_need_no_question() {
     let mut workbook = Workbook::new();
     add_sheet(&mut workbook, "March", 1.25);

@@ -11,6 +11,8 @@ use super::{FileError, workbook_xml::XmlMeter};
 
 const DIRECTORY_RECORD_SIGNATURE: &[u8] = b"PK\x01\x02";
 const MAX_PART_COUNT: usize = 10_000;
+/// For the names, extra fields and comments of all parts.
+const MAX_DIRECTORY_BYTES: usize = 2_000_000;
 const MAX_UNPACKED_BYTES: u64 = 300_000_000;
 
 /// A sheet is read for its header and then in full, and opening the archive reads its start and end a few times.
@@ -21,11 +23,18 @@ pub struct CheckedArchive {
     bytes: Cursor<Vec<u8>>,
     /// By the position at which a read starts.
     read_counts: HashMap<u64, u8>,
+    /// Of the archive itself, and of what calamine keeps once it has opened it.
+    pub estimated_memory_bytes: usize,
 }
 
 impl CheckedArchive {
     pub fn open(bytes: &[u8]) -> Result<Self, FileError> {
-        Ok(Self { bytes: Cursor::new(copy_checked_parts(bytes)?), read_counts: HashMap::new() })
+        check_directory(bytes)?;
+        let mut meter = XmlMeter::default();
+        let mut copy = copy_checked_parts(bytes, &mut meter)?;
+        copy.shrink_to_fit();
+        let estimated_memory_bytes = copy.len() + meter.estimate_memory_bytes() as usize;
+        Ok(Self { bytes: Cursor::new(copy), read_counts: HashMap::new(), estimated_memory_bytes })
     }
 }
 
@@ -46,16 +55,29 @@ impl Seek for CheckedArchive {
     }
 }
 
+/// Opening the archive already takes memory for every record of its directory.
+fn check_directory(bytes: &[u8]) -> Result<(), FileError> {
+    let (mut part_count, mut directory_bytes) = (0, 0);
+    for record in bytes.windows(34).filter(|window| window.starts_with(DIRECTORY_RECORD_SIGNATURE)) {
+        part_count += 1;
+        // The lengths of the name, the extra field and the comment.
+        directory_bytes += [28, 30, 32]
+            .map(|offset| usize::from(u16::from_le_bytes([record[offset], record[offset + 1]])))
+            .iter()
+            .sum::<usize>();
+        if part_count > MAX_PART_COUNT || directory_bytes > MAX_DIRECTORY_BYTES {
+            return Err(FileError::TooMuchContent);
+        }
+    }
+    Ok(())
+}
+
 /// Returns a copy of the archive in which every part is either within the limits or empty. A workbook chooses the names
 /// of its parts, so only their content can tell which ones the reader will open.
-fn copy_checked_parts(bytes: &[u8]) -> Result<Vec<u8>, FileError> {
-    // Opening the archive already takes memory for every record of its directory.
-    if bytes.windows(4).filter(|window| *window == DIRECTORY_RECORD_SIGNATURE).count() > MAX_PART_COUNT {
-        return Err(FileError::TooMuchContent);
-    }
+fn copy_checked_parts(bytes: &[u8], meter: &mut XmlMeter) -> Result<Vec<u8>, FileError> {
     let mut archive = ZipArchive::new(Cursor::new(bytes))?;
     let mut copy = ZipWriter::new(Cursor::new(Vec::with_capacity(bytes.len())));
-    let (mut meter, mut remaining_bytes, mut packed_bytes) = (XmlMeter::default(), MAX_UNPACKED_BYTES, 0);
+    let (mut remaining_bytes, mut packed_bytes) = (MAX_UNPACKED_BYTES, 0);
     for index in 0..archive.len() {
         let part = archive.by_index(index)?;
         // The declared size gives a quick refusal. It can be false, so the bytes are then counted too.
@@ -101,8 +123,8 @@ mod tests {
     }
 
     fn read_copied_part(path: &str, content: &str) -> String {
-        let copy = copy_checked_parts(&build_archive(path, content)).unwrap();
-        io::read_to_string(ZipArchive::new(Cursor::new(copy)).unwrap().by_name(path).unwrap()).unwrap()
+        let copy = CheckedArchive::open(&build_archive(path, content)).unwrap();
+        io::read_to_string(ZipArchive::new(copy).unwrap().by_name(path).unwrap()).unwrap()
     }
 
     #[test]
@@ -135,7 +157,10 @@ mod tests {
     #[test]
     fn checks_a_sheet_that_is_named_like_a_picture() {
         let sheet = format!("<worksheet>{}</worksheet>", "a".repeat(1_000_001));
-        assert_eq!(copy_checked_parts(&build_archive("xl/media/image1.bmp", &sheet)), Err(FileError::TooMuchContent));
+        assert_eq!(
+            CheckedArchive::open(&build_archive("xl/media/image1.bmp", &sheet)).err(),
+            Some(FileError::TooMuchContent)
+        );
     }
 
     #[test]
@@ -144,6 +169,15 @@ mod tests {
         // The uncompressed size is 24 bytes into the entry's record in the central directory.
         let size_offset = bytes.windows(4).position(|window| window == DIRECTORY_RECORD_SIGNATURE).unwrap() + 24;
         bytes[size_offset..size_offset + 4].copy_from_slice(&300_000_001u32.to_le_bytes());
-        assert_eq!(copy_checked_parts(&bytes), Err(FileError::TooMuchContent));
+        assert_eq!(CheckedArchive::open(&bytes).err(), Some(FileError::TooMuchContent));
+    }
+
+    #[test]
+    fn rejects_long_part_names() {
+        let mut archive = ZipWriter::new(Cursor::new(Vec::new()));
+        for index in 0..40 {
+            archive.start_file(format!("{index:060000}"), SimpleFileOptions::default()).unwrap();
+        }
+        assert_eq!(check_directory(&archive.finish().unwrap().into_inner()), Err(FileError::TooMuchContent));
     }
 }

@@ -1,5 +1,8 @@
 //! Bounds what calamine holds in memory for a workbook's XML. Both use the same parser, so both see the same elements.
 
+#[cfg(test)]
+mod properties;
+
 use std::{
     collections::HashMap,
     io::{BufReader, Read, Take},
@@ -35,8 +38,9 @@ const COUNT_LIMITS: [(&str, u64); 8] = [
     ("numFmt", MAX_RECORD_COUNT),
 ];
 /// Elements whose content is joined or copied, with the most bytes of each. Every cell format copies its number format
-/// and the name of its font, and every sheet its relationship.
-const SIZE_LIMITS: [(&str, u64); 6] = [
+/// and the name of its font, and every sheet its name and relationship.
+const SIZE_LIMITS: [(&str, u64); 7] = [
+    ("sheet", 1_000),
     ("c", MAX_TOKEN_BYTES),
     ("si", MAX_TOKEN_BYTES),
     ("definedName", MAX_TOKEN_BYTES),
@@ -45,12 +49,18 @@ const SIZE_LIMITS: [(&str, u64); 6] = [
     ("Relationship", 20_000),
 ];
 
+/// What calamine holds for an element beside its text, and for one of `COUNT_LIMITS`.
+const ELEMENT_MEMORY_BYTES: u64 = 16;
+const RECORD_MEMORY_BYTES: u64 = 300;
+
 /// Adds up the parts of one workbook.
 #[derive(Default)]
 pub struct XmlMeter {
     kept_bytes: u64,
     kept_element_count: u64,
     record_counts: HashMap<&'static str, u64>,
+    /// The longest tag of a number format or a font's name.
+    max_format_tag_bytes: u64,
 }
 
 #[derive(Clone, Copy)]
@@ -80,6 +90,9 @@ impl XmlMeter {
                     has_root = true;
                     element = self.open_element(parent, name, start)?;
                     open_elements.push(element);
+                    if matches!(name, "numFmt" | "name") {
+                        self.max_format_tag_bytes = self.max_format_tag_bytes.max(tag.len() as u64);
+                    }
                 }
                 Ok(Event::End(_)) => open_elements.truncate(open_elements.len().saturating_sub(1)),
                 Ok(Event::Eof) => return Ok(has_root),
@@ -93,6 +106,15 @@ impl XmlMeter {
                 end <= element.max_end && self.kept_bytes <= MAX_KEPT_BYTES && open_elements.len() <= MAX_DEPTH,
             )?;
         }
+    }
+
+    /// An upper bound. Text counts twice, because a string that was joined from pieces can have twice its length.
+    pub fn estimate_memory_bytes(&self) -> u64 {
+        let cell_format_count = self.record_counts.get("xf").copied().unwrap_or_default();
+        2 * self.kept_bytes
+            + ELEMENT_MEMORY_BYTES * self.kept_element_count
+            + RECORD_MEMORY_BYTES * self.record_counts.values().sum::<u64>()
+            + 2 * self.max_format_tag_bytes * cell_format_count
     }
 
     fn open_element(&mut self, parent: OpenElement, name: &str, start: u64) -> Result<OpenElement, FileError> {
@@ -214,6 +236,21 @@ mod tests {
     #[test]
     fn rejects_too_many_cell_formats() {
         assert_eq!(check_xml("styleSheet", &"<xf/>".repeat(131_001)), REFUSAL);
+    }
+
+    #[test]
+    fn rejects_a_long_sheet_name() {
+        assert_eq!(check_xml("workbook", &format!(r#"<sheet name="{}"/>"#, "a".repeat(1_000))), REFUSAL);
+    }
+
+    #[test]
+    fn estimate_covers_a_number_format_for_each_cell_format() {
+        let mut meter = XmlMeter::default();
+        let number_format = format!(r#"<numFmt formatCode="{}"/>"#, "0".repeat(700));
+        meter
+            .check_part(format!("<styleSheet>{number_format}{}</styleSheet>", "<xf/>".repeat(1_000)).as_bytes())
+            .unwrap();
+        assert!(meter.estimate_memory_bytes() > 700_000);
     }
 
     #[test]

@@ -70,6 +70,8 @@ fn read_table(bytes: &[u8], options: &ReadOptions, currency: Currency) -> ApiRes
     };
     if settings.header_row.is_some() || settings.mapping.is_some() {
         let header_row = settings.header_row.or(table.header_row_number());
+        // One table can take the whole memory budget.
+        drop(table);
         table = read(&ReadOptions { header_row, mapping: settings.mapping.clone(), ..options.clone() })?;
     }
     if settings.mapping.is_none()
