@@ -97,8 +97,21 @@ impl Deployment {
 
     /// The highest resident memory since the start. It needs Linux.
     pub fn read_peak_megabytes(&self) -> u64 {
+        self.read_status_megabytes("VmHWM:")
+    }
+
+    /// Makes allocations fail once they exceed the current ones by `megabytes`, resident or not. The cap is relative
+    /// because it counts thread stacks, whose number follows the processors. It needs Linux.
+    pub fn cap_memory(&self, megabytes: u64) {
+        let limit = format!("--data={}", (self.read_status_megabytes("VmData:") + megabytes) << 20);
+        let status =
+            Command::new("prlimit").args(["--pid", &self.process.id().to_string(), &limit, "--core=0"]).status();
+        assert!(status.expect("prlimit is on PATH").success());
+    }
+
+    fn read_status_megabytes(&self, label: &str) -> u64 {
         let status = std::fs::read_to_string(format!("/proc/{}/status", self.process.id())).unwrap();
-        let kilobytes = status.lines().find_map(|line| line.strip_prefix("VmHWM:")?.strip_suffix("kB")).unwrap();
+        let kilobytes = status.lines().find_map(|line| line.strip_prefix(label)?.strip_suffix("kB")).unwrap();
         kilobytes.trim().parse::<u64>().unwrap() / 1024
     }
 

@@ -11,16 +11,22 @@ use url::Url;
 use super::{company::Company, deployment::Deployment};
 use crate::support::{TestClient, TestDatabase};
 
-/// Announces a 50 MB file and sends none of it. Returns once the server has taken the request.
-async fn start_stalled_upload(client: &TestClient, path: &str) -> TcpStream {
+/// Announces a body and sends none of it.
+pub async fn send_request_head(client: &TestClient, path: &str, content_length: usize) -> TcpStream {
     let url = Url::parse(&client.base_url).unwrap();
     let mut stream = TcpStream::connect(url.authority()).await.unwrap();
     let (prefix, authorization) = (url.path(), client.headers["authorization"].to_str().unwrap());
     let head = format!(
         "POST {prefix}{path} HTTP/1.1\r\nHost: localhost\r\nAuthorization: {authorization}\r\n\
-         Content-Length: 52428800\r\nExpect: 100-continue\r\n\r\n"
+         Content-Length: {content_length}\r\nExpect: 100-continue\r\n\r\n"
     );
     stream.write_all(head.as_bytes()).await.unwrap();
+    stream
+}
+
+/// Returns once the server has taken the request for a 50 MB file.
+async fn start_stalled_upload(client: &TestClient, path: &str) -> TcpStream {
+    let mut stream = send_request_head(client, path, 50 << 20).await;
     stream.read_u8().await.unwrap();
     stream
 }

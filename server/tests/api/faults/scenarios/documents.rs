@@ -92,7 +92,8 @@ impl Member<'_> {
         let line =
             json!({"description": "Discount", "qty": "1", "unitPrice": amount, "accountId": entity.account_ids[SALES]});
         let body = json!({
-            "partyId": entity.customer_id, "currency": invoice["currency"], "fxRate": rate, "isCredit": true, "lines": [line],
+            "partyId": entity.customer_id, "currency": invoice["currency"], "fxRate": rate, "isCredit": true,
+            "lines": [line],
         });
         let path = self.create_record("/invoices", &Input { entity, ..*input }, body).await?;
         let credit = self.post(&format!("{path}/post"), json!({})).await?;
