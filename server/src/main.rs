@@ -11,13 +11,9 @@ use ledgerspan_platform::{
     state::AppState,
 };
 use ledgerspan_server::application::{MIGRATOR, build_openapi_document, start_scheduler, start_server};
-use mimalloc::MiMalloc;
 use sqlx::{PgPool, postgres::PgConnectOptions};
 use tokio::signal::unix::{SignalKind, signal};
 use tracing_subscriber::EnvFilter;
-
-#[global_allocator]
-static ALLOCATOR: MiMalloc = MiMalloc;
 
 /// The Ledgerspan server. Settings come from the environment.
 #[derive(Parser)]

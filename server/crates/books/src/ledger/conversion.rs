@@ -3,7 +3,7 @@
 use chrono::NaiveDate;
 use ledgerspan_domain::{
     balancing::{BalancingLine, balance_lines},
-    currency::{Currency, round_decimal},
+    currency::{Currency, group_digits, round_decimal},
     fx::round_rate,
     translation::MissingRate,
 };
@@ -42,8 +42,10 @@ pub async fn convert_entry(tx: &mut ReadTransaction, entity_id: Uuid, entry: &Ne
 
 pub(super) fn convert_lines(context: &PostingContext, entry: &NewEntry) -> Result<ConvertedEntry, EntryRefusal> {
     let is_manual = entry.source.is_manual();
-    if entry.lines.len() > if is_manual { MAX_LINE_COUNT } else { MAX_GENERATED_LINE_COUNT } {
-        let error = ApiError::invalid_field("lines", "This entry has too many lines. Use at most 1,000.");
+    let max_line_count = if is_manual { MAX_LINE_COUNT } else { MAX_GENERATED_LINE_COUNT };
+    if entry.lines.len() > max_line_count {
+        let message = format!("This entry has too many lines. Use at most {}.", group_digits(max_line_count.into()));
+        let error = ApiError::invalid_field("lines", message);
         return Err(EntryRefusal::for_entry("lines", error));
     }
     let converted_lines = entry.lines.iter().enumerate().map(|(index, line)| {

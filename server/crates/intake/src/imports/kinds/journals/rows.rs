@@ -108,7 +108,13 @@ impl EntryGrouper {
     fn add_entry(&mut self, row: Row, reference: String, date: NaiveDate) -> usize {
         let index = self.entries.len();
         self.indexes_by_reference.insert(reference.clone(), index);
-        self.entries.push(FileEntry { row_number: row.number(), reference, date, lines: vec![], content_hash: vec![] });
+        self.entries.push(FileEntry {
+            row_number: row.number(),
+            reference,
+            date,
+            lines: Vec::with_capacity(2),
+            content_hash: vec![],
+        });
         index
     }
 }
