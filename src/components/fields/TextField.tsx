@@ -8,6 +8,7 @@ import { Text } from '../primitives/Text';
 import { FieldFrame, getFieldBoxStyle, type FieldProps } from './FieldFrame';
 import { getAccessibleLabel, GridCellContext } from './GridCellContext';
 import { SubmitFormContext } from './SubmitFormContext';
+import { useCellInput } from './useCellInput';
 
 // gluestack forwards the ref to the TextInput, but declares it as a ref to the props.
 const TextFieldInput = InputField as unknown as ComponentType<TextInputProps & { ref?: Ref<TextInput> }>;
@@ -32,6 +33,7 @@ export const TextField = memo(function MemoizedTextField(props: TextFieldProps) 
   const { label, isLabelHidden, hint, error, isOptional, isDisabled, style, ...rest } = props;
   const { leading, trailing, inputStyle, onFocus, onBlur, ref, ...inputProps } = rest;
   const cell = useContext(GridCellContext);
+  const cellInputProps = useCellInput(cell, props);
   const allowsAutoFocus = useContext(AllowsAutoFocusContext);
   const submitForm = useContext(SubmitFormContext);
   const isWide = useIsWide();
@@ -55,7 +57,7 @@ export const TextField = memo(function MemoizedTextField(props: TextFieldProps) 
       >
         {renderAdornment(leading)}
         <TextFieldInput
-          ref={cell ? cell.registerControl : ref}
+          ref={ref}
           aria-label={getAccessibleLabel(label, cell)}
           placeholderTextColor={colors.placeholder}
           onKeyPress={cell ? handleCellKey : undefined}
@@ -63,6 +65,7 @@ export const TextField = memo(function MemoizedTextField(props: TextFieldProps) 
           blurOnSubmit={cell || isWide ? false : undefined}
           onSubmitEditing={cell || props.multiline ? undefined : submitForm}
           {...inputProps}
+          {...cellInputProps}
           autoFocus={props.autoFocus && allowsAutoFocus}
           onFocus={() => {
             setIsFocused(true);

@@ -9,3 +9,16 @@
   position: static;
   z-index: auto;
 }
+
+/* Typing lays out only the input, instead of all its ancestors. That needs a fixed size, and no flex parent. */
+.grid-body div:has(> input:only-child:focus) {
+  display: block;
+}
+
+.grid-body input:only-child:focus {
+  contain: strict;
+  display: block;
+  width: 100%;
+  /* A cell's height inside its border. */
+  height: 34px;
+}
