@@ -8,6 +8,8 @@ import { RouteScreen } from './RouteScreen';
 import { getRouteName, getSectionScreenName } from './sections';
 import { ScreenActivity, SectionSwitcher, SectionView } from './sectionViews';
 import { TabBar } from './TabBar';
+import { useEarlySectionSwitch } from './useEarlySectionSwitch';
+import type { TabLayoutProps } from './useSectionControls';
 import { useVisibleMenu } from './visibleMenu';
 
 const Tabs = createBottomTabNavigator();
@@ -36,6 +38,15 @@ function SectionStack({ route }: { route: { name: string } }) {
   );
 }
 
+function TabLayout(navigatorProps: TabLayoutProps) {
+  const props = useEarlySectionSwitch(navigatorProps);
+  return (
+    <AppFrame state={props.state} navigation={props.navigation}>
+      <SectionSwitcher {...props} />
+    </AppFrame>
+  );
+}
+
 export function MainNavigator() {
   const { sections } = useVisibleMenu();
   return (
@@ -43,11 +54,7 @@ export function MainNavigator() {
       backBehavior={TAB_BACK_BEHAVIOR}
       screenOptions={{ headerShown: false }}
       tabBar={({ state, navigation }) => <TabBar state={state} navigation={navigation} />}
-      layout={props => (
-        <AppFrame state={props.state} navigation={props.navigation}>
-          <SectionSwitcher {...props} />
-        </AppFrame>
-      )}
+      layout={props => <TabLayout {...props} />}
     >
       {sections.map(section => (
         <Tabs.Screen key={section} name={getSectionScreenName(section)} component={SectionStack} />

@@ -14,9 +14,8 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { tw } from '../components';
-import { useEntityScope } from '../hooks/useEntityScope';
-import { useIsWide } from '../hooks/useIsWide';
 import { TabBar } from './TabBar';
+import { useContentKey } from './useContentKey';
 import type { TabLayoutProps } from './useSectionControls';
 
 const fillStyle: CSSProperties = { position: 'absolute', inset: 0, display: 'flex', flexDirection: 'column' };
@@ -24,7 +23,16 @@ const fillStyle: CSSProperties = { position: 'absolute', inset: 0, display: 'fle
 const shownSectionStyle: CSSProperties = { ...fillStyle, contain: 'strict', zIndex: 1 };
 const hiddenSectionStyle: CSSProperties = { ...fillStyle, contain: 'strict', contentVisibility: 'hidden' };
 
+const IsSectionShownContext = createContext(true);
 const IsSectionActiveContext = createContext(true);
+
+function SectionFrame({ isShown, children }: PropsWithChildren<{ isShown: boolean }>) {
+  return (
+    <main aria-hidden={!isShown} style={isShown ? shownSectionStyle : hiddenSectionStyle}>
+      <IsSectionShownContext.Provider value={isShown}>{children}</IsSectionShownContext.Provider>
+    </main>
+  );
+}
 
 /** Replaces the tab navigator's view, whose `pointerEvents` make a browser restyle a whole section to show it. */
 export function SectionSwitcher({ state, navigation, descriptors }: TabLayoutProps) {
@@ -33,12 +41,17 @@ export function SectionSwitcher({ state, navigation, descriptors }: TabLayoutPro
   if (!visitedKeys.includes(focusedKey)) {
     setVisitedKeys([...visitedKeys, focusedKey]);
   }
+  const visitedRoutes = state.routes.filter(({ key }) => visitedKeys.includes(key));
   return (
     <>
       <View style={tw`flex-1`}>
         {/* Screens read only whether there is a tab bar, because it does not overlap them. */}
         <BottomTabBarHeightContext.Provider value={0}>
-          {state.routes.filter(({ key }) => visitedKeys.includes(key)).map(({ key }) => descriptors[key].render())}
+          {visitedRoutes.map(({ key }) => (
+            <SectionFrame key={key} isShown={key === focusedKey}>
+              {descriptors[key].render()}
+            </SectionFrame>
+          ))}
         </BottomTabBarHeightContext.Provider>
       </View>
       <TabBar state={state} navigation={navigation} />
@@ -52,7 +65,7 @@ export function SectionSwitcher({ state, navigation, descriptors }: TabLayoutPro
  */
 function useIsSectionActive(isFocused: boolean): boolean {
   const isDeferredFocused = useDeferredValue(isFocused);
-  const contentKey = [useEntityScope().entityParam, useIsWide()].join();
+  const contentKey = useContentKey();
   const [renderedContentKey, setRenderedContentKey] = useState(contentKey);
   if (isDeferredFocused && renderedContentKey !== contentKey) {
     setRenderedContentKey(contentKey);
@@ -61,18 +74,13 @@ function useIsSectionActive(isFocused: boolean): boolean {
 }
 
 export function SectionView({ children }: PropsWithChildren) {
-  const isFocused = useIsFocused();
-  const isActive = useIsSectionActive(isFocused);
-  return (
-    <main aria-hidden={!isFocused} style={isFocused ? shownSectionStyle : hiddenSectionStyle}>
-      <IsSectionActiveContext.Provider value={isActive}>{children}</IsSectionActiveContext.Provider>
-    </main>
-  );
+  const isActive = useIsSectionActive(useIsFocused());
+  return <IsSectionActiveContext.Provider value={isActive}>{children}</IsSectionActiveContext.Provider>;
 }
 
 export function ScreenActivity({ children }: PropsWithChildren) {
   const isActive = useContext(IsSectionActiveContext);
-  const isResuming = useIsFocused() && !isActive;
+  const isResuming = useContext(IsSectionShownContext) && !isActive;
   const content = useRef<HTMLDivElement>(null);
   // A hidden Activity detaches its refs.
   const retainContent = useCallback((element: HTMLDivElement | null) => {

@@ -15,7 +15,7 @@ import { useVisibleMenu } from './visibleMenu';
 
 export interface TabNavigatorProps {
   state: TabNavigationState<ParamListBase>;
-  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch' | 'navigate'>;
+  navigation: Pick<NavigationHelpers<ParamListBase>, 'dispatch'> & { navigate(screenName: string): void };
 }
 
 /** What the tab navigator passes to its `layout`. */

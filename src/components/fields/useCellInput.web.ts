@@ -31,6 +31,10 @@ export function useCellInput(cell: GridCell | null, { value, onChangeText }: Con
   function scheduleReport(text: string) {
     unreportedText.current = text;
     runAfterPaint(reportText);
+    if (input.current instanceof HTMLInputElement) {
+      // The field formats its value when it loses the focus, and a hidden tab paints no more frames.
+      input.current.addEventListener('blur', reportText, { once: true });
+    }
   }
 
   const registerInput = useCallback(
