@@ -71,3 +71,58 @@ test('a section never paints the entity in which it was left', async ({ page, or
   expect(firstFrameText).toContain('Invoices');
   expect(firstFrameText).not.toContain(CUSTOMER_NAME);
 });
+
+test('the first frame of a visited section agrees with the sidebar', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/sales/invoices');
+  await leaveInvoices(page);
+
+  const firstFrame = await getMenuButton(page, 'Invoices').evaluate(async (link: HTMLElement) => {
+    link.click();
+    await Promise.resolve();
+    return {
+      text: document.querySelector<HTMLElement>('main[aria-hidden="false"]')?.innerText,
+      currentLink: document.querySelector('[aria-current="page"]')?.textContent,
+    };
+  });
+
+  expect(firstFrame).toEqual({ text: expect.stringContaining(CUSTOMER_NAME), currentLink: 'Invoices' });
+});
+
+test('Back leaves a section that was shown again', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/sales/invoices');
+  await leaveInvoices(page);
+  await getMenuButton(page, 'Invoices').click();
+  await expect(page).toHaveURL(/\/sales\/invoices$/);
+
+  await page.goBack();
+
+  await expect(page.getByRole('heading', { name: 'Close center' })).toBeVisible();
+});
+
+test('a section takes a click that comes before its first frame', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/sales/invoices');
+  await leaveInvoices(page);
+
+  await getMenuButton(page, 'Invoices').evaluate(async (link: HTMLElement) => {
+    link.click();
+    await Promise.resolve();
+    const buttons = document.querySelectorAll<HTMLElement>('main[aria-hidden="false"] button');
+    [...buttons].find(button => button.textContent?.includes('New invoice'))?.click();
+  });
+
+  await expect(page).toHaveURL(/\/sales\/invoices\/new/);
+  await expect(page.getByRole('heading', { name: 'New invoice' })).toBeVisible();
+});
+
+test('a section that was left on a form opens on its first screen', async ({ page, organization, signIn }) => {
+  await signIn(organization.admin, '/sales/invoices');
+  await getButton(page, 'New invoice').click();
+  await expect(page.getByRole('heading', { name: 'New invoice' })).toBeVisible();
+  await getMenuButton(page, 'Close center').click();
+  await getMenuButton(page, 'Sales').click();
+
+  await getMenuButton(page, 'Invoices').click();
+
+  await expect(page).toHaveURL(/\/sales\/invoices$/);
+  await expect(page.getByText(CUSTOMER_NAME)).toBeVisible();
+});

@@ -21,11 +21,12 @@ function usePaintableNames(focusedName: string): string[] {
  */
 export function useEarlySectionSwitch(props: TabLayoutProps): TabLayoutProps {
   const { state, navigation } = props;
-  const paintableNames = usePaintableNames(state.routes[state.index].name);
+  const focusedName = state.routes[state.index].name;
+  const paintableNames = usePaintableNames(focusedName);
   const [pendingName, setPendingName] = useState<string>();
 
   function navigate(screenName: string) {
-    if (!paintableNames.includes(screenName)) {
+    if (screenName === focusedName || !paintableNames.includes(screenName)) {
       navigation.navigate(screenName);
       return;
     }

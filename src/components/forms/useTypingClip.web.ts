@@ -21,11 +21,16 @@ export function useTypingClip() {
     const listeners = new AbortController();
     const options = { capture: true, signal: listeners.signal };
     const removeClip = () => element.style.removeProperty('clip-path');
-    element.addEventListener('input', () => element.style.clipPath || clipToWindow(element), options);
+    const handleScroll = ({ target }: Event) => {
+      // An input also scrolls, when its text is too long for it.
+      if (!(target instanceof HTMLInputElement)) {
+        removeClip();
+      }
+    };
+    element.addEventListener('input', () => clipToWindow(element), options);
     element.addEventListener('blur', removeClip, options);
     window.addEventListener('resize', removeClip, options);
-    // An input also scrolls, when its text is too long for it.
-    window.addEventListener('scroll', ({ target }) => target instanceof HTMLInputElement || removeClip(), options);
+    window.addEventListener('scroll', handleScroll, options);
     return () => {
       listeners.abort();
       removeClip();
