@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import Big from 'big.js';
-import { useState } from 'react';
+import { useLayoutEffect, useState } from 'react';
 import { ListScreen, Text, useListQuery, type Column } from '..';
 import { renderComponent } from '../../../dev/testing/renderComponent';
 import { ApiError } from '../../api/ApiError';
@@ -57,6 +57,27 @@ function CachedList({ error }: { error?: ApiError }) {
       query={query}
       columns={columns}
       getKey={customer => customer.name}
+      empty={{ icon: 'account-outline', title: 'None' }}
+    />
+  );
+}
+
+/** Adds a customer on request, and reports the names whose rows had rendered when React committed that change. */
+function GrowingList({ onCommit }: { onCommit: (renderedNames: string[]) => void }) {
+  const [customers, setCustomers] = useState([ALDER]);
+  const [renderedNames] = useState(new Set<string>());
+  useLayoutEffect(() => onCommit([...renderedNames]), [customers, renderedNames, onCommit]);
+  return (
+    <ListScreen
+      title="Customers"
+      actions={[{ label: 'Add', icon: 'plus', onPress: () => setCustomers([ALDER, CORVO]) }]}
+      query={{ data: customers, error: null, fetchStatus: 'idle', dataUpdatedAt: 0, refetch: jest.fn() }}
+      columns={columns}
+      getKey={customer => customer.name}
+      renderItem={({ name }) => {
+        renderedNames.add(name);
+        return <Text>{name}</Text>;
+      }}
       empty={{ icon: 'account-outline', title: 'None' }}
     />
   );
@@ -142,4 +163,14 @@ it('opens a record beside the list on a wide screen', async () => {
   renderComponent(<CustomerList fetchPage={async () => ({ items: [ALDER] })} />, { isWide: true });
   fireEvent.press(await screen.findByText('Alder Clinics'));
   expect(screen.getByText('Record of Alder Clinics')).toBeOnTheScreen();
+});
+
+it('does not leave an added row to a background render', async () => {
+  const onCommit = jest.fn();
+  renderComponent(<GrowingList onCommit={onCommit} />);
+  await screen.findByText('Alder Clinics');
+
+  fireEvent.press(screen.getByRole('button', { name: 'Add' }));
+
+  expect(onCommit).toHaveBeenLastCalledWith(['Alder Clinics', 'Corvo Logistics']);
 });

@@ -139,11 +139,14 @@ function ListFooter<TItem>({ query, isTable }: Pick<ItemListProps<TItem>, 'query
 
 /**
  * The screen renders for each refetch and each typed character. The rows follow in the background, so that they delay
- * neither, except that a checkbox changes at once.
+ * neither, except that a checkbox changes at once. So does the number of rows: FlashList keeps the indexes of a
+ * background render that React discards, and would then read past the end of the previous items.
  */
 function useRows<TItem>(props: ItemListProps<TItem>) {
   const deferredProps = useDeferredValue(props);
-  const list = deferredProps.selection?.keys === props.selection?.keys ? deferredProps : props;
+  const canDefer =
+    deferredProps.items.length === props.items.length && deferredProps.selection?.keys === props.selection?.keys;
+  const list = canDefer ? deferredProps : props;
   const renderItem = useCallback<ListRenderItem<TItem>>(
     ({ item, index }) => <Item list={list} item={item} index={index} />,
     [list],
