@@ -18,7 +18,7 @@ const DELIMITERS: &[u8] = b",;\t|";
 /// The reader keeps eight bytes for each field of a row, even an empty one.
 const MAX_ROW_BYTES: u64 = 1_000_000;
 const SNIFFED_BYTE_COUNT: usize = 32_768;
-/// Detecting the encoding reads only a few megabytes a second.
+/// Detecting the encoding reads only a few megabytes a second, so it gets this much of the lines that are not ASCII.
 const ENCODING_SAMPLE_BYTE_COUNT: usize = 500_000;
 const CHECKED_ROW_COUNT: usize = 20;
 
@@ -61,10 +61,10 @@ pub fn read_csv(bytes: &[u8]) -> Result<Grid, FileError> {
 
 /// Every line of the result ends with `\n`.
 pub fn decode_text(bytes: &[u8]) -> Result<String, FileError> {
-    let ascii_length = bytes.iter().position(|byte| !byte.is_ascii()).unwrap_or(bytes.len());
-    let sample = &bytes[..bytes.len().min(ascii_length + ENCODING_SAMPLE_BYTE_COUNT)];
+    let lines = bytes.split_inclusive(|byte| matches!(byte, b'\n' | b'\r')).filter(|line| !line.is_ascii());
+    let sample: Vec<u8> = lines.flatten().copied().take(ENCODING_SAMPLE_BYTE_COUNT).collect();
     let mut detector = EncodingDetector::new(Iso2022JpDetection::Deny);
-    detector.feed(sample, sample.len() == bytes.len());
+    detector.feed(&sample, sample.len() < ENCODING_SAMPLE_BYTE_COUNT);
     let (text, _, had_errors) = detector.guess(None, Utf8Detection::Allow).decode(bytes);
     if had_errors {
         return Err(FileError::UnreadableText);
@@ -182,6 +182,13 @@ mod tests {
     #[test]
     fn commas_in_values_do_not_hide_the_delimiter() {
         assert_eq!(detect_delimiter("Date\tAmount\tMemo\n02-03-2026\t0,00\tA, ', a\n"), b'\t');
+    }
+
+    #[test]
+    fn late_rows_decide_the_encoding() {
+        let czech_row = b"3,P\xf8\xedli\x9a \x9elu\x9dou\xe8k\xfd k\xf9\xf2 \xfap\xecl \xef\xe1belsk\xe9 \xf3dy\n";
+        let bytes = [b"1,Caf\xe9\n".to_vec(), b"2,Rent\n".repeat(100_000), czech_row.repeat(5)].concat();
+        assert!(decode_text(&bytes).unwrap().ends_with("Příliš žluťoučký kůň úpěl ďábelské ódy\n"));
     }
 
     #[test]
