@@ -36,7 +36,7 @@ function isPainted(locator: Locator): Promise<boolean> {
   });
 }
 
-test.beforeEach(async ({ organization, signIn }) => {
+test.beforeEach(async ({ organization, page, signIn }) => {
   const { admin, entity } = organization;
   const accounts = await admin.api.listAll<Account>('/accounts', { entity: entity.id });
   const accountIds = Object.fromEntries(accounts.map(account => [account.code, account.id]));
@@ -50,6 +50,7 @@ test.beforeEach(async ({ organization, signIn }) => {
     })),
   });
   await signIn(admin, `/books/journals/${draft.id}/edit`);
+  await getCell(page, 'Line memo', 1).waitFor();
 });
 
 test('a save includes text that has not been painted yet', async ({ page }) => {
@@ -94,7 +95,7 @@ test('a cell shows a value that the form sets', async ({ page }) => {
 test('typing in the middle of a cell keeps the caret there', async ({ page }) => {
   const cell = getCell(page, 'Debit', 1);
   await cell.focus();
-  await page.keyboard.press('Home');
+  await cell.evaluate((input: HTMLInputElement) => input.setSelectionRange(0, 0));
   await page.keyboard.press('7');
   await expect(page.getByText('Out of balance by 7,000.00')).toBeVisible();
 

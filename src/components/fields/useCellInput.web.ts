@@ -5,6 +5,10 @@ import { runAfterPaint } from '../../utils/runAfterPaint.web';
 import type { GridCell } from './GridCellContext';
 import type { CellInputProps, ControlledText } from './useCellInput';
 
+function isTextElement(element: unknown): element is HTMLInputElement | HTMLTextAreaElement {
+  return element instanceof HTMLInputElement || element instanceof HTMLTextAreaElement;
+}
+
 /**
  * A browser cannot paint a typed character while the form processes it, which takes longer with every line. So a cell's
  * input is uncontrolled: it reports its text after the paint, and takes `value` whenever it has nothing to report.
@@ -15,7 +19,7 @@ export function useCellInput(cell: GridCell | null, { value, onChangeText }: Con
 
   useLayoutEffect(() => {
     const element = input.current;
-    if (element instanceof HTMLInputElement && unreportedText.current === undefined && element.value !== value) {
+    if (isTextElement(element) && unreportedText.current === undefined && element.value !== value) {
       element.value = value;
     }
   });
@@ -31,7 +35,7 @@ export function useCellInput(cell: GridCell | null, { value, onChangeText }: Con
   function scheduleReport(text: string) {
     unreportedText.current = text;
     runAfterPaint(reportText);
-    if (input.current instanceof HTMLInputElement) {
+    if (isTextElement(input.current)) {
       // The field formats its value when it loses the focus, and a hidden tab paints no more frames.
       input.current.addEventListener('blur', reportText, { once: true });
     }
