@@ -67,8 +67,8 @@ pub async fn load_ledger_records(
     Ok(records)
 }
 
-/// Reading `void_date` would look up every line's entry, so the result includes the reversals of void entries. They are
-/// void from the start, so `select_records` leaves them out and they are never cached.
+/// `bank_ledger_lines` would look up every line's entry. So the result includes lines that move no money and the reversals
+/// of void entries. Neither can change, so `select_records` always leaves them out and they are never cached.
 async fn list_unmatched_line_ids(
     tx: &mut ReadTransaction,
     account: &BankAccount,
@@ -77,9 +77,11 @@ async fn list_unmatched_line_ids(
 ) -> sqlx::Result<Vec<Uuid>> {
     let query = sqlx::query_scalar!(
         r#"SELECT array(
-               SELECT id FROM bank_ledger_lines
+               SELECT id FROM journal_lines line
                WHERE account_id = $1 AND date BETWEEN $2 AND $3 AND ($4::uuid[] IS NULL OR id = ANY($4))
-                   AND match_id IS NULL AND reconciliation_id IS NULL
+                   AND NOT EXISTS (
+                       SELECT FROM bank_clearings
+                       WHERE journal_line_id = line.id AND (match_id IS NOT NULL OR reconciliation_id IS NOT NULL))
                    AND entry_id NOT IN (
                        SELECT id FROM journal_entries WHERE entity_id = $5 AND status = 'void' AND date BETWEEN $2 AND $3)
            ) AS "ids!""#,
@@ -89,7 +91,7 @@ async fn list_unmatched_line_ids(
         ids,
         account.entity_id,
     );
-    // A cached statement would get a generic plan, which looks the account up for every line.
+    // A cached statement would get a generic plan, which ignores `ids`.
     query.persistent(false).fetch_one(tx.db()).await
 }
 
